@@ -1,0 +1,5 @@
+export * from './books'
+export * from './calendar'
+export * from './derived'
+export * from './money'
+export * from './terms'

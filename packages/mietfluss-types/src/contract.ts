@@ -1,0 +1,102 @@
+import { z } from 'zod'
+import { Amount, Day, Iban, Id, Month, optionalText, PageQuery, text } from './common'
+import { broken, type InputRule } from './messages'
+
+export const DEFAULT_GRACE_DAYS = 5
+
+export const ContractType = z.enum(['lease', 'loan', 'maintenance_fee'])
+export type ContractType = z.infer<typeof ContractType>
+export const LoanSplit = z.enum(['printed', 'stored', 'annuity'])
+export type LoanSplit = z.infer<typeof LoanSplit>
+
+export const Amounts = z.object({
+  baseRentCents: Amount.nullable(),
+  utilitiesCents: Amount.nullable(),
+  installmentCents: Amount.nullable(),
+  interestCents: Amount.nullable(),
+  principalCents: Amount.nullable(),
+  amountCents: Amount.nullable(),
+})
+export type Amounts = z.infer<typeof Amounts>
+
+/** The amount fields of each type; the first is required. */
+export const AMOUNT_FIELDS = {
+  lease: ['baseRentCents', 'utilitiesCents'],
+  loan: ['installmentCents', 'interestCents', 'principalCents'],
+  maintenance_fee: ['amountCents'],
+} as const satisfies Record<ContractType, (keyof Amounts)[]>
+
+export const Term = Amounts.partial().extend({ from: Month })
+export type Term = z.infer<typeof Term>
+
+export const ContractChange = Amounts.extend({
+  type: ContractType,
+  propertyId: Id.nullable(),
+  unit: optionalText(60),
+  counterparty: text(140),
+  counterpartyIban: Iban.nullable(),
+  interestRatePct: z.number().min(0).max(30).nullable(),
+  split: LoanSplit.nullable(),
+  intervalMonths: z.literal([1, 3, 6, 12]),
+  terms: z.array(Term).min(1).max(240),
+  dueDay: z.int().refine((day) => day >= 1 && day <= 28, broken('dueDay')),
+  graceDays: z.int().min(0).max(60),
+  startDate: Day,
+  endDate: Day.nullable(),
+}).partial()
+export type ContractChange = z.infer<typeof ContractChange>
+
+const loanPartsAddUp = ({ installmentCents, interestCents = null, principalCents = null }: Partial<Amounts>): boolean =>
+  (interestCents === null && principalCents === null) || (interestCents ?? 0) + (principalCents ?? 0) === installmentCents
+
+/** A whole contract. A change is laid over the stored contract, and the result must pass as this. */
+export const ContractInput = ContractChange.required({ type: true, counterparty: true, dueDay: true, startDate: true })
+  .superRefine((contract, context) => {
+    const refuse = (rule: InputRule, ...path: PropertyKey[]): void => context.addIssue({ code: 'custom', path, ...broken(rule) })
+    const { type, terms, startDate, endDate } = contract
+    const [total] = AMOUNT_FIELDS[type]
+    for (const [index, amounts] of (terms ?? [contract]).entries()) {
+      const at = terms ? ['terms', index] : []
+      if ((amounts[total] ?? null) === null) {
+        refuse('required', ...at, total)
+      } else if (type === 'loan' && !loanPartsAddUp(amounts)) {
+        refuse('loanParts', ...at, 'principalCents')
+      }
+    }
+    if (terms?.some((term, index) => term.from <= (terms[index - 1]?.from ?? ''))) {
+      refuse('termOrder', 'terms')
+    }
+    if (endDate && endDate < startDate) {
+      refuse('endBeforeStart', 'endDate')
+    }
+    const { interestCents = null } = terms?.at(-1) ?? contract
+    if (type === 'loan' && contract.split === 'annuity' && (!contract.interestRatePct || interestCents === null)) {
+      refuse('annuityNeedsRate', 'interestRatePct')
+    }
+  })
+export type ContractInput = z.infer<typeof ContractInput>
+
+export const Contract = Amounts.extend({
+  id: Id,
+  userId: Id,
+  type: ContractType,
+  status: z.enum(['suggested', 'active', 'dismissed', 'ended']),
+  propertyId: Id.nullable(),
+  unit: z.string().nullable(),
+  counterparty: z.string(),
+  counterpartyIban: z.string().nullable(),
+  /** The whole amount of one period, for every type. */
+  amountCents: Amount,
+  interestRatePct: z.number().nullable(),
+  /** Null for a loan that is not split yet, and for the other types. */
+  split: LoanSplit.nullable(),
+  intervalMonths: z.int(),
+  terms: z.array(Term),
+  dueDay: z.int(),
+  graceDays: z.int(),
+  startDate: Day,
+  endDate: Day.nullable(),
+})
+export type Contract = z.infer<typeof Contract>
+
+export const ContractQuery = PageQuery.extend({ propertyId: Id.optional() })
