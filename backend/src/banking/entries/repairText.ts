@@ -1,0 +1,33 @@
+import { type References, splitTags } from './sepaTags'
+import { tidy } from './words'
+import { closeSeams, joinLines } from './wrappedLines'
+
+export interface RepairedText {
+  remittance: string
+  references: References
+  /** The kind of booking, where the bank appended it to the text. */
+  kind?: string
+}
+
+/** Ten times what the longest format holds. */
+export const MAX_TEXT_LENGTH = 4000
+
+const LINE_BREAK = /\r\n|[\r\n]|<br ?\/?>/i
+const COMMERZBANK_LABEL = 'End-to-End-Ref.:'
+const COMMERZBANK_KIND = /\s(SEPA-(?:BASIS|FIRMEN)LASTSCHRIFT(?: \p{Ll}+)?|Dauerauftrag)\s*$/u
+const COMDIRECT_REFERENCE = /(?:^| )Ref\. [A-Z\d]{12,}\/\d+\s*$/
+
+/** Commerzbank puts the counterparty on the first line, cut at 35 characters. */
+const isNameLine = (line: string, name: string | null): boolean => line.trim() === name?.slice(0, 35).trim()
+
+/** Gives back the text that the payer wrote, and apart from it what the banks added on the way. */
+export const repairText = (written: string[], counterparty: string | null): RepairedText => {
+  const whole = written.join('\n').slice(0, MAX_TEXT_LENGTH)
+  const labelled = whole.includes(COMMERZBANK_LABEL)
+  const kind = labelled ? COMMERZBANK_KIND.exec(whole) : null
+  const lines = whole.slice(0, kind?.index).split(LINE_BREAK)
+  const nameLine = lines.length > 1 && isNameLine(lines[0] ?? '', counterparty) ? lines.shift() : undefined
+  const { text, references } = splitTags(nameLine && !labelled ? `${nameLine} ${joinLines(lines)}` : joinLines(lines))
+  const reference = COMDIRECT_REFERENCE.exec(text)
+  return { remittance: reference ? closeSeams(text.slice(0, reference.index)) : tidy(text), references, kind: kind?.[1] }
+}
