@@ -32,6 +32,8 @@ export const RentPeriod = z.object({
   status: RentStatus,
   /** What bank data shows to be missing after the deadline. */
   arrearsCents: Cents,
+  /** Set where the rent may have come before the bank data begins: the first day that it covers. */
+  dataFrom: Day.nullable(),
   /** Set where the deadline has passed but the bank data ends before it: the last day that it covers. */
   dataUntil: Day.nullable(),
   transactionIds: z.array(Id),

@@ -1,0 +1,174 @@
+import type { RentPayment, RentPeriod, RentStatus } from '@mietfluss/types'
+import type { SavedContract } from '../books'
+import { addMonths, monthOf, monthRange } from '../calendar'
+import { sumOf } from '../money'
+import { type CoverageIn, type DataLimits, dataLimits } from './bankData'
+import type { Payment } from './payments'
+import { runsIn, unpaidPeriod } from './period'
+
+/** One month of the ledger. */
+export interface Due extends DataLimits {
+  period: RentPeriod
+  manual: boolean
+  /** What the payments leave of the month's rent. */
+  lackingCents: number
+  paidBy: Map<Payment, number>
+}
+
+const statusOf = ({ period, manual, lackingCents, dataFrom }: Due, missing: boolean): RentStatus => {
+  if (manual || lackingCents <= 0) {
+    return 'paid'
+  }
+  if (lackingCents < period.expectedCents && !dataFrom) {
+    return 'partial'
+  }
+  return missing ? 'overdue' : 'expected'
+}
+
+const judge = (due: Due, today: string): RentPeriod => {
+  const { period, manual } = due
+  const paidCents = manual ? period.expectedCents : Math.max(0, period.expectedCents - due.lackingCents)
+  const unpaid = paidCents < period.expectedCents
+  const late = unpaid && today > period.deadline
+  const missing = late && !due.dataFrom && !due.dataUntil
+  const payments = [...due.paidBy].flatMap(([{ booking, linkedMonth }, amountCents]): RentPayment[] => {
+    const { id: transactionId, bookingDate, counterparty, remittance } = booking
+    const linked = linkedMonth === period.month
+    return amountCents !== 0 || linked ? [{ transactionId, bookingDate, counterparty, remittance, amountCents, linked }] : []
+  }).sort((a, b) => a.bookingDate.localeCompare(b.bookingDate))
+  return {
+    ...period,
+    paidCents,
+    status: statusOf(due, missing),
+    arrearsCents: missing ? period.expectedCents - paidCents : 0,
+    dataFrom: unpaid ? due.dataFrom : null,
+    dataUntil: late ? due.dataUntil : null,
+    transactionIds: payments.map(({ transactionId }) => transactionId),
+    payments,
+    manual,
+  }
+}
+
+/** One lease's months and credit. Money moves only through its methods, so that no cent counts twice or vanishes. */
+export class LeaseLedger {
+  /** The months from the first that can be judged to the one after today's, oldest first. */
+  readonly dues: Due[]
+  private readonly byMonth = new Map<string, Due>()
+  /** Money that no month has taken, oldest first. */
+  private readonly surplus: { payment: Payment, cents: number }[] = []
+  /** What returns took beyond the rent, such as the bank's fee. A later surplus repays it. */
+  private chargedCents = 0
+
+  constructor(
+    readonly lease: SavedContract,
+    private readonly coverageIn: CoverageIn,
+    private readonly markedMonths: Set<string>,
+    private readonly today: string,
+  ) {
+    const entered = monthOf(lease.enteredOn < today ? lease.enteredOn : today)
+    const start = monthOf(lease.startDate)
+    const dataStart = coverageIn(start).flat().reduce((first, { from }) => (from < first ? monthOf(from) : first), entered)
+    const dues = monthRange(dataStart > start ? dataStart : start, addMonths(monthOf(today), 1))
+      .filter((month) => runsIn(lease, month))
+      .map((month) => this.due(month))
+    const first = dues.findIndex(({ dataFrom, period }) => !dataFrom || period.month >= entered)
+    this.dues = first < 0 ? [] : dues.slice(first)
+    markedMonths.forEach((month) => this.due(month))
+  }
+
+  /** Any month. One outside the lease lacks nothing, and so takes nothing. */
+  due(month: string): Due {
+    let due = this.byMonth.get(month)
+    if (!due) {
+      const period = unpaidPeriod(this.lease, month)
+      const limits = dataLimits(this.coverageIn(month), month, period.deadline)
+      due = { period, manual: this.markedMonths.has(month), lackingCents: period.expectedCents, paidBy: new Map(), ...limits }
+      this.byMonth.set(month, due)
+    }
+    return due
+  }
+
+  /** Whether the bank data shows on a day that a month which has begun is not fully paid. */
+  isOpen({ period, manual, lackingCents, dataFrom, dataUntil }: Due, day: string): boolean {
+    return lackingCents > 0 && !manual && !dataFrom && (!dataUntil || dataUntil >= day) && period.month <= monthOf(day)
+  }
+
+  openOn(day: string): Due[] {
+    return this.dues.filter((due) => this.isOpen(due, day))
+  }
+
+  /** Pays the months in turn, and answers what is left. */
+  pay(payment: Payment, cents: number, dues: Due[]): number {
+    return dues.reduce((left, due) => left - this.post(due, payment, Math.min(left, due.lackingCents)), cents)
+  }
+
+  /** Takes up to `cents` of what a month was paid, and answers what it took. */
+  reopen(refund: Payment, cents: number, due: Due): number {
+    return -this.post(due, refund, -Math.min(cents, Math.max(0, due.period.expectedCents - due.lackingCents)))
+  }
+
+  post(due: Due, payment: Payment, cents: number): number {
+    if (cents !== 0 || payment.linkedMonth === due.period.month) {
+      due.paidBy.set(payment, (due.paidBy.get(payment) ?? 0) + cents)
+      due.lackingCents -= cents
+    }
+    return cents
+  }
+
+  carryForward(payment: Payment, cents: number): void {
+    const repaid = Math.min(cents, this.chargedCents)
+    this.chargedCents -= repaid
+    if (cents > repaid) {
+      this.surplus.push({ payment, cents: cents - repaid })
+    }
+  }
+
+  charge(cents: number): void {
+    this.chargedCents += cents
+  }
+
+  get hasSurplus(): boolean {
+    return this.surplus.length > 0
+  }
+
+  get creditCents(): number {
+    return sumOf(this.surplus, ({ cents }) => cents) - this.chargedCents
+  }
+
+  /** Pays months from the oldest surplus. */
+  spendSurplus(dues: Due[]): void {
+    for (let oldest = this.surplus[0]; oldest; oldest = this.surplus[0]) {
+      oldest.cents = this.pay(oldest.payment, oldest.cents, dues)
+      if (oldest.cents > 0) {
+        return
+      }
+      this.surplus.shift()
+    }
+  }
+
+  /** Takes up to `cents` from the newest surplus, and answers what it took. */
+  takeSurplus(cents: number): number {
+    let taken = 0
+    for (let newest = this.surplus.at(-1); newest && taken < cents; newest = this.surplus.at(-1)) {
+      const part = Math.min(newest.cents, cents - taken)
+      taken += part
+      newest.cents -= part
+      if (newest.cents === 0) {
+        this.surplus.pop()
+      }
+    }
+    return taken
+  }
+
+  /** Every month that is listed, marked or paid, oldest first. */
+  allDues(): Due[] {
+    const listed = new Set(this.dues)
+    return [...this.byMonth.values()]
+      .filter((due) => listed.has(due) || ((due.manual || due.paidBy.size > 0) && runsIn(this.lease, due.period.month)))
+      .sort((a, b) => (a.period.month < b.period.month ? -1 : 1))
+  }
+
+  periods(): RentPeriod[] {
+    return this.allDues().map((due) => judge(due, this.today))
+  }
+}

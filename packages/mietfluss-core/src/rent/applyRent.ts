@@ -1,0 +1,38 @@
+import type { Part, RentPeriod } from '@mietfluss/types'
+import type { Books } from '../books'
+import { monthOf } from '../calendar'
+import type { Filing, Rent } from '../derived'
+import { sumOf } from '../money'
+import { leaseParts } from './leaseParts'
+
+const joinParts = (parts: Part[]): Part[] =>
+  (['rent', 'utilities'] as const)
+    .map((category) => ({ category, amountCents: sumOf(parts, (part) => (part.category === category ? part.amountCents : 0)) }))
+    .filter(({ amountCents }) => amountCents !== 0)
+
+/** Notes on each lease payment the months that it pays, and divides it by their terms. What the owner chose or divided stays. */
+export const applyRent = (books: Books, filings: Filing[], rent: Rent): Filing[] => {
+  const terms = new Map(books.contracts.map((contract) => [contract.id, contract.terms]))
+  const paidMonths = new Map<string, (Pick<RentPeriod, 'contractId' | 'month'> & { amountCents: number })[]>()
+  for (const { contractId, month, payments } of rent.periods) {
+    for (const { transactionId, amountCents } of payments.filter((payment) => payment.amountCents !== 0)) {
+      paidMonths.set(transactionId, [...paidMonths.get(transactionId) ?? [], { contractId, month, amountCents }])
+    }
+  }
+
+  return filings.map((filing, index) => {
+    const booking = books.bookings[index]
+    const paid = booking && paidMonths.get(booking.id)
+    if (!paid) {
+      return filing
+    }
+    const rentMonths = paid.map(({ month, amountCents }) => ({ month, amountCents }))
+    if (filing.reason.split !== 'lease_ratio') {
+      return { ...filing, rentMonths }
+    }
+    const carriedCents = booking.amountCents - sumOf(paid, ({ amountCents }) => amountCents)
+    const carried = paid.slice(-1).map(({ contractId }) => ({ contractId, month: monthOf(booking.bookingDate), amountCents: carriedCents }))
+    const parts = [...paid, ...carried].flatMap(({ contractId, month, amountCents }) => leaseParts(terms.get(contractId) ?? [], month, amountCents))
+    return { ...filing, rentMonths, parts: joinParts(parts) }
+  })
+}

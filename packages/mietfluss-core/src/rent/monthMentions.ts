@@ -1,0 +1,80 @@
+import { monthFromNumber, monthNumber } from '../calendar'
+
+/** A month as a booking's text spells it. */
+export interface Mention {
+  spelling: string
+  /** 0 is January. */
+  index: number
+  year: number | null
+  /** It closes a span, as in "Januar bis März". */
+  endsSpan: boolean
+}
+
+const MONTH_NAMES = [
+  'jan(?:uary?)?|j(?:ä|ae|a)nner|jän', 'feb(?:ruary?|er|r)?', 'm(?:ä|ae|a)rz?|mrz|march', 'apr(?:il)?', 'ma[iy]', 'jun[ie]?', 'jul[iy]?',
+  'aug(?:ust)?', 'sep(?:tember|t)?', 'o[kc]t(?:ober)?', 'nov(?:ember)?', 'de[zc](?:ember)?',
+]
+const WHOLE_NAMES = MONTH_NAMES.map((name) => new RegExp(`^(?:${name})$`))
+const NUMBER = '0?[1-9]|1[0-2]'
+const NUMBER_START = String.raw`(?<!\d[.,/-]?)`
+const NUMBER_END = String.raw`(?![.,/-]?\d)`
+const MENTION = new RegExp([
+  String.raw`(?:(?<!\p{L})|(?<=miete))(?<name>${MONTH_NAMES.join('|')})(?:miete)?(?!\p{L})(?:[ ./-]{0,2}(?<yearOfName>20\d\d)${NUMBER_END})?`,
+  String.raw`${NUMBER_START}0?1\.(?<spanned>${NUMBER})\.(?:20)?(?:\d\d)? ?(?:-|bis) ?(?:28|29|30|31)\.`,
+  String.raw`${NUMBER_START}(?<leadingYear>20\d\d)[/-](?<afterYear>0[1-9]|1[0-2])${NUMBER_END}`,
+  String.raw`${NUMBER_START}(?:(?<first>0[1-9]|1[0-2]) ?(?<joint>[+&-]|und|bis) ?)?(?<number>${NUMBER})[./-](?<year>(?:20)?\d\d)(?![.,/]?\d| ?(?:€|eur))`,
+  String.raw`(?<=miete )(?<bare>0[1-9]|1[0-2])(?= |$)`,
+].join('|'), 'gu')
+
+/** "ab März" dates a change, and "3. März" a day: neither says which month is paid. */
+const DATING = /(?:\b(?:ab|seit|vom|since|des)|\b(?:am|vom|des) \d{1,2}\.) ?$/
+const SPAN_JOINT = /^\.? ?(?:-|–|bis|to) ?$/
+const MAX_MONTHS_AHEAD = 2
+const MAX_SPAN_MONTHS = 12
+
+const fullYear = (digits: string | undefined): number | null => (digits ? Number(digits.padStart(4, '20')) : null)
+
+/** The months in a text, in German or English, by name or number. */
+export const mentionsIn = (remittance: string): Mention[] => {
+  const text = remittance.toLowerCase()
+  const mentions: Mention[] = []
+  let previousEnd = 0
+  for (const { 0: spelling, index: start, groups = {} } of text.matchAll(MENTION)) {
+    const before = text.slice(previousEnd, start)
+    previousEnd = start + spelling.length
+    const { name, first, joint, spanned } = groups
+    if (!spanned && DATING.test(before)) {
+      continue
+    }
+    if (first) {
+      mentions.push({ spelling: `${first} ${spelling}`, index: Number(first) - 1, year: null, endsSpan: false })
+    }
+    mentions.push({
+      spelling,
+      index: name ? WHOLE_NAMES.findIndex((whole) => whole.test(name)) : Number(spanned ?? groups.afterYear ?? groups.number ?? groups.bare) - 1,
+      year: fullYear(groups.yearOfName ?? groups.leadingYear ?? groups.year),
+      endsSpan: SPAN_JOINT.test(joint ?? before),
+    })
+  }
+  return mentions
+}
+
+/** The latest month with this place in the year that is not after `latest`. */
+const latestWithIndex = (index: number, latest: number): number => latest - ((latest - index) % 12)
+
+/** Places mentions in the calendar. Without a year, the first lies near or before the booking, and each other near the one before it. */
+export const monthsMeant = (mentions: Mention[], bookingDate: string): string[] => {
+  const months: number[] = []
+  for (const { index, year, endsSpan } of mentions) {
+    const previous = months.at(-1)
+    const latest = previous === undefined ? monthNumber(bookingDate) + MAX_MONTHS_AHEAD : previous + (endsSpan ? MAX_SPAN_MONTHS - 1 : MAX_MONTHS_AHEAD)
+    const month = year === null ? latestWithIndex(index, Math.max(latest, monthNumber(bookingDate) + 1)) : year * 12 + index
+    if (endsSpan && previous !== undefined && month - previous < MAX_SPAN_MONTHS) {
+      for (let between = previous + 1; between < month; between += 1) {
+        months.push(between)
+      }
+    }
+    months.push(month)
+  }
+  return [...new Set(months)].map(monthFromNumber)
+}

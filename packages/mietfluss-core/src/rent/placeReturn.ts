@@ -1,0 +1,49 @@
+import { monthOf } from '../calendar'
+import type { Due, LeaseLedger } from './LeaseLedger'
+import type { Payment } from './payments'
+import { namedDues } from './placePayment'
+
+/** Banks add their fee to a returned debit. */
+const MAX_RETURN_FEE_CENTS = 1500
+
+/** The latest payment of about the returned amount, preferring one for a month that the return names. */
+const reversedPayment = (refund: Payment, earlier: Payment[], named: Due[]): Payment | undefined => {
+  const alike = earlier.filter(({ cents }) => cents <= -refund.cents && -refund.cents - cents <= MAX_RETURN_FEE_CENTS)
+  return alike.findLast((payment) => named.some(({ paidBy }) => paidBy.has(payment)) || payment.namedMonths.some((month) => refund.namedMonths.includes(month)))
+    ?? alike.findLast(({ payer }) => payer === refund.payer)
+    ?? alike.at(-1)
+}
+
+/**
+ * A returned debit or a refund takes back a surplus first, and then reopens its month. Answers the one of the
+ * `earlier` payments that it reverses.
+ */
+export const placeReturn = (ledger: LeaseLedger, refund: Payment, earlier: Payment[]): Payment | undefined => {
+  let left = -refund.cents
+  if (refund.linkedMonth) {
+    left -= ledger.reopen(refund, left, ledger.due(refund.linkedMonth))
+  }
+  left -= ledger.takeSurplus(left)
+
+  const named = namedDues(ledger, refund)
+  const newestFirst = ledger.allDues().reverse()
+  const reversed = reversedPayment(refund, earlier, named)
+  const feeCents = reversed ? Math.min(left, -refund.cents - reversed.cents) : 0
+  left -= feeCents
+  if (reversed) {
+    for (const due of newestFirst) {
+      left -= ledger.reopen(refund, Math.min(left, due.paidBy.get(reversed) ?? 0), due)
+    }
+  }
+
+  const own = named[0] ?? ledger.due(monthOf(refund.booking.bookingDate))
+  if (own.dataFrom && own.period.expectedCents > 0) {
+    // The payment came before the data begins.
+    left += ledger.post(own, refund, -left)
+  }
+  for (const due of [...named, ...newestFirst]) {
+    left -= ledger.reopen(refund, left, due)
+  }
+  ledger.charge(left + feeCents)
+  return reversed
+}
