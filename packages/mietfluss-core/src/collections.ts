@@ -1,0 +1,116 @@
+export type Some<Item> = [Item, ...Item[]]
+
+export const isSome = <Item>(items: Item[]): items is Some<Item> => items.length > 0
+export const lastOf = <Item>(items: Some<Item>): Item => items.at(-1) ?? items[0]
+export const distinct = <Item>(items: (Item | null | undefined)[]): Item[] =>
+  [...new Set(items)].filter((item) => item !== null && item !== undefined)
+
+export const addTo = <Key, Item>(groups: Map<Key, Some<Item>>, key: Key, item: Item): void => {
+  const group = groups.get(key)
+  if (group) {
+    group.push(item)
+  } else {
+    groups.set(key, [item])
+  }
+}
+
+/** Keeps the order of the items, and leaves out those without a key. */
+export const groupBy = <Key, Item>(items: Item[], keyOf: (item: Item) => Key | null | undefined): Map<Key, Some<Item>> => {
+  const groups = new Map<Key, Some<Item>>()
+  for (const item of items) {
+    const key = keyOf(item)
+    if (key !== null && key !== undefined) {
+      addTo(groups, key, item)
+    }
+  }
+  return groups
+}
+
+/** Lists each item under each of its keys. */
+export const indexBy = <Key, Item>(items: Item[], keysOf: (item: Item) => (Key | null | undefined)[]): Map<Key, Some<Item>> => {
+  const index = new Map<Key, Some<Item>>()
+  for (const item of items) {
+    for (const key of keysOf(item)) {
+      if (key !== null && key !== undefined && index.get(key)?.at(-1) !== item) {
+        addTo(index, key, item)
+      }
+    }
+  }
+  return index
+}
+
+export const countOf = <Item>(items: Item[], holds: (item: Item) => boolean): number =>
+  items.reduce((count, item) => count + Number(holds(item)), 0)
+
+/** True of more than half. */
+export const mostly = <Item>(items: Item[], holds: (item: Item) => boolean): boolean => countOf(items, holds) * 2 > items.length
+
+/** The value that most items have; of equally common ones, the one seen last. */
+export const commonest = <Value, Item>(items: Item[], valueOf: (item: Item) => Value | null | undefined): Value | null => {
+  const counts = new Map<Value, number>()
+  let best: Value | null = null
+  let bestCount = 0
+  for (const item of items) {
+    const value = valueOf(item)
+    if (value !== null && value !== undefined) {
+      const count = (counts.get(value) ?? 0) + 1
+      counts.set(value, count)
+      if (count >= bestCount) {
+        best = value
+        bestCount = count
+      }
+    }
+  }
+  return best
+}
+
+/** The value, if all that have one agree on it. */
+export const sole = <Value>(values: (Value | null | undefined)[]): Value | null => {
+  const [first = null, second] = distinct(values)
+  return second === undefined ? first : null
+}
+
+/** The items with the highest score, provided that it is above zero. */
+export const bestOf = <Item>(items: Item[], scoreOf: (item: Item) => number): Item[] => {
+  const scores = items.map(scoreOf)
+  const best = scores.reduce((a, b) => Math.max(a, b), 0)
+  return best > 0 ? items.filter((_, index) => scores[index] === best) : []
+}
+
+export const memoised = <Key, Value>(compute: (key: Key) => Value): ((key: Key) => Value) => {
+  const known = new Map<Key, Value>()
+  return (key) => {
+    let value = known.get(key)
+    if (value === undefined) {
+      value = compute(key)
+      known.set(key, value)
+    }
+    return value
+  }
+}
+
+export interface Unions<Item> {
+  join: (a: Item, b: Item) => void
+  /** The same item for all that have been joined, directly or through others. */
+  leaderOf: (item: Item) => Item
+}
+
+export const unions = <Item>(): Unions<Item> => {
+  const parents = new Map<Item, Item>()
+  const leaderOf = (item: Item): Item => {
+    let leader = item
+    for (let parent = parents.get(leader); parent !== undefined; parent = parents.get(leader)) {
+      const above = parents.get(parent) ?? parent
+      parents.set(leader, above)
+      leader = above
+    }
+    return leader
+  }
+  const join = (a: Item, b: Item): void => {
+    const [leader, follower] = [leaderOf(a), leaderOf(b)]
+    if (leader !== follower) {
+      parents.set(follower, leader)
+    }
+  }
+  return { join, leaderOf }
+}
