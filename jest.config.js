@@ -11,6 +11,9 @@ export default {
   testTimeout: 60_000,
   projects: [
     onNode('packages', ['packages']),
-    onNode('server', ['backend', 'dev']),
+    onNode('server', ['backend', 'dev'], {
+      globalSetup: '<rootDir>/backend/__tests__/support/startDatabase.js',
+      globalTeardown: '<rootDir>/backend/__tests__/support/stopDatabase.js',
+    }),
   ],
 }

@@ -2,14 +2,18 @@ import { z } from 'zod'
 import { Cents, Id, Month } from './common'
 import { Category } from './transaction'
 
-/** All figures are signed, and `byCategory` adds up to `netCents`. */
+/** All figures are signed. Income is the money that came in, expenses the money that left, and `byCategory` adds up to `netCents`. */
 export const Totals = z.object({
   incomeCents: Cents,
   expensesCents: Cents,
   netCents: Cents,
   byCategory: z.record(Category, Cents),
+  /** What came in, by category; the rest of `byCategory` is expenses. */
+  incomeByCategory: z.record(Category, Cents),
   /** The part of `byCategory.interest` that is whole instalments, shown as "loan, not yet split". */
   unsplitLoanCents: Cents,
+  /** Likewise of `incomeByCategory.interest`: such instalments that came back. */
+  unsplitLoanIncomeCents: Cents,
   count: z.int(),
 })
 export type Totals = z.infer<typeof Totals>

@@ -6,6 +6,7 @@ export const DEFAULT_GRACE_DAYS = 5
 
 export const ContractType = z.enum(['lease', 'loan', 'maintenance_fee'])
 export type ContractType = z.infer<typeof ContractType>
+export const ContractStatus = z.enum(['suggested', 'active', 'dismissed', 'ended'])
 export const LoanSplit = z.enum(['printed', 'stored', 'annuity'])
 export type LoanSplit = z.infer<typeof LoanSplit>
 
@@ -31,6 +32,8 @@ export type Term = z.infer<typeof Term>
 
 export const ContractChange = Amounts.extend({
   type: ContractType,
+  /** Without `endDate`, `ended` ends the contract today and `active` takes a past end back. */
+  status: ContractStatus,
   propertyId: Id.nullable(),
   unit: optionalText(60),
   counterparty: text(140),
@@ -49,29 +52,41 @@ export type ContractChange = z.infer<typeof ContractChange>
 const loanPartsAddUp = ({ installmentCents, interestCents = null, principalCents = null }: Partial<Amounts>): boolean =>
   (interestCents === null && principalCents === null) || (interestCents ?? 0) + (principalCents ?? 0) === installmentCents
 
-/** A whole contract. A change is laid over the stored contract, and the result must pass as this. */
+export interface BrokenRule {
+  rule: InputRule
+  path: (string | number)[]
+}
+
+/** The rules between a contract's fields. A change is laid over the stored contract, and the result must keep them. */
+export const brokenContractRules = (contract: Omit<ContractChange, 'intervalMonths'> & { type: ContractType, startDate: string }): BrokenRule[] => {
+  const found: BrokenRule[] = []
+  const { type, terms, startDate, endDate } = contract
+  const [total] = AMOUNT_FIELDS[type]
+  for (const [index, amounts] of (terms ?? [contract]).entries()) {
+    const at = terms ? ['terms', index] : []
+    if ((amounts[total] ?? null) === null) {
+      found.push({ rule: 'required', path: [...at, total] })
+    } else if (type === 'loan' && !loanPartsAddUp(amounts)) {
+      found.push({ rule: 'loanParts', path: [...at, 'principalCents'] })
+    }
+  }
+  if (terms?.some((term, index) => term.from <= (terms[index - 1]?.from ?? ''))) {
+    found.push({ rule: 'termOrder', path: ['terms'] })
+  }
+  if (endDate && endDate < startDate) {
+    found.push({ rule: 'endBeforeStart', path: ['endDate'] })
+  }
+  const { interestCents = null } = terms?.at(-1) ?? contract
+  if (type === 'loan' && contract.split === 'annuity' && (!contract.interestRatePct || interestCents === null)) {
+    found.push({ rule: 'annuityNeedsRate', path: ['interestRatePct'] })
+  }
+  return found
+}
+
 export const ContractInput = ContractChange.required({ type: true, counterparty: true, dueDay: true, startDate: true })
   .superRefine((contract, context) => {
-    const refuse = (rule: InputRule, ...path: PropertyKey[]): void => context.addIssue({ code: 'custom', path, ...broken(rule) })
-    const { type, terms, startDate, endDate } = contract
-    const [total] = AMOUNT_FIELDS[type]
-    for (const [index, amounts] of (terms ?? [contract]).entries()) {
-      const at = terms ? ['terms', index] : []
-      if ((amounts[total] ?? null) === null) {
-        refuse('required', ...at, total)
-      } else if (type === 'loan' && !loanPartsAddUp(amounts)) {
-        refuse('loanParts', ...at, 'principalCents')
-      }
-    }
-    if (terms?.some((term, index) => term.from <= (terms[index - 1]?.from ?? ''))) {
-      refuse('termOrder', 'terms')
-    }
-    if (endDate && endDate < startDate) {
-      refuse('endBeforeStart', 'endDate')
-    }
-    const { interestCents = null } = terms?.at(-1) ?? contract
-    if (type === 'loan' && contract.split === 'annuity' && (!contract.interestRatePct || interestCents === null)) {
-      refuse('annuityNeedsRate', 'interestRatePct')
+    for (const { rule, path } of brokenContractRules(contract)) {
+      context.addIssue({ code: 'custom', path, ...broken(rule) })
     }
   })
 export type ContractInput = z.infer<typeof ContractInput>
@@ -80,7 +95,7 @@ export const Contract = Amounts.extend({
   id: Id,
   userId: Id,
   type: ContractType,
-  status: z.enum(['suggested', 'active', 'dismissed', 'ended']),
+  status: ContractStatus,
   propertyId: Id.nullable(),
   unit: z.string().nullable(),
   counterparty: z.string(),

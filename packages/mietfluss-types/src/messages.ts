@@ -26,6 +26,9 @@ const en = {
   annuityNeedsRate: 'An annuity needs the interest rate and both parts.',
   termOrder: 'Each change of amount needs a later month than the one before.',
   unitTwice: 'Each unit needs a label of its own.',
+  unknownUnit: 'Choose one of the property’s units.',
+  sharesSum: 'The parts must add up to the amount.',
+  bankFact: 'This comes from your bank and cannot be changed.',
 }
 
 const de: typeof en = {
@@ -51,6 +54,9 @@ const de: typeof en = {
   annuityNeedsRate: 'Für eine Annuität braucht es Zinssatz, Zins- und Tilgungsanteil.',
   termOrder: 'Jede Betragsänderung braucht einen späteren Monat als die vorige.',
   unitTwice: 'Jede Einheit braucht eine eigene Bezeichnung.',
+  unknownUnit: 'Bitte eine Einheit dieser Immobilie wählen.',
+  sharesSum: 'Die Teile müssen zusammen den Betrag ergeben.',
+  bankFact: 'Das stammt von Ihrer Bank und lässt sich nicht ändern.',
 }
 
 export type InputRule = keyof typeof en

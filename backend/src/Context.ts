@@ -1,0 +1,20 @@
+import type { Agenda } from 'agenda'
+import type { Logger } from 'winston'
+import type { Settings } from './config/settings'
+import type { Background } from './utils/background'
+import type { Cipher } from './utils/cipher'
+import type { Clock } from './utils/clock'
+import type { Mailer } from './utils/mailer'
+import type { Workers } from './workers/pool'
+
+/** The parts of a running backend. */
+export interface Context {
+  settings: Settings
+  clock: Clock
+  logger: Logger
+  mailer: Mailer
+  cipher: Cipher
+  agenda: Agenda
+  workers: Workers
+  background: Background
+}

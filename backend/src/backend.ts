@@ -1,0 +1,55 @@
+import { MongoBackend } from '@agendajs/mongo-backend'
+import { Agenda } from 'agenda'
+import type { Express } from 'express'
+import mongoose from 'mongoose'
+import { createApp } from './app'
+import type { Settings } from './config/settings'
+import type { Context } from './Context'
+import { connectDatabase, createIndexes } from './database/connect'
+import { startJobs } from './jobs'
+import { createBackground } from './utils/background'
+import { createCipher } from './utils/cipher'
+import { type Clock, createClock } from './utils/clock'
+import { createLogger } from './utils/logger'
+import { createMailer } from './utils/mailer'
+import type { Workers } from './workers/pool'
+
+export interface BackendParts {
+  workers: Workers
+  clock?: Clock
+  /** Whether recurring jobs start by themselves. */
+  scheduled?: boolean
+}
+
+export interface Backend {
+  context: Context
+  app: Express
+  /** Lets running work end, then closes all that it opened. */
+  close: () => Promise<void>
+}
+
+/** Connects the database, starts the jobs and makes the app, which the caller then serves. */
+export const openBackend = async (settings: Settings, { workers, clock = createClock(), scheduled = true }: BackendParts): Promise<Backend> => {
+  const logger = createLogger(settings.logLevel)
+  const database = await connectDatabase(settings)
+  await createIndexes()
+  const context: Context = {
+    settings,
+    clock,
+    logger,
+    workers,
+    mailer: createMailer(settings),
+    cipher: createCipher(settings.encryptionKey),
+    agenda: new Agenda({ backend: new MongoBackend({ mongo: database, collection: 'Job' }), processEvery: '2 seconds', removeOnComplete: true }),
+    background: createBackground(logger),
+  }
+  await startJobs(context, scheduled)
+
+  const close = async (): Promise<void> => {
+    await context.agenda.drain()
+    await context.background.idle()
+    await workers.close()
+    await mongoose.disconnect()
+  }
+  return { context, app: createApp(context), close }
+}

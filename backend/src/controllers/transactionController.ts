@@ -1,0 +1,74 @@
+import type { Rule, Transaction, TransactionDetail } from '@mietfluss/types'
+import type { Owner } from '../database/Owner'
+import type { AccountRow } from '../models/Account'
+import type { RuleRow } from '../models/choices'
+import type { TransactionRow } from '../models/Transaction'
+import { listAccounts } from '../services/accounts'
+import { changeTransaction, deleteEntry, enterTransaction } from '../services/transactions/changeTransactions'
+import { countSimilar, listTransactions } from '../services/transactions/readTransactions'
+import * as rules from '../services/transactions/rules'
+import { pageFrom } from '../utils/paging'
+import { type Controller, done } from './Controller'
+
+const present = (row: TransactionRow, accounts: AccountRow[]): Transaction => {
+  const { _id, userId, accountId, providerTxId, bookingDate, amountCents, counterparty, counterpartyIban, remittance, choice } = row
+  const { category, categorySource, propertyId, contractId, parts, splitKnown, repair, toReview, reason } = row.filing
+  const { currency = 'EUR', sample = false } = accounts.find((account) => account._id === accountId) ?? {}
+  return {
+    id: _id,
+    userId,
+    accountId,
+    providerTxId,
+    bookingDate,
+    amountCents,
+    currency,
+    counterparty,
+    counterpartyIban,
+    remittance,
+    category,
+    categorySource,
+    propertyId,
+    contractId,
+    parts: choice?.shares ? parts : parts.map((part) => ({ category: part.category, amountCents: part.amountCents })),
+    splitKnown,
+    repair,
+    toReview,
+    reason,
+    sample,
+  }
+}
+
+const detailOf = async (owner: Owner, id: string): Promise<TransactionDetail> => {
+  const [row, accounts] = await Promise.all([owner.transactions.get({ _id: id }), listAccounts(owner)])
+  const chosen = Boolean(row.accountId && row.choice)
+  return { ...present(row, accounts), chosen, ruleId: row.filing.ruleId, similarCount: await countSimilar(owner, row) }
+}
+
+export const list: Controller<'listTransactions'> = async ({ owner, query }) => {
+  const [{ items, nextCursor }, accounts] = await Promise.all([listTransactions(owner, query), listAccounts(owner)])
+  return { items: items.map((row) => present(row, accounts)), nextCursor }
+}
+
+export const get: Controller<'getTransaction'> = ({ owner, params }) => detailOf(owner, params.id)
+
+export const create: Controller<'createTransaction'> = async ({ owner, body }) => detailOf(owner, await enterTransaction(owner, body))
+
+export const change: Controller<'changeTransaction'> = async ({ owner, params, body }) => {
+  await changeTransaction(owner, params.id, body)
+  return detailOf(owner, params.id)
+}
+
+export const remove: Controller<'deleteTransaction'> = ({ owner, params }) => deleteEntry(owner, params.id).then(done)
+
+const presentRule = async (owner: Owner, rule: RuleRow): Promise<Rule> => {
+  const { _id, counterparty, reference, incoming, choice, createdAt } = rule
+  const transactionCount = await rules.countReached(owner, rule)
+  return { id: _id, counterparty, reference, incoming, ...choice, transactionCount, createdAt: createdAt.toISOString() }
+}
+
+export const listRules: Controller<'listRules'> = async ({ owner, query }) => {
+  const { items, nextCursor } = pageFrom(await rules.listRules(owner), query)
+  return { items: await Promise.all(items.map((rule) => presentRule(owner, rule))), nextCursor }
+}
+
+export const removeRule: Controller<'deleteRule'> = ({ owner, params }) => rules.deleteRule(owner, params.id).then(done)

@@ -1,0 +1,58 @@
+import type { ClientSession, Model, mongo, QueryFilter, QueryOptions, UpdateQuery } from 'mongoose'
+import { newId, type Owned } from '../models/owned'
+import { notFound } from '../utils/ApiError'
+
+type Reading<Row> = Pick<QueryOptions<Row>, 'sort' | 'limit' | 'projection'>
+export type NewRow<Row> = Omit<Row, keyof Owned> & { _id?: string }
+
+/** One owner's rows of a collection. No call can reach another owner's. */
+export interface Scoped<Row extends Owned> {
+  find: (filter?: QueryFilter<Row>, options?: Reading<Row>) => Promise<Row[]>
+  stream: (filter?: QueryFilter<Row>, options?: Reading<Row>) => AsyncIterable<Row>
+  findOne: (filter?: QueryFilter<Row>, options?: Reading<Row>) => Promise<Row | null>
+  /** Like `findOne`, but a missing row is a 404. */
+  get: (filter: QueryFilter<Row>) => Promise<Row>
+  count: (filter?: QueryFilter<Row>) => Promise<number>
+  insert: (row: NewRow<Row>) => Promise<Row>
+  /** Answers the row as it is afterwards, unless told otherwise. */
+  updateOne: (filter: QueryFilter<Row>, update: UpdateQuery<Row>, options?: Pick<QueryOptions<Row>, 'upsert' | 'returnDocument'>) => Promise<Row | null>
+  updateMany: (filter: QueryFilter<Row>, update: UpdateQuery<Row>) => Promise<number>
+  remove: (filter?: QueryFilter<Row>) => Promise<number>
+  /** Writes many whole rows, skipping Mongoose's casting, and in batches, so that other requests get their turn. */
+  writeAll: (rows: { added?: NewRow<Row>[], replaced?: Omit<Row, 'userId'>[], removedIds?: string[] }) => Promise<void>
+}
+
+const BATCH_SIZE = 2000
+
+export const scoped = <Row extends Owned>(model: Model<Row>, userId: string, session?: ClientSession): Scoped<Row> => {
+  const own = (filter: QueryFilter<Row> = {}): QueryFilter<Row> => ({ ...filter, userId })
+  const query = (filter?: QueryFilter<Row>, options?: Reading<Row>) =>
+    model.find(own(filter), null, { ...options, session, batchSize: BATCH_SIZE }).lean<Row[]>()
+  const findOne: Scoped<Row>['findOne'] = (filter, options) => model.findOne(own(filter), null, { ...options, session }).lean<Row>().exec()
+  const inBatches = async <Item>(items: Item[], operationsOf: (batch: Item[]) => mongo.AnyBulkWriteOperation<Owned>[]): Promise<void> => {
+    const collection = model.db.collection<Owned>(model.collection.name)
+    for (let start = 0; start < items.length; start += BATCH_SIZE) {
+      await collection.bulkWrite(operationsOf(items.slice(start, start + BATCH_SIZE)), { session, ignoreUndefined: true })
+    }
+  }
+
+  return {
+    find: (filter, options) => query(filter, options).exec(),
+    stream: (filter, options) => query(filter, options).cursor() as AsyncIterable<Row>,
+    findOne,
+    get: async (filter) => await findOne(filter) ?? Promise.reject(notFound()),
+    count: (filter) => model.countDocuments(own(filter), { session }).exec(),
+    insert: async (row) => (await new model({ _id: newId(), ...row, userId }).save({ session })).toObject<Row>(),
+    updateOne: (filter, update, options) => {
+      const withId = options?.upsert && !('_id' in filter) ? { ...update, $setOnInsert: { _id: newId(), ...update.$setOnInsert } } : update
+      return model.findOneAndUpdate(own(filter), withId, { returnDocument: 'after', ...options, session }).lean<Row>().exec()
+    },
+    updateMany: async (filter, update) => (await model.updateMany(own(filter), update, { session })).matchedCount,
+    remove: async (filter) => (await model.deleteMany(own(filter), { session })).deletedCount,
+    writeAll: async ({ added = [], replaced = [], removedIds = [] }) => {
+      await inBatches(removedIds, (ids) => [{ deleteMany: { filter: { userId, _id: { $in: ids } } } }])
+      await inBatches(replaced, (rows) => rows.map((row) => ({ replaceOne: { filter: { userId, _id: row._id }, replacement: { ...row, userId } } })))
+      await inBatches(added, (rows) => rows.map((row) => ({ insertOne: { document: { ...row, _id: row._id ?? newId(), userId } } })))
+    },
+  }
+}

@@ -1,0 +1,11 @@
+import type { Agenda, Job as AgendaJob } from 'agenda'
+import type { Context } from '../Context'
+
+/** Agenda delivers at least once, so `run` must be safe to repeat. */
+export interface Job<Data = never> {
+  name: string
+  /** A cron line in Berlin time, for a job that starts by itself. */
+  schedule?: string
+  options?: Parameters<Agenda['define']>[2]
+  run: (context: Context, data: Data, job: AgendaJob) => Promise<void>
+}

@@ -1,0 +1,44 @@
+import type { BookingChoice, BookingFacts, Filing } from '@mietfluss/core'
+import { nullable, type Owned, ownedModel, PlainData, required } from './owned'
+
+/** A bank's facts and, apart from them, the owner's choice. */
+export interface StoredBooking extends BookingFacts {
+  _id: string
+  /** Null for an entry by hand. */
+  accountId: string | null
+  providerTxId: string
+  /** The id that the bank gave it at the last read. */
+  bankId: string | null
+  /** The syncs and imports that have supplied it. */
+  sources: string[]
+  choice?: BookingChoice
+}
+
+export interface TransactionRow extends Owned, StoredBooking {
+  /** Written by the derive step alone. Each of its parts names its property, so that one filter serves divided bookings too. */
+  filing: Filing
+  filingDigest: string
+  searchText: string
+}
+
+export const Transaction = ownedModel<TransactionRow>('Transaction', {
+  accountId: nullable(String),
+  providerTxId: required(String),
+  bankId: nullable(String),
+  sources: [String],
+  bookingDate: required(String),
+  amountCents: required(Number),
+  counterparty: nullable(String),
+  counterpartyIban: nullable(String),
+  remittance: String,
+  mandateId: String,
+  creditorId: String,
+  endToEndId: String,
+  purposeCode: String,
+  ultimateParty: String,
+  bookingKind: String,
+  choice: PlainData,
+  filing: PlainData,
+  filingDigest: String,
+  searchText: String,
+}, [[{ bookingDate: 1, _id: 1 }], [{ 'filing.likeness': 1 }]])

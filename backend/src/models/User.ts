@@ -1,0 +1,35 @@
+import type { Language } from '@mietfluss/types'
+import { model, Schema } from 'mongoose'
+import { newId, nullable, required } from './owned'
+
+export interface UserRow {
+  _id: string
+  email: string
+  emailConfirmed: boolean
+  passwordHash: string | null
+  name: string | null
+  language: Language
+  onboarded: boolean
+  pushToken: string | null
+  notifyMissingRent: boolean
+  notifyConnection: boolean
+  notifySyncError: boolean
+  createdAt: Date
+}
+
+const userSchema = new Schema<UserRow>({
+  _id: { type: String, default: newId },
+  email: { ...required(String), unique: true },
+  emailConfirmed: { type: Boolean, default: false },
+  passwordHash: nullable(String),
+  name: nullable(String),
+  language: required(String),
+  onboarded: { type: Boolean, default: false },
+  pushToken: nullable(String),
+  notifyMissingRent: { type: Boolean, default: true },
+  notifyConnection: { type: Boolean, default: true },
+  notifySyncError: { type: Boolean, default: true },
+  createdAt: required(Date),
+}, { collection: 'User', versionKey: false })
+
+export const User = model<UserRow>('User', userSchema)

@@ -1,0 +1,52 @@
+import { pipeline } from 'node:stream/promises'
+import { type Endpoint, type EndpointName, endpoints, type Endpoints } from '@mietfluss/types'
+import type { Request, RequestHandler, Response } from 'express'
+import type { Context } from '../Context'
+import type { Call, Controller, Download } from '../controllers/Controller'
+import { ownerOf } from '../database/Owner'
+import { authenticate } from '../middlewares/authenticate'
+import { languageOf } from '../middlewares/language'
+import { validate } from '../middlewares/validate'
+import { notFound } from '../utils/ApiError'
+
+/** Runs after the token is checked and before the input is validated: a rate limit, say, or reading an upload. */
+export type Guard = (call: { context: Context, request: Request, response: Response, userId?: string }) => Promise<void>
+
+export interface Route {
+  name: EndpointName
+  handler: (context: Context) => RequestHandler
+}
+
+export const route = <Name extends EndpointName>(name: Name, controller: Controller<Name>, ...guards: Guard[]): Route => {
+  const endpoint: Endpoint = endpoints[name]
+  const handler = (context: Context): RequestHandler => async (request, response) => {
+    const signedIn = endpoint.open ? undefined : await authenticate(context, request)
+    for (const guard of guards) {
+      await guard({ context, request, response, userId: signedIn?.userId })
+    }
+    const params = endpoint.params?.safeParse(request.params)
+    if (params?.error) {
+      throw notFound()
+    }
+    const answer = await controller({
+      context,
+      request,
+      language: languageOf(request),
+      params: params?.data,
+      query: endpoint.query && validate(endpoint.query, withoutBlanks(request.query)),
+      body: endpoint.body && validate(endpoint.body, request.body ?? {}),
+      ...signedIn && { owner: ownerOf(context, signedIn.userId), sessionId: signedIn.sessionId },
+    } as Call<Endpoints[Name]>)
+
+    if (endpoint.download) {
+      const { fileName, content } = answer as Download
+      await pipeline(content, response.attachment(fileName).type(endpoint.download))
+    } else {
+      response.json(answer)
+    }
+  }
+  return { name, handler }
+}
+
+/** `?month=&search=` asks for no filter. */
+const withoutBlanks = (query: object): object => Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''))

@@ -1,0 +1,35 @@
+import type { Owner } from '../database/Owner'
+import { accountStillConnected } from '../lang/errors'
+import type { AccountRow } from '../models/Account'
+import { ApiError } from '../utils/ApiError'
+import { changeBooks, type OpenBooks } from './books/changeBooks'
+import { namedProperty } from './references'
+
+export const listAccounts = (owner: Owner): Promise<AccountRow[]> => owner.accounts.find({}, { sort: { _id: 1 } })
+
+export const assignAccount = (owner: Owner, id: string, propertyId: string | null | undefined): Promise<AccountRow> =>
+  changeBooks(owner, async (books) => {
+    if (propertyId !== undefined) {
+      await namedProperty(books, propertyId)
+      await books.accounts.updateMany({ _id: id }, { $set: { propertyId }, $unset: { deletedPropertyId: true } })
+    }
+    return books.accounts.get({ _id: id })
+  })
+
+/** Removes the accounts with all their bookings. */
+export const dropAccounts = async (books: OpenBooks, ids: string[]): Promise<void> => {
+  await books.accounts.remove({ _id: { $in: ids } })
+  for (const { _id, accountId } of books.bookings.all()) {
+    if (accountId && ids.includes(accountId)) {
+      books.bookings.remove(_id)
+    }
+  }
+}
+
+export const deleteAccount = (owner: Owner, id: string): Promise<void> =>
+  changeBooks(owner, async (books) => {
+    if ((await books.accounts.get({ _id: id })).connectionId) {
+      throw new ApiError(400, 'account_connected', accountStillConnected)
+    }
+    await dropAccounts(books, [id])
+  })

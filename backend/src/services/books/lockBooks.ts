@@ -1,0 +1,50 @@
+import mongoose from 'mongoose'
+import { type Owner, ownerOf } from '../../database/Owner'
+import { newId } from '../../models/owned'
+import { User, type UserRow } from '../../models/User'
+import { unauthorised } from '../../utils/ApiError'
+
+export interface LockedBooks extends Owner {
+  user: UserRow
+  /** The revision that the books had, and the one that they will have. */
+  revisions: { before: string | undefined, after: string }
+  /** For what must happen only once the change is stored, such as sending mail. */
+  afterCommit: (work: () => unknown) => void
+}
+
+const queues = new Map<string, Promise<unknown>>()
+
+/** Within one process changes wait in line, which spares the database their conflicts. */
+const inTurn = <Result>(userId: string, work: () => Promise<Result>): Promise<Result> => {
+  const turn: Promise<Result> = (queues.get(userId) ?? Promise.resolve()).then(work, work).finally(() => {
+    if (queues.get(userId) === turn) {
+      queues.delete(userId)
+    }
+  })
+  queues.set(userId, turn)
+  return turn
+}
+
+/**
+ * Runs `work` as one database transaction, while no other process changes this owner's data. After a conflict or a
+ * failover it is run again, so it must touch nothing but the database, one query at a time.
+ */
+export const lockBooks = async <Result>({ context, userId }: Owner, work: (books: LockedBooks) => Promise<Result>): Promise<Result> => {
+  const { result, followUps } = await inTurn(userId, () => mongoose.connection.transaction(async (session) => {
+    const owner = ownerOf(context, userId, session)
+    const after = newId()
+    const head = await owner.head.updateOne({ _id: userId }, { $set: { revision: after } }, { upsert: true, returnDocument: 'before' })
+    const user = await User.findById(userId, null, { session }).lean()
+    if (!user) {
+      throw unauthorised()
+    }
+    const followUps: (() => unknown)[] = []
+    const result = await work({ ...owner, user, revisions: { before: head?.revision, after }, afterCommit: (next) => followUps.push(next) })
+    return { result, followUps }
+  }, { readConcern: 'snapshot' }))
+
+  for (const followUp of followUps) {
+    await context.background.run('follow-up of a change', async () => followUp())
+  }
+  return result
+}

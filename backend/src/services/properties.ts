@@ -1,0 +1,56 @@
+import type { PropertyInput } from '@mietfluss/types'
+import type { Owner } from '../database/Owner'
+import type { PropertyRow } from '../models/Property'
+import { changeBooks, type OpenBooks } from './books/changeBooks'
+import { requireRoom } from './references'
+
+export const listProperties = (owner: Owner): Promise<PropertyRow[]> => owner.properties.find({ deleted: false }, { sort: { _id: 1 } })
+
+export const addProperty = async (books: OpenBooks, input: PropertyInput, sample = false): Promise<PropertyRow> => {
+  await requireRoom(books.properties, { deleted: false })
+  const { name, street = null, postcode = null, city = null, units = [] } = input
+  return books.properties.insert({ name, street, postcode, city, units, sample, deleted: false, createdAt: books.context.clock.now() })
+}
+
+export const createProperty = (owner: Owner, input: PropertyInput): Promise<PropertyRow> => changeBooks(owner, (books) => addProperty(books, input))
+
+/** A label that is typed over keeps its leases; those of a removed one stay with the property. */
+const relabelLeases = async (books: OpenBooks, { _id, units: before }: PropertyRow, after: string[]): Promise<void> => {
+  for (const [index, unit] of before.entries()) {
+    if (!after.includes(unit)) {
+      const inItsPlace = after.length >= before.length ? after[index] : undefined
+      const renamed = inItsPlace && !before.includes(inItsPlace) ? inItsPlace : null
+      await books.contracts.updateMany({ propertyId: _id, unit }, { $set: { unit: renamed } })
+    }
+  }
+}
+
+export const changeProperty = (owner: Owner, id: string, change: Partial<PropertyInput>): Promise<PropertyRow> =>
+  changeBooks(owner, async (books) => {
+    const property = await books.properties.get({ _id: id, deleted: false })
+    await relabelLeases(books, property, change.units ?? property.units)
+    // Once the owner has given it another address it is theirs, and must outlast the sample that it came from.
+    const sample = property.sample && (change.street === undefined || change.street === property.street)
+    await books.properties.updateMany({ _id: id }, { $set: { ...change, sample } })
+    return { ...property, ...change }
+  })
+
+/** Unassigns its accounts, contracts and transactions, in such a way that they fall to no other property. */
+export const deleteProperty = (owner: Owner, id: string): Promise<void> =>
+  changeBooks(owner, async (books) => {
+    await books.properties.get({ _id: id, deleted: false })
+    await books.properties.updateMany({ _id: id }, { $set: { deleted: true } })
+    await books.accounts.updateMany({ propertyId: id }, { $set: { propertyId: null, deletedPropertyId: id } })
+    await books.contracts.updateMany({ propertyId: id }, { $set: { propertyId: null, unit: null, deletedPropertyId: id } })
+    await books.rules.updateMany({ 'choice.propertyId': id }, { $set: { 'choice.propertyId': null } })
+    await books.suggestionChoices.updateMany({ propertyId: id }, { $set: { propertyId: null } })
+
+    const unassigned = <Chosen extends { propertyId?: string | null }>(chosen: Chosen): Chosen =>
+      (chosen.propertyId === id ? { ...chosen, propertyId: null } : chosen)
+    for (const booking of books.bookings.all()) {
+      const { choice } = booking
+      if (choice && [choice, ...choice.shares ?? []].some(({ propertyId }) => propertyId === id)) {
+        books.bookings.put({ ...booking, choice: { ...unassigned(choice), ...choice.shares && { shares: choice.shares.map(unassigned) } } })
+      }
+    }
+  })

@@ -1,0 +1,83 @@
+import type { BookingChoice } from '@mietfluss/core'
+import { sumOf } from '@mietfluss/core/money'
+import type { ManualEntry, TransactionChange } from '@mietfluss/types'
+import type { Owner } from '../../database/Owner'
+import { onlyOwnEntries } from '../../lang/errors'
+import { newId } from '../../models/owned'
+import type { StoredBooking } from '../../models/Transaction'
+import { ApiError, invalid, notFound } from '../../utils/ApiError'
+import { changeBooks, type OpenBooks } from '../books/changeBooks'
+import { namedProperty, requireContract } from '../references'
+import { unlinkFromRent } from '../rent/rentPeriods'
+import { makeRule } from './rules'
+
+const FACTS = ['bookingDate', 'amountCents', 'counterparty', 'remittance'] as const
+
+const bookingIn = (books: OpenBooks, id: string): StoredBooking => {
+  const booking = books.bookings.get(id)
+  if (!booking) {
+    throw notFound()
+  }
+  return booking
+}
+
+const withFacts = (booking: StoredBooking, change: TransactionChange): StoredBooking => {
+  const changed = FACTS.filter((fact) => change[fact] !== undefined && (change[fact] ?? '') !== (booking[fact] ?? ''))
+  if (booking.accountId && changed.length > 0) {
+    throw invalid(Object.fromEntries(changed.map((fact) => [fact, 'bankFact'])))
+  }
+  return { ...booking, ...Object.fromEntries(changed.map((fact) => [fact, change[fact] ?? ''])) }
+}
+
+const choiceIn = ({ bookingDate, amountCents, counterparty, remittance, shares, applyToSimilar, reset, ...choice }: TransactionChange): BookingChoice => choice
+
+/** Choosing one category or property for a divided booking joins it again. An entry by hand has nothing automatic to go back to. */
+const choiceAfter = ({ choice, accountId }: StoredBooking, change: TransactionChange): BookingChoice | undefined => {
+  const { shares: formerShares, ...former } = (change.reset && accountId ? undefined : choice) ?? {}
+  const joins = change.reset || change.category !== undefined || change.propertyId !== undefined
+  const shares = change.shares === undefined && !joins ? formerShares : change.shares
+  const next = { ...former, ...choiceIn(change), ...shares && { shares } }
+  return Object.keys(next).length > 0 ? next : undefined
+}
+
+const putChanged = async (books: OpenBooks, booking: StoredBooking, change: TransactionChange): Promise<void> => {
+  for (const propertyId of new Set([change, ...change.shares ?? []].map((chosen) => chosen.propertyId))) {
+    await namedProperty(books, propertyId)
+  }
+  await requireContract(books, change.contractId)
+  const changed = { ...withFacts(booking, change), choice: choiceAfter(booking, change) }
+  if (changed.choice?.shares && sumOf(changed.choice.shares, (share) => share.amountCents) !== changed.amountCents) {
+    throw invalid({ [change.shares ? 'shares' : 'amountCents']: 'sharesSum' })
+  }
+  books.bookings.put(changed)
+}
+
+export const changeTransaction = (owner: Owner, id: string, change: TransactionChange): Promise<void> =>
+  changeBooks(owner, async (books) => {
+    await putChanged(books, bookingIn(books, id), change)
+    const { reset, contractId, category = 'rent' } = change
+    if (reset || contractId !== undefined || category !== 'rent') {
+      await unlinkFromRent(books, [id])
+    }
+    if (change.applyToSimilar) {
+      await makeRule(books, bookingIn(books, id))
+    }
+  })
+
+/** Answers the new transaction's id. */
+export const enterTransaction = (owner: Owner, entry: ManualEntry): Promise<string> =>
+  changeBooks(owner, async (books) => {
+    const _id = newId()
+    const { bookingDate, amountCents, counterparty } = entry
+    const facts = { bookingDate, amountCents, counterparty, counterpartyIban: null, remittance: '' }
+    await putChanged(books, { _id, accountId: null, providerTxId: _id, bankId: null, sources: [], ...facts }, entry)
+    return _id
+  })
+
+export const deleteEntry = (owner: Owner, id: string): Promise<void> =>
+  changeBooks(owner, async (books) => {
+    if (bookingIn(books, id).accountId) {
+      throw new ApiError(400, 'bank_booking', onlyOwnEntries)
+    }
+    books.bookings.remove(id)
+  })

@@ -1,0 +1,35 @@
+import { likenessReference } from '@mietfluss/core'
+import type { Owner } from '../../database/Owner'
+import type { RuleRow } from '../../models/choices'
+import type { StoredBooking } from '../../models/Transaction'
+import { invalid } from '../../utils/ApiError'
+import { changeBooks, type OpenBooks } from '../books/changeBooks'
+import { requireRoom } from '../references'
+
+/** Makes the owner's choice for this booking hold for similar and future ones. */
+export const makeRule = async (books: OpenBooks, booking: StoredBooking): Promise<void> => {
+  const { likeness } = (await books.transactions.get({ _id: booking._id })).filing
+  const { shares, ...choice } = booking.choice ?? {}
+  if (!likeness || shares || Object.keys(choice).length === 0) {
+    throw invalid({ applyToSimilar: 'invalid' })
+  }
+  const earlier = await books.rules.findOne({ likeness })
+  if (earlier) {
+    await books.rules.updateMany({ likeness }, { $set: { choice: { ...earlier.choice, ...choice } } })
+    return
+  }
+  await requireRoom(books.rules)
+  const { counterparty, amountCents } = booking
+  const createdAt = books.context.clock.now()
+  await books.rules.insert({ likeness, choice, counterparty, reference: likenessReference(booking), incoming: amountCents > 0, createdAt })
+}
+
+export const listRules = (owner: Owner): Promise<RuleRow[]> => owner.rules.find({}, { sort: { _id: -1 } })
+
+export const countReached = (owner: Owner, { likeness }: RuleRow): Promise<number> => owner.transactions.count({ 'filing.likeness': likeness })
+
+export const deleteRule = (owner: Owner, id: string): Promise<void> =>
+  changeBooks(owner, async (books) => {
+    await books.rules.get({ _id: id })
+    await books.rules.remove({ _id: id })
+  })

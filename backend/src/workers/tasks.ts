@@ -1,0 +1,1 @@
+export { deriveChanges } from '../services/books/deriveChanges'

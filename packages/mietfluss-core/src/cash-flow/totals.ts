@@ -1,0 +1,73 @@
+import { Category, type Totals } from '@mietfluss/types'
+import type { Books } from '../books'
+import { monthOf } from '../calendar'
+import type { Filing, MonthTotals } from '../derived'
+
+const FIGURES = ['incomeCents', 'expensesCents', 'netCents', 'unsplitLoanCents', 'unsplitLoanIncomeCents', 'count'] as const
+const NOTHING = Object.fromEntries(Category.options.map((category) => [category, 0])) as Record<Category, number>
+
+export const addTotals = (all: Totals[]): Totals => {
+  const sum: Totals = {
+    incomeCents: 0,
+    expensesCents: 0,
+    netCents: 0,
+    byCategory: { ...NOTHING },
+    incomeByCategory: { ...NOTHING },
+    unsplitLoanCents: 0,
+    unsplitLoanIncomeCents: 0,
+    count: 0,
+  }
+  for (const totals of all) {
+    for (const figure of FIGURES) {
+      sum[figure] += totals[figure]
+    }
+    for (const category of Category.options) {
+      sum.byCategory[category] += totals.byCategory[category]
+      sum.incomeByCategory[category] += totals.incomeByCategory[category]
+    }
+  }
+  return sum
+}
+
+const enter = (totals: Totals, category: Category, cents: number, splitKnown: boolean): void => {
+  const income = Math.max(cents, 0)
+  totals.netCents += cents
+  totals.incomeCents += income
+  totals.expensesCents += cents - income
+  totals.byCategory[category] += cents
+  totals.incomeByCategory[category] += income
+  if (!splitKnown) {
+    totals.unsplitLoanCents += cents
+    totals.unsplitLoanIncomeCents += income
+  }
+}
+
+/** The cash flow of each month and property, leaving out accounts in other currencies. */
+export const totalByMonth = (books: Pick<Books, 'accounts' | 'bookings'>, filings: Filing[]): MonthTotals[] => {
+  const foreign = new Set<string | null>(books.accounts.filter(({ currency }) => currency !== 'EUR').map(({ id }) => id))
+  const months = new Map<string, Map<string | null, MonthTotals>>()
+  const totalsOf = (month: string, propertyId: string | null): MonthTotals => {
+    const properties = months.get(month) ?? new Map<string | null, MonthTotals>()
+    const totals = properties.get(propertyId) ?? { month, propertyId, ...addTotals([]) }
+    months.set(month, properties.set(propertyId, totals))
+    return totals
+  }
+
+  books.bookings.forEach(({ accountId, bookingDate }, index) => {
+    const filing = filings[index]
+    if (!filing || foreign.has(accountId)) {
+      return
+    }
+    const counted: Totals[] = []
+    for (const { category, amountCents, propertyId = filing.propertyId } of filing.parts) {
+      const totals = totalsOf(monthOf(bookingDate), propertyId)
+      enter(totals, category, amountCents, filing.splitKnown)
+      if (!counted.includes(totals)) {
+        counted.push(totals)
+        totals.count += 1
+      }
+    }
+  })
+  return [...months.values()].flatMap((properties) => [...properties.values()])
+    .sort((a, b) => a.month.localeCompare(b.month) || (a.propertyId ?? '').localeCompare(b.propertyId ?? ''))
+}
