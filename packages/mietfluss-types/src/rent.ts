@@ -48,6 +48,7 @@ export type RentSummary = z.infer<typeof RentSummary>
 
 /** Without `month`, the current one. */
 export const RentQuery = PageQuery.extend({ month: Month.optional() })
+export type RentQuery = z.infer<typeof RentQuery>
 export const RentBoard = pageOf(RentPeriod).extend({
   summary: RentSummary,
   byProperty: z.record(Id, RentSummary),

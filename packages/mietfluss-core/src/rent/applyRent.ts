@@ -1,6 +1,7 @@
-import type { Part, RentPeriod } from '@mietfluss/types'
+import type { Part } from '@mietfluss/types'
 import type { Books } from '../books'
 import { monthOf } from '../calendar'
+import { groupBy } from '../collections'
 import type { Filing, Rent } from '../derived'
 import { sumOf } from '../money'
 import { leaseParts } from './leaseParts'
@@ -13,12 +14,9 @@ const joinParts = (parts: Part[]): Part[] =>
 /** Notes on each lease payment the months that it pays, and divides it by their terms. What the owner chose or divided stays. */
 export const applyRent = (books: Books, filings: Filing[], rent: Rent): Filing[] => {
   const terms = new Map(books.contracts.map((contract) => [contract.id, contract.terms]))
-  const paidMonths = new Map<string, (Pick<RentPeriod, 'contractId' | 'month'> & { amountCents: number })[]>()
-  for (const { contractId, month, payments } of rent.periods) {
-    for (const { transactionId, amountCents } of payments.filter((payment) => payment.amountCents !== 0)) {
-      paidMonths.set(transactionId, [...paidMonths.get(transactionId) ?? [], { contractId, month, amountCents }])
-    }
-  }
+  const shares = rent.periods.flatMap(({ contractId, month, payments }) =>
+    payments.map(({ transactionId, amountCents }) => ({ transactionId, contractId, month, amountCents })))
+  const paidMonths = groupBy(shares.filter(({ amountCents }) => amountCents !== 0), (share) => share.transactionId)
 
   return filings.map((filing, index) => {
     const booking = books.bookings[index]

@@ -1,6 +1,7 @@
 import type { Category } from '@mietfluss/types'
 import type { Booking, Books, SavedContract } from '../books'
 import { addMonths, dayIn, daysBetween, monthOf } from '../calendar'
+import { groupBy } from '../collections'
 import type { Filing } from '../derived'
 import { sumOf } from '../money'
 import { type Mention, mentionsIn, monthsMeant } from './monthMentions'
@@ -105,10 +106,7 @@ const spreadOverLeases = (booking: Booking, cents: number, leases: SavedContract
 export const paymentsByLease = (books: Books, filings: Filing[]): Map<SavedContract, Payment[]> => {
   const leases = new Map(books.contracts.filter((contract) => contract.type === 'lease').map((lease) => [lease.id, lease]))
   const receipts = new Map([...leases.values()].map((lease): [SavedContract, Receipt[]] => [lease, []]))
-  const byTenant = new Map<string, SavedContract[]>()
-  for (const lease of leases.values()) {
-    byTenant.set(lease.counterparty, [...byTenant.get(lease.counterparty) ?? [], lease])
-  }
+  const byTenant = groupBy([...leases.values()], (lease) => lease.counterparty)
   const links = new Map(books.rentChoices.flatMap(({ contractId, month, transactionIds }) => {
     const lease = leases.get(contractId)
     return lease && runsIn(lease, month) ? transactionIds.map((id) => [id, { lease, month }] as const) : []

@@ -7,7 +7,12 @@ import { termIn, totalOf } from '../terms'
 /** From this day of a month on, money may be next month's rent. */
 export const AHEAD_FROM_DAY = 20
 
-export const rentPeriodId = (contractId: string, month: string): string => `${contractId}_${month}`
+const rentPeriodId = (contractId: string, month: string): string => `${contractId}_${month}`
+
+export const splitRentPeriodId = (id: string): { contractId: string, month: string } => {
+  const joint = id.lastIndexOf('_')
+  return { contractId: id.slice(0, joint), month: id.slice(joint + 1) }
+}
 
 export const runsIn = (lease: ContractFacts, month: string): boolean =>
   month >= monthOf(lease.startDate) && (!lease.endDate || month <= monthOf(lease.endDate))

@@ -1,0 +1,73 @@
+import type { AlertType, BankProblem } from '@mietfluss/types'
+import type { AlertFacts, MissingRentFacts } from '../models/Alert'
+import { formats } from './formats'
+import type { Wording } from './Wording'
+
+const { en, de } = formats
+
+/** Shown on lock screens and as mail subjects, so they hold no name or amount. */
+export const alertTitles: Record<AlertType, Wording> = {
+  missing_rent: { en: 'Rent is missing', de: 'Miete fehlt' },
+  connection_renewal: { en: 'Renew bank access', de: 'Bankzugang erneuern' },
+  sync_error: { en: 'Sync failed', de: 'Abruf fehlgeschlagen' },
+}
+
+const missingRent = ({ tenant, property, month, dueDate, expectedCents, openCents }: MissingRentFacts): Wording => {
+  const who = property ? `${tenant}, ${property}` : tenant
+  return openCents < expectedCents
+    ? {
+        en: `${who}: the rent for ${en.month(month)} is ${en.money(openCents)} short of ${en.money(expectedCents)}. It was due on ${en.day(dueDate)}.`,
+        de: `${who}: Von ${de.money(expectedCents)} Miete für ${de.month(month)} fehlen ${de.money(openCents)}. Sie war am ${de.day(dueDate)} fällig.`,
+      }
+    : {
+        en: `${who}: the rent of ${en.money(expectedCents)} for ${en.month(month)} was due on ${en.day(dueDate)}.`,
+        de: `${who}: Die Miete von ${de.money(expectedCents)} für ${de.month(month)} war am ${de.day(dueDate)} fällig.`,
+      }
+}
+
+const problems: Record<BankProblem, Wording> = {
+  consent_ended: { en: 'has ended your consent', de: 'hat Ihre Einwilligung beendet' },
+  rate_limited: { en: 'allowed no more syncs that day', de: 'hat an diesem Tag keine weiteren Abrufe erlaubt' },
+  blocked: { en: 'has blocked access', de: 'hat den Zugang gesperrt' },
+  operator_fault: { en: 'did not accept our request', de: 'hat unsere Anfrage nicht angenommen' },
+  unreachable: { en: 'did not respond', de: 'hat nicht geantwortet' },
+  account_unavailable: { en: 'did not provide one of your accounts', de: 'hat eines Ihrer Konten nicht bereitgestellt' },
+  unreadable: { en: 'sent data that could not be read', de: 'hat Daten gesendet, die nicht lesbar waren' },
+}
+
+export const alertMessage = (facts: AlertFacts, today: string): Wording => {
+  switch (facts.type) {
+    case 'missing_rent':
+      return missingRent(facts)
+    case 'connection_renewal':
+      return {
+        en: `Your consent for ${facts.bankName} ${facts.endsOn < today ? 'ran until' : 'ends on'} ${en.day(facts.endsOn)}.`,
+        de: `Ihre Einwilligung für ${facts.bankName} ${facts.endsOn < today ? 'galt bis zum' : 'endet am'} ${de.day(facts.endsOn)}.`,
+      }
+    case 'sync_error':
+      return {
+        en: `${facts.bankName} ${problems[facts.problem].en}. Your saved data is unchanged.`,
+        de: `${facts.bankName} ${problems[facts.problem].de}. Ihre gespeicherten Daten sind unverändert.`,
+      }
+  }
+}
+
+export const nextSteps: Record<AlertType, Wording> = {
+  missing_rent: {
+    en: 'Open Rent in Mietfluss to link a payment, mark the rent as paid, or share a reminder.',
+    de: 'Unter „Mieten“ in Mietfluss können Sie eine Zahlung verknüpfen, die Miete als bezahlt markieren oder eine Erinnerung teilen.',
+  },
+  connection_renewal: {
+    en: 'Renew it under Accounts in Mietfluss. Without it, missing rent goes unnoticed.',
+    de: 'Erneuern Sie sie unter „Konten“ in Mietfluss. Ohne sie bleibt fehlende Miete unbemerkt.',
+  },
+  sync_error: {
+    en: 'Open Accounts in Mietfluss to see what you can do.',
+    de: 'Unter „Konten“ in Mietfluss sehen Sie, was Sie tun können.',
+  },
+}
+
+export const mailFooter: Wording = {
+  en: 'You can turn these alerts off under Notifications. Mietfluss never asks for your PIN or a TAN.',
+  de: 'Diese Hinweise können Sie unter „Benachrichtigungen“ abschalten. Mietfluss fragt nie nach Ihrer PIN oder einer TAN.',
+}

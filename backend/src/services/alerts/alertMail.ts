@@ -1,0 +1,46 @@
+import type { Context } from '../../Context'
+import { ownerOf } from '../../database/Owner'
+import { alertMessage, alertTitles, mailFooter, nextSteps } from '../../lang/alerts'
+import { Alert, type AlertFacts } from '../../models/Alert'
+import { User, type UserRow } from '../../models/User'
+import { traceOf } from '../../utils/logger'
+import type { Mail } from '../../utils/mailer'
+import { wantsAlert } from './toggles'
+
+/** The pauses between attempts double from two minutes, so the last comes after almost three days. */
+export const MAX_MAIL_ATTEMPTS = 12
+const FIRST_PAUSE_MS = 120_000
+
+const mailOf = ({ email, language }: UserRow, facts: AlertFacts, today: string): Mail => ({
+  to: email,
+  subject: `Mietfluss: ${alertTitles[facts.type][language]}`,
+  text: [alertMessage(facts, today), nextSteps[facts.type], mailFooter].map((paragraph) => paragraph[language]).join('\n\n'),
+})
+
+const isDue = () => ({ mailDueAt: { $lte: new Date() } })
+
+/** Sends an owner's due alert mail. Each attempt first books the next, so that no second server sends it too and a crash loses nothing. */
+export const sendAlertMail = async (context: Context, userId: string): Promise<void> => {
+  const { alerts } = ownerOf(context, userId)
+  for (const { _id, mailAttempts } of await alerts.find(isDue(), { sort: { _id: 1 } })) {
+    const mailDueAt = new Date(Date.now() + FIRST_PAUSE_MS * 2 ** mailAttempts)
+    const alert = await alerts.updateOne({ _id, mailAttempts, ...isDue() }, { $set: { mailDueAt }, $inc: { mailAttempts: 1 } })
+    if (!alert) {
+      continue
+    }
+    const user = await User.findById(userId).lean()
+    try {
+      if (user?.emailConfirmed && wantsAlert(user, alert.facts.type) && !alert.settled) {
+        await context.mailer.send(mailOf(user, alert.facts, context.clock.today()))
+      }
+    } catch (error) {
+      context.logger.warn('alert mail not sent', { attempt: alert.mailAttempts, ...traceOf(error) })
+      if (alert.mailAttempts < MAX_MAIL_ATTEMPTS) {
+        continue
+      }
+    }
+    await alerts.updateMany({ _id }, { $unset: { mailDueAt: true } })
+  }
+}
+
+export const ownersWithDueMail = (): Promise<string[]> => Alert.distinct('userId', isDue()).exec()

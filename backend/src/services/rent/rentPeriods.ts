@@ -1,0 +1,65 @@
+import { addMonths, dayIn } from '@mietfluss/core/calendar'
+import { rentCandidates } from '@mietfluss/core/rent/candidates'
+import { runsIn, splitRentPeriodId, unpaidPeriod } from '@mietfluss/core/rent/period'
+import { Month, type RentCandidate, type RentPeriod, type RentPeriodChange } from '@mietfluss/types'
+import type { Owner } from '../../database/Owner'
+import { onlyEuroRent } from '../../lang/rent'
+import { invalidFields, notFound } from '../../utils/ApiError'
+import { changeBooks, type OpenBooks } from '../books/changeBooks'
+import { getLease } from './leases'
+
+/** Candidates are the first so many incoming bookings from two months before the period on. */
+const MAX_CANDIDATES = 1000
+
+const getRentPeriod = async (owner: Owner, id: string): Promise<RentPeriod> => {
+  const { contractId, month } = splitRentPeriodId(id)
+  const lease = await getLease(owner, contractId)
+  if (!Month.safeParse(month).success || !runsIn(lease, month)) {
+    throw notFound()
+  }
+  return (await owner.rentPeriods.findOne({ key: id }))?.value ?? unpaidPeriod(lease, month)
+}
+
+const foreignAccountIds = async (owner: Owner): Promise<(string | null)[]> =>
+  (await owner.accounts.find({ currency: { $ne: 'EUR' } })).map(({ _id }) => _id)
+
+const requireLinkable = async (books: OpenBooks, transactionIds: string[]): Promise<void> => {
+  const foreign = await foreignAccountIds(books)
+  for (const booking of transactionIds.map((id) => books.bookings.get(id))) {
+    if (!booking) {
+      throw notFound()
+    }
+    if (foreign.includes(booking.accountId)) {
+      throw invalidFields({ transactionIds: onlyEuroRent })
+    }
+  }
+}
+
+/** Takes transactions off the periods that the owner had linked them to. */
+export const unlinkFromRent = async (books: OpenBooks, transactionIds: string[]): Promise<void> => {
+  const linked = { transactionIds: { $in: transactionIds } }
+  await books.rentChoices.updateMany(linked, { $pull: linked })
+}
+
+/** A transaction is linked to one period at most, so linking it here moves it. */
+export const changeRentPeriod = async (owner: Owner, id: string, change: RentPeriodChange): Promise<RentPeriod> => {
+  await changeBooks(owner, async (books) => {
+    const { contractId, month } = await getRentPeriod(books, id)
+    const before = await books.rentChoices.findOne({ contractId, month })
+    const { manual = before?.manual ?? false, transactionIds = before?.transactionIds ?? [] } = change
+    await requireLinkable(books, change.transactionIds ?? [])
+    await unlinkFromRent(books, transactionIds)
+    await books.rentChoices.updateOne({ contractId, month }, { $set: { manual, transactionIds: [...new Set(transactionIds)] } }, { upsert: true })
+    await books.rentChoices.remove({ manual: false, transactionIds: { $size: 0 } })
+  })
+  return getRentPeriod(owner, id)
+}
+
+export const listRentCandidates = async (owner: Owner, id: string): Promise<RentCandidate[]> => {
+  const period = await getRentPeriod(owner, id)
+  const rows = await owner.transactions.find(
+    { bookingDate: { $gte: dayIn(addMonths(period.month, -2), 1) }, amountCents: { $gt: 0 }, accountId: { $nin: await foreignAccountIds(owner) } },
+    { sort: { bookingDate: 1, _id: 1 }, limit: MAX_CANDIDATES },
+  )
+  return rentCandidates(period, rows.map((row) => ({ booking: { ...row, id: row._id }, filing: row.filing })))
+}

@@ -1,0 +1,28 @@
+import type { RentCandidate, RentPeriod } from '@mietfluss/types'
+import type { Booking } from '../books'
+import { daysBetween } from '../calendar'
+import type { Filing } from '../derived'
+
+const NEAR_DAYS = 25
+const LIKELY_FROM_POINTS = 3
+
+const namePartsOf = (text: string): string[] => text.toLowerCase().match(/\p{L}{3,}/gu) ?? []
+
+/** The bookings that could be linked to a period, the likeliest first. Those that it already counts in full are left out. */
+export const rentCandidates = (period: RentPeriod, filed: { booking: Booking, filing: Filing }[]): RentCandidate[] => {
+  const surname = namePartsOf(period.tenant).at(-1) ?? ''
+  const counted = ({ id, amountCents }: Booking): boolean =>
+    period.payments.some((payment) => payment.transactionId === id && (payment.linked || payment.amountCents === amountCents))
+
+  return filed.filter(({ booking }) => !counted(booking)).map(({ booking, filing }) => {
+    const { id: transactionId, bookingDate, counterparty, remittance, amountCents } = booking
+    const distance = Math.abs(daysBetween(period.dueDate, bookingDate))
+    const fromTenant = filing.contractId === period.contractId || namePartsOf(`${counterparty ?? ''} ${remittance}`).includes(surname)
+    const fitsAmount = amountCents === period.expectedCents || amountCents === period.expectedCents - period.paidCents
+    const paysOtherRent = filing.contractId === period.contractId ? Boolean(filing.rentMonths) : filing.contractId !== null
+    const points = 3 * Number(fromTenant) + 2 * Number(fitsAmount) + Number(distance <= NEAR_DAYS) - 3 * Number(paysOtherRent)
+    return { points, distance, candidate: { transactionId, bookingDate, counterparty, remittance, amountCents, linked: false } }
+  })
+    .sort((a, b) => b.points - a.points || a.distance - b.distance)
+    .map(({ points, candidate }) => ({ ...candidate, likely: points >= LIKELY_FROM_POINTS }))
+}
