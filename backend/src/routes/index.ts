@@ -3,21 +3,29 @@ import { Router } from 'express'
 import type { Context } from '../Context'
 import { accountRoutes } from './accountRoutes'
 import { alertRoutes } from './alertRoutes'
+import { authRoutes } from './authRoutes'
 import { contractRoutes } from './contractRoutes'
 import { detectionRoutes } from './detectionRoutes'
 import { propertyRoutes } from './propertyRoutes'
 import { rentRoutes } from './rentRoutes'
+import { reportRoutes } from './reportRoutes'
 import type { Route } from './route'
+import { serverRoutes } from './serverRoutes'
 import { transactionRoutes } from './transactionRoutes'
+import { userRoutes } from './userRoutes'
 
 export const routes: Route[] = [
   ...accountRoutes,
   ...alertRoutes,
+  ...authRoutes,
   ...contractRoutes,
   ...detectionRoutes,
   ...propertyRoutes,
   ...rentRoutes,
+  ...reportRoutes,
+  ...serverRoutes,
   ...transactionRoutes,
+  ...userRoutes,
 ]
 
 export const apiRouter = (context: Context): Router => {

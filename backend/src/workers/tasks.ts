@@ -1,1 +1,2 @@
 export { deriveChanges } from '../services/books/deriveChanges'
+export { reportPdf } from '../reports/reportPdf'

@@ -8,6 +8,9 @@ export const ReportGroup = z.enum([
 ])
 export type ReportGroup = z.infer<typeof ReportGroup>
 
+export const ReportSection = z.enum(['income', 'expenses', 'apart'])
+export type ReportSection = z.infer<typeof ReportSection>
+
 export const ReportLine = z.object({
   transactionId: Id,
   bookingDate: Day,
@@ -34,7 +37,7 @@ export const YearlyReport = z.object({
   surplusCents: Cents,
   groups: z.array(z.object({
     group: ReportGroup,
-    section: z.enum(['income', 'expenses', 'apart']),
+    section: ReportSection,
     totalCents: Cents,
     lines: z.array(ReportLine),
   })),

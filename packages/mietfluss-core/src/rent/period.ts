@@ -28,10 +28,13 @@ export const rentDueIn = (lease: ContractFacts, month: string): number => {
   return shareOf(totalOf('lease', termIn(lease.terms, month)), lastDay - firstDay + 1, days)
 }
 
-/** A month of a lease before any money has come. Nothing is due before the tenant moves in. */
+/** Nothing is due before the tenant moves in. */
+export const dueDateIn = ({ dueDay, startDate }: ContractFacts, month: string): string =>
+  (monthOf(startDate) === month && dayOfMonth(startDate) > dueDay ? startDate : dayIn(month, dueDay))
+
+/** A month of a lease before any money has come. */
 export const unpaidPeriod = (lease: ContractFacts, month: string): RentPeriod => {
-  const usualDueDate = dayIn(month, lease.dueDay)
-  const dueDate = monthOf(lease.startDate) === month && lease.startDate > usualDueDate ? lease.startDate : usualDueDate
+  const dueDate = dueDateIn(lease, month)
   return {
     id: rentPeriodId(lease.id, month),
     contractId: lease.id,

@@ -1,0 +1,43 @@
+import type { Category, Part, ReportGroup, ReportLine } from '@mietfluss/types'
+import { yearOf } from '../calendar'
+import type { Filing } from '../derived'
+import { shareOf } from '../money'
+import type { ReportBooks } from './ReportBooks'
+import { movedShare } from './tenDayRule'
+
+const GROUPS: Record<Category, ReportGroup> = {
+  rent: 'base_rent',
+  utilities: 'utilities',
+  interest: 'interest',
+  operating_cost: 'operating_costs',
+  maintenance_fee: 'maintenance_fees',
+  principal: 'principal',
+  other: 'other',
+  unassigned: 'unassigned',
+}
+
+const groupOf = ({ category, repair }: Part, filing: Filing): ReportGroup => {
+  if (category === 'interest' && !filing.splitKnown) {
+    return 'unsplit_loan'
+  }
+  return category === 'operating_cost' && (repair ?? filing.repair) ? 'repairs' : GROUPS[category]
+}
+
+/** A line for each part that belongs to a property, or two where only some of it counts for the neighbouring year. */
+export const reportLines = ({ accounts, contracts, filed }: ReportBooks): ReportLine[] => {
+  const contractsById = new Map<string | null, ReportBooks['contracts'][number]>(contracts.map((contract) => [contract.id, contract]))
+  const samples = new Set<string | null>(accounts.filter(({ sample }) => sample).map(({ id }) => id))
+
+  return filed.flatMap(({ booking, filing }) => {
+    const { id: transactionId, bookingDate, counterparty, remittance } = booking
+    const moved = movedShare(booking, filing, contractsById.get(filing.contractId))
+    const estimated = filing.reason.split === 'stored' || filing.reason.split === 'annuity'
+    const facts = { transactionId, bookingDate, counterparty, remittance, estimated, sample: samples.has(booking.accountId) }
+    return filing.parts.flatMap((part): ReportLine[] => {
+      const { propertyId = filing.propertyId } = part
+      const movedCents = shareOf(part.amountCents, Math.abs(moved.cents), Math.abs(booking.amountCents))
+      const pieces = [{ taxYear: yearOf(bookingDate), amountCents: part.amountCents - movedCents }, { taxYear: moved.taxYear, amountCents: movedCents }]
+      return pieces.flatMap((piece) => (propertyId && piece.amountCents !== 0 ? [{ ...facts, ...piece, propertyId, group: groupOf(part, filing) }] : []))
+    })
+  }).sort((a, b) => a.bookingDate.localeCompare(b.bookingDate) || a.transactionId.localeCompare(b.transactionId))
+}

@@ -1,0 +1,48 @@
+import type { DayRange } from '@mietfluss/types'
+import type { Booking, ContractFacts } from '../books'
+import { dayIn, monthOf, yearOf } from '../calendar'
+import { sole } from '../collections'
+import type { Filing } from '../derived'
+import { sumOf } from '../money'
+import { mentionsIn, monthsMeant } from '../rent/monthMentions'
+import { dueDateIn } from '../rent/period'
+
+/** The "short time" of § 11 EStG around the start of a year. */
+const turnInto = (year: number): DayRange => ({ from: `${year - 1}-12-22`, to: `${year}-01-10` })
+const isWithin = ({ from, to }: DayRange, day: string): boolean => from <= day && day <= to
+
+/** The days whose bookings can count for a year. */
+export const reportDays = (year: number): DayRange => ({ from: turnInto(year).from, to: turnInto(year + 1).to })
+
+/** When a regular payment was due, if that was within the turn of the year. */
+const dueDateWithin = (turn: DayRange, booking: Booking, filing: Filing, contract: ContractFacts | undefined): string | undefined => {
+  if (!contract) {
+    // A running cost that is collected by direct debit is booked when it is due.
+    const collected = filing.category === 'operating_cost' && !filing.repair && (booking.mandateId ?? booking.creditorId)
+    return collected ? booking.bookingDate : undefined
+  }
+  return [turn.from, turn.to].map((day) => dayIn(monthOf(day), contract.dueDay))
+    // A lender never collects ahead.
+    .find((dueDate) => isWithin(turn, dueDate) && (contract.type !== 'loan' || yearOf(dueDate) <= yearOf(booking.bookingDate)))
+}
+
+/**
+ * The part of a booking that counts for the neighbouring year: regular items belong to the year that they are for,
+ * if they are both due and paid between 22 December and 10 January (§ 11 EStG).
+ */
+export const movedShare = (booking: Booking, filing: Filing, contract: ContractFacts | undefined): { taxYear: number, cents: number } => {
+  const { bookingDate, remittance, amountCents } = booking
+  const year = yearOf(bookingDate)
+  const taxYear = isWithin(turnInto(year), bookingDate) ? year - 1 : year + 1
+  const turn = turnInto(Math.max(year, taxYear))
+  if (!isWithin(turn, bookingDate) || filing.role === 'extra' || filing.category === 'other' || filing.category === 'unassigned') {
+    return { taxYear, cents: 0 }
+  }
+  if (contract && filing.rentMonths) {
+    const moved = filing.rentMonths.filter(({ month }) => yearOf(month) === taxYear && isWithin(turn, dueDateIn(contract, month)))
+    return { taxYear, cents: sumOf(moved, (share) => share.amountCents) }
+  }
+  const dueDate = dueDateWithin(turn, booking, filing, contract)
+  const named = monthsMeant(mentionsIn(remittance), bookingDate).filter((month) => month === monthOf(turn.from) || month === monthOf(turn.to))
+  return { taxYear, cents: dueDate && yearOf(sole(named) ?? dueDate) === taxYear ? amountCents : 0 }
+}
