@@ -1,4 +1,4 @@
-import { dayAt } from '@mietfluss/core'
+import { dayAt } from '@mietfluss/core/calendar'
 import { isExists } from 'date-fns/isExists'
 
 const ISO_DAY = /^(\d{4})-?(\d\d)-?(\d\d)(?!\d)/

@@ -1,0 +1,96 @@
+import { sumOf } from '@mietfluss/core/money'
+import { readAmount, signedBy } from '../entries/amount'
+import type { Side } from '../entries/counterparty'
+import { readDay } from '../entries/day'
+import type { Entry } from '../entries/toBooking'
+import { listAt, textAt, valueAt } from '../entries/tree'
+
+export const figureAt = (element: unknown, ...path: string[]): string | undefined => textAt(element, ...path, '#text') ?? textAt(element, ...path)
+
+/** camt's amounts have no sign, so one without an indicator is unreadable. */
+export const centsOf = (figure: string | undefined, indicator: string | undefined): number | null => {
+  const cents = readAmount(figure)
+  return cents !== null && /^\s*(?:CRDT|DBIT)\s*$/.test(indicator ?? '') ? signedBy(cents, indicator) : null
+}
+
+export const dateAt = (element: unknown, name: string): string | undefined => textAt(element, name, 'Dt') ?? textAt(element, name, 'DtTm')
+
+export const isBooked = (ntry: unknown): boolean =>
+  valueAt(ntry, 'Sts') === undefined || (textAt(ntry, 'Sts') ?? textAt(ntry, 'Sts', 'Cd'))?.trim() === 'BOOK'
+
+/** From version 8 on, a party is wrapped in `Pty`. */
+const partyAt = (details: unknown, role: string): unknown => valueAt(details, 'RltdPties', role, 'Pty') ?? valueAt(details, 'RltdPties', role)
+
+const sideOf = (details: unknown, role: 'Dbtr' | 'Cdtr'): Side => ({
+  name: textAt(partyAt(details, role), 'Nm'),
+  iban: textAt(details, 'RltdPties', `${role}Acct`, 'Id', 'IBAN'),
+  ultimate: textAt(partyAt(details, `Ultmt${role}`), 'Nm'),
+})
+
+const creditorIdOf = (details: unknown): string | undefined =>
+  ['PrvtId', 'OrgId']
+    .flatMap((kind) => listAt(partyAt(details, 'Cdtr'), 'Id', kind, 'Othr'))
+    .map((other) => textAt(other, 'Id'))
+    .find((id) => /^[A-Z]{2}\d{2}/.test(id ?? ''))
+
+const purposeOf = (details: unknown): string[] | undefined => [
+  listAt(details, 'RmtInf', 'Ustrd'),
+  listAt(details, 'RmtInf', 'Strd').flatMap((part) => [valueAt(part, 'CdtrRefInf', 'Ref'), ...listAt(part, 'AddtlRmtInf')]),
+  listAt(details, 'AddtlTxInf'),
+].map((lines) => lines.flatMap((line) => textAt(line) ?? [])).find((lines) => lines.length > 0)
+
+const codeOf = (element: unknown): string | undefined => {
+  const domain = valueAt(element, 'BkTxCd', 'Domn')
+  return domain
+    ? [textAt(domain, 'Cd'), textAt(domain, 'Fmly', 'Cd'), textAt(domain, 'Fmly', 'SubFmlyCd')].join('-')
+    : textAt(element, 'BkTxCd', 'Prtry', 'Cd')
+}
+
+/** A batch counts as its payments if their amounts add up to it. Otherwise it stays whole, and names no one payment's party. */
+const paymentsOf = (ntry: unknown, amountCents: number): { details: unknown, amountCents: number }[] => {
+  const all = listAt(ntry, 'NtryDtls').flatMap((group) => listAt(group, 'TxDtls'))
+  if (all.length < 2) {
+    return [{ details: all[0], amountCents }]
+  }
+  const payments = all.flatMap((details) => {
+    const figure = figureAt(details, 'Amt') ?? figureAt(details, 'AmtDtls', 'TxAmt', 'Amt') ?? figureAt(details, 'AmtDtls', 'InstdAmt', 'Amt')
+    const cents = centsOf(figure, textAt(details, 'CdtDbtInd') ?? textAt(ntry, 'CdtDbtInd'))
+    return cents === null ? [] : [{ details, amountCents: cents }]
+  })
+  const addsUp = payments.length === all.length && sumOf(payments, (payment) => payment.amountCents) === amountCents
+  return addsUp ? payments : [{ details: undefined, amountCents }]
+}
+
+export interface EntryFault {
+  field: 'amount' | 'day'
+  value: string
+}
+
+/** The payments of one `Ntry`, or what keeps it from being read. */
+export const readCamtEntry = (ntry: unknown): Entry[] | EntryFault => {
+  const bookingDate = readDay(dateAt(ntry, 'BookgDt')) ?? readDay(dateAt(ntry, 'ValDt'))
+  const totalCents = centsOf(figureAt(ntry, 'Amt'), textAt(ntry, 'CdtDbtInd'))
+  if (totalCents === null) {
+    return { field: 'amount', value: figureAt(ntry, 'Amt') ?? '' }
+  }
+  if (!bookingDate) {
+    return { field: 'day', value: dateAt(ntry, 'BookgDt') ?? '' }
+  }
+  const note = textAt(ntry, 'AddtlNtryInf')
+  return paymentsOf(ntry, totalCents).map(({ details, amountCents }, _index, payments) => {
+    const purpose = purposeOf(details)
+    return {
+      bankId: (payments.length === 1 ? textAt(ntry, 'AcctSvcrRef') : undefined) ?? textAt(details, 'Refs', 'AcctSvcrRef'),
+      bookingDate,
+      amountCents,
+      debtor: sideOf(details, 'Dbtr'),
+      creditor: sideOf(details, 'Cdtr'),
+      lines: purpose ?? [note ?? ''],
+      mandateId: textAt(details, 'Refs', 'MndtId'),
+      creditorId: creditorIdOf(details),
+      endToEndId: textAt(details, 'Refs', 'EndToEndId'),
+      purposeCode: textAt(details, 'Purp', 'Cd'),
+      kinds: [purpose && note, codeOf(details) ?? codeOf(ntry)],
+    }
+  })
+}
