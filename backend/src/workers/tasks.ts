@@ -1,2 +1,3 @@
 export { deriveChanges } from '../services/books/deriveChanges'
 export { reportPdf } from '../reports/reportPdf'
+export { pairBookings } from '../banking/pairing/pairBookings'

@@ -1,0 +1,74 @@
+import { mergeRanges } from '@mietfluss/core/calendar'
+import type { Pairing } from '../banking/pairing/pairBookings'
+import type { ReadAccount, Reading } from '../banking/ReadBooking'
+import type { AccountRow } from '../models/Account'
+import { newId } from '../models/owned'
+import { dropAccounts } from './accounts'
+import type { OpenBooks } from './books/changeBooks'
+
+export interface Stored {
+  added: number
+  known: number
+}
+
+/** Finds an account by IBAN and currency, or without an IBAN by bank, name and currency. Makes it if it is new. */
+export const openAccount = async (books: OpenBooks, account: ReadAccount & Pick<AccountRow, 'bankName' | 'sample'>): Promise<AccountRow> => {
+  const { iban, currency, bankName, ownerName, balanceCents, sample } = account
+  const name = account.name ?? bankName ?? `•••• ${iban?.slice(-4)}`
+  return await books.accounts.findOne(iban ? { iban, currency } : { iban, bankName, name, currency })
+    ?? books.accounts.insert({
+      iban, currency, bankName, name, ownerName, balanceCents, sample,
+      connectionId: null, propertyId: null, coverage: [], lastSyncAt: null, unreadableCount: 0, problem: null,
+    })
+}
+
+const addCoverage = async (books: OpenBooks, accountId: string, source: string, { covers }: Reading): Promise<void> => {
+  const { coverage } = await books.accounts.get({ _id: accountId })
+  const own = mergeRanges([...coverage.filter((range) => range.source === source), ...covers]).map((range) => ({ ...range, source }))
+  await books.accounts.updateMany({ _id: accountId }, { $set: { coverage: [...coverage.filter((range) => range.source !== source), ...own] } })
+}
+
+/** Stores what a connection or a file (the `source`) says of an account. A known booking keeps its id and the owner's choices. */
+export const storeBookings = async (books: OpenBooks, accountId: string, source: string, reading: Reading): Promise<Stored> => {
+  const stored = books.bookings.all().filter((booking) => booking.accountId === accountId)
+  const { known, added }: Pairing = stored.length > 0
+    ? await books.context.workers.run('pairBookings', { stored, reading })
+    : { known: [], added: reading.bookings }
+
+  const takenIds = new Set(stored.map(({ providerTxId }) => providerTxId))
+  const takeId = (bankId: string | null | undefined): string | null => (bankId && !takenIds.has(bankId) && takenIds.add(bankId) ? bankId : null)
+  for (const { index, changes } of known) {
+    const booking = stored[index]
+    if (booking && (Object.keys(changes).length > 0 || !booking.sources.includes(source))) {
+      const providerTxId = takeId(changes.bankId) ?? booking.providerTxId
+      books.bookings.put({ ...booking, ...changes, providerTxId, sources: [...new Set([...booking.sources, source])] })
+    }
+  }
+  for (const booking of added) {
+    const _id = newId()
+    books.bookings.put({ ...booking, _id, accountId, providerTxId: takeId(booking.bankId) ?? _id, sources: [source] })
+  }
+  await addCoverage(books, accountId, source, reading)
+  return { added: added.length, known: reading.bookings.length - added.length }
+}
+
+/** Removes what only this source supplied: bookings, covered days, and unconnected accounts. Answers the number of bookings. */
+export const withdrawSource = async (books: OpenBooks, source: string): Promise<number> => {
+  const supplied = books.bookings.all().filter(({ sources }) => sources.includes(source))
+  for (const booking of supplied) {
+    if (booking.sources.length > 1) {
+      books.bookings.put({ ...booking, sources: booking.sources.filter((other) => other !== source) })
+    } else {
+      books.bookings.remove(booking._id)
+    }
+  }
+  const inUse = new Set(books.bookings.all().map(({ accountId }) => accountId))
+  for (const { _id, connectionId, coverage } of await books.accounts.find({ 'coverage.source': source })) {
+    if (connectionId || inUse.has(_id)) {
+      await books.accounts.updateMany({ _id }, { $set: { coverage: coverage.filter((range) => range.source !== source) } })
+    } else {
+      await dropAccounts(books, [_id])
+    }
+  }
+  return supplied.filter(({ sources }) => sources.length === 1).length
+}
