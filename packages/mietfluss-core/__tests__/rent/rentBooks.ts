@@ -1,4 +1,5 @@
 import type { BankAccount, Booking, Books, Filing, SavedContract } from '../../src'
+import { allocateRent } from '../../src/rent/allocateRent'
 
 export const leaseWith = (fields: Partial<SavedContract> = {}): SavedContract => ({
   id: 'lease',
@@ -66,3 +67,13 @@ export const booksWith = (today: string, bookings: Booking[], fields: Partial<Bo
   rentChoices: [],
   ...fields,
 })
+
+/** Every booking is filed to the lease. */
+export const rentOf = (today: string, bookings: Booking[], fields: Partial<Books> = {}) =>
+  allocateRent(booksWith(today, bookings, fields), bookings.map((booking) => filingWith(booking)))
+
+/** Such as `01 paid, 02 partial 500, 03 expected`. */
+export const statuses = (...given: Parameters<typeof rentOf>): string =>
+  rentOf(...given).periods.map(({ month, status, paidCents }) => `${month.slice(5)} ${status}${status === 'partial' ? ` ${paidCents / 100}` : ''}`).join(', ')
+
+export const leased = (fields: Partial<SavedContract>): Partial<Books> => ({ contracts: [leaseWith(fields)] })

@@ -2,7 +2,9 @@ import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import type { RentStatus } from '@mietfluss/types'
 import { readJsonEntries } from '../../../../backend/src/banking/entries/readJsonEntries'
-import { addDays, allocateRent, type SavedContract } from '../../src'
+import type { SavedContract } from '../../src'
+import { addDays } from '../../src/calendar'
+import { allocateRent } from '../../src/rent/allocateRent'
 import { accountWith, booksWith, filingWith, leaseWith } from './rentBooks'
 
 interface Ledger {

@@ -1,15 +1,23 @@
-import { monthOf } from '../calendar'
+import { dayOfMonth, monthOf } from '../calendar'
 import type { Due, LeaseLedger } from './LeaseLedger'
 import type { Payment } from './payments'
+import { AHEAD_FROM_DAY } from './period'
 import { namedDues } from './placePayment'
 
 /** Banks add their fee to a returned debit. */
 const MAX_RETURN_FEE_CENTS = 1500
 
+/** A payment made twice was meant for a month that it did not pay. */
+const wasMeantFor = (payment: Payment, { period: { month }, paidBy }: Due): boolean => {
+  const { booking: { bookingDate }, namedMonths } = payment
+  const byDate = monthOf(bookingDate) === month && dayOfMonth(bookingDate) < AHEAD_FROM_DAY
+  return paidBy.has(payment) || (namedMonths.length > 0 ? namedMonths.includes(month) : byDate)
+}
+
 /** The latest payment of about the returned amount, preferring one for a month that the return names. */
 const reversedPayment = (refund: Payment, earlier: Payment[], named: Due[]): Payment | undefined => {
   const alike = earlier.filter(({ cents }) => cents <= -refund.cents && -refund.cents - cents <= MAX_RETURN_FEE_CENTS)
-  return alike.findLast((payment) => named.some(({ paidBy }) => paidBy.has(payment)) || payment.namedMonths.some((month) => refund.namedMonths.includes(month)))
+  return alike.findLast((payment) => named.some((due) => wasMeantFor(payment, due)))
     ?? alike.findLast(({ payer }) => payer === refund.payer)
     ?? alike.at(-1)
 }

@@ -1,11 +1,14 @@
 import type { DayRange } from '@mietfluss/types'
 import type { Booking, ContractFacts } from '../books'
-import { dayIn, monthOf, yearOf } from '../calendar'
+import { monthOf, monthsBetween, yearOf } from '../calendar'
 import { sole } from '../collections'
 import type { Filing } from '../derived'
 import { sumOf } from '../money'
 import { mentionsIn, monthsMeant } from '../rent/monthMentions'
 import { dueDateIn } from '../rent/period'
+
+/** A month that is further from its booking is a standing order's stale text. */
+const MAX_NAMED_DISTANCE = 3
 
 /** The "short time" of § 11 EStG around the start of a year. */
 const turnInto = (year: number): DayRange => ({ from: `${year - 1}-12-22`, to: `${year}-01-10` })
@@ -14,16 +17,17 @@ const isWithin = ({ from, to }: DayRange, day: string): boolean => from <= day &
 /** The days whose bookings can count for a year. */
 export const reportDays = (year: number): DayRange => ({ from: turnInto(year).from, to: turnInto(year + 1).to })
 
-/** When a regular payment was due, if that was within the turn of the year. */
-const dueDateWithin = (turn: DayRange, booking: Booking, filing: Filing, contract: ContractFacts | undefined): string | undefined => {
+/** The month that a regular payment is for, provided that it was due within the turn of the year. */
+const monthDueWithin = (turn: DayRange, booking: Booking, filing: Filing, contract: ContractFacts | undefined): string | null => {
+  const named = sole(monthsMeant(mentionsIn(booking.remittance), booking.bookingDate)
+    .filter((month) => Math.abs(monthsBetween(booking.bookingDate, month)) <= MAX_NAMED_DISTANCE))
   if (!contract) {
     // A running cost that is collected by direct debit is booked when it is due.
-    const collected = filing.category === 'operating_cost' && !filing.repair && (booking.mandateId ?? booking.creditorId)
-    return collected ? booking.bookingDate : undefined
+    return filing.category === 'operating_cost' && !filing.repair && (booking.mandateId ?? booking.creditorId) ? named : null
   }
-  return [turn.from, turn.to].map((day) => dayIn(monthOf(day), contract.dueDay))
+  return sole((named ? [named] : [turn.from, turn.to].map(monthOf))
     // A lender never collects ahead.
-    .find((dueDate) => isWithin(turn, dueDate) && (contract.type !== 'loan' || yearOf(dueDate) <= yearOf(booking.bookingDate)))
+    .filter((month) => isWithin(turn, dueDateIn(contract, month)) && (contract.type !== 'loan' || month <= booking.bookingDate)))
 }
 
 /**
@@ -31,7 +35,7 @@ const dueDateWithin = (turn: DayRange, booking: Booking, filing: Filing, contrac
  * if they are both due and paid between 22 December and 10 January (§ 11 EStG).
  */
 export const movedShare = (booking: Booking, filing: Filing, contract: ContractFacts | undefined): { taxYear: number, cents: number } => {
-  const { bookingDate, remittance, amountCents } = booking
+  const { bookingDate, amountCents } = booking
   const year = yearOf(bookingDate)
   const taxYear = isWithin(turnInto(year), bookingDate) ? year - 1 : year + 1
   const turn = turnInto(Math.max(year, taxYear))
@@ -42,7 +46,6 @@ export const movedShare = (booking: Booking, filing: Filing, contract: ContractF
     const moved = filing.rentMonths.filter(({ month }) => yearOf(month) === taxYear && isWithin(turn, dueDateIn(contract, month)))
     return { taxYear, cents: sumOf(moved, (share) => share.amountCents) }
   }
-  const dueDate = dueDateWithin(turn, booking, filing, contract)
-  const named = monthsMeant(mentionsIn(remittance), bookingDate).filter((month) => month === monthOf(turn.from) || month === monthOf(turn.to))
-  return { taxYear, cents: dueDate && yearOf(sole(named) ?? dueDate) === taxYear ? amountCents : 0 }
+  const month = monthDueWithin(turn, booking, filing, contract)
+  return { taxYear, cents: month && yearOf(month) === taxYear ? amountCents : 0 }
 }
