@@ -1,5 +1,6 @@
 import type { Agenda } from 'agenda'
 import type { Logger } from 'winston'
+import type { BankProvider } from './banking/BankProvider'
 import type { Settings } from './config/settings'
 import type { Background } from './utils/background'
 import type { Cipher } from './utils/cipher'
@@ -13,6 +14,7 @@ export interface Context {
   clock: Clock
   logger: Logger
   mailer: Mailer
+  bankProvider: BankProvider
   cipher: Cipher
   agenda: Agenda
   workers: Workers

@@ -6,6 +6,7 @@ import type { Context } from './Context'
 import { answerErrors } from './middlewares/answerErrors'
 import { webApp } from './middlewares/webApp'
 import { apiRouter } from './routes'
+import { bankReturnRouter } from './routes/connectionRoutes'
 import { notFound } from './utils/ApiError'
 
 export const createApp = (context: Context): Express => {
@@ -34,6 +35,7 @@ export const createApp = (context: Context): Express => {
   })
   // Any body but an upload is read as JSON, so that one sent under another type is not silently taken for empty.
   app.use(express.json({ limit: '100kb', type: (request) => !request.headers['content-type']?.startsWith('multipart/') }))
+  app.use(bankReturnRouter(context))
   app.use(apiRouter(context))
   app.use(() => {
     throw notFound()

@@ -3,10 +3,13 @@ import { Agenda } from 'agenda'
 import type { Express } from 'express'
 import mongoose from 'mongoose'
 import { createApp } from './app'
+import type { DirectoryBank } from './banking/directory/DirectoryFile'
+import { createXs2aProvider } from './banking/xs2a/createXs2aProvider'
 import type { Settings } from './config/settings'
 import type { Context } from './Context'
 import { connectDatabase, createIndexes } from './database/connect'
 import { startJobs } from './jobs'
+import { createRateLimitIndexes } from './services/auth/rateLimits'
 import { createBackground } from './utils/background'
 import { createCipher } from './utils/cipher'
 import { type Clock, createClock } from './utils/clock'
@@ -17,6 +20,8 @@ import type { Workers } from './workers/pool'
 export interface BackendParts {
   workers: Workers
   clock?: Clock
+  /** Banks to offer beside those of the operator's directory. */
+  moreBanks?: () => DirectoryBank[]
   /** Whether recurring jobs start by themselves. */
   scheduled?: boolean
 }
@@ -29,16 +34,18 @@ export interface Backend {
 }
 
 /** Connects the database, starts the jobs and makes the app, which the caller then serves. */
-export const openBackend = async (settings: Settings, { workers, clock = createClock(), scheduled = true }: BackendParts): Promise<Backend> => {
+export const openBackend = async (settings: Settings, parts: BackendParts): Promise<Backend> => {
+  const { workers, clock = createClock(), moreBanks = () => [], scheduled = true } = parts
   const logger = createLogger(settings.logLevel)
   const database = await connectDatabase(settings)
-  await createIndexes()
+  await Promise.all([createIndexes(), createRateLimitIndexes()])
   const context: Context = {
     settings,
     clock,
     logger,
     workers,
     mailer: createMailer(settings),
+    bankProvider: createXs2aProvider({ ...settings.xs2a, now: clock.now, banks: () => [...settings.banks, ...moreBanks()] }),
     cipher: createCipher(settings.encryptionKey),
     agenda: new Agenda({ backend: new MongoBackend({ mongo: database, collection: 'Job' }), processEvery: '2 seconds', removeOnComplete: true }),
     background: createBackground(logger),

@@ -1,6 +1,9 @@
 import { isIPv6 } from 'node:net'
 import { join } from 'node:path'
 import type { ServerInfo } from '@mietfluss/types'
+import type { DirectoryBank } from '../banking/directory/DirectoryFile'
+import { isKeyPair, type KeyPair } from '../banking/xs2a/certificates'
+import type { ClientOptions } from '../banking/xs2a/createClient'
 import { keptSecret } from './keptSecret'
 import { Variables } from './variables'
 
@@ -41,6 +44,8 @@ export interface Settings {
   encryptionKey: string
   smtpUrl?: string
   mailFrom: string
+  banks: DirectoryBank[]
+  xs2a: Omit<ClientOptions, 'now'>
   operator: ServerInfo['operator']
   apple?: IdentityProviderSettings
   google?: IdentityProviderSettings & { clients: NonNullable<ServerInfo['signIn']['google']> }
@@ -94,6 +99,14 @@ const originsOf = (variables: Variables): Pick<Settings, 'publicUrl' | 'webOrigi
   return { publicUrl, webOrigins: [...new Set([publicUrl, ...local, ...variables.MIETFLUSS_WEB_ORIGINS])] }
 }
 
+const keyPairOf = (variables: Variables, name: 'QWAC' | 'QSEAL'): KeyPair | undefined => {
+  const pair = { cert: variables[`MIETFLUSS_${name}_CERT_FILE`] ?? '', key: variables[`MIETFLUSS_${name}_KEY_FILE`] ?? '' }
+  if ((pair.cert || pair.key) && !isKeyPair(pair)) {
+    throw new SettingsError([`MIETFLUSS_${name}_CERT_FILE and MIETFLUSS_${name}_KEY_FILE must be a certificate and its unencrypted key, as PEM.`])
+  }
+  return pair.cert ? pair : undefined
+}
+
 const appleOf = ({ MIETFLUSS_APPLE_CLIENT_IDS: clientIds }: Variables): Settings['apple'] =>
   clientIds?.length ? { clientIds, issuers: ['https://appleid.apple.com'], keysUrl: 'https://appleid.apple.com/auth/keys' } : undefined
 
@@ -128,6 +141,8 @@ export const readSettings = (env: NodeJS.ProcessEnv): Settings => {
     encryptionKey: variables.MIETFLUSS_ENCRYPTION_KEY ?? keptSecret(join(dataDir, 'secrets', 'encryption-key')),
     smtpUrl: variables.MIETFLUSS_SMTP_URL,
     mailFrom: variables.MIETFLUSS_MAIL_FROM ?? `Mietfluss <no-reply@${new URL(origins.publicUrl).hostname}>`,
+    banks: variables.MIETFLUSS_BANKS_FILE ?? [],
+    xs2a: { qwac: keyPairOf(variables, 'QWAC'), qseal: keyPairOf(variables, 'QSEAL') },
     operator: {
       name: variables.MIETFLUSS_OPERATOR_NAME ?? null,
       address: variables.MIETFLUSS_OPERATOR_ADDRESS ?? null,

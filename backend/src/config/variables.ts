@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs'
 import { availableParallelism } from 'node:os'
 import { resolve } from 'node:path'
 import { z } from 'zod'
+import { DirectoryText } from '../banking/directory/DirectoryFile'
 import { userFolders } from './folders'
 
 const wholeNumber = (min: number, max = 1_000_000) => {
@@ -47,6 +48,12 @@ export const Variables = z.object({
   MIETFLUSS_SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an address such as smtps://user:password@mail.example' }).optional(),
   MIETFLUSS_MAIL_FROM: z.string().includes('@', 'must be a sender such as Mietfluss <post@mietfluss.example>').optional(),
 
+  MIETFLUSS_BANKS_FILE: fileText.pipe(DirectoryText).optional(),
+  MIETFLUSS_QWAC_CERT_FILE: fileText.optional(),
+  MIETFLUSS_QWAC_KEY_FILE: fileText.optional(),
+  MIETFLUSS_QSEAL_CERT_FILE: fileText.optional(),
+  MIETFLUSS_QSEAL_KEY_FILE: fileText.optional(),
+
   MIETFLUSS_OPERATOR_NAME: z.string().optional(),
   MIETFLUSS_OPERATOR_ADDRESS: z.string().optional(),
   MIETFLUSS_OPERATOR_EMAIL: z.email('must be an e-mail address').optional(),
@@ -61,7 +68,7 @@ export const Variables = z.object({
   MIETFLUSS_LIMIT_MAILS: wholeNumber(0).default(5),
   MIETFLUSS_SYNC_COOLDOWN_SECONDS: wholeNumber(0).default(60),
 
-  MIETFLUSS_WORKER_THREADS: wholeNumber(0, 64).default(Math.min(2, availableParallelism())),
+  MIETFLUSS_WORKER_THREADS: wholeNumber(1, 64).default(Math.min(2, availableParallelism())),
   MIETFLUSS_LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'http', 'debug'], 'must be silent, error, warn, info, http or debug').default('info'),
 })
 export type Variables = z.infer<typeof Variables>

@@ -1,11 +1,12 @@
 import { gapsBetween, mergeRanges } from '@mietfluss/core/calendar'
-import type { Account } from '@mietfluss/types'
+import type { Account, Language } from '@mietfluss/types'
 import type { AccountRow } from '../models/Account'
 import * as accounts from '../services/accounts'
 import { pageFrom } from '../utils/paging'
+import { presentProblem } from './connectionController'
 import { type Controller, done } from './Controller'
 
-const present = (row: AccountRow): Account => {
+const present = (row: AccountRow, language: Language): Account => {
   const { _id, userId, connectionId, bankName, iban, name, currency, balanceCents, propertyId, sample, unreadableCount } = row
   const covered = mergeRanges(row.coverage)
   return {
@@ -24,12 +25,14 @@ const present = (row: AccountRow): Account => {
     dataUntil: covered.at(-1)?.to ?? null,
     gaps: gapsBetween(covered),
     unreadableCount,
-    problem: row.problem && { code: row.problem, message: row.problem },
+    problem: presentProblem(row.problem, language),
   }
 }
 
-export const list: Controller<'listAccounts'> = async ({ owner, query }) => pageFrom((await accounts.listAccounts(owner)).map(present), query)
+export const list: Controller<'listAccounts'> = async ({ owner, query, language }) =>
+  pageFrom((await accounts.listAccounts(owner)).map((row) => present(row, language)), query)
 
-export const change: Controller<'changeAccount'> = ({ owner, params, body }) => accounts.assignAccount(owner, params.id, body.propertyId).then(present)
+export const change: Controller<'changeAccount'> = async ({ owner, params, body, language }) =>
+  present(await accounts.assignAccount(owner, params.id, body.propertyId), language)
 
 export const remove: Controller<'deleteAccount'> = ({ owner, params }) => accounts.deleteAccount(owner, params.id).then(done)

@@ -2,11 +2,14 @@ import type { ClientSession, Model } from 'mongoose'
 import type { Context } from '../Context'
 import { Account } from '../models/Account'
 import { Alert } from '../models/Alert'
+import { MailCode, SignIn } from '../models/auth'
 import { BooksHead } from '../models/BooksHead'
 import { Dismissal, Home, RentChoice, Rule, SuggestionChoice } from '../models/choices'
+import { Connection, KeptRead } from '../models/Connection'
 import { Contract } from '../models/Contract'
 import { MonthTotals, Proposal, RentPeriod, Suggestion } from '../models/derived'
 import type { Owned } from '../models/owned'
+import { PendingConsent } from '../models/PendingConsent'
 import { Property } from '../models/Property'
 import { SearchBlock } from '../models/SearchBlock'
 import { Transaction } from '../models/Transaction'
@@ -18,17 +21,22 @@ export const collectionsOf = (userId: string, session?: ClientSession) => {
   return {
     accounts: own(Account),
     alerts: own(Alert),
+    connections: own(Connection),
     contracts: own(Contract),
     dismissals: own(Dismissal),
     head: own(BooksHead),
     homes: own(Home),
+    mailCodes: own(MailCode),
+    keptReads: own(KeptRead),
     monthTotals: own(MonthTotals),
+    pendingConsents: own(PendingConsent),
     properties: own(Property),
     proposals: own(Proposal),
     rentChoices: own(RentChoice),
     rentPeriods: own(RentPeriod),
     rules: own(Rule),
     searchBlocks: own(SearchBlock),
+    signIns: own(SignIn),
     suggestionChoices: own(SuggestionChoice),
     suggestions: own(Suggestion),
     transactions: own(Transaction),

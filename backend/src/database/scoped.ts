@@ -13,6 +13,8 @@ export interface Scoped<Row extends Owned> {
   /** Like `findOne`, but a missing row is a 404. */
   get: (filter: QueryFilter<Row>) => Promise<Row>
   count: (filter?: QueryFilter<Row>) => Promise<number>
+  /** The different texts in a field, without null. */
+  distinct: (field: string, filter?: QueryFilter<Row>) => Promise<string[]>
   insert: (row: NewRow<Row>) => Promise<Row>
   /** Answers the row as it is afterwards, unless told otherwise. */
   updateOne: (filter: QueryFilter<Row>, update: UpdateQuery<Row>, options?: Pick<QueryOptions<Row>, 'upsert' | 'returnDocument'>) => Promise<Row | null>
@@ -42,6 +44,8 @@ export const scoped = <Row extends Owned>(model: Model<Row>, userId: string, ses
     findOne,
     get: async (filter) => await findOne(filter) ?? Promise.reject(notFound()),
     count: (filter) => model.countDocuments(own(filter), { session }).exec(),
+    distinct: async (field, filter) =>
+      (await model.distinct(field, own(filter), { session }) as unknown[]).filter((value) => typeof value === 'string'),
     insert: async (row) => (await new model({ _id: newId(), ...row, userId }).save({ session })).toObject<Row>(),
     updateOne: (filter, update, options) => {
       const withId = options?.upsert && !('_id' in filter) ? { ...update, $setOnInsert: { _id: newId(), ...update.$setOnInsert } } : update

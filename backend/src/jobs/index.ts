@@ -3,10 +3,12 @@ import type { Job as AgendaJob } from 'agenda'
 import type { Context } from '../Context'
 import { traceOf } from '../utils/logger'
 import { alertMailJob } from './alertMailJob'
+import { bankJobs } from './bankJobs'
 import type { Job } from './Job'
 
 const jobs: Job[] = [
   alertMailJob,
+  ...bankJobs,
 ]
 
 export const startJobs = async (context: Context, scheduled: boolean): Promise<void> => {

@@ -33,6 +33,7 @@ const problems: Record<BankProblem, Wording> = {
   unreachable: { en: 'did not respond', de: 'hat nicht geantwortet' },
   account_unavailable: { en: 'did not provide one of your accounts', de: 'hat eines Ihrer Konten nicht bereitgestellt' },
   unreadable: { en: 'sent data that could not be read', de: 'hat Daten gesendet, die nicht lesbar waren' },
+  too_many_bookings: { en: 'sent more transactions than your books can hold', de: 'hat mehr Umsätze gesendet, als sich speichern lassen' },
 }
 
 export const alertMessage = (facts: AlertFacts, today: string): Wording => {

@@ -4,6 +4,7 @@ import type { Context } from '../Context'
 import { accountRoutes } from './accountRoutes'
 import { alertRoutes } from './alertRoutes'
 import { authRoutes } from './authRoutes'
+import { connectionRoutes } from './connectionRoutes'
 import { contractRoutes } from './contractRoutes'
 import { detectionRoutes } from './detectionRoutes'
 import { propertyRoutes } from './propertyRoutes'
@@ -18,6 +19,7 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...alertRoutes,
   ...authRoutes,
+  ...connectionRoutes,
   ...contractRoutes,
   ...detectionRoutes,
   ...propertyRoutes,

@@ -25,6 +25,7 @@ export const ConsentError = z.enum(['cancelled', 'refused', 'timeout'])
 export type ConsentError = z.infer<typeof ConsentError>
 
 export const ConsentRenewal = z.object({ redirectUrl: text(500), customerNumber: text(64).optional() })
+export type ConsentRenewal = z.infer<typeof ConsentRenewal>
 export const ConsentStart = ConsentRenewal.extend({ bankId: Id })
 export const ConsentLink = z.object({ consentUrl: z.string() })
 export const ConsentFinish = z.object({ code: text(200) })
@@ -33,7 +34,9 @@ export const ConnectionStatus = z.enum(['active', 'expiring', 'expired', 'error'
 export type ConnectionStatus = z.infer<typeof ConnectionStatus>
 
 /** What went wrong at a bank, by what the owner can do about it. */
-export const BankProblem = z.enum(['consent_ended', 'rate_limited', 'blocked', 'operator_fault', 'unreachable', 'account_unavailable', 'unreadable'])
+export const BankProblem = z.enum([
+  'consent_ended', 'rate_limited', 'blocked', 'operator_fault', 'unreachable', 'account_unavailable', 'unreadable', 'too_many_bookings',
+])
 export type BankProblem = z.infer<typeof BankProblem>
 export const ProblemNotice = z.object({ code: BankProblem, message: z.string() })
 

@@ -1,0 +1,78 @@
+import { Agent } from 'node:https'
+import { setTimeout as sleep } from 'node:timers/promises'
+import { createSecureContext } from 'node:tls'
+import axios, { type AxiosError } from 'axios'
+import iconv from 'iconv-lite'
+import { BankError } from '../BankProvider'
+import { createSigner, type KeyPair, organisationOf } from './certificates'
+import { refusalOf } from './refusal'
+import type { Client, Reply } from './Session'
+
+const MEGABYTE = 1024 * 1024
+
+const LIMITS = { callMs: 20_000, callBytes: MEGABYTE, reportMs: 90_000, reportBytes: 64 * MEGABYTE, pauseMs: 1000 }
+
+export interface ClientOptions {
+  now: () => Date
+  qwac?: KeyPair
+  qseal?: KeyPair
+  /** The authorities that banks' certificates must come from, in place of Node's. */
+  ca?: string
+  limits?: Partial<typeof LIMITS>
+}
+
+const decode = (bytes: Buffer, contentType: string): string => {
+  const charset = /charset="?([\w-]+)/i.exec(contentType)?.[1] ?? /^<\?xml[^>]+encoding="([\w-]+)/.exec(bytes.toString('latin1', 0, 100))?.[1]
+  return iconv.decode(bytes, charset && iconv.encodingExists(charset) ? charset : 'utf8')
+}
+
+const parseJson = (text: string): unknown => {
+  try {
+    return JSON.parse(text)
+  } catch {
+    return undefined
+  }
+}
+
+/** Axios's own error holds the request with its tokens, so only its code is passed on. */
+const failWithoutAnswer = ({ code, message }: AxiosError): never => {
+  if (message.includes('maxContentLength')) {
+    throw new BankError('unreadable', 'The bank\'s answer is too large')
+  }
+  throw new BankError(/CERT|SSL|VERIFY/.test(code ?? '') ? 'operator_fault' : 'unreachable', `The bank did not answer: ${code}`)
+}
+
+export const createClient = ({ now, qwac, qseal, ca, limits }: ClientOptions): Client => {
+  const { callMs, callBytes, reportMs, reportBytes, pauseMs } = { ...LIMITS, ...limits }
+  const http = axios.create({
+    httpsAgent: new Agent({ secureContext: createSecureContext({ ...qwac, ca }), keepAlive: true, timeout: 5000 }),
+    proxy: false,
+    maxRedirects: 0,
+    responseType: 'arraybuffer',
+    validateStatus: null,
+  })
+
+  return {
+    id: (qwac && organisationOf(qwac)) ?? 'mietfluss',
+    now,
+    pause: () => sleep(pauseMs),
+    sign: createSigner(qseal),
+    send: async ({ method, url, headers, body, report }) => {
+      const response = await http.request<Buffer>({
+        method,
+        url,
+        headers,
+        data: body === undefined ? undefined : Buffer.from(body),
+        signal: AbortSignal.timeout(report ? reportMs : callMs),
+        maxContentLength: report ? reportBytes : callBytes,
+      }).catch(failWithoutAnswer)
+      const contentType = String(response.headers['content-type'])
+      const text = decode(response.data, contentType)
+      const reply: Reply = { status: response.status, headers: response.headers, text, json: contentType.includes('xml') ? undefined : parseJson(text) }
+      if (reply.status >= 300) {
+        throw refusalOf(reply, now())
+      }
+      return reply
+    },
+  }
+}

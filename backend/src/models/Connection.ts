@@ -1,0 +1,68 @@
+import type { BankProblem, Findings, SyncStep } from '@mietfluss/types'
+import { nullable, type Owned, ownedModel, PlainData, required } from './owned'
+
+/** The right to use a consent, which one process holds at a time. */
+export interface SyncLease {
+  token: string
+  /** Real time. Its holder keeps moving it, so it passes only after a crash. */
+  until: Date
+  /** Another sync was asked for meanwhile. */
+  again: boolean
+}
+
+export interface ConnectionRow extends Owned {
+  bankId: string
+  bankName: string
+  sample: boolean
+  /** New with each consent. */
+  providerRef: string
+  /** The provider's ref, with the consent id and tokens. */
+  sealedConsent: string
+  /** Kept so that a renewal need not ask again. */
+  sealedCustomerNumber: string | null
+  consentGivenOn: string
+  consentExpiresAt: Date
+  /** The ids of the accounts whose long history has been stored under this consent. */
+  historyRead: string[]
+  lastSyncAt: Date | null
+  lastTriedAt: Date | null
+  problem: BankProblem | null
+  /** Names the present run of failures, so that it raises one alert. */
+  outage: string | null
+  /** The bank's Retry-After. */
+  pausedUntil: Date | null
+  unattendedReads: { day: string, count: number }
+  lease: SyncLease | null
+  step: SyncStep
+  findings: Findings
+}
+
+export const Connection = ownedModel<ConnectionRow>('Connection', {
+  bankId: required(String),
+  bankName: required(String),
+  sample: required(Boolean),
+  providerRef: required(String),
+  sealedConsent: required(String),
+  sealedCustomerNumber: nullable(String),
+  consentGivenOn: required(String),
+  consentExpiresAt: required(Date),
+  historyRead: [String],
+  lastSyncAt: nullable(Date),
+  lastTriedAt: nullable(Date),
+  problem: nullable(String),
+  outage: nullable(String),
+  pausedUntil: nullable(Date),
+  unattendedReads: PlainData,
+  lease: PlainData,
+  step: required(String),
+  findings: PlainData,
+})
+
+// For the jobs that look across owners.
+Connection.schema.index({ 'lease.until': 1 }, { sparse: true }).index({ problem: 1 })
+
+/** A long first read, until it is in the books. A bank may never give it again. */
+export const KeptRead = ownedModel<Owned & { connectionId: string, packed: string }>('KeptRead', {
+  connectionId: required(String),
+  packed: required(String),
+})

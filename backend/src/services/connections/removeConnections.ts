@@ -1,0 +1,67 @@
+import type { Owner } from '../../database/Owner'
+import type { ConnectionRow } from '../../models/Connection'
+import { dropAccounts } from '../accounts'
+import { changeBooks, type OpenBooks } from '../books/changeBooks'
+import { dropContract } from '../contracts/contracts'
+import { withdrawSource } from '../storeBookings'
+import { queueRevocations } from './revocations'
+import { syncSource } from './storeSync'
+
+const idsOf = (rows: { _id: string }[]): string[] => rows.map(({ _id }) => _id)
+
+const dropConnections = async (books: OpenBooks, connections: ConnectionRow[]): Promise<void> => {
+  const ids = { $in: idsOf(connections) }
+  await queueRevocations(books, connections)
+  await books.connections.remove({ _id: ids })
+  await books.keptReads.remove({ connectionId: ids })
+  await books.alerts.remove({ refId: ids })
+  await books.accounts.updateMany({ connectionId: ids }, { $set: { connectionId: null, problem: null } })
+}
+
+/** Deleting its transactions spares those that an imported statement holds too. */
+export const removeConnection = (owner: Owner, id: string, transactions: 'keep' | 'delete'): Promise<void> =>
+  changeBooks(owner, async (books) => {
+    const accountIds = idsOf(await books.accounts.find({ connectionId: id }))
+    await dropConnections(books, [await books.connections.get({ _id: id })])
+    for (const accountId of transactions === 'delete' ? accountIds : []) {
+      await withdrawSource(books, syncSource(accountId))
+    }
+  })
+
+/** The rules, dismissals and choices that concern none but these accounts' bookings. */
+const dropChoices = async (books: OpenBooks, accountIds: string[]): Promise<void> => {
+  const theirs = await books.transactions.distinct('filing.likeness', { accountId: { $in: accountIds } })
+  const shared = await books.transactions.distinct('filing.likeness', { accountId: { $nin: accountIds }, 'filing.likeness': { $in: theirs } })
+  await books.rules.remove({ likeness: { $in: theirs, $nin: shared } })
+  const bookingIds = await books.transactions.distinct('_id', { accountId: { $in: accountIds } })
+  await books.suggestionChoices.remove({ bookingId: { $in: bookingIds } })
+  await books.dismissals.remove({ 'suggestion.transactionIds': { $in: bookingIds, $not: { $elemMatch: { $nin: bookingIds } } } })
+}
+
+/** A sample's property stays if the owner has since put something of their own on it. */
+const dropSampleProperties = async (books: OpenBooks): Promise<void> => {
+  const chosen = new Set(books.bookings.all().flatMap(({ choice }) => [choice, ...choice?.shares ?? []]).map((choice) => choice?.propertyId))
+  for (const propertyId of idsOf(await books.properties.find({ sample: true }))) {
+    if (chosen.has(propertyId) || await books.contracts.count({ propertyId }) || await books.accounts.count({ propertyId })) {
+      await books.properties.updateMany({ _id: propertyId }, { $set: { sample: false } })
+    } else {
+      await books.rules.updateMany({ 'choice.propertyId': propertyId }, { $unset: { 'choice.propertyId': true } })
+      await books.suggestionChoices.remove({ propertyId })
+      await books.properties.remove({ _id: propertyId })
+    }
+  }
+}
+
+/** Removes the sample banks and all that was made from their bookings, and leaves the owner's own data as it is. */
+export const removeSample = (owner: Owner): Promise<void> =>
+  changeBooks(owner, async (books) => {
+    const accountIds = idsOf(await books.accounts.find({ sample: true }))
+    await dropConnections(books, await books.connections.find({ sample: true }))
+    await dropChoices(books, accountIds)
+    await dropAccounts(books, accountIds)
+    for (const id of idsOf(await books.contracts.find({ sample: true }))) {
+      await dropContract(books, id)
+    }
+    await dropSampleProperties(books)
+    await books.homes.remove({ sample: true })
+  })

@@ -1,0 +1,133 @@
+import { APP_REDIRECT_URL, type ConsentError, type ConsentRenewal } from '@mietfluss/types'
+import { addMinutes } from 'date-fns/addMinutes'
+import { asBankError, type BankReturn, type BankVisit, ConsentFailure, type ListedBank } from '../../banking/BankProvider'
+import type { Context } from '../../Context'
+import { type Owner, ownerOf } from '../../database/Owner'
+import * as texts from '../../lang/banks'
+import type { ConnectionRow } from '../../models/Connection'
+import { PendingConsent, type PendingConsentRow } from '../../models/PendingConsent'
+import { ApiError, invalidFields, notFound } from '../../utils/ApiError'
+import { keyedHash, randomToken } from '../auth/secrets'
+import { requireRoom } from '../references'
+import { logBankError, pendingAccess } from './bankAccess'
+
+export const CONSENT_RETURN_PATH = '/consent/return'
+/** For the stay at the bank, and again for opening the app afterwards. */
+const PENDING_MINUTES = 30
+
+const hashOfState = (context: Context, state: string): string => keyedHash(context, 'consent state', state)
+export const hashOfCode = (context: Context, code: string): string => keyedHash(context, 'consent code', code)
+
+const requireOwnApp = ({ settings }: Context, redirectUrl: string): void => {
+  const isWebApp = URL.canParse(redirectUrl) && /^https?:/i.test(redirectUrl) && settings.webOrigins.includes(new URL(redirectUrl).origin)
+  if (redirectUrl !== APP_REDIRECT_URL && !isWebApp) {
+    throw invalidFields({ redirectUrl: texts.foreignRedirect })
+  }
+}
+
+/** People type such numbers in groups, as their bank prints them. */
+const readCustomerNumber = ({ customerNumber: wanted }: ListedBank, typed = ''): string | undefined => {
+  if (!wanted) {
+    return undefined
+  }
+  const fitting = [typed, typed.replace(/[\s./-]/g, '').toUpperCase()].find((number) => /^[ -~]+$/.test(number) && new RegExp(wanted.pattern).test(number))
+  if (!fitting) {
+    throw invalidFields({ customerNumber: wanted.hint })
+  }
+  return fitting
+}
+
+const consentErrorOf = (context: Context, bankId: string, error: unknown): ConsentError => {
+  if (error instanceof ConsentFailure) {
+    return error.reason === 'cancelled' || error.reason === 'timeout' ? error.reason : 'refused'
+  }
+  const failure = asBankError(error)
+  logBankError(context, bankId, failure)
+  return failure.problem === 'unreachable' ? 'timeout' : 'refused'
+}
+
+const refusalOfStart = (context: Context, bankId: string, error: unknown): ApiError => {
+  if (error instanceof ConsentFailure && error.reason === 'unknown_customer') {
+    return invalidFields({ customerNumber: texts.unknownCustomer })
+  }
+  if (error instanceof ConsentFailure && error.reason === 'needs_pin') {
+    return new ApiError(400, 'bank_unavailable', texts.unavailable.needs_pin)
+  }
+  const code = consentErrorOf(context, bankId, error)
+  return new ApiError(502, code, code === 'timeout' ? texts.bankSilent : texts.bankRefused)
+}
+
+const awaitingReturn = async (context: Context, visit: BankVisit): Promise<Pick<PendingConsentRow, 'sealedConsent' | 'stateHash' | 'expiresAt'>> => ({
+  sealedConsent: await context.cipher.seal(visit.ref),
+  stateHash: hashOfState(context, visit.state),
+  expiresAt: addMinutes(context.clock.now(), PENDING_MINUTES),
+})
+
+/** Gives the bank's page to send the owner to. An earlier consent stays as it is until the new one is finished. */
+export const startConsent = async (owner: Owner, bankId: string, input: ConsentRenewal, ip: string, renewed?: ConnectionRow): Promise<string> => {
+  const { context } = owner
+  requireOwnApp(context, input.redirectUrl)
+  const bank = context.bankProvider.findBank(bankId)
+  if (!bank && !renewed) {
+    throw notFound()
+  }
+  if (!bank || bank.unavailable) {
+    throw new ApiError(400, 'bank_unavailable', texts.unavailable[bank?.unavailable ?? 'not_supported'])
+  }
+  const known = renewed?.sealedCustomerNumber ? await context.cipher.open<string>(renewed.sealedCustomerNumber) : undefined
+  const customerNumber = readCustomerNumber(bank, input.customerNumber ?? known)
+  await requireRoom(owner.pendingConsents)
+
+  const visit = await context.bankProvider.startConsent(bankId, context.settings.publicUrl + CONSENT_RETURN_PATH, { ip, customerNumber })
+    .catch((error: unknown) => Promise.reject(refusalOfStart(context, bankId, error)))
+  await owner.pendingConsents.insert({
+    ...await awaitingReturn(context, visit),
+    bankId,
+    bankName: bank.name,
+    sample: bank.sample,
+    sealedCustomerNumber: customerNumber ? await context.cipher.seal(customerNumber) : null,
+    connectionId: renewed?._id ?? null,
+    redirectUrl: input.redirectUrl,
+    granted: null,
+  })
+  return visit.url
+}
+
+export const startRenewal = async (owner: Owner, id: string, input: ConsentRenewal, ip: string): Promise<string> => {
+  const connection = await owner.connections.get({ _id: id })
+  return startConsent(owner, connection.bankId, input, ip, connection)
+}
+
+/**
+ * Takes the browser back from the bank, and gives its next address; null if the state is unknown or spent. The app's code is
+ * made only here, so that someone who passes their own consent link to another person never learns it.
+ */
+export const returnFromBank = async (context: Context, state: string, answer: BankReturn, ip: string): Promise<string | null> => {
+  const pending = await PendingConsent.findOneAndUpdate({ stateHash: hashOfState(context, state) }, { $set: { stateHash: null } }).lean<PendingConsentRow>()
+  if (!pending) {
+    return null
+  }
+  const toApp = (name: 'code' | 'error', value: string): string => {
+    const url = new URL(pending.redirectUrl)
+    url.searchParams.set(name, value)
+    return url.href
+  }
+  if (pending.expiresAt < context.clock.now()) {
+    return toApp('error', 'timeout')
+  }
+
+  const owner = ownerOf(context, pending.userId)
+  const outcome = await context.bankProvider.finishConsent(answer, await pendingAccess(owner, pending, ip))
+    .catch((error: unknown) => consentErrorOf(context, pending.bankId, error))
+  if (typeof outcome === 'string') {
+    return toApp('error', outcome)
+  }
+  if ('url' in outcome) {
+    await owner.pendingConsents.updateMany({ _id: pending._id }, { $set: await awaitingReturn(context, outcome) })
+    return outcome.url
+  }
+  const code = randomToken()
+  const granted = { codeHash: hashOfCode(context, code), validUntil: outcome.validUntil }
+  await owner.pendingConsents.updateMany({ _id: pending._id }, { $set: { granted, expiresAt: addMinutes(context.clock.now(), PENDING_MINUTES) } })
+  return toApp('code', code)
+}

@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto'
+import { startOfDay } from '@mietfluss/core/calendar'
+import { type BankError, UNATTENDED_READS_A_DAY } from '../../banking/BankProvider'
+import type { Owner } from '../../database/Owner'
+import type { ConnectionRow } from '../../models/Connection'
+import { raiseAlert, settleAlerts } from '../alerts/raiseAlert'
+import { changeBooks, type OpenBooks } from '../books/changeBooks'
+import { type LockedBooks, lockBooks } from '../books/lockBooks'
+import { openAccount, storeBookings } from '../storeBookings'
+import { stillLeased } from './lease'
+import { alertRenewal } from './lifecycle'
+import type { AccountRead, BankRead } from './readBank'
+
+/** All syncs of an account are one source of bookings, whichever connection made them. */
+export const syncSource = (accountId: string): string => `sync:${accountId}`
+
+/** Answers the account's id. An account that two logins share stays with the newer consent. */
+const storeAccount = async (books: OpenBooks, connection: ConnectionRow, read: AccountRead): Promise<string> => {
+  const { account, bookings, covers, problem } = read
+  const { bankName, sample, historyRead } = connection
+  const stored = await openAccount(books, { ...account, bankName, sample })
+  await storeBookings(books, stored._id, syncSource(stored._id), { kind: 'sync', bookings, covers })
+  await books.accounts.updateMany({ _id: stored._id }, {
+    $set: {
+      connectionId: historyRead.includes(stored._id) ? stored.connectionId ?? connection._id : connection._id,
+      bankName,
+      name: account.name ?? stored.name,
+      ownerName: account.ownerName ?? stored.ownerName,
+      balanceCents: account.balanceCents ?? stored.balanceCents,
+      problem,
+      ...!problem && { lastSyncAt: books.context.clock.now(), unreadableCount: read.unreadable },
+    },
+  })
+  if (!problem) {
+    await books.connections.updateMany({ _id: connection._id }, { $addToSet: { historyRead: stored._id } })
+  }
+  return stored._id
+}
+
+const storeAccounts = async (books: OpenBooks, connection: ConnectionRow, { reads, listed }: BankRead): Promise<void> => {
+  const ids: string[] = []
+  for (const read of reads) {
+    ids.push(await storeAccount(books, connection, read))
+  }
+  await books.keptReads.remove({ connectionId: connection._id })
+  if (listed) {
+    // An account that the bank has stopped listing keeps its history. One that the new consent never had is let go as well.
+    await books.accounts.updateMany({ connectionId: connection._id, _id: { $nin: ids } }, { $set: { problem: 'account_unavailable' } })
+    await books.accounts.updateMany({ connectionId: connection._id, _id: { $nin: [...ids, ...connection.historyRead] } }, { $set: { connectionId: null } })
+  }
+}
+
+/** A connection is in error only if no account could be read, but any account's failure is worth one alert. */
+const recordOutcome = async (books: LockedBooks, connection: ConnectionRow, { listed, failures }: BankRead): Promise<void> => {
+  const { _id, bankName } = connection
+  const { clock } = books.context
+  const having = (problem: BankError['problem']): BankError | undefined => failures.find((failure) => failure.problem === problem)
+  const [ended, limited] = [having('consent_ended'), having('rate_limited')]
+  const someRead = failures.length < (listed?.length ?? 0)
+  const fault = ended ? undefined : failures.find(({ problem }) => problem !== 'rate_limited' && !(someRead && problem === 'account_unavailable'))
+  const outage = fault ? connection.outage ?? randomUUID() : someRead ? null : connection.outage
+
+  await books.connections.updateMany({ _id }, {
+    $set: {
+      problem: (ended ?? (someRead ? limited : fault ?? limited))?.problem ?? null,
+      outage,
+      lastTriedAt: clock.now(),
+      pausedUntil: limited?.details.retryAt ?? null,
+      ...someRead && { lastSyncAt: clock.now() },
+      ...ended && { consentExpiresAt: startOfDay(clock.today()) },
+      ...limited && !limited.details.retryAt && { unattendedReads: { day: clock.today(), count: UNATTENDED_READS_A_DAY } },
+    },
+  })
+  if (!outage) {
+    await settleAlerts(books, 'sync_error', _id)
+  } else if (fault) {
+    await raiseAlert(books, { refId: _id, occasion: outage, facts: { type: 'sync_error', bankName, problem: fault.problem } })
+  }
+  await alertRenewal(books, _id)
+}
+
+/** Stores a sync as a whole, unless its connection has been removed or renewed meanwhile. */
+export const storeSync = (owner: Owner, connection: ConnectionRow, read: BankRead): Promise<void> => {
+  const whileLeased = <Books extends LockedBooks>(storeReads?: (books: Books) => Promise<void>) => async (books: Books): Promise<void> => {
+    if (await books.connections.count(stillLeased(connection))) {
+      // First, so that the lease's heartbeat waits for this transaction and does not make it start over.
+      await recordOutcome(books, connection, read)
+      await storeReads?.(books)
+    }
+  }
+  return read.reads.length > 0
+    ? changeBooks(owner, whileLeased((books) => storeAccounts(books, connection, read)))
+    : lockBooks(owner, whileLeased())
+}
