@@ -7,6 +7,9 @@ export interface UserRow {
   email: string
   emailConfirmed: boolean
   passwordHash: string | null
+  /** The subject of the owner's identity tokens at each provider. */
+  appleId?: string
+  googleId?: string
   name: string | null
   language: Language
   onboarded: boolean
@@ -22,6 +25,8 @@ const userSchema = new Schema<UserRow>({
   email: { ...required(String), unique: true },
   emailConfirmed: { type: Boolean, default: false },
   passwordHash: nullable(String),
+  appleId: { type: String, unique: true, sparse: true },
+  googleId: { type: String, unique: true, sparse: true },
   name: nullable(String),
   language: required(String),
   onboarded: { type: Boolean, default: false },

@@ -1,0 +1,78 @@
+import type { Language } from '@mietfluss/types'
+import type { Context } from '../../Context'
+import { type Owner, ownerOf } from '../../database/Owner'
+import * as texts from '../../lang/auth'
+import { User, type UserRow } from '../../models/User'
+import { ApiError, invalidFields } from '../../utils/ApiError'
+import { createUser, getUser, updateUser } from '../user/users'
+import { redeemCode, sendCode, wrongCode } from './mailCodes'
+import { hashPassword, matchesPassword } from './passwords'
+import { limitGuesses, limitMails } from './rateLimits'
+import { beginSignIn, type Tokens } from './signIns'
+
+interface Credentials {
+  email: string
+  password: string
+}
+
+interface Attempt extends Credentials {
+  network: string
+}
+
+/** Guesses count against the password in force, so a reset lets an owner in who had run into the limit. */
+const knowsPassword = (context: Context, user: UserRow | null, { email, password, network }: Attempt): Promise<boolean> =>
+  limitGuesses(context, user?.passwordHash ?? email, network, () => matchesPassword(password, user?.passwordHash))
+
+export const signUp = async (context: Context, { email, password }: Credentials, language: Language): Promise<Tokens> =>
+  beginSignIn(context, await createUser(context, { email, language, passwordHash: await hashPassword(password) }))
+
+export const signIn = async (context: Context, attempt: Attempt): Promise<Tokens> => {
+  const user = await User.findOne({ email: attempt.email }).lean()
+  if (!await knowsPassword(context, user, attempt) || !user) {
+    throw new ApiError(401, 'wrong_credentials', texts.wrongCredentials)
+  }
+  return beginSignIn(context, user)
+}
+
+interface PasswordChange {
+  currentPassword: string
+  password: string
+  network: string
+  /** The one sign-in that stays. */
+  sessionId: string
+}
+
+export const changePassword = async (owner: Owner, { currentPassword, password, network, sessionId }: PasswordChange): Promise<void> => {
+  const user = await getUser(owner)
+  if (!await knowsPassword(owner.context, user, { email: user.email, password: currentPassword, network })) {
+    throw invalidFields({ currentPassword: texts.wrongPassword })
+  }
+  await updateUser(owner, { $set: { passwordHash: await hashPassword(password) } })
+  await owner.signIns.remove({ _id: { $ne: sessionId } })
+  await owner.mailCodes.remove({ purpose: 'resetPassword' })
+}
+
+/** Answers alike whether or not the address has an account. */
+export const forgotPassword = async (context: Context, email: string): Promise<void> => {
+  await limitMails(context, email)
+  const user = await User.findOne({ email }).lean()
+  if (user) {
+    await sendCode(context, user, 'resetPassword')
+  }
+}
+
+export const resetPassword = async (context: Context, { email, password, code }: Credentials & { code: string }): Promise<Tokens> => {
+  const user = await User.findOne({ email }).lean()
+  if (!user) {
+    throw wrongCode()
+  }
+  await redeemCode(context, user, 'resetPassword', code)
+  const owner = ownerOf(context, user._id)
+  const reset = await updateUser(owner, {
+    $set: { passwordHash: await hashPassword(password), emailConfirmed: true },
+    // Whoever made the account never proved the address, and may be a stranger who must keep no way in.
+    ...!user.emailConfirmed && { $unset: { appleId: true, googleId: true } },
+  })
+  await owner.signIns.remove()
+  return beginSignIn(context, reset)
+}

@@ -1,0 +1,35 @@
+import { mongo, type UpdateQuery } from 'mongoose'
+import type { Context } from '../../Context'
+import type { Owner } from '../../database/Owner'
+import { emailTaken } from '../../lang/auth'
+import { User, type UserRow } from '../../models/User'
+import { ApiError, unauthorised } from '../../utils/ApiError'
+import { redeemCode, sendCode } from '../auth/mailCodes'
+import { limitMails } from '../auth/rateLimits'
+
+const DUPLICATE_KEY = 11000
+
+export const createUser = async ({ clock }: Context, fields: Pick<UserRow, 'email' | 'language'> & Partial<UserRow>): Promise<UserRow> => {
+  try {
+    return (await User.create({ ...fields, createdAt: clock.now() })).toObject()
+  } catch (error) {
+    const taken = error instanceof mongo.MongoServerError && error.code === DUPLICATE_KEY
+    throw taken ? new ApiError(409, 'email_taken', emailTaken, { email: emailTaken }) : error
+  }
+}
+
+export const getUser = ({ userId }: Owner): Promise<UserRow> => User.findById(userId).lean().orFail(unauthorised)
+
+export const updateUser = ({ userId }: Owner, update: UpdateQuery<UserRow>): Promise<UserRow> =>
+  User.findByIdAndUpdate(userId, update, { returnDocument: 'after' }).lean().orFail(unauthorised)
+
+export const sendEmailCode = async (owner: Owner): Promise<void> => {
+  const user = await getUser(owner)
+  await limitMails(owner.context, user.email)
+  await sendCode(owner.context, user, 'confirmEmail')
+}
+
+export const confirmEmail = async (owner: Owner, code: string): Promise<UserRow> => {
+  await redeemCode(owner.context, await getUser(owner), 'confirmEmail', code)
+  return updateUser(owner, { $set: { emailConfirmed: true } })
+}
