@@ -1,0 +1,93 @@
+import type { Category, CategoryReason } from '@mietfluss/types'
+import type { Detected } from '../detection/agreements'
+import type { Link } from '../detection/links'
+import type { Surroundings } from '../properties/surroundings'
+import { CONVINCING, isPrivate, type LETTING_CLUES } from './clues'
+import { type Entry, shows, showsAny } from './weigh'
+
+/** `interest` stands for any loan booking, until it is split. */
+export interface Categorised {
+  category: Category
+  reason: CategoryReason
+  evidence: string | null
+}
+
+const CATEGORY_OF: Record<keyof typeof LETTING_CLUES, Category> = {
+  rent: 'rent', settlement: 'utilities', loan: 'interest', fee: 'maintenance_fee', cost: 'operating_cost',
+}
+
+const doubtful = ({ place, verdict }: Entry): Categorised => ({ category: 'unassigned', reason: 'doubtful', evidence: place?.label ?? verdict.evidence })
+
+const byContract = ({ entry, agreement: { type, saved, place }, role, reason }: Link, { useOf }: Surroundings): Categorised => {
+  if (!saved && !entry.chosen.contractId && useOf(place) === 'probably home') {
+    return doubtful(entry)
+  }
+  const category = type === 'lease' ? (role === 'extra' ? 'utilities' : 'rent') : type === 'loan' ? 'interest' : type
+  return { category, reason, evidence: null }
+}
+
+/** A bill without an address, on an account that is also private: who gets such bills decides whose it is. */
+const unplacedCost = (entry: Entry, found: Categorised, { home }: Surroundings): Categorised => {
+  if (showsAny(entry, ['landlordCost', 'landlordService', 'letting'])) {
+    return found
+  }
+  if (showsAny(entry, ['buildingCost', 'buildingService', 'taxCode']) && !shows(entry, 'supply')) {
+    return home === 'owned' ? doubtful(entry) : found
+  }
+  if (shows(entry, 'utilities')) {
+    return home === 'rented' && shows(entry, 'out') ? { ...found, category: 'other', reason: 'own_home' } : found
+  }
+  return showsAny(entry, ['repair', 'upkeep', 'trade', 'upkeepFirm', 'buildingCost']) ? doubtful(entry) : { ...found, category: 'other', reason: 'household' }
+}
+
+/** On an account for letting, what is bought or billed is for the house. */
+const isHouseBill = (entry: Entry): boolean => {
+  const { nature, weight } = entry.verdict
+  if (nature === 'household') {
+    return shows(entry, 'diyStore') || (weight < 70 && showsAny(entry, ['trade', 'repair']))
+  }
+  return nature === 'cost' || (nature === 'unknown' && shows(entry, 'out') && showsAny(entry, ['invoice', 'firm', 'manager']))
+}
+
+const byEvidence = (entry: Entry, surroundings: Surroundings): Categorised => {
+  const { nature, weight, reason, evidence } = entry.verdict
+  const use = surroundings.useOf(entry.place)
+  if (use !== 'home' && surroundings.isLetting(entry.account) && isHouseBill(entry)) {
+    return { category: 'operating_cost', ...nature === 'cost' && weight >= CONVINCING ? { reason, evidence } : { reason: 'letting_account', evidence: null } }
+  }
+  if (isPrivate(nature)) {
+    return { category: 'other', reason, evidence }
+  }
+  if (use === 'home') {
+    return { category: 'other', reason: 'own_home', evidence: entry.place?.label ?? null }
+  }
+  if (nature === 'unknown') {
+    return use === 'let' && shows(entry, 'out')
+      ? { category: 'operating_cost', reason: 'keyword', evidence: entry.place?.label ?? null }
+      : { category: 'unassigned', reason, evidence }
+  }
+  const found = { category: CATEGORY_OF[nature], reason, evidence }
+  if (use === 'probably home') {
+    return doubtful(entry)
+  }
+  if (nature === 'cost') {
+    return use === 'let' || (use && shows(entry, 'buildingCost')) ? found : unplacedCost(entry, found, surroundings)
+  }
+  return weight >= CONVINCING ? found : doubtful(entry)
+}
+
+/** The owner's choice, then the contract, then what the booking says, then `unassigned`. */
+export const categorise = (entry: Entry, link: Link | undefined, { dismissed, atHome }: Detected, surroundings: Surroundings): Categorised => {
+  const { category } = entry.chosen
+  if (category) {
+    return { category: category.value, reason: entry.booking.accountId === null ? 'entered' : category.by, evidence: null }
+  }
+  if (link) {
+    return byContract(link, surroundings)
+  }
+  if (atHome.has(entry)) {
+    return { category: 'other', reason: 'own_home', evidence: entry.place?.label ?? null }
+  }
+  const found = byEvidence(entry, surroundings)
+  return dismissed.has(entry) && found.category === 'unassigned' ? { ...found, reason: 'dismissed', evidence: null } : found
+}

@@ -1,0 +1,46 @@
+import type { Booking, Books, Choice } from '../books'
+
+export interface Picked<Value> {
+  value: Value
+  by: 'chosen' | 'rule'
+}
+
+/** What the owner has decided about a booking, directly or by a rule. An absent field is left to the rules. */
+export type Chosen = { [Field in keyof Choice]?: Picked<Exclude<Choice[Field], undefined>> } & {
+  ruleId: string | null
+  /** Linked to a month on the Rent Board, so it is rent whatever its text says. */
+  paysRent?: boolean
+}
+
+const NOTHING_CHOSEN: Chosen = { ruleId: null }
+
+const pick = <Value>(direct: Value | undefined, ruled: Value | undefined): Picked<Value> | undefined => {
+  if (direct !== undefined) {
+    return { value: direct, by: 'chosen' }
+  }
+  return ruled === undefined ? undefined : { value: ruled, by: 'rule' }
+}
+
+/** A direct choice comes first, then a link made on the Rent Board, then a rule. */
+export const choiceReader = (books: Books): ((booking: Booking, likeness: string | null) => Chosen) => {
+  const rules = new Map(books.rules.map((rule) => [rule.likeness, rule]))
+  const rentLinks = new Map(books.rentChoices.flatMap(({ contractId, transactionIds }) => transactionIds.map((id) => [id, contractId])))
+
+  return ({ id, choice }, likeness) => {
+    const rule = likeness !== null && rules.size > 0 ? rules.get(likeness) : undefined
+    const contractId = choice?.contractId === undefined ? rentLinks.get(id) : choice.contractId
+    if (!choice && !rule && !contractId) {
+      return NOTHING_CHOSEN
+    }
+    // A contract chosen for this one booking brings its category and property, whatever a rule says of the similar ones.
+    const standing = contractId ? undefined : rule
+    return {
+      ruleId: rule?.id ?? null,
+      paysRent: rentLinks.has(id),
+      category: pick(choice?.category, standing?.category),
+      propertyId: pick(choice?.propertyId, standing?.propertyId),
+      contractId: pick(contractId, rule?.contractId),
+      repair: pick(choice?.repair, rule?.repair),
+    }
+  }
+}

@@ -1,0 +1,128 @@
+import type { Category, Part, Share, SplitReason } from '@mietfluss/types'
+import type { ContractFacts } from '../books'
+import { monthOf } from '../calendar'
+import type { Filing } from '../derived'
+import type { Knowledge } from '../detection/inbox'
+import type { Link } from '../detection/links'
+import { type Split, splitByText, splitLoan } from '../loans/splitInstalment'
+import { sumOf } from '../money'
+import { type Assignment, NO_PROPERTY } from '../properties/assignProperties'
+import { leaseParts } from '../rent/leaseParts'
+import { categorise, type Categorised } from './categorise'
+import { type Entry, isForeign, shows, showsAny } from './weigh'
+
+interface Findings extends Knowledge {
+  /** Saved and suggested, by id. */
+  contracts: Map<string, ContractFacts>
+  loanSplits: Map<Entry, Split>
+}
+
+interface Divided {
+  category: Category
+  parts: Part[]
+  split: SplitReason | null
+}
+
+const IN_OTHER_CURRENCY: Categorised = { category: 'unassigned', reason: 'foreign_currency', evidence: null }
+
+const isLetting = (category: Category): boolean => category !== 'other' && category !== 'unassigned'
+
+const isRepair = (entry: Entry): boolean =>
+  entry.chosen.repair?.value ?? (shows(entry, 'repair') || (showsAny(entry, ['trade', 'diyStore']) && !showsAny(entry, ['upkeep', 'supply', 'buildingCost'])))
+
+const propertyOf = (entry: Entry, link: Link | undefined, { category, reason }: Categorised, { assigner, detected }: Findings): Assignment => {
+  const { propertyId } = entry.chosen
+  if (isForeign(entry)) {
+    return NO_PROPERTY
+  }
+  if (propertyId) {
+    return assigner.chosen(propertyId.value, propertyId.by)
+  }
+  if (category === 'other' && !link?.role) {
+    return { property: null, reason: 'private' }
+  }
+  const ofContract = link && reason !== 'doubtful' ? assigner.ofAgreement(link.agreement) : NO_PROPERTY
+  return ofContract === NO_PROPERTY ? assigner.ofEntry(entry, isLetting(category) && !link && !detected.dismissed.has(entry)) : ofContract
+}
+
+const loanParts = ({ booking }: Entry, { interestCents, principalCents, reason }: Split): Divided => {
+  const category = principalCents > interestCents ? 'principal' : 'interest'
+  const sign = Math.sign(booking.amountCents)
+  const parts: Part[] = [{ category: 'interest', amountCents: sign * interestCents }, { category: 'principal', amountCents: sign * principalCents }]
+  return { category, parts: parts.filter((part) => part.amountCents !== 0 || part.category === category), split: reason }
+}
+
+/** A category that the owner has chosen takes the whole amount, but for rent, which still holds its prepayment. */
+const divide = (entry: Entry, link: Link | undefined, category: Category, { contracts, loanSplits, printedPartsOf }: Findings): Divided => {
+  const { amountCents, bookingDate } = entry.booking
+  const lease = category === 'rent' && link?.agreement.type === 'lease' ? contracts.get(link.agreement.id) : undefined
+  if (lease) {
+    return { category, parts: leaseParts(lease.terms, monthOf(bookingDate), amountCents), split: 'lease_ratio' }
+  }
+  if (category === 'interest' && !entry.chosen.category) {
+    return loanParts(entry, loanSplits.get(entry) ?? splitByText(entry, printedPartsOf))
+  }
+  return { category, parts: [{ category, amountCents }], split: null }
+}
+
+/** A booking that the owner has divided goes by its largest share. */
+const withShares = (filing: Filing, shares: Share[], { assigner }: Findings): Filing => {
+  const parts = shares.map(({ category, amountCents, propertyId, repair = false }) =>
+    ({ category, amountCents, propertyId: assigner.chosen(propertyId, 'chosen').property?.id ?? null, repair: repair && category === 'operating_cost' }))
+  const { category, propertyId, repair } = parts.reduce((largest, part) => (Math.abs(part.amountCents) > Math.abs(largest.amountCents) ? part : largest))
+  return {
+    ...filing,
+    category,
+    categorySource: 'user',
+    propertyId,
+    parts,
+    splitKnown: true,
+    repair,
+    toReview: shares.some((share, index) => isLetting(share.category) && share.propertyId !== parts[index]?.propertyId),
+    reason: { category: 'divided', evidence: null, property: 'chosen', split: null },
+  }
+}
+
+/** Puts together where one booking goes, and why. */
+const fileEntry = (entry: Entry, findings: Findings): Filing => {
+  const { chosen, booking } = entry
+  const link = findings.links.ofEntry.get(entry)
+  const categorised = isForeign(entry) && !chosen.category ? IN_OTHER_CURRENCY : categorise(entry, link, findings.detected, findings.surroundings)
+  const { property, reason: propertyReason } = propertyOf(entry, link, categorised, findings)
+  const { category, parts, split } = divide(entry, link, categorised.category, findings)
+  const held = link?.role && findings.contracts.has(link.agreement.id) ? link : undefined
+  const lacksProperty = isLetting(category) && !property && chosen.propertyId?.value !== null && !isForeign(entry)
+  const lacksCategory = category === 'unassigned' && (property !== null || categorised.reason === 'doubtful')
+  const shares = isForeign(entry) ? undefined : booking.choice?.shares
+  const filing: Filing = {
+    category,
+    categorySource: chosen.category || chosen.propertyId || chosen.contractId ? 'user' : 'auto',
+    propertyId: property?.id ?? null,
+    contractId: held?.agreement.id ?? null,
+    role: held?.role ?? null,
+    parts,
+    splitKnown: split !== 'unknown',
+    repair: category === 'operating_cost' && isRepair(entry),
+    // Shares are left over only if the bank has since corrected the amount.
+    toReview: lacksProperty || lacksCategory || shares !== undefined,
+    reason: { category: categorised.reason, evidence: categorised.evidence, property: propertyReason, split },
+    ruleId: chosen.ruleId,
+    likeness: entry.likeness,
+  }
+  return shares?.length && sumOf(shares, ({ amountCents }) => amountCents) === booking.amountCents ? withShares(filing, shares, findings) : filing
+}
+
+/** One filing for each booking, in the order of the books. */
+export const fileEntries = (entries: Entry[], all: ContractFacts[], knowledge: Knowledge): Filing[] => {
+  const contracts = new Map(all.map((contract) => [contract.id, contract]))
+  const loanSplits = new Map([...knowledge.links.ofAgreement].flatMap(([{ id }, links]) => {
+    const contract = contracts.get(id)
+    return contract?.type === 'loan' ? [...splitLoan(links, contract, knowledge.printedPartsOf)] : []
+  }))
+  const findings = { ...knowledge, contracts, loanSplits }
+  const filings = new Array<Filing>(entries.length)
+  for (const entry of entries) {
+    filings[entry.index] = fileEntry(entry, findings)
+  }
+  return filings
+}

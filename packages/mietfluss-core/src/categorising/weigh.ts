@@ -1,0 +1,92 @@
+import type { Category, CategoryReason } from '@mietfluss/types'
+import type { Books } from '../books'
+import { commonest, countOf, groupBy, memoised } from '../collections'
+import type { Evidence, Profile, Sign } from '../evidence/readEvidence'
+import type { Location, Place } from '../properties/places'
+import { CODE_WORDS } from '../vocabulary/codes'
+import { PARTY_WORDS } from '../vocabulary/parties'
+import { type Chosen, choiceReader } from './choices'
+import { type Clue, isPrivate, LETTING_CLUES, type Nature, PRIVATE_CLUES } from './clues'
+import { likenessOf } from './likeness'
+
+/** What a booking is, going by its own signs. */
+export interface Verdict {
+  nature: Nature
+  weight: number
+  reason: CategoryReason
+  evidence: string | null
+}
+
+/** A booking with all that is known of it before contracts are looked for. */
+export interface Entry extends Evidence {
+  place: Place | null
+  /** The reference that gave it its place. */
+  placedBy: string | null
+  verdict: Verdict
+  likeness: string | null
+  chosen: Chosen
+}
+
+export const shows = (entry: Evidence, sign: Sign): boolean => entry.profile.signs.has(sign)
+export const showsAny = (entry: Evidence, signs: Sign[]): boolean => signs.some((sign) => shows(entry, sign))
+export const isForeign = ({ account }: Evidence): boolean => account !== null && account.currency !== 'EUR'
+
+const NO_VERDICT: Verdict = { nature: 'unknown', weight: 0, reason: 'no_evidence', evidence: null }
+
+const CLUES_BY_FIRST_SIGN = groupBy(
+  (Object.entries({ ...PRIVATE_CLUES, ...LETTING_CLUES }) as [Nature, Clue[]][])
+    .flatMap(([nature, clues]) => clues.map(([weight, ...signs]) => ({ nature, weight, signs }))),
+  ({ signs }) => signs[0],
+)
+
+const CHOSEN_NATURES: Partial<Record<Category, Nature>> = { rent: 'rent', maintenance_fee: 'fee', interest: 'loan', principal: 'loan' }
+
+const sourceOf = (sign: Sign): CategoryReason => (sign in PARTY_WORDS ? 'payee' : sign in CODE_WORDS ? 'purpose_code' : 'keyword')
+
+/** The heaviest clue decides. */
+const verdictOn = (signs: Profile['signs']): Verdict => {
+  let verdict = NO_VERDICT
+  for (const [sign, evidence] of signs) {
+    for (const { nature, weight, signs: needed } of CLUES_BY_FIRST_SIGN.get(sign) ?? []) {
+      if (weight > verdict.weight && needed.every((other) => signs.has(other))) {
+        verdict = { nature, weight, reason: isPrivate(nature) ? nature : sourceOf(sign), evidence }
+      }
+    }
+  }
+  return verdict
+}
+
+/** A booking that says nothing is as private as the most of its payer's. */
+const followPrivatePayers = (entries: Entry[]): void => {
+  for (const ofPayer of groupBy(entries, ({ payer }) => payer).values()) {
+    const silent = ofPayer.filter(({ verdict }) => verdict === NO_VERDICT)
+    const nature = silent.length > 0 ? commonest(ofPayer, ({ verdict }) => verdict.nature) : null
+    const lets = countOf(ofPayer, ({ verdict }) => !isPrivate(verdict.nature)) > silent.length
+    if (nature && isPrivate(nature) && nature !== 'deposit' && !lets && !shows(ofPayer[0], 'nameless')) {
+      for (const entry of silent) {
+        entry.verdict = { nature, weight: 1, reason: nature, evidence: null }
+      }
+    }
+  }
+}
+
+/** Weighs each booking's signs. An owner who calls something rent, a fee or a loan lets it be detected as that. */
+export const weigh = (books: Books, all: Evidence[], locations: Map<Evidence, Location>): Entry[] => {
+  const choiceFor = choiceReader(books)
+  const verdictsAt = memoised((property: Place | null) =>
+    memoised(({ signs }: Profile) => verdictOn(property ? new Map(signs).set('atProperty', property.label) : signs)))
+
+  const entries = all.map((evidence): Entry => {
+    const { booking, index, account, profile, payer, references, cents, date } = evidence
+    const { place = null, reference: placedBy = null } = locations.get(evidence) ?? {}
+    const likeness = booking.accountId === null ? null : likenessOf(booking, profile)
+    const chosen = choiceFor(booking, likeness)
+    const chosenNature = chosen.category && CHOSEN_NATURES[chosen.category.value]
+    const verdict: Verdict = chosenNature
+      ? { nature: chosenNature, weight: 100, reason: 'chosen', evidence: null }
+      : verdictsAt(place?.properties.length ? place : null)(profile)
+    return { booking, index, account, profile, payer, references, cents, date, place, placedBy, verdict, likeness, chosen }
+  })
+  followPrivatePayers(entries)
+  return entries
+}

@@ -1,0 +1,121 @@
+import type { ContractType } from '@mietfluss/types'
+import type { Books, SavedContract } from '../books'
+import { CONVINCING } from '../categorising/clues'
+import type { Entry } from '../categorising/weigh'
+import { commonest, countOf, distinct, isSome, lastOf, mostly, type Some } from '../collections'
+import { isPerson, type Party, readParty } from '../evidence/parties'
+import type { Unit } from '../evidence/units'
+import type { Place } from '../properties/places'
+import type { Surroundings } from '../properties/surroundings'
+import { type Claim, claimSeries } from './claims'
+import { idFrom } from './ids'
+import { joinSeries } from './joinSeries'
+import { intervalOf, periodsOf } from './periods'
+import { closeness } from './separate'
+import { commonUnit, type Series } from './series'
+
+/** A saved contract or one to be suggested, with the series that pay it. */
+export interface Agreement {
+  id: string
+  type: ContractType
+  saved: SavedContract | null
+  series: Series[]
+  /** The people who pay it, and whom the owner has named. */
+  people: Party[]
+  place: Place | null
+  unit: Unit | null
+  parking: boolean
+  /** The first and last period paid. */
+  first: number
+  last: number
+}
+
+export interface Detected {
+  agreements: Agreement[]
+  /** The bookings of series that would be suggested, had the owner not dismissed them. */
+  dismissed: Set<Entry>
+  /** The bookings of series that pay for the owner's own home. */
+  atHome: Set<Entry>
+}
+
+/** 28 to 35 days, with room for weekends, holidays and February. */
+const MONTH_APART = { from: 24, to: 39 }
+const SIMILAR_AMOUNT = 0.95
+
+export const entriesOf = (series: Series[]): Entry[] => series.flatMap(({ entries }) => entries)
+
+export const isWorded = (series: Series[]): boolean => {
+  const entries = entriesOf(series)
+  return countOf(entries, ({ verdict }) => verdict.weight >= CONVINCING) * 4 >= entries.length
+}
+
+const comesMonthly = (entries: Entry[]): boolean => {
+  const steps = countOf([...entries.entries()], ([index, { date, cents }]) => entries.slice(Math.max(0, index - 3), index).some((before) =>
+    date.day - before.date.day >= MONTH_APART.from && date.day - before.date.day <= MONTH_APART.to && closeness(cents, before.cents) >= SIMILAR_AMOUNT))
+  return steps > 0 && steps * 4 >= entries.length
+}
+
+/** Payments that say what they are need only recur. Others must keep both the month and the amount. */
+const isContract = (series: Some<Series>): boolean => {
+  const interval = intervalOf(periodsOf(series.flatMap(({ payments }) => payments)))
+  const entries = entriesOf(series).sort((a, b) => a.date.day - b.date.day)
+  const isHinted = mostly(entries, ({ verdict, cents }) => verdict.weight > 0 && cents === series[0].usualCents)
+  return (interval !== null && (isWorded(series) || (isHinted && interval <= 3))) || comesMonthly(entries)
+}
+
+/** Dismissal holds for the counterparty, but for those of its suggestions that were in the inbox already. */
+const dismissalTest = ({ dismissals }: Books): ((series: Some<Series>) => boolean) => {
+  const dismissedIds = new Set(dismissals.flatMap(({ bookingIds }) => bookingIds))
+  const counterparties = dismissals.map(({ counterparty, counterpartyIban, sparedBookingIds }) =>
+    ({ key: readParty(counterparty).key, counterpartyIban, spared: new Set(sparedBookingIds) }))
+  return (series) => {
+    const ids = dismissals.length > 0 ? entriesOf(series).map(({ booking }) => booking.id) : []
+    const payers = series.map(({ entries }) => lastOf(entries).profile)
+    return ids.some((id) => dismissedIds.has(id)) || counterparties.some(({ key, counterpartyIban, spared }) =>
+      payers.every(({ iban, party }) => (iban !== null && iban === counterpartyIban) || (key !== '' && party.key === key)) && !ids.some((id) => spared.has(id)))
+  }
+}
+
+const agreementOf = (id: string, type: ContractType, series: Series[], claim?: Claim): Agreement => ({
+  id,
+  type,
+  saved: claim?.contract ?? null,
+  series,
+  people: distinct([claim?.party, ...series.map(({ party }) => party).filter(isPerson)]),
+  place: commonest(entriesOf(series), ({ place }) => place),
+  unit: commonUnit(series.map(({ unit }) => unit)) ?? claim?.unit ?? null,
+  parking: series.some(({ parking }) => parking),
+  first: series.reduce((first, other) => Math.min(first, other.first), Infinity),
+  last: series.reduce((last, other) => Math.max(last, other.last), -Infinity),
+})
+
+/** A suggestion is known by its oldest booking, which no later sync changes. */
+const suggestionId = (series: Some<Series>, taken: Set<string>): string => {
+  const oldest = series.map(({ entries }) => entries[0]).reduce((a, b) => (b.date.day < a.date.day ? b : a))
+  let id = idFrom('suggestion', oldest.booking.id)
+  while (taken.has(id)) {
+    id = idFrom('suggestion', id)
+  }
+  return id
+}
+
+/** Joins series into contracts, lets the saved ones take theirs, and keeps of the rest what is worth suggesting. */
+export const findAgreements = (books: Books, all: Series[], surroundings: Surroundings): Detected => {
+  const { claims, unclaimed } = claimSeries(books, joinSeries(all, surroundings), surroundings)
+  const agreements = claims.map((claim) => agreementOf(claim.contract.id, claim.contract.type, claim.series, claim))
+  const [dismissed, atHome] = [new Set<Entry>(), new Set<Entry>()]
+  const isDismissed = dismissalTest(books)
+  const takenIds = new Set([...books.contracts, ...books.dismissals].map(({ id }) => id))
+
+  for (const series of unclaimed.filter(isSome).filter(isContract)) {
+    const agreement = agreementOf(suggestionId(series, takenIds), series[0].type, series)
+    if (surroundings.useOf(agreement.place) === 'home') {
+      entriesOf(series).forEach((entry) => atHome.add(entry))
+    } else if (isDismissed(series)) {
+      entriesOf(series).forEach((entry) => dismissed.add(entry))
+    } else {
+      agreements.push(agreement)
+    }
+  }
+  return { agreements, dismissed, atHome }
+}

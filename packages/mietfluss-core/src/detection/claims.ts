@@ -1,0 +1,111 @@
+import type { Books, SavedContract } from '../books'
+import { monthFromNumber, monthNumber } from '../calendar'
+import { commonest, countOf, mostly, type Some } from '../collections'
+import { type Party, readParty, sameName } from '../evidence/parties'
+import { sameUnit, type Unit, unitsDiffer } from '../evidence/units'
+import { sumOf } from '../money'
+import { unitOfLabel } from '../properties/dwellings'
+import type { Place } from '../properties/places'
+import type { Surroundings } from '../properties/surroundings'
+import { termIn, totalOf } from '../terms'
+import { naming } from './kinship'
+import { finderOf } from './lookUp'
+import { closeness } from './separate'
+import { often, type Series } from './series'
+
+/** A saved contract, and the series that it has taken. */
+export interface Claim {
+  contract: SavedContract
+  party: Party
+  unit: Unit | null
+  series: Series[]
+}
+
+const MIN_FIT = 4
+
+export const dueIn = ({ type, terms }: SavedContract, period: number): number => totalOf(type, termIn(terms, monthFromNumber(period)))
+
+export const runsIn = ({ startDate, endDate }: SavedContract, first: number, last = first): boolean =>
+  last >= monthNumber(startDate) && (!endDate || first <= monthNumber(endDate))
+
+export const isElsewhere = (place: Place | null, { propertyId }: SavedContract): boolean =>
+  propertyId !== null && place !== null && place.properties.some(({ deleted }) => !deleted) && !place.properties.some(({ id }) => id === propertyId)
+
+/** Whether the contract is still short of its amount in the periods of a series: a second payer fits in, and a second loan does not. */
+const hasRoomFor = ({ contract, series: taken }: Claim, series: Series): boolean =>
+  taken.length === 0 || (runsIn(contract, series.first, series.last) && mostly([...series.totals], ([period, cents]) => {
+    const paid = sumOf(taken, ({ totals }) => totals.get(period) ?? 0)
+    return paid === 0 || paid + cents <= dueIn(contract, period) * 1.05
+  }))
+
+/** How well a series fits what the owner has typed. */
+const fit = ({ contract, party, unit }: Claim, series: Series, { useOf }: Surroundings): { named: boolean, weight: number } => {
+  const amount = Math.max(...[series.first, series.last].flatMap((period) =>
+    [series.usualCents, series.totals.get(period) ?? 0].map((cents) => closeness(cents, dueIn(contract, period)))))
+  const isLease = contract.type === 'lease'
+  // An office pays for many, so its IBAN says nothing where its text names someone.
+  const byIban = series.entries.some(({ profile }) => profile.iban && profile.iban === contract.counterpartyIban)
+    && !(often(series, 'welfare') && series.names.length > 0 && amount < 1)
+  const byName = sameName(party, series.party) || (party.words.length === 1 && naming(series.party.words, party) > 0)
+  const byText = isLease && naming([...series.names, ...series.party.words], party) > (naming(series.names, party) > 0 || amount === 1 ? 1 : 2)
+  const named = byIban || byName || byText
+  const atProperty = series.place?.properties.some(({ id }) => id === contract.propertyId) ?? false
+  const grounds: [weight: number, holds: boolean][] = [
+    [4, named],
+    [1, byIban && byName],
+    [2, byText && !byName],
+    [isLease ? 2 : 3, amount === 1],
+    [1, amount >= 0.95],
+    [named ? 2 : 0.5, atProperty],
+    [named ? 2 : 0.5, sameUnit(unit, series.unit)],
+    [-2, unitsDiffer(unit, series.unit)],
+    [-3, !runsIn(contract, series.first, series.last)],
+    [-4, amount < 0.5 && (!isLease || series.parking || series.usualCents > dueIn(contract, series.last))],
+    [-4, isElsewhere(series.place, contract) || useOf(series.place) === 'home'],
+  ]
+  return { named, weight: grounds.reduce((sum, [weight, holds]) => sum + (holds ? weight : 0), 0) }
+}
+
+/**
+ * Gives saved contracts their series: first those that they were accepted from, then those that fit by IBAN, name, text and amount,
+ * best fit first, and last those that detection has joined to any of these.
+ */
+export const claimSeries = (books: Books, joined: Some<Series>[], surroundings: Surroundings): { claims: Claim[], unclaimed: Series[][] } => {
+  const claims = books.contracts.map((contract): Claim =>
+    ({ contract, party: readParty(contract.counterparty), unit: contract.unit === null ? null : unitOfLabel(contract.unit), series: [] }))
+  const taken = new Map<Series, Claim>()
+  const take = (claim: Claim, series: Series): void => {
+    claim.series.push(series)
+    taken.set(series, claim)
+  }
+
+  const accepted = new Map(claims.flatMap((claim) => claim.contract.acceptedBookingIds.map((id) => [id, claim])))
+  for (const series of joined.flat()) {
+    const claim = commonest(series.entries, ({ booking }) => accepted.get(booking.id))
+    if (claim?.contract.type === series.type) {
+      take(claim, series)
+    }
+  }
+
+  const resembling = finderOf(claims, ({ contract: { counterpartyIban, type, terms }, party }) =>
+    [counterpartyIban, ...party.words, ...terms.map((term) => totalOf(type, term))])
+  const fits = joined.flat().filter((series) => !taken.has(series)).flatMap((series) =>
+    resembling([series.usualCents, ...series.party.words, ...series.names, ...new Set(series.entries.map(({ profile }) => profile.iban))])
+      .filter(({ contract }) => contract.type === series.type)
+      .map((claim) => ({ claim, series, ...fit(claim, series, surroundings) })))
+  for (const { claim, series, named, weight } of fits.sort((a, b) => b.weight - a.weight || b.series.totals.size - a.series.totals.size)) {
+    if (weight >= MIN_FIT && !taken.has(series) && (named ? hasRoomFor(claim, series) : claim.series.length === 0)) {
+      take(claim, series)
+    }
+  }
+
+  for (const together of joined) {
+    const claim = commonest(together, (series) => taken.get(series))
+    for (const series of together) {
+      if (claim && !taken.has(series) && (hasRoomFor(claim, series) || countOf(together, (other) => taken.get(other) === claim) > 1)) {
+        take(claim, series)
+      }
+    }
+  }
+  return { claims, unclaimed: joined.map((together) => together.filter((series) => !taken.has(series))) }
+}

@@ -1,0 +1,142 @@
+import { DEFAULT_GRACE_DAYS, type Proposal, type Term } from '@mietfluss/types'
+import type { SavedContract } from '../books'
+import { dayIn, lastDayOf, monthFromNumber } from '../calendar'
+import type { Entry } from '../categorising/weigh'
+import { distinct, groupBy, isSome, lastOf, sole, type Some } from '../collections'
+import type { Filed, PrintedParts, Suggestion } from '../derived'
+import type { PrintedPartsOf } from '../loans/printedParts'
+import type { Assigner } from '../properties/assignProperties'
+import { unitsMatching } from '../properties/dwellings'
+import type { Surroundings } from '../properties/surroundings'
+import { termIn } from '../terms'
+import { type Agreement, type Detected, isWorded } from './agreements'
+import { dueIn } from './claims'
+import { counterpartyOf } from './counterparty'
+import type { Standing } from './endings'
+import { idFrom } from './ids'
+import { levelsOf } from './levels'
+import type { Link, Links } from './links'
+import { interestRateIn, loanPartsOf, termOf } from './observedTerms'
+import { AHEAD_FROM_DAY, intervalOf, periodsOf, usualDayOf } from './periods'
+
+/** What the earlier passes know. */
+export interface Knowledge {
+  surroundings: Surroundings
+  detected: Detected
+  links: Links
+  assigner: Assigner
+  printedPartsOf: PrintedPartsOf
+  standingOf: (agreement: Agreement, intervalMonths: number) => Standing
+}
+
+/** Unless agreed otherwise, rent is due by the third working day (§ 556b BGB). */
+const USUAL_RENT_DAY = 3
+const LAST_DUE_DAY = 28
+const MAX_TERMS = 240
+
+/** A tenant who pays late is not thereby due late: only one who always pays around the middle of the month is. */
+const dueDayOf = ({ type }: Agreement, entries: Some<Entry>): number => {
+  const usualDay = usualDayOf(entries)
+  const days = entries.map(({ date }) => date.dayOfMonth)
+  const earliest = days.reduce((first, day) => (day < first && day >= usualDay - 2 ? day : first), usualDay)
+  if (type !== 'lease') {
+    return Math.min(earliest, LAST_DUE_DAY)
+  }
+  return usualDay >= 10 && usualDay < AHEAD_FROM_DAY && days.every((day) => day >= usualDay - 4) ? earliest : USUAL_RENT_DAY
+}
+
+const questionOn = (agreement: Agreement, entries: Entry[], standing: Standing, { useOf, isLetting }: Surroundings): Suggestion['question'] => {
+  const use = useOf(agreement.place)
+  if (use === 'probably home' || use === 'probably let') {
+    return 'home_or_property'
+  }
+  const isHinted = entries.some(({ verdict, account }) => (verdict.weight > 0 && agreement.type === 'lease') || isLetting(account))
+  if (!isWorded(agreement.series) && use !== 'let' && !isHinted) {
+    return 'is_it_letting'
+  }
+  return standing === 'silent' ? 'ended_or_arrears' : null
+}
+
+const suggest = (agreement: Agreement, links: Link[], knowledge: Knowledge): Suggestion[] => {
+  const { surroundings, assigner, printedPartsOf, standingOf } = knowledge
+  const { id, type, place } = agreement
+  const regular = links.filter(({ role }) => role === 'regular')
+  const entries = regular.map(({ entry }) => entry)
+  const levels = levelsOf(links, type).slice(-MAX_TERMS)
+  if (!isSome(entries) || !isSome(levels)) {
+    return []
+  }
+  const terms = levels.map((level) => termOf(level, type, printedPartsOf))
+  const intervalMonths = intervalOf(periodsOf(regular)) ?? 1
+  const standing = standingOf(agreement, intervalMonths)
+  const { property } = assigner.ofAgreement(agreement)
+  const listed = property ? surroundings.unitsOf(property) : []
+  const unit = sole(unitsMatching(listed, agreement.unit, agreement.parking)) ?? sole(listed.filter(({ parking }) => parking === agreement.parking))
+  return [{
+    id,
+    type,
+    ...counterpartyOf(agreement, entries),
+    propertyId: property?.id ?? null,
+    unit: type === 'lease' ? unit?.label ?? null : null,
+    terms,
+    amountCents: lastOf(levels).cents,
+    interestRatePct: type === 'loan' ? interestRateIn(lastOf(entries), intervalMonths, printedPartsOf) : null,
+    split: terms.some(({ interestCents = null }) => interestCents !== null) ? 'printed' : null,
+    intervalMonths,
+    dueDay: dueDayOf(agreement, entries),
+    graceDays: DEFAULT_GRACE_DAYS,
+    startDate: dayIn(monthFromNumber(levels[0].from), 1),
+    endDate: standing === 'ended' ? lastDayOf(monthFromNumber(Math.max(agreement.last, levels[0].from))) : null,
+    transactionIds: links.map(({ entry }) => entry.booking.id),
+    months: distinct(links.map(({ entry }) => entry.date.month)).map(monthFromNumber),
+    address: place && place.properties.length === 0 && !property ? place.label : null,
+    question: questionOn(agreement, entries, standing, surroundings),
+  }]
+}
+
+/** A rise whose text gives no split leaves the prepayment as it was. */
+const keepingUtilities = (term: Term, { utilitiesCents }: Term): Term =>
+  term.utilitiesCents === null && term.baseRentCents && utilitiesCents && utilitiesCents < term.baseRentCents
+    ? { ...term, baseRentCents: term.baseRentCents - utilitiesCents, utilitiesCents }
+    : term
+
+/** An amount has lasted once it was paid twice. A tenant who ignores a rise that the owner has entered changes nothing. */
+const propose = (agreement: Agreement, contract: SavedContract, links: Link[], { printedPartsOf, standingOf }: Knowledge): Proposal[] => {
+  const { id: contractId, type, counterparty, terms, startDate, endDate } = contract
+  const about = { contractId, contractType: type, counterparty }
+  const proposals: Proposal[] = []
+  const level = levelsOf(links, type).findLast(({ paid }) => paid.length > 1)
+  if (level && !endDate) {
+    const term = termOf(level, type, printedPartsOf)
+    const previousCents = dueIn(contract, lastOf(level.paid).period)
+    const isStill = !links.some(({ role, period, entry }) => role === 'regular' && period > lastOf(level.paid).period && entry.cents === previousCents)
+    if (level.cents !== previousCents && isStill && terms.every(({ from }) => from < term.from)) {
+      const id = idFrom('proposal', contractId, term.from, level.cents)
+      proposals.push({ id, ...about, kind: 'amount', term: keepingUtilities(term, termIn(terms, term.from)), previousCents, amountCents: level.cents })
+    }
+  }
+  if (!endDate && standingOf(agreement, contract.intervalMonths) === 'ended') {
+    const lastDay = lastDayOf(monthFromNumber(agreement.last))
+    if (lastDay >= startDate && links.every(({ role, period }) => role !== 'regular' || period <= agreement.last)) {
+      proposals.push({ id: idFrom('proposal', contractId, lastDay), ...about, kind: 'end', endDate: lastDay })
+    }
+  }
+  return proposals.filter(({ id }) => !contract.declinedProposalIds.includes(id))
+}
+
+/** Only parts that add up to the saved instalment, so that the contract stays valid. */
+const latestPrinted = (contract: SavedContract, links: Link[], { printedPartsOf }: Knowledge): PrintedParts[] =>
+  [...groupBy(links, ({ role, period }) => (role === 'regular' ? period : null))].slice(-3).flatMap(([period, paid]) => {
+    const parts = loanPartsOf({ entries: paid.map(({ entry }) => entry) }, printedPartsOf)
+    return parts && parts.interestCents + parts.principalCents === dueIn(contract, period) ? [{ contractId: contract.id, ...parts }] : []
+  }).slice(-1)
+
+/** Fills in a suggestion for each contract found, and proposes the changes that a saved one's bookings show. */
+export const fillInbox = (knowledge: Knowledge): Omit<Filed, 'filings'> => {
+  const all = [...knowledge.links.ofAgreement]
+  return {
+    suggestions: all.flatMap(([agreement, links]) => (agreement.saved ? [] : suggest(agreement, links, knowledge))),
+    proposals: all.flatMap(([agreement, links]) => (agreement.saved ? propose(agreement, agreement.saved, links, knowledge) : [])),
+    printedParts: all.flatMap(([{ saved }, links]) => (saved?.type === 'loan' ? latestPrinted(saved, links, knowledge) : [])),
+  }
+}

@@ -1,0 +1,106 @@
+import { CONVINCING } from '../categorising/clues'
+import { countOf, lastOf } from '../collections'
+import { isPerson, shareSurname } from '../evidence/parties'
+import { sameUnit, unitsDiffer } from '../evidence/units'
+import { namesOnePart } from '../loans/printedParts'
+import { unitsMatching } from '../properties/dwellings'
+import type { Surroundings } from '../properties/surroundings'
+import { closeness } from './separate'
+import { often, type Series, sharedPeriods } from './series'
+
+/** A kinship of this weight joins two series whatever else they resemble. */
+export const CERTAIN = 10
+
+/** Less than this is hardly a flat's whole rent. */
+const SMALL_RENT_CENTS = 35_000
+
+export const placesDiffer = <Place>(a: Place | null, b: Place | null): boolean => a !== null && b !== null && a !== b
+
+/** How much of a party's name is among some words: 2 for the surname, and 1 for each other part. */
+export const naming = (names: string[], { words }: Series['party']): number =>
+  countOf(words, (word) => names.includes(word)) + Number(names.includes(words.at(-1) ?? ''))
+
+const follows = (later: Series, earlier: Series, months: number): boolean =>
+  later.first > earlier.first && later.first >= earlier.last && later.first - earlier.last <= months
+
+const handsOverAmount = (later: Series, earlier: Series): number => closeness(later.entries[0].cents, lastOf(earlier.entries).cents)
+
+/** Whether two tenants' payments are for one flat, going by the units that they name and those that the owner has listed. */
+const inOneFlat = (a: Series, b: Series, { unitsOf }: Surroundings): boolean => {
+  if (!a.place || a.place !== b.place || a.parking) {
+    return false
+  }
+  const listed = a.place.properties.flatMap(unitsOf)
+  if (countOf(listed, ({ parking }) => !parking) === 1) {
+    return true
+  }
+  const isExact = ({ unit }: Series): boolean => Boolean(unit?.number ?? unit?.side ?? unit?.room) || unitsMatching(listed, unit, false).length === 1
+  return sameUnit(a.unit, b.unit) && isExact(a) && isExact(b)
+}
+
+/** An office's two series are one tenant's if they agree on whom they are for. */
+const oneClient = (a: Series, b: Series): boolean => {
+  const agree = (one: string[], other: string[]): boolean => one.every((token) => other.includes(token)) || other.every((token) => one.includes(token))
+  const identified = (a.names.length > 0 && b.names.length > 0) || (a.references.length > 0 && b.references.length > 0) || sameUnit(a.unit, b.unit)
+  return agree(a.names, b.names) && (a.names.length > 0 || agree(a.references, b.references)) && (identified || a.usualCents === b.usualCents)
+}
+
+const leaseKinship = (a: Series, b: Series, surroundings: Surroundings): number => {
+  const shared = sharedPeriods(a, b)
+  if (a.payer === b.payer) {
+    const twoMandates = shared > 1 && placesDiffer(a.entries[0].booking.mandateId ?? null, b.entries[0].booking.mandateId ?? null)
+    return (isPerson(a.party) ? !twoMandates : shared < 2 && oneClient(a, b)) ? 8 + closeness(a.usualCents, b.usualCents) : 0
+  }
+  // One month in common may be a change of tenant.
+  const together = shared > 1 || (shared === 1 && (a.totals.size === 1 ? a.last < b.last : b.totals.size === 1 && b.last < a.last))
+  const takesOver = [[a, b], [b, a]].some(([later = a, earlier = b]) => follows(later, earlier, 2) && handsOverAmount(later, earlier) === 1)
+  const equal = a.usualCents === b.usualCents
+  const standsIn = takesOver || (equal && shared === 0 && a.first < b.last && b.first < a.last)
+  const worded = [a, b].every(({ entries }) => entries.some(({ verdict }) => verdict.weight > 0))
+  const sharers = Number(often(a, 'share')) + Number(often(b, 'share'))
+  const offices = Number(often(a, 'welfare')) + Number(often(b, 'welfare'))
+  const named = Math.max(isPerson(b.party) ? naming(a.names, b.party) : 0, isPerson(a.party) ? naming(b.names, a.party) : 0)
+  const namedByBoth = countOf(a.names, (name) => b.names.includes(name))
+  const related = shareSurname(a.party, b.party)
+  const letByRoom = (a.place ?? b.place)?.properties.flatMap(surroundings.unitsOf).some(({ unit }) => unit?.room) ?? false
+
+  const grounds: [weight: number, holds: boolean][] = [
+    [CERTAIN, !letByRoom && together && inOneFlat(a, b, surroundings)],
+    [CERTAIN, !letByRoom && shared > 0 && sharers === 2 && a.place !== null && a.place === b.place && !offices],
+    [5 + Math.min(named, 3), named > 1 && (together || standsIn || offices > 0 || (worded && shared > 0))],
+    [6, standsIn && (related || a.party.words.some((word) => isPerson(a.party) && b.party.words.includes(word)))],
+    [6, offices === 2 && namedByBoth > 0],
+    [5, related && together && (named > 0 || namedByBoth > 0 || equal || sharers > 0 || Math.min(a.usualCents, b.usualCents) < SMALL_RENT_CENTS)],
+    [4, !letByRoom && together && sharers > 0 && equal],
+    [3, worded && named > 0 && (together || standsIn)],
+    [2, !letByRoom && together && sharers === 2],
+    [1, together && sharers > 0 && (offices > 0 ? a.names.length + b.names.length === 0 : !letByRoom && a.place !== null && a.place === b.place)],
+  ]
+  return Math.max(...grounds.map(([weight, holds]) => (holds ? weight : 0)))
+}
+
+/** A loan or fee carries on under a new name or IBAN when the manager changes, or the bank merges. */
+const successorKinship = (later: Series, earlier: Series): number => {
+  const sameReference = later.references.length > 0 && later.references.every((reference) => earlier.references.includes(reference))
+  const samePlace = later.place !== null && later.place === earlier.place
+  const samePayer = later.payer === earlier.payer
+  const otherReference = later.references.length > 0 && earlier.references.length > 0 && !sameReference
+  const [part, otherPart] = [later, earlier].map(({ entries }) => namesOnePart(entries[0]))
+  if (later.type === 'loan' && part && otherPart && part !== otherPart && (sameReference || (samePayer && !otherReference))) {
+    return 5
+  }
+  const amount = handsOverAmount(later, earlier)
+  const continues = later.type === 'loan'
+    ? sameReference || amount === 1 || (samePayer && !otherReference)
+    : samePlace || samePayer || (amount > 0.75 && later.entries[0].verdict.weight >= CONVINCING)
+  return continues && follows(later, earlier, 4) ? 1 + amount + Number(samePlace) + 2 * Number(sameReference || sameUnit(later.unit, earlier.unit)) : 0
+}
+
+/** How strongly the bookings say that two series are one contract; 0 for not at all. */
+export const kinship = (a: Series, b: Series, surroundings: Surroundings): number => {
+  const onlyOneIsParking = a.parking !== b.parking && closeness(a.usualCents, b.usualCents) < 0.7
+  if (a === b || a.type !== b.type || onlyOneIsParking || placesDiffer(a.place, b.place) || unitsDiffer(a.unit, b.unit)) {
+    return 0
+  }
+  return a.type === 'lease' ? leaseKinship(a, b, surroundings) : successorKinship(a, b)
+}

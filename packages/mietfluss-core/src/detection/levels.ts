@@ -1,0 +1,96 @@
+import type { ContractType } from '@mietfluss/types'
+import { type Entry, showsAny } from '../categorising/weigh'
+import { bestOf, distinct, groupBy, lastOf, mostly, type Some } from '../collections'
+import { sumOf } from '../money'
+import type { Link } from './links'
+import { closeness } from './separate'
+
+/** What was paid for one period. */
+export interface Paid {
+  period: number
+  cents: number
+  entries: Entry[]
+}
+
+/** A stretch of periods with one agreed amount. */
+export interface Level {
+  from: number
+  cents: number
+  /** The periods in which just that was paid. */
+  paid: Some<Paid>
+}
+
+/** A rent does not rise by more than this at once, so a larger sum holds arrears. */
+const MAX_RENT_RISE = 1.25
+const MAX_PERIODS_OF_DETOUR = 6
+
+/** A payment that was returned and made again counts once. */
+const paidByPeriod = (links: Link[]): Paid[] => {
+  const standing: Link[] = []
+  const undone = new Set<Link>()
+  for (const link of links) {
+    if (link.role === 'regular') {
+      standing.push(link)
+    } else if (link.role === 'return') {
+      distinct([standing.slice(-6).findLast(({ entry }) => entry.cents === link.entry.cents)]).forEach((taken) => undone.add(taken))
+    }
+  }
+  return [...groupBy(standing, ({ period }) => period)].sort(([a], [b]) => a - b).map(([period, all]) => {
+    const kept = all.filter((link) => !undone.has(link))
+    const entries = (kept.length > 0 ? kept : [all[0]]).map(({ entry }) => entry)
+    return { period, entries, cents: sumOf(entries, ({ cents }) => cents) }
+  })
+}
+
+const levelsIn = (paid: Paid[]): Level[] => {
+  const levels: Level[] = []
+  for (const one of paid) {
+    const level = levels.at(-1)
+    if (level?.cents === one.cents) {
+      level.paid.push(one)
+    } else {
+      levels.push({ from: one.period, cents: one.cents, paid: [one] })
+    }
+  }
+  return levels
+}
+
+const payerCount = ({ paid }: Level): number => distinct(lastOf(paid).entries.map(({ payer }) => payer)).length
+const isRemarked = ({ entries }: Paid): boolean => entries.some((entry) => showsAny(entry, ['irregular', 'statement']))
+
+/** A new amount seen only once counts if it is the latest, and looks like a rise and not like a slip. */
+const isFreshChange = (latest: Paid, before: Level, type: ContractType): boolean =>
+  latest.entries.length === lastOf(before.paid).entries.length && (type === 'lease'
+    ? latest.cents > before.cents && latest.cents <= before.cents * MAX_RENT_RISE && !isRemarked(latest) && latest.period === lastOf(before.paid).period + 1
+    : closeness(latest.cents, before.cents) > 0.5)
+
+/** Short payments, arrears paid off in instalments, and a flatmate who has stopped paying are no new rent. */
+const isDetour = (level: Level, before: Level | undefined, after: Level | undefined): boolean => {
+  if (!before) {
+    return false
+  }
+  const isBrief = level.paid.length <= MAX_PERIODS_OF_DETOUR
+  const fallsShort = level.cents < before.cents && (payerCount(level) < payerCount(before) || (isBrief && level.cents * MAX_RENT_RISE < before.cents))
+  return fallsShort || (isBrief && after?.cents === before.cents) || (mostly(level.paid, isRemarked) && !mostly(before.paid, isRemarked))
+}
+
+/** The agreed amounts over time, as far as the payments show them. */
+export const levelsOf = (links: Link[], type: ContractType): Level[] => {
+  const paid = paidByPeriod(links)
+  const repeated = paid.filter(({ cents }, index) => paid.slice(Math.max(0, index - 3), index + 4).filter((other) => other.cents === cents).length > 1)
+  const plain = paid.some((one) => !isRemarked(one)) ? paid.filter((one) => !isRemarked(one)) : paid
+  // Without a repeat, the latest period that has all its payments must do.
+  const fullest = bestOf(plain, ({ entries, cents }) => (type === 'lease' && paid.length <= 4 ? cents : entries.length)).slice(-1)
+  const seen = levelsIn(repeated.length > 0 ? repeated : fullest)
+  const levels = type === 'lease'
+    ? levelsIn(seen.filter((level, index) => !isDetour(level, seen[index - 1], seen[index + 1])).flatMap((level) => level.paid))
+    : seen
+
+  const [first, last] = [levels[0], levels.at(-1)]
+  if (!first || !last) {
+    return []
+  }
+  first.from = paid[0]?.period ?? first.from
+  const fresh = paid.slice(-2).findLast((one) => one.period > lastOf(last.paid).period && one.cents !== last.cents && isFreshChange(one, last, type))
+  return fresh ? [...levels, { from: fresh.period, cents: fresh.cents, paid: [fresh] }] : levels
+}

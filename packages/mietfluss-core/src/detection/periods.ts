@@ -1,0 +1,59 @@
+import type { ContractType } from '@mietfluss/types'
+import { monthNumber } from '../calendar'
+import type { Entry } from '../categorising/weigh'
+import { bestOf, commonest, distinct, groupBy, mostly, type Some } from '../collections'
+import { sumOf } from '../money'
+import { mentionsIn, monthsMeant } from '../rent/monthMentions'
+
+/** A regular payment, and the number of the month that it seems to be for. The Rent Board allocates rent exactly. */
+export interface Payment {
+  entry: Entry
+  period: number
+}
+
+/** From this day of a month on, rent may be for the next. */
+export const AHEAD_FROM_DAY = 20
+const DAYS_IN_CYCLE = 30
+const DAYS_OF_LEEWAY = 4
+const INTERVALS = [1, 3, 6, 12]
+
+const daysApart = (a: number, b: number): number => Math.min(Math.abs(a - b), Math.abs(DAYS_IN_CYCLE - Math.abs(a - b)))
+
+/** The median on a circle, since a payment due on the 30th often comes on the 1st. */
+export const usualDayOf = (entries: Some<Entry>): number => {
+  const byDay = [...groupBy(entries, ({ date }) => date.dayOfMonth)]
+  const closeness = (day: number): number => sumOf(byDay, ([other, { length }]) => length * (DAYS_IN_CYCLE - daysApart(day, other)))
+  return bestOf(byDay.map(([day]) => day), closeness)[0] ?? entries[0].date.dayOfMonth
+}
+
+const namedMonth = ({ booking, date }: Entry): number | null => {
+  const months = monthsMeant(mentionsIn(booking.remittance), booking.bookingDate).map(monthNumber)
+  return months.find((month) => month === date.month) ?? months.find((month) => month >= date.month - 3 && month <= date.month + 1) ?? null
+}
+
+/** The month of the due day that a booking is a little early or up to three weeks late for. */
+const nearestMonth = ({ date }: Entry, usualDay: number): number => {
+  const late = date.dayOfMonth - usualDay
+  return date.month + (late < -15 ? -1 : late > 21 ? 1 : 0)
+}
+
+export const paymentsOf = (entries: Some<Entry>, type: ContractType): Payment[] => {
+  const usualDay = usualDayOf(entries)
+  if (type !== 'lease') {
+    return entries.map((entry) => ({ entry, period: nearestMonth(entry, usualDay) }))
+  }
+  const ahead = usualDay >= AHEAD_FROM_DAY && !mostly(entries.slice(-3), (entry) => namedMonth(entry) === entry.date.month)
+  return entries.map((entry, index) => {
+    const isRoutine = daysApart(entry.date.dayOfMonth, usualDay) <= DAYS_OF_LEEWAY && entry.cents === entries[index - 1]?.cents
+    const isRepeated = [index - 1, index + 1].some((other) => entries[other]?.booking.remittance === entry.booking.remittance)
+    return { entry, period: (isRoutine || isRepeated ? null : namedMonth(entry)) ?? nearestMonth(entry, usualDay) + Number(ahead) }
+  })
+}
+
+export const periodsOf = (payments: Payment[]): number[] => distinct(payments.map(({ period }) => period)).sort((a, b) => a - b)
+
+/** Null where the payments keep no rhythm that a contract can have. */
+export const intervalOf = (periods: number[]): number | null => {
+  const gaps = periods.slice(1).map((period, index) => period - (periods[index] ?? period))
+  return commonest(gaps, (gap) => (gap === 2 ? 1 : INTERVALS.find((interval) => interval === gap)))
+}

@@ -1,0 +1,111 @@
+import type { ContractType } from '@mietfluss/types'
+import { type Entry, shows } from '../categorising/weigh'
+import { bestOf, countOf, groupBy, indexBy, isSome, lastOf, mostly, type Some } from '../collections'
+import { namesOnePart } from '../loans/printedParts'
+import { paymentsOf } from './periods'
+
+type Group = Some<Entry>
+
+/** Something by which one payer's bookings can differ. */
+interface Mark {
+  of: (entries: Entry[]) => (entry: Entry) => unknown
+  /** When two values mean two contracts: at once, if both recur, or only if they run side by side. */
+  separates: 'always' | 'recurring' | 'side by side'
+  appliesTo?: (entry: Entry, type: ContractType) => boolean
+}
+
+const MAX_PARKING_CENTS = 25_000
+/** More contracts than this on one IBAN cannot be told apart by their amounts alone. */
+const MAX_LANES = 24
+
+/** "Miete inkl. Garage" is a flat's rent. */
+export const isParking = (entry: Entry): boolean => shows(entry, 'parking') && entry.cents <= MAX_PARKING_CENTS
+
+const recurs = (entries: Group): boolean => lastOf(entries).date.day - entries[0].date.day >= 20
+
+/** Of the recurring words or numbers that a booking has, the one that fewest others share. */
+const rarest = (tokensOf: (entry: Entry) => string[]) => (entries: Entry[]) => {
+  const index = indexBy(entries, tokensOf)
+  const rarity = (token: string): number => {
+    const sharing = index.get(token)
+    return sharing && recurs(sharing) ? 1 / sharing.length : 0
+  }
+  return (entry: Entry): string | undefined => bestOf(tokensOf(entry), rarity)[0]
+}
+
+export const namesIn = ({ profile }: Entry): string[] => [...profile.principal.words, ...profile.wording.names.map((word) => word.folded)]
+
+const beneficiary = (entries: Entry[]) => {
+  const recurringName = rarest(namesIn)(entries)
+  return (entry: Entry): string | undefined => recurringName(entry) ?? namesIn(entry)[0]
+}
+
+/** An office, a firm or a bank can have many contracts behind one IBAN without saying so. A tenant's transfers are one rent. */
+const servesMany = (entry: Entry, type: ContractType): boolean => type !== 'lease' || !shows(entry, 'person')
+
+const MARKS: Mark[] = [
+  { of: () => isParking, separates: 'always' },
+  { of: () => (entry) => entry.place, separates: 'always', appliesTo: servesMany },
+  { of: () => (entry) => entry.place, separates: 'recurring' },
+  { of: () => (entry) => entry.profile.wording.unit?.number, separates: 'recurring' },
+  { of: () => (entry) => entry.profile.wording.unit?.floor, separates: 'side by side' },
+  { of: () => (entry) => entry.profile.wording.unit?.parking, separates: 'side by side' },
+  { of: beneficiary, separates: 'always', appliesTo: (entry) => shows(entry, 'welfare') },
+  { of: rarest((entry) => entry.references), separates: 'recurring', appliesTo: servesMany },
+  { of: rarest(namesIn), separates: 'side by side', appliesTo: servesMany },
+  { of: () => (entry) => entry.booking.mandateId, separates: 'side by side' },
+  { of: () => (entry) => entry.profile.iban, separates: 'side by side', appliesTo: servesMany },
+]
+
+const runSideBySide = (groups: Group[]): boolean =>
+  countOf([...indexBy(groups, (group) => group.map(({ date }) => date.month)).values()], ({ length }) => length > 1) > 1
+
+export const closeness = (a: number, b: number): number => Math.min(a, b) / Math.max(a, b, 1)
+
+/** Bookings without the mark join the group that has their amount. The others stay together, to be joined or attached later. */
+const separateBy = (entries: Group, mark: Mark): Group[] => {
+  const groups = [...groupBy(entries, mark.of(entries)).values()].filter((group) => mark.separates === 'always' || recurs(group))
+  if (groups.length < 2 || (mark.separates === 'side by side' && !runSideBySide(groups))) {
+    return [entries]
+  }
+  const marked = new Map(groups.flatMap((group) => group.map((entry) => [entry, group])))
+  const byAmount = indexBy(groups, (group) => group.map(({ cents }) => cents))
+  const withAmountOf = ({ cents }: Entry): Group | undefined => (byAmount.get(cents)?.length === 1 ? byAmount.get(cents)?.[0] : undefined)
+  return [...groupBy(entries, (entry) => marked.get(entry) ?? withAmountOf(entry) ?? entries).values()]
+}
+
+/** Where nothing else differs and there are several bookings month after month, each amount is followed through time. */
+const separateByAmount = (entries: Group, type: ContractType): Group[] => {
+  const periods = [...groupBy(paymentsOf(entries, type), ({ period }) => period).values()]
+  const [first, last] = [periods.findIndex(({ length }) => length > 1), periods.findLastIndex(({ length }) => length > 1)]
+  if (first === last || !mostly(periods.slice(first, last + 1), ({ length }) => length > 1) || periods.some(({ length }) => length > MAX_LANES)) {
+    return [entries]
+  }
+  const lanes: Group[] = []
+  for (const payments of periods) {
+    const waiting = new Set(payments.map(({ entry }) => entry))
+    const free = new Set(lanes)
+    const fits = lanes.flatMap((lane) => payments.map(({ entry }) => ({ lane, entry, fit: closeness(lastOf(lane).cents, entry.cents) })))
+    for (const { lane, entry } of fits.sort((a, b) => b.fit - a.fit)) {
+      if (free.has(lane) && waiting.delete(entry)) {
+        free.delete(lane)
+        lane.push(entry)
+      }
+    }
+    lanes.push(...[...waiting].map((entry): Group => [entry]))
+  }
+  return lanes
+}
+
+/** Interest and repayment, or base rent and prepayment, may be booked apart. */
+const isBookedInParts = (entries: Group, type: ContractType): boolean =>
+  type === 'loan'
+    ? mostly(entries, (entry) => namesOnePart(entry) !== null) && new Set(entries.map(namesOnePart)).size > 1
+    : type === 'lease' && entries.some((entry) => shows(entry, 'utilities') && !shows(entry, 'rent'))
+
+/** Divides one payer's regular bookings into those of each contract. */
+export const separate = (entries: Group, type: ContractType): Group[] => {
+  const marks = MARKS.filter(({ appliesTo }) => appliesTo?.(entries[0], type) ?? true)
+  const groups = marks.reduce((found, mark) => found.flatMap((group) => (group.length > 1 ? separateBy(group, mark) : [group])), [entries])
+  return groups.flatMap((group) => (servesMany(group[0], type) && !isBookedInParts(group, type) ? separateByAmount(group, type) : [group])).filter(isSome)
+}

@@ -1,0 +1,88 @@
+import { ContractType } from '@mietfluss/types'
+import { type Entry, isForeign, shows } from '../categorising/weigh'
+import { commonest, countOf, groupBy, indexBy, isSome, lastOf, mostly, type Some } from '../collections'
+import type { Party } from '../evidence/parties'
+import type { Sign } from '../evidence/readEvidence'
+import { type Unit, UNIT_FIELDS } from '../evidence/units'
+import { sumOf } from '../money'
+import type { Place } from '../properties/places'
+import { type Payment, paymentsOf, periodsOf } from './periods'
+import { isExtra, NATURE_OF, runsForward } from './roles'
+import { isParking, namesIn, separate } from './separate'
+
+/** One counterparty's regular payments for one thing. */
+export interface Series {
+  type: ContractType
+  entries: Some<Entry>
+  payments: Payment[]
+  /** The sum paid for each period. */
+  totals: Map<number, number>
+  first: number
+  last: number
+  usualCents: number
+  payer: string
+  party: Party
+  place: Place | null
+  unit: Unit | null
+  parking: boolean
+  /** What its texts usually hold: other people's names, and references. */
+  names: string[]
+  references: string[]
+}
+
+/** True of at least a third of its bookings. */
+export const often = ({ entries }: Series, sign: Sign): boolean => countOf(entries, (entry) => shows(entry, sign)) * 3 >= entries.length
+
+export const sharedPeriods = (a: Series, b: Series): number => countOf([...a.totals.keys()], (period) => b.totals.has(period))
+
+export const commonUnit = (units: (Unit | null)[]): Unit | null =>
+  units.some((unit) => unit) ? Object.fromEntries(UNIT_FIELDS.map((field) => [field, commonest(units, (unit) => unit?.[field]) ?? undefined])) : null
+
+const usualTokens = (entries: Entry[], tokensOf: (entry: Entry) => string[]): string[] =>
+  [...indexBy(entries, tokensOf)].filter(([, { length }]) => length * 2 > entries.length).map(([token]) => token)
+
+const seriesOf = (entries: Some<Entry>, type: ContractType): Series => {
+  const payments = paymentsOf(entries, type)
+  const periods = periodsOf(payments)
+  const totals = new Map([...groupBy(payments, ({ period }) => period)].map(([period, paid]) => [period, sumOf(paid, ({ entry }) => entry.cents)]))
+  const { payer, profile: { party } } = lastOf(entries)
+  return {
+    type,
+    entries,
+    payments,
+    totals,
+    first: periods[0] ?? 0,
+    last: periods.at(-1) ?? 0,
+    usualCents: commonest([...totals.values()], (cents) => cents) ?? 0,
+    payer,
+    party,
+    place: commonest(entries, ({ place }) => place),
+    unit: commonUnit(entries.map(({ profile }) => profile.wording.unit)),
+    parking: mostly(entries, isParking),
+    names: usualTokens(entries, namesIn).filter((name) => !party.words.includes(name)),
+    references: usualTokens(entries, ({ references }) => references),
+  }
+}
+
+/** Money that comes in may be rent unless it says otherwise. So is "Nebenkosten" that comes in month after month. */
+const regularOnes = (ofPayer: Entry[], type: ContractType): Entry[] => {
+  const forward = ofPayer.filter((entry) => runsForward(entry, type))
+  const prepayments = type === 'lease' ? forward.filter((entry) => shows(entry, 'utilities') && !shows(entry, 'statement') && !shows(entry, 'backPayment')) : []
+  const paid = new Set(prepayments.map(({ cents, date }) => `${cents} ${date.month}`))
+  const monthly = new Set(prepayments.filter(({ cents, date }) => paid.has(`${cents} ${date.month - 1}`) || paid.has(`${cents} ${date.month + 1}`)))
+  return forward.filter((entry) => {
+    const { nature } = entry.verdict
+    if (nature === 'settlement' || nature === 'cost') {
+      return monthly.has(entry)
+    }
+    return (nature === NATURE_OF[type] || (nature === 'unknown' && type === 'lease' && !shows(entry, 'nameless'))) && !isExtra(entry, type)
+  })
+}
+
+/** A series may be a single booking: that can still be a contract's second payer, or its newest. */
+export const formSeries = (entries: Entry[]): Series[] =>
+  [...groupBy(entries, (entry) => (entry.account && !isForeign(entry) && entry.cents > 0 ? entry.payer : null)).values()].flatMap((ofPayer) =>
+    ContractType.options.flatMap((type) => {
+      const regular = regularOnes(ofPayer, type)
+      return isSome(regular) ? separate(regular, type).map((group) => seriesOf(group, type)) : []
+    }))

@@ -1,0 +1,37 @@
+import { parseTypedAmount } from '../money'
+
+/** A sum of money in a text, with the text between it and its neighbours. */
+export interface Figure {
+  cents: number
+  /** Written with two decimals, so it is no count or date. */
+  hasCents: boolean
+  before: string
+  after: string
+}
+
+const LONG_NUMBER = /\d[\d./-]{3,}\d(?!\d|,\d)/g
+const DAY = String.raw`\d\d?[./]\d\d?[./]?(?:(?:20)?\d\d)?`
+const MONTH = String.raw`(?:0?[1-9]|1[0-2])[./-]?20\d\d`
+const DATE = new RegExp(String.raw`^(?:${DAY}(?:-${DAY})?|(?:\d\d?-)?${MONTH}|20\d\d[./-]?[01]\d(?:[./-]?[0-3]\d)?|20\d\d[/-](?:20)?\d\d)$`)
+const MIN_DIGITS = 5
+const MAX_PIECES = 61
+
+/** The numbers in a text that may name a loan, a customer or a tax file, as they are spelled. */
+export const spelledReferencesIn = (text: string): string[] => text.match(LONG_NUMBER)?.filter((number) => !DATE.test(number)) ?? []
+
+export const digitsOf = (text: string): string => text.replace(/\D/g, '')
+
+export const referencesIn = (text: string): string[] => spelledReferencesIn(text).map(digitsOf).filter((digits) => digits.length >= MIN_DIGITS)
+
+export const figuresIn = (text: string): Figure[] => {
+  const pieces = text.split(/(\d+(?:[.,]\d+)*)/, MAX_PIECES)
+  const figures: Figure[] = []
+  for (let index = 1; index < pieces.length; index += 2) {
+    const [before = '', figure = '', after = ''] = pieces.slice(index - 1, index + 2)
+    const cents = /^\s*(?:%|proz|v\.h)/i.test(after) ? null : parseTypedAmount(figure)
+    if (cents !== null) {
+      figures.push({ cents, hasCents: /,\d\d$|\d{3}\.\d\d$/.test(figure), before, after })
+    }
+  }
+  return figures
+}

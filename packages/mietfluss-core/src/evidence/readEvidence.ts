@@ -1,0 +1,135 @@
+import type { BankAccount, Booking, BookingFacts, Books } from '../books'
+import { dayNumber, dayOfMonth, monthNumber } from '../calendar'
+import { distinct, memoised, unions } from '../collections'
+import { CODE_WORDS } from '../vocabulary/codes'
+import { lexiconOf } from './lexicon'
+import { referencesIn } from './numbers'
+import { isPerson, type Party, type PartyTopic, readParty, sameName, shareSurname } from './parties'
+import { gistOf, readWording, type Wording } from './wording'
+import { wordsOf } from './words'
+import type { TextTopic } from '../vocabulary'
+
+/** Anything that can be true of a booking and bear on what it is. */
+export type Sign
+  = | TextTopic | PartyTopic | keyof typeof CODE_WORDS | 'year'
+    | 'in' | 'out' | 'person' | 'nameless' | 'owner' | 'relative' | 'ownAccount' | 'atProperty'
+
+/** What bookings share that differ only in dates, amounts and numbers. */
+export interface Profile {
+  /** Each with the words that show it, if any do. */
+  signs: Map<Sign, string | null>
+  wording: Wording
+  party: Party
+  /** For whom the party pays or collects. */
+  principal: Party
+  iban: string | null
+}
+
+/** A booking, read once. */
+export interface Evidence {
+  booking: Booking
+  /** Its place in the books. */
+  index: number
+  account: BankAccount | null
+  profile: Profile
+  /** The same for all bookings of one counterparty, through changes of name or IBAN. */
+  payer: string
+  references: string[]
+  /** Without its sign. */
+  cents: number
+  date: { day: number, month: number, dayOfMonth: number }
+}
+
+const codesIn = lexiconOf(CODE_WORDS)
+
+export const isCardPayment = ({ signs }: Profile): boolean => signs.has('card') || signs.has('cardCode')
+
+/** Makes the function that reads what a booking says by itself. Bookings that say the same get the same object. */
+export const profileReader = (): ((booking: BookingFacts) => Profile) => {
+  const wordingOf = memoised(readWording)
+  const partyOf = memoised(readParty)
+  const codesOf = memoised((codes: string) => codesIn(wordsOf(codes)).topics)
+  const profiles = new Map<string, Profile>()
+
+  return ({ amountCents, counterparty, counterpartyIban: iban, remittance, ultimateParty = '', bookingKind = '', purposeCode = '' }) => {
+    const gist = gistOf(remittance)
+    const direction = amountCents < 0 ? 'out' : 'in'
+    const key = [direction, gist, counterparty, iban, ultimateParty, bookingKind, purposeCode].join('\n')
+    let profile = profiles.get(key)
+    if (!profile) {
+      const [wording, party, principal] = [wordingOf(gist), partyOf(counterparty ?? ''), partyOf(ultimateParty)]
+      const signs = new Map<Sign, string | null>([[direction, null], ...wording.topics, ...party.topics, ...codesOf(`${bookingKind} ${purposeCode}`)])
+      if (isPerson(party) || party.key === '') {
+        signs.set(party.key === '' ? 'nameless' : 'person', null)
+      }
+      if (principal.topics.has('association')) {
+        signs.set('association', ultimateParty)
+      }
+      profile = { signs, wording, party, principal, iban }
+      profiles.set(key, profile)
+    }
+    return profile
+  }
+}
+
+/** Adds how each party stands to the owner. Money sent to a loan account is an instalment, even if the owner holds that account. */
+const markOwner = (books: Books, profiles: Profile[]): void => {
+  const owners = distinct([books.ownerName, ...books.accounts.map((account) => account.ownerName)]).map(readParty)
+  const isLoanAccount = ({ name }: BankAccount): boolean => (['loan', 'mortgage'] as const).some((topic) => readWording(name).topics.has(topic))
+  const ownIbans = new Set(books.accounts.filter((account) => !isLoanAccount(account)).map((account) => account.iban))
+  const standing = memoised((party: Party): Sign | null => {
+    if (owners.some((owner) => sameName(owner, party) && isPerson(owner) === isPerson(party))) {
+      return 'owner'
+    }
+    return owners.some((owner) => shareSurname(owner, party)) ? 'relative' : null
+  })
+  for (const { signs, party, iban } of profiles) {
+    const sign = iban && ownIbans.has(iban) ? 'ownAccount' : standing(party)
+    if (sign) {
+      signs.set(sign, null)
+    }
+  }
+}
+
+/** One name with two IBANs is one payer, and so are two names with one IBAN, unless it is a card processor's. */
+const payersOf = (profiles: Profile[]): ((profile: Profile) => string) => {
+  const payers = unions<string>()
+  for (const profile of profiles) {
+    if (profile.iban && profile.party.key && !isCardPayment(profile) && !profile.signs.has('ownAccount')) {
+      payers.join(profile.party.key, profile.iban)
+    }
+  }
+  return memoised(({ party, iban }) => payers.leaderOf(party.key || (iban ?? '')))
+}
+
+const compareTexts = (a: string | null | undefined, b: string | null | undefined): number => (a === b ? 0 : (a ?? '') < (b ?? '') ? -1 : 1)
+
+const compareSameDay = (a: Booking, b: Booking): number =>
+  a.amountCents - b.amountCents || compareTexts(a.counterparty, b.counterparty) || compareTexts(a.remittance, b.remittance)
+  || compareTexts(a.counterpartyIban, b.counterpartyIban) || compareTexts(a.mandateId, b.mandateId) || compareTexts(a.id, b.id)
+
+/** Oldest first, in an order that follows from the bookings' facts, so that no later pass depends on how they arrived. */
+export const readEvidence = (books: Books): Evidence[] => {
+  const accounts = new Map(books.accounts.map((account) => [account.id, account]))
+  const dateOf = memoised((day: string) => ({ day: dayNumber(day), month: monthNumber(day), dayOfMonth: dayOfMonth(day) }))
+  const profileOf = profileReader()
+  const read = books.bookings
+    .map((booking, index) => ({ booking, index, date: dateOf(booking.bookingDate), profile: profileOf(booking) }))
+    .sort((a, b) => a.date.day - b.date.day || compareSameDay(a.booking, b.booking))
+
+  const profiles = distinct(read.map(({ profile }) => profile))
+  markOwner(books, profiles)
+  const payerOf = payersOf(profiles)
+
+  return read.map(({ booking, index, date, profile }) => ({
+    booking,
+    index,
+    account: accounts.get(booking.accountId ?? '') ?? null,
+    profile,
+    // A booking that names nobody is the account's own bank's.
+    payer: payerOf(profile) || `bank of ${booking.accountId}`,
+    references: isCardPayment(profile) ? [] : referencesIn(booking.remittance),
+    cents: Math.abs(booking.amountCents),
+    date,
+  }))
+}

@@ -1,0 +1,50 @@
+import type { Word } from './words'
+
+/** Which part of a house a text names. */
+export interface Unit {
+  number?: string
+  floor?: string
+  side?: string
+  room?: string
+  parking?: string
+}
+
+export const UNIT_FIELDS = ['number', 'floor', 'side', 'room', 'parking'] as const
+
+const NUMBERED = String.raw`(?: nr| no)? 0*([1-9]\d{0,2})\b(?! (?:og|stock|etage)\b(?<! \d+ \d+ \w+))`
+const NUMBER = new RegExp(String.raw`\b(?:we|ve|whg|wohng|wohnung|wohneinheit|einheit|etw|app|apt|app?arte?ment|top|tur|unit|flat)${NUMBERED}`)
+const ROOM = new RegExp(String.raw`\b(?:zimmer|room)${NUMBERED}`)
+const PARKING = new RegExp(String.raw`(?:garage|stellplatz|stellpl|stpl|parkplatz|carport|\btg)${NUMBERED}`)
+const UPPER_FLOOR = /\b([1-9]) (?:og|obergeschoss|stock|etage)\b/
+const FLOORS = Object.entries({
+  ground: /\b(?:eg|erdgeschoss|erdgeschosswohnung|parterre|hochparterre|ground floor)\b/,
+  attic: /\b(?:dg|dachgeschoss|dachgeschosswohnung|dachwohnung|mansarde)\b/,
+  basement: /\b(?:ug|untergeschoss|souterrain)\b/,
+  shop: /\b(?:laden|ladenlokal|ladenmiete|geschaftslokal)\b/,
+  upper: /\b(?:og|obergeschoss)\b/,
+})
+const SIDE = /\b(?:(l)(?:inks|i)|(r)echts|(m)itte)\b|\b(?:eg|og|dg) (r)e?\b/
+
+export const unitIn = (words: Word[]): Unit | null => {
+  const text = words.map((word) => word.folded).join(' ')
+  const unit = {
+    number: NUMBER.exec(text)?.[1],
+    floor: UPPER_FLOOR.exec(text)?.[1] ?? FLOORS.find(([, pattern]) => pattern.test(text))?.[0],
+    side: SIDE.exec(text)?.slice(1).join(''),
+    room: ROOM.exec(text)?.[1],
+    parking: PARKING.exec(text)?.[1],
+  }
+  return UNIT_FIELDS.some((field) => unit[field]) ? unit : null
+}
+
+/** "OG" may be any of the numbered floors. */
+const floorsDiffer = (a: string, b: string): boolean => a !== b && !/^(upper\d|\dupper)$/.test(a + b)
+
+export const unitsDiffer = (a: Unit | null, b: Unit | null): boolean =>
+  UNIT_FIELDS.some((field) => {
+    const [one, other] = [a?.[field], b?.[field]]
+    return one && other && (field === 'floor' ? floorsDiffer(one, other) : one !== other)
+  })
+
+export const sameUnit = (a: Unit | null, b: Unit | null): boolean =>
+  UNIT_FIELDS.some((field) => field !== 'side' && a?.[field] && b?.[field]) && !unitsDiffer(a, b)

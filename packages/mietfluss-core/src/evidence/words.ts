@@ -1,0 +1,34 @@
+/** A word or a number of a text. */
+export interface Word {
+  spelled: string
+  folded: string
+  /** Where it begins in the text. */
+  at: number
+}
+
+const UNACCENTED: Record<string, string> = { ß: 'ss', ı: 'i', ł: 'l', ø: 'o', đ: 'd' }
+
+const withoutAccents = (text: string): string => text.normalize('NFD').replace(/[\p{M}ßıłøđ]/gu, (letter) => UNACCENTED[letter] ?? '')
+
+/** One spelling for all that banks make of a word: "Müller", "MUELLER" and "Muller" all give "muller". */
+export const fold = (text: string): string => {
+  const lower = text.toLowerCase()
+  return (/[^ -~]/.test(lower) ? withoutAccents(lower) : lower).replace(/([aou])e+/g, '$1')
+}
+
+/** Two words that a line break has glued together, as in "GuthabenJahresabrechnung", part at the capital. */
+const WORD = /\p{L}*?\p{Ll}{3}(?=\p{Lu}\p{Ll})|[\p{L}\p{M}]+|\d+|#/gu
+
+export const wordsOf = (text: string): Word[] =>
+  Array.from(text.matchAll(WORD), ({ 0: spelled, index: at }) => ({ spelled, folded: fold(spelled), at }))
+
+export const isNumber = (word: Word | undefined): boolean => word !== undefined && word.folded >= '0' && word.folded < ':'
+export const isLetters = (word: Word): boolean => word.folded >= 'a'
+export const endOf = (word: Word): number => word.at + word.spelled.length
+
+/** The entries of a vocabulary's comma-separated list. */
+export const listed = (list: string): string[] => list.split(',').map((entry) => fold(entry.trim()))
+
+/** Gives capitals their place in a text that has only capitals, or none. */
+export const inTitleCase = (text: string): string =>
+  /\p{Lu}\p{Ll}/u.test(text) ? text : text.toLowerCase().replace(/(?<![\p{L}\d])\p{L}/gu, (letter) => letter.toUpperCase())

@@ -1,0 +1,59 @@
+import type { SplitReason } from '@mietfluss/types'
+import type { ContractFacts } from '../books'
+import { monthFromNumber, monthNumber } from '../calendar'
+import type { Entry } from '../categorising/weigh'
+import type { Link } from '../detection/links'
+import { shareOf } from '../money'
+import { termIn } from '../terms'
+import { type LoanParts, rollAnnuity } from './annuity'
+import { namesOnePart, partsWith, type PrintedPartsOf } from './printedParts'
+
+/** Without their sign. */
+export interface Split extends LoanParts {
+  reason: SplitReason
+}
+
+/** Parts that are neither printed nor typed are never invented. */
+const unsplit = ({ cents }: Entry): Split => ({ interestCents: cents, principalCents: 0, reason: 'unknown' })
+
+/** How a loan booking divides by its own text. */
+export const splitByText = (entry: Entry, printedPartsOf: PrintedPartsOf): Split => {
+  const [printed, named] = [printedPartsOf(entry), namesOnePart(entry)]
+  if (printed) {
+    return { ...printed, reason: 'printed' }
+  }
+  return named ? { ...partsWith(named, entry.cents, entry.cents), reason: 'named' } : unsplit(entry)
+}
+
+const splitByTerms = ({ entry, period, agreement }: Link, { terms, split, interestRatePct, intervalMonths }: ContractFacts): Split | null => {
+  const term = termIn(terms, monthFromNumber(period))
+  const stored = { interestCents: term.interestCents ?? 0, principalCents: term.principalCents ?? 0 }
+  const whole = stored.interestCents + stored.principalCents
+  if (whole === 0) {
+    return null
+  }
+  const partsMonth = agreement.saved?.partsMonth
+  const since = period - monthNumber(partsMonth && termIn(terms, partsMonth) === term ? partsMonth : term.from)
+  const rolls = split === 'annuity' && interestRatePct !== null
+  const { interestCents } = rolls ? rollAnnuity(stored, { interestRatePct, intervalMonths }, since) : stored
+  return { ...partsWith('interest', shareOf(entry.cents, interestCents, whole), entry.cents), reason: rolls ? 'annuity' : 'stored' }
+}
+
+/** Typed parts outrank the text, except on a booking that is only one part of an instalment, or comes on top of it. */
+const splitPayment = (link: Link, contract: ContractFacts, printedPartsOf: PrintedPartsOf): Split => {
+  const byText = splitByText(link.entry, printedPartsOf)
+  const typed = contract.split === 'stored' || contract.split === 'annuity'
+  const isWhole = link.entry.cents === termIn(contract.terms, monthFromNumber(link.period)).installmentCents
+  const textHolds = link.role === 'extra' || (byText.reason === 'printed' && !typed) || (byText.reason === 'named' && !(typed && isWhole))
+  return textHolds ? byText : splitByTerms(link, contract) ?? byText
+}
+
+/** Splits each booking of one loan, given oldest first. A return mirrors the instalment that it takes back. */
+export const splitLoan = (links: Link[], contract: ContractFacts, printedPartsOf: PrintedPartsOf): Map<Entry, Split> => {
+  const latest = new Map<number, Split>()
+  return new Map(links.map((link) => {
+    const split = (link.role === 'return' ? latest.get(link.entry.cents) : undefined) ?? splitPayment(link, contract, printedPartsOf)
+    latest.set(link.entry.cents, split)
+    return [link.entry, split]
+  }))
+}

@@ -1,0 +1,146 @@
+import type { Books, OwnedProperty } from '../books'
+import { addTo, bestOf, distinct, groupBy, memoised, sole, type Some } from '../collections'
+import { type HouseNumber, overlap, presentable, type StreetMention, typedStreet } from '../evidence/addresses'
+import { type Evidence, isCardPayment, type Profile } from '../evidence/readEvidence'
+
+/** An address that the owner has entered, or that bookings name. */
+export interface Place {
+  label: string
+  number: HouseNumber | null
+  /** Several, where the owner has entered the flats of one house apart. */
+  properties: OwnedProperty[]
+  /** The owner has called it their home. */
+  calledHome: boolean
+}
+
+/** Where a booking is, and the reference that says so if it does not name the address itself. */
+export interface Location {
+  place: Place
+  reference: string | null
+}
+
+type Streets = Map<string, Some<Place>>
+
+const MIN_LETTERS_WITHOUT_NUMBER = 7
+const MIN_LETTERS_OF_NAME = 5
+const ENDINGS_LEFT_OUT = ['', 'str', 'weg', 'g', 'allee', 'pl']
+
+const placeOn = (places: Place[], number: HouseNumber | null): Place | null => {
+  const near = places.filter((place) => !number || !place.number || overlap(place.number, number))
+  return sole(near) ?? sole(near.filter((place) => place.number?.from === number?.to && place.number?.letter === number?.letter))
+    ?? (number ? sole(near.filter((place) => place.properties.length > 0)) : null)
+}
+
+/** The spellings under which a mention may be listed: people leave the ending out, and banks glue the word before to it. */
+const spellingsOf = ({ street, number, looks }: StreetMention): string[] => {
+  const unglued = looks === 'street' ? Array.from({ length: street.length - MIN_LETTERS_WITHOUT_NUMBER - 3 }, (_, cut) => street.slice(cut + 4)) : []
+  if (number) {
+    return [...ENDINGS_LEFT_OUT.map((ending) => street + ending).slice(0, looks === 'term' ? 1 : undefined), ...unglued]
+  }
+  return looks === 'street' || street.length >= MIN_LETTERS_WITHOUT_NUMBER ? [street, ...unglued] : []
+}
+
+const lookUp = (streets: Streets, mention: StreetMention): Place | null =>
+  placeOn(streets.get(spellingsOf(mention).find((street) => streets.has(street)) ?? '') ?? [], mention.number)
+
+const enter = (streets: Streets, { street, number, spelled }: StreetMention): Place => {
+  const known = streets.get(street)?.find((place) => place.number?.from === number?.from && place.number?.letter === number?.letter)
+  const place = known ?? { label: presentable(spelled), number, properties: [], calledHome: false }
+  if (!known) {
+    addTo(streets, street, place)
+  }
+  return place
+}
+
+/** A property's street; or its name, which for many owners is the address. */
+export const addressOf = ({ street, name }: OwnedProperty): StreetMention | null => {
+  const typed = typedStreet(street ?? name)
+  return street || typed?.looks === 'street' ? typed : null
+}
+
+const enteredStreets = ({ properties, homes }: Books): Streets => {
+  const streets: Streets = new Map()
+  for (const property of properties) {
+    const address = addressOf(property)
+    if (address) {
+      enter(streets, address).properties.push(property)
+    }
+  }
+  for (const address of distinct(homes.map(typedStreet))) {
+    enter(streets, address).calledHome = true
+  }
+  return streets
+}
+
+/** An association is named after its house. Any other party's address, like that on a card slip, is its own. */
+const mentionsOf = (profile: Profile): StreetMention[] => {
+  const { signs, wording, party, principal } = profile
+  const inName = signs.has('association') || signs.has('manager') || signs.has('fee') ? [...principal.streets, ...party.streets] : []
+  return isCardPayment(profile) ? [] : [...wording.streets, ...inName]
+}
+
+const spellingMerit = ({ spelled }: StreetMention): number => 1 + 2 * Number(/\p{Lu}\p{Ll}/u.test(spelled)) + Number(/[äöüß]/i.test(spelled))
+
+/** A word with a number is an address if it looks like one, or if two counterparties write it. Single numbers come before ranges. */
+const discoverStreets = (streets: Streets, profiles: Profile[]): void => {
+  const named = profiles.flatMap((profile) =>
+    mentionsOf(profile).filter(({ number, looks }) => number && looks !== 'term').map((mention) => ({ mention, party: profile.party.key })))
+  const addresses = [...groupBy(named, ({ mention: { street, number } }) => `${street} ${number?.from}${number?.letter} ${number?.to}`).values()]
+    .filter((same) => same.some(({ mention }) => mention.looks === 'street')
+      || (same[0].mention.street.length >= MIN_LETTERS_OF_NAME && distinct(same.map(({ party }) => party)).length > 1))
+    .flatMap((same) => bestOf(same.map(({ mention }) => mention), spellingMerit).slice(0, 1))
+  const isRange = ({ number }: StreetMention): number => Number(number?.from !== number?.to)
+  for (const address of addresses.sort((a, b) => isRange(a) - isRange(b))) {
+    if (!lookUp(streets, address)) {
+      enter(streets, address)
+    }
+  }
+}
+
+/**
+ * Gives a booking without an address that of its payer's other bookings with the same tax, customer or loan number. A mandate
+ * counts only where no such number recurs, since one mandate can cover several houses.
+ */
+const spreadByReference = (ofPayer: Evidence[], locations: Map<Evidence, Location>): void => {
+  const seen = new Map<string, { count: number, places: Set<Place> }>()
+  for (const evidence of ofPayer) {
+    const place = locations.get(evidence)?.place
+    for (const reference of distinct([...evidence.references, evidence.booking.mandateId])) {
+      const { count, places } = seen.get(reference) ?? { count: 0, places: new Set<Place>() }
+      seen.set(reference, { count: count + 1, places: place ? places.add(place) : places })
+    }
+  }
+  for (const evidence of ofPayer.filter((other) => !locations.has(other))) {
+    const recurring = evidence.references.filter((reference) => (seen.get(reference)?.count ?? 0) > 1)
+    const telling = (recurring.length > 0 ? recurring : distinct([evidence.booking.mandateId])).filter((reference) => seen.get(reference)?.places.size === 1)
+    const place = sole(telling.flatMap((reference) => [...seen.get(reference)?.places ?? []]))
+    if (place) {
+      locations.set(evidence, { place, reference: telling[0] ?? null })
+    }
+  }
+}
+
+/** Finds the address of each booking that has one. */
+export const locate = (books: Books, all: Evidence[]): Map<Evidence, Location> => {
+  const streets = enteredStreets(books)
+  discoverStreets(streets, distinct(all.map(({ profile }) => profile)))
+  const namedBy = memoised((profile: Profile): Location | null => {
+    const places = distinct(mentionsOf(profile).map((mention) => lookUp(streets, mention)))
+    const place = sole(places) ?? sole(places.filter(({ properties }) => properties.length > 0))
+    return place && { place, reference: null }
+  })
+
+  const locations = new Map<Evidence, Location>()
+  for (const evidence of all) {
+    const location = namedBy(evidence.profile)
+    if (location) {
+      locations.set(evidence, location)
+    }
+  }
+  for (const ofPayer of groupBy(all, ({ payer }) => payer).values()) {
+    if (ofPayer.some((evidence) => locations.has(evidence)) && !ofPayer.every((evidence) => locations.has(evidence))) {
+      spreadByReference(ofPayer, locations)
+    }
+  }
+  return locations
+}

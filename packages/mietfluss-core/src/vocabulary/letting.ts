@@ -1,0 +1,60 @@
+/** What tenants, landlords and owners' associations write. The notation is that of `evidence/lexicon.ts`. */
+export const LETTING_WORDS = {
+  rent: `
+    miete*, *miete, *mieten, miet, mietzins*, *mietzins, mietzahl*, mietanteil*, mietrate*, mietrest*, mietrückst*, mietschuld*,
+    mietnachz*, mieterhöh*, mietanpass*, mietminder*, mietkürz*, mietdiff*, mieteinnahm*, mieteingang*, mieteinzug*, mietertr*,
+    mietausschütt*, mietauszahl*, mietauskehr*, mietüberschuss*, mietabrechn*, mietpool*, mietgarantie*, mietkosten*, mietbetrag*,
+    mietpreis*, mietentgelt*, mietvorschreib*, mietforder*, mietbeitrag*, mietgeld, mietvertr*, mietverh*,
+    meite, mite, miette, mieet, mieete, mitee, miiete, mietw, mtmiete, pacht, *pacht, pachtzins*, pachtzahl*,
+    nutzungsentgelt*, nutzungsentschädig*, nutzungsgebühr*, benützungsentgelt*, wohnungszins, monatszins, zimmergeld, wohnkosten*,
+    kdu, kduh, kosten der unterkunft, kosten d unterkunft, kosten für unterkunft, unterkunftskosten, bedarfe für unterkunft,
+    unterkunft und heizung, rent, rents, rental, tenancy, lease, kira, kirasi, affitto, alquiler, loyer, czynsz, chirie, huur, kirija`,
+  dwelling: `
+    wohnung, wohnung*, *wohnung, whg, whng, wohng, wohn, we, wohneinheit*, einheit, app, apt, apartment*, appartement*, appartment*,
+    *apartment, top, stiege, garconniere, studio, maisonette, penthouse, souterrain, mansarde, zimmer, *zimmer, wg, bude, etw,
+    eg, og, dg, ug, *geschoss, parterre, hochparterre, etage, stock, hinterhaus, vorderhaus, seitenflügel, dhh, doppelhaushälfte,
+    reihenhaus, laden, ladenlokal*, ladenfläche*, geschäftslokal*, geschäftsräume, gewerbeeinheit*, gewerbefläche*, gewerberäume,
+    büro, büroräume, bürofläche*, praxisräume, lagerraum, lagerhalle, lagerfläche*, halle, atelier, flat, room, unit, premises`,
+  parking: `
+    garage, garagen, *garage, garagenmiete, garagenplatz*, tg, stellplatz*, *stellplatz, stellpl, stpl, stellplätze, parkplatz*,
+    carport*, abstellplatz*, duplexparker, parkbox, parking`,
+  utilities: `
+    *nebenkost*, nebenk, nk, nka, nkv, nkvz, *betriebskost*, betriebsk, betr kosten, bk, bka, bkv, bkvz, beko, *heizkost*, heizk, hk,
+    hka, hkv, hkvz, hzk, umlage, umlagen*, utilities, utility, bills, service charge*, ancillary cost*`,
+  prepayment: `*vorauszahl*, vorausz, vz, nkv, nkvz, bkv, bkvz, hkv, hkvz, *akonto*, *aconto*, *vorschuss*, *vorschüsse, *pauschale,
+    *abschlag*, advance, prepayment`,
+  statement: `
+    *abrechnung*, *abrechn, *abrech, abr, abrg, *kostenabr, jahresabr, nka, bka, hka, *guthaben*, abrechnungsspitze, nachschuss*,
+    nachverrechnung*, statement, settlement, reconciliation`,
+  credit: '*guthaben*, gutschrift*',
+  backPayment: '*nachzahl*, nachz, nz, *nachforder*, back payment, balance',
+  share: `
+    anteil*, *anteil, mietanteil*, hälfte, *hälfte, halbe, halber, drittel, wg, wohngemeinschaft, mitbewohner*, mein teil, meine hälfte,
+    share, half, my part, flatshare, flatmate`,
+  /** A payment that says nothing of the agreed amount. */
+  irregular: `
+    rest, restbetrag, restzahl*, restmiete, mietrest*, teilzahlung, teilbetrag, teilmiete, anzahlung, *rückstand*, *rückstände, mietschuld*,
+    *minderung*, gemindert, *kürzung*, gekürzt, abzgl, abzüglich, abzug, minus, verrechn*, einbehalt*, anteilig*, ratenzahlung, nachträglich,
+    *differenz*, *nachzahl*, nachz, *guthaben*, mahngebühr*, remaining, remainder, partial, arrears, less, pro rata`,
+  refund: `
+    rückzahl*, *rückzahlung, rücküberw*, *erstattung*, erstatt, zurück, doppelt, doppelzahl*, zu viel, zuviel*, überzahl*, irrtüm*,
+    fehlüberw*, retour, refund*, overpa*, paid twice`,
+  returned: `
+    retoure, rücklastschrift, rücklastschr, rücklast, rückbelastung*, rückbuchung*, rückgabe*, rückleitung*, rückrechnung, rückläufer,
+    lastschriftrück*, wiedergutschrift, storno*, rls, mangels deckung, nicht eingelöst, widerspruch, return, returned, reversal, unpaid`,
+  deposit: '*kaution*, kaut, mietsicherheit*, sicherheitsleistung*, genossenschaftsanteil*, schlüsselpfand, deposit, bond',
+  /** Says that something is for a let property. */
+  letting: `
+    mieter, mieterin, mietern, mieters, mieterwechsel*, mieterwohn*, nachmieter*, vormieter*, vermietet*, vermietung, neuvermiet*,
+    wiedervermiet*, mietwohn*, mietwhg, mietshaus*, miethaus*, mietobjekt*, mietimmobil*, mieteinheit*, zinshaus*, mehrfamilienhaus*, mfh,
+    kapitalanlage*, anlegerwohnung*, anlageobjekt*, vorsorgewohnung*, renditeobjekt*, leerstand*, tenant*, rental flat, rental property,
+    rental apartment, buy to let`,
+  fee: `
+    *hausgeld*, hausg, hg, hgv, *wohngeld*, wirtschaftsplan*, *erhaltungsrückl*, instandhaltungsrückl*, instandsetzungsrückl*,
+    reparaturrückl*, reparaturfonds, rep fonds, wohnbeitrag*, eigentümerbeitrag*, weg beitrag, weg vorschuss, house money, maintenance fee*,
+    hoa, condo fee*`,
+  levy: 'sonderumlage*, *sonderumlage, sonderuml, sondervorschreib*, sanierungsumlage*, liquiditätsumlage*, einmalvorschreib*, special levy',
+  /** Austria's word for any recurring charge: who is paid tells what for. */
+  charge: '*vorschreibung*, vorschr, *rücklage*',
+  ownersCommunity: 'weg, gdwe, wohnungseigent*, eigentümergem*, eigentümerkonto',
+}

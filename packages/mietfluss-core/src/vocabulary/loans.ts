@@ -1,0 +1,27 @@
+/** What lenders and borrowers write. A bank's label for printed interest or repayment belongs in `interest` or `principal`. */
+export const LOAN_WORDS = {
+  loan: `
+    *darlehen*, *darlehn*, darl, *kredit, kreditrate*, kreditkonto*, kreditkto, kreditnr, kreditnummer, kreditvertr*, kreditrückz*,
+    kredittilg*, kreditzins*, finanzierung*, annuität*, pauschalrate*, abstattung*, kapitaldienst, loan*`,
+  mortgage: `
+    baufinanz*, baufi, baudarl*, baukredit*, baugeld, bauspardarl*, *hypothek*, hypo, hyp, immobiliendarl*, immobilienkredit*,
+    immobilienfinanz*, immokredit*, immodarl*, immofinanz*, wohnbaudarl*, wohnbaukredit*, wohnbaufinanz*, wohnungsbaudarl*, wohnkredit*,
+    wohnungskredit*, wohndarl*, wohnraumdarl*, hauskredit*, hausdarl*, hausfinanz*, annuitätendarl*, modernisierungsdarl*,
+    modernisierungskredit*, sanierungsdarl*, sanierungskredit*, förderdarl*, förderkredit*, landesdarl*, wohnbauförder*, vorausdarl*,
+    forwarddarl*, zwischenkredit*, zwischenfinanz*, vorfinanzierung*, anschlussfinanz*, grundschulddarl*, realkredit*, mortgage*, home loan`,
+  interest: '*zins, *zinsen, zinsanteil*, zinsbetrag, zinszahl*, zinsrate*, zinsleist*, zinsbelast*, kreditzins*, zi, zs, zns, sollz, interest',
+  principal: '*tilgung*, tilg, tilgg, tlg, til, kredittilg*, kapital, kapitalanteil*, kapitalrate*, amortis*, principal, repayment',
+  specialRepayment: `
+    sondertilg*, sonderzahlung*, sondertlg, außerplanmäßig*, apl tilg*, vorzeitige*, teilrückzahlung*, teiltilgung*, ablösung*,
+    restschuldablös*, extra repayment, special repayment, early repayment, overpayment`,
+  instalment: 'rate, raten, monatsrate*, quartalsrate*, leistung, leistungen, leistungsrate*, instalment*, installment*',
+  /** "Rate inkl. Zinsen" is more than interest. */
+  including: 'inkl, incl, inklusive, einschl, einschließlich, samt, davon, including',
+  payout: '*auszahlung*, *valutierung*, valuta, zuzählung*, payout, disbursement',
+  consumerCredit: `
+    ratenkredit*, privatkredit*, privatdarlehen auto, konsumkredit*, konsumentenkredit*, verbraucherkredit*, sofortkredit*, kleinkredit*,
+    anschaffungsdarl*, anschaffungskredit*, rahmenkredit*, abrufkredit*, onlinekredit*, autokredit*, autocredit*, autodarl*, autofinanz*,
+    kfz finanz*, kfz kredit*, kfz darl*, fahrzeugfinanz*, fahrzeugkredit*, möbelkredit*, küchenfinanz*, ratenkauf*, *leasing*, easycredit,
+    studienkredit*, studiendarl*, bildungskredit*, bafög*, car loan, personal loan, student loan`,
+  consumerGoods: 'auto, pkw, kfz, fahrzeug*, motorrad*, wohnmobil*, wohnwagen*, e bike, ebike, möbel*, sofa, fernseher, car',
+}

@@ -1,0 +1,62 @@
+/** What is recognisably not letting. */
+export const PRIVATE_WORDS = {
+  income: `
+    gehalt*, *gehalt, lohn, *lohn, lohnzahl*, lohnabr*, bezüge*, *bezüge, bezug, monatsbezug, besoldung*, verdienst*, entgelt, arbeitsentgelt,
+    entgeltzahl*, vergütung, ausbildungsverg*, pers nr, personalnr, personalnummer, pnr, tantieme*, bonus, prämie, abfindung*, weihnachtsgeld,
+    urlaubsgeld, reisekosten*, spesen*, honorar*, aufwandsentschäd*, sitzungsgeld*, übungsleiter*, minijob*, provision*, rente, *rente,
+    renten*, pension, *pension, pensions*, ruhegeld*, ruhegenuss*, versorgungsbez*, kindergeld*, familienbeihilfe*, kinderbetreuungsgeld*,
+    elterngeld*, familiengeld*, mutterschaftsgeld*, pflegegeld*, krankengeld*, arbeitslosengeld, beihilfe*, stipendi*, klimabonus,
+    dividende*, ertragsgutschr*, *einspeis*, eeg, photovoltaik*, salary, salaries, wage, wages, payroll, payslip, dividend*, freelance,
+    retainer, expenses`,
+  transfer: `
+    umbuchung*, übertrag, *übertrag, eigenübertr*, eigenerlag, kontoausgleich, *entnahme*, privateinlage*, tagesgeld*, festgeld*, sparen,
+    *sparen, sparplan*, *sparplan, sparrate*, *sparrate, sparbeitr*, *sparbeitrag, sparbuch*, sparkonto*, sparvertrag*, ansparung*, depot*,
+    wertpapier*, etf, fonds*, vermögenswirks*, vwl, riester*, rürup*, altersvorsorge*, notgroschen, savings, top up, own account`,
+  savingsContract: 'bausparvertr*, bausparkonto*, bausparer',
+  bankCharge: `
+    entgeltabr*, entgeltabschl*, entgeltinfo*, kontoführung*, kontoentgelt*, kontogebühr*, kontopreis*, kontopaket*, grundpreis konto,
+    buchungsposten*, buchungsentgelt*, kartengebühr*, kartenentgelt*, kartenpreis*, jahresentgelt*, bankgebühr*, bankspesen, abschluss,
+    kontoabschluss*, rechnungsabschluss*, quartalsabschluss*, dispo, dispozins*, dispokredit*, dispositions*, dispositionskredit*,
+    überziehung*, überziehungszins*, überziehungskredit*, kontokorrentzins*, kontokorrentkredit*, habenzins*, guthabenzins*, sparzins*,
+    zinsgutschr*, zinsertr*, kapitalertrag*, kest, verwahrentgelt*, entgelt rücklastschrift, rücklastschriftgeb*, rücklastschriftentg*,
+    auslandseinsatz*, overdraft*, account fee*, membership fee*`,
+  purchase: `
+    kaufpreis*, *kaufpreis, kaufvertr*, grunderwerb*, grest, notar, notarin, notare, notariat*, notarkost*, notargeb*, notarrechn*, grundbuch*,
+    grundschuldbest*, auflassung*, eintragungsgeb*, makler*, *courtage*, käuferprovision*, verkaufserlös*, vorfälligkeit*, purchase price`,
+  ownHome: `
+    eigenheim*, eigene wohnung, eigene whg, eigene etw, eigenes haus, eigennutz*, eigengenutz*, selbstgenutz*, selbst genutzt*, selbstbewohn*,
+    selbst bewohnt*, privathaus*, privatwohnung*, wohnhaus privat, haus privat, unser haus, unsere wohnung, hauptwohnsitz*, zweitwohn*,
+    zuhause, zu hause, daheim, own home, our home, our house, my home`,
+  private: 'privat, private, personal',
+  /** Bills that go to where someone lives. */
+  residence: `
+    hausrat*, haushaltsvers*, haushaltsstrom*, rundfunk*, orf beitrag, gez, gis, festnetz*, dsl, internet*, glasfaser*, hausnotruf*,
+    haushaltshilfe*, putzhilfe*, putzfrau*, broadband`,
+  privateBill: `
+    einkommensteuer*, einkommenst, eink st, est, lohnsteuer*, kirchensteuer*, kirchenbeitrag*, kirchgeld*, solidaritäts*, umsatzsteuervor*,
+    ums st, ust va, gewerbesteuer*, erbschaftst*, schenkungst*, kfz steuer*, kraftfahrzeugst*, hundesteuer*, hundeabgabe*, steuererstatt*,
+    arbeitnehmerveranl*, bußgeld*, verwarn*, kfz vers*, kfz haftpfl*, autovers*, kraftfahrtvers*, *kasko*, privathaftpfl*, privat haftpfl*,
+    tierhalter*, hundehaftpfl*, krankenvers*, krankenkasse*, pflegevers*, zahnzusatz*, lebensvers*, risikoleben*, rentenvers*, unfallvers*,
+    berufsunfähig*, reisevers*, sterbegeld*, sozialvers*, kita*, kindergarten*, kinderkrippe*, hort, hortbeitrag*, elternbeitrag*, schulgeld*,
+    essensgeld*, semesterbeitr*, studiengeb*, income tax, health insurance, car insurance`,
+  hire: `
+    mietwagen*, mietauto*, automiete, autovermiet*, fahrzeugmiete, miete fahrzeug*, leihwagen*, carsharing, *radmiete, miete fahrrad, bootsmiete,
+    skimiete, saalmiete, platzmiete tennis, hallenmiete tennis, instrumentenmiete, klaviermiete, geige, klavier, cello, router*, receiver*,
+    laptop*, *schließfach*, safemiete, ferienhaus*, ferienwohnung*, fewo, camping*, dauerstellplatz wohnwagen, liegeplatz*, kleingarten*,
+    schrebergarten*, skihütte*, hütte, rental car, car rental, car hire, holiday home`,
+  support: `
+    *unterhalt, unterhalts*, alimente, taschengeld*, haushaltsgeld*, haushaltskasse*, haushaltskonto*, haushaltsbeitrag*, wirtschaftsgeld,
+    kostgeld, gemeinschaftskonto*, lebenshaltung*, allowance, pocket money, housekeeping`,
+  household: `
+    haushalt, einkauf*, einkäufe, lebensmittel*, geschenk*, *geschenk, geburtstag*, weihnacht*, ostern, hochzeit*, taufe, alles gute, urlaub*,
+    *urlaub, reise, *reise, flug, flüge, hotel*, kino*, konzert*, theater*, *ticket*, pizza, essen gehen, abendessen, mittagessen, restaurant*,
+    tanken, benzin, sprit*, fahrgemeinschaft*, fahrtkosten*, auslegen, ausgelegt, geliehen*, schulden, unterstützung*, zuschuss studium,
+    studium, enkel*, oma, opa, mama, papa, spende*, mitgliedsbeitr*, mitgliedschaft*, vereinsbeitr*, abo, *abo, abonnement*, mobilfunk*, handy*,
+    tarifrechnung*, netflix, spotify, streaming, fitness*, yoga*, nachhilfe*, *unterricht*, babysit*, *arzt*, physio*, brille*, rezept*,
+    inspektion*, reifen*, lotto*, kleinanzeigen, flohmarkt*, kreditkarte*, gift, present, birthday, dinner, lunch, drinks, groceries, holiday*,
+    vacation, trip, paying you back, pay back, payback, owe, subscription*, donation*, gym`,
+  card: `
+    kartenzahl*, kartenumsatz*, karteneinsatz*, kartenverfüg*, karte nr, kaufumsatz, debitk, debitkarte*, girocard, maestro, mastercard,
+    visa, kontaktlos, apple pay, google pay, folgenr, pos, elv, ccrd, sagt danke, bargeld*, barauszahl*, barabheb*, barbeheb*, geldautomat*,
+    bankomat*, gaa, atm, card payment, cash withdrawal`,
+}
