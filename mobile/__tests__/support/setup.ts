@@ -1,0 +1,34 @@
+import 'react-native-gesture-handler/jestSetup'
+
+jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'))
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map<string, string>()
+  return {
+    getItemAsync: async (key: string) => items.get(key) ?? null,
+    setItemAsync: async (key: string, value: string) => void items.set(key, value),
+    deleteItemAsync: async (key: string) => void items.delete(key),
+  }
+})
+
+jest.mock('expo-sqlite/kv-store', () => {
+  const rows = new Map<string, string>()
+  return {
+    getItem: async (key: string) => rows.get(key) ?? null,
+    setItem: async (key: string, value: string) => void rows.set(key, value),
+    removeItem: async (key: string) => void rows.delete(key),
+  }
+})
+
+jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => undefined, useFonts: () => [true, null] }))
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: (path: string) => `mietfluss://${path.replace(/^\//, '')}` }))
+jest.mock('@/services/saveFile', () => ({ saveFile: jest.fn(), wipeSavedFiles: jest.fn() }))
+
+process.env.EXPO_PUBLIC_API_URL = 'https://mietfluss.test'
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2026-12-10T10:24:00') })
+  jest.clearAllMocks()
+})

@@ -1,0 +1,57 @@
+import type { PropsWithChildren, ReactNode } from 'react'
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { t } from '@/lang/i18n'
+import { radius, space, useTheme } from '@/theme'
+import { Button, ButtonRow } from './Button'
+import { Text } from './Text'
+import { Toasts } from './Toasts'
+
+export interface Question {
+  title: string
+  message?: string
+  confirmLabel: string
+  /** Null for a message with a single button. */
+  cancelLabel?: string | null
+  destructive?: boolean
+}
+
+interface ConfirmDialogProps extends Question, PropsWithChildren {
+  busy?: boolean
+  onConfirm: () => unknown
+  onCancel: () => void
+}
+
+/** Open for as long as it is rendered. The system's modal keeps focus inside it, and closes on Escape and the back key. */
+export const ConfirmDialog = ({
+  title, message, confirmLabel, cancelLabel = t('common.cancel'), destructive, busy, onConfirm, onCancel, children,
+}: ConfirmDialogProps): ReactNode => {
+  const { colors } = useTheme()
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={title} onRequestClose={onCancel}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onCancel} style={StyleSheet.absoluteFill} />
+        <View style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+            <Text role="heading" aria-level={2} variant="titleLarge">{title}</Text>
+            {message ? <Text variant="bodyLarge" muted>{message}</Text> : null}
+            {children}
+            <View style={styles.buttons}>
+              <ButtonRow>
+                {cancelLabel !== null && <Button mode="outlined" label={cancelLabel} onPress={onCancel} />}
+                <Button mode={destructive ? 'destructive' : 'contained'} label={confirmLabel} busy={busy} onPress={onConfirm} />
+              </ButtonRow>
+            </View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+      <Toasts />
+    </Modal>
+  )
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.lg },
+  dialog: { width: '100%', maxWidth: 420, maxHeight: '85%', borderWidth: 1, borderRadius: radius.card },
+  content: { padding: space.xl, gap: space.md },
+  buttons: { marginTop: space.md },
+})

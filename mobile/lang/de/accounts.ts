@@ -1,0 +1,5 @@
+import type * as en from '../en'
+
+export const accounts: typeof en.accounts = {
+  title: 'Konten',
+}

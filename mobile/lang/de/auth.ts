@@ -1,0 +1,5 @@
+import type * as en from '../en'
+
+export const auth: typeof en.auth = {
+  title: 'Anmelden',
+}

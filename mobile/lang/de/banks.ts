@@ -1,0 +1,5 @@
+import type * as en from '../en'
+
+export const banks: typeof en.banks = {
+  title: 'Bank verbinden',
+}

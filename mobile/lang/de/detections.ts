@@ -1,0 +1,5 @@
+import type * as en from '../en'
+
+export const detections: typeof en.detections = {
+  title: 'Erkannte Verträge',
+}

@@ -1,0 +1,5 @@
+import type * as en from '../en'
+
+export const portfolio: typeof en.portfolio = {
+  title: 'Portfolio',
+}

@@ -1,0 +1,5 @@
+import type * as en from '../en'
+
+export const report: typeof en.report = {
+  title: 'Jahresbericht',
+}

@@ -1,0 +1,5 @@
+import type * as en from '../en'
+
+export const rules: typeof en.rules = {
+  title: 'Regeln',
+}

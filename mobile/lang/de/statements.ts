@@ -1,0 +1,5 @@
+import type * as en from '../en'
+
+export const statements: typeof en.statements = {
+  title: 'Kontoauszug importieren',
+}

@@ -1,0 +1,5 @@
+import type * as en from '../en'
+
+export const transactions: typeof en.transactions = {
+  title: 'Umsätze',
+}

@@ -1,0 +1,3 @@
+export const detections = {
+  title: 'Detections',
+}

@@ -1,0 +1,3 @@
+export const rent = {
+  title: 'Rent',
+}

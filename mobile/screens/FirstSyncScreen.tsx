@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react'
+import { Layout } from '@/components'
+import { t } from '@/lang/i18n'
+
+export const FirstSyncScreen = (): ReactNode => <Layout title={t('banks.title')} />

@@ -1,0 +1,37 @@
+import { ErrorAnswer } from '@mietfluss/types'
+import { AxiosError, type AxiosResponse } from 'axios'
+import { t } from '@/lang/i18n'
+
+/** The refusal of a download arrives as bytes, like the file would have. */
+const bodyOf = ({ data, headers, config }: AxiosResponse): unknown =>
+  config.responseType === 'arraybuffer' && String(headers['content-type']).includes('json') ? JSON.parse(new TextDecoder().decode(data)) : data
+
+const failureOf = ({ response, code }: AxiosError): ErrorAnswer['error'] => {
+  if (response) {
+    return ErrorAnswer.safeParse(bodyOf(response)).data?.error ?? { code: 'unknown', message: t('common.failure.unknown') }
+  }
+  const cause = code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable'
+  return { code: cause, message: t(`common.failure.${cause}`) }
+}
+
+/** A failed call, with a message for the owner. It keeps nothing of the request, so no token can leak through it. */
+export class ApiError extends Error {
+  /** Null where no answer came. */
+  readonly status: number | null
+  readonly code: string
+  readonly fields: Record<string, string>
+
+  constructor(failure: AxiosError) {
+    const { code, message, fields = {} } = failureOf(failure)
+    super(message)
+    this.status = failure.response?.status ?? null
+    this.code = code
+    this.fields = fields
+  }
+}
+
+/** What to tell the owner about any failure. */
+export const messageOf = (error: unknown): string => (error instanceof ApiError ? error.message : t('common.failure.unknown'))
+
+export const hasStatus = (error: unknown, ...statuses: number[]): boolean =>
+  error instanceof ApiError && statuses.some((status) => status === error.status)

@@ -1,0 +1,1 @@
+export { default as cacheStorage } from 'expo-sqlite/kv-store'

@@ -1,0 +1,46 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
+import { onlineManager, QueryCache, QueryClient } from '@tanstack/react-query'
+import { type PersistQueryClientOptions, removeOldestQuery } from '@tanstack/react-query-persist-client'
+import { APP_VERSION } from '@/config/env'
+import { toast } from '@/utils/toast'
+import { hasStatus, messageOf } from './ApiError'
+import { cacheStorage } from './cacheStorage'
+import { wipeSavedFiles } from './saveFile'
+
+const DAY_MS = 86_400_000
+/** What has not been loaded for this long is left out of the offline cache. */
+const KEPT_OFFLINE_MS = 90 * DAY_MS
+
+export const queryClient: QueryClient = new QueryClient({
+  defaultOptions: {
+    // The HTTP client does the retrying, and a write is refused while offline instead of being queued.
+    queries: { retry: false, staleTime: 10_000, gcTime: Infinity },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+  queryCache: new QueryCache({
+    onError: (error, query) => {
+      if (query.state.data !== undefined && query.isActive() && onlineManager.isOnline() && !hasStatus(error, 401, 404)) {
+        toast.retry(messageOf(error), refreshAll)
+      }
+    },
+  }),
+})
+
+/** Loads what is shown again, and the rest when it is next shown. Any change can move any figure, so there is no finer way. */
+export const refreshAll = (): Promise<void> => queryClient.invalidateQueries()
+
+export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
+  persister: createAsyncStoragePersister({ storage: cacheStorage, key: 'mietfluss.cache', retry: removeOldestQuery }),
+  maxAge: Infinity,
+  buster: APP_VERSION,
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ state, meta }) =>
+      state.data !== undefined && !meta?.passing && Date.now() - state.dataUpdatedAt < KEPT_OFFLINE_MS,
+  },
+}
+
+export const wipeCache = async (): Promise<void> => {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'serverInfo' })
+  await persistOptions.persister.removeClient()
+  wipeSavedFiles()
+}
