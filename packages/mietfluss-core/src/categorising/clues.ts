@@ -5,6 +5,8 @@ export type Clue = [weight: number, ...signs: Sign[]]
 
 /** A clue of this weight files a booking by itself. A lighter one needs a series, an address or a letting account beside it. */
 export const CONVINCING = 40
+/** A series with a clue of this weight needs no question whether it is letting. */
+export const HINT = 30
 
 export const LETTING_CLUES = {
   rent: [
@@ -25,6 +27,7 @@ export const LETTING_CLUES = {
     [30, 'dwelling', 'in'],
     [30, 'parking', 'in'],
     [30, 'letting', 'in'],
+    [15, 'month', 'person', 'in'],
   ],
   settlement: [
     [58, 'utilities', 'statement', 'in'],

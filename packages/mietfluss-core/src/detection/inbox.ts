@@ -1,6 +1,7 @@
 import { DEFAULT_GRACE_DAYS, type Proposal, type Term } from '@mietfluss/types'
 import type { SavedContract } from '../books'
 import { dayIn, lastDayOf, monthFromNumber } from '../calendar'
+import { HINT } from '../categorising/clues'
 import type { Entry } from '../categorising/weigh'
 import { distinct, groupBy, isSome, lastOf, sole, type Some } from '../collections'
 import type { Filed, PrintedParts, Suggestion } from '../derived'
@@ -50,7 +51,7 @@ const questionOn = (agreement: Agreement, entries: Entry[], standing: Standing, 
   if (use === 'probably home' || use === 'probably let') {
     return 'home_or_property'
   }
-  const isHinted = entries.some(({ verdict, account }) => (verdict.weight > 0 && agreement.type === 'lease') || isLetting(account))
+  const isHinted = entries.some(({ verdict, account }) => (verdict.weight >= HINT && agreement.type === 'lease') || isLetting(account))
   if (!isWorded(agreement.series) && use !== 'let' && !isHinted) {
     return 'is_it_letting'
   }

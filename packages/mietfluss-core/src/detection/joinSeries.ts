@@ -1,9 +1,10 @@
-import { bestOf, groupBy, lastOf, type Some, unions } from '../collections'
+import { bestOf, groupBy, isSome, lastOf, type Some, unions } from '../collections'
 import type { Surroundings } from '../properties/surroundings'
 import { CERTAIN, kinship } from './kinship'
 import { finderOf } from './lookUp'
 import { often, type Series } from './series'
 
+/** Loans, fees and shares of a rent are listed under their type too, since their kin need have nothing in common with them. */
 const keysOf = (series: Series): unknown[] => [
   series.payer,
   series.place,
@@ -20,12 +21,15 @@ const keysOf = (series: Series): unknown[] => [
 export const joinSeries = (all: Series[], surroundings: Surroundings): Some<Series>[] => {
   const resembling = finderOf(all, keysOf)
   const contracts = unions<Series>()
-  for (const series of all) {
-    const kin = resembling(keysOf(series)).map((other) => ({ other, weight: kinship(series, other, surroundings) }))
-    const closest = bestOf(kin, ({ weight }) => weight)
-    const agreed = closest.every(({ other }, index) => index === 0 || kinship(other, closest[index - 1]?.other ?? other, surroundings) > 0)
-    for (const { other } of [...kin.filter(({ weight }) => weight >= CERTAIN), ...agreed ? closest : []]) {
-      contracts.join(other, series)
+  const ties = all.map((series) =>
+    resembling([series.type, ...keysOf(series)]).map((other) => ({ series, other, weight: kinship(series, other, surroundings) })).filter(({ weight }) => weight > 0))
+  const join = ({ series, other }: { series: Series, other: Series }): void => contracts.join(other, series)
+
+  ties.flat().filter(({ weight }) => weight >= CERTAIN).forEach(join)
+  for (const closest of ties.map((own) => bestOf(own, ({ weight }) => weight)).filter(isSome)) {
+    const [{ other: first }] = closest
+    if (closest.every(({ other }) => contracts.leaderOf(other) === contracts.leaderOf(first) || kinship(other, first, surroundings) > 0)) {
+      closest.forEach(join)
     }
   }
   return [...groupBy(all, contracts.leaderOf).values()]

@@ -1,4 +1,5 @@
 import { CONVINCING } from '../categorising/clues'
+import { showsAny } from '../categorising/weigh'
 import { countOf, lastOf } from '../collections'
 import { isPerson, shareSurname } from '../evidence/parties'
 import { sameUnit, unitsDiffer } from '../evidence/units'
@@ -63,6 +64,8 @@ const leaseKinship = (a: Series, b: Series, surroundings: Surroundings): number 
   const namedByBoth = countOf(a.names, (name) => b.names.includes(name))
   const related = shareSurname(a.party, b.party)
   const letByRoom = (a.place ?? b.place)?.properties.flatMap(surroundings.unitsOf).some(({ unit }) => unit?.room) ?? false
+  const isFlatmate = (series: Series): boolean =>
+    series.entries.some((entry) => showsAny(entry, ['room', 'share'])) || (surroundings.isFullyLet && !series.place && !series.unit && worded)
 
   const grounds: [weight: number, holds: boolean][] = [
     [CERTAIN, !letByRoom && together && inOneFlat(a, b, surroundings)],
@@ -74,6 +77,7 @@ const leaseKinship = (a: Series, b: Series, surroundings: Surroundings): number 
     [4, !letByRoom && together && sharers > 0 && equal],
     [3, worded && named > 0 && (together || standsIn)],
     [2, !letByRoom && together && sharers === 2],
+    [2, !letByRoom && together && sharers > 0 && !offices && closeness(a.usualCents, b.usualCents) > 0.8 && [a, b].every(isFlatmate)],
     [1, together && sharers > 0 && (offices > 0 ? a.names.length + b.names.length === 0 : !letByRoom && a.place !== null && a.place === b.place)],
   ]
   return Math.max(...grounds.map(([weight, holds]) => (holds ? weight : 0)))

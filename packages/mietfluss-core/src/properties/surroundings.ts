@@ -1,7 +1,8 @@
 import type { BankAccount, Books, OwnedProperty } from '../books'
-import { CONVINCING, isPrivate, type Nature } from '../categorising/clues'
+import { CONVINCING, HINT, isPrivate, type Nature } from '../categorising/clues'
 import { type Entry, shows, showsAny } from '../categorising/weigh'
-import { bestOf, countOf, distinct, groupBy, memoised, mostly, sole } from '../collections'
+import { bestOf, countOf, groupBy, indexBy, memoised, mostly, sole } from '../collections'
+import { isParking } from '../detection/separate'
 import type { Series } from '../detection/series'
 import { fold } from '../evidence/words'
 import { sumOf } from '../money'
@@ -19,15 +20,27 @@ export interface Surroundings {
   isLetting: (account: BankAccount | null) => boolean
   /** Whether the owner pays rent for their home, or has bills for one that they own. */
   home: 'rented' | 'owned' | 'unknown'
+  /** Each flat that the owner has listed has a tenant who names its address. */
+  isFullyLet: boolean
   unitsOf: (property: OwnedProperty) => ListedUnit[]
+}
+
+interface HomeSigns {
+  scoreOf: (there: Entry[]) => number
+  paysRent: boolean
+  rentIsAccountedFor: boolean
 }
 
 const PRIVATE_LIFE = new Set<Nature>(['household', 'income', 'consumer_credit', 'own_home'])
 const MIN_LETTING_BOOKINGS = 5
+const SURELY_HOME = 4
+const LIVED_IN = 3
+/** A staircase's light costs less. */
+const HOUSEHOLD_ELECTRICITY_CENTS = 3500
 
 /** Taxes, transfers and bank fees are on both kinds of account, and count for neither. */
 const isUsedForLetting = (account: BankAccount, entries: Entry[]): boolean => {
-  const letting = countOf(entries, ({ verdict }) => !isPrivate(verdict.nature) && verdict.weight >= 30)
+  const letting = countOf(entries, ({ verdict }) => !isPrivate(verdict.nature) && verdict.weight >= HINT)
   const living = countOf(entries, (entry) => PRIVATE_LIFE.has(entry.verdict.nature) && !showsAny(entry, ['municipality', 'diyStore']))
   const tolerated = LETTING_ACCOUNT_NAME.test(fold(account.name)) ? 0.3 : 0.08
   return letting >= MIN_LETTING_BOOKINGS && living <= letting * tolerated && entries.some(({ verdict }) => verdict.nature === 'rent')
@@ -42,7 +55,8 @@ const homeliness = (entries: Entry[], isLetting: Surroundings['isLetting']): num
   return 12 * any(({ verdict }) => verdict.nature === 'own_home' && verdict.weight > 90)
     + 10 * Number(countOf(entries, ({ verdict }) => verdict.nature === 'own_home') > 1)
     + 4 * any((entry) => showsAny(entry, ['residence', 'private']))
-    + 2 * any((entry) => shows(entry, 'supply') && !shows(entry, 'landlordCost'))
+    + 2 * any((entry) => shows(entry, 'electricity') && !shows(entry, 'landlordCost') && entry.cents >= HOUSEHOLD_ELECTRICITY_CENTS)
+    + any((entry) => showsAny(entry, ['supply', 'supplier']))
     - 4 * any((entry) => showsAny(entry, ['landlordCost', 'letting']))
     - 6 * Number(mostly(entries, ({ account }) => isLetting(account)))
     - 9 * any((entry) => entry.verdict.nature === 'rent' && shows(entry, 'in'))
@@ -55,40 +69,60 @@ export const mostAtOnce = (leases: { first: number, last: number }[]): number =>
   return changes.sort((a, b) => a.at - b.at).reduce((most, { by }) => Math.max(most, running += by), 0)
 }
 
+/**
+ * An address that is no property is the owner's home if the signs are strong. If they are faint or missing, it is the home, or probably
+ * so, only where no other home is known and all the rent comes from elsewhere.
+ */
+const useReader = (books: Books, entries: Entry[], { scoreOf, paysRent, rentIsAccountedFor }: HomeSigns): Surroundings['useOf'] => {
+  const byPlace = groupBy(entries, ({ place }) => place)
+  const scores = new Map([...byPlace].flatMap(([place, there]) => (place.properties.length === 0 ? [[place, scoreOf(there)]] : [])))
+  const homeIsKnown = books.homes.length > 0 || [...scores.values()].some((score) => score >= SURELY_HOME)
+  const likeliest = bestOf([...scores.keys()], (place) => scores.get(place) ?? 0)
+
+  return memoised((place) => {
+    if (!place) {
+      return null
+    }
+    const score = scores.get(place) ?? -Infinity
+    if (score >= SURELY_HOME || (place.calledHome && place.properties.every(({ deleted }) => deleted))) {
+      return 'home'
+    }
+    if (score < 0) {
+      return 'let'
+    }
+    if (!byPlace.get(place)?.some(isOwnersBill)) {
+      return score > 0 ? 'home' : 'probably home'
+    }
+    if (homeIsKnown || paysRent || (score < LIVED_IN && !rentIsAccountedFor)) {
+      return 'probably let'
+    }
+    return sole(likeliest) === place ? 'home' : likeliest.length === 1 ? 'probably let' : 'probably home'
+  })
+}
+
 export const survey = (books: Books, entries: Entry[], series: Series[]): Surroundings => {
   const lettingAccounts = new Set([...groupBy(entries, ({ account }) => account)].filter((used) => isUsedForLetting(...used)).map(([account]) => account))
   const isLetting: Surroundings['isLetting'] = (account) => account !== null && lettingAccounts.has(account)
   const unitsOf = memoised(listedUnitsOf)
   const leases = series.filter(({ type, totals }) => type === 'lease' && totals.size > 1)
   const rented = new Set(leases.map(({ place }) => place))
+  const paysRent = countOf(entries, (entry) => entry.verdict.nature === 'own_home' && shows(entry, 'rent') && !isParking(entry)) > 1
 
-  const byPlace = groupBy(entries, ({ place }) => place)
-  const open = [...byPlace.keys()].filter((place) => place.properties.length === 0 && !place.calledHome)
-  const scoreOf = memoised((place: Place) => homeliness(byPlace.get(place) ?? [], isLetting) - 3 * Number(rented.has(place)))
-  const paysRent = countOf(entries, (entry) => entry.verdict.nature === 'own_home' && shows(entry, 'rent') && entry.cents > 25_000) > 1
-  // An energy bill alone makes a home only of the one address that has the most to show.
-  const likeliestHome = books.homes.length > 0 ? null : sole(bestOf(open, scoreOf))
-  const homes = new Set(distinct([likeliestHome, ...open.filter((place) => scoreOf(place) >= 4)]))
-  const isHome = (place: Place): boolean => homes.has(place) || (place.calledHome && place.properties.every(({ deleted }) => deleted))
-
-  // If the properties entered account for all the rent, and no home is known, another address is likely to be the home.
   const live = books.properties.filter(({ deleted }) => !deleted)
+  const flatCount = (property: OwnedProperty): number => Math.max(1, countOf(unitsOf(property), ({ parking }) => !parking))
   const flats = leases.filter(({ parking, place, entries: [{ verdict }] }) => !parking && (place ? place.properties.length > 0 : verdict.weight >= CONVINCING))
-  const rentIsAccountedFor = flats.every(({ place }) => place) || mostAtOnce(flats) <= sumOf(live, (property) => Math.max(1, property.units.length))
-  const seeksHome = homes.size + books.homes.length === 0 && !paysRent && flats.length > 0 && live.every(addressOf) && rentIsAccountedFor
+  const rentIsAccountedFor = leases.length > 0
+    && (flats.every(({ place }) => place) || (live.every(addressOf) && mostAtOnce(flats) <= sumOf(live, flatCount)))
+  const tenantsOf = indexBy(flats, ({ place }) => place?.properties ?? [])
 
-  const useOf = memoised((place: Place | null): PlaceUse | null => {
-    if (!place) {
-      return null
-    }
-    if (isHome(place)) {
-      return 'home'
-    }
-    if (place.properties.length > 0 || scoreOf(place) < 0) {
-      return 'let'
-    }
-    return seeksHome ? 'probably home' : 'probably let'
-  })
-  const ownsHome = entries.some((entry) => shows(entry, 'ownHome') || (entry.place && isHome(entry.place) && isOwnersBill(entry)))
-  return { useOf, isLetting, unitsOf, home: ownsHome ? 'owned' : paysRent ? 'rented' : 'unknown' }
+  const scoreOf = (there: Entry[]): number => homeliness(there, isLetting) - 3 * Number(there.some(({ place }) => rented.has(place)))
+  const useOf = useReader(books, entries, { scoreOf, paysRent, rentIsAccountedFor })
+  const ownsHome = entries.some((entry) => shows(entry, 'ownHome') || (isOwnersBill(entry) && useOf(entry.place)?.endsWith('home')))
+  return {
+    useOf,
+    isLetting,
+    unitsOf,
+    home: ownsHome ? 'owned' : paysRent ? 'rented' : 'unknown',
+    isFullyLet: live.length > 0 && live.every((property) => mostAtOnce(tenantsOf.get(property) ?? []) >= flatCount(property)),
+  }
 }

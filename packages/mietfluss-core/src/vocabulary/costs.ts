@@ -2,13 +2,14 @@
 export const COST_WORDS = {
   landlordCost: `
     allgemeinstrom*, allg strom, strom allg*, hausstrom*, gemeinschaftsstrom*, treppenhausstrom*, treppenlicht*, hauslicht*, stiegenhaus*,
-    treppenhausreinig*, treppenreinig*, hausreinig*, stiegenreinig*, hausmeister*, hauswart*, hausbesorg*, hausbetreuung*,
-    sev, se verwalt*, sondereigentumsverw*, mietverwalt*, mietenverwalt*, verwaltergeb*, verwalterhonorar*, verwaltervergüt*,
+    treppenhausreinig*, treppenreinig*, hausreinig*, stiegenreinig*, hausmeister*, hauswart*, hausbesorg*, hausbetreuung*, sev,
+    se verwalt*, sondereigentumsverw*, mietverwalt*, mietenverwalt*, verwaltergeb*, verwalterhonorar*, verwaltervergüt*,
     verwalterentgelt*, verwaltungshonorar*, verwaltungsvergüt*, messdienst*, wärmemess*, ablesedienst*, abrechnungsservice*,
     abrechnungsdienst*, heizkostenverteil*, wärmemengenz*, zählermiete*, legionell*, trinkwasserunters*, trinkwasserprüf*, aufzugswart*,
     aufzugsprüf*, liftwart*, vermieterrechtsschutz*, vermieter rechtsschutz*, vermieterhaftpfl*, mietausfallvers*, mietnomaden*,
-    *grundbesitzerhaft*, grundbesitzer haftpfl*, haus und grund*, haus u grund*, hug haftpfl*, mietersuche, mietinserat*, wohnungsinserat*,
-    vermietungsprovision*, bonitätsprüfung mieter, property management, letting fee*, landlord insurance, caretaker`,
+    *grundbesitzerhaft*, grundbesitzer haftpfl*, haus und grund*, haus u grund*, hug haftpfl*, mietersuche, mietinserat*,
+    wohnungsinserat*, vermietungsprovision*, bonitätsprüfung mieter, property management, letting fee*, landlord insurance, caretaker,
+    allg, allgemein`,
   buildingCost: `
     *grundsteuer*, grundst, grundsteu*, grdst, grst, grundbesitzabg*, grundbes abg*, grundabgabe*, grundstücksabg*, grundstücksgeb*, gba,
     gemeindeabgabe*, hausabgabe*, hausbesitzabg*, kommunalabg*, abgaben, abgabenbescheid*, benutzungsgeb*, erbbauzins*, erbpacht*, baurechtszins*,
@@ -23,6 +24,7 @@ export const COST_WORDS = {
   supply: `
     strom, *strom, stromabschl*, stromrechn*, stromkost*, stromliefer*, gas, erdgas*, gasabschl*, gasliefer*, flüssiggas*, *wärme, fernwärme*,
     heizöl*, *pellets, brennholz, energie, teilbetrag, electricity, heating`,
+  electricity: 'strom, ökostrom, naturstrom, stromabschl*, stromrechn*, stromkost*, stromliefer*, electricity',
   repair: `
     *reparatur*, rep, repar*, *instandsetz*, instandhaltung, instandhaltungsarb*, *renovier*, *sanierung*, *modernisierung, *erneuer*,
     *austausch*, *tausch, *montage*, einbau*, notdienst*, *störung*, defekt*, undicht*, rohrbruch*, *verstopf*, rohrreinig*, wasserschaden*,

@@ -15,6 +15,7 @@ export const LETTING_WORDS = {
     eg, og, dg, ug, *geschoss, parterre, hochparterre, etage, stock, hinterhaus, vorderhaus, seitenflügel, dhh, doppelhaushälfte,
     reihenhaus, laden, ladenlokal*, ladenfläche*, geschäftslokal*, geschäftsräume, gewerbeeinheit*, gewerbefläche*, gewerberäume,
     büro, büroräume, bürofläche*, praxisräume, lagerraum, lagerhalle, lagerfläche*, halle, atelier, flat, room, unit, premises`,
+  room: 'zimmer, zimmermiete, zimmergeld, room',
   parking: `
     garage, garagen, *garage, garagenmiete, garagenplatz*, tg, stellplatz*, *stellplatz, stellpl, stpl, stellplätze, parkplatz*,
     carport*, abstellplatz*, duplexparker, parkbox, parking`,
