@@ -1,10 +1,11 @@
+import { ownerIpOf } from '../middlewares/ownerIp'
 import { getLeaseAccount } from '../services/rent/leases'
 import { getRentBoard } from '../services/rent/rentBoard'
 import { changeRentPeriod, listRentCandidates } from '../services/rent/rentPeriods'
 import { pageFrom } from '../utils/paging'
 import type { Controller } from './Controller'
 
-export const board: Controller<'getRentBoard'> = ({ owner, query }) => getRentBoard(owner, query)
+export const board: Controller<'getRentBoard'> = ({ owner, query, request }) => getRentBoard(owner, query, ownerIpOf(request))
 
 export const change: Controller<'changeRentPeriod'> = ({ owner, params, body }) => changeRentPeriod(owner, params.id, body)
 

@@ -1,7 +1,8 @@
-import type { AlertType, BankProblem } from '@mietfluss/types'
+import type { AlertType } from '@mietfluss/types'
 import type { AlertFacts, MissingRentFacts } from '../models/Alert'
+import { problems } from './banks'
 import { formats } from './formats'
-import type { Wording } from './Wording'
+import { inEachLanguage, type Wording } from './Wording'
 
 const { en, de } = formats
 
@@ -25,17 +26,6 @@ const missingRent = ({ tenant, property, month, dueDate, expectedCents, openCent
       }
 }
 
-const problems: Record<BankProblem, Wording> = {
-  consent_ended: { en: 'has ended your consent', de: 'hat Ihre Einwilligung beendet' },
-  rate_limited: { en: 'allowed no more syncs that day', de: 'hat an diesem Tag keine weiteren Abrufe erlaubt' },
-  blocked: { en: 'has blocked access', de: 'hat den Zugang gesperrt' },
-  operator_fault: { en: 'did not accept our request', de: 'hat unsere Anfrage nicht angenommen' },
-  unreachable: { en: 'did not respond', de: 'hat nicht geantwortet' },
-  account_unavailable: { en: 'did not provide one of your accounts', de: 'hat eines Ihrer Konten nicht bereitgestellt' },
-  unreadable: { en: 'sent data that could not be read', de: 'hat Daten gesendet, die nicht lesbar waren' },
-  too_many_bookings: { en: 'sent more transactions than your books can hold', de: 'hat mehr Umsätze gesendet, als sich speichern lassen' },
-}
-
 export const alertMessage = (facts: AlertFacts, today: string): Wording => {
   switch (facts.type) {
     case 'missing_rent':
@@ -46,10 +36,7 @@ export const alertMessage = (facts: AlertFacts, today: string): Wording => {
         de: `Ihre Einwilligung für ${facts.bankName} ${facts.endsOn < today ? 'galt bis zum' : 'endet am'} ${de.day(facts.endsOn)}.`,
       }
     case 'sync_error':
-      return {
-        en: `${facts.bankName} ${problems[facts.problem].en}. Your saved data is unchanged.`,
-        de: `${facts.bankName} ${problems[facts.problem].de}. Ihre gespeicherten Daten sind unverändert.`,
-      }
+      return inEachLanguage((language) => `${facts.bankName}: ${problems[facts.problem][language]}`)
   }
 }
 

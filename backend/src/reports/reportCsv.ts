@@ -1,4 +1,4 @@
-import type { ReportLine } from '@mietfluss/types'
+import type { ReportLine, ReportSection } from '@mietfluss/types'
 import Papa from 'papaparse'
 import { formats } from '../lang/formats'
 import { reportTexts } from '../lang/report'
@@ -21,11 +21,10 @@ export const reportCsv = (edition: Edition): string => {
   const texts = reportTexts[language]
   const { taxYear, property, section, group, date, counterparty, remittance, amount, marks } = texts.columns
   const propertyNames = propertyNamesOf(edition)
-  const sectionNames = new Map(report.groups.map((each) => [each.group, texts.sections[each.section]]))
-  const lineRow = (line: ReportLine): unknown[] => [
+  const lineRow = (line: ReportLine, inSection: ReportSection): unknown[] => [
     line.taxYear,
     asText(propertyNames.get(line.propertyId)),
-    sectionNames.get(line.group),
+    texts.sections[inSection],
     texts.groups[line.group],
     formats.de.shortDay(line.bookingDate),
     asText(line.counterparty),
@@ -34,10 +33,14 @@ export const reportCsv = (edition: Edition): string => {
     marksOf(line, language).join(', '),
   ]
   const figureRow = ({ label, cents }: Figure): string[] => [label, asNumber(cents)]
+  const movedRow = (line: ReportLine): string[] => figureRow({
+    label: oneLine([formats.de.shortDay(line.bookingDate), texts.groups[line.group], line.counterparty ?? [], marksOf(line, language)].flat().join(' · ')),
+    cents: line.amountCents,
+  })
 
   const rows = [
     [taxYear, property, section, group, date, counterparty, remittance, amount, marks],
-    ...[...report.groups.flatMap(({ lines }) => lines), ...report.movedOut].map(lineRow),
+    ...report.groups.flatMap((each) => each.lines.map((line) => lineRow(line, each.section))),
     [],
     [`${texts.title(report.year)} · ${scopeOf(edition)} · ${texts.madeOn(formats[language].day(today))}`],
     ...report.sample ? [[texts.sampleWarning]] : [],
@@ -46,6 +49,7 @@ export const reportCsv = (edition: Edition): string => {
     [texts.reconciliation],
     ...reconciliationOf(edition).map(figureRow),
     [],
+    ...report.movedOut.length > 0 ? [[texts.movedOut(report.year)], ...report.movedOut.map(movedRow), []] : [],
     [texts.notesHeading],
     ...notesOf(edition).map((note) => [note]),
   ]

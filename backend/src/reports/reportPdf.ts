@@ -100,6 +100,15 @@ interface BookingList {
   mixed?: boolean
 }
 
+const CELLS = {
+  date: { x: PADDING, y: 4, size: 8.5, colour: 'muted' },
+  party: { x: 68, y: 4, width: 204, size: 8.5, maxLines: 1 },
+  property: { x: 280, y: 4, width: 116, size: 8.5, colour: 'muted', maxLines: 1 },
+  amount: { ...amountColumn(), size: 8.5 },
+  detail: { x: 68, y: 15.5, width: 316, size: 7.5, colour: 'muted', maxLines: 2 },
+  marks: { ...amountColumn(), y: 15.5, size: 7.5, colour: 'warning' },
+} satisfies Record<string, TextStyle>
+
 const drawBookings = (sheet: Sheet, edition: Edition, { heading, lines, mixed }: BookingList): void => {
   const { report, language } = edition
   const texts = reportTexts[language]
@@ -111,24 +120,22 @@ const drawBookings = (sheet: Sheet, edition: Edition, { heading, lines, mixed }:
     sheet.write(total, { ...amountColumn(), y: 5, size: 9.5, strong: true, colour: 'primary' })
     sheet.moveDown(22)
   }
-  const wording: TextStyle = { x: 68, y: 4, width: 208, size: 8.5, maxLines: 1 }
-  const details: TextStyle = { ...wording, y: 15, size: 7.5, colour: 'muted', maxLines: 2 }
-  const aside: TextStyle = { x: 284, y: 5, width: 122, size: 7.5, colour: 'muted', maxLines: 1 }
 
   sheet.moveDown(sheet.makeRoom(HEADING + Math.min(lines.length, 2) * 40) ? 0 : HEADING / 2)
   drawBand(heading, money(sumOf(lines, (line) => line.amountCents)))
   for (const line of lines) {
     const detail = oneLine([mixed && texts.groups[line.group], line.remittance].filter(Boolean).join(' · '))
-    const height = ROW + Math.max(sheet.heightOf(detail, details), 10)
+    const marks = marksOf(line, language).join(', ')
+    const height = ROW + Math.max(sheet.heightOf(detail, CELLS.detail), sheet.heightOf(marks, CELLS.marks))
     if (sheet.makeRoom(height)) {
       drawBand(`${heading} (${texts.continued})`)
     }
-    sheet.write(shortDay(line.bookingDate), { x: PADDING, y: 4, size: 8.5, colour: 'muted' })
-    sheet.write(oneLine(line.counterparty ?? '–'), wording)
-    sheet.write(detail, details)
-    sheet.write(report.properties.length > 1 ? propertyNames.get(line.propertyId) ?? '' : '', aside)
-    sheet.write(marksOf(line, language).join(' · '), { ...aside, y: 15, width: undefined, colour: 'warning' })
-    sheet.write(money(line.amountCents), { ...amountColumn(), size: 8.5 })
+    sheet.write(shortDay(line.bookingDate), CELLS.date)
+    sheet.write(oneLine(line.counterparty ?? '–'), CELLS.party)
+    sheet.write(detail, CELLS.detail)
+    sheet.write(report.properties.length > 1 ? propertyNames.get(line.propertyId) ?? '' : '', CELLS.property)
+    sheet.write(marks, CELLS.marks)
+    sheet.write(money(line.amountCents), CELLS.amount)
     sheet.moveDown(height)
     sheet.rule()
   }
