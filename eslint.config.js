@@ -35,13 +35,14 @@ export default defineConfig(
       '@stylistic/quotes': ['error', 'single', { avoidEscape: true }],
       '@stylistic/jsx-one-expression-per-line': 'off',
       '@stylistic/multiline-ternary': 'off',
+      '@stylistic/operator-linebreak': ['error', 'before', { overrides: { '=': 'ignore' } }],
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
   },
   { files: ['mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   { files: ['mobile/**', '**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
-  { files: ['backend/src/**', 'packages/*/src/**', 'mobile/**'], rules: { 'no-console': 'error' } },
+  { files: ['backend/src/**', 'packages/*/src/**', 'mobile/**'], ignores: ['backend/src/cli/**'], rules: { 'no-console': 'error' } },
   {
     files: ['packages/mietfluss-core/src/**'],
     rules: {
