@@ -4,15 +4,18 @@ import { broken } from './messages'
 
 export const MAX_AMOUNT_CENTS = 1_000_000_000
 export const MAX_PAGE_SIZE = 500
+const MONTH = /^(19|20|21)\d\d-(0[1-9]|1[0-2])$/
 
 export const Id = z.string().regex(/^[\w-]{1,64}$/)
 export const Day = z.iso.date().refine((day) => day >= '1900' && day < '2200', broken('date'))
-export const Month = z.string().refine((month) => /^(19|20|21)\d\d-(0[1-9]|1[0-2])$/.test(month), broken('month'))
+export const Month = z.string().refine((month) => MONTH.test(month), broken('month')).meta({ pattern: MONTH.source })
 export const Instant = z.iso.datetime()
 export const Cents = z.int()
 /** An amount that an owner types. */
 export const Amount = z.int().refine((cents) => cents >= 0 && cents <= MAX_AMOUNT_CENTS, broken('amount'))
+  .meta({ minimum: 0, maximum: MAX_AMOUNT_CENTS })
 export const SignedAmount = z.int().refine((cents) => cents !== 0 && Math.abs(cents) <= MAX_AMOUNT_CENTS, broken('signedAmount'))
+  .meta({ minimum: -MAX_AMOUNT_CENTS, maximum: MAX_AMOUNT_CENTS, description: 'Not zero; negative when money leaves.' })
 export const Iban = z.string().max(64)
   .overwrite((typed) => electronicFormatIBAN(typed.replace(/\s/g, '')) ?? '')
   .refine((iban) => isValidIBAN(iban), broken('iban'))

@@ -42,7 +42,7 @@ export const ContractChange = Amounts.extend({
   split: LoanSplit.nullable(),
   intervalMonths: z.literal([1, 3, 6, 12]),
   terms: z.array(Term).min(1).max(240),
-  dueDay: z.int().refine((day) => day >= 1 && day <= 28, broken('dueDay')),
+  dueDay: z.int().refine((day) => day >= 1 && day <= 28, broken('dueDay')).meta({ minimum: 1, maximum: 28 }),
   graceDays: z.int().min(0).max(60),
   startDate: Day,
   endDate: Day.nullable(),
