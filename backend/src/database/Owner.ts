@@ -12,6 +12,7 @@ import type { Owned } from '../models/owned'
 import { PendingConsent } from '../models/PendingConsent'
 import { Property } from '../models/Property'
 import { SearchBlock } from '../models/SearchBlock'
+import { StatementImport } from '../models/StatementImport'
 import { Transaction } from '../models/Transaction'
 import { scoped, type Scoped } from './scoped'
 
@@ -28,6 +29,7 @@ export const collectionsOf = (userId: string, session?: ClientSession) => {
     homes: own(Home),
     mailCodes: own(MailCode),
     keptReads: own(KeptRead),
+    imports: own(StatementImport),
     monthTotals: own(MonthTotals),
     pendingConsents: own(PendingConsent),
     properties: own(Property),

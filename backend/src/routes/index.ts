@@ -12,6 +12,7 @@ import { rentRoutes } from './rentRoutes'
 import { reportRoutes } from './reportRoutes'
 import type { Route } from './route'
 import { serverRoutes } from './serverRoutes'
+import { statementRoutes } from './statementRoutes'
 import { transactionRoutes } from './transactionRoutes'
 import { userRoutes } from './userRoutes'
 
@@ -26,6 +27,7 @@ export const routes: Route[] = [
   ...rentRoutes,
   ...reportRoutes,
   ...serverRoutes,
+  ...statementRoutes,
   ...transactionRoutes,
   ...userRoutes,
 ]

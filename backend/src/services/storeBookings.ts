@@ -1,4 +1,5 @@
 import { mergeRanges } from '@mietfluss/core/calendar'
+import type { DayRange } from '@mietfluss/types'
 import type { Pairing } from '../banking/pairing/pairBookings'
 import type { ReadAccount, Reading } from '../banking/ReadBooking'
 import type { AccountRow } from '../models/Account'
@@ -10,6 +11,8 @@ export interface Stored {
   added: number
   known: number
 }
+
+export const lastCoveredDay = (ranges: DayRange[]): string => ranges.reduce((last, { to }) => (to > last ? to : last), '')
 
 /** Finds an account by IBAN and currency, or without an IBAN by bank, name and currency. Makes it if it is new. */
 export const openAccount = async (books: OpenBooks, account: ReadAccount & Pick<AccountRow, 'bankName' | 'sample'>): Promise<AccountRow> => {
@@ -65,7 +68,9 @@ export const withdrawSource = async (books: OpenBooks, source: string): Promise<
   const inUse = new Set(books.bookings.all().map(({ accountId }) => accountId))
   for (const { _id, connectionId, coverage } of await books.accounts.find({ 'coverage.source': source })) {
     if (connectionId || inUse.has(_id)) {
-      await books.accounts.updateMany({ _id }, { $set: { coverage: coverage.filter((range) => range.source !== source) } })
+      const left = coverage.filter((range) => range.source !== source)
+      const gaveBalance = lastCoveredDay(left) < lastCoveredDay(coverage)
+      await books.accounts.updateMany({ _id }, { $set: { coverage: left, ...gaveBalance && !connectionId && { balanceCents: null } } })
     } else {
       await dropAccounts(books, [_id])
     }

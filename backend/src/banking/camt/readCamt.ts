@@ -29,7 +29,7 @@ const reportOf = (report: unknown, ntries: ReadNtry[]): CamtReport => {
   const currency = /[A-Z]{3}/.exec(named?.toUpperCase() ?? '')?.[0] ?? 'EUR'
   const results = ntries.map(({ line, read, currency: own }) => ({
     line,
-    read: isInCurrency(own, currency) ? read : { field: 'amount' as const, value: own ?? '' },
+    read: isInCurrency(own, currency) ? read : { field: 'currency' as const, value: own ?? '' },
   }))
   const interim = balancesOf(report, currency, 'ITBD')
   return {

@@ -62,7 +62,7 @@ const paymentsOf = (ntry: unknown, amountCents: number): { details: unknown, amo
 }
 
 export interface EntryFault {
-  field: 'amount' | 'day'
+  field: 'amount' | 'currency' | 'day'
   value: string
 }
 

@@ -71,3 +71,7 @@ export const chooseCounterparty = (amountCents: number, sides: { debtor?: Side, 
   // The owner's name without an IBAN stays: it marks a transfer to another account of theirs.
   return expected
 }
+
+/** For formats that name only the other party. */
+export const counterpartySide = (amountCents: number, side: Side): { debtor?: Side, creditor?: Side } =>
+  amountCents < 0 ? { creditor: side } : { debtor: side }

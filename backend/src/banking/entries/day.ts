@@ -19,3 +19,5 @@ export const readDay = (written: string | undefined): string | null => {
   const instant = named && INSTANT.test(text) ? Date.parse(text) : NaN
   return Number.isNaN(instant) ? named : dayAt(new Date(instant))
 }
+
+export const fullYear = (year: number): number => (year >= 100 ? year : year + (year > 70 ? 1900 : 2000))

@@ -11,7 +11,7 @@ const isFull = (length: number): boolean => length === NARROW || length === WIDE
 const seamOf = (before: string, after = ''): string => `${before.slice(-3)}|${after.slice(0, 3)}`
 
 /** Banks trim their lines, so a cut that fell just before a space can only be told from what stands on either side. */
-const BETWEEN_WORDS = /[\p{Ll}\d.:]\|\p{Lu}\p{Ll}|\p{L}\p{Ll}[.,:]?\|(?:\d|\p{Lu}{2})|,\|\p{L}|,\d\d\|[\p{L}\d]|\d\|\p{Ll}{3}/u
+const BETWEEN_WORDS = /[\p{Ll}\d.:]\|\p{Lu}\p{Ll}|\p{L}\p{Ll}[.,:]?\|(?:\d|\p{Lu}{2})|[,€]\|\p{L}|,\d\d\|[\p{L}\d]|\d\|\p{Ll}{3}/u
 const INSIDE_A_FIGURE = /\d[.,/]\d?\|\d|\d\|[.,/]\d/
 
 const countsUp = (lines: string[]): boolean => lines.every((line, index) => line.startsWith(String(index + 1).padStart(NUMBER_WIDTH, '0')))

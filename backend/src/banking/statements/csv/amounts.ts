@@ -1,0 +1,58 @@
+import { mostly } from '@mietfluss/core/collections'
+import { refuse } from '../Refusal'
+import { readCurrency } from './currency'
+import { signOf, splitFigure } from './figures'
+import type { Column, Header } from './header'
+import { cellOf, type Row } from './rows'
+import type { Table } from './tables'
+
+/** Unsigned amounts have their marks in some column, which may have no name or one such as "Type". */
+const directionIndexOf = ({ header, headerRow, rows }: Table): number | undefined => {
+  if (!header.amount || rows.some((row) => splitFigure(cellOf(row, header.amount))?.negative)) {
+    return undefined
+  }
+  const signAt = (index: number) => ({ cells }: Row): number | null => signOf(cells[index]?.trim() ?? '')
+  const holdsMarks = (index: number): boolean => rows.some((row) => signAt(index)(row) === -1)
+    && rows.some(({ cells }) => cells[index] && signOf(cells[index]) && cells[index] !== '-')
+    && mostly(rows, (row) => signAt(index)(row) !== null)
+  return header.direction?.[0]?.index ?? [...headerRow.cells.keys()].find(holdsMarks)
+}
+
+/** Reads a row's signed amount from one column, from one with a mark of direction, or from a debit and a credit column. */
+export const amountReader = (table: Table, readFigure: (cell: string) => number[]): ((row: Row) => number) => {
+  const { amount, debit, credit, fee, startDay } = table.header
+  const directionIndex = directionIndexOf(table)
+  const centsIn = (row: Row, columns: Column[] | undefined): number | undefined => {
+    const cell = cellOf(row, columns)
+    if (!cell) {
+      return undefined
+    }
+    const [cents = refuse('unreadable_amount', row.line, cell), other] = readFigure(cell)
+    return other === undefined ? cents : refuse('ambiguous_amount', row.line, cell)
+  }
+  // Debits come with a minus at some banks and without at others. One that differs from the rest is a reversal.
+  const debits = table.rows.map((row) => cellOf(row, debit)).filter((cell) => /[1-9]/.test(cell))
+  const debitSign = mostly(debits, (cell) => splitFigure(cell)?.negative === true) ? 1 : -1
+
+  return (row) => {
+    // Deutsche Bank's "Betrag" can be the amount before charges, so these two come first.
+    const [paid, received] = debit && credit ? [centsIn(row, debit), centsIn(row, credit)] : []
+    if (paid !== undefined || received !== undefined) {
+      return (received ?? 0) + debitSign * (paid ?? 0)
+    }
+    const cents = centsIn(row, amount) ?? refuse('unreadable_amount', row.line, '')
+    const mark = directionIndex === undefined || cents === 0 ? '+' : row.cells[directionIndex]?.trim() ?? ''
+    return (signOf(mark) ?? refuse('unreadable_direction', row.line, mark)) * cents - Math.abs(centsIn(row, startDay && fee) ?? 0)
+  }
+}
+
+/** By the amount's column name, else the currency column that follows it, else the amount's own symbol. */
+export const currencyOf = (row: Row, { amount = [], debit = [], credit = [], currency = [] }: Header): string => {
+  const columns = [...amount.slice(0, 1), ...debit, ...credit]
+  const [first] = columns
+  const cell = cellOf(row, currency.filter(({ index }) => index > (first?.index ?? 0))) || cellOf(row, currency)
+  return first?.currency
+    ?? (cell ? readCurrency(cell) ?? refuse('unreadable_currency', row.line, cell) : undefined)
+    ?? columns.map((column) => splitFigure(cellOf(row, [column]))?.currency).find(Boolean)
+    ?? 'EUR'
+}

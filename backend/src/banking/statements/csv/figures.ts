@@ -1,0 +1,56 @@
+import { distinct } from '@mietfluss/core/collections'
+import { centsOfFigure, type DecimalMark } from '../../entries/amount'
+import { readCurrency } from './currency'
+
+const DEBIT = /^(?:s|d|dr|db|dbit|soll|debit|belastung|ausgang|ausgabe|out|af|-)$/i
+const CREDIT = /^(?:h|c|cr|crdt|haben|credit|gutschrift|eingang|einnahme|in|bij|\+)$/i
+/** The digits of a cell, and what stands around them: signs, brackets, a currency, S or H. */
+const CELL = /^(\D*?)([.,]?\d(?:[\d.,'’\s]*\d)?)(?:[.,][-–]{1,2})?(\D*)$/
+const MAX_LENGTH = 40
+
+/** -1 or 1 for a mark of direction, and null for anything else. */
+export const signOf = (mark: string): number | null => (DEBIT.test(mark) ? -1 : CREDIT.test(mark) ? 1 : null)
+
+interface Figure {
+  digits: string
+  negative: boolean
+  currency?: string
+}
+
+export const splitFigure = (cell: string): Figure | null => {
+  const [, before = '', digits, after = ''] = (cell.length <= MAX_LENGTH && CELL.exec(cell)) || []
+  const marks = `${before} ${after}`.replace(/\((.*)\)|[−–]/, '- $1').match(/\p{L}+|\S/gu) ?? []
+  const signs = marks.flatMap((mark) => signOf(mark) ?? [])
+  const currencies = marks.flatMap((mark) => readCurrency(mark) ?? [])
+  const isClear = signs.length <= 1 && signs.length + currencies.length === marks.length
+  return digits && isClear ? { digits: digits.replace(/[’\s]/g, '\''), negative: signs[0] === -1, currency: currencies[0] } : null
+}
+
+/** The decimal mark that a figure shows by itself. `1.450` and `12` show none. */
+const ownMark = (cell: string): DecimalMark | undefined => {
+  const [, earlier, last, digits = ''] = /(?:([.,])\d{3})?([.,])(\d+)\D*$/.exec(cell.slice(0, MAX_LENGTH)) ?? []
+  if (last && earlier === last) {
+    return last === '.' ? ',' : '.'
+  }
+  return earlier || digits.length !== 3 ? last as DecimalMark | undefined : undefined
+}
+
+/**
+ * Gives the cents that a cell of this file can mean: none if it is unreadable, two if it is ambiguous.
+ * The file's other figures say what `1.450` is; if none does, the custom of its country, where that is known.
+ */
+export const figureReader = (cells: string[], customary: DecimalMark | null): ((cell: string) => number[]) => {
+  const shown = distinct(cells.map(ownMark))
+  const fileMark = shown.length === 0 ? customary : shown.length === 1 ? shown[0] : null
+  return (cell) => {
+    const figure = splitFigure(cell)
+    if (!figure) {
+      return []
+    }
+    const mark = ownMark(cell) ?? fileMark
+    const readings = mark
+      ? [centsOfFigure(figure.digits, mark)]
+      : (['.', ','] as const).map((either) => centsOfFigure(figure.digits.replace(',', '.'), either))
+    return distinct(readings).map((cents) => (figure.negative ? 0 - cents : cents))
+  }
+}

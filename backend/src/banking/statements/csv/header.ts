@@ -1,0 +1,39 @@
+import { groupBy } from '@mietfluss/core/collections'
+import { plainWords } from '../../entries/words'
+import { COLUMN_NAMES, type Role } from './columnNames'
+import { readCurrency } from './currency'
+
+export interface Column {
+  index: number
+  /** Lower for a better name. The numbered parts of one text share a rank. */
+  rank: number
+  /** Where the name states one. */
+  currency?: string
+}
+
+/** For each role its columns, best first. */
+export type Header = Partial<Record<Role, Column[]>>
+
+const MAX_NAME_LENGTH = 60
+const TRAILING_CURRENCY = /^(.+?)(?:[\s_]in)?[\s_([]*((?<!\p{L})(?:euro|[a-z]{3})|[€£$?])[)\]]?$/iu
+
+const keyOf = (name: string): string => plainWords(name).join('').replace(/\d+$/, '')
+
+const MEANINGS = groupBy(
+  Object.entries(COLUMN_NAMES).flatMap(([role, names]) => names.map((name, rank) => ({ key: keyOf(name), role: role as Role, rank }))),
+  ({ key }) => key,
+)
+
+const columnsOf = (cell: string, index: number): (Column & { role: Role })[] => {
+  const name = cell.trim().slice(0, MAX_NAME_LENGTH)
+  const [, stem = '', unit] = TRAILING_CURRENCY.exec(name) ?? []
+  const currency = readCurrency(unit)
+  const withCurrency = currency ? MEANINGS.get(keyOf(stem)) ?? MEANINGS.get(keyOf(`${stem} in`)) : undefined
+  return (withCurrency ?? MEANINGS.get(keyOf(name)) ?? []).map(({ role, rank }) => ({ role, rank, index, currency: withCurrency && currency }))
+}
+
+export const readHeader = (cells: string[]): Header =>
+  Object.fromEntries(groupBy(cells.flatMap(columnsOf).sort((a, b) => a.rank - b.rank), ({ role }) => role))
+
+export const hasDay = (header: Header): boolean => Boolean(header.day ?? header.valueDay)
+export const hasAmount = (header: Header): boolean => Boolean(header.amount ?? (header.debit && header.credit))

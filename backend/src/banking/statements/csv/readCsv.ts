@@ -1,0 +1,89 @@
+import { distinct, groupBy, memoised } from '@mietfluss/core/collections'
+import { readName } from '../../entries/counterparty'
+import type { StatementPart } from '../../ReadBooking'
+import { findIban } from '../findIban'
+import { refuse } from '../Refusal'
+import { amountReader, currencyOf } from './amounts'
+import type { Role } from './columnNames'
+import { dayReader } from './days'
+import { type BookedRow, entryOf, ownerNameIn, settleIbanColumns } from './details'
+import { figureReader } from './figures'
+import type { Header } from './header'
+import { type Notes, readNotes } from './notes'
+import { cellOf, splitRows } from './rows'
+import { dayCellOf, findTables, type Table } from './tables'
+
+/** How this file writes days and figures. Each gives all that a cell can mean. */
+interface Spelling {
+  readDay: (cell: string) => string[]
+  readFigure: (cell: string) => number[]
+}
+
+const spellingOf = (tables: Table[], today: string): Spelling => {
+  const cellsIn = (...roles: Role[]): string[] =>
+    roles.flatMap((role) => tables.flatMap(({ header, rows }) => (header[role] ? rows.map((row) => cellOf(row, header[role])) : []))).filter(Boolean)
+  const [bookingDays, valueDays, amounts] = [cellsIn('day'), cellsIn('valueDay'), cellsIn('amount', 'debit', 'credit')]
+  const hasGermanDays = /^\d\d?\./.test(bookingDays[0] ?? valueDays[0] ?? '')
+  return {
+    readDay: dayReader({ bookingDays, valueDays, amounts: distinct(amounts).length, today }),
+    readFigure: figureReader([...amounts, ...cellsIn('balance')], hasGermanDays ? ',' : null),
+  }
+}
+
+const readRows = (table: Table, { readDay, readFigure }: Spelling): BookedRow[] => {
+  const amountOf = amountReader(table, readFigure)
+  return table.rows.map((row) => {
+    const cell = dayCellOf(row, table.header)
+    const [bookingDate = refuse('unreadable_day', row.line, cell), other] = readDay(cell)
+    return other ? refuse('ambiguous_day', row.line, cell) : { line: row.line, cells: row.cells, bookingDate, amountCents: amountOf(row) }
+  })
+}
+
+/** Rows can be in any order, so the last balance is the one of the last day that no other booking starts from. */
+const lastBalance = (rows: BookedRow[], header: Header, { readFigure }: Spelling): number | undefined => {
+  const lastDay = rows.reduce((last, { bookingDate }) => (bookingDate > last ? bookingDate : last), '')
+  const steps = rows.filter(({ bookingDate }) => bookingDate === lastDay)
+    .flatMap((row) => readFigure(cellOf(row, header.balance)).map((after) => ({ before: after - row.amountCents, after })))
+  const starts = groupBy(steps, ({ before }) => before)
+  const ends = [...groupBy(steps, ({ after }) => after)].filter(([cents, { length }]) => length > (starts.get(cents)?.length ?? 0))
+  return ends.length === 1 ? ends[0]?.[0] : undefined
+}
+
+/** One part for each account and currency in the table. */
+const partsOf = (table: Table, notes: Notes, spelling: Spelling): StatementPart[] => {
+  const header = settleIbanColumns(table)
+  const accountIn = memoised((cell: string) => findIban(cell) ?? cell)
+  const named = distinct(table.rows.map((row) => accountIn(cellOf(row, header.ownIban)) || null))
+  const accountOf = (row: BookedRow): string => (named.length > 1 ? accountIn(cellOf(row, header.ownIban)) : named[0] ?? '')
+  const groups = [...groupBy(readRows(table, spelling), (row) => `${accountOf(row)} ${currencyOf(row, header)}`).values()]
+  return groups.map((rows) => {
+    const [first] = rows
+    const account = { iban: findIban(accountOf(first)) ?? notes.iban, ownerName: notes.ownerName ?? readName(ownerNameIn(rows, header) ?? '') }
+    const cents = lastBalance(rows, header, spelling) ?? (groups.length === 1 ? spelling.readFigure(notes.balance ?? '')[0] : undefined)
+    const oldestFirst = first.bookingDate > (rows.at(-1) ?? first).bookingDate ? rows.toReversed() : rows
+    return {
+      ...account,
+      accountNumber: accountOf(first) || (notes.section ?? ''),
+      currency: currencyOf(first, header),
+      name: readName(cellOf(first, header.accountName)) ?? notes.name,
+      bankName: readName(cellOf(first, header.bankName)) ?? notes.bankName,
+      closing: cents === undefined ? undefined : { cents, day: null },
+      from: notes.from ?? null,
+      to: notes.to ?? null,
+      entries: oldestFirst.map((row) => entryOf(row, header, account)),
+    }
+  })
+}
+
+/** Reads a bank's CSV export, or what a spreadsheet has made of one. Columns are found by their names. */
+export const readCsv = (text: string, today: string, maxBookings: number): StatementPart[] => {
+  const tables = findTables(splitRows(text, 2 * maxBookings), text.endsWith('\n'))
+  const spelling = spellingOf(tables, today)
+  let account: Pick<Notes, 'iban' | 'section'> = { iban: null, section: null }
+  return tables.flatMap((table) => {
+    const { iban, section, ...notes } = readNotes(table.notes, spelling.readDay)
+    // A table that names no account continues the one above it.
+    account = iban || section ? { iban, section } : account
+    return partsOf(table, { ...notes, ...account }, spelling)
+  })
+}

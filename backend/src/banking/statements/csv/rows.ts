@@ -1,0 +1,62 @@
+import Papa from 'papaparse'
+import { refuse } from '../Refusal'
+import { type Column, hasAmount, hasDay, readHeader } from './header'
+
+export interface Row {
+  /** Where it starts, as an editor counts. */
+  line: number
+  cells: string[]
+}
+
+const DELIMITERS = [';', ',', '\t', '|']
+/** The header must begin within this many characters, and have at most this many columns. */
+const HEAD_LENGTH = 8000
+const MAX_COLUMNS = 1024
+/** With this many known names, a row is a header that lacks a column rather than a title. */
+const NAMES_OF_A_HEADER = 3
+/** Spreadsheets' ways to keep a cell as text: `="0815"` and `'-45`. */
+const TEXT_GUARD = /^="(.*)"$|^'(?=[-+=\d])/s
+const NOTHING = /^(?:n\/a|null|-{1,2})$/i
+
+export const cleanCell = (cell: string | undefined): string => {
+  const text = cell?.trim().replace(TEXT_GUARD, '$1') ?? ''
+  return NOTHING.test(text) ? '' : text
+}
+
+/** The cell of the best column. */
+export const cellOf = ({ cells }: Row, columns: Column[] | undefined): string => (columns?.[0] ? cleanCell(cells[columns[0].index]) : '')
+
+/** Title rows mislead a count of separators, so the separator is the one that brings out the header. */
+const findDelimiter = (text: string): string => {
+  const [best] = DELIMITERS
+    .flatMap((delimiter) => text.slice(0, HEAD_LENGTH).split('\n').flatMap((line, index) => {
+      const header = readHeader(line.includes(delimiter) ? Papa.parse<string[]>(line, { delimiter }).data[0] ?? [] : [])
+      return { delimiter, header, line: index + 1, names: Object.keys(header).length, complete: hasDay(header) && hasAmount(header) }
+    }))
+    .filter(({ complete, names }) => complete || names >= NAMES_OF_A_HEADER)
+    .sort((a, b) => Number(b.complete) - Number(a.complete) || b.names - a.names)
+  const { delimiter, header, line, complete } = best ?? refuse('unknown_format')
+  return complete ? delimiter : refuse(hasDay(header) ? 'no_amount_column' : 'no_day_column', line)
+}
+
+/** The rows that are not blank. */
+export const splitRows = (text: string, maxRows: number): Row[] => {
+  const rows: Row[] = []
+  let line = 1
+  Papa.parse<string[]>(text, {
+    delimiter: findDelimiter(text),
+    newline: '\n',
+    step: ({ data: cells, errors }) => {
+      const breaks = cells.reduce((count, cell) => count + (cell.includes('\n') ? cell.split('\n').length - 1 : 0), 0)
+      // Some banks leave quotes inside a text unescaped. That is harmless unless it swallows the end of the row.
+      if (errors.some(({ code }) => code === 'MissingQuotes' || breaks > 0)) {
+        refuse('broken_quotes', line)
+      }
+      if (cells.some((cell) => cell.trim()) && rows.push({ line, cells: cells.slice(0, MAX_COLUMNS) }) > maxRows) {
+        refuse('too_many_rows')
+      }
+      line += breaks + 1
+    },
+  })
+  return rows
+}

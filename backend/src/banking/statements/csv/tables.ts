@@ -1,0 +1,118 @@
+import { commonest } from '@mietfluss/core/collections'
+import { refuse } from '../Refusal'
+import { looksLikeDay } from './days'
+import { hasAmount, hasDay, type Header, readHeader } from './header'
+import { cellOf, cleanCell, type Row } from './rows'
+
+export interface Table {
+  header: Header
+  headerRow: Row
+  /** The booked rows. */
+  rows: Row[]
+  /** Title rows above it, and balances and remarks below. */
+  notes: Row[]
+}
+
+const NOT_BOOKED = new RegExp(`^(?:umsatz )?(?:${[
+  'vorgemerkt', 'vormerkung', 'offen', 'ausstehend', 'reserviert', 'geplant', 'in bearbeitung', '(?:noch )?nicht gebucht', 'abgelehnt', 'storniert',
+  'fehlgeschlagen', 'rückgängig gemacht', 'pending', 'pdng', 'processing', 'scheduled', 'declined', 'rejected', 'reverted', 'failed', 'cancell?ed',
+].join('|')})$`, 'i')
+const PENDING_TITLE = /^(?:vorgemerkte (?:umsätze|buchungen)|umsätze in den nächsten \d+ tagen|pending transactions):?$/i
+const TOTAL = new RegExp(`^(?:(?:alter|neuer|letzter|aktueller|opening|closing|starting|ending|grand) )?(?:${[
+  '(?:anfangs|end|schluss|eröffnungs|tages)?saldo', 'kontostand', '(?:zwischen|gesamt)?summen?', 'gesamt(?:ergebnis)?', '(?:sub|umsatz)?totals?', 'balance',
+].join('|')})\\b`, 'i')
+const FIGURE = /^\D{0,5}\d[\d.,'\s]*\D{0,5}$/
+const MAX_NOTES = 100
+
+export const filledCells = ({ cells }: Row): string[] => cells.map(cleanCell).filter(Boolean)
+
+export const dayCellOf = (row: Row, header: Header): string => cellOf(row, header.day) || cellOf(row, header.valueDay)
+
+const hasFigure = (row: Row, { amount, debit, credit }: Header): boolean =>
+  [amount, debit, credit].some((columns) => FIGURE.test(cellOf(row, columns)))
+
+/** A dated balance has nothing but its label to say; a booking whose text begins with "Saldo" says more. */
+const isDatedTotal = (row: Row): boolean => {
+  const words = row.cells.filter((cell) => /\p{L}{4}/u.test(cell))
+  return words.length === 1 && cleanCell(words[0]).replace(TOTAL, '').length <= 1
+}
+
+/** In doubt a row is a booking, so that a damaged one is refused rather than passed over. */
+const kindOf = (row: Row, header: Header): 'booking' | 'pending' | 'note' => {
+  if ([header.status, header.day, header.valueDay].some((columns) => NOT_BOOKED.test(cellOf(row, columns)))) {
+    return 'pending'
+  }
+  const day = dayCellOf(row, header)
+  if (looksLikeDay(day)) {
+    return isDatedTotal(row) ? 'note' : 'booking'
+  }
+  const filled = filledCells(row)
+  if (TOTAL.test(filled[0] ?? '') || (!day && filled.every((cell) => FIGURE.test(cell)))) {
+    return 'note'
+  }
+  return hasFigure(row, header) || (filled.length > 4 && filled.some((cell) => FIGURE.test(cell))) ? 'booking' : 'note'
+}
+
+/** A separator inside an unquoted text moves every later cell, and a download that broke off leaves half a row. */
+const checkWidths = ({ headerRow, rows }: Table, unfinishedRow: Row | undefined): void => {
+  const width = headerRow.cells.length
+  const usual = Math.max(width, commonest(rows, ({ cells }) => cells.length) ?? 0)
+  const tooWide = rows.find(({ cells }) => cells.length > width && (cells.length > usual || cells.slice(width).some(cleanCell)))
+  if (tooWide) {
+    refuse('broken_row', tooWide.line)
+  }
+  const last = rows.at(-1)
+  if (last && last === unfinishedRow && [headerRow, ...rows].every((row) => row === last || row.cells.length > last.cells.length)) {
+    refuse('cut_off', last.line)
+  }
+}
+
+const checkRepeatedColumns = ({ header, headerRow, rows }: Table): void => {
+  for (const [first, second] of [header.day ?? [], header.amount ?? []]) {
+    if (first && second?.rank === first.rank && second.currency === first.currency && rows.some((row) => cellOf(row, [first]) !== cellOf(row, [second]))) {
+      refuse('repeated_column', headerRow.line, headerRow.cells[first.index])
+    }
+  }
+}
+
+const headerIn = (row: Row, current: Table | undefined): Header | null => {
+  const header = current && looksLikeDay(dayCellOf(row, current.header)) ? {} : readHeader(row.cells)
+  return hasDay(header) && hasAmount(header) ? header : null
+}
+
+/** Sorting a sheet can move bookings above the header. */
+const isBookingAbove = (row: Row, header: Header): boolean =>
+  looksLikeDay(cellOf(row, header.day)) && hasFigure(row, header) && kindOf(row, header) === 'booking'
+
+const tableOf = (header: Header, headerRow: Row, above: Row[]): Table => ({
+  header,
+  headerRow,
+  rows: above.filter((row) => isBookingAbove(row, header)),
+  notes: above.filter((row) => !isBookingAbove(row, header)).slice(0, MAX_NOTES),
+})
+
+/** A file can hold several tables: one for each account, one of pending entries, or exports pasted below each other. */
+export const findTables = (rows: Row[], endsInLineBreak: boolean): Table[] => {
+  const tables: Table[] = []
+  const notes: Row[] = []
+  let allPending = false
+  for (const row of rows) {
+    const table = tables.at(-1)
+    const header = headerIn(row, table)
+    const kind = table && !header ? kindOf(row, table.header) : 'note'
+    if (header) {
+      allPending = PENDING_TITLE.test(cleanCell(notes.at(-1)?.cells[0]))
+      tables.push(tableOf(header, row, notes.splice(0)))
+    } else if (kind === 'booking' && !allPending) {
+      table?.rows.push(row)
+    } else if (kind === 'note') {
+      notes.push(row)
+    }
+  }
+  tables.at(-1)?.notes.push(...notes.slice(0, MAX_NOTES))
+  for (const table of tables) {
+    checkWidths(table, endsInLineBreak ? undefined : rows.at(-1))
+    checkRepeatedColumns(table)
+  }
+  return tables
+}

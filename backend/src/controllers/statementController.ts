@@ -1,0 +1,25 @@
+import type { StatementImport } from '@mietfluss/types'
+import { tidy } from '../banking/entries/words'
+import type { StatementImportRow } from '../models/StatementImport'
+import { findingsOf } from '../services/findings'
+import * as statements from '../services/statements'
+import { pageFrom } from '../utils/paging'
+import type { Controller } from './Controller'
+
+const MAX_FILE_NAME_LENGTH = 200
+
+export const presentImport = ({ _id, fileName, format, accountIds, added, known, from, to, createdAt }: StatementImportRow): StatementImport =>
+  ({ id: _id, fileName, format, accountId: accountIds[0] ?? '', accountIds, added, known, from, to, createdAt: createdAt.toISOString() })
+
+export const list: Controller<'listImports'> = async ({ owner, query }) => pageFrom((await statements.listImports(owner)).map(presentImport), query)
+
+export const upload: Controller<'importStatement'> = async ({ owner, request: { file }, body: { iban } }) => {
+  if (!file) {
+    throw statements.refusedFile({ code: 'file_required' })
+  }
+  const fileName = tidy(file.originalname).slice(0, MAX_FILE_NAME_LENGTH)
+  const row = await statements.importStatement(owner, { fileName, bytes: file.buffer, iban })
+  return { ...presentImport(row), findings: await findingsOf(owner, row.accountIds) }
+}
+
+export const undo: Controller<'undoImport'> = async ({ owner, params }) => ({ removed: await statements.undoImport(owner, params.id) })

@@ -1,0 +1,16 @@
+import { promisify } from 'node:util'
+import { MAX_STATEMENT_BYTES } from '@mietfluss/types'
+import multer from 'multer'
+import type { Guard } from '../routes/route'
+import { refusedFile } from '../services/statements'
+
+const receive = promisify(multer({
+  storage: multer.memoryStorage(),
+  defParamCharset: 'utf8',
+  limits: { fileSize: MAX_STATEMENT_BYTES, files: 1, fields: 10, fieldSize: 1000 },
+}).single('file'))
+
+/** Reads the multipart body. The file stays in memory, and is never written to disk. */
+export const statementUpload: Guard = ({ request, response }) => receive(request, response).catch((error: unknown) => {
+  throw refusedFile({ code: error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE' ? 'file_too_large' : 'file_required' })
+})

@@ -1,0 +1,89 @@
+import { subtle } from 'node:crypto'
+import { mergeRanges } from '@mietfluss/core/calendar'
+import type { Statement } from '../banking/ReadBooking'
+import type { Refusal } from '../banking/statements/Refusal'
+import type { Owner } from '../database/Owner'
+import { refusalText } from '../lang/statements'
+import type { StatementImportRow } from '../models/StatementImport'
+import { ApiError } from '../utils/ApiError'
+import { digestOf } from '../utils/digest'
+import { changeBooks, type OpenBooks } from './books/changeBooks'
+import { lockBooks } from './books/lockBooks'
+import { MAX_BOOKINGS } from './books/storeDerived'
+import { lastCoveredDay, openAccount, storeBookings, type Stored, withdrawSource } from './storeBookings'
+
+export interface Upload {
+  fileName: string
+  bytes: Buffer
+  iban?: string
+}
+
+type NewImport = Pick<StatementImportRow, 'source' | 'fileName' | 'createdAt'>
+
+export const refusedFile = (refusal: Refusal): ApiError => {
+  const text = refusalText(refusal)
+  return new ApiError(400, refusal.code, text, { [refusal.code === 'iban_required' ? 'iban' : 'file']: text })
+}
+
+const storeStatement = async (books: OpenBooks, source: string, statement: Statement): Promise<Stored & { accountId: string }> => {
+  const { bookings, covers, balanceCents } = statement
+  const account = await openAccount(books, { ...statement, sample: false })
+  const isLatestWord = !account.connectionId && lastCoveredDay(covers) >= lastCoveredDay(account.coverage)
+  const stored = await storeBookings(books, account._id, source, { kind: 'import', bookings, covers })
+  await books.accounts.updateMany({ _id: account._id }, {
+    $set: {
+      bankName: account.bankName ?? statement.bankName,
+      ownerName: account.ownerName ?? statement.ownerName,
+      ...isLatestWord && (balanceCents !== null || stored.added > 0) && { balanceCents },
+    },
+  })
+  return { ...stored, accountId: account._id }
+}
+
+/** A file whose bookings are all still there is not read a second time. */
+const repeatImport = async (books: Owner, again: NewImport): Promise<StatementImportRow | null> => {
+  const earlier = await books.imports.findOne({ source: again.source }, { sort: { _id: -1 } })
+  if (!earlier || await books.accounts.count({ _id: { $in: earlier.accountIds } }) < earlier.accountIds.length) {
+    return null
+  }
+  const { format, accountIds, from, to, added, known } = earlier
+  return books.imports.insert({ ...again, format, accountIds, from, to, added: 0, known: added + known })
+}
+
+const readAndStore = async (owner: Owner, { bytes, iban }: Upload, row: NewImport): Promise<StatementImportRow> => {
+  const { workers, clock } = owner.context
+  const read = await workers.run('readStatementFile', { bytes, iban, today: clock.today(), maxBookings: MAX_BOOKINGS })
+  if ('refusal' in read) {
+    throw refusedFile(read.refusal)
+  }
+  const covered = mergeRanges(read.statements.flatMap(({ covers }) => covers))
+  const to = lastCoveredDay(covered)
+  return changeBooks(owner, async (books) => {
+    const totals = { accountIds: [] as string[], added: 0, known: 0 }
+    for (const statement of read.statements) {
+      const { accountId, added, known } = await storeStatement(books, row.source, statement)
+      totals.accountIds.push(accountId)
+      totals.added += added
+      totals.known += known
+    }
+    return books.imports.insert({ ...row, ...totals, format: read.format, from: covered[0]?.from ?? to, to })
+  })
+}
+
+/** Imports the whole file or, if any of it cannot be read, nothing. */
+export const importStatement = async (owner: Owner, upload: Upload): Promise<StatementImportRow> => {
+  const fingerprint = Buffer.from(await subtle.digest('SHA-256', upload.bytes)).toString('hex')
+  const row = { source: digestOf([fingerprint, upload.iban]), fileName: upload.fileName, createdAt: owner.context.clock.now() }
+  const isRepeat = await owner.imports.count({ source: row.source }) > 0
+  return (isRepeat ? await lockBooks(owner, (books) => repeatImport(books, row)) : null) ?? readAndStore(owner, upload, row)
+}
+
+export const listImports = (owner: Owner): Promise<StatementImportRow[]> => owner.imports.find({}, { sort: { _id: -1 } })
+
+/** Answers how many bookings were removed. */
+export const undoImport = (owner: Owner, id: string): Promise<number> =>
+  changeBooks(owner, async (books) => {
+    const { source } = await books.imports.get({ _id: id })
+    await books.imports.remove({ _id: id })
+    return await books.imports.count({ source }) > 0 ? 0 : withdrawSource(books, source)
+  })
