@@ -37,6 +37,11 @@ describe('the month that money pays', () => {
       '01 paid, 02 overdue, 03 paid, 04 paid',
     ],
     [
+      'is its own for one who paid ahead only before moving in',
+      [paid('2025-12-28', 950), paid('2026-02-03', 950), paid('2026-03-22', 950)],
+      '01 paid, 02 paid, 03 paid, 04 expected',
+    ],
+    [
       'is its own for one who has been late from the start',
       [paid('2026-01-22', 950), paid('2026-02-23', 950), paid('2026-03-23', 950)],
       '01 paid, 02 paid, 03 paid, 04 expected',

@@ -26,11 +26,11 @@ export const applyRent = (books: Books, filings: Filing[], rent: Rent): Filing[]
     }
     const rentMonths = paid.map(({ month, amountCents }) => ({ month, amountCents }))
     if (filing.reason.split !== 'lease_ratio') {
-      return { ...filing, rentMonths }
+      return { rentMonths, ...filing }
     }
     const carriedCents = booking.amountCents - sumOf(paid, ({ amountCents }) => amountCents)
     const carried = paid.slice(-1).map(({ contractId }) => ({ contractId, month: monthOf(booking.bookingDate), amountCents: carriedCents }))
     const parts = [...paid, ...carried].flatMap(({ contractId, month, amountCents }) => leaseParts(terms.get(contractId) ?? [], month, amountCents))
-    return { ...filing, rentMonths, parts: joinParts(parts) }
+    return { rentMonths, ...filing, parts: joinParts(parts) }
   })
 }

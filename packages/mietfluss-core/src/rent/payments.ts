@@ -64,7 +64,7 @@ const readPayments = (receipts: Receipt[]): Payment[] => {
   return texts.map(({ receipt, mentions, catchesUp }) => {
     const { bookingDate } = receipt.booking
     const namedMonths = monthsMeant(mentions.filter((mention) => !repeated.has(mention)), bookingDate)
-    const payment: Payment = { ...receipt, payer: payerOf(receipt.booking), namedMonths, catchesUp, followedOn: null }
+    const payment: Payment = { payer: payerOf(receipt.booking), namedMonths, catchesUp, followedOn: null, ...receipt }
     if (payment.cents > 0) {
       const previous = latest.get(payment.payer)
       if (previous) {

@@ -21,12 +21,13 @@ export const namedDues = (ledger: LeaseLedger, { booking: { bookingDate }, named
   })
 
 /**
- * `habit` says of the payer's earlier payments whether each came ahead. A third is enough, as weekends push a standing order
- * for the month's last day into the next. A habit that only begins shows in the payment that follows.
+ * `habit` says of the payer's earlier payments whether each came ahead. Two of the last six are enough, as weekends push a
+ * standing order for the month's last day into the next. A habit that only begins shows in the payment that follows.
  */
 const usuallyPaysAhead = (ledger: LeaseLedger, { booking, followedOn }: Payment, habit: boolean[]): boolean => {
   const recent = habit.slice(-HABIT_PAYMENTS)
-  if (recent.length > 0 && recent.filter(Boolean).length * 3 >= recent.length) {
+  const cameAhead = recent.filter(Boolean).length
+  if (cameAhead >= 2 || cameAhead * 2 > recent.length) {
     return true
   }
   const current = ledger.due(monthOf(booking.bookingDate))
