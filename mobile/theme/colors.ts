@@ -28,6 +28,7 @@ export const lightColors = {
   inverseOnSurface: '#FFFFFF',
   inversePrimary: '#9DB9FF',
   backdrop: '#0D121C99',
+  unsplitLoan: '#7563B8',
 }
 
 export const darkColors: typeof lightColors = {
@@ -58,6 +59,7 @@ export const darkColors: typeof lightColors = {
   inverseOnSurface: '#111A2E',
   inversePrimary: '#1A4BC4',
   backdrop: '#000000B3',
+  unsplitLoan: '#BBA4EE',
 }
 
 export type ColorName = keyof typeof lightColors
