@@ -24,6 +24,8 @@ interface ButtonProps extends Omit<TouchableProps, 'children' | 'ink'> {
   label: string
   mode?: keyof typeof LOOKS
   icon?: IconName
+  /** In place of the icon. */
+  left?: ReactNode
   /** Another colour for the label, such as `error`. */
   color?: ColorName
   compact?: boolean
@@ -31,7 +33,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children' | 'ink'> {
 }
 
 /** Unlike Paper's own button, its label wraps, which German and large text need. */
-export const Button = ({ label, mode = 'contained', icon, color, compact, busy, disabled, style, ...props }: ButtonProps): ReactNode => {
+export const Button = ({ label, mode = 'contained', icon, left, color, compact, busy, disabled, style, ...props }: ButtonProps): ReactNode => {
   const { colors } = useTheme()
   const look: Look = { ...LOOKS[mode], ...(color && { ink: color }) }
   const { ink, fill, border }: Look = disabled ? { ink: 'outline', fill: look.fill && 'outlineVariant' } : look
@@ -50,7 +52,7 @@ export const Button = ({ label, mode = 'contained', icon, color, compact, busy, 
       ]}
       {...props}
     >
-      {busy ? <ActivityIndicator color={colors[ink]} aria-hidden /> : icon && <Icon name={icon} size={compact ? 18 : 20} color={ink} />}
+      {busy ? <ActivityIndicator color={colors[ink]} aria-hidden /> : left ?? (icon && <Icon name={icon} size={compact ? 18 : 20} color={ink} />)}
       <Text variant={compact ? 'titleSmall' : 'titleMedium'} color={ink} align="center" style={layout.shrink}>{label}</Text>
     </Touchable>
   )

@@ -9,7 +9,7 @@ import { Text } from './Text'
 
 /** By the phone's clock, which stamped the cache and is the only one there is while offline. */
 const ageOfData = (): string => {
-  const loadedAt = Math.max(0, ...queryClient.getQueryCache().getAll().map(({ state }) => state.dataUpdatedAt))
+  const loadedAt = Math.max(0, ...queryClient.getQueryCache().findAll({ predicate: ({ meta }) => !meta?.passing }).map(({ state }) => state.dataUpdatedAt))
   return loadedAt ? t('common.offline.since', { time: formatInstant(new Date(loadedAt).toISOString(), localDay(new Date())) }) : ''
 }
 

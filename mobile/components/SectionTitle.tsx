@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react'
+import { Children, type PropsWithChildren, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { layout, space } from '@/theme'
+import { RowCard } from './Card'
 import { Text } from './Text'
 
 interface SectionTitleProps {
@@ -15,6 +16,14 @@ export const SectionTitle = ({ title, large, right }: SectionTitleProps): ReactN
     <Text role="heading" aria-level={2} variant={large ? 'titleMedium' : 'labelMedium'} muted={!large} style={layout.shrink}>{title}</Text>
     {right}
   </View>
+)
+
+/** A titled card of rows, or nothing if there are none. */
+export const RowSection = ({ title, children }: PropsWithChildren<Pick<SectionTitleProps, 'title'>>): ReactNode => Children.count(children) > 0 && (
+  <>
+    <SectionTitle title={title} />
+    <RowCard>{children}</RowCard>
+  </>
 )
 
 const styles = StyleSheet.create({ title: { marginTop: space.xs }, small: { marginBottom: -space.xs } })

@@ -2,6 +2,7 @@ import Constants from 'expo-constants'
 import { Platform } from 'react-native'
 
 export const APP_VERSION = Constants.expoConfig?.version ?? ''
+export const APP_ID = Platform.OS === 'ios' ? Constants.expoConfig?.ios?.bundleIdentifier : Constants.expoConfig?.android?.package
 
 /** The backend's address. The web build is served by its backend; a release on a phone never sends a token in the clear. */
 export const apiUrl = (): string => {

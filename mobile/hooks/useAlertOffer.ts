@@ -1,4 +1,12 @@
 import { changeDeviceState } from '@/services/deviceState'
+import { useDeviceState } from './useDeviceState'
 
-/** To be called once a lease is saved. */
-export const useAlertOffer = (): (() => void) => () => void changeDeviceState({ alertsOffered: true })
+/** Gives what to call when a lease has been saved. The first time, the owner is asked how to hear of missing rent. */
+export const useAlertOffer = (): (() => void) => {
+  const { alertOffer } = useDeviceState()
+  return () => {
+    if (alertOffer === 'waiting') {
+      void changeDeviceState({ alertOffer: 'due' })
+    }
+  }
+}

@@ -5,7 +5,7 @@ import type { StackParams } from './routes'
 
 /** The address of every screen. A link opens its screen on top of `home`, so that "back" always leads somewhere. */
 export const linkingFrom = (home: keyof StackParams): LinkingOptions<StackParams> => ({
-  prefixes: [createURL('/'), 'mietfluss://'],
+  prefixes: [createURL('/', { scheme: 'mietfluss' }), 'mietfluss://'],
   config: {
     path: Platform.OS === 'web' ? 'app' : undefined,
     initialRouteName: home,

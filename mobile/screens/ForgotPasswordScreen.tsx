@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
-import { Layout } from '@/components'
+import { PasswordByCode } from '@/components/auth/PasswordByCode'
 import { t } from '@/lang/i18n'
+import { startSession } from '@/services/session'
 
-export const ForgotPasswordScreen = (): ReactNode => <Layout title={t('auth.title')} />
+export const ForgotPasswordScreen = (): ReactNode => <PasswordByCode title={t('auth.forgot.title')} onDone={startSession} />

@@ -1,5 +1,29 @@
+import { SignUp } from '@mietfluss/types'
 import type { ReactNode } from 'react'
-import { Layout } from '@/components'
+import type { z } from 'zod'
+import { Button, Layout, Notice, Text } from '@/components'
+import { EmailField, NewPasswordField } from '@/components/auth/fields'
+import { signsIn } from '@/hooks/useOwner'
+import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
+import type { ScreenProps } from '@/navigation/routes'
+import { api } from '@/services/api'
 
-export const SignUpScreen = (): ReactNode => <Layout title={t('auth.title')} />
+export const SignUpScreen = ({ navigation }: ScreenProps<'SignUp'>): ReactNode => {
+  const form = useSchemaForm(SignUp, { email: '', password: '' })
+  const signUp = useWrite((body: z.input<typeof SignUp>) => api.signUp({ body }), { ...signsIn, form })
+  const submit = form.handleSubmit(signUp.run)
+  return (
+    <Layout title={t('auth.signUp.title')} plain footer={<Button label={t('auth.signUp.submit')} busy={signUp.busy} onPress={submit} />}>
+      <Text variant="bodyLarge" muted>{t('auth.signUp.intro')}</Text>
+      <EmailField control={form.control} name="email" enterKeyHint="next" onSubmitEditing={() => form.setFocus('password')} />
+      <NewPasswordField control={form.control} name="password" label={t('auth.password')} onSubmitEditing={submit} />
+      <Notice
+        icon="shield-lock-outline"
+        message={t('auth.signUp.privacy')}
+        action={{ label: t('auth.signUp.readPrivacy'), trailingIcon: 'chevron-right', onPress: () => navigation.navigate('Privacy') }}
+      />
+    </Layout>
+  )
+}

@@ -9,12 +9,16 @@ export interface DeviceState {
   user: User | null
   onboardingStep: OnboardingStep
   appLock: boolean
-  /** Whether the owner has been asked, after saving a lease, how to hear of missing rent. */
-  alertsOffered: boolean
+  /** The question of how to hear of missing rent, which waits for the first saved lease. */
+  alertOffer: 'waiting' | 'due' | 'made'
+  /** Whether the phone has asked for the permission to notify. */
+  pushAsked: boolean
+  /** The unread alerts that have been shown as notifications. */
+  announcedAlertIds: string[]
 }
 
 const KEY = 'mietfluss.device'
-const SIGNED_OUT: DeviceState = { user: null, onboardingStep: 'bank', appLock: false, alertsOffered: false }
+const SIGNED_OUT: DeviceState = { user: null, onboardingStep: 'bank', appLock: false, alertOffer: 'waiting', pushAsked: false, announcedAlertIds: [] }
 
 const listeners = new Set<() => void>()
 let state = SIGNED_OUT

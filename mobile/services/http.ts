@@ -2,7 +2,8 @@ import { endpoints, type Session } from '@mietfluss/types'
 import axios, { type AxiosRequestConfig } from 'axios'
 import axiosRetry, { exponentialDelay } from 'axios-retry'
 import { apiUrl } from '@/config/env'
-import { language } from '@/lang/i18n'
+import { language, t } from '@/lang/i18n'
+import { toast } from '@/utils/toast'
 import { ApiError, hasStatus } from './ApiError'
 import { endSession, readTokens, storeTokens, type Tokens } from './session'
 
@@ -46,6 +47,7 @@ const renew = async (stale: Tokens | null): Promise<Tokens | null> => {
       throw error
     }
     if (await stillHeld()) {
+      toast.info(t('auth.sessionEnded'))
       await endSession()
     }
   }

@@ -1,4 +1,5 @@
 import type { Session, User } from '@mietfluss/types'
+import { Platform } from 'react-native'
 import { changeDeviceState, deviceState, loadDeviceState, wipeDeviceState } from './deviceState'
 import { keychain } from './keychain'
 import { wipeCache } from './queryClient'
@@ -13,7 +14,9 @@ export const storeTokens = ({ accessToken, refreshToken }: Tokens): Promise<void
   keychain.setItem(KEY, JSON.stringify({ accessToken, refreshToken }))
 
 export const startSession = async (session: Session): Promise<void> => {
-  await wipeCache()
+  if (deviceState().user?.id !== session.user.id) {
+    await wipeCache()
+  }
   await storeTokens(session)
   await changeDeviceState({ user: session.user })
 }
@@ -31,10 +34,22 @@ export const endSession = async (): Promise<void> => {
   await wipeCache()
 }
 
+/** A browser's tabs share one session, so a tab starts afresh when another signs in or out. */
+const followOtherTab = async (): Promise<void> => {
+  const ownerId = deviceState().user?.id
+  await loadDeviceState()
+  if (deviceState().user?.id !== ownerId) {
+    window.location.reload()
+  }
+}
+
 /** Half a session is none: iOS keeps the keychain when an app is deleted, and leaves it out of a backup. */
 export const restoreSession = async (): Promise<void> => {
   const [tokens] = await Promise.all([readTokens(), loadDeviceState()])
   if (Boolean(tokens) !== Boolean(deviceState().user)) {
     await endSession()
+  }
+  if (Platform.OS === 'web') {
+    window.addEventListener('storage', followOtherTab)
   }
 }

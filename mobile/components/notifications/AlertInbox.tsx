@@ -1,0 +1,79 @@
+import type { Alert, AlertType } from '@mietfluss/types'
+import { type ReactNode, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Button, Chip, EmptyState, IconTile, RowSection, Text, Touchable } from '@/components'
+import { useToday } from '@/hooks/useToday'
+import { capitalised, formatRecentDay } from '@/lang/format'
+import { t } from '@/lang/i18n'
+import { openAlert } from '@/navigation/openAlert'
+import { useNavigation } from '@/navigation/routes'
+import { type IconName, layout, radius, space, type Tone, useTheme } from '@/theme'
+
+/** Few enough that the switches below stay within reach. */
+const EARLIER_AT_FIRST = 3
+const EARLIER_PER_TAP = 20
+
+const SYMBOLS: Record<AlertType, { icon: IconName, tone: Tone }> = {
+  missing_rent: { icon: 'alert-circle', tone: 'error' },
+  connection_renewal: { icon: 'timer-sand', tone: 'warning' },
+  sync_error: { icon: 'sync-alert', tone: 'error' },
+}
+
+interface AlertRowProps {
+  alert: Alert
+}
+
+const AlertRow = ({ alert }: AlertRowProps): ReactNode => {
+  const { colors } = useTheme()
+  const navigation = useNavigation()
+  const today = useToday()
+  const { icon, tone } = SYMBOLS[alert.type]
+  return (
+    <Touchable onPress={() => openAlert(navigation, alert)} style={styles.alert}>
+      <IconTile icon={icon} tone={alert.settled ? 'neutral' : tone} />
+      <View style={styles.words}>
+        <View style={layout.spread}>
+          <Text variant="titleSmall" style={layout.shrink}>{alert.title}</Text>
+          <View style={layout.row}>
+            <Text variant="bodySmall" muted>{capitalised(formatRecentDay(alert.createdAt, today))}</Text>
+            {!alert.readAt && <View role="img" aria-label={t('notifications.unread')} style={[styles.dot, { backgroundColor: colors.primary }]} />}
+          </View>
+        </View>
+        <Text muted>{alert.message}</Text>
+        <View style={[layout.row, styles.outcome]}>
+          {alert.settled
+            ? <Chip tone="positive" icon="check-circle" label={t('notifications.settled')} />
+            : <Text variant="titleSmall" color="primary">{t(`notifications.types.${alert.type}.action`)}</Text>}
+        </View>
+      </View>
+    </Touchable>
+  )
+}
+
+interface AlertInboxProps {
+  alerts: Alert[]
+}
+
+const rowOf = (alert: Alert): ReactNode => <AlertRow key={alert.id} alert={alert} />
+
+export const AlertInbox = ({ alerts }: AlertInboxProps): ReactNode => {
+  const [shown, setShown] = useState(EARLIER_AT_FIRST)
+  const earlier = alerts.filter(({ readAt }) => readAt)
+  if (alerts.length === 0) {
+    return <EmptyState icon="bell-check-outline" title={t('notifications.empty.title')} message={t('notifications.empty.message')} />
+  }
+  return (
+    <>
+      <RowSection title={t('notifications.new')}>{alerts.filter(({ readAt }) => !readAt).map(rowOf)}</RowSection>
+      <RowSection title={t('notifications.earlier')}>{earlier.slice(0, shown).map(rowOf)}</RowSection>
+      {earlier.length > shown && <Button compact mode="text" label={t('notifications.showOlder')} onPress={() => setShown(shown + EARLIER_PER_TAP)} />}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  alert: { flexDirection: 'row', gap: space.md, padding: space.lg },
+  words: { flex: 1, gap: 2 },
+  dot: { width: 8, height: 8, borderRadius: radius.pill },
+  outcome: { marginTop: 6 },
+})

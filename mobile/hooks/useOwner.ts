@@ -1,0 +1,41 @@
+import type { Session, UserChange } from '@mietfluss/types'
+import { useConfirm } from '@/context/ConfirmContext'
+import { t } from '@/lang/i18n'
+import { api } from '@/services/api'
+import { saveFile } from '@/services/saveFile'
+import { endSession, rememberUser, startSession } from '@/services/session'
+import { useToday } from './useToday'
+import { blockedOffline, useWrite, type Write } from './useWrite'
+
+/** The options of a write that signs the owner in. */
+export const signsIn = { refresh: false, onDone: (session: Session | null) => session && startSession(session) }
+
+export const changeUser = async (body: UserChange): Promise<void> => rememberUser(await api.changeUser({ body }))
+
+export const useExport = (): Write<void, void> => {
+  const today = useToday()
+  return useWrite(async () => saveFile(`mietfluss-${today}.json`, await api.exportData()), { refresh: false })
+}
+
+/** Asks before, and confirms afterwards, on the Welcome screen. */
+export const useDeletion = (): { start: () => Promise<void>, busy: boolean } => {
+  const confirm = useConfirm()
+  const deletion = useWrite(() => api.deleteUser(), {
+    refresh: false,
+    onDone: async () => {
+      // Worded while the owner's language is still known.
+      const farewell = { title: t('settings.delete.doneTitle'), message: t('settings.delete.done'), confirmLabel: t('common.close'), cancelLabel: null }
+      await endSession()
+      void confirm(farewell)
+    },
+  })
+
+  const start = async (): Promise<void> => {
+    const question = { title: t('settings.delete.question'), message: t('settings.delete.warning'), confirmLabel: t('settings.delete.confirm') }
+    if (!blockedOffline() && await confirm({ ...question, destructive: true })) {
+      await deletion.run()
+    }
+  }
+
+  return { start, busy: deletion.busy }
+}
