@@ -107,7 +107,7 @@ export const startSandboxBank = async ({ now, host = LOOPBACK, port = 0, publicH
     codes: new Map(),
     fault: 'none',
     apiUrl: (bank) => `${bank.clientCertificate ? secureUrl : url}/${bank.id}`,
-    pageUrl: (bank) => `http://${publicHost ?? ownHost}:${plainPort}/${bank.id}`,
+    pageUrl: (bank) => `${bank.clientCertificate ? secureUrl : `http://${publicHost ?? ownHost}:${plainPort}`}/${bank.id}`,
   }
   const app = createApp(sandbox)
   servers.forEach((server) => server.on('request', app))

@@ -5,22 +5,16 @@ import { retryRevocations } from '../services/connections/revocations'
 import type { Job } from './Job'
 
 const SPREAD_MS = 3 * 3_600_000
-const MAX_GAP_MS = 60_000
-const OWNERS_A_JOB = 10
+const MAX_GAP_MS = 10_000
 
-const ownersDayJob: Job<{ userIds: string[] }> = {
-  name: 'daily syncs',
-  options: { concurrency: PARALLEL_SYNCS, lockLimit: PARALLEL_SYNCS },
-  run: async (context, { userIds }, job) => {
-    for (const userId of userIds) {
-      await context.background.run('daily job', () => startOwnersDay(ownerOf(context, userId)))
-      await job.touch()
-    }
-  },
+const ownersDayJob: Job<{ userId: string }> = {
+  name: 'daily sync',
+  options: { concurrency: PARALLEL_SYNCS, lockLimit: 10 * PARALLEL_SYNCS },
+  run: (context, { userId }) => startOwnersDay(ownerOf(context, userId)),
 }
 
 /** Spreads the owners over the early morning. It looks in all day, so that a server that was off at four catches up. */
-export const dailyPlanJob: Job = {
+const dailyPlanJob: Job = {
   name: 'plan daily syncs',
   schedule: '*/5 4-23 * * *',
   run: async ({ agenda, clock }) => {
@@ -29,10 +23,9 @@ export const dailyPlanJob: Job = {
       return
     }
     const userIds = await listOwnerIds()
-    const jobs = Math.ceil(userIds.length / OWNERS_A_JOB)
-    const gapMs = Math.min(MAX_GAP_MS, SPREAD_MS / jobs)
-    for (let index = 0; index < jobs; index += 1) {
-      await agenda.schedule(new Date(Date.now() + index * gapMs), ownersDayJob.name, { userIds: userIds.splice(0, OWNERS_A_JOB) })
+    const [start, gapMs] = [Date.now(), Math.min(MAX_GAP_MS, SPREAD_MS / userIds.length)]
+    for (const [index, userId] of userIds.entries()) {
+      await agenda.schedule(new Date(start + index * gapMs), ownersDayJob.name, { userId })
     }
     await DailyPlan.updateOne({}, { day }, { upsert: true })
   },

@@ -75,7 +75,9 @@ export const createConsent = async (session: Session): Promise<BankVisit> => {
     throw new BankError('unreadable', 'The bank sent no consent id')
   }
   try {
-    return { url: await findPage(session, created, wayBack), state: wayBack.state, ref: JSON.stringify(consent) }
+    const url = await findPage(session, created, wayBack)
+    // A ref may outlast its owner until it is revoked, so it must not name them.
+    return { url, state: wayBack.state, ref: JSON.stringify({ ...consent, customerNumber: undefined }) }
   } catch (error) {
     await revokeConsent(session).catch(asBankError)
     throw error
