@@ -1,3 +1,4 @@
+import { exportData } from '../controllers/exportController'
 import * as user from '../controllers/userController'
 import { route } from './route'
 
@@ -8,4 +9,5 @@ export const userRoutes = [
   route('changePassword', user.changePassword),
   route('sendEmailCode', user.sendEmailCode),
   route('confirmEmail', user.confirmEmail),
+  route('exportData', exportData),
 ]

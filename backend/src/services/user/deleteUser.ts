@@ -1,6 +1,4 @@
-import mongoose from 'mongoose'
 import { collectionsOf, type Owner } from '../../database/Owner'
-import { JOB_COLLECTION } from '../../jobs/Job'
 import { User } from '../../models/User'
 import { forgetBookings } from '../books/bookingCache'
 import { lockBooks } from '../books/lockBooks'
@@ -21,7 +19,6 @@ export const deleteUser = async (owner: Owner): Promise<void> => {
   })
   // Sign-ins and codes are written without the lock, so one may have come in meanwhile.
   await removeRows(owner)
-  await mongoose.connection.collection<{ data: { userIds: string[] } }>(JOB_COLLECTION)
-    .updateMany({ 'data.userIds': owner.userId }, { $pull: { 'data.userIds': owner.userId } })
+  await owner.context.agenda.cancel({ data: { userId: owner.userId } })
   forgetBookings(owner.userId)
 }
