@@ -8,6 +8,7 @@ import { createXs2aProvider } from './banking/xs2a/createXs2aProvider'
 import type { Settings } from './config/settings'
 import type { Context } from './Context'
 import { connectDatabase, createIndexes } from './database/connect'
+import { migrate } from './database/format'
 import { startJobs } from './jobs'
 import { createRateLimitIndexes } from './services/auth/rateLimits'
 import { createBackground } from './utils/background'
@@ -38,6 +39,7 @@ export const openBackend = async (settings: Settings, parts: BackendParts): Prom
   const { workers, clock = createClock(), moreBanks = () => [], scheduled = true } = parts
   const logger = createLogger(settings.logLevel)
   const database = await connectDatabase(settings)
+  await migrate(database)
   await Promise.all([createIndexes(), createRateLimitIndexes()])
   const context: Context = {
     settings,

@@ -19,6 +19,8 @@ const command = async (uri: string, document: mongo.Document): Promise<mongo.Doc
   }
 }
 
+export const answers = (uri: string): Promise<boolean> => command(uri, { ping: 1 }).then(() => true, () => false)
+
 /** The code that the server refuses a command with, if it does. */
 const refusalOf = (uri: string, document: mongo.Document): Promise<unknown> =>
   command(uri, document).then(() => undefined, (error) => error instanceof mongo.MongoServerError ? error.code : Promise.reject(error))
