@@ -22,6 +22,10 @@ export interface Limits {
   wrongPasswords: number
   /** Mails with a code, an hour and recipient. */
   mails: number
+  /** Consents that one owner has started and not finished. */
+  openConsents: number
+  /** Reads of a bank without the owner, a day and connection. */
+  unattendedReads: number
   syncCooldownSeconds: number
 }
 
@@ -62,6 +66,14 @@ export class SettingsError extends Error {
 
 export const isLoopback = (host: string): boolean => /^(localhost|127(\.\d{1,3}){3}|::1|\[::1\])$/i.test(host)
 
+const staysOnThisMachine = (host: string, publicUrl?: string): boolean => isLoopback(host) && (!publicUrl || isLoopback(new URL(publicUrl).hostname))
+
+export const refuseSandboxInPublic = ({ host, publicUrl }: Settings): void => {
+  if (!staysOnThisMachine(host, publicUrl)) {
+    throw new SettingsError(['The sandbox prints sign-in codes, so it runs on loopback only. Unset MIETFLUSS_HOST and MIETFLUSS_PUBLIC_URL.'])
+  }
+}
+
 /** An empty variable counts as not set, as in a copied .env.example. */
 const parseVariables = (env: NodeJS.ProcessEnv): Variables => {
   const parsed = Variables.safeParse(Object.fromEntries(Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined])))
@@ -72,11 +84,8 @@ const parseVariables = (env: NodeJS.ProcessEnv): Variables => {
 }
 
 const refuseUnsafe = (variables: Variables): void => {
-  const { MIETFLUSS_HOST: host, MIETFLUSS_PUBLIC_URL: publicUrl, MIETFLUSS_TLS_CERT_FILE: cert, MIETFLUSS_TLS_KEY_FILE: key } = variables
-  if (Boolean(cert) !== Boolean(key)) {
-    throw new SettingsError(['MIETFLUSS_TLS_CERT_FILE and MIETFLUSS_TLS_KEY_FILE must be set together.'])
-  }
-  if (isLoopback(host) && (!publicUrl || isLoopback(new URL(publicUrl).hostname))) {
+  const { MIETFLUSS_HOST: host, MIETFLUSS_PUBLIC_URL: publicUrl, MIETFLUSS_TLS_CERT_FILE: cert } = variables
+  if (staysOnThisMachine(host, publicUrl)) {
     return
   }
   const needs = {
@@ -99,7 +108,7 @@ const originsOf = (variables: Variables): Pick<Settings, 'publicUrl' | 'webOrigi
   return { publicUrl, webOrigins: [...new Set([publicUrl, ...local, ...variables.MIETFLUSS_WEB_ORIGINS])] }
 }
 
-const keyPairOf = (variables: Variables, name: 'QWAC' | 'QSEAL'): KeyPair | undefined => {
+const keyPairOf = (variables: Variables, name: 'TLS' | 'QWAC' | 'QSEAL'): KeyPair | undefined => {
   const pair = { cert: variables[`MIETFLUSS_${name}_CERT_FILE`] ?? '', key: variables[`MIETFLUSS_${name}_KEY_FILE`] ?? '' }
   if ((pair.cert || pair.key) && !isKeyPair(pair)) {
     throw new SettingsError([`MIETFLUSS_${name}_CERT_FILE and MIETFLUSS_${name}_KEY_FILE must be a certificate and its unencrypted key, as PEM.`])
@@ -125,7 +134,7 @@ const googleOf = (variables: Variables): Settings['google'] => {
 export const readSettings = (env: NodeJS.ProcessEnv): Settings => {
   const variables = parseVariables(env)
   refuseUnsafe(variables)
-  const { MIETFLUSS_DATA_DIR: dataDir, MIETFLUSS_TLS_CERT_FILE: cert, MIETFLUSS_TLS_KEY_FILE: key } = variables
+  const dataDir = variables.MIETFLUSS_DATA_DIR
   const origins = originsOf(variables)
   return {
     host: variables.MIETFLUSS_HOST,
@@ -133,7 +142,7 @@ export const readSettings = (env: NodeJS.ProcessEnv): Settings => {
     ...origins,
     webDir: variables.MIETFLUSS_WEB_DIR,
     trustProxy: variables.MIETFLUSS_TRUST_PROXY ?? false,
-    tls: cert && key ? { cert, key } : undefined,
+    tls: keyPairOf(variables, 'TLS'),
     dataDir,
     databaseUri: variables.MIETFLUSS_DATABASE_URI,
     databaseName: variables.MIETFLUSS_DATABASE_NAME,
@@ -154,6 +163,8 @@ export const readSettings = (env: NodeJS.ProcessEnv): Settings => {
       authRequests: variables.MIETFLUSS_LIMIT_AUTH_REQUESTS,
       wrongPasswords: variables.MIETFLUSS_LIMIT_WRONG_PASSWORDS,
       mails: variables.MIETFLUSS_LIMIT_MAILS,
+      openConsents: variables.MIETFLUSS_LIMIT_OPEN_CONSENTS,
+      unattendedReads: variables.MIETFLUSS_LIMIT_UNATTENDED_READS,
       syncCooldownSeconds: variables.MIETFLUSS_SYNC_COOLDOWN_SECONDS,
     },
     workerThreads: variables.MIETFLUSS_WORKER_THREADS,

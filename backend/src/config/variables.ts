@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs'
 import { availableParallelism } from 'node:os'
 import { resolve } from 'node:path'
 import { z } from 'zod'
+import { UNATTENDED_READS_A_DAY } from '../banking/BankProvider'
 import { DirectoryText } from '../banking/directory/DirectoryFile'
 import { userFolders } from './folders'
 
@@ -66,9 +67,11 @@ export const Variables = z.object({
   MIETFLUSS_LIMIT_AUTH_REQUESTS: wholeNumber(0).default(60),
   MIETFLUSS_LIMIT_WRONG_PASSWORDS: wholeNumber(0).default(10),
   MIETFLUSS_LIMIT_MAILS: wholeNumber(0).default(5),
+  MIETFLUSS_LIMIT_OPEN_CONSENTS: wholeNumber(0).default(20),
+  MIETFLUSS_LIMIT_UNATTENDED_READS: wholeNumber(0, UNATTENDED_READS_A_DAY).default(UNATTENDED_READS_A_DAY),
   MIETFLUSS_SYNC_COOLDOWN_SECONDS: wholeNumber(0).default(60),
 
   MIETFLUSS_WORKER_THREADS: wholeNumber(1, 64).default(Math.min(2, availableParallelism())),
-  MIETFLUSS_LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'http', 'debug'], 'must be silent, error, warn, info, http or debug').default('info'),
+  MIETFLUSS_LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug'], 'must be silent, error, warn, info or debug').default('info'),
 })
 export type Variables = z.infer<typeof Variables>
