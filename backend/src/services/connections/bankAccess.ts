@@ -1,4 +1,4 @@
-import { type BankAccess, type BankError, UNATTENDED_READS_A_DAY } from '../../banking/BankProvider'
+import type { BankAccess, BankError } from '../../banking/BankProvider'
 import type { Context } from '../../Context'
 import type { Owner } from '../../database/Owner'
 import type { ConnectionRow } from '../../models/Connection'
@@ -21,15 +21,15 @@ export const openAccess = async (
 /** Counts one of the day's reads without the owner. False if none is left. */
 const spendUnattendedRead = async ({ context, connections }: Owner, _id: string): Promise<boolean> => {
   const day = context.clock.today()
+  const allowed = context.settings.limits.unattendedReads || Infinity
   await connections.updateMany({ _id, 'unattendedReads.day': { $ne: day } }, { $set: { unattendedReads: { day, count: 0 } } })
-  return await connections.updateMany({ _id, 'unattendedReads.count': { $lt: UNATTENDED_READS_A_DAY } }, { $inc: { 'unattendedReads.count': 1 } }) > 0
+  return await connections.updateMany({ _id, 'unattendedReads.count': { $lt: allowed } }, { $inc: { 'unattendedReads.count': 1 } }) > 0
 }
 
 /** Only for the holder of the connection's lease, so that its tokens are refreshed one at a time. */
 export const connectionAccess = async (owner: Owner, { _id, providerRef, sealedConsent }: ConnectionRow, ownerIp: string | null): Promise<BankAccess> => {
   const access = await openAccess(owner.context, sealedConsent, ownerIp, (change) => owner.connections.updateMany({ _id, providerRef }, change))
-  const counted = !ownerIp && owner.context.settings.limits.syncCooldownSeconds > 0
-  return counted ? { ...access, mayRead: () => spendUnattendedRead(owner, _id) } : access
+  return ownerIp ? access : { ...access, mayRead: () => spendUnattendedRead(owner, _id) }
 }
 
 export const pendingAccess = (owner: Owner, { _id, sealedConsent }: PendingConsentRow, ownerIp: string): Promise<BankAccess> =>

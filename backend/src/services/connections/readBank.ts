@@ -91,7 +91,8 @@ export const readBank = async (owner: Owner, connection: ConnectionRow, access: 
     const failure = report instanceof BankError ? report : report.failure
     // Part of a report is worth storing only where the bank may never send it again.
     const read = toRead(account, (lastSyncAt && failure) ?? report, today)
-    if (!lastSyncAt && read.bookings.length > 0) {
+    const keptWhole = reads.some((kept) => !kept.problem && accountKey(kept.account) === accountKey(account))
+    if (!lastSyncAt && !keptWhole && read.bookings.length > 0) {
       await keepRead(owner, connection._id, read)
     }
     reads.push(read)

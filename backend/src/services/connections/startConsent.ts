@@ -3,12 +3,12 @@ import { addMinutes } from 'date-fns/addMinutes'
 import { asBankError, type BankReturn, type BankVisit, ConsentFailure, type ListedBank } from '../../banking/BankProvider'
 import type { Context } from '../../Context'
 import { type Owner, ownerOf } from '../../database/Owner'
+import { tooManyAttempts } from '../../lang/auth'
 import * as texts from '../../lang/banks'
 import type { ConnectionRow } from '../../models/Connection'
 import { PendingConsent, type PendingConsentRow } from '../../models/PendingConsent'
 import { ApiError, invalidFields, notFound } from '../../utils/ApiError'
 import { keyedHash, randomToken } from '../auth/secrets'
-import { requireRoom } from '../references'
 import { logBankError, pendingAccess } from './bankAccess'
 
 export const CONSENT_RETURN_PATH = '/consent/return'
@@ -22,6 +22,14 @@ const requireOwnApp = ({ settings }: Context, redirectUrl: string): void => {
   const isWebApp = URL.canParse(redirectUrl) && /^https?:/i.test(redirectUrl) && settings.webOrigins.includes(new URL(redirectUrl).origin)
   if (redirectUrl !== APP_REDIRECT_URL && !isWebApp) {
     throw invalidFields({ redirectUrl: texts.foreignRedirect })
+  }
+}
+
+/** Each start is a call under the operator's certificate, which a bank may throttle for all owners. */
+const limitOpenConsents = async ({ context, pendingConsents }: Owner): Promise<void> => {
+  const allowed = context.settings.limits.openConsents || Infinity
+  if (await pendingConsents.count({ expiresAt: { $gte: context.clock.now() } }) >= allowed) {
+    throw new ApiError(429, 'too_many_attempts', tooManyAttempts(PENDING_MINUTES * 60))
   }
 }
 
@@ -76,7 +84,7 @@ export const startConsent = async (owner: Owner, bankId: string, input: ConsentR
   }
   const known = renewed?.sealedCustomerNumber ? await context.cipher.open<string>(renewed.sealedCustomerNumber) : undefined
   const customerNumber = readCustomerNumber(bank, input.customerNumber ?? known)
-  await requireRoom(owner.pendingConsents)
+  await limitOpenConsents(owner)
 
   const visit = await context.bankProvider.startConsent(bankId, context.settings.publicUrl + CONSENT_RETURN_PATH, { ip, customerNumber })
     .catch((error: unknown) => Promise.reject(refusalOfStart(context, bankId, error)))

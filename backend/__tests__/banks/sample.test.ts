@@ -1,0 +1,47 @@
+import { expect, test } from '@jest/globals'
+import { banking } from '../support/banks'
+import { everythingStored } from '../support/everythingStored'
+import { testServer } from '../support/testServer'
+
+const server = testServer()
+const { connect } = banking(server)
+
+const tryTheSample = async () => {
+  const owner = await server.newOwner()
+  await connect(owner, 'elsterfeld')
+  for (const street of new Set((await owner.list('/detections')).flatMap(({ address }) => address ?? []))) {
+    await owner.post('/addresses', { street, use: 'property' })
+  }
+  return owner
+}
+const acceptAll = async (owner) => owner.post('/detections', { ids: (await owner.list('/detections')).map(({ id }) => id) })
+
+test('the first sample bank gives three properties, with one overdue and one partial rent', async () => {
+  const owner = await tryTheSample()
+  await acceptAll(owner)
+  expect(await owner.list('/connections')).toMatchObject([{ sample: true, findings: { accounts: 2, leases: 6, loans: 3, maintenanceFees: 2 } }])
+  const board = await owner.get('/rent-periods')
+  expect([board.items.map(({ status }) => status), board.earlierOpen]).toEqual([['overdue', 'partial', 'paid', 'paid', 'paid'], []])
+  expect(await owner.get('/cash-flow?month=2026-11')).toMatchObject({ incomeCents: 439000, properties: { length: 3 }, toReviewCount: 0 })
+})
+
+test.each(['foerdewik', 'heidmoor', 'weidenau'])('the sample bank %s holds one financed flat', async (bankId) => {
+  const connection = await connect(await server.newOwner(), bankId, { customerNumber: '1234567890' })
+  expect(connection).toMatchObject({ status: 'active', findings: { leases: 1, loans: 1, maintenanceFees: 1 } })
+})
+
+test('removing the sample leaves nothing of it, and all that is the owner\'s own', async () => {
+  const owner = await tryTheSample()
+  await owner.post(`/detections/${(await owner.list('/detections'))[0].id}/dismiss`)
+  await acceptAll(owner)
+  await owner.post(`/transactions/${(await owner.list('/transactions?search=Netflix'))[0].id}`, { category: 'operating_cost', applyToSimilar: true })
+  const own = await owner.post('/properties', { name: 'Flat A' })
+  const cash = await owner.post('/transactions', { bookingDate: '2026-12-01', amountCents: 100, counterparty: 'Cash', category: 'rent', propertyId: own.id })
+  expect(await owner.list('/rules')).toHaveLength(1)
+
+  await owner.delete('/sample')
+  const left = (await everythingStored()).split('\n').filter((row) => row.includes(owner.user.id)).join('\n')
+  expect(left).not.toMatch(/Elsterfeld|Quittenweg|Lindenhof|Kanalbogen|Netflix|^(Contract|Dismissal|Rule|Alert|Account) /im)
+  expect([await owner.list('/properties'), await owner.list('/transactions')]).toMatchObject([[own], [{ id: cash.id, propertyId: own.id }]])
+  expect((await owner.get('/cash-flow')).sample).toBe(false)
+})
