@@ -77,6 +77,11 @@ export const bestOf = <Item>(items: Item[], scoreOf: (item: Item) => number): It
   return best > 0 ? items.filter((_, index) => scores[index] === best) : []
 }
 
+/** A reason for or against something, which counts if it holds. */
+export type Ground = [weight: number, holds: boolean]
+
+export const weightOf = (grounds: Ground[]): number => grounds.reduce((sum, [weight, holds]) => sum + (holds ? weight : 0), 0)
+
 export const memoised = <Key, Value>(compute: (key: Key) => Value): ((key: Key) => Value) => {
   const known = new Map<Key, Value>()
   return (key) => {

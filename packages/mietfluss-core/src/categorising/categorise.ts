@@ -22,13 +22,16 @@ const byContract = ({ entry, agreement: { type, saved, place }, role, reason }: 
   if (!saved && !entry.chosen.contractId && useOf(place) === 'probably home') {
     return doubtful(entry)
   }
+  if (!role) {
+    return { category: 'operating_cost', reason: entry.verdict.reason, evidence: entry.verdict.evidence }
+  }
   const category = type === 'lease' ? (role === 'extra' ? 'utilities' : 'rent') : type === 'loan' ? 'interest' : type
   return { category, reason, evidence: null }
 }
 
 /** A bill without an address, on an account that is also private: who gets such bills decides whose it is. */
-const unplacedCost = (entry: Entry, found: Categorised, { home }: Surroundings): Categorised => {
-  if (showsAny(entry, ['landlordCost', 'landlordService', 'letting'])) {
+const unplacedCost = (entry: Entry, found: Categorised, { home, isLetUnit }: Surroundings): Categorised => {
+  if (showsAny(entry, ['landlordCost', 'landlordService', 'letting']) || isLetUnit(entry.profile.wording.unit)) {
     return found
   }
   if (showsAny(entry, ['buildingCost', 'buildingService', 'taxCode']) && !shows(entry, 'supply')) {

@@ -28,7 +28,8 @@ const IN_OTHER_CURRENCY: Categorised = { category: 'unassigned', reason: 'foreig
 const isLetting = (category: Category): boolean => category !== 'other' && category !== 'unassigned'
 
 const isRepair = (entry: Entry): boolean =>
-  entry.chosen.repair?.value ?? (shows(entry, 'repair') || (showsAny(entry, ['trade', 'diyStore']) && !showsAny(entry, ['upkeep', 'supply', 'buildingCost'])))
+  entry.chosen.repair?.value ?? (!shows(entry, 'upkeep')
+    && (shows(entry, 'repair') || (showsAny(entry, ['trade', 'diyStore']) && !showsAny(entry, ['supply', 'buildingCost']))))
 
 const propertyOf = (entry: Entry, link: Link | undefined, { category, reason }: Categorised, { assigner, detected }: Findings): Assignment => {
   const { propertyId } = entry.chosen

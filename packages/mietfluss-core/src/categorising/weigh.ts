@@ -1,12 +1,12 @@
 import type { Category, CategoryReason } from '@mietfluss/types'
 import type { Books } from '../books'
-import { commonest, countOf, groupBy, memoised } from '../collections'
+import { commonest, groupBy, memoised, mostly } from '../collections'
 import type { Evidence, Profile, Sign } from '../evidence/readEvidence'
 import type { Location, Place } from '../properties/places'
 import { CODE_WORDS } from '../vocabulary/codes'
 import { PARTY_WORDS } from '../vocabulary/parties'
 import { type Chosen, choiceReader } from './choices'
-import { type Clue, isPrivate, LETTING_CLUES, type Nature, PRIVATE_CLUES } from './clues'
+import { type Clue, CONVINCING, HINT, isPrivate, LETTING_CLUES, type Nature, PRIVATE_CLUES } from './clues'
 import { likenessOf } from './likeness'
 
 /** What a booking is, going by its own signs. */
@@ -56,15 +56,23 @@ const verdictOn = (signs: Profile['signs']): Verdict => {
   return verdict
 }
 
-/** A booking that says nothing is as private as the most of its payer's. */
-const followPrivatePayers = (entries: Entry[]): void => {
-  for (const ofPayer of groupBy(entries, ({ payer }) => payer).values()) {
-    const silent = ofPayer.filter(({ verdict }) => verdict === NO_VERDICT)
-    const nature = silent.length > 0 ? commonest(ofPayer, ({ verdict }) => verdict.nature) : null
-    const lets = countOf(ofPayer, ({ verdict }) => !isPrivate(verdict.nature)) > silent.length
-    if (nature && isPrivate(nature) && nature !== 'deposit' && !lets && !shows(ofPayer[0], 'nameless')) {
-      for (const entry of silent) {
-        entry.verdict = { nature, weight: 1, reason: nature, evidence: null }
+const signsAt = (place: Place, { signs }: Profile): Profile['signs'] => {
+  const placed = new Map(signs).set('atAddress', place.label)
+  return place.properties.length > 0 ? placed.set('atProperty', place.label) : placed
+}
+
+/** A booking that says nothing is as private as most of its payer's, and money from one who sends bills is a refund. */
+const followPayers = (entries: Entry[]): void => {
+  for (const ofPayer of groupBy(entries, (entry) => (shows(entry, 'nameless') ? null : entry.payer)).values()) {
+    const vague = ofPayer.filter(({ verdict }) => verdict.weight < CONVINCING || verdict.nature === 'settlement')
+    const nature = vague.length > 0 ? commonest(ofPayer, ({ verdict }) => verdict.nature) : null
+    if (nature === 'cost' && mostly(ofPayer, (entry) => shows(entry, 'out'))) {
+      for (const entry of vague.filter((other) => showsAny(other, ['credit', 'refund', 'returned', 'invoice']))) {
+        entry.verdict = { nature, weight: HINT, reason: 'payee', evidence: entry.booking.counterparty }
+      }
+    } else if (nature && isPrivate(nature) && nature !== 'deposit' && ofPayer.every(({ verdict }) => verdict === NO_VERDICT || isPrivate(verdict.nature))) {
+      for (const entry of vague.filter(({ verdict }) => verdict === NO_VERDICT)) {
+        entry.verdict = { nature, weight: HINT, reason: nature, evidence: null }
       }
     }
   }
@@ -73,8 +81,7 @@ const followPrivatePayers = (entries: Entry[]): void => {
 /** Weighs each booking's signs. An owner who calls something rent, a fee or a loan lets it be detected as that. */
 export const weigh = (books: Books, all: Evidence[], locations: Map<Evidence, Location>): Entry[] => {
   const choiceFor = choiceReader(books)
-  const verdictsAt = memoised((property: Place | null) =>
-    memoised(({ signs }: Profile) => verdictOn(property ? new Map(signs).set('atProperty', property.label) : signs)))
+  const verdictsAt = memoised((place: Place | null) => memoised((profile: Profile) => verdictOn(place ? signsAt(place, profile) : profile.signs)))
 
   const entries = all.map((evidence): Entry => {
     const { booking, index, account, profile, payer, references, cents, date } = evidence
@@ -84,9 +91,9 @@ export const weigh = (books: Books, all: Evidence[], locations: Map<Evidence, Lo
     const chosenNature = chosen.category && CHOSEN_NATURES[chosen.category.value]
     const verdict: Verdict = chosenNature
       ? { nature: chosenNature, weight: 100, reason: 'chosen', evidence: null }
-      : verdictsAt(place?.properties.length ? place : null)(profile)
+      : verdictsAt(place)(profile)
     return { booking, index, account, profile, payer, references, cents, date, place, placedBy, verdict, likeness, chosen }
   })
-  followPrivatePayers(entries)
+  followPayers(entries)
   return entries
 }

@@ -12,7 +12,7 @@ import { idFrom } from './ids'
 import { joinSeries } from './joinSeries'
 import { intervalOf, periodsOf } from './periods'
 import { closeness } from './separate'
-import { commonUnit, type Series } from './series'
+import { commonUnit, often, type Series } from './series'
 
 /** A saved contract or one to be suggested, with the series that pay it. */
 export interface Agreement {
@@ -55,12 +55,20 @@ const comesMonthly = (entries: Entry[]): boolean => {
   return steps > 0 && steps * 4 >= entries.length
 }
 
+/** A firm's bookkeeping says what it pays for. If that is nothing to do with letting, it is no tenant. */
+const paysForSomethingElse = (series: Series, { isLetting }: Surroundings): boolean =>
+  often(series, 'firm') && series.names.length > 0 && series.entries.every(({ verdict, account }) => verdict.weight === 0 && !isLetting(account))
+
 /** Payments that say what they are need only recur. Others must keep both the month and the amount. */
-const isContract = (series: Some<Series>): boolean => {
-  const interval = intervalOf(periodsOf(series.flatMap(({ payments }) => payments)))
+const isContract = (series: Some<Series>, surroundings: Surroundings): boolean => {
+  const [{ type, usualCents }] = series
+  const interval = intervalOf(periodsOf(series.flatMap(({ payments }) => payments))) ?? Infinity
   const entries = entriesOf(series).sort((a, b) => a.date.day - b.date.day)
-  const isHinted = mostly(entries, ({ verdict, cents }) => verdict.weight > 0 && cents === series[0].usualCents)
-  return (interval !== null && (isWorded(series) || (isHinted && interval <= 3))) || comesMonthly(entries)
+  const isHinted = mostly(entries, ({ verdict, cents }) => verdict.weight > 0 && cents === usualCents)
+  if (isWorded(series) ? interval <= (type === 'lease' ? 3 : 12) : isHinted && interval <= 3) {
+    return true
+  }
+  return comesMonthly(entries) && !series.every((one) => paysForSomethingElse(one, surroundings))
 }
 
 /** Dismissal holds for the counterparty, but for those of its suggestions that were in the inbox already. */
@@ -107,7 +115,7 @@ export const findAgreements = (books: Books, all: Series[], surroundings: Surrou
   const isDismissed = dismissalTest(books)
   const takenIds = new Set([...books.contracts, ...books.dismissals].map(({ id }) => id))
 
-  for (const series of unclaimed.filter(isSome).filter(isContract)) {
+  for (const series of unclaimed.filter(isSome).filter((together) => isContract(together, surroundings))) {
     const agreement = agreementOf(suggestionId(series, takenIds), series[0].type, series)
     if (surroundings.useOf(agreement.place) === 'home') {
       entriesOf(series).forEach((entry) => atHome.add(entry))

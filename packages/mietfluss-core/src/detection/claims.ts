@@ -1,6 +1,6 @@
 import type { Books, SavedContract } from '../books'
 import { monthFromNumber, monthNumber } from '../calendar'
-import { commonest, countOf, mostly, type Some } from '../collections'
+import { commonest, countOf, mostly, type Some, weightOf } from '../collections'
 import { type Party, readParty, sameName } from '../evidence/parties'
 import { sameUnit, type Unit, unitsDiffer } from '../evidence/units'
 import { sumOf } from '../money'
@@ -50,7 +50,7 @@ const fit = ({ contract, party, unit }: Claim, series: Series, { useOf }: Surrou
   const byText = isLease && naming([...series.names, ...series.party.words], party) > (naming(series.names, party) > 0 || amount === 1 ? 1 : 2)
   const named = byIban || byName || byText
   const atProperty = series.place?.properties.some(({ id }) => id === contract.propertyId) ?? false
-  const grounds: [weight: number, holds: boolean][] = [
+  const weight = weightOf([
     [4, named],
     [1, byIban && byName],
     [2, byText && !byName],
@@ -62,8 +62,8 @@ const fit = ({ contract, party, unit }: Claim, series: Series, { useOf }: Surrou
     [-3, !runsIn(contract, series.first, series.last)],
     [-4, amount < 0.5 && (!isLease || series.parking || series.usualCents > dueIn(contract, series.last))],
     [-4, isElsewhere(series.place, contract) || useOf(series.place) === 'home'],
-  ]
-  return { named, weight: grounds.reduce((sum, [weight, holds]) => sum + (holds ? weight : 0), 0) }
+  ])
+  return { named, weight }
 }
 
 /**
@@ -82,7 +82,7 @@ export const claimSeries = (books: Books, joined: Some<Series>[], surroundings: 
   const accepted = new Map(claims.flatMap((claim) => claim.contract.acceptedBookingIds.map((id) => [id, claim])))
   for (const series of joined.flat()) {
     const claim = commonest(series.entries, ({ booking }) => accepted.get(booking.id))
-    if (claim?.contract.type === series.type) {
+    if (claim && (claim.contract.type === 'lease') === (series.type === 'lease')) {
       take(claim, series)
     }
   }

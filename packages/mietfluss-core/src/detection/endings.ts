@@ -4,7 +4,7 @@ import { CONVINCING } from '../categorising/clues'
 import { type Entry, shows } from '../categorising/weigh'
 import { countOf, lastOf } from '../collections'
 import { sameName } from '../evidence/parties'
-import { sameUnit, unitsDiffer } from '../evidence/units'
+import { sameUnit, unitKey, unitsDiffer } from '../evidence/units'
 import type { Surroundings } from '../properties/surroundings'
 import type { Agreement } from './agreements'
 import { naming, placesDiffer } from './kinship'
@@ -27,8 +27,7 @@ export const standingReader = (books: Books, entries: Entry[], all: Series[], { 
   const refunds = entries.filter((entry) => entry.verdict.nature === 'deposit' && shows(entry, 'out') && !shows(entry, 'owner'))
   const refundsTo = finderOf(refunds, (entry) => [entry.payer, ...entry.profile.party.words, ...namesIn(entry)])
   const newcomers = all.filter(({ type, totals, entries: [{ verdict }] }) => type === 'lease' && (totals.size > 1 || verdict.weight >= CONVINCING))
-  const unitKey = ({ unit }: Pick<Series, 'unit'>): string | undefined => unit?.number ?? unit?.floor ?? unit?.room ?? unit?.parking
-  const leasesAt = finderOf(newcomers, (series) => [series.place, unitKey(series)])
+  const leasesAt = finderOf(newcomers, (series) => [series.place, unitKey(series.unit)])
 
   const gotDepositBack = ({ series, people, last }: Agreement): boolean =>
     refundsTo([...series.map(({ payer }) => payer), ...people.flatMap(({ words }) => words), ...series.flatMap(({ names }) => names)]).some((refund) =>
@@ -37,7 +36,7 @@ export const standingReader = (books: Books, entries: Entry[], all: Series[], { 
 
   const hasSuccessor = (lease: Agreement): boolean => {
     const listed = lease.place?.properties.flatMap(unitsOf) ?? []
-    const neighbours = leasesAt([lease.place, unitKey(lease)]).filter((other) =>
+    const neighbours = leasesAt([lease.place, unitKey(lease.unit)]).filter((other) =>
       !lease.series.includes(other) && other.parking === lease.parking && !placesDiffer(other.place, lease.place) && !unitsDiffer(other.unit, lease.unit))
     const isOnlyUnit = listed.length > 0
       ? countOf(listed, ({ parking }) => parking === lease.parking) === 1

@@ -1,4 +1,5 @@
 import { bestOf, groupBy, isSome, lastOf, type Some, unions } from '../collections'
+import { unitKey } from '../evidence/units'
 import type { Surroundings } from '../properties/surroundings'
 import { CERTAIN, kinship } from './kinship'
 import { finderOf } from './lookUp'
@@ -8,7 +9,8 @@ import { often, type Series } from './series'
 const keysOf = (series: Series): unknown[] => [
   series.payer,
   series.place,
-  series.unit && `${series.place?.label} ${series.unit.number ?? series.unit.floor}`,
+  unitKey(series.unit),
+  series.unit && `${series.place?.label} ${unitKey(series.unit)}`,
   series.entries[0].cents,
   lastOf(series.entries).cents,
   series.type !== 'lease' || often(series, 'share') ? series.type : null,

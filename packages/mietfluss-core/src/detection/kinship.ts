@@ -1,6 +1,6 @@
 import { CONVINCING } from '../categorising/clues'
 import { showsAny } from '../categorising/weigh'
-import { countOf, lastOf } from '../collections'
+import { countOf, type Ground, lastOf } from '../collections'
 import { isPerson, shareSurname } from '../evidence/parties'
 import { sameUnit, unitsDiffer } from '../evidence/units'
 import { namesOnePart } from '../loans/printedParts'
@@ -27,12 +27,13 @@ const follows = (later: Series, earlier: Series, months: number): boolean =>
 const handsOverAmount = (later: Series, earlier: Series): number => closeness(later.entries[0].cents, lastOf(earlier.entries).cents)
 
 /** Whether two tenants' payments are for one flat, going by the units that they name and those that the owner has listed. */
-const inOneFlat = (a: Series, b: Series, { unitsOf }: Surroundings): boolean => {
-  if (!a.place || a.place !== b.place || a.parking) {
+const inOneFlat = (a: Series, b: Series, { unitsOf, onlyPlace }: Surroundings): boolean => {
+  const place = a.place ?? onlyPlace
+  if (!place || place !== (b.place ?? onlyPlace) || a.parking) {
     return false
   }
-  const listed = a.place.properties.flatMap(unitsOf)
-  if (countOf(listed, ({ parking }) => !parking) === 1) {
+  const listed = place.properties.flatMap(unitsOf)
+  if (a.place && b.place && countOf(listed, ({ parking }) => !parking) === 1) {
     return true
   }
   const isExact = ({ unit }: Series): boolean => Boolean(unit?.number ?? unit?.side ?? unit?.room) || unitsMatching(listed, unit, false).length === 1
@@ -50,10 +51,11 @@ const leaseKinship = (a: Series, b: Series, surroundings: Surroundings): number 
   const shared = sharedPeriods(a, b)
   if (a.payer === b.payer) {
     const twoMandates = shared > 1 && placesDiffer(a.entries[0].booking.mandateId ?? null, b.entries[0].booking.mandateId ?? null)
-    return (isPerson(a.party) ? !twoMandates : shared < 2 && oneClient(a, b)) ? 8 + closeness(a.usualCents, b.usualCents) : 0
+    return (isPerson(a.party) ? !twoMandates : shared < 2 && (oneClient(a, b) || (a.usualCents === b.usualCents && !often(a, 'welfare')))) ? 8 + closeness(a.usualCents, b.usualCents) : 0
   }
   // One month in common may be a change of tenant.
-  const together = shared > 1 || (shared === 1 && (a.totals.size === 1 ? a.last < b.last : b.totals.size === 1 && b.last < a.last))
+  const together = lastOf(a.entries).account === lastOf(b.entries).account
+    && (shared > 1 || (shared === 1 && (a.totals.size === 1 ? a.last < b.last : b.totals.size === 1 && b.last < a.last)))
   const takesOver = [[a, b], [b, a]].some(([later = a, earlier = b]) => follows(later, earlier, 2) && handsOverAmount(later, earlier) === 1)
   const equal = a.usualCents === b.usualCents
   const standsIn = takesOver || (equal && shared === 0 && a.first < b.last && b.first < a.last)
@@ -67,14 +69,14 @@ const leaseKinship = (a: Series, b: Series, surroundings: Surroundings): number 
   const isFlatmate = (series: Series): boolean =>
     series.entries.some((entry) => showsAny(entry, ['room', 'share'])) || (surroundings.isFullyLet && !series.place && !series.unit && worded)
 
-  const grounds: [weight: number, holds: boolean][] = [
+  const grounds: Ground[] = [
     [CERTAIN, !letByRoom && together && inOneFlat(a, b, surroundings)],
     [CERTAIN, !letByRoom && shared > 0 && sharers === 2 && a.place !== null && a.place === b.place && !offices],
     [5 + Math.min(named, 3), named > 1 && (together || standsIn || offices > 0 || (worded && shared > 0))],
     [6, standsIn && (related || a.party.words.some((word) => isPerson(a.party) && b.party.words.includes(word)))],
     [6, offices === 2 && namedByBoth > 0],
     [5, related && together && (named > 0 || namedByBoth > 0 || equal || sharers > 0 || Math.min(a.usualCents, b.usualCents) < SMALL_RENT_CENTS)],
-    [4, !letByRoom && together && sharers > 0 && equal],
+    [4, !letByRoom && together && sharers > 0 && (equal || sameUnit(a.unit, b.unit))],
     [3, worded && named > 0 && (together || standsIn)],
     [2, !letByRoom && together && sharers === 2],
     [2, !letByRoom && together && sharers > 0 && !offices && closeness(a.usualCents, b.usualCents) > 0.8 && [a, b].every(isFlatmate)],

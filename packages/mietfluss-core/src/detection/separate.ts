@@ -14,7 +14,7 @@ interface Mark {
   appliesTo?: (entry: Entry, type: ContractType) => boolean
 }
 
-const MAX_PARKING_CENTS = 25_000
+export const MAX_PARKING_CENTS = 25_000
 /** More contracts than this on one IBAN cannot be told apart by their amounts alone. */
 const MAX_LANES = 24
 
@@ -52,7 +52,7 @@ const MARKS: Mark[] = [
   { of: () => (entry) => entry.profile.wording.unit?.parking, separates: 'side by side' },
   { of: beneficiary, separates: 'always', appliesTo: (entry) => shows(entry, 'welfare') },
   { of: rarest((entry) => entry.references), separates: 'recurring', appliesTo: servesMany },
-  { of: rarest(namesIn), separates: 'side by side', appliesTo: servesMany },
+  { of: rarest(namesIn), separates: 'recurring', appliesTo: servesMany },
   { of: () => (entry) => entry.booking.mandateId, separates: 'side by side' },
   { of: () => (entry) => entry.profile.iban, separates: 'side by side', appliesTo: servesMany },
 ]

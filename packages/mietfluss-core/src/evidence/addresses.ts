@@ -17,6 +17,7 @@ export interface StreetMention {
   number: HouseNumber | null
   /** `street` has a street's ending or opener, `term` is in the vocabulary, and `name` is neither. */
   looks: 'street' | 'name' | 'term'
+  abbreviated: boolean
   /** The whole address, and its words. */
   spelled: string
   words: Word[]
@@ -63,12 +64,14 @@ const mentionAt = (text: string, words: Word[], word: Word, index: number): Stre
   const lastWord = apart && next ? next : word
   const house = houseNumberAfter(text, lastWord)
   const held = words.slice(firstWordOf(text, words, index), index + (apart ? 2 : 1))
-  const hasEnding = apart !== undefined || (ending === 'g' ? stem.length > 4 && text[endOf(word)] === '.' : ending !== '')
+  const abbreviated = text[endOf(lastWord)] === '.'
+  const hasEnding = apart !== undefined || (ending === 'g' ? stem.length > 4 && abbreviated : ending !== '')
   const looksLikeStreet = hasEnding || (house !== null && held.length > 1 && OPENERS.has(held[0]?.folded ?? ''))
   return {
     street,
     number: house?.number ?? null,
     looks: isTerm || NOT_A_SQUARE.test(street) ? 'term' : looksLikeStreet ? 'street' : 'name',
+    abbreviated,
     spelled: text.slice(held[0]?.at, house?.end ?? endOf(lastWord)),
     words: held,
   }
@@ -92,4 +95,8 @@ export const overlap = (a: HouseNumber, b: HouseNumber): boolean =>
 
 /** "LINDENSTR.12" becomes "Lindenstraße 12". */
 export const presentable = (address: string): string =>
-  inTitleCase(address).replace(/[.,]? ?(?:nr\.? ?)?(?=\d)/i, ' ').replace(/(s)tr(?:asse)?(?= \d|$)/i, '$1traße').replace(/ De([rnm]) /, ' de$1 ')
+  inTitleCase(address)
+    .replace(/g\.(?= ?\d)/, 'gasse')
+    .replace(/[.,]? ?(?:nr\.? ?)?(?=\d)/i, ' ')
+    .replace(/(s)tr(?:asse)?(?= \d|$)/i, '$1traße')
+    .replace(/ De([rnm]) /, ' de$1 ')

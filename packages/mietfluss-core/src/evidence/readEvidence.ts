@@ -12,7 +12,7 @@ import type { TextTopic } from '../vocabulary'
 /** Anything that can be true of a booking and bear on what it is. */
 export type Sign
   = | TextTopic | PartyTopic | keyof typeof CODE_WORDS | 'year'
-    | 'in' | 'out' | 'person' | 'nameless' | 'owner' | 'relative' | 'ownAccount' | 'atProperty'
+    | 'in' | 'out' | 'person' | 'nameless' | 'owner' | 'relative' | 'ownAccount' | 'atAddress' | 'atProperty'
 
 /** What bookings share that differ only in dates, amounts and numbers. */
 export interface Profile {

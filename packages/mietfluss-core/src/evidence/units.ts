@@ -1,4 +1,4 @@
-import type { Word } from './words'
+import { type Word, wordsOf } from './words'
 
 /** Which part of a house a text names. */
 export interface Unit {
@@ -13,8 +13,10 @@ export const UNIT_FIELDS = ['number', 'floor', 'side', 'room', 'parking'] as con
 
 const NUMBERED = String.raw`(?: nr| no)? 0*([1-9]\d{0,2})\b(?! (?:og|stock|etage)\b(?<! \d+ \d+ \w+))`
 const NUMBER = new RegExp(String.raw`\b(?:we|ve|whg|wohng|wohnung|wohneinheit|einheit|etw|app|apt|app?arte?ment|top|tur|unit|flat)${NUMBERED}`)
+/** Austria writes house, staircase and door as "7/2/14". */
+const DOOR = /(?:stra(?:ße|sse)|str\.?|gasse|g\.|weg|platz|allee|ring|zeile|gürtel|kai) ?\d{1,3}[a-h]?(?:-\d+)?(?:\/\d\d?)?\/0*([1-9]\d?)\b/i
 const ROOM = new RegExp(String.raw`\b(?:zimmer|room)${NUMBERED}`)
-const PARKING = new RegExp(String.raw`(?:garage|stellplatz|stellpl|stpl|parkplatz|carport|\btg)${NUMBERED}`)
+const PARKING = new RegExp(String.raw`(?:garage|stellplatz|stellpl|stpl|parkplatz|carport|\b(?:tg|sp|apl))${NUMBERED}`)
 const UPPER_FLOOR = /\b([1-9]) (?:og|obergeschoss|stock|etage)\b/
 const FLOORS = Object.entries({
   ground: /\b(?:eg|erdgeschoss|erdgeschosswohnung|parterre|hochparterre|ground floor)\b/,
@@ -25,10 +27,10 @@ const FLOORS = Object.entries({
 })
 const SIDE = /\b(?:(l)(?:inks|i)|(r)echts|(m)itte)\b|\b(?:eg|og|dg) (r)e?\b/
 
-export const unitIn = (words: Word[]): Unit | null => {
+export const unitIn = (spelled: string, words: Word[] = wordsOf(spelled)): Unit | null => {
   const text = words.map((word) => word.folded).join(' ')
   const unit = {
-    number: NUMBER.exec(text)?.[1],
+    number: (NUMBER.exec(text) ?? DOOR.exec(spelled))?.[1],
     floor: UPPER_FLOOR.exec(text)?.[1] ?? FLOORS.find(([, pattern]) => pattern.test(text))?.[0],
     side: SIDE.exec(text)?.slice(1).join(''),
     room: ROOM.exec(text)?.[1],
@@ -45,6 +47,9 @@ export const unitsDiffer = (a: Unit | null, b: Unit | null): boolean =>
     const [one, other] = [a?.[field], b?.[field]]
     return one && other && (field === 'floor' ? floorsDiffer(one, other) : one !== other)
   })
+
+/** A key that two mentions of one unit usually share. */
+export const unitKey = (unit: Unit | null): string | null => unit && `unit ${unit.number ?? unit.floor ?? unit.room ?? unit.parking}`
 
 export const sameUnit = (a: Unit | null, b: Unit | null): boolean =>
   UNIT_FIELDS.some((field) => field !== 'side' && a?.[field] && b?.[field]) && !unitsDiffer(a, b)

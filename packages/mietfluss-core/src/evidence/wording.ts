@@ -20,7 +20,7 @@ export const topicsIn = lexiconOf(TEXT_WORDS)
 /** Banks' texts are far shorter. What goes on beyond this is boilerplate. */
 const MAX_LETTERS_READ = 500
 const FIGURE = /\d[\d.,/-]+\d/g
-const HOUSE_NUMBER_OR_YEAR = /^(?!(?:0?\d|1[0-2])\/[23]\d$)(?:\d{1,3}(?:-\d{1,3})?(?:\/\d{1,2}){0,3}|20\d\d(?:\/(?:20)?[2-9]\d)?)$/
+const HOUSE_NUMBER_OR_YEAR = /^(?!(?:0\d|1[0-2])\/[23]\d$)(?:\d{1,3}(?:-\d{1,3})?(?:\/\d{1,2}){0,3}|20\d\d(?:\/(?:20)?[2-9]\d)?)$/
 
 /** The text with "#" for each date, amount and reference, so that a standing order is read once and not every month. */
 export const gistOf = (text: string): string =>
@@ -45,7 +45,7 @@ export const readWording = (gist: string): Wording => {
     topics,
     names: found.others.filter((word) => isLetters(word) && word.folded.length > 2),
     streets,
-    unit: topics.has('dwelling') || topics.has('parking') || topics.has('fee') || topics.has('rent') ? unitIn(words) : null,
+    unit: topics.has('dwelling') || topics.has('parking') || gist.includes('/') ? unitIn(gist, words) : null,
     subject: words.filter(isLetters).slice(0, 2).map((word) => word.folded).join(' '),
   }
 }

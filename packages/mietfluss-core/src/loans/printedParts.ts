@@ -1,13 +1,15 @@
 import { type Entry, shows } from '../categorising/weigh'
 import { memoised } from '../collections'
+import { lexiconOf } from '../evidence/lexicon'
 import { type Figure, figuresIn } from '../evidence/numbers'
-import { topicsIn } from '../evidence/wording'
 import { type Word, wordsOf } from '../evidence/words'
+import { PART_LABELS } from '../vocabulary/loans'
 import type { LoanParts } from './annuity'
 
 type PartName = 'interest' | 'principal'
 
-const labelsIn = (words: Word[]): PartName[] => [...topicsIn(words).topics.keys()].filter((topic) => topic === 'interest' || topic === 'principal')
+const findLabels = lexiconOf(PART_LABELS)
+const labelsIn = (words: Word[]): PartName[] => [...findLabels(words).topics.keys()]
 
 /** The part that a booking is wholly, going by its words. */
 export const namesOnePart = (entry: Entry): PartName | null => {
@@ -41,11 +43,11 @@ export const printedPartsReader = (): PrintedPartsOf => {
       return leading[0]
     }
     const other = between === 'interest' ? 'principal' : 'interest'
-    return trailing === other && leading.at(-1) !== other ? between : other
+    return trailing === other && leading.join() !== other ? between : other
   }
 
-  return memoised(({ booking, cents, profile: { signs } }) => {
-    const figures = signs.has('interest') || signs.has('principal') ? figuresIn(booking.remittance).filter((figure) => figure.cents <= cents) : []
+  return memoised(({ booking, cents }) => {
+    const figures = figuresIn(booking.remittance).filter((figure) => figure.cents <= cents)
     for (const [index, first] of figures.entries()) {
       const second = figures.find((other, at) => at > index && first.cents + other.cents === cents)
       const name = second && nameOfFirst(first, second)

@@ -1,7 +1,6 @@
 import type { OwnedProperty } from '../books'
 import { sameUnit, type Unit, unitIn } from '../evidence/units'
 import { readWording } from '../evidence/wording'
-import { wordsOf } from '../evidence/words'
 
 /** One of the units that the owner has listed for a property. */
 export interface ListedUnit {
@@ -10,7 +9,7 @@ export interface ListedUnit {
   parking: boolean
 }
 
-export const unitOfLabel = (label: string): Unit | null => unitIn(wordsOf(/^\d+$/.test(label) ? `WE ${label}` : label))
+export const unitOfLabel = (label: string): Unit | null => unitIn(/^\d+$/.test(label) ? `WE ${label}` : label)
 
 export const listedUnitsOf = ({ units }: OwnedProperty): ListedUnit[] =>
   units.map((label) => ({ label, unit: unitOfLabel(label), parking: readWording(label).topics.has('parking') }))

@@ -6,6 +6,7 @@ import { type Evidence, isCardPayment, type Profile } from '../evidence/readEvid
 /** An address that the owner has entered, or that bookings name. */
 export interface Place {
   label: string
+  street: string
   number: HouseNumber | null
   /** Several, where the owner has entered the flats of one house apart. */
   properties: OwnedProperty[]
@@ -19,9 +20,10 @@ export interface Location {
   reference: string | null
 }
 
-type Streets = Map<string, Some<Place>>
+type Streets = Record<'byName' | 'byBeginning', Map<string, Some<Place>>>
 
-const MIN_LETTERS_WITHOUT_NUMBER = 7
+/** So many letters of a street's name do not occur by chance. */
+const TELLING_LETTERS = 7
 const MIN_LETTERS_OF_NAME = 5
 const ENDINGS_LEFT_OUT = ['', 'str', 'weg', 'g', 'allee', 'pl']
 
@@ -31,23 +33,32 @@ const placeOn = (places: Place[], number: HouseNumber | null): Place | null => {
     ?? (number ? sole(near.filter((place) => place.properties.length > 0)) : null)
 }
 
-/** The spellings under which a mention may be listed: people leave the ending out, and banks glue the word before to it. */
+/** The keys under which a mention may be listed: people leave the ending out, and banks glue the word before to it. */
 const spellingsOf = ({ street, number, looks }: StreetMention): string[] => {
-  const unglued = looks === 'street' ? Array.from({ length: street.length - MIN_LETTERS_WITHOUT_NUMBER - 3 }, (_, cut) => street.slice(cut + 4)) : []
+  const unglued = looks === 'street' ? Array.from({ length: street.length - TELLING_LETTERS - 3 }, (_, cut) => street.slice(cut + 4)) : []
   if (number) {
-    return [...ENDINGS_LEFT_OUT.map((ending) => street + ending).slice(0, looks === 'term' ? 1 : undefined), ...unglued]
+    return looks === 'term' ? [street] : [...ENDINGS_LEFT_OUT.map((ending) => street + ending), ...unglued]
   }
-  return looks === 'street' || street.length >= MIN_LETTERS_WITHOUT_NUMBER ? [street, ...unglued] : []
+  return looks === 'street' || street.length >= TELLING_LETTERS ? [street, ...unglued] : []
 }
 
-const lookUp = (streets: Streets, mention: StreetMention): Place | null =>
-  placeOn(streets.get(spellingsOf(mention).find((street) => streets.has(street)) ?? '') ?? [], mention.number)
+/** A street that is cut, abbreviated or misspelt is known by its beginning, with the very house number or a full stop. */
+const lookUp = ({ byName, byBeginning }: Streets, mention: StreetMention): Place | null => {
+  const { street, number, looks, abbreviated } = mention
+  const named = byName.get(spellingsOf(mention).find((spelling) => byName.has(spelling)) ?? '')
+  if (named || looks === 'term') {
+    return placeOn(named ?? [], number)
+  }
+  return sole((byBeginning.get(street.slice(0, TELLING_LETTERS)) ?? []).filter((place) =>
+    (number ? place.number?.from === number.from : abbreviated && place.street.startsWith(street))))
+}
 
-const enter = (streets: Streets, { street, number, spelled }: StreetMention): Place => {
-  const known = streets.get(street)?.find((place) => place.number?.from === number?.from && place.number?.letter === number?.letter)
-  const place = known ?? { label: presentable(spelled), number, properties: [], calledHome: false }
+const enter = ({ byName, byBeginning }: Streets, { street, number, spelled }: StreetMention): Place => {
+  const known = byName.get(street)?.find((place) => place.number?.from === number?.from && place.number?.letter === number?.letter)
+  const place = known ?? { label: presentable(spelled), street, number, properties: [], calledHome: false }
   if (!known) {
-    addTo(streets, street, place)
+    addTo(byName, street, place)
+    addTo(byBeginning, street.slice(0, TELLING_LETTERS), place)
   }
   return place
 }
@@ -59,7 +70,7 @@ export const addressOf = ({ street, name }: OwnedProperty): StreetMention | null
 }
 
 const enteredStreets = ({ properties, homes }: Books): Streets => {
-  const streets: Streets = new Map()
+  const streets: Streets = { byName: new Map(), byBeginning: new Map() }
   for (const property of properties) {
     const address = addressOf(property)
     if (address) {
@@ -79,7 +90,9 @@ const mentionsOf = (profile: Profile): StreetMention[] => {
   return isCardPayment(profile) ? [] : [...wording.streets, ...inName]
 }
 
-const spellingMerit = ({ spelled }: StreetMention): number => 1 + 2 * Number(/\p{Lu}\p{Ll}/u.test(spelled)) + Number(/[äöüß]/i.test(spelled))
+/** The fullest spelling, in small letters and with its umlauts, makes the best name. */
+const spellingMerit = ({ spelled, street, words }: StreetMention): number =>
+  street.length + 4 * words.length + 2 * Number(/\p{Lu}\p{Ll}/u.test(spelled)) + Number(/[äöüß]/i.test(spelled))
 
 /** A word with a number is an address if it looks like one, or if two counterparties write it. Single numbers come before ranges. */
 const discoverStreets = (streets: Streets, profiles: Profile[]): void => {
@@ -90,7 +103,7 @@ const discoverStreets = (streets: Streets, profiles: Profile[]): void => {
       || (same[0].mention.street.length >= MIN_LETTERS_OF_NAME && distinct(same.map(({ party }) => party)).length > 1))
     .flatMap((same) => bestOf(same.map(({ mention }) => mention), spellingMerit).slice(0, 1))
   const isRange = ({ number }: StreetMention): number => Number(number?.from !== number?.to)
-  for (const address of addresses.sort((a, b) => isRange(a) - isRange(b))) {
+  for (const address of addresses.sort((a, b) => isRange(a) - isRange(b) || b.street.length - a.street.length)) {
     if (!lookUp(streets, address)) {
       enter(streets, address)
     }

@@ -1,9 +1,10 @@
 import type { BankAccount, Books, OwnedProperty } from '../books'
 import { CONVINCING, HINT, isPrivate, type Nature } from '../categorising/clues'
 import { type Entry, shows, showsAny } from '../categorising/weigh'
-import { bestOf, countOf, groupBy, indexBy, memoised, mostly, sole } from '../collections'
-import { isParking } from '../detection/separate'
+import { bestOf, countOf, distinct, groupBy, indexBy, memoised, mostly, sole } from '../collections'
+import { MAX_PARKING_CENTS } from '../detection/separate'
 import type { Series } from '../detection/series'
+import { sameUnit, type Unit } from '../evidence/units'
 import { fold } from '../evidence/words'
 import { sumOf } from '../money'
 import { LETTING_ACCOUNT_NAME } from '../vocabulary/codes'
@@ -22,6 +23,10 @@ export interface Surroundings {
   home: 'rented' | 'owned' | 'unknown'
   /** Each flat that the owner has listed has a tenant who names its address. */
   isFullyLet: boolean
+  /** The address of all that is let, if there is just one. */
+  onlyPlace: Place | null
+  /** Whether the owner has listed this unit, or a tenant names it. */
+  isLetUnit: (unit: Unit | null) => boolean
   unitsOf: (property: OwnedProperty) => ListedUnit[]
 }
 
@@ -49,13 +54,16 @@ const isUsedForLetting = (account: BankAccount, entries: Entry[]): boolean => {
 const isOwnersBill = (entry: Entry): boolean =>
   entry.verdict.nature === 'loan' || entry.verdict.nature === 'fee' || (entry.verdict.nature === 'cost' && shows(entry, 'buildingCost'))
 
+const isHouseholdElectricity = (entry: Entry): boolean =>
+  shows(entry, 'electricity') && !shows(entry, 'landlordCost') && entry.cents >= HOUSEHOLD_ELECTRICITY_CENTS
+
 /** Above zero speaks for the owner's home, below for a let property. */
 const homeliness = (entries: Entry[], isLetting: Surroundings['isLetting']): number => {
   const any = (holds: (entry: Entry) => boolean): number => Number(entries.some(holds))
   return 12 * any(({ verdict }) => verdict.nature === 'own_home' && verdict.weight > 90)
     + 10 * Number(countOf(entries, ({ verdict }) => verdict.nature === 'own_home') > 1)
     + 4 * any((entry) => showsAny(entry, ['residence', 'private']))
-    + 2 * any((entry) => shows(entry, 'electricity') && !shows(entry, 'landlordCost') && entry.cents >= HOUSEHOLD_ELECTRICITY_CENTS)
+    + 2 * any(isHouseholdElectricity)
     + any((entry) => showsAny(entry, ['supply', 'supplier']))
     - 4 * any((entry) => showsAny(entry, ['landlordCost', 'letting']))
     - 6 * Number(mostly(entries, ({ account }) => isLetting(account)))
@@ -76,8 +84,11 @@ export const mostAtOnce = (leases: { first: number, last: number }[]): number =>
 const useReader = (books: Books, entries: Entry[], { scoreOf, paysRent, rentIsAccountedFor }: HomeSigns): Surroundings['useOf'] => {
   const byPlace = groupBy(entries, ({ place }) => place)
   const scores = new Map([...byPlace].flatMap(([place, there]) => (place.properties.length === 0 ? [[place, scoreOf(there)]] : [])))
-  const homeIsKnown = books.homes.length > 0 || [...scores.values()].some((score) => score >= SURELY_HOME)
-  const likeliest = bestOf([...scores.keys()], (place) => scores.get(place) ?? 0)
+  const surelyHomes = [...scores.keys()].filter((place) => (scores.get(place) ?? 0) >= SURELY_HOME)
+  const homeIsKnown = books.homes.length > 0 || surelyHomes.length > 0 || paysRent
+  // An owner may pay the rent of a child's flat too, so only one home with electricity rules out another.
+  const livesElsewhere = books.homes.length > 0 || surelyHomes.some((place) => byPlace.get(place)?.some(isHouseholdElectricity))
+  const likeliest = bestOf([...scores.keys()].filter((place) => !surelyHomes.includes(place)), (place) => scores.get(place) ?? 0)
 
   return memoised((place) => {
     if (!place) {
@@ -93,7 +104,7 @@ const useReader = (books: Books, entries: Entry[], { scoreOf, paysRent, rentIsAc
     if (!byPlace.get(place)?.some(isOwnersBill)) {
       return score > 0 ? 'home' : 'probably home'
     }
-    if (homeIsKnown || paysRent || (score < LIVED_IN && !rentIsAccountedFor)) {
+    if (score < LIVED_IN ? homeIsKnown || !rentIsAccountedFor : livesElsewhere) {
       return 'probably let'
     }
     return sole(likeliest) === place ? 'home' : likeliest.length === 1 ? 'probably let' : 'probably home'
@@ -106,7 +117,7 @@ export const survey = (books: Books, entries: Entry[], series: Series[]): Surrou
   const unitsOf = memoised(listedUnitsOf)
   const leases = series.filter(({ type, totals }) => type === 'lease' && totals.size > 1)
   const rented = new Set(leases.map(({ place }) => place))
-  const paysRent = countOf(entries, (entry) => entry.verdict.nature === 'own_home' && shows(entry, 'rent') && !isParking(entry)) > 1
+  const paysRent = countOf(entries, (entry) => entry.verdict.nature === 'own_home' && shows(entry, 'rent') && entry.cents > MAX_PARKING_CENTS) > 1
 
   const live = books.properties.filter(({ deleted }) => !deleted)
   const flatCount = (property: OwnedProperty): number => Math.max(1, countOf(unitsOf(property), ({ parking }) => !parking))
@@ -117,11 +128,14 @@ export const survey = (books: Books, entries: Entry[], series: Series[]): Surrou
 
   const scoreOf = (there: Entry[]): number => homeliness(there, isLetting) - 3 * Number(there.some(({ place }) => rented.has(place)))
   const useOf = useReader(books, entries, { scoreOf, paysRent, rentIsAccountedFor })
+  const letUnits = [...live.flatMap(unitsOf), ...leases]
   const ownsHome = entries.some((entry) => shows(entry, 'ownHome') || (isOwnersBill(entry) && useOf(entry.place)?.endsWith('home')))
   return {
     useOf,
     isLetting,
     unitsOf,
+    onlyPlace: live.length > 1 ? null : sole(distinct(entries.map(({ place }) => place)).filter((place) => useOf(place)?.endsWith('let'))),
+    isLetUnit: memoised((unit) => letUnits.some((other) => sameUnit(other.unit, unit))),
     home: ownsHome ? 'owned' : paysRent ? 'rented' : 'unknown',
     isFullyLet: live.length > 0 && live.every((property) => mostAtOnce(tenantsOf.get(property) ?? []) >= flatCount(property)),
   }

@@ -16,12 +16,14 @@ export const STREET_LINKS = 'der, den, dem, alte, alten, alter, neue, neuen, neu
 /** Words that are followed by a number, or stand beside a name, without being a street or a name. */
 export const FILLER_WORDS = {
   filler: `
-    nr, nummer, no, für, fur, von, vom, bis, und, der, die, das, den, dem, des, mit, ohne, aus, bei, per, zum, zur, ab, lt, laut, gem, gemäß, plus,
-    zzgl, sowie, ihr, ihre, ihrem, mein, meine, unser, unsere, herr, herrn, frau, familie, fam, sohn, tochter, monat*, mtl, lfd, laufend*,
-    quartal*, vj, halbjahr*, jahr, jahres*, teil, objekt*, obj, haus, vertrag*, *vertrag, kunde*, kd, konto*, *konto, kto, *nummer, *zeichen,
-    beleg*, referenz*, ref, programm, position, datum, uhr, fällig*, *beitrag, betrag, zahlung*, überweisung*, dauerauftrag*, lastschrift*,
-    gutschrift*, sepa, iban, bic, eur, euro, ust, mwst, netto, brutto, kalt, warm, km, neu, neue, links, rechts, mitte, oben, unten, hinten, vorne,
-    danke, sorry, gruß, grüße, lg, vg, mfg, bitte, folgt, kommt, spät, verspätet, for, the, and, from, with, part, month*, payment, thanks, cold`,
+    nr, nummer, no, für, fur, von, vom, bis, und, der, die, das, den, dem, des, mit, ohne, aus, bei, per, zum, zur, ab, lt, laut, gem,
+    gemäß, plus, zzgl, sowie, ihr, ihre, ihrem, mein, meine, unser, unsere, herr, herrn, frau, familie, fam, sohn, tochter, monat*, mtl,
+    lfd, laufend*, quartal*, vj, halbjahr*, jahr, jahres*, teil, objekt*, obj, haus, vertrag*, *vertrag, kunde*, kd, konto*, *konto, kto,
+    *nummer, *zeichen, beleg*, referenz*, ref, programm, position, datum, uhr, fällig*, *beitrag, betrag, zahlung*, überweisung*,
+    dauerauftrag*, lastschrift*, gutschrift*, sepa, iban, bic, eur, euro, ust, mwst, netto, brutto, kalt, warm, km, neu, neue, links,
+    rechts, mitte, oben, unten, hinten, vorne, danke, sorry, gruß, grüße, lg, vg, mfg, bitte, folgt, kommt, spät, verspätet, for, the,
+    and, from, with, part, month*, payment, thanks, cold, echtzeit*, online, tan, securego, pushtan, chiptan, kred, kreditor, debitor, ma,
+    mitarbeiter*`,
   month: `
     januar, jänner, january, jan, jän, februar, feber, february, feb, febr, märz, march, mär, mrz, april, apr, mai, may, juni, june, jun, juli,
     july, jul, august, aug, september, sept, sep, oktober, october, okt, oct, november, nov, dezember, december, dez, dec`,

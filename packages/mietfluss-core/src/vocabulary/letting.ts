@@ -4,21 +4,22 @@ export const LETTING_WORDS = {
     miete*, *miete, *mieten, miet, mietzins*, *mietzins, mietzahl*, mietanteil*, mietrate*, mietrest*, mietrückst*, mietschuld*,
     mietnachz*, mieterhöh*, mietanpass*, mietminder*, mietkürz*, mietdiff*, mieteinnahm*, mieteingang*, mieteinzug*, mietertr*,
     mietausschütt*, mietauszahl*, mietauskehr*, mietüberschuss*, mietabrechn*, mietpool*, mietgarantie*, mietkosten*, mietbetrag*,
-    mietpreis*, mietentgelt*, mietvorschreib*, mietforder*, mietbeitrag*, mietgeld, mietvertr*, mietverh*,
-    meite, mite, miette, mieet, mieete, mitee, miiete, mietw, mtmiete, pacht, *pacht, pachtzins*, pachtzahl*,
-    nutzungsentgelt*, nutzungsentschädig*, nutzungsgebühr*, benützungsentgelt*, wohnungszins, monatszins, zimmergeld, wohnkosten*,
-    kdu, kduh, kosten der unterkunft, kosten d unterkunft, kosten für unterkunft, unterkunftskosten, bedarfe für unterkunft,
-    unterkunft und heizung, rent, rents, rental, tenancy, lease, kira, kirasi, affitto, alquiler, loyer, czynsz, chirie, huur, kirija`,
+    mietpreis*, mietentgelt*, mietvorschreib*, mietforder*, mietbeitrag*, mietgeld, mietvertr*, mietverh*, meite, mite, miette, mieet,
+    mieete, mitee, miiete, mietw, mtmiete, pacht, *pacht, pachtzins*, pachtzahl*, nutzungsentgelt*, nutzungsentschädig*, nutzungsgebühr*,
+    benützungsentgelt*, wohnungszins, monatszins, zimmergeld, wohnkosten*, kdu, kduh, kosten der unterkunft, kosten d unterkunft,
+    kosten für unterkunft, unterkunftskosten, bedarfe für unterkunft, unterkunft und heizung, rent, rents, rental, tenancy, lease, kira,
+    kirasi, affitto, alquiler, loyer, czynsz, chirie, huur, kirija, unterkunft, unterbringung*`,
   dwelling: `
     wohnung, wohnung*, *wohnung, whg, whng, wohng, wohn, we, wohneinheit*, einheit, app, apt, apartment*, appartement*, appartment*,
-    *apartment, top, stiege, garconniere, studio, maisonette, penthouse, souterrain, mansarde, zimmer, *zimmer, wg, bude, etw,
-    eg, og, dg, ug, *geschoss, parterre, hochparterre, etage, stock, hinterhaus, vorderhaus, seitenflügel, dhh, doppelhaushälfte,
-    reihenhaus, laden, ladenlokal*, ladenfläche*, geschäftslokal*, geschäftsräume, gewerbeeinheit*, gewerbefläche*, gewerberäume,
-    büro, büroräume, bürofläche*, praxisräume, lagerraum, lagerhalle, lagerfläche*, halle, atelier, flat, room, unit, premises`,
+    *apartment, top, stiege, garconniere, studio, maisonette, penthouse, souterrain, mansarde, zimmer, *zimmer, wg, bude, etw, eg, og, dg,
+    ug, *geschoss, parterre, hochparterre, etage, stock, hinterhaus, vorderhaus, seitenflügel, dhh, doppelhaushälfte, reihenhaus, laden,
+    ladenlokal*, ladenfläche*, geschäftslokal*, geschäftsräume, gewerbeeinheit*, gewerbefläche*, gewerberäume, büro, büroräume,
+    bürofläche*, praxisräume, lagerraum, lagerhalle, lagerfläche*, halle, atelier, flat, room, unit, premises, stg, ve, ladenmiete,
+    ground floor`,
   room: 'zimmer, zimmermiete, zimmergeld, room',
   parking: `
-    garage, garagen, *garage, garagenmiete, garagenplatz*, tg, stellplatz*, *stellplatz, stellpl, stpl, stellplätze, parkplatz*,
-    carport*, abstellplatz*, duplexparker, parkbox, parking`,
+    garage, garagen, *garage, garagenmiete, garagenplatz*, tg, stellplatz*, *stellplatz, stellpl, stpl, stellplätze, parkplatz*, carport*,
+    abstellplatz*, duplexparker, parkbox, parking, sp, apl, tgs, tg platz, garag, garasch*, garaasch*, einstellplatz*, unterstellplatz*`,
   utilities: `
     *nebenkost*, nebenk, nk, nka, nkv, nkvz, *betriebskost*, betriebsk, betr kosten, bk, bka, bkv, bkvz, beko, *heizkost*, heizk, hk,
     hka, hkv, hkvz, hzk, umlage, umlagen*, utilities, utility, bills, service charge*, ancillary cost*`,
@@ -43,7 +44,9 @@ export const LETTING_WORDS = {
   returned: `
     retoure, rücklastschrift, rücklastschr, rücklast, rückbelastung*, rückbuchung*, rückgabe*, rückleitung*, rückrechnung, rückläufer,
     lastschriftrück*, wiedergutschrift, storno*, rls, mangels deckung, nicht eingelöst, widerspruch, return, returned, reversal, unpaid`,
-  deposit: '*kaution*, kaut, mietsicherheit*, sicherheitsleistung*, genossenschaftsanteil*, schlüsselpfand, deposit, bond',
+  deposit: `
+    *kaution*, kaut, mietsicherheit*, sicherheitsleistung*, genossenschaftsanteil*, schlüsselpfand, deposit, bond, kauzion*, kaudion*,
+    caution, mietkaut*, deponat*, depozito, cauzione, kaucja, fianza`,
   /** Says that something is for a let property. */
   letting: `
     mieter, mieterin, mietern, mieters, mieterwechsel*, mieterwohn*, nachmieter*, vormieter*, vermietet*, vermietung, neuvermiet*,

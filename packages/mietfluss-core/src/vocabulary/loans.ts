@@ -25,3 +25,6 @@ export const LOAN_WORDS = {
     studienkredit*, studiendarl*, bildungskredit*, bafög*, car loan, personal loan, student loan`,
   consumerGoods: 'auto, pkw, kfz, fahrzeug*, motorrad*, wohnmobil*, wohnwagen*, e bike, ebike, möbel*, sofa, fernseher, car',
 }
+
+/** Beside a figure in a loan booking, even a single letter is a label. */
+export const PART_LABELS = { interest: `${LOAN_WORDS.interest}, z, zin, int`, principal: `${LOAN_WORDS.principal}, t, ti, kap` }

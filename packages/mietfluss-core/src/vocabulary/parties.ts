@@ -1,9 +1,10 @@
 /** What a counterparty's name says of it. */
 export const PARTY_WORDS = {
   firm: `
-    gmbh, ggmbh, mbh, gesmbh, ag, kg, kgaa, ohg, og, ug, se, eg, gbr, e k, e u, e v, ev, vvag, aör, partg*, co, inh, fa, firma, *gesellschaft,
-    *genossenschaft, *verein, *verband, *stiftung, *betrieb, *betriebe, *service, *dienst, *dienste, *technik, *werk, *werke, *handel, *kasse,
-    *zentrum, *studio, praxis, kanzlei, klinik*, universität*, söhne, ltd, limited, inc, llc, plc, bv, sarl`,
+    gmbh, ggmbh, mbh, gesmbh, ag, kg, kgaa, ohg, og, ug, se, eg, gbr, e k, e u, e v, ev, vvag, aör, partg*, co, inh, fa, firma,
+    *gesellschaft, *genossenschaft, *verein, *verband, *stiftung, *betrieb, *betriebe, *service, *dienst, *dienste, *technik, *werk,
+    *werke, *handel, *kasse, *zentrum, *studio, praxis, kanzlei, klinik*, universität*, söhne, ltd, limited, inc, llc, plc, bv, sarl,
+    vertrieb*`,
   bank: `
     *bank, *banken, bankhaus, *sparkasse*, spk, ksk, ssk, haspa, naspa, sparda*, raiffeisen*, raiba, voba, vr, psd, ing, diba, dkb, dsl, bawag*,
     unicredit, helaba, lbbw, nord lb, bayernlb, comdirect, rlb, bks, btv, *kreditinstitut*, *kreditanstalt*, *darlehenskasse*`,
@@ -12,15 +13,16 @@ export const PARTY_WORDS = {
     *aufbaubank*, *investitionsbank*, nrw bank, l bank, wibank, nbank, bayernlabo`,
   buildingSociety: '*bauspar*, *bausparkasse*, lbs, bhw, schwäbisch hall, wüstenrot, badenia',
   consumerLender: `
-    consumer*, targobank, teambank, easycredit, creditplus, consors finanz, cofidis, auxmoney, smava, klarna, younited, barclays, advanzia,
-    hanseatic bank, ikano, swk bank, volkswagen*, vw bank, vw leasing, audi bank, bmw*, mercedes*, toyota*, renault*, rci, opel*, ford bank,
-    stellantis*, porsche bank, skoda*, seat bank, hyundai*, *autobank*, auto bank, kraftfahrzeuggewerbe, *leasing*, bundesverwaltungsamt`,
+    consumer*, targobank, teambank, easycredit, creditplus, consors finanz, cofidis, auxmoney, smava, klarna, younited, barclays,
+    advanzia, hanseatic bank, ikano, swk bank, volkswagen*, vw bank, vw leasing, audi bank, bmw*, mercedes*, toyota*, renault*, rci,
+    opel*, ford bank, stellantis*, porsche bank, skoda*, seat bank, hyundai*, *autobank*, auto bank, kraftfahrzeuggewerbe, *leasing*,
+    bundesverwaltungsamt, autokredit*, autofinanz*, *ratenkredit*, *konsumkredit*, *teilzahlungsbank*, kfz*, financial services, mobility`,
   association: `
     weg, gdwe, gde, wohnungseigent*, *eigentümergem*, eigentümer gem*, eigentümerg, eigentumsgem*, eigent gem*, etg, miteigentümer*,
     gemeinschaft der wohnungs*, gem d wohnungs*, hausgemeinschaft*, hausgeldkonto`,
   manager: `
-    *verwaltung*, *verwalter*, hausverw*, immobilienverw*, verw, hv, immobilien*, immo, *treuhand*, *treuhänd*, realitäten*, liegenschaft*,
-    grundbesitz, wohnbau*, wohnungsbau*, property management`,
+    *verwaltung*, *verwalter*, hausverw*, immobilienverw*, verw, hv, immobilien*, immo, *treuhand*, *treuhänd*, realitäten*,
+    liegenschaft*, grundbesitz, wohnbau*, wohnungsbau*, property management, realkanzlei*, realbüro*, realverw*, anderkonto, wohnungsges*`,
   welfare: `
     jobcenter*, job center, bundesagentur*, agentur für arbeit, arbeitsagentur, sozialamt*, sozialhilfe*, sozialreferat*, sozialbehörde*,
     soziales, grundsicherung*, wohngeldstelle*, wohngeldbehörde*, wohnbeihilfe*, kommunales center*`,
@@ -38,9 +40,11 @@ export const PARTY_WORDS = {
     *entwässerung*, *zweckverband*, deichverband*, *abfall*, *entsorgung*, *stadtreinigung*, müllabfuhr*, bsr, awb, awm, remondis, veolia, alba,
     prezero, winterdienst*, *brandkasse*, *brandvers*, *feuerkasse*, feuersozietät*, *gebäudevers*, *aufzug*, *aufzüge*, otis, kone`,
   landlordService: `
-    techem, ista, brunata*, minol, kalo, kalorimeta, metrona, thermomess, messtechnik wärme, *messdienst*, *wärmemess*, *wärmedienst*,
-    *hausmeister*, hauswart*, hausbetreu*, hausservice*, objektservice*, objektbetreu*, gebäudeservice*, gebäudedienst*, gebäudereinig*,
-    facility*, attensam, haus und grund*, haus grund, haus u grund*, hausbesitzer*, grundeigentümer*, vermieterverein*, objego, immocloud`,
+    techem, ista, brunata*, minol, kalo, kalorimeta, metrona, thermomess, *messdienst*, *wärmemess*, *wärmedienst*, *hausmeister*,
+    hauswart*, hausbetreu*, hausservice*, objektservice*, objektbetreu*, gebäudeservice*, gebäudedienst*, gebäudereinig*, facility*,
+    attensam, haus und grund*, haus grund, haus u grund*, hausbesitzer*, grundeigentümer*, vermieterverein*, objego, immocloud, messwerk*,
+    *ablese*, *abrechnungsdienst*, *abrechnungsservice*, hausreinig*, treppenhausreinig*, reinigungsservice*, reinigungsdienst*,
+    immobilienscout*, immoscout*, immowelt`,
   supplier: `
     stadtwerk*, gemeindewerk*, *energie*, energy, *strom, *gas, gasag, *wärme, *versorgung, *brennstoff*, *heizöl*, mineralöl*, e on, eon,
     enbw, rwe, ewe, vattenfall, mainova, entega, enercity, envia*, eprimo, yello, lichtblick, tibber, swm, mvv, evn, verbund, kelag, tiwag, vkw`,
@@ -48,12 +52,15 @@ export const PARTY_WORDS = {
     *versicherung*, *versich*, vers, assekuranz*, insurance, allianz, axa, ergo, huk*, debeka, devk, generali, gothaer, hdi, lvm, provinzial*,
     r v, signal iduna, vgh, vhv, württembergische, zurich, barmenia, continentale, alte leipziger, helvetia, uniqa, wiener städtische, grawe`,
   trade: `
-    *sanitär*, *heizung*, *haustechnik*, gebäudetechnik*, wärmetechnik*, shk, *installat*, *klempner*, *spengler*, *flaschner*, *blechner*,
-    elektro*, *elektrik*, maler*, *malerei*, anstreich*, lackierer*, stuckat*, gipser*, verputz*, dachdeck*, *bedachung*, dachbau*, dachtechnik*,
-    zimmerei*, holzbau*, tischler*, schreiner*, glaser*, schlosser*, metallbau*, fenster*, rollladen*, rolladen*, torbau*, zaunbau*, fliesen*,
-    parkett*, bodenleger*, bodenbel*, fußboden*, raumausstatt*, estrich*, trockenbau*, gerüstbau*, bauunternehm*, baugeschäft*, baumeister*,
-    bauservice*, bau, maurer*, hafner*, ofenbau*, rohrreinig*, rohrfrei*, kanalservice*, kanalreinig*, abfluss*, schlüsseldienst*,
-    aufsperr*, sicherheitstechnik*, brandschutz*, *sanierung*, *trocknung*, handwerk*, meisterbetrieb*, küchenstudio*, hausgeräte*, plumb*`,
+    *sanitär*, *heizung*, *haustechnik*, gebäudetechnik*, wärmetechnik*, shk, *installat*, *klempner*, *spengler*, *flaschner*,
+    *blechner*, elektro*, *elektrik*, maler*, *malerei*, anstreich*, lackierer*, stuckat*, gipser*, verputz*, dachdeck*, *bedachung*,
+    dachbau*, dachtechnik*, zimmerei*, holzbau*, tischler*, schreiner*, glaser*, schlosser*, metallbau*, fenster*, rollladen*, rolladen*,
+    torbau*, zaunbau*, fliesen*, parkett*, bodenleger*, bodenbel*, fußboden*, raumausstatt*, estrich*, trockenbau*, gerüstbau*,
+    bauunternehm*, baugeschäft*, baumeister*, bauservice*, bau, maurer*, hafner*, ofenbau*, rohrreinig*, rohrfrei*, kanalservice*,
+    kanalreinig*, abfluss*, schlüsseldienst*, aufsperr*, sicherheitstechnik*, brandschutz*, *sanierung*, *trocknung*, handwerk*,
+    meisterbetrieb*, küchenstudio*, hausgeräte*, plumb*, sonnenschutz*, sonnenschutztechnik*, jalousie*, türen*, kältetechnik*,
+    klimatechnik*, badstudio*, bäder, tiefbau*, hochbau*, innenausbau*, montage*, entrümpel*, containerdienst*, pflaster*, steinmetz*,
+    abdichtung*`,
   upkeepFirm: 'gartenbau*, gartenpfl*, gartenservice*, galabau*, landschaftsbau*, baumpfl*, baumdienst*, schädlingsbek*, kammerjäger*',
   diyStore: 'obi, bauhaus, hornbach, toom, hagebau*, hellweg, *baumarkt*, baustoff*, baywa, lagerhaus, raab karcher, farben*, eisenwaren*',
   broker: `
@@ -63,15 +70,16 @@ export const PARTY_WORDS = {
   shop: `
     aldi*, lidl*, rewe, edeka*, penny, netto, norma, kaufland*, globus, tegut, famila, marktkauf, alnatura, denns, billa, spar, interspar,
     eurospar, mpreis, dm, rossmann, bipa, budni*, *drogerie*, *supermarkt*, getränke*, *bäckerei*, backstube*, konditorei*, metzgerei*,
-    fleischerei*, amazon*, amzn, paypal*, ebay*, zalando*, otto gmbh, ikea, xxxlutz, mömax, höffner, poco, mediamarkt, media markt, saturn,
-    thalia, hugendubel, deichmann, decathlon, intersport, douglas, tchibo, galeria, h m, c a, zara, tk maxx, fielmann, *optik*, *apotheke*,
-    *friseur*, blumen*, cafe, restaurant*, ristorante, trattoria, pizzeria, gasthaus*, gasthof*, wirtshaus*, imbiss*, mcdonald*, burger king,
-    starbucks, lieferando*, wolt, hellofresh, aral, shell, esso, jet, omv, totalenergies, *tankstelle*, autohaus*, db vertrieb, db fernverkehr,
-    deutsche bahn, öbb, *verkehrsbetr*, *verkehrsverb*, bvg, hvv, mvg, wiener linien, flix*, uber, lufthansa, eurowings, ryanair, easyjet,
-    booking com, tui, sixt, europcar, hertz, adac, öamtc, asinfag, telekom*, vodafone*, telefonica*, congstar, freenet, magenta, drillisch,
-    netflix*, spotify*, disney*, dazn, sky, audible, apple, google, microsoft, rundfunk*, beitragsservice, *fitness*, mcfit, *sportverein*,
-    turnverein*, tsv, *verlag*, *zeitung*, musikschule*, volkshochschule*, fahrschule*, *arzt*, tierklinik*, fressnapf, bundeskasse*,
-    hauptzollamt*, rotes kreuz, drk, unicef, greenpeace`,
+    fleischerei*, amazon*, amzn, paypal*, ebay*, zalando*, otto gmbh, ikea, xxxlutz, mömax, höffner, poco, mediamarkt, media markt,
+    saturn, thalia, hugendubel, deichmann, decathlon, intersport, douglas, tchibo, galeria, h m, c a, zara, tk maxx, fielmann, *optik*,
+    *apotheke*, *friseur*, blumen*, cafe, restaurant*, ristorante, trattoria, pizzeria, gasthaus*, gasthof*, wirtshaus*, imbiss*,
+    mcdonald*, burger king, starbucks, lieferando*, wolt, hellofresh, aral, shell, esso, jet, omv, totalenergies, *tankstelle*, autohaus*,
+    db vertrieb, db fernverkehr, deutsche bahn, öbb, *verkehrsbetr*, *verkehrsverb*, bvg, hvv, mvg, wiener linien, flix*, uber, lufthansa,
+    eurowings, ryanair, easyjet, booking com, tui, sixt, europcar, hertz, adac, öamtc, asinfag, telekom*, vodafone*, telefonica*,
+    congstar, freenet, magenta, drillisch, netflix*, spotify*, disney*, dazn, sky, audible, apple, google, microsoft, rundfunk*,
+    beitragsservice, *fitness*, mcfit, *sportverein*, turnverein*, tsv, *verlag*, *zeitung*, musikschule*, volkshochschule*, fahrschule*,
+    *arzt*, tierklinik*, fressnapf, bundeskasse*, hauptzollamt*, rotes kreuz, drk, unicef, greenpeace, *markt, *versand*, *shop, *store,
+    kiosk*`,
 }
 
 /** Words of a name that do not tell one party from another. */

@@ -1,0 +1,160 @@
+import { account, BIRKEN, booking, file, ibanOf, LINDEN, monthly, OWNER, privateLife, property } from './scene'
+
+const alone = (euros: number, name: string | null, text: string, more = {}) => {
+  const one = booking('2026-11-05', euros, name, text, more)
+  return file([one, ...privateLife()], { properties: [LINDEN] }).of(one)
+}
+
+describe('a single booking on a private account', () => {
+  test.each([
+    [950, 'Jonas Albers', 'Miete', 'rent'],
+    [950, 'Jonas Albers', 'rent', 'rent'],
+    [620, 'Franz Huber', 'Zins Top 4 Jänner', 'rent'],
+    [-300, 'Kontor GmbH', 'Hausgeld', 'maintenance_fee'],
+    [-340, 'Realkanzlei Novak', 'Monatsvorschreibung Lindenstr. 12/4', 'maintenance_fee'],
+    [-80, 'Kontor GmbH', 'Nebenkosten', 'operating_cost'],
+    [-80, 'Stadtkasse', 'Grundsteuer', 'operating_cost'],
+    [-90, 'Elbstrom GmbH', 'Abschlag Allgemeinstrom', 'operating_cost'],
+    [-612, 'Calor GmbH', 'Gerätemiete Lindenstr. 12', 'operating_cost'],
+    [-529, 'Möbel Kranz', 'Spülmaschine Lindenstr. 12', 'operating_cost'],
+    [131.07, 'Jonas Albers', 'Nachzahlung Nebenkosten 2025', 'utilities'],
+    [-300, 'Musterbank AG', 'Zins', 'interest'],
+    [-700, 'Musterbank AG', 'Tilgung', 'principal'],
+  ])('%d from or to %s for "%s" is %s', (euros, name, text, category) => {
+    expect(alone(euros, name, text)).toMatchObject({ category, propertyId: 'linden', categorySource: 'auto', toReview: false })
+  })
+
+  test.each([
+    [1400, 'Renten Service', 'RV-Rente 11.2026', 'income'],
+    [-1100, 'Erich Voll', 'Miete Hunstein 7', 'own_home'],
+    [-1465, 'Musterbank AG', 'Baufinanzierung Eigenheim', 'own_home'],
+    [-287, 'Sixt', 'Mietvertrag 7525576239 Mietwagen', 'household'],
+    [420, 'Ole Brink', 'Anteil Miete Ferienhaus', 'household'],
+    [185, 'Karl Bleher', 'Pacht Flurstück 1412', 'household'],
+    [-88, 'Elbstrom GmbH', 'Abschlag Strom', 'household'],
+    [-1100, OWNER, 'Entnahme Mietüberschuss', 'own_transfer'],
+    [2400, 'Jonas Albers', 'Mietkaution Lindenstr. 12', 'deposit'],
+    [-8.3, null, 'Abschluss Zinsen für Dispositionskredit', 'bank_charge'],
+    [35, null, 'Zinsgutschrift', 'bank_charge'],
+    [-142, 'Musterbank AG', 'Ratenkredit Zins und Tilgung', 'consumer_credit'],
+    [-279, 'Autokredit Süd Bank', 'Finanzierung 8841207 Rate', 'consumer_credit'],
+    [170000, 'Musterbank AG', 'Auszahlung Darlehen Lindenstr. 12', 'loan_payout'],
+    [-198000, 'Erna Eick', 'Kaufpreis Lindenstraße 12', 'purchase'],
+  ])('%d from or to %s for "%s" is private: %s', (euros, name, text, reason) => {
+    expect(alone(euros, name, text)).toMatchObject({ category: 'other', propertyId: null, toReview: false, reason: { category: reason, property: 'private' } })
+  })
+
+  test('a purpose code counts as evidence', () => {
+    expect(alone(950, 'Jonas Albers', '', { purposeCode: 'RENT' })).toMatchObject({ category: 'rent', reason: { category: 'purpose_code' } })
+    expect(alone(950, 'Acme', '11/2026', { purposeCode: 'SALA' }).reason.category).toBe('income')
+  })
+
+  test('the reason names the word that decided', () => {
+    expect(alone(950, 'Jonas Albers', 'KALTMIETE November').reason).toEqual({ category: 'keyword', evidence: 'KALTMIETE', property: 'only_property', split: null })
+  })
+
+  test('a bill that could be anyone\'s waits for review, and a booking that says nothing does not', () => {
+    expect(alone(-300, 'Sanitär Quell', 'Rechnung 4711')).toMatchObject({ category: 'unassigned', propertyId: null, toReview: true })
+    expect(alone(-30, 'Ole Brink', 'Kohlfahrt')).toMatchObject({ category: 'unassigned', toReview: false, reason: { category: 'no_evidence' } })
+  })
+
+  test.each([
+    ['Sanitär Quell', 'Rechnung 4711 Lindenstr. 12', true], ['Kranz', 'Rohrbruch Lindenstr. 12', true], ['Stadtkasse', 'Grundsteuer', false],
+    ['Heizungsbau Brenn', 'Wartung Therme Lindenstr. 12', false], ['Elbwärme GmbH', 'Abschlag Gas Lindenstr. 12', false],
+  ])('%s for "%s" is a repair: %s', (name, text, repair) => {
+    expect(alone(-200, name, text)).toMatchObject({ category: 'operating_cost', repair })
+  })
+})
+
+describe('an account that is used for letting', () => {
+  const rents = monthly(950, 'Jonas Albers', 'Miete')
+
+  test('makes a bare invoice an operating cost, but not the income tax', () => {
+    const [bill, tax] = [booking('2026-11-05', -900, 'Bodenwerk Diel', 'Re.Nr. 82700'), booking('2026-09-10', -900, 'Finanzamt', 'EINK.ST 3.VJ')]
+    const { of } = file([...rents, bill, tax])
+    expect(of(bill)).toMatchObject({ category: 'operating_cost', reason: { category: 'letting_account' } })
+    expect(of(tax).category).toBe('other')
+  })
+
+  test('keeps the sweep of its surplus out of the property that it is assigned to', () => {
+    const sweep = booking('2026-11-20', -900, 'M. H.', 'Überschuss Miete', { counterpartyIban: ibanOf('savings') })
+    const { of } = file([...rents, sweep], { properties: [LINDEN, BIRKEN], accounts: [account('giro', { propertyId: 'linden' }), account('savings')] })
+    expect(of(rents[0]!)).toMatchObject({ propertyId: 'linden', reason: { property: 'account' } })
+    expect(of(sweep)).toMatchObject({ category: 'other', propertyId: null })
+  })
+})
+
+describe('the owner\'s own home', () => {
+  const letting = () => [...privateLife(), ...monthly(950, 'Jonas Albers', 'Miete Lindenstr. 12')]
+  const fees = monthly(-325, 'WEG Amselhalde 2', 'Hausgeld')
+
+  test('is known by its electricity, even where the owner pays a child\'s rent too', () => {
+    const bills = [...monthly(-80, 'Elbstrom GmbH', 'Abschlag Strom Amselhalde 2'), ...monthly(-400, 'Studierendenwerk', 'Miete Campusweg 1')]
+    const { of, amounts } = file([...letting(), ...fees, ...bills])
+    expect(amounts).toEqual([950])
+    expect(of(fees[0]!)).toMatchObject({ category: 'other', reason: { category: 'own_home', evidence: 'Amselhalde 2' } })
+  })
+
+  test('is asked about where nothing tells, and counts for no property meanwhile', () => {
+    const { of, suggestions } = file([...letting(), ...fees], { properties: [LINDEN] })
+    expect(suggestions).toContainEqual(expect.objectContaining({ address: 'Amselhalde 2', question: 'home_or_property', propertyId: null }))
+    expect(of(fees[0]!)).toMatchObject({ propertyId: null, toReview: true })
+  })
+
+  test('is private once the owner has said so', () => {
+    const { of, amounts } = file([...letting(), ...fees], { properties: [LINDEN], homes: ['Amselhalde 2'] })
+    expect([amounts, of(fees[0]!).category]).toEqual([[950], 'other'])
+  })
+})
+
+describe('a booking\'s property', () => {
+  const tax = (text: string, name = 'Stadtkasse') => booking('2026-11-16', -80, name, text)
+
+  test.each([
+    ['LINDENSTRASSE 12', 'linden'], ['Linden-Str.12', 'linden'], ['Lindenstr. 10-14', 'linden'], ['Lindenstr.', 'linden'], ['Linden 12', 'linden'],
+    ['Birkenw. 3', 'birken'], ['OBJEKTBIRKENWEG 3', 'birken'], ['Lindenstr. 40', null], ['', null],
+  ])('for "Grundsteuer %s" is %s', (address, propertyId) => {
+    expect(file([tax(`Grundsteuer ${address}`)], { properties: [LINDEN, BIRKEN] }).filings[0]).toMatchObject({ propertyId, toReview: !propertyId })
+  })
+
+  test('follows a tax number, but never the payee alone', () => {
+    const bookings = [tax('KZ 700123 Grundsteuer Birkenweg 3'), tax('KZ 700123 Grundsteuer'), tax('KZ 999888 Grundsteuer')]
+    const { filings } = file(bookings, { properties: [LINDEN, BIRKEN] })
+    expect(filings.map(({ propertyId, reason }) => [propertyId, reason.property])).toEqual([['birken', 'address'], ['birken', 'reference'], [null, 'unknown']])
+  })
+
+  test('follows the town, the unit or the tenant that it names', () => {
+    const properties = [{ ...LINDEN, city: 'Leipzig', units: ['Top 4'] }, { ...BIRKEN, city: 'Taucha', units: ['Top 11'] }]
+    const bills = [tax('Grundsteuer', 'Stadt Taucha'), tax('Therme Top 11', 'Installateur Wondra'), tax('Spülkasten bei Albers', 'Installateur Wondra')]
+    const { of } = file([...bills, ...privateLife(), ...monthly(950, 'Jonas Albers', 'Miete Lindenstr. 12')], { properties })
+    expect(bills.map((bill) => `${of(bill).category} ${of(bill).propertyId}`)).toEqual(['operating_cost birken', 'operating_cost birken', 'operating_cost linden'])
+  })
+
+  test('takes a supplier\'s refund along', () => {
+    const refund = booking('2026-11-19', 263, 'wvb Vertrieb', 'VK 89961744 Guthaben Jahresrechnung')
+    const bookings = [refund, ...privateLife(), ...monthly(-400, 'wvb Vertrieb', 'VK 89961744 Abschlag Erdgas Birkenweg 3')]
+    expect(file(bookings, { properties: [LINDEN, BIRKEN] }).of(refund)).toMatchObject({ category: 'operating_cost', propertyId: 'birken' })
+  })
+
+  test('is not the only one entered when the bookings show a second', () => {
+    const bookings = [tax('Grundsteuer'), ...monthly(700, 'Eva Brandt', 'Miete Birkenweg 3')]
+    expect(file(bookings, { properties: [LINDEN] }).filings.map(({ propertyId }) => propertyId)).toEqual(Array(7).fill(null))
+  })
+
+  test('is the only one, entered without an address, when the bookings name just one', () => {
+    expect(file([tax('Grundsteuer Birkenweg 3')], { properties: [property('flat', null)] }).filings[0]!.propertyId).toBe('flat')
+  })
+
+  test('is never another when its own is deleted, unless that is entered again', () => {
+    const bookings = [tax('Grundsteuer Birkenweg 3'), tax('Grundsteuer')]
+    const deleted = { ...BIRKEN, deleted: true }
+    expect(file(bookings, { properties: [LINDEN, deleted] }).filings).toMatchObject([{ propertyId: null, reason: { property: 'deleted' } }, { propertyId: null }])
+    expect(file(bookings, { properties: [deleted, { ...BIRKEN, id: 'again' }] }).filings).toMatchObject([{ propertyId: 'again' }, { propertyId: 'again' }])
+  })
+})
+
+test('an account in another currency has no property and no contract', () => {
+  const { filings, suggestions } = file(monthly(950, 'Jonas Albers', 'Miete Lindenstr. 12'), { properties: [LINDEN], accounts: [account('giro', { currency: 'CHF' })] })
+  expect(suggestions).toEqual([])
+  expect(filings[0]).toMatchObject({ propertyId: null, contractId: null, toReview: false, reason: { category: 'foreign_currency' } })
+})

@@ -1,0 +1,90 @@
+import { CONVINCING } from '../categorising/clues'
+import { type Entry, shows } from '../categorising/weigh'
+import { bestOf, memoised, weightOf } from '../collections'
+import type { ContractRole } from '../derived'
+import { sameName } from '../evidence/parties'
+import { sameUnit, unitsDiffer } from '../evidence/units'
+import type { Surroundings } from '../properties/surroundings'
+import { totalOf } from '../terms'
+import { type Agreement, entriesOf } from './agreements'
+import { dueIn, isElsewhere, runsIn } from './claims'
+import { naming, placesDiffer } from './kinship'
+import { finderOf } from './lookUp'
+import { concerns, isExtra, NATURE_OF, roleIn } from './roles'
+import { isParking, namesIn } from './separate'
+
+export interface Match {
+  agreement: Agreement
+  role: ContractRole | null
+  weight: number
+}
+
+export const hasIban = ({ saved }: Agreement, { profile }: Entry): boolean => profile.iban !== null && profile.iban === saved?.counterpartyIban
+export const hasName = ({ people }: Agreement, { profile }: Entry): boolean => people.some((party) => sameName(party, profile.party))
+
+/** Whether a text names a lease's tenant, or whom its payer usually names. */
+export const isNamedIn = ({ type, people, series }: Agreement, entry: Entry): boolean => {
+  const names = type === 'lease' ? namesIn(entry) : []
+  return names.length > 0 && (people.some((party) => naming(names, party) > 1)
+    || series.some((one) => one.payer === entry.payer && one.names.length > 0 && one.names.every((name) => names.includes(name))))
+}
+
+const isAtOtherAddress = ({ place, saved }: Agreement, entry: Entry, { useOf }: Surroundings): boolean =>
+  placesDiffer(place, entry.place) || (saved !== null && isElsewhere(entry.place, saved)) || (useOf(entry.place) === 'home' && place !== entry.place)
+
+/** A stranger's booking must say by itself what it is, and for whom or what. */
+const speaksOf = (agreement: Agreement, entry: Entry, byReference: boolean): boolean => {
+  const { type, place } = agreement
+  const { nature, weight } = entry.verdict
+  if (type === 'lease') {
+    return (nature === 'rent' || nature === 'settlement' || nature === 'cost') && weight >= CONVINCING && isNamedIn(agreement, entry)
+  }
+  return nature === NATURE_OF[type] && (byReference || (place !== null && place === entry.place && isExtra(entry, type)))
+}
+
+const matchOf = (agreement: Agreement, entry: Entry, period: number, hasUsualAmount: boolean): Match[] => {
+  const { type, saved, series, place, unit, parking, first, last } = agreement
+  const belongs = concerns(entry, type, hasUsualAmount)
+  const isBill = type === 'lease' && entry.verdict.nature === 'cost' && shows(entry, 'out')
+  if (!belongs && !isBill) {
+    return []
+  }
+  const named = isNamedIn(agreement, entry)
+  const byReference = series.some(({ references }) => references.some((reference) => entry.references.includes(reference)))
+  const isForOthers = shows(entry, 'welfare') && namesIn(entry).length > 0 && !named && !byReference
+  const byParty = !isForOthers && (hasIban(agreement, entry) || hasName(agreement, entry) || series.some(({ payer }) => payer === entry.payer))
+  if (!byParty && !speaksOf(agreement, entry, byReference)) {
+    return []
+  }
+  const weight = weightOf([
+    [5, true],
+    [8, byReference],
+    [6, named],
+    [5, byParty],
+    [5, saved ? runsIn(saved, period) : period >= first - 1 && period <= last + 2],
+    [4, hasUsualAmount],
+    [3, saved !== null && dueIn(saved, period) === entry.cents],
+    [4, sameUnit(unit, entry.profile.wording.unit)],
+    [-4, unitsDiffer(unit, entry.profile.wording.unit)],
+    [2, place !== null && place === entry.place],
+    [2, parking === isParking(entry)],
+  ])
+  return [{ agreement, weight, role: belongs && (byParty || !isBill) ? roleIn(entry, type) : null }]
+}
+
+/** Makes the function that finds the contract of a booking outside any series: a return, a settlement, a one-off payer. A tie finds none. */
+export const contractFinder = (agreements: Agreement[], surroundings: Surroundings): ((entry: Entry, period: number) => Match | undefined) => {
+  const resembling = finderOf(agreements, ({ saved, series, people, place }) =>
+    [saved?.counterpartyIban, place, ...people.flatMap(({ words }) => words), ...series.flatMap((one) => [one.payer, ...one.references, ...one.names])])
+  const amountsOf = memoised(({ type, saved, series }: Agreement) =>
+    new Set([...saved?.terms.map((term) => totalOf(type, term)) ?? [], ...entriesOf(series).map(({ cents }) => cents)]))
+
+  return (entry, period) => {
+    const { payer, place, references, profile } = entry
+    const matches = resembling([payer, profile.iban, place, ...profile.party.words, ...references, ...namesIn(entry)])
+      .filter((agreement) => !isAtOtherAddress(agreement, entry, surroundings))
+      .flatMap((agreement) => matchOf(agreement, entry, period, amountsOf(agreement).has(entry.cents)))
+    const [best, tied] = bestOf(matches, ({ weight }) => weight)
+    return tied ? undefined : best
+  }
+}
