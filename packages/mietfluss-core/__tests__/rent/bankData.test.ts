@@ -17,6 +17,16 @@ it('does not turn late rent for such a month into credit', () => {
   expect(statuses(TODAY, [paid('2026-03-16', 950)], books)).toBe('03 paid, 04 overdue, 05 expected')
 })
 
+it.each([
+  ['a catch-up names it too', [paid('2026-04-02', 900), paid('2026-04-14', 100, 'Erhöhung März und April')]],
+  ['one flatmate pays two months', [paid('2026-04-01', 800, 'März + April'), paid('2026-04-02', 550, 'Miete', { counterparty: 'Ida' })]],
+  ['a stale text is seen only once', [paid('2026-04-02', 950, 'Miete Januar')]],
+  ['a stale text outlasts a change of amount', [paid('2026-03-11', 900, 'Miete Januar'), paid('2026-04-02', 950, 'Miete Januar')]],
+])('gives a month from before the data no more than its due when %s', (_, bookings) => {
+  const { periods, credits } = rentOf(TODAY, bookings, { accounts: [accountWith('main', ['2026-03-10', TODAY])] })
+  expect([periods.find(({ month }) => month === '2026-04')?.status, credits[0]?.creditCents]).toEqual(['paid', 0])
+})
+
 it('says how far the data reaches after a consent has expired', () => {
   const { periods } = rentOf(TODAY, [paid('2026-01-02', 950)], { accounts: [accountWith('main', ['2025-12-01', '2026-03-08'])] })
   expect(periods.map(({ status, dataUntil }) => [status, dataUntil]))

@@ -14,6 +14,7 @@ it.each([
   ['Miete 03', '2026-03'],
   ['Miete 01.03.2026 - 31.03.2026', '2026-03'],
   ['Miete 02+03/2026', '2026-02 2026-03'],
+  ['KdU 12/25-02/26', '2025-12 2026-01 2026-02'],
   ['Miete Dezember bis Februar', '2025-12 2026-01 2026-02'],
   ['Miete März plus Rest November', '2026-03 2025-11'],
   ['Rest November und Miete März', '2025-11 2026-03'],

@@ -16,7 +16,8 @@ const MONTH_NAMES = [
 ]
 const WHOLE_NAMES = MONTH_NAMES.map((name) => new RegExp(`^(?:${name})$`))
 const NUMBER = '0?[1-9]|1[0-2]'
-const NUMBER_START = String.raw`(?<!\d[.,/-]?)`
+/** Not inside a longer figure, except after the dash of "01/26-02/26". */
+const NUMBER_START = String.raw`(?:(?<!\d[.,/-]?)|(?<=/(?:20)?\d\d-))`
 const NUMBER_END = String.raw`(?![.,/-]?\d)`
 const MENTION = new RegExp([
   String.raw`(?:(?<!\p{L})|(?<=miete))(?<name>${MONTH_NAMES.join('|')})(?:miete)?(?!\p{L})(?:[ ./-]{0,2}(?<yearOfName>20\d\d)${NUMBER_END})?`,

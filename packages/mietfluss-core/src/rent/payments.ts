@@ -21,14 +21,17 @@ export interface Payment extends Receipt {
   namedMonths: string[]
   /** Its text speaks of a remainder or of arrears. */
   catchesUp: boolean
-  /** The day of the same payer's next payment. */
-  followedOn: string | null
+  /** The same payer's next payment. */
+  next: Payment | null
 }
 
 const RENT_CATEGORIES: Category[] = ['rent', 'utilities']
 const CATCHING_UP = /\b(?:rest|teil|raten?\b|nachz|nachtr|differenz|arrears|remain)|r(?:ü|ue|u)ckst/i
 /** A standing order repeats after this many days, even if it skips a month. */
 const REPEAT_DAYS = { min: 20, max: 70 }
+const MAX_RENT_CHANGE = 0.25
+/** One payer's standing orders with the same text, such as for base rent and utilities. */
+const MAX_ORDERS = 4
 
 const payerOf = (booking: Booking): string => booking.counterpartyIban ?? booking.counterparty?.toLowerCase() ?? ''
 
@@ -36,21 +39,23 @@ const payerOf = (booking: Booking): string => booking.counterpartyIban ?? bookin
 const inBookingOrder = ({ booking: a }: Receipt, { booking: b }: Receipt): number =>
   daysBetween(b.bookingDate, a.bookingDate) || b.amountCents - a.amountCents || a.remittance.localeCompare(b.remittance) || a.id.localeCompare(b.id)
 
+const daysApart = (earlier: Receipt, later: Receipt): number => daysBetween(earlier.booking.bookingDate, later.booking.bookingDate)
+
+/** The rent may have been raised in between. */
+const isRepetition = (earlier: Receipt, later: Receipt): boolean =>
+  daysApart(earlier, later) >= REPEAT_DAYS.min && daysApart(earlier, later) <= REPEAT_DAYS.max
+  && Math.abs(later.cents - earlier.cents) <= earlier.cents * MAX_RENT_CHANGE
+
 /** Mentions that a payer repeats month after month: a standing order's stale text, or a Jan who lives in August-Bebel-Straße. */
 const repeatedMentions = (texts: { receipt: Receipt, mentions: Mention[] }[]): Set<Mention> => {
+  const uses = texts.flatMap(({ receipt, mentions }) => mentions.map((mention) => ({ receipt, mention })))
   const repeated = new Set<Mention>()
-  const latest = new Map<string, { receipt: Receipt, mention: Mention }[]>()
-  for (const { receipt, mentions } of texts) {
-    const age = (earlier: Receipt): number => daysBetween(earlier.booking.bookingDate, receipt.booking.bookingDate)
-    for (const mention of mentions) {
-      const key = `${payerOf(receipt.booking)} ${mention.spelling}`
-      const recent = (latest.get(key) ?? []).filter((earlier) => age(earlier.receipt) <= REPEAT_DAYS.max).slice(-3)
-      for (const earlier of recent) {
-        if (age(earlier.receipt) >= REPEAT_DAYS.min && (earlier.receipt.cents === receipt.cents || repeated.has(earlier.mention))) {
-          repeated.add(earlier.mention).add(mention)
-        }
+  for (const alike of groupBy(uses, ({ receipt, mention }) => `${payerOf(receipt.booking)} ${mention.spelling}`).values()) {
+    for (const [index, { receipt, mention }] of alike.entries()) {
+      const earlier = alike.slice(Math.max(0, index - MAX_ORDERS), index).findLast((use) => isRepetition(use.receipt, receipt))
+      if (earlier) {
+        repeated.add(earlier.mention).add(mention)
       }
-      latest.set(key, [...recent, { receipt, mention }])
     }
   }
   return repeated
@@ -62,13 +67,12 @@ const readPayments = (receipts: Receipt[]): Payment[] => {
   const repeated = repeatedMentions(texts.filter(({ receipt, catchesUp }) => receipt.cents > 0 && !catchesUp))
   const latest = new Map<string, Payment>()
   return texts.map(({ receipt, mentions, catchesUp }) => {
-    const { bookingDate } = receipt.booking
-    const namedMonths = monthsMeant(mentions.filter((mention) => !repeated.has(mention)), bookingDate)
-    const payment: Payment = { payer: payerOf(receipt.booking), namedMonths, catchesUp, followedOn: null, ...receipt }
+    const namedMonths = monthsMeant(mentions.filter((mention) => !repeated.has(mention)), receipt.booking.bookingDate)
+    const payment: Payment = { payer: payerOf(receipt.booking), namedMonths, catchesUp, next: null, ...receipt }
     if (payment.cents > 0) {
       const previous = latest.get(payment.payer)
       if (previous) {
-        previous.followedOn = bookingDate
+        previous.next = payment
       }
       latest.set(payment.payer, payment)
     }

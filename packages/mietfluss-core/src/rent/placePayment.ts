@@ -1,5 +1,5 @@
 import { addMonths, dayOfMonth, daysBetween, monthOf, monthsBetween } from '../calendar'
-import { sumOf } from '../money'
+import { shareOf, sumOf } from '../money'
 import type { Due, LeaseLedger } from './LeaseLedger'
 import type { Payment } from './payments'
 import { AHEAD_FROM_DAY } from './period'
@@ -24,42 +24,58 @@ export const namedDues = (ledger: LeaseLedger, { booking: { bookingDate }, named
  * `habit` says of the payer's earlier payments whether each came ahead. Two of the last six are enough, as weekends push a
  * standing order for the month's last day into the next. A habit that only begins shows in the payment that follows.
  */
-const usuallyPaysAhead = (ledger: LeaseLedger, { booking, followedOn }: Payment, habit: boolean[]): boolean => {
+const usuallyPaysAhead = (ledger: LeaseLedger, { booking, next }: Payment, habit: boolean[]): boolean => {
   const recent = habit.slice(-HABIT_PAYMENTS)
   const cameAhead = recent.filter(Boolean).length
   if (cameAhead >= 2 || cameAhead * 2 > recent.length) {
     return true
   }
   const current = ledger.due(monthOf(booking.bookingDate))
-  const keepsToMonthEnd = followedOn !== null && monthsBetween(booking.bookingDate, followedOn) === 1 && dayOfMonth(followedOn) >= AHEAD_FROM_DAY
+  const nextDay = next?.booking.bookingDate
+  const keepsToMonthEnd = nextDay !== undefined && monthsBetween(booking.bookingDate, nextDay) === 1 && dayOfMonth(nextDay) >= AHEAD_FROM_DAY
   const takesOver = recent.length === 0 && current.period.month > monthOf(ledger.lease.startDate)
   return (keepsToMonthEnd || BENEFIT_OFFICE.test(booking.counterparty ?? ''))
     && isPastWindow(current, booking.bookingDate)
     && (takesOver || !ledger.isOpen(current, booking.bookingDate))
 }
 
-/** The months in whose window a payment falls. That of a late due day reaches into the next month. */
-const windowDues = (ledger: LeaseLedger, { booking: { bookingDate }, followedOn }: Payment): Due[] => {
-  const month = monthOf(bookingDate)
+const paysAgainThatMonth = ({ booking, next }: Payment): boolean => next !== null && monthOf(next.booking.bookingDate) === monthOf(booking.bookingDate)
+
+/** The months that a payment is for by its payer's habit or its window. The window of a late due day reaches into the next month. */
+const datedDues = (ledger: LeaseLedger, payment: Payment, habit: boolean[]): Due[] => {
+  const day = payment.booking.bookingDate
+  const month = monthOf(day)
+  if (dayOfMonth(day) >= AHEAD_FROM_DAY && usuallyPaysAhead(ledger, payment, habit)) {
+    return [ledger.due(addMonths(month, 1))]
+  }
   const previous = ledger.due(addMonths(month, -1))
-  const paysAgain = followedOn !== null && monthOf(followedOn) === month
-  return [...ledger.isOpen(previous, bookingDate) || paysAgain ? [previous] : [], ledger.due(month)].filter((due) => !isPastWindow(due, bookingDate))
+  return [...ledger.isOpen(previous, day) || paysAgainThatMonth(payment) ? [previous] : [], ledger.due(month)].filter((due) => !isPastWindow(due, day))
 }
 
-/** The months that a payment is plainly meant for, by its text, its payer's habit or its date. */
-const plainDues = (ledger: LeaseLedger, payment: Payment, habit: boolean[]): Due[] => {
-  const { booking: { bookingDate }, cents } = payment
-  const ahead = dayOfMonth(bookingDate) >= AHEAD_FROM_DAY && usuallyPaysAhead(ledger, payment, habit)
-  const dated = ahead ? [ledger.due(addMonths(monthOf(bookingDate), 1))] : windowDues(ledger, payment)
+const lacking = (dues: Due[]): number => sumOf(dues, (due) => due.lackingCents)
+
+/** Nobody knows what a month from before the data lacks. It gets what the other named months leave or, of too little, an equal share. */
+const payNamed = (ledger: LeaseLedger, payment: Payment, cents: number, named: Due[]): number => {
+  const [unseen, seen] = [named.filter((due) => due.dataFrom), named.filter((due) => !due.dataFrom)]
+  const unseenCents = cents >= lacking(seen) ? cents - lacking(seen) : shareOf(cents, unseen.length, named.length)
+  return ledger.pay(payment, cents - unseenCents + ledger.pay(payment, unseenCents, unseen), seen)
+}
+
+/** Pays the months that a payment is plainly meant for, and answers what is left. */
+const payPlainly = (ledger: LeaseLedger, payment: Payment, cents: number, habit: boolean[]): number => {
+  const month = monthOf(payment.booking.bookingDate)
+  const dated = datedDues(ledger, payment, habit)
   const named = namedDues(ledger, payment)
-  const lacking = (dues: Due[]): number => sumOf(dues, (due) => due.lackingCents)
   if (payment.catchesUp) {
-    // "Miete und Rate März" is this month's rent, and only the rest is for March.
-    return cents > Math.max(lacking(named), lacking(dated)) ? [...dated, ...named] : [...named, ...ahead ? [] : dated]
+    // "Miete und Rate März" is the current rent, and only the rest is for March.
+    return cents > Math.max(lacking(named), lacking(dated))
+      ? payNamed(ledger, payment, ledger.pay(payment, cents, dated), named)
+      : ledger.pay(payment, payNamed(ledger, payment, cents, named), dated.filter(({ period }) => period.month <= month))
   }
-  // A payer's only booking cannot show whether its text is stale, so it does not pay a month from before the data.
-  const alone = habit.length === 0 && !payment.followedOn && cents === lacking(dated)
-  return [...named.filter((due) => !(alone && due.dataFrom && due.period.month < monthOf(bookingDate))), ...dated]
+  // A text that the data shows only once may be stale all the same, so it takes no whole rent to a month before the data.
+  const mayBeStale = habit.length === 0 && !payment.next?.namedMonths.length && !paysAgainThatMonth(payment) && cents === lacking(dated)
+  const trusted = named.filter(({ dataFrom, period }) => !(mayBeStale && dataFrom && period.month < month))
+  return ledger.pay(payment, payNamed(ledger, payment, cents, trusted), dated)
 }
 
 /** Where a late payment or a surplus goes: to a month that it settles to the cent, else to the oldest open ones. */
@@ -74,7 +90,7 @@ const otherDues = (ledger: LeaseLedger, day: string, cents: number, isSurplus: b
 /** Places what is left of a payment after the owner's link, and answers whether it went to the next month. */
 export const placePayment = (ledger: LeaseLedger, payment: Payment, cents: number, habit: boolean[]): boolean => {
   const day = payment.booking.bookingDate
-  let left = ledger.pay(payment, cents, plainDues(ledger, payment, habit))
+  let left = payPlainly(ledger, payment, cents, habit)
   if (left > 0) {
     left = ledger.pay(payment, left, otherDues(ledger, day, left, left < payment.cents))
     ledger.carryForward(payment, left)
