@@ -27,11 +27,13 @@ interface LayoutProps extends HeaderProps, PropsWithChildren {
   refreshable?: boolean
   /** False where the child is a list that scrolls by itself. It then gets no padding. */
   scroll?: boolean
+  /** Names the tab that is shown, so that each starts at its top. */
+  pageKey?: string
 }
 
 /** The frame around every screen. */
 export const Layout = ({
-  headerless, bar, barStyle, hero, scrolledSubtitle, footer, plain, refreshable, scroll = true, children, ...header
+  headerless, bar, barStyle, hero, scrolledSubtitle, footer, plain, refreshable, scroll = true, pageKey, children, ...header
 }: LayoutProps): ReactNode => {
   const { colors } = useTheme()
   const navigation = useNavigation()
@@ -60,6 +62,7 @@ export const Layout = ({
           {scroll && heroBand && <View style={[styles.behindHero, blue]} />}
           {scroll ? (
             <ScrollView
+              key={pageKey}
               ref={page}
               tabIndex={Platform.OS === 'web' ? 0 : undefined}
               contentContainerStyle={styles.grow}
@@ -92,5 +95,5 @@ const styles = StyleSheet.create({
   // What iOS shows when the page is pulled down past its top.
   behindHero: { position: 'absolute', top: 0, left: 0, right: 0, height: '40%' },
   content: { padding: space.lg, gap: space.md },
-  footer: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.lg, gap: space.sm },
 })

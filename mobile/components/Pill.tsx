@@ -14,6 +14,7 @@ const LOOKS = {
   filled: { ink: 'onSurface', fill: 'surfaceVariant', border: 'surfaceVariant' },
   outlined: { ink: 'onSurface', fill: 'surface', border: 'outlineVariant' },
   selected: { ink: 'primary', fill: 'primaryContainer', border: 'primaryContainer' },
+  onAppBar: { ink: 'onAppBar', fill: 'appBarInset', border: 'appBarInset' },
 } satisfies Record<string, Record<string, ColorName>>
 
 interface PillPickerProps<Value extends OptionValue> extends Omit<OptionPickerProps<Value>, 'children'> {

@@ -5,11 +5,14 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 
 export type TransactionFilters = Omit<TransactionQuery, 'limit' | 'cursor'>
 
+/** A screen on which a consent starts, and to which a failed one returns. */
+type ConsentOrigin = { consentError?: string } | undefined
+
 export type TabParams = {
   Portfolio: undefined
   Rent: { month?: string } | undefined
   Transactions: undefined
-  Accounts: undefined
+  Accounts: ConsentOrigin
 }
 
 export type StackParams = {
@@ -18,7 +21,7 @@ export type StackParams = {
   ForgotPassword: undefined
   Onboarding: undefined
   Tabs: NavigatorScreenParams<TabParams> | undefined
-  ConnectBank: undefined
+  ConnectBank: ConsentOrigin
   ConsentReturn: { code?: string, error?: string } | undefined
   FirstSync: { connectionId: string }
   ImportStatement: { accountId?: string } | undefined
@@ -26,11 +29,11 @@ export type StackParams = {
   PropertyForm: { id?: string } | undefined
   TransactionList: TransactionFilters | undefined
   TransactionDetail: { id: string }
-  TransactionForm: { id?: string } | undefined
+  TransactionForm: { id?: string, propertyId?: string } | undefined
   DivideTransaction: { id: string }
   Rules: undefined
   Detections: undefined
-  ContractForm: { id?: string, detectionId?: string, propertyId?: string, type?: ContractType } | undefined
+  ContractForm: { id?: string, detectionId?: string, propertyId?: string, type?: ContractType, endDate?: string } | undefined
   LeaseAccount: { contractId: string }
   LinkPayment: { periodId: string, month: string }
   Report: { year?: number, propertyId?: string } | undefined

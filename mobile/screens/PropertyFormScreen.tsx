@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react'
-import { Layout } from '@/components'
-import { t } from '@/lang/i18n'
+import { PropertyForm } from '@/components/properties/PropertyForm'
+import { WithProperty } from '@/components/properties/WithProperty'
+import type { ScreenProps } from '@/navigation/routes'
 
-export const PropertyFormScreen = (): ReactNode => <Layout title={t('properties.title')} />
+export const PropertyFormScreen = ({ route: { params } }: ScreenProps<'PropertyForm'>): ReactNode =>
+  params?.id ? <WithProperty id={params.id}>{(property) => <PropertyForm property={property} />}</WithProperty> : <PropertyForm />

@@ -1,5 +1,43 @@
 import type { ReactNode } from 'react'
-import { Layout } from '@/components'
+import { CardsSkeleton, EmptyState, Layout, Loaded } from '@/components'
+import { ReportCaveats, ReportNotes } from '@/components/report/ReportCaveats'
+import { ReportDownloads } from '@/components/report/ReportDownloads'
+import { ReportFigures } from '@/components/report/ReportFigures'
+import { ReportHero } from '@/components/report/ReportHero'
+import { useRead } from '@/hooks/useRead'
+import { useToday } from '@/hooks/useToday'
 import { t } from '@/lang/i18n'
+import type { ScreenProps } from '@/navigation/routes'
+import { dotted } from '@/utils/propertyWords'
+import { isEmptyReport, likeliestYear, scopeName } from '@/utils/reportWords'
 
-export const ReportScreen = (): ReactNode => <Layout title={t('report.title')} />
+export const ReportScreen = ({ route, navigation }: ScreenProps<'Report'>): ReactNode => {
+  const today = useToday()
+  const { year = likeliestYear(today), propertyId } = route.params ?? {}
+  const query = useRead('getReport', { params: { year }, query: { propertyId } })
+
+  return (
+    <Layout
+      title={t('report.title')}
+      hero={<ReportHero year={year} propertyId={propertyId} report={query.data} onChange={navigation.setParams} />}
+      scrolledSubtitle={dotted(String(year), query.data && scopeName(query.data))}
+      footer={query.data && !isEmptyReport(query.data) && <ReportDownloads report={query.data} />}
+      refreshable
+    >
+      <Loaded queries={[query]} skeleton={<CardsSkeleton body={72} />}>
+        {(report) => (isEmptyReport(report) ? (
+          <>
+            <EmptyState icon="file-chart-outline" title={t('report.emptyTitle', { year })} message={t('report.emptyMessage')} />
+            <ReportCaveats report={report} />
+          </>
+        ) : (
+          <>
+            <ReportCaveats report={report} />
+            <ReportFigures report={report} onProperty={(id) => navigation.push('Report', { year, propertyId: id })} />
+            <ReportNotes />
+          </>
+        ))}
+      </Loaded>
+    </Layout>
+  )
+}

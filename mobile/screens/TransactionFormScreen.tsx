@@ -1,5 +1,83 @@
+import { sole } from '@mietfluss/core/collections'
+import type { Transaction } from '@mietfluss/types'
 import type { ReactNode } from 'react'
-import { Layout } from '@/components'
+import { Button, Layout, Text } from '@/components'
+import { EntryFields } from '@/components/transactions/EntryFields'
+import { WithTransaction } from '@/components/transactions/WithTransaction'
+import { useProperties } from '@/hooks/useBooks'
+import { useDeletion } from '@/hooks/useDeletion'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { useToday } from '@/hooks/useToday'
+import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
+import { type ScreenProps, useNavigation } from '@/navigation/routes'
+import { api } from '@/services/api'
+import { blankEntry, entryChangeOf, EntryValues, newEntryOf, valuesOfEntry } from '@/utils/manualEntry'
+import { isDivided } from '@/utils/shares'
 
-export const TransactionFormScreen = (): ReactNode => <Layout title={t('transactions.title')} />
+interface NewEntryProps {
+  propertyId?: string
+}
+
+const NewEntry = ({ propertyId }: NewEntryProps): ReactNode => {
+  const navigation = useNavigation()
+  const { data: properties = [] } = useProperties()
+  const form = useSchemaForm(EntryValues, blankEntry(useToday(), propertyId ?? sole(properties.map(({ id }) => id))))
+  useLeaveGuard(form)
+  const save = useWrite(
+    (values: EntryValues) => api.createTransaction({ body: newEntryOf(values) }),
+    { form, success: t('common.saved'), onDone: () => navigation.goBack() },
+  )
+
+  return (
+    <Layout
+      plain
+      leading="close"
+      title={t('transactions.entry.addTitle')}
+      footer={<Button label={t('common.save')} busy={save.busy} onPress={form.handleSubmit(save.run)} />}
+    >
+      <Text muted>{t('transactions.entry.intro')}</Text>
+      <EntryFields form={form} divided={false} />
+    </Layout>
+  )
+}
+
+interface SavedEntryProps {
+  transaction: Transaction
+}
+
+const SavedEntry = ({ transaction }: SavedEntryProps): ReactNode => {
+  const navigation = useNavigation()
+  const params = { id: transaction.id }
+  const form = useSchemaForm(EntryValues, valuesOfEntry(transaction))
+  useLeaveGuard(form)
+  const save = useWrite(
+    (values: EntryValues) => api.changeTransaction({ params, body: entryChangeOf(values, transaction) }),
+    { form, success: t('common.saved'), onDone: () => navigation.goBack() },
+  )
+  // The payment's own page lies below this form, and goes with it.
+  const deletion = useDeletion(
+    () => api.deleteTransaction({ params }),
+    { title: t('transactions.entry.deleteTitle'), message: t('transactions.entry.deleteMessage') },
+    { form, success: t('transactions.entry.deleted'), onDone: () => navigation.pop(2) },
+  )
+
+  return (
+    <Layout
+      plain
+      leading="close"
+      title={t('transactions.entry.editTitle')}
+      footer={<Button label={t('common.save')} busy={save.busy} onPress={form.handleSubmit(save.run)} />}
+    >
+      <EntryFields form={form} divided={isDivided(transaction)} />
+      <Button mode="text" color="error" icon="trash-can-outline" label={t('transactions.entry.delete')} busy={deletion.busy} onPress={deletion.ask} />
+    </Layout>
+  )
+}
+
+export const TransactionFormScreen = ({ route: { params } }: ScreenProps<'TransactionForm'>): ReactNode => (params?.id ? (
+  <WithTransaction id={params.id} leading="close" title={t('transactions.entry.editTitle')}>
+    {(transaction) => <SavedEntry transaction={transaction} />}
+  </WithTransaction>
+) : <NewEntry propertyId={params?.propertyId} />)

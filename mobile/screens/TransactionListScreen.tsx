@@ -1,5 +1,39 @@
 import type { ReactNode } from 'react'
-import { Layout } from '@/components'
+import { Bone, HeroAmount, Layout, Text } from '@/components'
+import { NoTransactions } from '@/components/transactions/NoTransactions'
+import { TransactionFeed } from '@/components/transactions/TransactionFeed'
+import { useAccounts, useProperties } from '@/hooks/useBooks'
+import { useFigureTransactions, useLinkableContracts } from '@/hooks/useTransactions'
+import { formatMonth } from '@/lang/format'
 import { t } from '@/lang/i18n'
+import type { ScreenProps, TransactionFilters } from '@/navigation/routes'
+import { dotted } from '@/utils/propertyWords'
+import { accountName, figureName, matchingSum } from '@/utils/transactionFeed'
 
-export const TransactionListScreen = (): ReactNode => <Layout title={t('transactions.title')} />
+const NO_FILTERS: TransactionFilters = {}
+
+/** The transactions that add up to a figure. */
+export const TransactionListScreen = ({ route: { params: filters = NO_FILTERS } }: ScreenProps<'TransactionList'>): ReactNode => {
+  const pages = useFigureTransactions(filters)
+  const property = useProperties().data?.find(({ id }) => id === filters.propertyId)
+  const account = useAccounts().data?.find(({ id }) => id === filters.accountId)
+  const contract = useLinkableContracts().find(({ id }) => id === filters.contractId)
+  const all = pages.hasNextPage ? undefined : pages.data
+  const sumCents = all ? matchingSum(all, filters) : null
+
+  return (
+    <Layout
+      title={figureName(filters)}
+      subtitle={dotted(filters.month && formatMonth(filters.month), property?.name, contract?.counterparty, account && accountName(account))}
+      hero={all && sumCents !== null ? (
+        <>
+          <HeroAmount cents={sumCents} signed />
+          <Text variant="bodySmall" color="onAppBarMuted">{t('transactions.sumOf', { count: all.length })}</Text>
+        </>
+      ) : pages.isLoading && <Bone width={200} height={64} color="appBarInset" />}
+      scroll={false}
+    >
+      <TransactionFeed pages={pages} filters={filters} empty={<NoTransactions filters={filters} />} />
+    </Layout>
+  )
+}

@@ -1,3 +1,23 @@
 export const rules = {
   title: 'Rules',
+  intro: 'A rule sorts similar transactions, future ones too. What you choose for a single transaction still comes first.',
+  incoming: 'Money in',
+  outgoing: 'Money out',
+  repair: 'Repair',
+  noRepair: 'Not a repair',
+  delete: 'Delete the rule for %{name}',
+  deleteTitle: 'Delete this rule?',
+  deleteMessage: 'Transactions of %{name} are sorted automatically again, apart from those that you changed yourself.',
+  deleted: 'Rule deleted.',
+  emptyTitle: 'No rules yet',
+  emptyMessage: 'When you correct a transaction, you can apply the change to similar and future ones. Those rules are listed here.',
+  homes: {
+    title: 'Your own home',
+    detail: 'Payments for this address count as private',
+    remove: 'Remove %{street} as your own home',
+    removeTitle: 'Not your own home?',
+    removeMessage: 'Payments for %{street} are sorted afresh, and you may be asked about the address again.',
+    confirm: 'Remove',
+    removed: 'Address removed.',
+  },
 }

@@ -1,0 +1,82 @@
+import type { CashFlow, Property, Totals } from '@mietfluss/types'
+import type { ReactNode } from 'react'
+import { Card, Link, Row, RowCard, SectionTitle } from '@/components'
+import { CategoryTotals } from '@/components/cash-flow/CategoryTotals'
+import { TwelveMonths } from '@/components/cash-flow/TwelveMonths'
+import { ReportLink } from '@/components/report/ReportLink'
+import { useDetections, useRentBoard } from '@/hooks/useBooks'
+import { useList } from '@/hooks/useRead'
+import { t } from '@/lang/i18n'
+import { useNavigation } from '@/navigation/routes'
+import { FoundContracts } from './FoundContracts'
+import { PropertyFigures } from './PropertyFigures'
+import { RentSummaryCard } from './RentSummaryCard'
+
+interface PortfolioOverviewProps {
+  month: string
+  twelveMonths: CashFlow
+  totals?: Totals
+  properties: Property[]
+  hasBank: boolean
+  hasLeases: boolean
+  onMonth: (month: string) => void
+}
+
+export const PortfolioOverview = ({ month, twelveMonths, totals, properties, hasBank, hasLeases, onMonth }: PortfolioOverviewProps): ReactNode => {
+  const navigation = useNavigation()
+  const { data: board } = useRentBoard(month)
+  const { data: detections = [] } = useDetections()
+  const { data: proposals = [] } = useList('listProposals')
+  const { toReviewCount } = twelveMonths
+  const earlierOpenCount = board?.earlierOpen.length ?? 0
+  const found = <FoundContracts found={detections.length} changes={proposals.length} />
+  const openRent = (): void => navigation.navigate('Tabs', { screen: 'Rent', params: { month } }, { pop: true })
+
+  return (
+    <>
+      {!hasBank && (
+        <RowCard>
+          <Row
+            icon="bank-outline"
+            tone="primary"
+            title={t('portfolio.connectBank')}
+            detail={t('portfolio.connectBankDetail')}
+            onPress={() => navigation.navigate('ConnectBank')}
+          />
+        </RowCard>
+      )}
+      {hasLeases ? <RentSummaryCard board={board} onPress={openRent} /> : found}
+      <Card dense><TwelveMonths cashFlow={twelveMonths} selected={month} onSelect={onMonth} /></Card>
+      {hasLeases && found}
+      {earlierOpenCount + toReviewCount > 0 && (
+        <RowCard>
+          {earlierOpenCount > 0 && (
+            <Row icon="alert-circle" tone="error" title={t('portfolio.rent.earlierOpen', { count: earlierOpenCount })} onPress={openRent} />
+          )}
+          {toReviewCount > 0 && (
+            <Row
+              icon="help-circle-outline"
+              tone="warning"
+              title={t('portfolio.toReview.title', { count: toReviewCount })}
+              detail={t('portfolio.toReview.detail')}
+              onPress={() => navigation.navigate('TransactionList', { toReview: 'true' })}
+            />
+          )}
+        </RowCard>
+      )}
+      <SectionTitle
+        large
+        title={t('portfolio.properties')}
+        right={<Link icon="plus" label={t('portfolio.addProperty')} onPress={() => navigation.navigate('PropertyForm')} />}
+      />
+      <PropertyFigures month={month} properties={properties} board={board} onRent={openRent} />
+      {totals && totals.count > 0 && (
+        <>
+          <SectionTitle large title={t('portfolio.byCategory')} />
+          <CategoryTotals totals={totals} scope={{ month, propertyId: 'any' }} />
+        </>
+      )}
+      <ReportLink />
+    </>
+  )
+}

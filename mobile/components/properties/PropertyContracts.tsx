@@ -1,0 +1,86 @@
+import { type Contract, ContractType } from '@mietfluss/types'
+import { Fragment, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Amount, Button, EmptyState, Link, Loaded, Row, RowCard, SectionTitle, Text } from '@/components'
+import { FoundContracts } from '@/components/portfolio/FoundContracts'
+import { useContracts, useDetections } from '@/hooks/useBooks'
+import { useCramped } from '@/hooks/useCramped'
+import { formatDay } from '@/lang/format'
+import { t } from '@/lang/i18n'
+import { useNavigation } from '@/navigation/routes'
+import { contractIcons, space } from '@/theme'
+import { dotted } from '@/utils/propertyWords'
+
+const SECTIONS = [...ContractType.options, 'ended'] as const
+
+interface ContractCardProps {
+  contract: Contract
+}
+
+const ContractCard = ({ contract }: ContractCardProps): ReactNode => {
+  const navigation = useNavigation()
+  const { id, type, status, counterparty, unit, split, amountCents, intervalMonths, startDate, endDate } = contract
+  const span = t(endDate ? 'properties.contracts.until' : 'properties.contracts.since', { day: formatDay(endDate ?? startDate) })
+  return (
+    <RowCard aria-label={counterparty}>
+      <Row
+        icon={useCramped(350) ? undefined : contractIcons[type]}
+        tone={status === 'ended' ? 'neutral' : 'primary'}
+        title={counterparty}
+        detail={dotted(unit, span, type === 'loan' && !split && t('portfolio.unsplitLoan'))}
+        right={(
+          <View style={styles.amount}>
+            <Amount cents={type === 'lease' ? amountCents : -amountCents} signed muted={status === 'ended'} />
+            <Text variant="bodySmall" muted>{t('properties.contracts.interval', { count: intervalMonths })}</Text>
+          </View>
+        )}
+        onPress={() => navigation.navigate('ContractForm', { id })}
+        style={styles.row}
+      />
+      <View style={styles.links}>
+        <Link label={t('properties.contracts.payments')} onPress={() => navigation.navigate('TransactionList', { contractId: id })} />
+        {type === 'lease' && <Link label={t('properties.contracts.rentAccount')} onPress={() => navigation.navigate('LeaseAccount', { contractId: id })} />}
+      </View>
+    </RowCard>
+  )
+}
+
+interface PropertyContractsProps {
+  propertyId: string
+}
+
+export const PropertyContracts = ({ propertyId }: PropertyContractsProps): ReactNode => {
+  const navigation = useNavigation()
+  const isOwn = (contract: Contract): boolean => contract.propertyId === propertyId
+  const add = <Button mode="tonal" icon="plus" label={t('properties.contracts.add')} onPress={() => navigation.navigate('ContractForm', { propertyId })} />
+
+  return (
+    <>
+      <FoundContracts found={useDetections().data?.filter(isOwn).length ?? 0} />
+      <Loaded queries={[useContracts()]}>
+        {(contracts) => (contracts.some(isOwn) ? (
+          <>
+            {SECTIONS.map((section) => {
+              const listed = contracts.filter(isOwn).filter(({ type, status }) => (status === 'ended' ? status : type) === section)
+              return listed.length > 0 && (
+                <Fragment key={section}>
+                  <SectionTitle title={t(`properties.contracts.${section}`)} />
+                  {listed.map((contract) => <ContractCard key={contract.id} contract={contract} />)}
+                </Fragment>
+              )
+            })}
+            {add}
+          </>
+        ) : (
+          <EmptyState icon="file-sign" title={t('properties.contracts.emptyTitle')} message={t('properties.contracts.emptyMessage')}>{add}</EmptyState>
+        ))}
+      </Loaded>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { paddingRight: 10 },
+  amount: { alignItems: 'flex-end', marginRight: -space.sm },
+  links: { flexDirection: 'row', gap: space.xl, paddingHorizontal: space.lg, paddingVertical: 10 },
+})

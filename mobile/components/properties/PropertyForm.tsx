@@ -1,0 +1,93 @@
+import { type Property, PropertyInput } from '@mietfluss/types'
+import type { ReactNode } from 'react'
+import type { UseFormReturn } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
+import { z } from 'zod'
+import { Button, FieldRow, type InputProps, Layout, Text, TextField } from '@/components'
+import { useDeletion } from '@/hooks/useDeletion'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { useSchemaForm } from '@/hooks/useSchemaForm'
+import { useWrite } from '@/hooks/useWrite'
+import { t } from '@/lang/i18n'
+import { useNavigation } from '@/navigation/routes'
+import { api } from '@/services/api'
+import { space } from '@/theme'
+import { UnitFields } from './UnitFields'
+
+/** A last unit line that was added and left empty is no unit. */
+const PropertyValues = z.preprocess(
+  ({ units = [], ...values }: PropertyInput) => ({ ...values, units: units.filter((_, index) => units.slice(index).some((unit) => unit.trim())) }),
+  PropertyInput,
+)
+
+const valuesOf = ({ name = '', street, postcode, city, units = [] }: Partial<Property> = {}): PropertyInput =>
+  ({ name, street: street ?? '', postcode: postcode ?? '', city: city ?? '', units })
+
+interface FormSectionProps {
+  title: string
+  hint: string
+}
+
+const FormSection = ({ title, hint }: FormSectionProps): ReactNode => (
+  <View style={styles.section}>
+    <Text role="heading" aria-level={2} variant="titleMedium">{title}</Text>
+    <Text muted>{hint}</Text>
+  </View>
+)
+
+interface DeletePropertyProps {
+  property: Property
+  form: UseFormReturn<PropertyInput>
+}
+
+const DeleteProperty = ({ property: { id, name }, form }: DeletePropertyProps): ReactNode => {
+  const navigation = useNavigation()
+  const { ask, busy } = useDeletion(
+    () => api.deleteProperty({ params: { id } }),
+    { title: t('properties.form.deleteTitle', { name }), message: t('properties.form.deleteMessage') },
+    { form, success: t('properties.form.deleted'), onDone: () => navigation.popToTop() },
+  )
+  return <Button mode="text" color="error" icon="trash-can-outline" label={t('properties.form.delete')} busy={busy} onPress={ask} />
+}
+
+interface PropertyFormProps {
+  /** Absent for a new one. */
+  property?: Property
+}
+
+export const PropertyForm = ({ property }: PropertyFormProps): ReactNode => {
+  const navigation = useNavigation()
+  const form = useSchemaForm(PropertyValues, valuesOf(property))
+  const { control, setFocus } = form
+  useLeaveGuard(form)
+
+  const save = useWrite(
+    (body: PropertyInput) => (property ? api.changeProperty({ params: { id: property.id }, body }) : api.createProperty({ body })),
+    { form, success: t('common.saved'), onDone: () => navigation.goBack() },
+  )
+
+  const leadsTo = (next: keyof PropertyInput): Partial<InputProps> =>
+    ({ enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => setFocus(next) })
+
+  return (
+    <Layout
+      plain
+      leading="close"
+      title={t(property ? 'properties.form.editTitle' : 'properties.form.addTitle')}
+      footer={<Button label={t('common.save')} busy={save.busy} onPress={form.handleSubmit(save.run)} />}
+    >
+      <TextField control={control} name="name" label={t('properties.form.name')} autoCapitalize="words" {...leadsTo('street')} />
+      <FormSection title={t('properties.form.address')} hint={t('properties.form.addressHint')} />
+      <TextField control={control} name="street" label={t('properties.form.street')} autoCapitalize="words" {...leadsTo('postcode')} />
+      <FieldRow>
+        <TextField control={control} name="postcode" label={t('properties.form.postcode')} keyboardType="numbers-and-punctuation" {...leadsTo('city')} />
+        <TextField control={control} name="city" label={t('properties.form.city')} autoCapitalize="words" />
+      </FieldRow>
+      <FormSection title={t('properties.form.units')} hint={t('properties.form.unitsHint')} />
+      <UnitFields control={control} />
+      {property && <DeleteProperty property={property} form={form} />}
+    </Layout>
+  )
+}
+
+const styles = StyleSheet.create({ section: { gap: 2, marginTop: space.md } })

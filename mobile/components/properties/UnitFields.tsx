@@ -1,0 +1,54 @@
+import type { PropertyInput } from '@mietfluss/types'
+import { type ReactNode, useState } from 'react'
+import { type Control, useController } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
+import { Button, IconButton, Input, Notice } from '@/components'
+import { t } from '@/lang/i18n'
+import { layout, space } from '@/theme'
+
+interface UnitFieldsProps {
+  control: Control<PropertyInput>
+}
+
+export const UnitFields = ({ control }: UnitFieldsProps): ReactNode => {
+  const { field: { value: units = [], onChange }, formState: { errors } } = useController({ control, name: 'units' })
+  const [added, setAdded] = useState(false)
+  const listError = errors.units?.message ?? errors.units?.root?.message
+
+  const add = (): void => {
+    setAdded(true)
+    onChange([...units, ''])
+  }
+
+  return (
+    <>
+      {units.map((unit, index) => (
+        <View key={index} style={styles.unit}>
+          <View style={layout.fill}>
+            <Input
+              label={t('properties.form.unit', { number: index + 1 })}
+              placeholder={t('properties.form.unitExample')}
+              value={unit}
+              error={errors.units?.[index]?.message}
+              autoFocus={added}
+              onChangeText={(typed) => onChange(units.map((other, at) => (at === index ? typed : other)))}
+            />
+          </View>
+          <IconButton
+            icon="close"
+            label={t('properties.form.removeUnit', { number: index + 1 })}
+            onPress={() => onChange(units.filter((_, at) => at !== index))}
+            style={styles.remove}
+          />
+        </View>
+      ))}
+      {listError ? <Notice tone="error" message={listError} /> : null}
+      <Button compact mode="tonal" icon="plus" label={t('properties.form.addUnit')} onPress={add} />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  unit: { flexDirection: 'row', gap: space.xs },
+  remove: { marginTop: 9, marginRight: -space.sm },
+})

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react'
+import { type Control, useWatch } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
+import { AmountField, Card, CheckboxField, IconButton, Link, SelectField, Text, usePropertyOptions } from '@/components'
+import { formatMoney } from '@/lang/format'
+import { t } from '@/lang/i18n'
+import { layout, space } from '@/theme'
+import type { Division, DivisionValues } from '@/utils/shares'
+import { categoryOptions } from './options'
+
+interface ShareCardProps {
+  control: Control<DivisionValues, unknown, Division>
+  index: number
+  /** What no part has yet. */
+  restCents: number
+  onAmount: (cents: number) => void
+  onRemove?: () => void
+}
+
+export const ShareCard = ({ control, index, restCents, onAmount, onRemove }: ShareCardProps): ReactNode => {
+  const [category, typedCents] = useWatch({ control, name: [`shares.${index}.category`, `shares.${index}.amountCents`] })
+  const fittingCents = (typedCents || 0) + restCents
+  const title = t('transactions.divide.part', { number: index + 1 })
+
+  return (
+    <Card aria-label={title}>
+      <View style={layout.row}>
+        <View style={[layout.spread, layout.fill]}>
+          <Text role="heading" aria-level={2} variant="titleMedium">{title}</Text>
+          {restCents !== 0 && fittingCents > 0 && (
+            <Link label={t('transactions.divide.takeRest', { amount: formatMoney(fittingCents) })} onPress={() => onAmount(fittingCents)} />
+          )}
+        </View>
+        {onRemove && <IconButton icon="close" label={t('transactions.divide.remove', { number: index + 1 })} onPress={onRemove} style={styles.remove} />}
+      </View>
+      <AmountField control={control} name={`shares.${index}.amountCents`} label={t('transactions.entry.amount')} />
+      <SelectField control={control} name={`shares.${index}.propertyId`} label={t('common.property')} options={usePropertyOptions()} />
+      <SelectField control={control} name={`shares.${index}.category`} label={t('transactions.filter.category')} options={categoryOptions()} />
+      {category === 'operating_cost' && <CheckboxField control={control} name={`shares.${index}.repair`} label={t('transactions.detail.repair')} />}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({ remove: { marginVertical: -13, marginRight: -space.md } })
