@@ -48,7 +48,8 @@ it('writes the CSV as German Excel reads it', async () => {
   await enter(owner, { propertyId: flat.id, counterparty: 'Müller; "Söhne"', remittance: 'Dach', repair: true })
   expect([...(await owner.get('/reports/2026/csv')).subarray(0, 3)]).toEqual([0xEF, 0xBB, 0xBF])
   const rows = await csvRows(owner)
-  expect(rows[1]).toEqual(['2026', 'Flat A', 'Werbungskosten', 'Erhaltungsaufwendungen', '01.06.2026', 'Müller; "Söhne"', 'Dach', '-1234,56', ''])
+  expect(rows[1])
+    .toEqual(['2026', 'Flat A', 'Werbungskosten', 'Erhaltungsaufwendungen', '01.06.2026', 'Müller; "Söhne"', 'Dach', '-1234,56', ''])
   expect(rows).toContainEqual(['Cashflow 2026', '-1234,56'])
 })
 

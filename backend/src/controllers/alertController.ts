@@ -22,7 +22,8 @@ export const list: Controller<'listAlerts'> = async ({ context, owner, query, la
   const alerts = await inbox.listAlerts(owner)
   const { items, nextCursor } = pageFrom(alerts, query)
   const today = context.clock.today()
-  return { items: items.map((alert) => presentAlert(alert, language, today)), nextCursor, unreadCount: alerts.filter(({ readAt }) => !readAt).length }
+  const unreadCount = alerts.filter(({ readAt }) => !readAt).length
+  return { items: items.map((alert) => presentAlert(alert, language, today)), nextCursor, unreadCount }
 }
 
 export const changeAll: Controller<'changeAlerts'> = ({ owner, body }) => inbox.markAlerts(owner, body.read).then(done)

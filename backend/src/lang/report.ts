@@ -104,7 +104,8 @@ const de: typeof en = {
   notes: {
     running: (year) => `Das Jahr ${year} ist noch nicht zu Ende.`,
     withoutData: (months) => `Für ${months} fehlen Bankdaten ganz oder teilweise.`,
-    toReview: (count, net) => `${count === 1 ? 'Ein Umsatz ist' : `${count} Umsätze sind`} noch zu prüfen (${net}). Dadurch können sich die Zahlen ändern.`,
+    toReview: (count, net) =>
+      `${count === 1 ? 'Ein Umsatz ist' : `${count} Umsätze sind`} noch zu prüfen (${net}). Dadurch können sich die Zahlen ändern.`,
     unsplit: (amount) => `Darlehensraten über ${amount} sind noch nicht aufgeteilt. Die darin enthaltenen Zinsen fehlen in den Werbungskosten.`,
     estimated: (amount) => `${amount} der Schuldzinsen sind geschätzt. Vergleichen Sie sie mit dem Jahreskontoauszug Ihres Darlehens.`,
     unknowable: 'Bankdaten zeigen weder die Abschreibung (AfA) noch den Teil des Hausgelds, der in die Erhaltungsrücklage geflossen ist. '

@@ -47,7 +47,13 @@ export class Sheet {
 
   constructor(title: string, language: string) {
     this.pdf = new PDFDocument({
-      size: 'A4', margin: 0, bufferPages: true, font: FONTS.regular, lang: language, displayTitle: true, info: { Title: title, Creator: 'Mietfluss' },
+      size: 'A4',
+      margin: 0,
+      bufferPages: true,
+      font: FONTS.regular,
+      lang: language,
+      displayTitle: true,
+      info: { Title: title, Creator: 'Mietfluss' },
     })
   }
 

@@ -22,7 +22,8 @@ export const oneLine = (text: string): string => text.replace(/[\s\p{C}]+/gu, ' 
 export const scopeOf = ({ report, language }: Edition): string =>
   report.properties.find(({ propertyId }) => propertyId === report.propertyId)?.name ?? reportTexts[language].portfolio
 
-export const propertyNamesOf = ({ report }: Edition): Map<string, string> => new Map(report.properties.map(({ propertyId, name }) => [propertyId, name]))
+export const propertyNamesOf = ({ report }: Edition): Map<string, string> =>
+  new Map(report.properties.map(({ propertyId, name }) => [propertyId, name]))
 
 /** Without its extension. */
 export const fileNameOf = (edition: Edition): string => {
@@ -77,5 +78,6 @@ export const notesOf = ({ report, language, today }: Edition): string[] => {
 
 export const marksOf = ({ sample, estimated, taxYear, bookingDate }: ReportLine, language: Language): string[] => {
   const { marks } = reportTexts[language]
-  return [sample && marks.sample, estimated && marks.estimated, taxYear !== yearOf(bookingDate) && marks.moved(taxYear)].filter((mark) => mark !== false)
+  return [sample && marks.sample, estimated && marks.estimated, taxYear !== yearOf(bookingDate) && marks.moved(taxYear)]
+    .filter((mark) => mark !== false)
 }

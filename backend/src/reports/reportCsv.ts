@@ -33,10 +33,10 @@ export const reportCsv = (edition: Edition): string => {
     marksOf(line, language).join(', '),
   ]
   const figureRow = ({ label, cents }: Figure): string[] => [label, asNumber(cents)]
-  const movedRow = (line: ReportLine): string[] => figureRow({
-    label: oneLine([formats.de.shortDay(line.bookingDate), texts.groups[line.group], line.counterparty ?? [], marksOf(line, language)].flat().join(' · ')),
-    cents: line.amountCents,
-  })
+  const movedRow = (line: ReportLine): string[] => {
+    const facts = [formats.de.shortDay(line.bookingDate), texts.groups[line.group], line.counterparty ?? [], marksOf(line, language)]
+    return figureRow({ label: oneLine(facts.flat().join(' · ')), cents: line.amountCents })
+  }
 
   const rows = [
     [taxYear, property, section, group, date, counterparty, remittance, amount, marks],

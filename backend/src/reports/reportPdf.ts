@@ -11,7 +11,8 @@ const HEADING = 40
 const AMOUNT_WIDTH = 88
 
 /** The style of an amount in a column, counted from the right. */
-const amountColumn = (fromRight = 0): TextStyle => ({ x: WIDTH - PADDING - AMOUNT_WIDTH * (fromRight + 1), y: 4, width: AMOUNT_WIDTH, align: 'right' })
+const amountColumn = (fromRight = 0): TextStyle =>
+  ({ x: WIDTH - PADDING - AMOUNT_WIDTH * (fromRight + 1), y: 4, width: AMOUNT_WIDTH, align: 'right' })
 
 /** A heading stays on one page with `keepWith` points of what follows. */
 const drawHeading = (sheet: Sheet, heading: string, keepWith: number): void => {

@@ -7,7 +7,8 @@ import { deriveIfStale } from '../books/changeBooks'
 
 const asLease = (row: ContractRow): SavedContract => ({ ...row, id: row._id })
 
-export const getLease = async (owner: Owner, id: string): Promise<SavedContract> => asLease(await owner.contracts.get({ _id: id, type: 'lease' }))
+export const getLease = async (owner: Owner, id: string): Promise<SavedContract> =>
+  asLease(await owner.contracts.get({ _id: id, type: 'lease' }))
 
 export const listLeases = async (owner: Owner): Promise<SavedContract[]> => (await owner.contracts.find({ type: 'lease' })).map(asLease)
 

@@ -1,4 +1,5 @@
 import { addMonths, dayIn } from '@mietfluss/core/calendar'
+import { distinct } from '@mietfluss/core/collections'
 import { rentCandidates } from '@mietfluss/core/rent/candidates'
 import { runsIn, splitRentPeriodId, unpaidPeriod } from '@mietfluss/core/rent/period'
 import { Month, type RentCandidate, type RentPeriod, type RentPeriodChange } from '@mietfluss/types'
@@ -49,7 +50,8 @@ export const changeRentPeriod = async (owner: Owner, id: string, change: RentPer
     const { manual = before?.manual ?? false, transactionIds = before?.transactionIds ?? [] } = change
     await requireLinkable(books, change.transactionIds ?? [])
     await unlinkFromRent(books, transactionIds)
-    await books.rentChoices.updateOne({ contractId, month }, { $set: { manual, transactionIds: [...new Set(transactionIds)] } }, { upsert: true })
+    const choice = { manual, transactionIds: distinct(transactionIds) }
+    await books.rentChoices.updateOne({ contractId, month }, { $set: choice }, { upsert: true })
     await books.rentChoices.remove({ manual: false, transactionIds: { $size: 0 } })
   })
   return getRentPeriod(owner, id)
@@ -57,8 +59,9 @@ export const changeRentPeriod = async (owner: Owner, id: string, change: RentPer
 
 export const listRentCandidates = async (owner: Owner, id: string): Promise<RentCandidate[]> => {
   const period = await getRentPeriod(owner, id)
+  const since = dayIn(addMonths(period.month, -2), 1)
   const rows = await owner.transactions.find(
-    { bookingDate: { $gte: dayIn(addMonths(period.month, -2), 1) }, amountCents: { $gt: 0 }, accountId: { $nin: await foreignAccountIds(owner) } },
+    { bookingDate: { $gte: since }, amountCents: { $gt: 0 }, accountId: { $nin: await foreignAccountIds(owner) } },
     { sort: { bookingDate: 1, _id: 1 }, limit: MAX_CANDIDATES },
   )
   return rentCandidates(period, rows.map((row) => ({ booking: { ...row, id: row._id }, filing: row.filing })))

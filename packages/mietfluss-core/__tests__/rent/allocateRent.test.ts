@@ -85,7 +85,8 @@ describe('the month that money pays', () => {
 
   it('pays flat and garage from one transfer', () => {
     const garage = leaseWith({ id: 'garage', terms: [{ from: '2026-01', baseRentCents: 6000 }] })
-    expect(statuses('2026-01-20', [paid('2026-01-02', 1010)], { contracts: [leaseWith(), garage] })).toBe('01 paid, 02 expected, 01 paid, 02 expected')
+    expect(statuses('2026-01-20', [paid('2026-01-02', 1010)], { contracts: [leaseWith(), garage] }))
+      .toBe('01 paid, 02 expected, 01 paid, 02 expected')
   })
 })
 
@@ -144,7 +145,8 @@ describe('the calendar', () => {
 
   it('charges the first and last month by days, and nothing before the move-in', () => {
     const { periods } = rentOf('2026-04-18', [], leased({ startDate: '2026-04-16', endDate: '2026-05-10' }))
-    expect(periods).toMatchObject([{ dueDate: '2026-04-16', expectedCents: 47500, status: 'expected' }, { dueDate: '2026-05-03', expectedCents: 30645 }])
+    expect(periods)
+      .toMatchObject([{ dueDate: '2026-04-16', expectedCents: 47500, status: 'expected' }, { dueDate: '2026-05-03', expectedCents: 30645 }])
   })
 
   it('takes no rent from before the lease\'s start for credit', () => {

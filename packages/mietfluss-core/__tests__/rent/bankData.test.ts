@@ -35,17 +35,20 @@ it('says how far the data reaches after a consent has expired', () => {
 
 it('judges no month in a gap, and pays none with later money', () => {
   const accounts = [accountWith('main', ['2025-12-01', '2026-01-31'], ['2026-03-15', TODAY])]
-  expect(statuses(TODAY, [paid('2026-01-02', 950), paid('2026-04-14', 950)], { accounts })).toBe('01 paid, 02 expected, 03 expected, 04 paid, 05 expected')
+  expect(statuses(TODAY, [paid('2026-01-02', 950), paid('2026-04-14', 950)], { accounts }))
+    .toBe('01 paid, 02 expected, 03 expected, 04 paid, 05 expected')
 })
 
 it('lets no other account stand in for the one that the rent goes to', () => {
   const accounts = [accountWith('main', ['2025-12-01', '2026-02-25']), accountWith('private', ['2025-12-01', TODAY])]
-  expect(statuses(TODAY, [into('main', '2026-01-02'), into('main', '2026-02-02')], { accounts })).toBe('01 paid, 02 paid, 03 expected, 04 expected, 05 expected')
+  expect(statuses(TODAY, [into('main', '2026-01-02'), into('main', '2026-02-02')], { accounts }))
+    .toBe('01 paid, 02 paid, 03 expected, 04 expected, 05 expected')
 })
 
 it('lets no account that the rent has left hide that it is missing', () => {
   const accounts = [accountWith('old', ['2025-12-01', '2026-01-31']), accountWith('main', ['2026-01-15', TODAY])]
-  expect(statuses(TODAY, [into('old', '2026-01-02'), into('main', '2026-02-02')], { accounts })).toBe('01 paid, 02 paid, 03 overdue, 04 overdue, 05 expected')
+  expect(statuses(TODAY, [into('old', '2026-01-02'), into('main', '2026-02-02')], { accounts }))
+    .toBe('01 paid, 02 paid, 03 overdue, 04 overdue, 05 expected')
 })
 
 it('needs both accounts where two payers use two', () => {
@@ -65,5 +68,6 @@ it('looks for a new tenant\'s rent where the property\'s other rent goes', () =>
 })
 
 it('goes by the calendar without any bank data, from the month in which the lease was entered', () => {
-  expect(statuses(TODAY, [], { accounts: [], ...leased({ startDate: '2019-05-01', enteredOn: '2026-03-25' }) })).toBe('03 overdue, 04 overdue, 05 expected')
+  expect(statuses(TODAY, [], { accounts: [], ...leased({ startDate: '2019-05-01', enteredOn: '2026-03-25' }) }))
+    .toBe('03 overdue, 04 overdue, 05 expected')
 })

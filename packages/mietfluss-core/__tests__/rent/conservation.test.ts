@@ -70,7 +70,8 @@ it('shows for each month what its payments add up to, and never more than is due
 it('shows arrears only where the bank data covers the month', () => {
   fc.assert(fc.property(derived, ({ books, rent }) => {
     const { from, to } = books.accounts[0]!.coverage[0]!
-    expect(rent.periods.filter(({ arrearsCents, month, deadline }) => arrearsCents > 0 && (from > `${addMonths(month, -1)}-20` || to <= deadline))).toEqual([])
+    expect(rent.periods.filter(({ arrearsCents, month, deadline }) => arrearsCents > 0 && (from > `${addMonths(month, -1)}-20` || to <= deadline)))
+      .toEqual([])
   }), SEEDED)
 })
 

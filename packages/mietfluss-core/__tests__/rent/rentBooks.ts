@@ -74,6 +74,7 @@ export const rentOf = (today: string, bookings: Booking[], fields: Partial<Books
 
 /** Such as `01 paid, 02 partial 500, 03 expected`. */
 export const statuses = (...given: Parameters<typeof rentOf>): string =>
-  rentOf(...given).periods.map(({ month, status, paidCents }) => `${month.slice(5)} ${status}${status === 'partial' ? ` ${paidCents / 100}` : ''}`).join(', ')
+  rentOf(...given).periods
+    .map(({ month, status, paidCents }) => `${month.slice(5)} ${status}${status === 'partial' ? ` ${paidCents / 100}` : ''}`).join(', ')
 
 export const leased = (fields: Partial<SavedContract>): Partial<Books> => ({ contracts: [leaseWith(fields)] })

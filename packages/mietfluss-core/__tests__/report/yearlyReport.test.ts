@@ -25,6 +25,8 @@ const booksOf = (all: ReportBooks['filed'], fields: Partial<ReportBooks> = {}): 
   ...fields,
 })
 const cost = { category: 'operating_cost', contractId: null, role: null } as const
+const loan = { category: 'interest', contractId: 'loan' } as const
+const fee = { category: 'maintenance_fee', contractId: 'fee' } as const
 const rentFor = (month: string, contractId = 'lease') => ({ contractId, rentMonths: [{ month, amountCents: 95000 }] })
 
 describe('the ten-day rule', () => {
@@ -37,12 +39,13 @@ describe('the ten-day rule', () => {
     ['December\'s rent, due on the 28th, paid on 11 January', paid('2027-01-11', 950), rentFor('2026-12', 'due28'), 2027],
     ['a suggested lease\'s rent paid on 29 December', paid('2026-12-29', 950), {}, 2027],
     ['a suggested lease\'s rent for November paid on 29 December', paid('2026-12-29', 950, 'Miete November'), {}, 2026],
-    ['December\'s instalment booked on 4 January', paid('2027-01-04', -700, ''), { category: 'interest', contractId: 'loan' }, 2026],
-    ['January\'s fee paid on 30 December', paid('2026-12-30', -300, 'Hausgeld'), { category: 'maintenance_fee', contractId: 'fee' }, 2027],
-    ['December\'s fee, due on the 1st, paid on 5 January', paid('2027-01-05', -300, 'Hausgeld 12/2026'), { category: 'maintenance_fee', contractId: 'fee' }, 2027],
-    ['a special levy paid on 30 December', paid('2026-12-30', -900, ''), { category: 'maintenance_fee', contractId: 'fee', role: 'extra' }, 2026],
+    ['December\'s instalment booked on 4 January', paid('2027-01-04', -700, ''), loan, 2026],
+    ['the last quarter\'s interest booked on 4 January', paid('2027-01-04', -700, 'Für 01.10.2026 - 30.12.2026'), loan, 2026],
+    ['January\'s fee paid on 30 December', paid('2026-12-30', -300, 'Hausgeld'), fee, 2027],
+    ['December\'s fee, due on the 1st, paid on 5 January', paid('2027-01-05', -300, 'Hausgeld 12/2026'), fee, 2027],
+    ['a special levy paid on 30 December', paid('2026-12-30', -900, ''), { ...fee, role: 'extra' }, 2026],
     ['December\'s water collected on 5 January', paid('2027-01-05', -80, 'Abschlag 12/2026', { mandateId: 'M1' }), cost, 2026],
-    ['December\'s repair collected on 5 January', paid('2027-01-05', -80, 'Reparatur 12/2026', { mandateId: 'M1' }), { ...cost, repair: true }, 2027],
+    ['December\'s repair collected on 5 January', paid('2027-01-05', -80, 'Dach 12/2026', { mandateId: 'M1' }), { ...cost, repair: true }, 2027],
   ])('counts %s', (_, booking, fields, taxYear) => {
     const years = [2026, 2027].filter((year) => yearlyReport(booksOf([filed(booking, fields)]), year, null).surplusCents === booking.amountCents)
     expect(years).toEqual([taxYear])
@@ -66,7 +69,10 @@ it('groups as Anlage V does, and keeps principal and unsplit instalments out of 
     filed(paid('2026-03-04', -120), { ...cost, repair: true }),
     filed(paid('2026-03-05', -300), {
       ...cost,
-      parts: [{ category: 'operating_cost', amountCents: -10000, propertyId: 'flat' }, { category: 'operating_cost', amountCents: -20000, propertyId: 'house' }],
+      parts: [
+        { category: 'operating_cost', amountCents: -10000, propertyId: 'flat' },
+        { category: 'operating_cost', amountCents: -20000, propertyId: 'house' },
+      ],
     }),
     filed(paid('2026-03-30', -1000), {
       parts: [{ category: 'interest', amountCents: -30000 }, { category: 'principal', amountCents: -70000 }],

@@ -30,7 +30,8 @@ export const applyRent = (books: Books, filings: Filing[], rent: Rent): Filing[]
     }
     const carriedCents = booking.amountCents - sumOf(paid, ({ amountCents }) => amountCents)
     const carried = paid.slice(-1).map(({ contractId }) => ({ contractId, month: monthOf(booking.bookingDate), amountCents: carriedCents }))
-    const parts = [...paid, ...carried].flatMap(({ contractId, month, amountCents }) => leaseParts(terms.get(contractId) ?? [], month, amountCents))
+    const parts = [...paid, ...carried]
+      .flatMap(({ contractId, month, amountCents }) => leaseParts(terms.get(contractId) ?? [], month, amountCents))
     return { rentMonths, ...filing, parts: joinParts(parts) }
   })
 }

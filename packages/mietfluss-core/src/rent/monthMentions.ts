@@ -20,10 +20,16 @@ const NUMBER = '0?[1-9]|1[0-2]'
 const NUMBER_START = String.raw`(?:(?<!\d[.,/-]?)|(?<=/(?:20)?\d\d-))`
 const NUMBER_END = String.raw`(?![.,/-]?\d)`
 const MENTION = new RegExp([
+  // März 2026, Märzmiete
   String.raw`(?:(?<!\p{L})|(?<=miete))(?<name>${MONTH_NAMES.join('|')})(?:miete)?(?!\p{L})(?:[ ./-]{0,2}(?<yearOfName>20\d\d)${NUMBER_END})?`,
+  // 01.03.2026 - 31.03.2026
   String.raw`${NUMBER_START}0?1\.(?<spanned>${NUMBER})\.(?:20)?(?:\d\d)? ?(?:-|bis) ?(?:28|29|30|31)\.`,
+  // 2026-03
   String.raw`${NUMBER_START}(?<leadingYear>20\d\d)[/-](?<afterYear>0[1-9]|1[0-2])${NUMBER_END}`,
-  String.raw`${NUMBER_START}(?:(?<first>0[1-9]|1[0-2]) ?(?<joint>[+&-]|und|bis) ?)?(?<number>${NUMBER})[./-](?<year>(?:20)?\d\d)(?![.,/]?\d| ?(?:€|eur))`,
+  // 03/26, 3.2026, 02+03/2026
+  String.raw`${NUMBER_START}(?:(?<first>0[1-9]|1[0-2]) ?(?<joint>[+&-]|und|bis) ?)?`
+  + String.raw`(?<number>${NUMBER})[./-](?<year>(?:20)?\d\d)(?![.,/]?\d| ?(?:€|eur))`,
+  // Miete 03
   String.raw`(?<=miete )(?<bare>0[1-9]|1[0-2])(?= |$)`,
 ].join('|'), 'gu')
 
@@ -68,7 +74,7 @@ export const monthsMeant = (mentions: Mention[], bookingDate: string): string[] 
   const months: number[] = []
   for (const { index, year, endsSpan } of mentions) {
     const previous = months.at(-1)
-    const latest = previous === undefined ? monthNumber(bookingDate) + MAX_MONTHS_AHEAD : previous + (endsSpan ? MAX_SPAN_MONTHS - 1 : MAX_MONTHS_AHEAD)
+    const latest = (previous ?? monthNumber(bookingDate)) + (previous && endsSpan ? MAX_SPAN_MONTHS - 1 : MAX_MONTHS_AHEAD)
     const month = year === null ? latestWithIndex(index, Math.max(latest, monthNumber(bookingDate) + 1)) : year * 12 + index
     if (endsSpan && previous !== undefined && month - previous < MAX_SPAN_MONTHS) {
       for (let between = previous + 1; between < month; between += 1) {

@@ -37,7 +37,8 @@ const payerOf = (booking: Booking): string => booking.counterpartyIban ?? bookin
 
 /** Oldest first, and on one day money in before money back. */
 const inBookingOrder = ({ booking: a }: Receipt, { booking: b }: Receipt): number =>
-  daysBetween(b.bookingDate, a.bookingDate) || b.amountCents - a.amountCents || a.remittance.localeCompare(b.remittance) || a.id.localeCompare(b.id)
+  daysBetween(b.bookingDate, a.bookingDate) || b.amountCents - a.amountCents
+  || a.remittance.localeCompare(b.remittance) || a.id.localeCompare(b.id)
 
 const daysApart = (earlier: Receipt, later: Receipt): number => daysBetween(earlier.booking.bookingDate, later.booking.bookingDate)
 

@@ -39,7 +39,8 @@ const usuallyPaysAhead = (ledger: LeaseLedger, { booking, next }: Payment, habit
     && (takesOver || !ledger.isOpen(current, booking.bookingDate))
 }
 
-const paysAgainThatMonth = ({ booking, next }: Payment): boolean => next !== null && monthOf(next.booking.bookingDate) === monthOf(booking.bookingDate)
+const paysAgainThatMonth = ({ booking, next }: Payment): boolean =>
+  next !== null && monthOf(next.booking.bookingDate) === monthOf(booking.bookingDate)
 
 /** The months that a payment is for by its payer's habit or its window. The window of a late due day reaches into the next month. */
 const datedDues = (ledger: LeaseLedger, payment: Payment, habit: boolean[]): Due[] => {
@@ -49,7 +50,8 @@ const datedDues = (ledger: LeaseLedger, payment: Payment, habit: boolean[]): Due
     return [ledger.due(addMonths(month, 1))]
   }
   const previous = ledger.due(addMonths(month, -1))
-  return [...ledger.isOpen(previous, day) || paysAgainThatMonth(payment) ? [previous] : [], ledger.due(month)].filter((due) => !isPastWindow(due, day))
+  const mayBePrevious = ledger.isOpen(previous, day) || paysAgainThatMonth(payment)
+  return [...mayBePrevious ? [previous] : [], ledger.due(month)].filter((due) => !isPastWindow(due, day))
 }
 
 const lacking = (dues: Due[]): number => sumOf(dues, (due) => due.lackingCents)

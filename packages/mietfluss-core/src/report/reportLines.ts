@@ -1,4 +1,5 @@
 import type { Category, Part, ReportGroup, ReportLine } from '@mietfluss/types'
+import type { ContractFacts } from '../books'
 import { yearOf } from '../calendar'
 import type { Filing } from '../derived'
 import { shareOf } from '../money'
@@ -25,7 +26,7 @@ const groupOf = ({ category, repair }: Part, filing: Filing): ReportGroup => {
 
 /** A line for each part that belongs to a property, or two where only some of it counts for the neighbouring year. */
 export const reportLines = ({ accounts, contracts, filed }: ReportBooks): ReportLine[] => {
-  const contractsById = new Map<string | null, ReportBooks['contracts'][number]>(contracts.map((contract) => [contract.id, contract]))
+  const contractsById = new Map<string | null, ContractFacts>(contracts.map((contract) => [contract.id, contract]))
   const samples = new Set<string | null>(accounts.filter(({ sample }) => sample).map(({ id }) => id))
 
   return filed.flatMap(({ booking, filing }) => {
@@ -36,8 +37,10 @@ export const reportLines = ({ accounts, contracts, filed }: ReportBooks): Report
     return filing.parts.flatMap((part): ReportLine[] => {
       const { propertyId = filing.propertyId } = part
       const movedCents = shareOf(part.amountCents, Math.abs(moved.cents), Math.abs(booking.amountCents))
-      const pieces = [{ taxYear: yearOf(bookingDate), amountCents: part.amountCents - movedCents }, { taxYear: moved.taxYear, amountCents: movedCents }]
-      return pieces.flatMap((piece) => (propertyId && piece.amountCents !== 0 ? [{ ...facts, ...piece, propertyId, group: groupOf(part, filing) }] : []))
+      return [
+        { taxYear: yearOf(bookingDate), amountCents: part.amountCents - movedCents },
+        { taxYear: moved.taxYear, amountCents: movedCents },
+      ].flatMap((piece) => (propertyId && piece.amountCents !== 0 ? [{ propertyId, group: groupOf(part, filing), ...facts, ...piece }] : []))
     })
   }).sort((a, b) => a.bookingDate.localeCompare(b.bookingDate) || a.transactionId.localeCompare(b.transactionId))
 }

@@ -25,9 +25,12 @@ const monthDueWithin = (turn: DayRange, booking: Booking, filing: Filing, contra
     // A running cost that is collected by direct debit is booked when it is due.
     return filing.category === 'operating_cost' && !filing.repair && (booking.mandateId ?? booking.creditorId) ? named : null
   }
-  return sole((named ? [named] : [turn.from, turn.to].map(monthOf))
-    // A lender never collects ahead.
-    .filter((month) => isWithin(turn, dueDateIn(contract, month)) && (contract.type !== 'loan' || month <= booking.bookingDate)))
+  const dueMonth = [turn.from, turn.to].map(monthOf).find((month) => isWithin(turn, dueDateIn(contract, month))) ?? null
+  if (contract.type === 'loan') {
+    // Interest is charged after the time that it is for, and never collected ahead.
+    return dueMonth && dueMonth <= booking.bookingDate ? named ?? dueMonth : null
+  }
+  return named && named !== dueMonth ? null : dueMonth
 }
 
 /**

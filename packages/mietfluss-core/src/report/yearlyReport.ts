@@ -68,7 +68,8 @@ export const yearlyReport = (allBooks: ReportBooks, year: number, propertyId: st
       const own = byGroup.get(group) ?? []
       return { group, section: SECTIONS[group], totalCents: totalOf(own), lines: own }
     }),
-    properties: books.properties.filter(({ id }) => isShown(id)).map(({ id, name }) => ({ propertyId: id, name, ...resultOf(byProperty.get(id) ?? []) })),
+    properties: books.properties.filter(({ id }) => isShown(id))
+      .map(({ id, name }) => ({ propertyId: id, name, ...resultOf(byProperty.get(id) ?? []) })),
     movedIn,
     movedOut,
     reconciliation: {
