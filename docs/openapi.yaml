@@ -2369,6 +2369,8 @@ components:
             pattern: ^(19|20|21)\d\d-(0[1-9]|1[0-2])$
         estimatedInterestCents:
           type: integer
+        unsplitRentCents:
+          type: integer
         toReview:
           type: object
           properties:
@@ -2394,6 +2396,7 @@ components:
         - reconciliation
         - monthsWithoutData
         - estimatedInterestCents
+        - unsplitRentCents
         - toReview
         - sample
     ReportGroup:
@@ -3401,6 +3404,9 @@ paths:
                 iban:
                   type: string
                   maxLength: 64
+                accountId:
+                  type: string
+                  pattern: ^[\w-]{1,64}$
                 file:
                   type: string
                   format: binary

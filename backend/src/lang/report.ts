@@ -48,7 +48,8 @@ const en = {
     withoutData: (months: string) => `Bank data is missing or incomplete for ${months}.`,
     toReview: (count: number, net: string) =>
       `${count === 1 ? 'One transaction still waits' : `${count} transactions still wait`} for review (${net}), which may change these figures.`,
-    unsplit: (amount: string) => `Loan instalments of ${amount} are not yet split, so their interest is missing from the expenses.`,
+    unsplitLoan: (amount: string) => `Loan instalments of ${amount} are not yet split, so their interest is missing from the expenses.`,
+    unsplitRent: (amount: string) => `${amount} of the base rent may include utilities. Enter the prepayments in the leases to show them apart.`,
     estimated: (amount: string) => `${amount} of the interest is estimated. Compare it with your lender’s yearly statement.`,
     unknowable: 'Bank data cannot show depreciation, or how much of the maintenance fees went into the reserve. '
       + 'The association’s yearly statement gives the reserve share.',
@@ -106,7 +107,8 @@ const de: typeof en = {
     withoutData: (months) => `Für ${months} fehlen Bankdaten ganz oder teilweise.`,
     toReview: (count, net) =>
       `${count === 1 ? 'Ein Umsatz ist' : `${count} Umsätze sind`} noch zu prüfen (${net}). Dadurch können sich die Zahlen ändern.`,
-    unsplit: (amount) => `Darlehensraten über ${amount} sind noch nicht aufgeteilt. Die darin enthaltenen Zinsen fehlen in den Werbungskosten.`,
+    unsplitLoan: (amount) => `Darlehensraten über ${amount} sind noch nicht aufgeteilt. Die darin enthaltenen Zinsen fehlen in den Werbungskosten.`,
+    unsplitRent: (amount) => `In ${amount} der Kaltmiete können Umlagen enthalten sein. Tragen Sie die Vorauszahlungen in den Mietverträgen ein.`,
     estimated: (amount) => `${amount} der Schuldzinsen sind geschätzt. Vergleichen Sie sie mit dem Jahreskontoauszug Ihres Darlehens.`,
     unknowable: 'Bankdaten zeigen weder die Abschreibung (AfA) noch den Teil des Hausgelds, der in die Erhaltungsrücklage geflossen ist. '
       + 'Diesen Teil nennt die Jahresabrechnung der Eigentümergemeinschaft.',

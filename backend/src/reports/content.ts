@@ -62,13 +62,14 @@ export const reconciliationOf = ({ report: { year, surplusCents, reconciliation 
 export const notesOf = ({ report, language, today }: Edition): string[] => {
   const { notes } = reportTexts[language]
   const { money, monthName, list } = formats[language]
-  const { year, monthsWithoutData, toReview, estimatedInterestCents } = report
-  const unsplitCents = report.groups.find(({ group }) => group === 'unsplit_loan')?.totalCents ?? 0
+  const { year, monthsWithoutData, toReview, estimatedInterestCents, unsplitRentCents } = report
+  const unsplitLoanCents = report.groups.find(({ group }) => group === 'unsplit_loan')?.totalCents ?? 0
   return [
     year >= yearOf(today) && notes.running(year),
     monthsWithoutData.length > 0 && notes.withoutData(list(monthsWithoutData.map(monthName))),
     toReview.count > 0 && notes.toReview(toReview.count, money(toReview.netCents)),
-    unsplitCents !== 0 && notes.unsplit(money(Math.abs(unsplitCents))),
+    unsplitLoanCents !== 0 && notes.unsplitLoan(money(Math.abs(unsplitLoanCents))),
+    unsplitRentCents > 0 && notes.unsplitRent(money(unsplitRentCents)),
     estimatedInterestCents !== 0 && notes.estimated(money(Math.abs(estimatedInterestCents))),
     notes.unknowable,
     notes.tenDays,

@@ -50,6 +50,8 @@ export const YearlyReport = z.object({
   reconciliation: z.object({ apartCents: Cents, movedInCents: Cents, movedOutCents: Cents, cashFlowCents: Cents }),
   monthsWithoutData: z.array(Month),
   estimatedInterestCents: Cents,
+  /** Rent that counts wholly as base rent, because no lease says how much of it is utilities. */
+  unsplitRentCents: Cents,
   toReview: z.object({ count: z.int(), netCents: Cents }),
   sample: z.boolean(),
 })

@@ -88,6 +88,13 @@ it('groups as Anlage V does, and keeps principal and unsplit instalments out of 
   expect(report).toMatchObject({ surplusCents: 39000, estimatedInterestCents: -30000, toReview: { count: 1, netCents: -6000 }, sample: false })
 })
 
+it('says how much base rent may hide utilities', () => {
+  const leases = [null, 0].map((utilitiesCents) =>
+    leaseWith({ id: String(utilitiesCents), terms: [{ from: '2026-01', baseRentCents: 95000, utilitiesCents }] }))
+  const rents = leases.map(({ id }, index) => filed(paid(`2026-03-0${index + 1}`, 950), { contractId: id }))
+  expect(yearlyReport(booksOf(rents, { contracts: leases }), 2026, null)).toMatchObject({ incomeCents: 190000, unsplitRentCents: 95000 })
+})
+
 it('names the past months that an account in use does not cover', () => {
   const accounts = [{ ...accountWith('main', ['2026-01-02', '2026-03-31'], ['2026-05-11', '2026-08-14']), sample: false }, { ...main, id: 'private' }]
   const books = booksOf([filed(paid('2026-03-02', 950))], { accounts, today: '2026-08-17' })

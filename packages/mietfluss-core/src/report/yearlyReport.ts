@@ -1,8 +1,9 @@
-import { ReportGroup, type ReportLine, type ReportSection, type YearlyReport } from '@mietfluss/types'
-import { mergeRanges, yearOf } from '../calendar'
+import { ReportGroup, type ReportLine, type ReportSection, type Term, type YearlyReport } from '@mietfluss/types'
+import { mergeRanges, monthOf, yearOf } from '../calendar'
 import { totalByMonth } from '../cash-flow/totals'
 import { groupBy } from '../collections'
 import { sumOf } from '../money'
+import { termIn } from '../terms'
 import { monthsWithoutData } from './monthsWithoutData'
 import type { ReportBooks } from './ReportBooks'
 import { reportLines } from './reportLines'
@@ -34,6 +35,15 @@ const missingMonths = ({ accounts, filed, today }: ReportBooks, lines: ReportLin
   const usedIds = new Set(filed.filter(({ booking }) => listed.has(booking.id)).map(({ booking }) => booking.accountId))
   const used = accounts.filter(({ id }) => usedIds.has(id)).map(({ coverage }) => coverage)
   return monthsWithoutData(used.length > 0 ? used : [mergeRanges(accounts.flatMap(({ coverage }) => coverage))], year, today)
+}
+
+const unsplitRentOf = ({ contracts, filed }: ReportBooks, baseRent: ReportLine[]): number => {
+  const terms = new Map<string | null, Term[]>(contracts.map((contract) => [contract.id, contract.terms]))
+  const split = new Set(filed.filter(({ booking, filing }) => {
+    const own = terms.get(filing.contractId)
+    return filing.parts.length > 1 || (own && typeof termIn(own, monthOf(booking.bookingDate)).utilitiesCents === 'number')
+  }).map(({ booking }) => booking.id))
+  return totalOf(baseRent.filter(({ transactionId }) => !split.has(transactionId)))
 }
 
 const inEuros = (books: ReportBooks): ReportBooks => {
@@ -80,6 +90,7 @@ export const yearlyReport = (allBooks: ReportBooks, year: number, propertyId: st
     },
     monthsWithoutData: missingMonths(books, counted, year),
     estimatedInterestCents: totalOf(counted.filter(({ group, estimated }) => group === 'interest' && estimated)),
+    unsplitRentCents: unsplitRentOf(books, byGroup.get('base_rent') ?? []),
     toReview: { count: toReview.length, netCents: sumOf(toReview, ({ booking }) => booking.amountCents) },
     sample: [...counted, ...movedOut].some(({ sample }) => sample),
   }
