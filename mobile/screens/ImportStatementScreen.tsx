@@ -1,5 +1,33 @@
 import type { ReactNode } from 'react'
-import { Layout } from '@/components'
+import { Button } from '@/components'
+import { ReadingLayout } from '@/components/banks/ReadingLayout'
+import { ImportIntro } from '@/components/statements/ImportIntro'
+import { ImportSteps } from '@/components/statements/ImportSteps'
+import { useAccounts } from '@/hooks/useBooks'
+import { useStatementImport } from '@/hooks/useStatementImport'
 import { t } from '@/lang/i18n'
+import type { ScreenProps } from '@/navigation/routes'
 
-export const ImportStatementScreen = (): ReactNode => <Layout title={t('statements.title')} />
+export const ImportStatementScreen = ({ route }: ScreenProps<'ImportStatement'>): ReactNode => {
+  const account = useAccounts().data?.find(({ id }) => id === route.params?.accountId)
+  const { stage, choose, send } = useStatementImport()
+  const reading = stage?.name === 'reading'
+  const finished = reading && stage.result !== undefined
+  return (
+    <ReadingLayout
+      title={t('statements.title')}
+      finished={finished}
+      footer={!reading && (
+        <Button
+          mode={!stage || stage.name === 'refused' ? 'contained' : 'text'}
+          icon="file-upload-outline"
+          label={t(stage ? 'statements.chooseAnother' : 'statements.choose')}
+          onPress={choose}
+        />
+      )}
+    >
+      {stage ? <ImportSteps stage={stage} onSend={send} /> : <ImportIntro account={account} />}
+      {finished && <Button compact mode="text" icon="plus" label={t('statements.another')} onPress={choose} />}
+    </ReadingLayout>
+  )
+}

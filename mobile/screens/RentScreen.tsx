@@ -1,5 +1,37 @@
+import { monthOf } from '@mietfluss/core/calendar'
+import { Month } from '@mietfluss/types'
 import type { ReactNode } from 'react'
-import { Layout, OwnerActions } from '@/components'
+import { CardsSkeleton, Layout, Loaded, OwnerActions } from '@/components'
+import { MoreLeases } from '@/components/rent/MoreLeases'
+import { RentHero } from '@/components/rent/RentHero'
+import { RentList } from '@/components/rent/RentList'
+import { useContracts, useRentBoard } from '@/hooks/useBooks'
+import { useToday } from '@/hooks/useToday'
+import { formatMonth } from '@/lang/format'
 import { t } from '@/lang/i18n'
+import type { TabProps } from '@/navigation/routes'
 
-export const RentScreen = (): ReactNode => <Layout title={t('rent.title')} leading="logo" actions={<OwnerActions />} />
+export const RentScreen = ({ route, navigation }: TabProps<'Rent'>): ReactNode => {
+  const month = Month.catch(monthOf(useToday())).parse(route.params?.month)
+  const board = useRentBoard(month)
+  const show = (chosen?: string): void => navigation.setParams({ month: chosen })
+  return (
+    <Layout
+      title={t('rent.title')}
+      leading="logo"
+      actions={<OwnerActions />}
+      hero={<RentHero month={month} onMonth={show} summary={board.data?.summary} />}
+      scrolledSubtitle={formatMonth(month)}
+      refreshable
+    >
+      <Loaded queries={[board, useContracts()]} skeleton={<CardsSkeleton count={4} />}>
+        {(loaded) => (
+          <>
+            <RentList board={loaded} month={month} />
+            <MoreLeases month={month} empty={loaded.items.length === 0} onThisMonth={show} />
+          </>
+        )}
+      </Loaded>
+    </Layout>
+  )
+}

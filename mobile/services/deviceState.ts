@@ -4,11 +4,21 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 export const ONBOARDING_STEPS = ['bank', 'property', 'review'] as const
 export type OnboardingStep = (typeof ONBOARDING_STEPS)[number]
 
+/** The consent that the owner left for the bank's page with. */
+export interface ConsentAttempt {
+  bankId: string
+  /** Set for a renewal. */
+  connectionId?: string
+  /** The consents that were there before, by which the new one can be told. */
+  knownRefs: string[]
+}
+
 /** What the app must know before its first screen, with or without a network. */
 export interface DeviceState {
   user: User | null
   onboardingStep: OnboardingStep
   appLock: boolean
+  consentAttempt?: ConsentAttempt
   /** The question of how to hear of missing rent, which waits for the first saved lease. */
   alertOffer: 'waiting' | 'due' | 'made'
   /** Whether the phone has asked for the permission to notify. */

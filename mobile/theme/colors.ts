@@ -94,4 +94,6 @@ export const brand = {
   white: lightColors.onPrimary,
   river: lightColors.appBarAccent,
   riverOnWhite: lightCategoryColors.utilities,
+  /** Grounds for a bank's white initials. */
+  banks: ['#14705F', '#3B2F6B', '#1F6A9B', '#A6431F', '#85407D', '#3A4358', '#835000', '#2458DB'],
 }

@@ -15,6 +15,8 @@ export const common: typeof en.common = {
   choose: 'Bitte wählen',
   clear: '%{label} leeren',
   clearSearch: 'Suche leeren',
+  showMore: 'Mehr anzeigen',
+  moreFor: 'Weitere Aktionen für %{name}',
   loading: 'Wird geladen',
   sample: 'Beispiel',
   today: 'heute',

@@ -1,5 +1,36 @@
 import type * as en from '../en'
 
 export const statements: typeof en.statements = {
-  title: 'Kontoauszug importieren',
+  title: 'Auszug importieren',
+  headline: 'Ganze Jahre aus einer Datei',
+  intro: 'Exportieren Sie Ihre Umsätze im Online-Banking und wählen Sie hier die Datei.',
+  forAccount: 'Für %{name}, %{iban}',
+  points: {
+    formats: { title: 'CSV, camt oder MT940', text: 'Auch als ZIP, bis %{megabytes} MB. PDF-Auszüge lassen sich nicht lesen.' },
+    overlap: { title: 'Nichts zählt doppelt', text: 'Dateien dürfen sich untereinander und mit einer verbundenen Bank überschneiden.' },
+    undo: { title: 'Jederzeit umkehrbar', text: 'Jeder Import lässt sich unter „Konten“ zurücknehmen.' },
+  },
+  choose: 'Datei wählen',
+  chooseAnother: 'Andere Datei wählen',
+  another: 'Weitere Datei importieren',
+  start: 'Importieren',
+  iban: 'IBAN des Kontos',
+  ibanWhy: 'Diese Datei nennt ihr Konto nicht. Mit der IBAN zählt kein Umsatz doppelt.',
+  notOpened: 'Die Datei ließ sich nicht öffnen. Speichern Sie sie auf diesem Gerät und versuchen Sie es erneut.',
+  tooLarge: 'Die Datei ist größer als %{megabytes} MB. Exportieren Sie jeweils einen kürzeren Zeitraum.',
+  refused: 'Es wurde nichts importiert',
+  interrupted: 'Der Import wurde unterbrochen',
+  running: 'Ihr Auszug wird gelesen',
+  sent: 'Datei hochgeladen',
+  added: 'Neue Umsätze',
+  known: 'Bereits vorhanden',
+  list: 'Importe',
+  summary: { one: '1 neuer Umsatz · Import: %{day}', other: '%{figure} neue Umsätze · Import: %{day}' },
+  undo: {
+    label: 'Import von %{name} zurücknehmen',
+    title: 'Import zurücknehmen?',
+    message: 'Umsätze, die nur aus %{name} stammen, werden samt Ihren Korrekturen entfernt. Was ein Abruf oder eine andere Datei geliefert hat, bleibt.',
+    confirm: 'Zurücknehmen',
+    done: { one: 'Import zurückgenommen. 1 Umsatz entfernt.', other: 'Import zurückgenommen. %{figure} Umsätze entfernt.' },
+  },
 }

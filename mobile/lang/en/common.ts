@@ -13,6 +13,8 @@ export const common = {
   choose: 'Please choose',
   clear: 'Clear %{label}',
   clearSearch: 'Clear search',
+  showMore: 'Show more',
+  moreFor: 'More actions for %{name}',
   loading: 'Loading',
   sample: 'Sample',
   today: 'today',

@@ -1,0 +1,21 @@
+import { type ReactNode, useState } from 'react'
+import { t } from '@/lang/i18n'
+import { Button } from './Button'
+
+const STEP = 24
+
+interface UnfoldingProps<Item> {
+  items: Item[]
+  children: (shown: Item[]) => ReactNode
+}
+
+/** The start of a list whose end is rarely wanted, with a button for more. */
+export const Unfolding = <Item extends object>({ items, children }: UnfoldingProps<Item>): ReactNode => {
+  const [count, setCount] = useState(STEP)
+  return (
+    <>
+      {children(items.slice(0, count))}
+      {items.length > count && <Button mode="text" label={t('common.showMore')} onPress={() => setCount(count + STEP)} />}
+    </>
+  )
+}

@@ -1,0 +1,45 @@
+import { totalOf } from '@mietfluss/core/terms'
+import type { Term } from '@mietfluss/types'
+import { type ReactNode, useState } from 'react'
+import { Amount, Icon, Row, RowSection } from '@/components'
+import type { ContractForm } from '@/hooks/useContractForm'
+import { useToday } from '@/hooks/useToday'
+import { formatMonth } from '@/lang/format'
+import { t } from '@/lang/i18n'
+import { termInForce, withHistory } from '@/utils/contractForm'
+import { divisionOf } from '@/utils/contractTerms'
+import { TermDialog } from './TermDialog'
+
+export const TermHistory = ({ values, fill }: ContractForm): ReactNode => {
+  const { type, history } = values
+  const today = useToday()
+  const [edited, setEdited] = useState<{ term?: Term }>()
+
+  const titleOf = ({ from }: Term, index: number): string => [
+    index === 0 ? t('contracts.terms.first') : t('contracts.terms.from', { month: formatMonth(from, 'short') }),
+    history.length > 1 && from === termInForce(values, today)?.from && t('contracts.terms.current'),
+  ].filter(Boolean).join(' · ')
+
+  const change = (changed: Term[]): void => {
+    fill(withHistory(values, changed, today))
+    setEdited(undefined)
+  }
+
+  return history.length > 0 && (
+    <>
+      <RowSection title={t('contracts.terms.title')}>
+        {history.map((term, index) => (
+          <Row
+            key={term.from}
+            title={titleOf(term, index)}
+            detail={divisionOf(type, term)}
+            right={<Amount variant="titleSmall" cents={totalOf(type, term)} />}
+            onPress={() => setEdited({ term })}
+          />
+        ))}
+        <Row left={<Icon name="plus" color="primary" />} title={t('contracts.terms.add')} chevron={false} onPress={() => setEdited({})} />
+      </RowSection>
+      {edited && <TermDialog values={values} term={edited.term} onChange={change} onClose={() => setEdited(undefined)} />}
+    </>
+  )
+}

@@ -1,0 +1,55 @@
+import type { Contract, LeaseAccount } from '@mietfluss/types'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Amount, HeroAmount, StatusChip, Text } from '@/components'
+import { useProperties } from '@/hooks/useBooks'
+import { formatDay } from '@/lang/format'
+import { t } from '@/lang/i18n'
+import { radius, space, useTheme } from '@/theme'
+import { balanceOf, placeOf } from '@/utils/rent'
+
+interface FigureProps {
+  label: string
+  cents: number
+}
+
+const Figure = ({ label, cents }: FigureProps): ReactNode => (
+  <View accessible style={[styles.figure, { backgroundColor: useTheme().colors.appBarInset }]}>
+    <Text variant="bodySmall" color="onAppBarMuted">{label}</Text>
+    <Amount cents={cents} color="onAppBar" />
+  </View>
+)
+
+interface LeaseHeroProps {
+  lease: Contract
+  account: LeaseAccount
+}
+
+export const LeaseHero = ({ lease, account }: LeaseHeroProps): ReactNode => {
+  const { kind, cents } = balanceOf(account)
+  const from = formatDay(lease.startDate)
+  const runs = lease.endDate ? `${from} – ${formatDay(lease.endDate)}` : t('rent.account.since', { day: from })
+  return (
+    <View style={styles.hero}>
+      <View>
+        <Text role="heading" aria-level={2} variant="titleMedium" color="onAppBar">{lease.counterparty}</Text>
+        <Text variant="bodySmall" color="onAppBarMuted">{[placeOf(lease, useProperties().data), runs].filter(Boolean).join(' · ')}</Text>
+      </View>
+      <View accessible style={[styles.line, styles.balance]}>
+        <HeroAmount cents={cents} />
+        <StatusChip status={kind === 'arrears' ? 'overdue' : 'paid'} label={t(`rent.account.${kind}`)} />
+      </View>
+      <View style={styles.line}>
+        <Figure label={t('rent.account.due')} cents={account.dueCents} />
+        <Figure label={t('rent.account.paid')} cents={account.paidCents} />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: space.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  balance: { alignItems: 'center', columnGap: space.md, rowGap: 0 },
+  figure: { flexGrow: 1, minWidth: '45%', paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.control },
+})

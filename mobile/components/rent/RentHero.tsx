@@ -1,0 +1,42 @@
+import type { RentSummary } from '@mietfluss/types'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Bone, HeroAmount, MonthPicker, ProgressBar, Text } from '@/components'
+import { formatMoney } from '@/lang/format'
+import { t } from '@/lang/i18n'
+import { layout, space } from '@/theme'
+import { collectionOf } from '@/utils/rent'
+
+interface RentHeroProps {
+  month: string
+  onMonth: (month: string) => void
+  /** Undefined while it loads. */
+  summary?: RentSummary
+}
+
+export const RentHero = ({ month, onMonth, summary }: RentHeroProps): ReactNode => {
+  const collection = summary && collectionOf(summary)
+  return (
+    <View style={styles.hero}>
+      <View style={layout.spread}>
+        <Text color="onAppBarMuted">{t('rent.collected')}</Text>
+        <MonthPicker month={month} onChange={onMonth} />
+      </View>
+      <View accessible style={styles.amounts}>
+        {summary ? <HeroAmount variant="headlineSmall" cents={summary.paidCents} /> : <Bone width="60%" height={31} color="appBarInset" />}
+        {summary && <Text color="onAppBarMuted" tabular>{t('rent.ofExpected', { amount: formatMoney(summary.expectedCents) })}</Text>}
+      </View>
+      <ProgressBar share={collection?.share ?? 0} label={t('rent.collected')} color="appBarAccent" track="appBarInset" height={8} />
+      <View style={[layout.spread, styles.counts]}>
+        <Text variant="bodySmall" color="onAppBarMuted">{collection?.paid}</Text>
+        <Text variant="bodySmall" color="onAppBarMuted" tabular>{collection?.open}</Text>
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: space.sm },
+  amounts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm, marginTop: -6 },
+  counts: { minHeight: space.lg },
+})

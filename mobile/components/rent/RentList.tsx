@@ -1,0 +1,57 @@
+import type { RentBoard } from '@mietfluss/types'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { Amount, Icon, Link, Row, RowSection, SectionTitle, Unfolding } from '@/components'
+import { useProperties } from '@/hooks/useBooks'
+import { useReminder } from '@/hooks/useReminder'
+import { formatMonth } from '@/lang/format'
+import { t } from '@/lang/i18n'
+import { useNavigation } from '@/navigation/routes'
+import { layout } from '@/theme'
+import { arrearsByLease, inArrears, placeOf } from '@/utils/rent'
+import { PeriodCard } from './PeriodCard'
+
+interface RentListProps {
+  board: RentBoard
+  month: string
+}
+
+export const RentList = ({ board: { items, earlierOpen }, month }: RentListProps): ReactNode => {
+  const navigation = useNavigation()
+  const { data: properties } = useProperties()
+  const remind = useReminder()
+  const openAccount = (contractId: string): void => navigation.navigate('LeaseAccount', { contractId })
+  return (
+    <>
+      <RowSection title={t('rent.earlier.title')}>
+        {arrearsByLease(earlierOpen).map(({ contractId, tenant, months, cents }) => (
+          <Row
+            key={contractId}
+            left={<Icon name="alert-circle" color="error" />}
+            title={tenant}
+            detail={months}
+            right={<Amount variant="titleSmall" cents={cents} color="error" />}
+            onPress={() => openAccount(contractId)}
+          />
+        ))}
+      </RowSection>
+      {earlierOpen.length > 0 && <SectionTitle title={formatMonth(month)} />}
+      <Unfolding items={items}>
+        {(shown) => shown.map((period) => (
+          <PeriodCard key={period.id} period={period} title={period.tenant} place={placeOf(period, properties)}>
+            <View style={layout.spread}>
+              <Link icon="book-open-outline" label={t('rent.account.title')} onPress={() => openAccount(period.contractId)} />
+              {inArrears(period) && (
+                <Link
+                  icon="share-variant-outline"
+                  label={t('rent.reminder.action')}
+                  onPress={() => remind([period, ...earlierOpen.filter(({ contractId }) => contractId === period.contractId)])}
+                />
+              )}
+            </View>
+          </PeriodCard>
+        ))}
+      </Unfolding>
+    </>
+  )
+}

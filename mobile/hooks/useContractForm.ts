@@ -1,0 +1,89 @@
+import type { Contract, ContractInput } from '@mietfluss/types'
+import { useEffect, useState } from 'react'
+import { type UseFormReturn, useWatch } from 'react-hook-form'
+import { t } from '@/lang/i18n'
+import { type StackParams, useNavigation } from '@/navigation/routes'
+import { api } from '@/services/api'
+import { changeOf, type ContractSource, ContractValues, followUp, initialValues, isDetection, mayRewritePast } from '@/utils/contractForm'
+import { NEW_PROPERTY } from '@/utils/detections'
+import { useAlertOffer } from './useAlertOffer'
+import { useLeaveGuard } from './useLeaveGuard'
+import { useSchemaForm } from './useSchemaForm'
+import { useToday } from './useToday'
+import { blockedOffline, useWrite } from './useWrite'
+
+export interface ContractForm {
+  form: UseFormReturn<ContractValues>
+  source?: ContractSource
+  initial: ContractValues
+  values: ContractValues
+  /** Changes fields on the owner's behalf. */
+  fill: (changes: Partial<ContractValues>) => void
+  /** Checks the form and saves it, or first asks since when a changed amount applies. */
+  submit: () => Promise<unknown>
+  saving: boolean
+  /** Set while that question is open. An answer without a month is a correction. */
+  question?: { onAnswer: (from?: string) => unknown, onCancel: () => void }
+}
+
+const saveContract = async (source: ContractSource | undefined, body: ContractInput): Promise<Contract> => {
+  if (!isDetection(source)) {
+    return source ? api.changeContract({ params: { id: source.id }, body }) : api.createContract({ body })
+  }
+  const street = body.propertyId === NEW_PROPERTY && source.address
+  const { propertyId } = street ? await api.answerAddress({ body: { street, use: 'property' } }) : body
+  return api.acceptDetection({ params: { id: source.id }, body: { ...body, propertyId } })
+}
+
+const fillIn = ({ setValue, formState, trigger }: ContractForm['form'], changes: Partial<ContractValues>): void => {
+  for (const name of Object.keys(changes) as (keyof ContractValues)[]) {
+    setValue(name, changes[name], { shouldDirty: true })
+  }
+  // One field's error can be mended in another.
+  if (formState.isSubmitted) {
+    void trigger()
+  }
+}
+
+export const useContractForm = (source: ContractSource | undefined, given: StackParams['ContractForm']): ContractForm => {
+  const navigation = useNavigation()
+  const today = useToday()
+  const offerAlerts = useAlertOffer()
+  const [initial] = useState(() => initialValues(source, given, today))
+  const [undecided, setUndecided] = useState<ContractValues>()
+  const form = useSchemaForm(ContractValues, initial)
+  const values = useWatch({ control: form.control, compute: (all) => all })
+  useLeaveGuard(form)
+
+  useEffect(() => form.subscribe({
+    formState: { values: true },
+    callback: ({ type, name, values: typed }) => type === 'change' && fillIn(form, followUp(name, typed, today)),
+  }), [form, today])
+
+  const save = useWrite((body: ContractInput) => saveContract(source, body), {
+    form,
+    success: t('contracts.saved'),
+    onDone: ({ type }) => {
+      navigation.goBack()
+      if (type === 'lease') {
+        offerAlerts()
+      }
+    },
+  })
+
+  const send = (checked: ContractValues, from?: string): unknown => {
+    setUndecided(undefined)
+    return save.run(changeOf(checked, initial, today, from))
+  }
+
+  return {
+    form,
+    source,
+    initial,
+    values,
+    fill: (changes) => fillIn(form, changes),
+    submit: form.handleSubmit((checked) => blockedOffline() || (mayRewritePast(checked, source, today) ? setUndecided(checked) : send(checked))),
+    saving: save.busy,
+    question: undecided && { onAnswer: (from) => send(undecided, from), onCancel: () => setUndecided(undefined) },
+  }
+}

@@ -1,0 +1,1 @@
+export const discardPickedFile = (uri: string): void => URL.revokeObjectURL(uri)

@@ -1,0 +1,63 @@
+import { groupBy } from '@mietfluss/core/collections'
+import { parseTypedAmount, sumOf } from '@mietfluss/core/money'
+import type { LeaseAccount, Property, RentCandidate, RentPayment, RentPeriod, RentSummary } from '@mietfluss/types'
+import { formatDay, formatMoney, formatMonth, formatPercent } from '@/lang/format'
+import { t } from '@/lang/i18n'
+
+/** `Ahornsteig 12, ground floor` */
+export const placeOf = ({ propertyId, unit }: Pick<RentPeriod, 'propertyId' | 'unit'>, properties: Property[] = []): string =>
+  [properties.find(({ id }) => id === propertyId)?.name, unit].filter(Boolean).join(', ')
+
+export const needsAttention = ({ status }: RentPeriod): boolean => status === 'overdue' || status === 'partial'
+
+export const inArrears = ({ arrearsCents }: RentPeriod): boolean => arrearsCents > 0
+
+export const arrearsOf = (periods: RentPeriod[]): number => sumOf(periods, ({ arrearsCents }) => arrearsCents)
+
+export const linkedIdsOf = ({ payments }: RentPeriod): string[] => payments.flatMap(({ linked, transactionId }) => (linked ? transactionId : []))
+
+/** `8 Dec · “Miete Dezember”` */
+export const paymentLineOf = ({ bookingDate, remittance, counterparty }: RentPayment): string =>
+  [formatDay(bookingDate, 'short'), remittance ? t('rent.quoted', { text: remittance }) : counterparty].filter(Boolean).join(' · ')
+
+/** Why a month whose day has passed is still only expected. */
+export const dataLimitOf = ({ status, dataFrom, dataUntil }: RentPeriod): string | null => {
+  if (status === 'paid') {
+    return null
+  }
+  return (dataUntil && t('rent.dataUntil', { day: formatDay(dataUntil) })) ?? (dataFrom && t('rent.dataFrom', { day: formatDay(dataFrom) }))
+}
+
+export const openAmountOf = ({ expectedCents, paidCents }: Omit<RentSummary, 'counts'>): string =>
+  (paidCents < expectedCents ? t('rent.open', { amount: formatMoney(expectedCents - paidCents) }) : t('rent.nothingOpen'))
+
+/** The percentage is rounded down, so that it reads 100% only when nothing is open. */
+export const collectionOf = ({ expectedCents, paidCents, counts }: RentSummary): { share: number, paid: string, open: string } => {
+  const percent = expectedCents > 0 ? Math.min(100, Math.floor((100 * paidCents) / expectedCents)) : 0
+  const count = sumOf(Object.values(counts), Number)
+  return {
+    share: percent / 100,
+    paid: count > 0 ? t('rent.leasesPaid', { percent: formatPercent(percent), paid: counts.paid, count }) : '',
+    open: openAmountOf({ expectedCents, paidCents }),
+  }
+}
+
+export const arrearsByLease = (periods: RentPeriod[]): { contractId: string, tenant: string, months: string, cents: number }[] =>
+  [...groupBy(periods, ({ contractId }) => contractId)].map(([contractId, own]) => {
+    const month = formatMonth(own[0].month)
+    return { contractId, tenant: own[0].tenant, months: own.length > 1 ? t('rent.earlier.months', { count: own.length, month }) : month, cents: arrearsOf(own) }
+  })
+
+export const balanceOf = ({ arrearsCents, creditCents }: LeaseAccount): { kind: 'arrears' | 'credit' | 'settled', cents: number } => {
+  if (arrearsCents > 0) {
+    return { kind: 'arrears', cents: arrearsCents }
+  }
+  return { kind: creditCents > 0 ? 'credit' : 'settled', cents: creditCents }
+}
+
+export const candidatesMatching = (candidates: RentCandidate[], search: string): RentCandidate[] => {
+  const words = search.toLowerCase().split(' ')
+  const cents = parseTypedAmount(search)
+  return candidates.filter(({ counterparty, remittance, amountCents }) =>
+    amountCents === cents || words.every((word) => `${counterparty ?? ''} ${remittance}`.toLowerCase().includes(word)))
+}
