@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react'
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { t } from '@/lang/i18n'
 import { radius, space, useTheme } from '@/theme'
 import { Button, ButtonRow } from './Button'
@@ -27,9 +27,17 @@ export const ConfirmDialog = ({
 }: ConfirmDialogProps): ReactNode => {
   const { colors } = useTheme()
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={title} onRequestClose={onCancel}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onCancel} style={StyleSheet.absoluteFill} />
+        <View onStartShouldSetResponder={() => true} onResponderRelease={onCancel} style={StyleSheet.absoluteFill} />
         <View style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
             <Text role="heading" aria-level={2} variant="titleLarge">{title}</Text>
@@ -44,7 +52,7 @@ export const ConfirmDialog = ({
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-      <Toasts />
+      <Toasts inModal />
     </Modal>
   )
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useProperties } from '@/hooks/useBooks'
 import { t } from '@/lang/i18n'
 import { type ColorName, type IconName, layout, radius, size, slopFor, space, useTheme } from '@/theme'
@@ -36,7 +36,7 @@ export const PillPicker = <Value extends OptionValue>({ text, icon, look = 'fill
     >
       {icon && <Icon name={icon} size={16} color={ink} />}
       <Text aria-hidden variant="labelMedium" color={ink} numberOfLines={1} style={layout.shrink}>{text ?? labelOf(picker) ?? picker.label}</Text>
-      <Icon name="menu-down" size={18} color={ink} />
+      <View style={styles.caret}><Icon name="menu-down" size={18} color={ink} /></View>
     </OptionPicker>
   )
 }
@@ -80,5 +80,6 @@ export const PropertyPill = ({ label = t('common.property'), ...picker }: Proper
 
 const styles = StyleSheet.create({
   pill: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: size.filter, paddingLeft: 10, paddingRight: 10, borderWidth: 1, borderRadius: radius.pill },
+  caret: { marginLeft: -space.xs },
   picker: { flexShrink: 1, maxWidth: '100%', paddingRight: space.xs },
 })

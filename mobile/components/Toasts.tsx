@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
 import { type IconName, layout, radius, space, useTheme } from '@/theme'
-import type { ToastAction, ToastKind } from '@/utils/toast'
+import { repeatToast, type ToastAction, type ToastKind } from '@/utils/toast'
 import { Icon } from './Icon'
 import { Link } from './Link'
 import { Text } from './Text'
@@ -41,7 +41,26 @@ const config: ToastConfig = Object.fromEntries(Object.entries(ICONS).map(([kind,
   ({ isVisible, text1, props }: ToastConfigParams<{ action?: ToastAction }>) => isVisible && <Message icon={icon} text={text1} action={props.action} />,
 ]))
 
-export const Toasts = (): ReactNode => <Toast config={config} position="bottom" bottomOffset={BOTTOM_OFFSET + useSafeAreaInsets().bottom} />
+interface ToastsProps {
+  /** A modal covers the app's toasts, so it shows them itself, and hands back the one that outlasts it. */
+  inModal?: boolean
+}
+
+export const Toasts = ({ inModal }: ToastsProps): ReactNode => {
+  const { bottom } = useSafeAreaInsets()
+  const showing = useRef(false)
+  const note = (shown: boolean): void => {
+    showing.current = shown
+  }
+
+  useEffect(() => () => {
+    if (inModal && showing.current) {
+      repeatToast()
+    }
+  }, [inModal])
+
+  return <Toast config={config} position="bottom" bottomOffset={BOTTOM_OFFSET + bottom} onShow={() => note(true)} onHide={() => note(false)} />
+}
 
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: space.lg },

@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native'
 import { useEffect, useRef } from 'react'
 import type { FieldValues, UseFormReturn } from 'react-hook-form'
+import { Platform } from 'react-native'
 import { useConfirm } from '@/context/ConfirmContext'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
@@ -17,7 +18,7 @@ export const useConfirmDiscard = (): (() => Promise<boolean>) => {
   })
 }
 
-/** Asks before a screen with unsaved changes is left, by button, gesture or the phone's back key. */
+/** Asks before a screen with unsaved changes is left, by button, gesture, back key or closing the tab. */
 export const useLeaveGuard = <Values extends FieldValues>({ formState, subscribe }: Pick<UseFormReturn<Values>, 'formState' | 'subscribe'>): void => {
   const navigation = useNavigation()
   const confirmDiscard = useConfirmDiscard()
@@ -30,6 +31,14 @@ export const useLeaveGuard = <Values extends FieldValues>({ formState, subscribe
       unsaved.current = isDirty ?? unsaved.current
     },
   }), [subscribe])
+
+  useEffect(() => {
+    if (Platform.OS === 'web' && formState.isDirty) {
+      const letBrowserAsk = (event: Event): void => event.preventDefault()
+      window.addEventListener('beforeunload', letBrowserAsk)
+      return () => window.removeEventListener('beforeunload', letBrowserAsk)
+    }
+  }, [formState.isDirty])
 
   usePreventRemove(formState.isDirty, async ({ data }) => {
     if (!unsaved.current || await confirmDiscard()) {

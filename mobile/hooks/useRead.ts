@@ -50,6 +50,8 @@ export const usePagedList = <Name extends ListName>(
     queryFn: ({ pageParam, signal }) => call<Page<ItemOf<Name>>>(name, withQuery(request, { cursor: pageParam || undefined }, signal)),
     initialPageParam: '',
     getNextPageParam: ({ nextCursor }) => nextCursor,
+    // Loading it again takes a request for each page, so merely coming back to it does so less often.
+    staleTime: 300_000,
     select: joinPages<ItemOf<Name>>,
     ...options,
   })

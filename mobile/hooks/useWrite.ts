@@ -44,6 +44,9 @@ const showInForm = <Values extends FieldValues>(error: ApiError, form?: Form<Val
   return messages.length === 0 ? error.message : messages.find((entry) => !hasField(entry))?.[1]
 }
 
+/** A write that has timed out may have gone through, and one that finds nothing came too late. */
+const outdatesScreens = (error: Error): boolean => error instanceof ApiError && (error.code === 'timeout' || error.status === 404)
+
 /** Every change goes through here: blocked while offline, its failure shown, and the screens refreshed after it. */
 export const useWrite = <Input = void, Answer = unknown, Values extends FieldValues = FieldValues>(
   write: (input: Input) => Promise<Answer>,
@@ -64,11 +67,17 @@ export const useWrite = <Input = void, Answer = unknown, Values extends FieldVal
       if (untold) {
         toast.error(untold)
       }
+      if (refresh && outdatesScreens(error)) {
+        void refreshAll()
+      }
     },
   })
 
+  // A busy button takes no taps, but the return key could still send a form twice.
+  const alreadySent = isPending && form !== undefined
+
   return {
-    run: async (input) => (blockedOffline() ? undefined : mutateAsync(input).catch(() => undefined)),
+    run: async (input) => (alreadySent || blockedOffline() ? undefined : mutateAsync(input).catch(() => undefined)),
     busy: isPending,
     input: isPending ? variables : undefined,
   }

@@ -12,6 +12,8 @@ type KeysOf<Texts> = {
 export type TextKey = KeysOf<typeof en>
 
 const i18n = new I18n({ de: { ...de }, en: { ...en } })
+// In one pass, so that a name or a booking's text is never itself searched for placeholders.
+i18n.interpolate = (_, text, values) => text.replace(/%\{(\w+)\}/g, (placeholder, name: string) => String(values[name] ?? placeholder))
 
 const phoneLanguage = getLocales().map(({ languageCode }) => Language.safeParse(languageCode).data).find(Boolean) ?? 'en'
 

@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect } from 'react'
+import { Platform } from 'react-native'
 import { useDeviceState } from '@/hooks/useDeviceState'
+import { language } from '@/lang/i18n'
 import { queryClient } from '@/services/queryClient'
 import { useTheme } from '@/theme'
 import { linkingFrom } from './linking'
@@ -13,6 +15,13 @@ const refreshStale = (): void => void queryClient.refetchQueries({ type: 'active
 export const Navigation = (): ReactNode => {
   const { dark, colors } = useTheme()
   const { user } = useDeviceState()
+
+  useEffect(() => {
+    if (Platform.OS === 'web') {
+      document.documentElement.lang = language()
+    }
+  }, [user?.language])
+
   return (
     <NavigationContainer
       linking={linkingFrom(homeOf(user))}

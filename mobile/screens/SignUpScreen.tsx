@@ -1,7 +1,7 @@
 import { SignUp } from '@mietfluss/types'
 import type { ReactNode } from 'react'
 import type { z } from 'zod'
-import { Button, Layout, Notice, Text } from '@/components'
+import { Button, Intro, Layout, Logo, Notice } from '@/components'
 import { EmailField, NewPasswordField } from '@/components/auth/fields'
 import { signsIn } from '@/hooks/useOwner'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
@@ -16,7 +16,7 @@ export const SignUpScreen = ({ navigation }: ScreenProps<'SignUp'>): ReactNode =
   const submit = form.handleSubmit(signUp.run)
   return (
     <Layout title={t('auth.signUp.title')} plain footer={<Button label={t('auth.signUp.submit')} busy={signUp.busy} onPress={submit} />}>
-      <Text variant="bodyLarge" muted>{t('auth.signUp.intro')}</Text>
+      <Intro headline={t('auth.signUp.headline')} text={t('auth.signUp.intro')}><Logo size={72} /></Intro>
       <EmailField control={form.control} name="email" enterKeyHint="next" onSubmitEditing={() => form.setFocus('password')} />
       <NewPasswordField control={form.control} name="password" label={t('auth.password')} onSubmitEditing={submit} />
       <Notice

@@ -1,5 +1,5 @@
 import { AccessibilityInfo } from 'react-native'
-import Toast from 'react-native-toast-message'
+import Toast, { type ToastShowParams } from 'react-native-toast-message'
 import { t } from '@/lang/i18n'
 
 export type ToastKind = 'success' | 'error' | 'info'
@@ -9,8 +9,13 @@ export interface ToastAction {
   onPress: () => unknown
 }
 
+let latest: ToastShowParams = {}
+
+export const repeatToast = (): void => Toast.show(latest)
+
 const show = (type: ToastKind) => (message: string, action?: ToastAction): void => {
-  Toast.show({ type, text1: message, props: { action }, visibilityTime: action || type === 'error' ? 7000 : 3500 })
+  latest = { type, text1: message, props: { action }, visibilityTime: action || type === 'error' ? 7000 : 3500 }
+  Toast.show(latest)
   AccessibilityInfo.announceForAccessibility(message)
 }
 

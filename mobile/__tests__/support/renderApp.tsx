@@ -1,14 +1,15 @@
 import type { User } from '@mietfluss/types'
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native'
 import { onlineManager } from '@tanstack/react-query'
-import { act, render } from '@testing-library/react-native'
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { App } from '@/App'
 import { Providers } from '@/context/Providers'
+import { useDeviceState } from '@/hooks/useDeviceState'
 import type { StackParams, TabParams } from '@/navigation/routes'
 import { homeOf, Screens } from '@/navigation/Screens'
 import { WhileSignedIn } from '@/navigation/WhileSignedIn'
 import { queryClient } from '@/services/queryClient'
 import { endSession, startSession } from '@/services/session'
-import { useDeviceState } from '@/hooks/useDeviceState'
 import { type Answers, fakeApi, owner } from './fakeApi'
 
 const TABS = ['Portfolio', 'Rent', 'Transactions', 'Accounts']
@@ -27,6 +28,13 @@ export const settle = async (ms = 500) => {
   }
 }
 
+export const press = async (name: string | RegExp, role = 'button') => {
+  fireEvent.press(screen.getByRole(role, { name }))
+  await settle()
+}
+
+export const type = (label: string, text: string) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text))
+
 export const setOnline = (online: boolean) => act(async () => onlineManager.setOnline(online))
 
 /** A fresh device with a fake API behind it. */
@@ -39,6 +47,13 @@ export const prepareDevice = async ({ answers, user: changes = {} }: Setting = {
     await startSession({ accessToken: 'access', refreshToken: 'refresh', user: { ...user } })
   }
   return { user, ...fakeApi({ ...(user && { getUser: () => ({ ...user }), changeUser: ({ body }) => ({ ...Object.assign(user, body) }) }), ...answers }) }
+}
+
+/** Starts the app as a phone does, from what is stored on the device. */
+export const startApp = async () => {
+  queryClient.clear()
+  render(<App />)
+  await settle()
 }
 
 const Background = () => useDeviceState().user && <WhileSignedIn />

@@ -22,13 +22,38 @@ jest.mock('expo-sqlite/kv-store', () => {
   }
 })
 
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+}))
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(),
+  unregisterTaskAsync: jest.fn(),
+}))
+jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null, DateTimePickerAndroid: { open: jest.fn() } }))
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }))
+jest.mock('expo-local-authentication', () => ({ SecurityLevel: { NONE: 0 }, getEnrolledLevelAsync: async () => 3, authenticateAsync: jest.fn() }))
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => undefined, useFonts: () => [true, null] }))
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: (path: string) => `mietfluss://${path.replace(/^\//, '')}` }))
 jest.mock('@/services/saveFile', () => ({ saveFile: jest.fn(), wipeSavedFiles: jest.fn() }))
 
 process.env.EXPO_PUBLIC_API_URL = 'https://mietfluss.test'
 
-beforeEach(() => {
+beforeAll(() => {
   jest.useFakeTimers({ now: new Date('2026-12-10T10:24:00') })
+})
+
+beforeEach(() => {
   jest.clearAllMocks()
+  jest.requireMock('expo-notifications').getPermissionsAsync.mockResolvedValue({ status: 'undetermined', canAskAgain: true })
 })

@@ -13,7 +13,8 @@ export const auth: typeof en.auth = {
   sessionEnded: 'Sie wurden abgemeldet. Bitte melden Sie sich erneut an.',
   signUp: {
     title: 'Konto erstellen',
-    intro: 'Sie brauchen nur eine E-Mail-Adresse und ein Passwort.',
+    headline: 'Willkommen bei Mietfluss',
+    intro: 'In wenigen Minuten sehen Sie, was jede Ihrer Immobilien einbringt.',
     submit: 'Konto erstellen',
     privacy: 'Kein Tracking, keine Werbung. Sie können Ihre Daten jederzeit exportieren oder löschen.',
     readPrivacy: 'Hinweise zum Datenschutz',

@@ -11,7 +11,8 @@ export const auth = {
   sessionEnded: 'You have been signed out. Please sign in again.',
   signUp: {
     title: 'Create an account',
-    intro: 'An e-mail address and a password are all you need.',
+    headline: 'Welcome to Mietfluss',
+    intro: 'In a few minutes, you will see what each of your properties earns.',
     submit: 'Create account',
     privacy: 'No tracking and no advertising. You can export or delete your data at any time.',
     readPrivacy: 'How your data is handled',

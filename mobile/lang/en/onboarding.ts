@@ -18,7 +18,7 @@ export const onboarding = {
   },
   property: {
     headline: 'Add your properties',
-    intro: 'A name is enough. With an address, we can assign more of your transactions for you.',
+    intro: 'A name is enough. An address helps us to assign your transactions.',
     found: 'Found in your transactions',
     contracts: { one: 'Named in 1 contract', other: 'Named in %{count} contracts' },
     addFound: 'Add',
@@ -28,7 +28,7 @@ export const onboarding = {
     another: 'Add another property',
     meaning: 'What you get for each',
     cashFlow: { title: 'Its own cash flow', text: 'Rent, fees, costs, interest and principal, month by month.' },
-    rent: { title: 'Rent at a glance', text: 'Paid, expected or overdue, for every unit.' },
+    rent: { title: 'Rent at a glance', text: 'For every unit: what is paid, what is expected and what is overdue.' },
     report: { title: 'A yearly report', text: 'The figures for your tax return, as a PDF or spreadsheet.' },
   },
 }
