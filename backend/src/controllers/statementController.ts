@@ -13,12 +13,12 @@ export const presentImport = ({ _id, fileName, format, accountIds, added, known,
 
 export const list: Controller<'listImports'> = async ({ owner, query }) => pageFrom((await statements.listImports(owner)).map(presentImport), query)
 
-export const upload: Controller<'importStatement'> = async ({ owner, request: { file }, body: { iban } }) => {
+export const upload: Controller<'importStatement'> = async ({ owner, request: { file }, body }) => {
   if (!file) {
     throw statements.refusedFile({ code: 'file_required' })
   }
   const fileName = tidy(file.originalname).slice(0, MAX_FILE_NAME_LENGTH)
-  const row = await statements.importStatement(owner, { fileName, bytes: file.buffer, iban })
+  const row = await statements.importStatement(owner, { ...body, fileName, bytes: file.buffer })
   return { ...presentImport(row), findings: await findingsOf(owner, row.accountIds) }
 }
 

@@ -10,7 +10,10 @@ const receive = promisify(multer({
   limits: { fileSize: MAX_STATEMENT_BYTES, files: 1, fields: 10, fieldSize: 1000 },
 }).single('file'))
 
-/** Reads the multipart body. The file stays in memory, and is never written to disk. */
-export const statementUpload: Guard = ({ request, response }) => receive(request, response).catch((error: unknown) => {
-  throw refusedFile({ code: error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE' ? 'file_too_large' : 'file_required' })
-})
+/** Reads the multipart body, in which an empty field means none. The file stays in memory, and is never written to disk. */
+export const statementUpload: Guard = async ({ request, response }) => {
+  await receive(request, response).catch((error: unknown) => {
+    throw refusedFile({ code: error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE' ? 'file_too_large' : 'file_required' })
+  })
+  request.body = { iban: request.body?.iban || undefined, accountId: request.body?.accountId || undefined }
+}

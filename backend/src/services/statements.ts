@@ -1,6 +1,7 @@
 import { subtle } from 'node:crypto'
 import { mergeRanges } from '@mietfluss/core/calendar'
 import type { Statement } from '../banking/ReadBooking'
+import type { StatementFile } from '../banking/statements/readStatementFile'
 import type { Refusal } from '../banking/statements/Refusal'
 import type { Owner } from '../database/Owner'
 import { refusalText } from '../lang/statements'
@@ -16,6 +17,7 @@ export interface Upload {
   fileName: string
   bytes: Buffer
   iban?: string
+  accountId?: string
 }
 
 type NewImport = Pick<StatementImportRow, 'source' | 'fileName' | 'createdAt'>
@@ -50,9 +52,9 @@ const repeatImport = async (books: Owner, again: NewImport): Promise<StatementIm
   return books.imports.insert({ ...again, format, accountIds, from, to, added: 0, known: added + known })
 }
 
-const readAndStore = async (owner: Owner, { bytes, iban }: Upload, row: NewImport): Promise<StatementImportRow> => {
+const readAndStore = async (owner: Owner, file: Pick<StatementFile, 'bytes' | 'iban' | 'currency'>, row: NewImport): Promise<StatementImportRow> => {
   const { workers, clock } = owner.context
-  const read = await workers.run('readStatementFile', { bytes, iban, today: clock.today(), maxBookings: MAX_BOOKINGS })
+  const read = await workers.run('readStatementFile', { ...file, today: clock.today(), maxBookings: MAX_BOOKINGS })
   if ('refusal' in read) {
     throw refusedFile(read.refusal)
   }
@@ -71,11 +73,13 @@ const readAndStore = async (owner: Owner, { bytes, iban }: Upload, row: NewImpor
 }
 
 /** Imports the whole file or, if any of it cannot be read, nothing. */
-export const importStatement = async (owner: Owner, upload: Upload): Promise<StatementImportRow> => {
-  const fingerprint = Buffer.from(await subtle.digest('SHA-256', upload.bytes)).toString('hex')
-  const row = { source: digestOf([fingerprint, upload.iban]), fileName: upload.fileName, createdAt: owner.context.clock.now() }
+export const importStatement = async (owner: Owner, { fileName, bytes, iban, accountId }: Upload): Promise<StatementImportRow> => {
+  const account = accountId ? await owner.accounts.get({ _id: accountId }) : null
+  const assumed = { iban: iban ?? account?.iban ?? undefined, currency: account?.currency ?? 'EUR' }
+  const fingerprint = Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex')
+  const row = { source: digestOf([fingerprint, assumed]), fileName, createdAt: owner.context.clock.now() }
   const isRepeat = await owner.imports.count({ source: row.source }) > 0
-  return (isRepeat ? await lockBooks(owner, (books) => repeatImport(books, row)) : null) ?? readAndStore(owner, upload, row)
+  return (isRepeat ? await lockBooks(owner, (books) => repeatImport(books, row)) : null) ?? readAndStore(owner, { bytes, ...assumed }, row)
 }
 
 export const listImports = (owner: Owner): Promise<StatementImportRow[]> => owner.imports.find({}, { sort: { _id: -1 } })

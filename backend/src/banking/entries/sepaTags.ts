@@ -38,6 +38,7 @@ const LABELS: Record<string, Tag> = {
 const TAGS = { ...CODES, ...LABELS }
 const anyOf = (tags: Record<string, Tag>): string => Object.keys(tags).join('|').replaceAll('.', '\\.')
 const ANY_TAG = new RegExp(`((?:${anyOf(CODES)})[+:]|(?:${anyOf(LABELS)}):)`)
+const REFERENCE = /^(?:nicht angegeben|not provided|\S*)/i
 
 /** Takes the known tags and their values out of a text. A reference is one word, unless the purpose has a tag of its own further on. */
 export const splitTags = (tagged: string): { text: string, references: References } => {
@@ -52,7 +53,7 @@ export const splitTags = (tagged: string): { text: string, references: Reference
     if (holds === 'text') {
       return value
     }
-    const end = index < purposeAt || holds === 'ultimateParty' ? value.length : `${value} `.indexOf(' ')
+    const end = index < purposeAt || holds === 'ultimateParty' ? value.length : value.length - value.replace(REFERENCE, '').length
     if (holds) {
       references[holds] ||= value.slice(0, end).replace(/,$/, '')
     }

@@ -1,9 +1,9 @@
-import type { BookingFacts } from '@mietfluss/core'
 import { plainWords } from '../entries/words'
+import type { ReadBooking } from '../ReadBooking'
 
 /** A booking's words, in a spelling that is the same in every format. `name` and `text` have no spaces, since formats wrap differently. */
 export interface Wording {
-  facts: BookingFacts
+  facts: ReadBooking
   name: string
   nameWords: string[]
   text: string
@@ -15,7 +15,7 @@ export interface Wording {
 const SAY_NOTHING = new Set(['gmbh', 'mbh', 'und', 'der', 'die', 'von', 'fur', 'weg', 'visa', 'sagt', 'danke', 'herr', 'frau'])
 const MAX_WORDS = 30
 
-export const wordingOf = (facts: BookingFacts): Wording => {
+export const wordingOf = (facts: ReadBooking): Wording => {
   const nameWords = plainWords(facts.counterparty ?? '')
   const textWords = plainWords(facts.remittance)
   const name = nameWords.join('')
@@ -32,9 +32,9 @@ export const wordingOf = (facts: BookingFacts): Wording => {
 }
 
 const shareFound = (words: string[], within: string): number => words.filter((word) => within.includes(word)).length / (words.length || 1)
-const bothGiven = (a: Wording, b: Wording, fact: keyof BookingFacts): boolean => Boolean(a.facts[fact] && b.facts[fact])
-export const agreeIn = (a: Wording, b: Wording, fact: keyof BookingFacts): boolean => bothGiven(a, b, fact) && a.facts[fact] === b.facts[fact]
-export const differIn = (a: Wording, b: Wording, fact: keyof BookingFacts): boolean => bothGiven(a, b, fact) && a.facts[fact] !== b.facts[fact]
+const bothGiven = (a: Wording, b: Wording, fact: keyof ReadBooking): boolean => Boolean(a.facts[fact] && b.facts[fact])
+export const agreeIn = (a: Wording, b: Wording, fact: keyof ReadBooking): boolean => bothGiven(a, b, fact) && a.facts[fact] === b.facts[fact]
+export const differIn = (a: Wording, b: Wording, fact: keyof ReadBooking): boolean => bothGiven(a, b, fact) && a.facts[fact] !== b.facts[fact]
 
 const isNamedIn = (a: Wording, b: Wording): boolean => shareFound(a.nameWords, b.name) >= 0.5 || shareFound(a.nameWords, b.whole) === 1
 
@@ -55,5 +55,6 @@ export const shareTellingText = (a: Wording, b: Wording): boolean => textsAgree(
 export const likeness = (a: Wording, b: Wording): number =>
   4 * Number(agreeIn(a, b, 'endToEndId'))
   + 2 * (Number(agreeIn(a, b, 'counterpartyIban')) + Number(agreeIn(a, b, 'mandateId')))
+  + Number(agreeIn(a, b, 'bankId')) / 2
   + shareFound(a.nameWords, b.whole) + shareFound(b.nameWords, a.whole)
   + shareFound(a.textWords, b.whole) + shareFound(b.textWords, a.whole)

@@ -29,16 +29,16 @@ const isRewording = ({ wording: a }: Candidate, { wording: b }: Candidate): bool
   mayBeOneParty(a, b) || (agreeIn(a, b, 'counterpartyIban') && textsAgree(a, b))
   || (!differIn(a, b, 'counterpartyIban') && (agreeIn(a, b, 'endToEndId') || shareTellingText(a, b)))
 
-const anyBooking = (): string => 'any'
-
-/** The same day and amount in other words, from the strongest evidence to the weakest. */
+/** The same day and amount in other words, from the strongest evidence down. These go before ids, which can be mere positions in a day. */
 const REWORDED: Pass[] = [
   ({ booking }: Candidate) => booking.endToEndId,
   ({ wording }: Candidate) => wording.name + wording.text,
   ({ booking }: Candidate) => booking.counterpartyIban,
   ({ wording }: Candidate) => wording.name,
-  anyBooking,
 ].map((keyOf) => ({ keyOf, accepts: isRewording }))
+
+const ANY = 'any'
+const SAME_DAY: Pass = { keyOf: () => ANY, accepts: isRewording }
 
 /** A bank may answer with less history than was asked for, so only the days from its first booking on count as answered. */
 const daysAnswered = ({ kind, bookings, covers }: Reading): Set<number> => {
@@ -60,15 +60,17 @@ const sameId = ({ bookings }: Reading, answered: Set<number>): Pass => {
   return {
     keyOf: ({ booking }) => (holders.get(booking.bankId ?? '')?.length === 1 ? booking.bankId : null),
     withinDays: TWO_WEEKS,
-    accepts: ({ wording: a, day }, { wording: b }) => differIn(a, b, 'counterpartyIban')
-      ? a.name === b.name
-      : answered.has(day) || mayBeOneParty(a, b) || textsAgree(a, b),
+    accepts: ({ wording: a, day }, { wording: b }) => {
+      // A card payment often names its payee anew when it settles.
+      const mayBeRenamed = a.facts.amountCents < 0 || answered.has(day)
+      return differIn(a, b, 'counterpartyIban') ? a.name === b.name : mayBeRenamed || mayBeOneParty(a, b)
+    },
   }
 }
 
 /** A stored booking that the reading should hold and does not has moved, if a like one has turned up nearby. */
 const moved = ({ kind }: Reading, answered: Set<number>): Pass => ({
-  keyOf: ({ day }) => (answered.has(day) ? anyBooking() : null),
+  keyOf: ({ day }) => (answered.has(day) ? ANY : null),
   withinDays: TWO_WEEKS,
   accepts: ({ wording: a, day: storedDay }, { wording: b, day: readDay }) => {
     const sameIban = agreeIn(a, b, 'counterpartyIban')
@@ -101,7 +103,7 @@ const takeBatches = (stored: Candidate[], read: Candidate[]): void => {
 export const pairBookings = ({ stored, reading }: { stored: ReadBooking[], reading: Reading }): Pairing => {
   const matching = new Matching(stored, reading.bookings)
   const answered = daysAnswered(reading)
-  for (const pass of [...EQUAL_CONTENT, sameId(reading, answered), ...REWORDED, moved(reading, answered)]) {
+  for (const pass of [...EQUAL_CONTENT, ...REWORDED, sameId(reading, answered), SAME_DAY, moved(reading, answered)]) {
     matching.run(pass)
   }
   takeBatches(matching.stored, matching.read)

@@ -75,12 +75,13 @@ const bookingsOf = (parts: DatedPart[], ownerName: string | null): ReadBooking[]
   let overlaps = 0
   for (const part of parts) {
     let added = part.entries.map((entry) => toBooking(entry, { iban: part.iban, ownerName }))
-    if (furthest && part.span.from <= furthest.span.to && !continues(furthest, part)) {
+    const isNew = !furthest || part.span.from > furthest.span.to || continues(furthest, part)
+    if (!isNew) {
       const stored = ++overlaps > MAX_OVERLAPS ? refuse('too_many_rows') : bookings.filter(({ bookingDate }) => bookingDate >= part.span.from)
       added = pairBookings({ stored, reading: { kind: 'import', bookings: added, covers: [part.span] } }).added
     }
     added.forEach((booking) => bookings.push(booking))
-    furthest = furthest && furthest.span.to > part.span.to ? furthest : part
+    furthest = !isNew && furthest && furthest.span.to >= part.span.to ? furthest : part
   }
   return bookings
 }

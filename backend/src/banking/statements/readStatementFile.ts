@@ -12,8 +12,9 @@ import { type Member, unzip } from './unzip'
 
 export interface StatementFile {
   bytes: Uint8Array
-  /** For a file that names none. */
+  /** These two hold only where the file names none. */
   iban?: string
+  currency: string
   today: string
   maxBookings: number
 }
@@ -62,19 +63,19 @@ const readCamt = (xml: string): StatementPart[] => {
   return fault ? refuse(`unreadable_${fault.field}`, fault.line, fault.value) : reports
 }
 
-const readDocument = (bytes: Buffer, { today, maxBookings }: StatementFile): Document => {
+const readDocument = (bytes: Buffer, file: StatementFile): Document => {
   if (isA('pdf', bytes) || isA('oldExcel', bytes)) {
     refuse(isA('pdf', bytes) ? 'file_is_pdf' : 'file_is_spreadsheet')
   }
   const encoding = chardet.detect(bytes)
-  const text = encoding && iconv.encodingExists(encoding) ? iconv.decode(bytes, encoding) : refuse('unknown_format')
+  const text = encoding && iconv.encodingExists(encoding) ? iconv.decode(bytes, encoding).normalize() : refuse('unknown_format')
   const firstMark = /\S/.exec(text)?.[0] ?? refuse('file_empty')
   if (firstMark === '<') {
     return { format: 'camt', parts: readCamt(text) }
   }
   return MT940.test(text)
-    ? { format: 'mt940', parts: readMt940(withinBounds(text.replace(/\r\n?|@@/g, '\n'), maxBookings)) }
-    : { format: 'csv', parts: readCsv(withinBounds(text.replace(/\r\n?/g, '\n'), maxBookings), today, maxBookings) }
+    ? { format: 'mt940', parts: readMt940(withinBounds(text.replace(/\r\n?|@@/g, '\n'), file.maxBookings)) }
+    : { format: 'csv', parts: readCsv(withinBounds(text.replace(/\r\n?/g, '\n'), file.maxBookings), file) }
 }
 
 /** Banks pack PDF copies, notes and camt.054 notices beside the statements. Those are passed over. */

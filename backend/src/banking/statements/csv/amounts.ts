@@ -3,7 +3,7 @@ import { refuse } from '../Refusal'
 import { readCurrency } from './currency'
 import { signOf, splitFigure } from './figures'
 import type { Column, Header } from './header'
-import { cellOf, type Row } from './rows'
+import { cellOf, cleanCell, type Row } from './rows'
 import type { Table } from './tables'
 
 /** Unsigned amounts have their marks in some column, which may have no name or one such as "Type". */
@@ -11,10 +11,10 @@ const directionIndexOf = ({ header, headerRow, rows }: Table): number | undefine
   if (!header.amount || rows.some((row) => splitFigure(cellOf(row, header.amount))?.negative)) {
     return undefined
   }
-  const signAt = (index: number) => ({ cells }: Row): number | null => signOf(cells[index]?.trim() ?? '')
-  const holdsMarks = (index: number): boolean => rows.some((row) => signAt(index)(row) === -1)
-    && rows.some(({ cells }) => cells[index] && signOf(cells[index]) && cells[index] !== '-')
-    && mostly(rows, (row) => signAt(index)(row) !== null)
+  const signAt = ({ cells }: Row, index: number): number | null => signOf(cells[index]?.trim() ?? '')
+  const holdsMarks = (index: number): boolean => rows.some((row) => signAt(row, index) === -1)
+    && mostly(rows, (row) => signAt(row, index) !== null)
+    && rows.some(({ cells }) => cleanCell(cells[index]))
   return header.direction?.[0]?.index ?? [...headerRow.cells.keys()].find(holdsMarks)
 }
 
@@ -47,12 +47,11 @@ export const amountReader = (table: Table, readFigure: (cell: string) => number[
 }
 
 /** By the amount's column name, else the currency column that follows it, else the amount's own symbol. */
-export const currencyOf = (row: Row, { amount = [], debit = [], credit = [], currency = [] }: Header): string => {
+export const currencyOf = (row: Row, { amount = [], debit = [], credit = [], currency = [] }: Header): string | undefined => {
   const columns = [...amount.slice(0, 1), ...debit, ...credit]
   const [first] = columns
   const cell = cellOf(row, currency.filter(({ index }) => index > (first?.index ?? 0))) || cellOf(row, currency)
   return first?.currency
     ?? (cell ? readCurrency(cell) ?? refuse('unreadable_currency', row.line, cell) : undefined)
     ?? columns.map((column) => splitFigure(cellOf(row, [column]))?.currency).find(Boolean)
-    ?? 'EUR'
 }

@@ -23,8 +23,9 @@ export const settleIbanColumns = ({ header, rows }: Table): Header => {
   }
   const values = valuesIn(either)
   const comesFirst = day.some(({ index }) => either.every((column) => column.index < index))
-  const isOwn = !ownIban && !values.includes('')
-    && (comesFirst || valuesIn(partyIban).some(readIban) || (values.length === 1 && (!(party ?? payee) || valuesIn(party ?? payee).length > 1)))
+  const names = party ?? payee
+  const hasSeveralParties = (names ? valuesIn(names) : distinct(valuesIn(header.amount).map((cell) => cell.includes('-')))).length > 1
+  const isOwn = !ownIban && !values.includes('') && (comesFirst || valuesIn(partyIban).some(readIban) || (values.length === 1 && hasSeveralParties))
   return isOwn ? { ...header, ownIban: either } : { ...header, partyIban: [...partyIban, ...either] }
 }
 

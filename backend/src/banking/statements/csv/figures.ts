@@ -1,11 +1,12 @@
-import { distinct } from '@mietfluss/core/collections'
-import { centsOfFigure, type DecimalMark } from '../../entries/amount'
+import { distinct, sole } from '@mietfluss/core/collections'
+import { centsOfFigure, type DecimalMark, readAmount } from '../../entries/amount'
 import { readCurrency } from './currency'
 
 const DEBIT = /^(?:s|d|dr|db|dbit|soll|debit|belastung|ausgang|ausgabe|out|af|-)$/i
 const CREDIT = /^(?:h|c|cr|crdt|haben|credit|gutschrift|eingang|einnahme|in|bij|\+)$/i
 /** The digits of a cell, and what stands around them: signs, brackets, a currency, S or H. */
 const CELL = /^(\D*?)([.,]?\d(?:[\d.,'’\s]*\d)?)(?:[.,][-–]{1,2})?(\D*)$/
+const SCIENTIFIC = /^[+-]?\d(?:[.,](\d+))?e[+-]\d\d?$/i
 const MAX_LENGTH = 40
 
 /** -1 or 1 for a mark of direction, and null for anything else. */
@@ -35,19 +36,26 @@ const ownMark = (cell: string): DecimalMark | undefined => {
   return earlier || digits.length !== 3 ? last as DecimalMark | undefined : undefined
 }
 
+/** A spreadsheet's scientific format rounds to two places, so `4.86E+03` is no longer the amount. */
+const readScientific = (cell: string): number | null => {
+  const [figure, places] = SCIENTIFIC.exec(cell) ?? []
+  return figure && places?.length !== 2 ? readAmount(Number(figure.replace(',', '.'))) : null
+}
+
 /**
- * Gives the cents that a cell of this file can mean: none if it is unreadable, two if it is ambiguous.
- * The file's other figures say what `1.450` is; if none does, the custom of its country, where that is known.
+ * Gives the cents that a cell of this file can mean: none if it is unreadable, two if it is ambiguous. The file's other
+ * figures say what `1.450` is. Where none has decimals it is thousands, if the file is German or has plain whole numbers too.
  */
-export const figureReader = (cells: string[], customary: DecimalMark | null): ((cell: string) => number[]) => {
+export const figureReader = (cells: string[], isGerman: boolean): ((cell: string) => number[]) => {
   const shown = distinct(cells.map(ownMark))
-  const fileMark = shown.length === 0 ? customary : shown.length === 1 ? shown[0] : null
+  const allWhole = shown.length === 0 && (isGerman || cells.some((cell) => !/[.,]\d/.test(cell)))
   return (cell) => {
     const figure = splitFigure(cell)
     if (!figure) {
-      return []
+      return distinct([readScientific(cell)])
     }
-    const mark = ownMark(cell) ?? fileMark
+    const unusedMark = figure.digits.includes(',') ? '.' : ','
+    const mark = ownMark(cell) ?? (allWhole ? unusedMark : sole(shown))
     const readings = mark
       ? [centsOfFigure(figure.digits, mark)]
       : (['.', ','] as const).map((either) => centsOfFigure(figure.digits.replace(',', '.'), either))

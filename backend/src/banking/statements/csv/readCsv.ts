@@ -26,7 +26,7 @@ const spellingOf = (tables: Table[], today: string): Spelling => {
   const hasGermanDays = /^\d\d?\./.test(bookingDays[0] ?? valueDays[0] ?? '')
   return {
     readDay: dayReader({ bookingDays, valueDays, amounts: distinct(amounts).length, today }),
-    readFigure: figureReader([...amounts, ...cellsIn('balance')], hasGermanDays ? ',' : null),
+    readFigure: figureReader([...amounts, ...cellsIn('balance')], hasGermanDays),
   }
 }
 
@@ -50,12 +50,12 @@ const lastBalance = (rows: BookedRow[], header: Header, { readFigure }: Spelling
 }
 
 /** One part for each account and currency in the table. */
-const partsOf = (table: Table, notes: Notes, spelling: Spelling): StatementPart[] => {
+const partsOf = (table: Table, notes: Notes, spelling: Spelling, currency: string): StatementPart[] => {
   const header = settleIbanColumns(table)
   const accountIn = memoised((cell: string) => findIban(cell) ?? cell)
   const named = distinct(table.rows.map((row) => accountIn(cellOf(row, header.ownIban)) || null))
   const accountOf = (row: BookedRow): string => (named.length > 1 ? accountIn(cellOf(row, header.ownIban)) : named[0] ?? '')
-  const groups = [...groupBy(readRows(table, spelling), (row) => `${accountOf(row)} ${currencyOf(row, header)}`).values()]
+  const groups = [...groupBy(readRows(table, spelling), (row) => `${accountOf(row)} ${currencyOf(row, header) ?? currency}`).values()]
   return groups.map((rows) => {
     const [first] = rows
     const account = { iban: findIban(accountOf(first)) ?? notes.iban, ownerName: notes.ownerName ?? readName(ownerNameIn(rows, header) ?? '') }
@@ -64,7 +64,7 @@ const partsOf = (table: Table, notes: Notes, spelling: Spelling): StatementPart[
     return {
       ...account,
       accountNumber: accountOf(first) || (notes.section ?? ''),
-      currency: currencyOf(first, header),
+      currency: currencyOf(first, header) ?? currency,
       name: readName(cellOf(first, header.accountName)) ?? notes.name,
       bankName: readName(cellOf(first, header.bankName)) ?? notes.bankName,
       closing: cents === undefined ? undefined : { cents, day: null },
@@ -76,7 +76,7 @@ const partsOf = (table: Table, notes: Notes, spelling: Spelling): StatementPart[
 }
 
 /** Reads a bank's CSV export, or what a spreadsheet has made of one. Columns are found by their names. */
-export const readCsv = (text: string, today: string, maxBookings: number): StatementPart[] => {
+export const readCsv = (text: string, { today, currency, maxBookings }: { today: string, currency: string, maxBookings: number }): StatementPart[] => {
   const tables = findTables(splitRows(text, 2 * maxBookings), text.endsWith('\n'))
   const spelling = spellingOf(tables, today)
   let account: Pick<Notes, 'iban' | 'section'> = { iban: null, section: null }
@@ -84,6 +84,6 @@ export const readCsv = (text: string, today: string, maxBookings: number): State
     const { iban, section, ...notes } = readNotes(table.notes, spelling.readDay)
     // A table that names no account continues the one above it.
     account = iban || section ? { iban, section } : account
-    return partsOf(table, { ...notes, ...account }, spelling)
+    return partsOf(table, { ...notes, ...account }, spelling, currency)
   })
 }

@@ -26,11 +26,17 @@ export const cleanCell = (cell: string | undefined): string => {
 /** The cell of the best column. */
 export const cellOf = ({ cells }: Row, columns: Column[] | undefined): string => (columns?.[0] ? cleanCell(cells[columns[0].index]) : '')
 
+const splitLine = (line: string, delimiter: string): string[] => Papa.parse<string[]>(line, { delimiter }).data[0] ?? []
+
+/** A spreadsheet that expects another separator shows each row in one cell, and saves it in quotes. */
+const unwrapped = (cells: string[], delimiter: string): string[] =>
+  cells.length === 1 && cells[0]?.includes(delimiter) && !cells[0].includes('\n') ? splitLine(cells[0], delimiter) : cells
+
 /** Title rows mislead a count of separators, so the separator is the one that brings out the header. */
 const findDelimiter = (text: string): string => {
   const [best] = DELIMITERS
     .flatMap((delimiter) => text.slice(0, HEAD_LENGTH).split('\n').flatMap((line, index) => {
-      const header = readHeader(line.includes(delimiter) ? Papa.parse<string[]>(line, { delimiter }).data[0] ?? [] : [])
+      const header = readHeader(line.includes(delimiter) ? unwrapped(splitLine(line, delimiter), delimiter) : [])
       return { delimiter, header, line: index + 1, names: Object.keys(header).length, complete: hasDay(header) && hasAmount(header) }
     }))
     .filter(({ complete, names }) => complete || names >= NAMES_OF_A_HEADER)
@@ -42,9 +48,10 @@ const findDelimiter = (text: string): string => {
 /** The rows that are not blank. */
 export const splitRows = (text: string, maxRows: number): Row[] => {
   const rows: Row[] = []
+  const delimiter = findDelimiter(text)
   let line = 1
   Papa.parse<string[]>(text, {
-    delimiter: findDelimiter(text),
+    delimiter,
     newline: '\n',
     step: ({ data: cells, errors }) => {
       const breaks = cells.reduce((count, cell) => count + (cell.includes('\n') ? cell.split('\n').length - 1 : 0), 0)
@@ -52,7 +59,7 @@ export const splitRows = (text: string, maxRows: number): Row[] => {
       if (errors.some(({ code }) => code === 'MissingQuotes' || breaks > 0)) {
         refuse('broken_quotes', line)
       }
-      if (cells.some((cell) => cell.trim()) && rows.push({ line, cells: cells.slice(0, MAX_COLUMNS) }) > maxRows) {
+      if (cells.some((cell) => cell.trim()) && rows.push({ line, cells: unwrapped(cells, delimiter).slice(0, MAX_COLUMNS) }) > maxRows) {
         refuse('too_many_rows')
       }
       line += breaks + 1

@@ -18,11 +18,13 @@ const NOT_BOOKED = new RegExp(`^(?:umsatz )?(?:${[
   'fehlgeschlagen', 'rückgängig gemacht', 'pending', 'pdng', 'processing', 'scheduled', 'declined', 'rejected', 'reverted', 'failed', 'cancell?ed',
 ].join('|')})$`, 'i')
 const PENDING_TITLE = /^(?:vorgemerkte (?:umsätze|buchungen)|umsätze in den nächsten \d+ tagen|pending transactions):?$/i
-const TOTAL = new RegExp(`^(?:(?:alter|neuer|letzter|aktueller|opening|closing|starting|ending|grand) )?(?:${[
-  '(?:anfangs|end|schluss|eröffnungs|tages)?saldo', 'kontostand', '(?:zwischen|gesamt)?summen?', 'gesamt(?:ergebnis)?', '(?:sub|umsatz)?totals?', 'balance',
-].join('|')})\\b`, 'i')
+const BALANCE = /^(?:(?:alter|neuer|letzter|aktueller|opening|closing|starting|ending) )?(?:\p{L}*saldo|kontostand|balance)\b/iu
+const TOTAL = /^(?:\p{L}*summen?|gesamt(?:ergebnis)?|(?:sub|umsatz|grand )?totals?)\b/iu
+/** A day, a separator and more figures in one cell: a booking that was not split. */
+const WHOLE_ROW = /\d[./-]\d\d?[./-]\d{2,4}"?[;,\t|]\S.*\d/
 const FIGURE = /^\D{0,5}\d[\d.,'\s]*\D{0,5}$/
 const MAX_NOTES = 100
+const MAX_LABEL_LENGTH = 500
 
 export const filledCells = ({ cells }: Row): string[] => cells.map(cleanCell).filter(Boolean)
 
@@ -34,7 +36,7 @@ const hasFigure = (row: Row, { amount, debit, credit }: Header): boolean =>
 /** A dated balance has nothing but its label to say; a booking whose text begins with "Saldo" says more. */
 const isDatedTotal = (row: Row): boolean => {
   const words = row.cells.filter((cell) => /\p{L}{4}/u.test(cell))
-  return words.length === 1 && cleanCell(words[0]).replace(TOTAL, '').length <= 1
+  return words.length === 1 && cleanCell(words[0]).replace(BALANCE, '').length <= 1
 }
 
 /** In doubt a row is a booking, so that a damaged one is refused rather than passed over. */
@@ -47,7 +49,11 @@ const kindOf = (row: Row, header: Header): 'booking' | 'pending' | 'note' => {
     return isDatedTotal(row) ? 'note' : 'booking'
   }
   const filled = filledCells(row)
-  if (TOTAL.test(filled[0] ?? '') || (!day && filled.every((cell) => FIGURE.test(cell)))) {
+  const [label = ''] = filled
+  if (WHOLE_ROW.test(label.slice(0, MAX_LABEL_LENGTH))) {
+    refuse('broken_row', row.line)
+  }
+  if (BALANCE.test(label) || TOTAL.test(label) || (!day && filled.every((cell) => FIGURE.test(cell)))) {
     return 'note'
   }
   return hasFigure(row, header) || (filled.length > 4 && filled.some((cell) => FIGURE.test(cell))) ? 'booking' : 'note'
