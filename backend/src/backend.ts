@@ -47,7 +47,12 @@ export const openBackend = async (settings: Settings, parts: BackendParts): Prom
     logger,
     workers,
     mailer: createMailer(settings),
-    bankProvider: createXs2aProvider({ ...settings.xs2a, now: clock.now, banks: () => [...settings.banks, ...moreBanks()] }),
+    bankProvider: createXs2aProvider({
+      ...settings.xs2a,
+      now: clock.now,
+      banks: () => [...settings.banks, ...moreBanks()],
+      readPage: (page) => workers.run('readReportPage', page),
+    }),
     cipher: createCipher(settings.encryptionKey),
     agenda: new Agenda({ backend: new MongoBackend({ mongo: database, collection: 'Job' }), processEvery: '2 seconds', removeOnComplete: true }),
     background: createBackground(logger),

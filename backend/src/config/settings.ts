@@ -49,7 +49,7 @@ export interface Settings {
   smtpUrl?: string
   mailFrom: string
   banks: DirectoryBank[]
-  xs2a: Omit<ClientOptions, 'now'>
+  xs2a: Omit<ClientOptions, 'now' | 'readPage'>
   operator: ServerInfo['operator']
   apple?: IdentityProviderSettings
   google?: IdentityProviderSettings & { clients: NonNullable<ServerInfo['signIn']['google']> }

@@ -1,4 +1,6 @@
 import type { Xs2aProfile } from '../directory/Profile'
+import type { Body } from './body'
+import type { ReportPage, UnreadPage } from './readReportPage'
 
 export interface Tokens {
   url: string
@@ -31,8 +33,8 @@ export interface Consent {
 export interface Reply {
   status: number
   headers: Record<string, unknown>
-  text: string
-  /** Undefined if the body is not JSON. */
+  content: Body
+  /** Undefined for a report, and for what is not JSON. */
   json: unknown
 }
 
@@ -53,6 +55,7 @@ export interface Client {
   pause: () => Promise<void>
   /** Throws a BankError unless the answer is a success. */
   send: (request: Request) => Promise<Reply>
+  readPage: (page: UnreadPage) => Promise<ReportPage | null>
   /** The headers that sign a request. */
   sign: (headers: Record<string, string>, body: string) => Record<string, string>
 }

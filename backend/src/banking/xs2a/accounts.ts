@@ -1,27 +1,11 @@
 import { asBankError, BankError, type ListedAccount } from '../BankProvider'
-import { readAmount, signedBy } from '../entries/amount'
 import { readIban, readName } from '../entries/counterparty'
-import { isInCurrency } from '../entries/readJsonEntries'
-import { listAt, textAt, valueAt } from '../entries/tree'
+import { textAt, valueAt } from '../entries/tree'
+import { balanceIn } from './balance'
 import { read } from './call'
 import type { Session } from './Session'
 
-/** In order of preference. An available balance is never taken, since it can include the overdraft. */
-const BALANCE_TYPES = ['interimBooked', 'closingBooked', 'expected']
-
 export const accountPath = ({ id }: ListedAccount): string => `/v1/accounts/${encodeURIComponent(id)}`
-
-/** The best of the `balances` in an answer; the latest where a type comes for several days. */
-export const balanceIn = (body: unknown, currency: string): number | null => {
-  const usable = listAt(body, 'balances').flatMap((balance) => {
-    const rank = BALANCE_TYPES.indexOf(textAt(balance, 'balanceType') ?? '')
-    const cents = readAmount(valueAt(balance, 'balanceAmount', 'amount'))
-    const own = isInCurrency(textAt(balance, 'balanceAmount', 'currency'), currency) && valueAt(balance, 'creditLimitIncluded') !== true
-    const day = textAt(balance, 'referenceDate') ?? ''
-    return rank >= 0 && cents !== null && own ? [{ rank, day, cents: signedBy(cents, textAt(balance, 'creditDebitIndicator')) }] : []
-  })
-  return usable.sort((a, b) => a.rank - b.rank || b.day.localeCompare(a.day))[0]?.cents ?? null
-}
 
 export const listAccounts = async (session: Session): Promise<ListedAccount[]> => {
   const listed = valueAt((await read(session, '/v1/accounts')).json, 'accounts')

@@ -2,9 +2,10 @@ import { Agent } from 'node:https'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { createSecureContext } from 'node:tls'
 import axios, { type AxiosError } from 'axios'
-import iconv from 'iconv-lite'
 import { BankError } from '../BankProvider'
+import { jsonOf } from './body'
 import { createSigner, type KeyPair, organisationOf } from './certificates'
+import { readReportPage } from './readReportPage'
 import { refusalOf } from './refusal'
 import type { Client, Reply } from './Session'
 
@@ -19,19 +20,8 @@ export interface ClientOptions {
   /** The authorities that banks' certificates must come from, in place of Node's. */
   ca?: string
   limits?: Partial<typeof LIMITS>
-}
-
-const decode = (bytes: Buffer, contentType: string): string => {
-  const charset = /charset="?([\w-]+)/i.exec(contentType)?.[1] ?? /^<\?xml[^>]+encoding="([\w-]+)/.exec(bytes.toString('latin1', 0, 100))?.[1]
-  return iconv.decode(bytes, charset && iconv.encodingExists(charset) ? charset : 'utf8')
-}
-
-const parseJson = (text: string): unknown => {
-  try {
-    return JSON.parse(text)
-  } catch {
-    return undefined
-  }
+  /** Runs `readReportPage` off the thread that answers requests. */
+  readPage?: Client['readPage']
 }
 
 /** Axios's own error holds the request with its tokens, so only its code is passed on. */
@@ -42,7 +32,7 @@ const failWithoutAnswer = ({ code, message }: AxiosError): never => {
   throw new BankError(/CERT|SSL|VERIFY/.test(code ?? '') ? 'operator_fault' : 'unreachable', `The bank did not answer: ${code}`)
 }
 
-export const createClient = ({ now, qwac, qseal, ca, limits }: ClientOptions): Client => {
+export const createClient = ({ now, qwac, qseal, ca, limits, readPage = async (page) => readReportPage(page) }: ClientOptions): Client => {
   const { callMs, callBytes, reportMs, reportBytes, pauseMs } = { ...LIMITS, ...limits }
   const http = axios.create({
     httpsAgent: new Agent({ secureContext: createSecureContext({ ...qwac, ca }), keepAlive: true, timeout: 5000 }),
@@ -56,6 +46,7 @@ export const createClient = ({ now, qwac, qseal, ca, limits }: ClientOptions): C
     id: (qwac && organisationOf(qwac)) ?? 'mietfluss',
     now,
     pause: () => sleep(pauseMs),
+    readPage,
     sign: createSigner(qseal),
     send: async ({ method, url, headers, body, report }) => {
       const response = await http.request<Buffer>({
@@ -66,10 +57,10 @@ export const createClient = ({ now, qwac, qseal, ca, limits }: ClientOptions): C
         signal: AbortSignal.timeout(report ? reportMs : callMs),
         maxContentLength: report ? reportBytes : callBytes,
       }).catch(failWithoutAnswer)
-      const contentType = String(response.headers['content-type'])
-      const text = decode(response.data, contentType)
-      const reply: Reply = { status: response.status, headers: response.headers, text, json: contentType.includes('xml') ? undefined : parseJson(text) }
-      if (reply.status >= 300) {
+      const content = { bytes: response.data, contentType: String(response.headers['content-type']) }
+      const failed = response.status >= 300
+      const reply: Reply = { status: response.status, headers: response.headers, content, json: report && !failed ? undefined : jsonOf(content) }
+      if (failed) {
         throw refusalOf(reply, now())
       }
       return reply

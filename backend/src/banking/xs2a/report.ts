@@ -1,50 +1,25 @@
-import { createHash } from 'node:crypto'
+import { digestOf } from '../../utils/digest'
 import { asBankError, BankError, type BankReport, type ListedAccount } from '../BankProvider'
-import { readCamtEntries } from '../camt/readCamt'
-import { type ReadEntries, readJsonEntries } from '../entries/readJsonEntries'
-import { listAt, valueAt } from '../entries/tree'
 import type { ReadBooking } from '../ReadBooking'
-import { accountPath, balanceIn } from './accounts'
+import { accountPath } from './accounts'
 import { read } from './call'
-import { apiUrl, hrefIn } from './links'
-import type { Reply, Session } from './Session'
+import { apiUrl } from './links'
+import type { ReportPage } from './readReportPage'
+import type { Session } from './Session'
 
 const MAX_PAGES = 5000
 const MAX_BOOKINGS = 200_000
-
-interface ReportPage extends ReadEntries {
-  balanceCents: number | null
-  nextHref?: string
-}
-
-const parsePage = ({ json, text }: Reply, account: ListedAccount): ReportPage => {
-  if (json === undefined) {
-    try {
-      return { ...readCamtEntries(text, account), balanceCents: null }
-    } catch {
-      throw new BankError('unreadable', 'The bank\'s report is neither JSON nor camt')
-    }
-  }
-  const report = valueAt(json, 'transactions')
-  const entries = listAt(report, 'booked')
-  const download = entries.length === 0 ? hrefIn(json, 'download') ?? hrefIn(report, 'download') : undefined
-  if (Array.isArray(report) || !(report ?? download ?? valueAt(json, 'account'))) {
-    throw new BankError('unreadable', 'The bank\'s answer is no report')
-  }
-  return {
-    ...readJsonEntries(entries, account),
-    balanceCents: balanceIn(json, account.currency),
-    nextHref: hrefIn(report, 'next') ?? hrefIn(json, 'next') ?? download,
-  }
-}
+const EMPTY_PAGE: ReportPage = { bookings: [], unreadable: 0, balanceCents: null }
 
 const fetchPage = async (session: Session, account: ListedAccount, url: string): Promise<ReportPage> => {
   const accept = session.profile.reports === 'camt' ? 'application/xml' : 'application/json'
   const reply = await read(session, url, { headers: { Accept: accept }, report: true })
-  return reply.status === 204 ? { bookings: [], unreadable: 0, balanceCents: null } : parsePage(reply, account)
+  const page = reply.status === 204 ? EMPTY_PAGE : await session.client.readPage({ ...reply.content, account })
+  if (!page) {
+    throw new BankError('unreadable', 'The bank\'s answer is no report')
+  }
+  return page
 }
-
-const fingerprintOf = ({ bookings }: ReportPage): string => createHash('sha256').update(JSON.stringify(bookings)).digest('base64')
 
 /** Pages overlap where a bank pages by date, or books something meanwhile. Without an id, an equal booking may be a twin, and stays. */
 const withoutOverlap = (bookings: ReadBooking[], pageBefore: ReadBooking[]): ReadBooking[] => {
@@ -61,13 +36,13 @@ export const readReport = async (session: Session, account: ListedAccount, since
   const seen = new Set<string>()
   try {
     while (page.nextHref) {
-      seen.add(url).add(fingerprintOf(page))
+      seen.add(url).add(digestOf(page.bookings))
       url = apiUrl(session.profile, page.nextHref, url)
       if (parts.length >= MAX_PAGES || parts.reduce((count, part) => count + part.length, 0) >= MAX_BOOKINGS) {
         throw new BankError('unreadable', 'The bank\'s report does not end')
       }
       const next = seen.has(url) ? null : await fetchPage(session, account, url)
-      if (!next || (next.bookings.length > 0 && seen.has(fingerprintOf(next)))) {
+      if (!next || (next.bookings.length > 0 && seen.has(digestOf(next.bookings)))) {
         break
       }
       parts.push(withoutOverlap(next.bookings, page.bookings))

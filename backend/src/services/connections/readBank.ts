@@ -91,14 +91,16 @@ export const readBank = async (owner: Owner, connection: ConnectionRow, access: 
     const failure = report instanceof BankError ? report : report.failure
     // Part of a report is worth storing only where the bank may never send it again.
     const read = toRead(account, (lastSyncAt && failure) ?? report, today)
+    count += read.bookings.length
+    if (!await owner.connections.updateMany(stillLeased(connection), { $max: { 'findings.transactions': count } })) {
+      break
+    }
     const keptWhole = reads.some((kept) => !kept.problem && accountKey(kept.account) === accountKey(account))
     if (!lastSyncAt && !keptWhole && read.bookings.length > 0) {
       await keepRead(owner, connection._id, read)
     }
     reads.push(read)
     failures.push(...failure ? [failure] : [])
-    count += read.bookings.length
-    await owner.connections.updateMany(stillLeased(connection), { $max: { 'findings.transactions': count } })
   }
   return { reads, listed, failures }
 }

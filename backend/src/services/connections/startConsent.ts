@@ -9,6 +9,7 @@ import type { ConnectionRow } from '../../models/Connection'
 import { PendingConsent, type PendingConsentRow } from '../../models/PendingConsent'
 import { ApiError, invalidFields, notFound } from '../../utils/ApiError'
 import { keyedHash, randomToken } from '../auth/secrets'
+import { lockBooks } from '../books/lockBooks'
 import { logBankError, pendingAccess } from './bankAccess'
 
 export const CONSENT_RETURN_PATH = '/consent/return'
@@ -88,7 +89,7 @@ export const startConsent = async (owner: Owner, bankId: string, input: ConsentR
 
   const visit = await context.bankProvider.startConsent(bankId, context.settings.publicUrl + CONSENT_RETURN_PATH, { ip, customerNumber })
     .catch((error: unknown) => Promise.reject(refusalOfStart(context, bankId, error)))
-  await owner.pendingConsents.insert({
+  const pending = {
     ...await awaitingReturn(context, visit),
     bankId,
     bankName: bank.name,
@@ -97,7 +98,8 @@ export const startConsent = async (owner: Owner, bankId: string, input: ConsentR
     connectionId: renewed?._id ?? null,
     redirectUrl: input.redirectUrl,
     granted: null,
-  })
+  }
+  await lockBooks(owner, (books) => books.pendingConsents.insert(pending))
   return visit.url
 }
 
