@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useCramped } from '@/hooks/useCramped'
+import { useRoomForIcon } from '@/hooks/useCramped'
 import { type IconName, space } from '@/theme'
 import { IconTile } from './IconTile'
 import { Text } from './Text'
@@ -30,7 +30,7 @@ interface PointProps {
 /** One point of an explanation. */
 export const Point = ({ icon, title, text, flush }: PointProps): ReactNode => (
   <View accessible style={[styles.point, !flush && styles.padded]}>
-    {!useCramped(240) && <IconTile icon={icon} />}
+    {useRoomForIcon() && <IconTile icon={icon} />}
     <View style={styles.words}>
       <Text variant="titleMedium">{title}</Text>
       <Text muted>{text}</Text>

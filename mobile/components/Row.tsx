@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
-import { useCramped } from '@/hooks/useCramped'
+import { useRoomForIcon } from '@/hooks/useCramped'
 import { type IconName, size, space, type Tone, useTheme } from '@/theme'
 import { Icon } from './Icon'
 import { IconTile } from './IconTile'
@@ -20,15 +20,15 @@ export interface RowProps extends Partial<Omit<TouchableProps, 'children' | 'ink
   busy?: boolean
 }
 
-/** A line of a `RowCard`. Very large text gets the room of the icon. */
+/** A line of a `RowCard`. */
 export const Row = ({
   title, detail, icon, tone = 'neutral', left, right, onPress, chevron = Boolean(onPress), busy, disabled, style, ...props
 }: RowProps): ReactNode => {
   const { colors } = useTheme()
-  const cramped = useCramped(240)
+  const roomForIcon = useRoomForIcon()
   const content = (
     <>
-      {left ?? (icon && !cramped && <IconTile icon={icon} tone={tone} />)}
+      {left ?? (icon && roomForIcon && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.words}>
         <Text variant="titleSmall" color={tone === 'error' ? 'error' : 'onSurface'}>{title}</Text>
         {detail ? <Text variant="bodySmall" muted>{detail}</Text> : null}

@@ -40,7 +40,7 @@ export const SearchField = ({ placeholder, initial = '', onSearch }: SearchField
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[styles.input, { color: colors.onSurface, backgroundColor: colors.surface }]}
+        style={[styles.input, text === '' && styles.withoutClear, { color: colors.onSurface, backgroundColor: colors.surface }]}
       />
       <View style={styles.icon}><Icon name="magnify" size={22} /></View>
       {text !== '' && <IconButton icon="close" label={t('common.clearSearch')} onPress={() => type('')} style={styles.clear} />}
@@ -51,6 +51,7 @@ export const SearchField = ({ placeholder, initial = '', onSearch }: SearchField
 const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
   input: { minHeight: size.search, borderRadius: radius.control, paddingHorizontal: size.touch, fontFamily: fontFamily.regular, fontSize: 16 },
+  withoutClear: { paddingRight: space.sm },
   icon: { position: 'absolute', left: space.md + 2, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 })

@@ -6,3 +6,6 @@ export const useCramped = (neededWidth = 340): boolean => {
   const { width, fontScale } = useWindowDimensions()
   return Math.min(width, size.column) / fontScale < neededWidth
 }
+
+/** False with text so large that it needs the room of the icon beside it. */
+export const useRoomForIcon = (): boolean => !useCramped(240)

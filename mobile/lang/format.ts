@@ -55,3 +55,6 @@ export const formatRecentDay = (dayOrInstant: string, today: string): string => 
 export const formatInstant = (instant: string, today: string): string => `${formatRecentDay(instant, today)}, ${formatIso(instant, 'HH:mm')}`
 
 export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1)
+
+/** Joins the facts that are there with a middle dot. */
+export const dotted = (...facts: (string | false | null | undefined)[]): string => facts.filter(Boolean).join(' · ')

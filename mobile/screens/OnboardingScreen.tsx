@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react'
-import { Button } from '@/components'
 import { BankStep } from '@/components/onboarding/BankStep'
 import { PropertyStep } from '@/components/onboarding/PropertyStep'
-import { StepLayout } from '@/components/onboarding/StepLayout'
+import { ReviewStep } from '@/components/onboarding/ReviewStep'
 import { useOnboarding } from '@/hooks/useOnboarding'
 import { changeUser } from '@/hooks/useOwner'
 import { useWrite } from '@/hooks/useWrite'
-import { t } from '@/lang/i18n'
 
 export const OnboardingScreen = (): ReactNode => {
   const { step, goTo } = useOnboarding()
@@ -17,9 +15,6 @@ export const OnboardingScreen = (): ReactNode => {
     case 'property':
       return <PropertyStep onNext={() => goTo('review')} />
     case 'review':
-      return (
-        <StepLayout step="review" onNext={finish.run} footer={<Button label={t('onboarding.finish')} busy={finish.busy} onPress={finish.run} />}>
-        </StepLayout>
-      )
+      return <ReviewStep busy={finish.busy} onNext={finish.run} />
   }
 }

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
-import { onlineManager, QueryCache, QueryClient } from '@tanstack/react-query'
+import { type InfiniteData, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query'
 import { type PersistQueryClientOptions, removeOldestQuery } from '@tanstack/react-query-persist-client'
 import { APP_VERSION } from '@/config/env'
 import { toast } from '@/utils/toast'
@@ -10,6 +10,7 @@ import { wipeSavedFiles } from './saveFile'
 const DAY_MS = 86_400_000
 /** What has not been loaded for this long is left out of the offline cache. */
 const KEPT_OFFLINE_MS = 90 * DAY_MS
+const PAGES_KEPT_OFFLINE = 5
 
 export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
@@ -29,11 +30,18 @@ export const queryClient: QueryClient = new QueryClient({
 /** Loads what is shown again, and the rest when it is next shown. Any change can move any figure, so there is no finer way. */
 export const refreshAll = (): Promise<void> => queryClient.invalidateQueries()
 
+const isPaged = (data: unknown): data is InfiniteData<unknown> => data instanceof Object && 'pageParams' in data
+
+/** The whole cache is written after every answer, which would make scrolling stutter once a list holds thousands of rows. */
+const firstPagesOf = (data: unknown): unknown =>
+  isPaged(data) ? { pages: data.pages.slice(0, PAGES_KEPT_OFFLINE), pageParams: data.pageParams.slice(0, PAGES_KEPT_OFFLINE) } : data
+
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: createAsyncStoragePersister({ storage: cacheStorage, key: 'mietfluss.cache', retry: removeOldestQuery }),
   maxAge: Infinity,
   buster: APP_VERSION,
   dehydrateOptions: {
+    serializeData: firstPagesOf,
     shouldDehydrateQuery: ({ state, meta }) =>
       state.data !== undefined && !meta?.passing && Date.now() - state.dataUpdatedAt < KEPT_OFFLINE_MS,
   },

@@ -1,3 +1,4 @@
+import { UIManager } from 'react-native'
 import 'react-native-gesture-handler/jestSetup'
 
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'))
@@ -46,6 +47,9 @@ jest.mock('expo-local-authentication', () => ({ SecurityLevel: { NONE: 0 }, getE
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => undefined, useFonts: () => [true, null] }))
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: (path: string) => `mietfluss://${path.replace(/^\//, '')}` }))
 jest.mock('@/services/saveFile', () => ({ saveFile: jest.fn(), wipeSavedFiles: jest.fn() }))
+
+// Android's picker looks up its native commands before it opens.
+jest.mocked(UIManager.getViewManagerConfig).mockReturnValue({})
 
 process.env.EXPO_PUBLIC_API_URL = 'https://mietfluss.test'
 

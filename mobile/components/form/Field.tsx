@@ -59,7 +59,7 @@ export const FieldFace = ({ text, placeholder, icon, invalid }: FieldFaceProps):
   const outline = invalid ? { borderColor: colors.error, borderWidth: 2 } : { borderColor: colors.outline, borderWidth: 1 }
   return (
     <View aria-hidden style={[styles.face, outline]}>
-      <Text variant="bodyLarge" muted={text === undefined} numberOfLines={2} style={layout.fill}>{text ?? placeholder}</Text>
+      <View style={layout.fill}><Text variant="bodyLarge" muted={text === undefined} numberOfLines={2}>{text ?? placeholder}</Text></View>
       <View style={styles.icon}>{icon && <Icon name={icon} size={22} />}</View>
     </View>
   )

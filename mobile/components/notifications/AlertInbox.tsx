@@ -2,6 +2,7 @@ import type { Alert, AlertType } from '@mietfluss/types'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Button, Chip, EmptyState, IconTile, RowSection, Text, Touchable } from '@/components'
+import { useRoomForIcon } from '@/hooks/useCramped'
 import { useToday } from '@/hooks/useToday'
 import { capitalised, formatRecentDay } from '@/lang/format'
 import { t } from '@/lang/i18n'
@@ -30,7 +31,7 @@ const AlertRow = ({ alert }: AlertRowProps): ReactNode => {
   const { icon, tone } = SYMBOLS[alert.type]
   return (
     <Touchable onPress={() => openAlert(navigation, alert)} style={styles.alert}>
-      <IconTile icon={icon} tone={alert.settled ? 'neutral' : tone} />
+      {useRoomForIcon() && <IconTile icon={icon} tone={alert.settled ? 'neutral' : tone} />}
       <View style={styles.words}>
         <View style={layout.spread}>
           <Text variant="titleSmall" style={layout.shrink}>{alert.title}</Text>

@@ -1,6 +1,7 @@
 import { AlertType, RENEWAL_NOTICE_DAYS } from '@mietfluss/types'
 import type { ReactNode } from 'react'
 import { Chip, Row, RowSection, SwitchRow, Text } from '@/components'
+import { useCramped } from '@/hooks/useCramped'
 import { useUser } from '@/hooks/useDeviceState'
 import { changeUser } from '@/hooks/useOwner'
 import { askForPush, usePushPermission } from '@/hooks/usePush'
@@ -39,9 +40,12 @@ interface ChannelProps {
   setUp: false | { label: string, onPress: () => unknown }
 }
 
-const Channel = ({ setUp, ...row }: ChannelProps): ReactNode => (setUp
-  ? <Row {...row} chevron={false} onPress={setUp.onPress} right={<Text variant="titleSmall" color="primary">{setUp.label}</Text>} />
-  : <Row {...row} right={<Chip tone="positive" icon="check-circle" label={t('notifications.channels.on')} />} />)
+const Channel = ({ setUp, ...row }: ChannelProps): ReactNode => {
+  const cramped = useCramped()
+  return setUp
+    ? <Row {...row} chevron={cramped} onPress={setUp.onPress} right={!cramped && <Text variant="titleSmall" color="primary">{setUp.label}</Text>} />
+    : <Row {...row} right={<Chip tone="positive" icon="check-circle" label={t('notifications.channels.on')} />} />
+}
 
 export const AlertSettings = (): ReactNode => {
   const navigation = useNavigation()

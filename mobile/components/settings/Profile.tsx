@@ -1,6 +1,7 @@
 import { UserChange } from '@mietfluss/types'
 import { type ReactNode, useState } from 'react'
 import { ConfirmDialog, Icon, OwnerAvatar, Row, RowCard, TextField } from '@/components'
+import { useRoomForIcon } from '@/hooks/useCramped'
 import { useUser } from '@/hooks/useDeviceState'
 import { changeUser } from '@/hooks/useOwner'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
@@ -32,7 +33,7 @@ export const Profile = (): ReactNode => {
     <>
       <RowCard>
         <Row
-          left={<OwnerAvatar size={48} />}
+          left={useRoomForIcon() && <OwnerAvatar size={48} />}
           title={name ?? email}
           detail={name ? `${email}\n${since}` : since}
           right={<Icon name="pencil-outline" />}
