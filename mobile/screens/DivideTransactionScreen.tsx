@@ -11,7 +11,7 @@ import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
 import { type ScreenProps, useNavigation } from '@/navigation/routes'
 import { api } from '@/services/api'
-import { blankShare, Division, divisionOf, evenAmounts, MOST_SHARES, restInWords, restOf, withSignOf } from '@/utils/shares'
+import { blankShare, Division, divisionOf, evenAmounts, fittingAmount, MOST_SHARES, restInWords, restOf, withSignOf } from '@/utils/shares'
 
 interface DivisionFormProps {
   transaction: Transaction
@@ -22,7 +22,8 @@ const DivisionForm = ({ transaction }: DivisionFormProps): ReactNode => {
   const form = useSchemaForm(Division, divisionOf(transaction))
   const { control, setValue } = form
   const { fields, append, remove } = useFieldArray({ control, name: 'shares' })
-  const restCents = restOf(transaction, useWatch({ control, name: 'shares' }))
+  const typed = useWatch({ control, name: 'shares' })
+  const restCents = restOf(transaction, typed)
   const rest = restInWords(restCents)
   useLeaveGuard(form)
 
@@ -66,7 +67,7 @@ const DivisionForm = ({ transaction }: DivisionFormProps): ReactNode => {
           key={id}
           control={control}
           index={index}
-          restCents={restCents === Math.abs(transaction.amountCents) ? 0 : restCents}
+          fittingCents={fittingAmount(transaction, typed, index)}
           onAmount={(cents) => setAmount(cents, index)}
           onRemove={fields.length > 2 ? () => remove(index) : undefined}
         />

@@ -6,9 +6,9 @@ import { ReportFigures } from '@/components/report/ReportFigures'
 import { ReportHero } from '@/components/report/ReportHero'
 import { useRead } from '@/hooks/useRead'
 import { useToday } from '@/hooks/useToday'
+import { dotted } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/routes'
-import { dotted } from '@/utils/propertyWords'
 import { isEmptyReport, likeliestYear, scopeName } from '@/utils/reportWords'
 
 export const ReportScreen = ({ route, navigation }: ScreenProps<'Report'>): ReactNode => {

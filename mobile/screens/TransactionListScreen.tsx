@@ -4,10 +4,9 @@ import { NoTransactions } from '@/components/transactions/NoTransactions'
 import { TransactionFeed } from '@/components/transactions/TransactionFeed'
 import { useAccounts, useProperties } from '@/hooks/useBooks'
 import { useFigureTransactions, useLinkableContracts } from '@/hooks/useTransactions'
-import { formatMonth } from '@/lang/format'
+import { dotted, formatMonth } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import type { ScreenProps, TransactionFilters } from '@/navigation/routes'
-import { dotted } from '@/utils/propertyWords'
 import { accountName, figureName, matchingSum } from '@/utils/transactionFeed'
 
 const NO_FILTERS: TransactionFilters = {}

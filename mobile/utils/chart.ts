@@ -45,9 +45,11 @@ export const chartSpan = (lastMonth: string): string => {
   return `${formatMonth(first, yearOf(first) === yearOf(lastMonth) ? 'abbreviation' : 'short')} – ${formatMonth(lastMonth, 'short')}`
 }
 
-export const legendOf = (months: Totals[]): Slice[] => {
+/** The slices that have a bar, in columns of two. */
+export const legendOf = (months: Totals[]): Slice[][] => {
   const present = new Set(months.flatMap((totals) => FLOWS.flatMap((flow) => amountsOf(totals, flow))).map(({ slice }) => slice))
-  return SLICES.filter((slice) => present.has(slice))
+  const listed = SLICES.filter((slice) => present.has(slice))
+  return listed.flatMap((_, index) => (index % 2 === 0 ? [listed.slice(index, index + 2)] : []))
 }
 
 /** Room for the longest label of the axis. */

@@ -1,8 +1,6 @@
 import { type Property, RentStatus, type RentSummary } from '@mietfluss/types'
+import { dotted } from '@/lang/format'
 import { t } from '@/lang/i18n'
-
-/** Joins the facts that are there with a middle dot. */
-export const dotted = (...facts: (string | false | null | undefined)[]): string => facts.filter(Boolean).join(' · ')
 
 const unitCount = ({ units }: Property): string | false => units.length > 0 && t('properties.units', { count: units.length })
 

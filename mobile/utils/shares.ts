@@ -33,6 +33,15 @@ export const withSignOf = ({ amountCents }: Transaction, shares: Share[]): Share
 export const restOf = ({ amountCents }: Transaction, shares: TypedShare[]): number =>
   Math.abs(amountCents) - sumOf(shares, (share) => (Share.shape.amountCents.safeParse(share.amountCents).data ?? 0))
 
+/** The amount with which a part would make the sum right. It is offered to the empty parts while there are any, and not at the start. */
+export const fittingAmount = (transaction: Transaction, shares: TypedShare[], index: number): number | null => {
+  const restCents = restOf(transaction, shares)
+  const typedCents = shares[index]?.amountCents || 0
+  const filled = shares.filter(({ amountCents }) => amountCents).length
+  const offered = typedCents === 0 ? filled > 0 : filled === shares.length
+  return offered && restCents !== 0 && typedCents + restCents > 0 ? typedCents + restCents : null
+}
+
 /** Amounts that differ by a cent at most, and add up. */
 export const evenAmounts = ({ amountCents }: Transaction, count: number): number[] => {
   const upTo = (index: number): number => shareOf(Math.abs(amountCents), index, count)

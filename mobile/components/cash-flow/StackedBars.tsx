@@ -31,21 +31,23 @@ export const StackedBars = memo(({ months, axisWidth, plotWidth }: StackedBarsPr
   const column = plotWidth / months.length
   const gap = column * (1 - BAR_SHARE)
 
-  const stackData = months.map((totals): stackDataItem => {
+  const bars = months.map((totals): stackDataItem => {
     const stacks = FLOWS.flatMap((flow) => amountsOf(totals, flow).map(({ slice, cents }, index, all) =>
       ({ value: cents, color: sliceColors[slice], ...(index === all.length - 1 && ROUND_ENDS[flow]) })))
-    return { stacks: stacks.length > 0 ? stacks : [{ value: 0, color: colors.surface }] }
+    return { stacks: stacks.length > 0 ? stacks : [{ value: 0 }] }
   })
+  // In place of `initialSpacing`, which a browser applies twice.
+  const indent: stackDataItem = { stacks: [{ value: 0, barWidth: gap / 2 }], spacing: 0 }
 
   return (
     <View aria-hidden style={styles.picture} {...UNREACHABLE}>
       <BarChart
-        stackData={stackData}
+        stackData={[indent, ...bars]}
         width={plotWidth}
         height={above * stepHeight}
         barWidth={column - gap}
         spacing={gap}
-        initialSpacing={gap / 2}
+        initialSpacing={0}
         endSpacing={0}
         stepHeight={stepHeight}
         stepValue={stepCents}

@@ -37,10 +37,14 @@ export const TwelveMonths = ({ cashFlow: { month: lastMonth, months }, brief, ..
       {asTable ? <MonthsTable months={months} {...selection} /> : <MonthsChart months={months} {...selection} />}
       {legend.length > 0 && (
         <View style={styles.legend}>
-          {legend.map((slice) => (
-            <View key={slice} style={styles.key}>
-              <SliceIcon slice={slice} size={16} />
-              <Text variant="bodySmall" muted style={layout.shrink}>{sliceName(slice)}</Text>
+          {legend.map((slices, index) => (
+            <View key={index} style={styles.column}>
+              {slices.map((slice) => (
+                <View key={slice} style={styles.key}>
+                  <SliceIcon slice={slice} size={16} />
+                  <Text variant="bodySmall" muted style={layout.shrink}>{sliceName(slice)}</Text>
+                </View>
+              ))}
             </View>
           ))}
         </View>
@@ -52,6 +56,7 @@ export const TwelveMonths = ({ cashFlow: { month: lastMonth, months }, brief, ..
 const styles = StyleSheet.create({
   block: { gap: space.sm },
   toggle: { margin: -14, marginLeft: -space.md },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6, marginTop: space.xs },
-  key: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%', paddingRight: space.lg },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: 6, marginVertical: space.xs },
+  column: { flexGrow: 1, maxWidth: '100%', gap: 6 },
+  key: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 })

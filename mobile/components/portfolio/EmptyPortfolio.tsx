@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Button, EmptyState, Icon, Text } from '@/components'
+import { Button, EmptyState, Remark } from '@/components'
 import { useDetections } from '@/hooks/useBooks'
 import { useCashFlow } from '@/hooks/useCashFlow'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
-import { layout } from '@/theme'
 import { FoundContracts } from './FoundContracts'
 import { NotAssigned } from './PropertyFigures'
 
@@ -31,10 +30,7 @@ export const EmptyPortfolio = ({ month, hasBank }: EmptyPortfolioProps): ReactNo
         {!hasBank && (
           <>
             <Button mode="tonal" icon="bank-outline" label={t('portfolio.connectBank')} onPress={() => navigation.navigate('ConnectBank')} />
-            <View style={styles.promise}>
-              <Icon name="lock-outline" size={14} />
-              <Text variant="bodySmall" muted style={layout.shrink}>{t('portfolio.empty.readOnly')}</Text>
-            </View>
+            <View style={styles.promise}><Remark icon="lock-outline" text={t('portfolio.empty.readOnly')} /></View>
           </>
         )}
       </EmptyState>
@@ -43,4 +39,4 @@ export const EmptyPortfolio = ({ month, hasBank }: EmptyPortfolioProps): ReactNo
   )
 }
 
-const styles = StyleSheet.create({ promise: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 } })
+const styles = StyleSheet.create({ promise: { flexDirection: 'row', justifyContent: 'center' } })

@@ -1,6 +1,6 @@
 import type { CashFlow } from '@mietfluss/types'
 import type { ReactNode } from 'react'
-import { Notice } from '@/components'
+import { Notice, Remark } from '@/components'
 import { useConnections } from '@/hooks/useBooks'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
@@ -25,8 +25,8 @@ export const PortfolioNotices = ({ sample, otherCurrencies }: Pick<CashFlow, 'sa
           }}
         />
       ))}
-      {sample && <Notice tone="neutral" icon="flask-outline" message={t('portfolio.notices.sample')} />}
-      {otherCurrencies.length > 0 && <Notice tone="neutral" message={t('portfolio.notices.currencies', { currencies: otherCurrencies.join(', ') })} />}
+      {sample && <Remark icon="flask-outline" text={t('portfolio.notices.sample')} />}
+      {otherCurrencies.length > 0 && <Remark icon="currency-eur-off" text={t('portfolio.notices.currencies', { currencies: otherCurrencies.join(', ') })} />}
     </>
   )
 }

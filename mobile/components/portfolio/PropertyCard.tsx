@@ -32,7 +32,7 @@ export const PropertyCard = ({ property, month, totals, rent, onRent }: Property
         <Touchable onPress={open} style={styles.identity}>
           {!cramped && <IconTile icon={units.length > 1 ? 'home-city-outline' : 'home-outline'} />}
           <View style={layout.fill}>
-            <Text variant="titleMedium" numberOfLines={2}>{name}</Text>
+            <Text variant="titleMedium" numberOfLines={3}>{name}</Text>
             {place ? <Text variant="bodySmall" muted numberOfLines={2}>{place}</Text> : null}
           </View>
         </Touchable>
@@ -47,7 +47,7 @@ export const PropertyCard = ({ property, month, totals, rent, onRent }: Property
         {FLOWS.map((flow) => (
           <Touchable key={flow} onPress={() => navigation.navigate('TransactionList', { month, propertyId: id, flow })} style={styles.figure}>
             <Text variant="bodySmall" muted>{t(`portfolio.${flow}`)}</Text>
-            <Amount cents={totals?.[`${flow}Cents`] ?? 0} signed variant="bodyMedium" color="onSurface" />
+            <Amount cents={totals?.[`${flow}Cents`] ?? 0} signed variant={cramped ? 'bodySmall' : 'bodyMedium'} color="onSurface" />
           </Touchable>
         ))}
         <Touchable onPress={() => navigation.navigate('TransactionList', { month, propertyId: id })} style={[styles.figure, styles.net]}>
@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
   rent: { minHeight: size.touch, maxWidth: '45%', justifyContent: 'center', borderRadius: radius.control },
   chevron: { alignSelf: 'stretch', justifyContent: 'center', paddingLeft: space.xs, paddingRight: 10 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.md },
-  figure: { flexGrow: 1, minWidth: '32%', justifyContent: 'space-between', paddingHorizontal: space.xs, paddingTop: space.sm, paddingBottom: 10, borderRadius: radius.control },
-  net: { alignItems: 'flex-end' },
+  figure: { minWidth: '31%', justifyContent: 'space-between', paddingHorizontal: space.xs, paddingTop: space.sm, paddingBottom: 10, borderRadius: radius.control },
+  net: { flexGrow: 1, alignItems: 'flex-end' },
 })

@@ -5,7 +5,7 @@ import { Amount, CardsSkeleton, Loaded, Row, Text, Touchable } from '@/component
 import { useCashFlow } from '@/hooks/useCashFlow'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
-import { layout, radius, size, space, useTheme } from '@/theme'
+import { layout, radius, space, useTheme } from '@/theme'
 import { PropertyCard } from './PropertyCard'
 
 interface NotAssignedProps {
@@ -63,7 +63,7 @@ export const PropertyFigures = ({ month, properties, board, onRent }: PropertyFi
 }
 
 const styles = StyleSheet.create({
-  total: { minHeight: size.touch, alignContent: 'center', marginVertical: -space.md, paddingHorizontal: space.lg + 1, borderRadius: radius.control },
+  total: { marginVertical: -space.md, paddingVertical: space.md + 1, paddingHorizontal: space.lg + 1, borderRadius: radius.control },
   apart: { borderWidth: 1, borderStyle: 'dashed', borderRadius: radius.card, paddingRight: 10 },
   nearChevron: { marginRight: -space.sm },
 })

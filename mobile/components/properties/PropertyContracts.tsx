@@ -5,11 +5,10 @@ import { Amount, Button, EmptyState, Link, Loaded, Row, RowCard, SectionTitle, T
 import { FoundContracts } from '@/components/portfolio/FoundContracts'
 import { useContracts, useDetections } from '@/hooks/useBooks'
 import { useCramped } from '@/hooks/useCramped'
-import { formatDay } from '@/lang/format'
+import { dotted, formatDay } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
 import { contractIcons, space } from '@/theme'
-import { dotted } from '@/utils/propertyWords'
 
 const SECTIONS = [...ContractType.options, 'ended'] as const
 
@@ -35,7 +34,7 @@ const ContractCard = ({ contract }: ContractCardProps): ReactNode => {
           </View>
         )}
         onPress={() => navigation.navigate('ContractForm', { id })}
-        style={styles.row}
+        chevron={false}
       />
       <View style={styles.links}>
         <Link label={t('properties.contracts.payments')} onPress={() => navigation.navigate('TransactionList', { contractId: id })} />
@@ -80,7 +79,6 @@ export const PropertyContracts = ({ propertyId }: PropertyContractsProps): React
 }
 
 const styles = StyleSheet.create({
-  row: { paddingRight: 10 },
-  amount: { alignItems: 'flex-end', marginRight: -space.sm },
+  amount: { alignItems: 'flex-end' },
   links: { flexDirection: 'row', gap: space.xl, paddingHorizontal: space.lg, paddingVertical: 10 },
 })

@@ -2,9 +2,10 @@ import type { Property } from '@mietfluss/types'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text, Touchable } from '@/components'
+import { dotted } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { size, space, useTheme } from '@/theme'
-import { addressLine, dotted } from '@/utils/propertyWords'
+import { addressLine } from '@/utils/propertyWords'
 
 const TABS = ['cashFlow', 'contracts', 'transactions'] as const
 export type PropertyTab = (typeof TABS)[number]

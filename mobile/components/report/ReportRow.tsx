@@ -1,52 +1,44 @@
 import type { ReportLine } from '@mietfluss/types'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Amount, Button, Icon, Text, Touchable } from '@/components'
+import { Amount, Icon, Text, Touchable, Unfolding } from '@/components'
 import { useProperties } from '@/hooks/useBooks'
-import { formatDay } from '@/lang/format'
-import { t } from '@/lang/i18n'
+import { dotted, formatDay } from '@/lang/format'
 import { useNavigation } from '@/navigation/routes'
 import { layout, size, space, useTheme } from '@/theme'
-import { dotted, propertyNameOf } from '@/utils/propertyWords'
+import { propertyNameOf } from '@/utils/propertyWords'
 import { marksOf } from '@/utils/reportWords'
 import { partyName } from '@/utils/transactionFeed'
 
-const FIRST_LINES = 15
-const FURTHER_LINES = 60
 const CHEVRON_SIZE = 20
 
-interface LinesProps {
-  lines: ReportLine[]
+interface BookingLineProps {
+  line: ReportLine
 }
 
-const Lines = ({ lines }: LinesProps): ReactNode => {
+const BookingLine = ({ line }: BookingLineProps): ReactNode => {
   const navigation = useNavigation()
   const { data: properties = [] } = useProperties()
-  const [shown, setShown] = useState(FIRST_LINES)
   return (
-    <View style={{ backgroundColor: useTheme().colors.background }}>
-      {lines.slice(0, shown).map((line, index) => (
-        <Touchable key={index} onPress={() => navigation.navigate('TransactionDetail', { id: line.transactionId })} style={styles.row}>
-          <View style={layout.fill}>
-            <Text numberOfLines={1}>{partyName(line)}</Text>
-            <Text variant="bodySmall" muted>
-              {dotted(formatDay(line.bookingDate), properties.length > 1 && propertyNameOf([line.propertyId], properties), ...marksOf(line))}
-            </Text>
-          </View>
-          <Amount cents={line.amountCents} signed variant="bodyMedium" color="onSurface" style={styles.amount} />
-          <Icon name="chevron-right" size={CHEVRON_SIZE} />
-        </Touchable>
-      ))}
-      {lines.length > shown && (
-        <Button compact mode="text" label={t('report.showMore', { count: lines.length - shown })} onPress={() => setShown(shown + FURTHER_LINES)} />
-      )}
-    </View>
+    <Touchable onPress={() => navigation.navigate('TransactionDetail', { id: line.transactionId })} style={styles.row}>
+      <View style={layout.fill}>
+        <View style={layout.row}>
+          <Text numberOfLines={1} style={layout.fill}>{partyName(line)}</Text>
+          <Amount cents={line.amountCents} signed variant="bodyMedium" color="onSurface" />
+        </View>
+        <Text variant="bodySmall" muted numberOfLines={2}>
+          {dotted(formatDay(line.bookingDate), ...marksOf(line), properties.length > 1 && propertyNameOf([line.propertyId], properties))}
+        </Text>
+      </View>
+      <Icon name="chevron-right" size={CHEVRON_SIZE} />
+    </Touchable>
   )
 }
 
-interface ReportRowProps extends Partial<LinesProps> {
+interface ReportRowProps {
   label: string
   cents: number
+  lines?: ReportLine[]
   /** A sum of other rows. */
   strong?: boolean
   /** For a row that leads elsewhere instead of unfolding its lines. */
@@ -55,6 +47,7 @@ interface ReportRowProps extends Partial<LinesProps> {
 
 /** A figure of the report. One that has bookings unfolds them on a tap. */
 export const ReportRow = ({ label, cents, strong, lines = [], onPress }: ReportRowProps): ReactNode => {
+  const { colors } = useTheme()
   const [open, setOpen] = useState(false)
   const figure = (
     <View style={styles.figure}>
@@ -72,7 +65,11 @@ export const ReportRow = ({ label, cents, strong, lines = [], onPress }: ReportR
         {figure}
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={CHEVRON_SIZE} />
       </Touchable>
-      {open && <Lines lines={lines} />}
+      {open && (
+        <View style={{ backgroundColor: colors.background }}>
+          <Unfolding items={lines}>{(shown) => shown.map((line, index) => <BookingLine key={index} line={line} />)}</Unfolding>
+        </View>
+      )}
     </View>
   )
 }

@@ -6,10 +6,11 @@ import { contractOptions } from '@/components/transactions/options'
 import { useProperties } from '@/hooks/useBooks'
 import { useDeletion } from '@/hooks/useDeletion'
 import { useLinkableContracts } from '@/hooks/useTransactions'
+import { dotted } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { api } from '@/services/api'
 import { layout, space } from '@/theme'
-import { dotted, propertyNameOf } from '@/utils/propertyWords'
+import { propertyNameOf } from '@/utils/propertyWords'
 import { partyName } from '@/utils/transactionFeed'
 
 interface RuleCardProps {

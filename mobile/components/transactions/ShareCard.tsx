@@ -11,15 +11,14 @@ import { categoryOptions } from './options'
 interface ShareCardProps {
   control: Control<DivisionValues, unknown, Division>
   index: number
-  /** What no part has yet. */
-  restCents: number
+  /** The amount with which this part would make the sum right. */
+  fittingCents: number | null
   onAmount: (cents: number) => void
   onRemove?: () => void
 }
 
-export const ShareCard = ({ control, index, restCents, onAmount, onRemove }: ShareCardProps): ReactNode => {
-  const [category, typedCents] = useWatch({ control, name: [`shares.${index}.category`, `shares.${index}.amountCents`] })
-  const fittingCents = (typedCents || 0) + restCents
+export const ShareCard = ({ control, index, fittingCents, onAmount, onRemove }: ShareCardProps): ReactNode => {
+  const category = useWatch({ control, name: `shares.${index}.category` })
   const title = t('transactions.divide.part', { number: index + 1 })
 
   return (
@@ -27,7 +26,7 @@ export const ShareCard = ({ control, index, restCents, onAmount, onRemove }: Sha
       <View style={layout.row}>
         <View style={[layout.spread, layout.fill]}>
           <Text role="heading" aria-level={2} variant="titleMedium">{title}</Text>
-          {restCents !== 0 && fittingCents > 0 && (
+          {fittingCents !== null && (
             <Link label={t('transactions.divide.takeRest', { amount: formatMoney(fittingCents) })} onPress={() => onAmount(fittingCents)} />
           )}
         </View>

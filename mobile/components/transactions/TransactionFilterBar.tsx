@@ -5,11 +5,10 @@ import { Link, type Option, PillPicker, TogglePill, usePropertyOptions } from '@
 import { useAccounts } from '@/hooks/useBooks'
 import { useCashFlow } from '@/hooks/useCashFlow'
 import { useToday } from '@/hooks/useToday'
-import { formatMonth, formatNumber } from '@/lang/format'
+import { dotted, formatMonth, formatNumber } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { type TransactionFilters, useNavigation } from '@/navigation/routes'
-import { layout, space } from '@/theme'
-import { dotted } from '@/utils/propertyWords'
+import { space } from '@/theme'
 import { filtersForSlice, sliceName, sliceOfFilters, SLICES } from '@/utils/slices'
 import { accountName, filterMonths } from '@/utils/transactionFeed'
 
@@ -49,54 +48,49 @@ export const TransactionFilterBar = ({ filters, onChange }: TransactionFilterBar
 
   return (
     <View style={styles.bar}>
-      <View style={styles.pills}>
-        <Filter
-          label={t('common.month')}
-          all={t('transactions.filter.allMonths')}
-          options={filterMonths(accounts, today).map((month) => ({ value: month, label: formatMonth(month) }))}
-          value={filters.month}
-          text={filters.month && formatMonth(filters.month, 'short')}
-          onChange={(month) => onChange({ month })}
-        />
-        <Filter
-          label={t('common.property')}
-          all={t('properties.all')}
-          options={propertyOptions.map(({ value, label }) => ({ value: value ?? 'none', label }))}
-          value={filters.propertyId}
-          onChange={(propertyId) => onChange({ propertyId })}
-        />
-        <Filter
-          label={t('transactions.filter.category')}
-          all={t('transactions.filter.allCategories')}
-          options={SLICES.map((slice) => ({ value: slice, label: sliceName(slice) }))}
-          value={sliceOfFilters(filters)}
-          onChange={(slice) => onChange(filtersForSlice(slice))}
-        />
-        <Filter
-          label={t('transactions.filter.account')}
-          all={t('transactions.filter.allAccounts')}
-          options={accounts.map((account) => ({ value: account.id, label: accountName(account) }))}
-          value={filters.accountId}
-          onChange={(accountId) => onChange({ accountId })}
-        />
-      </View>
-      <View style={layout.spread}>
-        <TogglePill
-          label={dotted(t('transactions.filter.toReview'), toReviewCount > 0 && formatNumber(toReviewCount))}
-          selected={Boolean(filters.toReview)}
-          onPress={() => onChange({ toReview: filters.toReview ? undefined : 'true' })}
-        />
-        <View style={styles.links}>
-          <Link label={t('rules.title')} onPress={() => navigation.navigate('Rules')} />
-          <Link icon="plus" label={t('transactions.entry.add')} onPress={() => navigation.navigate('TransactionForm')} />
-        </View>
+      <Filter
+        label={t('common.month')}
+        all={t('transactions.filter.allMonths')}
+        options={filterMonths(accounts, today).map((month) => ({ value: month, label: formatMonth(month) }))}
+        value={filters.month}
+        text={filters.month && formatMonth(filters.month, 'short')}
+        onChange={(month) => onChange({ month })}
+      />
+      <Filter
+        label={t('common.property')}
+        all={t('properties.all')}
+        options={propertyOptions.map(({ value, label }) => ({ value: value ?? 'none', label }))}
+        value={filters.propertyId}
+        onChange={(propertyId) => onChange({ propertyId })}
+      />
+      <Filter
+        label={t('transactions.filter.category')}
+        all={t('transactions.filter.allCategories')}
+        options={SLICES.map((slice) => ({ value: slice, label: sliceName(slice) }))}
+        value={sliceOfFilters(filters)}
+        onChange={(slice) => onChange(filtersForSlice(slice))}
+      />
+      <Filter
+        label={t('transactions.filter.account')}
+        all={t('transactions.filter.allAccounts')}
+        options={accounts.map((account) => ({ value: account.id, label: accountName(account) }))}
+        value={filters.accountId}
+        onChange={(accountId) => onChange({ accountId })}
+      />
+      <TogglePill
+        label={dotted(t('transactions.filter.toReview'), toReviewCount > 0 && formatNumber(toReviewCount))}
+        selected={Boolean(filters.toReview)}
+        onPress={() => onChange({ toReview: filters.toReview ? undefined : 'true' })}
+      />
+      <View style={styles.links}>
+        <Link label={t('rules.title')} onPress={() => navigation.navigate('Rules')} />
+        <Link icon="plus" label={t('transactions.entry.add')} onPress={() => navigation.navigate('TransactionForm')} />
       </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: space.lg, paddingTop: space.md, gap: space.sm },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: space.sm },
-  links: { flexDirection: 'row', flexShrink: 1, gap: space.lg },
+  bar: { paddingHorizontal: space.lg, paddingTop: space.md, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: space.sm },
+  links: { flexDirection: 'row', flexShrink: 1, gap: space.lg, marginLeft: 'auto' },
 })

@@ -3,9 +3,8 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { HeroAmount, Text } from '@/components'
 import { useAccounts } from '@/hooks/useBooks'
-import { formatDay } from '@/lang/format'
+import { dotted, formatDay } from '@/lang/format'
 import { t } from '@/lang/i18n'
-import { dotted } from '@/utils/propertyWords'
 import { accountName, partyName } from '@/utils/transactionFeed'
 
 interface TransactionHeroProps {

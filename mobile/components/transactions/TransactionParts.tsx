@@ -5,11 +5,11 @@ import { Amount, Card, Notice, Text } from '@/components'
 import { SliceIcon, useSliceColors } from '@/components/cash-flow/SliceIcon'
 import { useProperties } from '@/hooks/useBooks'
 import { useLinkableContracts } from '@/hooks/useTransactions'
-import { formatPercent } from '@/lang/format'
+import { dotted, formatPercent } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
-import { layout, radius, space } from '@/theme'
-import { dotted, propertyNameOf } from '@/utils/propertyWords'
+import { radius, space } from '@/theme'
+import { propertyNameOf } from '@/utils/propertyWords'
 import { explainCategory } from '@/utils/reasons'
 import { isDivided } from '@/utils/shares'
 import { sliceName, sliceOf } from '@/utils/slices'
@@ -49,9 +49,9 @@ export const TransactionParts = ({ transaction }: TransactionPartsProps): ReactN
         </View>
       )}
       {parts.map((part, index) => (
-        <View key={index} accessible style={layout.row}>
+        <View key={index} accessible style={styles.part}>
           <SliceIcon slice={part.slice} />
-          <View style={layout.fill}>
+          <View style={styles.partName}>
             <Text>
               {sliceName(part.slice)}
               {isSplit && <Text muted> · {formatPercent((100 * part.amountCents) / amountCents)}</Text>}
@@ -60,7 +60,7 @@ export const TransactionParts = ({ transaction }: TransactionPartsProps): ReactN
               <Text variant="bodySmall" muted>{dotted(propertyNameOf([part.propertyId], properties), part.repair && t('rules.repair'))}</Text>
             )}
           </View>
-          <Amount cents={part.amountCents} currency={currency} signed />
+          <Amount cents={part.amountCents} currency={currency} signed style={styles.partAmount} />
         </View>
       ))}
       <Notice action={splitKnown ? undefined : { label: t('transactions.detail.splitLoan'), trailingIcon: 'chevron-right', onPress: splitLoan }}>
@@ -77,5 +77,8 @@ const styles = StyleSheet.create({
   reference: { gap: 2 },
   bar: { flexDirection: 'row', gap: 2 },
   segment: { flexBasis: 0, height: space.sm, minWidth: space.xs, borderRadius: radius.pill },
+  part: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  partName: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  partAmount: { marginLeft: 'auto' },
   reason: { paddingTop: 2 },
 })

@@ -1,8 +1,7 @@
 import { Category, type Contract } from '@mietfluss/types'
 import type { Option } from '@/components'
-import { formatMoney } from '@/lang/format'
+import { dotted, formatMoney } from '@/lang/format'
 import { t } from '@/lang/i18n'
-import { dotted } from '@/utils/propertyWords'
 import { sliceName } from '@/utils/slices'
 
 export const categoryOptions = (): Option<Category>[] => Category.options.map((value) => ({ value, label: sliceName(value) }))

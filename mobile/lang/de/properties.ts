@@ -3,7 +3,7 @@ import type * as en from '../en'
 export const properties: typeof en.properties = {
   title: 'Immobilie',
   all: 'Alle Immobilien',
-  units: { one: '1 Einheit', other: '%{count} Einheiten' },
+  units: { one: '1\u00A0Einheit', other: '%{count}\u00A0Einheiten' },
   tabs: { cashFlow: 'Cashflow', contracts: 'Verträge', transactions: 'Umsätze' },
   quietMonth: 'Keine Umsätze im %{month}.',
   gone: { title: 'Diese Immobilie gibt es nicht mehr', message: 'Sie wurde gelöscht. Die Umsätze und Verträge sind noch da.' },

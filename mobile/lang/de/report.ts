@@ -18,7 +18,6 @@ export const report: typeof en.report = {
     other: 'Sonstiges',
     unassigned: 'Ohne Kategorie',
   },
-  showMore: 'Mehr anzeigen (noch %{count})',
   estimated: 'Geschätzt',
   countsFor: 'Zählt für %{year}',
   byProperty: 'Nach Immobilie',

@@ -1,7 +1,7 @@
 export const properties = {
   title: 'Property',
   all: 'All properties',
-  units: { one: '1 unit', other: '%{count} units' },
+  units: { one: '1\u00A0unit', other: '%{count}\u00A0units' },
   tabs: { cashFlow: 'Cash flow', contracts: 'Contracts', transactions: 'Transactions' },
   quietMonth: 'No transactions in %{month}.',
   gone: { title: 'This property is gone', message: 'It has been deleted. Its transactions and contracts are still there.' },

@@ -16,7 +16,6 @@ export const report = {
     other: 'Other',
     unassigned: 'Not categorised',
   },
-  showMore: 'Show more (%{count} left)',
   estimated: 'Estimated',
   countsFor: 'Counts for %{year}',
   byProperty: 'By property',

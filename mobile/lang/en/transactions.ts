@@ -32,7 +32,6 @@ export const transactions = {
     title: 'Transaction',
     byHand: 'Entered by hand',
     reference: 'Reference',
-    iban: 'IBAN',
     why: 'Why this category?',
     contract: 'Contract',
     noContract: 'No contract',
