@@ -4,8 +4,8 @@ import type { ReactNode } from 'react'
 import { Button, Layout, Text } from '@/components'
 import { EntryFields } from '@/components/transactions/EntryFields'
 import { WithTransaction } from '@/components/transactions/WithTransaction'
+import { useAskFirst } from '@/hooks/useAskFirst'
 import { useProperties } from '@/hooks/useBooks'
-import { useDeletion } from '@/hooks/useDeletion'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useToday } from '@/hooks/useToday'
@@ -57,10 +57,13 @@ const SavedEntry = ({ transaction }: SavedEntryProps): ReactNode => {
     { form, success: t('common.saved'), onDone: () => navigation.goBack() },
   )
   // The payment's own page lies below this form, and goes with it.
-  const deletion = useDeletion(
+  const deletion = useWrite(
     () => api.deleteTransaction({ params }),
-    { title: t('transactions.entry.deleteTitle'), message: t('transactions.entry.deleteMessage') },
     { form, success: t('transactions.entry.deleted'), onDone: () => navigation.pop(2) },
+  )
+  const askToDelete = useAskFirst(
+    { title: t('transactions.entry.deleteTitle'), message: t('transactions.entry.deleteMessage'), confirmLabel: t('common.delete') },
+    deletion.run,
   )
 
   return (
@@ -71,7 +74,7 @@ const SavedEntry = ({ transaction }: SavedEntryProps): ReactNode => {
       footer={<Button label={t('common.save')} busy={save.busy} onPress={form.handleSubmit(save.run)} />}
     >
       <EntryFields form={form} divided={isDivided(transaction)} />
-      <Button mode="text" color="error" icon="trash-can-outline" label={t('transactions.entry.delete')} busy={deletion.busy} onPress={deletion.ask} />
+      <Button mode="text" color="error" icon="trash-can-outline" label={t('transactions.entry.delete')} busy={deletion.busy} onPress={askToDelete} />
     </Layout>
   )
 }

@@ -7,6 +7,7 @@ import { useFigureTransactions, useLinkableContracts } from '@/hooks/useTransact
 import { dotted, formatMonth } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import type { ScreenProps, TransactionFilters } from '@/navigation/routes'
+import { counted } from '@/utils/reading'
 import { accountName, figureName, matchingSum } from '@/utils/transactionFeed'
 
 const NO_FILTERS: TransactionFilters = {}
@@ -27,7 +28,7 @@ export const TransactionListScreen = ({ route: { params: filters = NO_FILTERS } 
       hero={all && sumCents !== null ? (
         <>
           <HeroAmount cents={sumCents} signed />
-          <Text variant="bodySmall" color="onAppBarMuted">{t('transactions.sumOf', { count: all.length })}</Text>
+          <Text variant="bodySmall" color="onAppBarMuted">{t('transactions.sumOf', counted(all.length))}</Text>
         </>
       ) : pages.isLoading && <Bone width={200} height={64} color="appBarInset" />}
       scroll={false}

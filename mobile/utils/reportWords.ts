@@ -22,12 +22,13 @@ export const monthRuns = (months: string[]): string => {
 }
 
 export interface Caveat {
-  kind: 'running' | 'withoutData' | 'toReview' | 'unsplit' | 'estimated'
+  kind: 'running' | 'withoutData' | 'toReview' | 'unsplit' | 'unsplitRent' | 'estimated'
   text: string
 }
 
 /** What is still open in this report. */
-export const caveatsOf = ({ year, groups, monthsWithoutData, toReview, estimatedInterestCents }: YearlyReport, today: string): Caveat[] => {
+export const caveatsOf = (report: YearlyReport, today: string): Caveat[] => {
+  const { year, groups, monthsWithoutData, toReview, unsplitRentCents, estimatedInterestCents } = report
   const unsplitCents = groups.find(({ group }) => group === 'unsplit_loan')?.totalCents ?? 0
   const caveat = (kind: Caveat['kind'], values: Record<string, string | number>): Caveat => ({ kind, text: t(`report.open.${kind}`, values) })
   return [
@@ -35,6 +36,7 @@ export const caveatsOf = ({ year, groups, monthsWithoutData, toReview, estimated
     monthsWithoutData.length > 0 && caveat('withoutData', { months: monthRuns(monthsWithoutData) }),
     toReview.count > 0 && caveat('toReview', { count: toReview.count, amount: formatMoney(toReview.netCents) }),
     unsplitCents !== 0 && caveat('unsplit', { amount: formatMoney(Math.abs(unsplitCents)) }),
+    unsplitRentCents > 0 && caveat('unsplitRent', { amount: formatMoney(unsplitRentCents) }),
     estimatedInterestCents !== 0 && caveat('estimated', { amount: formatMoney(Math.abs(estimatedInterestCents)) }),
   ].filter((each) => each !== false)
 }

@@ -8,6 +8,7 @@ import { useDetections, useRentBoard } from '@/hooks/useBooks'
 import { useList } from '@/hooks/useRead'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
+import { counted } from '@/utils/reading'
 import { FoundContracts } from './FoundContracts'
 import { PropertyFigures } from './PropertyFigures'
 import { RentSummaryCard } from './RentSummaryCard'
@@ -57,7 +58,7 @@ export const PortfolioOverview = ({ month, twelveMonths, totals, properties, has
             <Row
               icon="help-circle-outline"
               tone="warning"
-              title={t('portfolio.toReview.title', { count: toReviewCount })}
+              title={t('portfolio.toReview.title', counted(toReviewCount))}
               detail={t('portfolio.toReview.detail')}
               onPress={() => navigation.navigate('TransactionList', { toReview: 'true' })}
             />

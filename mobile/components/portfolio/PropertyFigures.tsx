@@ -6,6 +6,7 @@ import { useCashFlow } from '@/hooks/useCashFlow'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
 import { layout, radius, space, useTheme } from '@/theme'
+import { counted } from '@/utils/reading'
 import { PropertyCard } from './PropertyCard'
 
 interface NotAssignedProps {
@@ -19,7 +20,7 @@ export const NotAssigned = ({ month, totals: { count, netCents } }: NotAssignedP
   return count > 0 && (
     <Row
       title={t('portfolio.notAssigned.title')}
-      detail={t('portfolio.notAssigned.detail', { count })}
+      detail={t('portfolio.notAssigned.detail', counted(count))}
       right={<Amount cents={netCents} signed color="onSurface" style={styles.nearChevron} />}
       onPress={() => navigation.navigate('TransactionList', { month, propertyId: 'none' })}
       style={[styles.apart, { borderColor: colors.outline }]}

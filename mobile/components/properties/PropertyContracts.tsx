@@ -9,6 +9,7 @@ import { dotted, formatDay } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
 import { contractIcons, space } from '@/theme'
+import { intervalName } from '@/utils/intervals'
 
 const SECTIONS = [...ContractType.options, 'ended'] as const
 
@@ -30,7 +31,7 @@ const ContractCard = ({ contract }: ContractCardProps): ReactNode => {
         right={(
           <View style={styles.amount}>
             <Amount cents={type === 'lease' ? amountCents : -amountCents} signed muted={status === 'ended'} />
-            <Text variant="bodySmall" muted>{t('properties.contracts.interval', { count: intervalMonths })}</Text>
+            <Text variant="bodySmall" muted>{intervalName(intervalMonths)}</Text>
           </View>
         )}
         onPress={() => navigation.navigate('ContractForm', { id })}

@@ -4,7 +4,7 @@ import type { UseFormReturn } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import { z } from 'zod'
 import { Button, FieldRow, type InputProps, Layout, Text, TextField } from '@/components'
-import { useDeletion } from '@/hooks/useDeletion'
+import { useAskFirst } from '@/hooks/useAskFirst'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useWrite } from '@/hooks/useWrite'
@@ -42,12 +42,15 @@ interface DeletePropertyProps {
 
 const DeleteProperty = ({ property: { id, name }, form }: DeletePropertyProps): ReactNode => {
   const navigation = useNavigation()
-  const { ask, busy } = useDeletion(
+  const deletion = useWrite(
     () => api.deleteProperty({ params: { id } }),
-    { title: t('properties.form.deleteTitle', { name }), message: t('properties.form.deleteMessage') },
     { form, success: t('properties.form.deleted'), onDone: () => navigation.popToTop() },
   )
-  return <Button mode="text" color="error" icon="trash-can-outline" label={t('properties.form.delete')} busy={busy} onPress={ask} />
+  const askToDelete = useAskFirst(
+    { title: t('properties.form.deleteTitle', { name }), message: t('properties.form.deleteMessage'), confirmLabel: t('common.delete') },
+    deletion.run,
+  )
+  return <Button mode="text" color="error" icon="trash-can-outline" label={t('properties.form.delete')} busy={deletion.busy} onPress={askToDelete} />
 }
 
 interface PropertyFormProps {

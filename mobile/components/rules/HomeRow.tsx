@@ -2,7 +2,8 @@ import type { Home } from '@mietfluss/types'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { IconButton, Row } from '@/components'
-import { useDeletion } from '@/hooks/useDeletion'
+import { useAskFirst } from '@/hooks/useAskFirst'
+import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
 import { api } from '@/services/api'
 import { space } from '@/theme'
@@ -12,17 +13,17 @@ interface HomeRowProps {
 }
 
 export const HomeRow = ({ home: { id, street } }: HomeRowProps): ReactNode => {
-  const deletion = useDeletion(
-    () => api.deleteHome({ params: { id } }),
+  const deletion = useWrite(() => api.deleteHome({ params: { id } }), { success: t('rules.homes.removed') })
+  const askToDelete = useAskFirst(
     { title: t('rules.homes.removeTitle'), message: t('rules.homes.removeMessage', { street }), confirmLabel: t('rules.homes.confirm') },
-    { success: t('rules.homes.removed') },
+    deletion.run,
   )
   return (
     <Row
-      icon="home-heart"
+      icon="home-account"
       title={street}
       detail={t('rules.homes.detail')}
-      right={<IconButton icon="trash-can-outline" label={t('rules.homes.remove', { street })} disabled={deletion.busy} onPress={deletion.ask} />}
+      right={<IconButton icon="trash-can-outline" label={t('rules.homes.remove', { street })} disabled={deletion.busy} onPress={askToDelete} />}
       style={styles.row}
     />
   )

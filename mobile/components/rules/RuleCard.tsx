@@ -3,14 +3,16 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Card, CategoryChip, Chip, IconButton, Text } from '@/components'
 import { contractOptions } from '@/components/transactions/options'
+import { useAskFirst } from '@/hooks/useAskFirst'
 import { useProperties } from '@/hooks/useBooks'
-import { useDeletion } from '@/hooks/useDeletion'
 import { useLinkableContracts } from '@/hooks/useTransactions'
+import { useWrite } from '@/hooks/useWrite'
 import { dotted } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { api } from '@/services/api'
 import { layout, space } from '@/theme'
 import { propertyNameOf } from '@/utils/propertyWords'
+import { counted } from '@/utils/reading'
 import { partyName } from '@/utils/transactionFeed'
 
 interface RuleCardProps {
@@ -22,10 +24,10 @@ export const RuleCard = ({ rule }: RuleCardProps): ReactNode => {
   const { data: properties = [] } = useProperties()
   const contract = contractOptions(useLinkableContracts(), contractId ?? null).find(({ value }) => value === contractId)
   const name = partyName(rule)
-  const deletion = useDeletion(
-    () => api.deleteRule({ params: { id } }),
-    { title: t('rules.deleteTitle'), message: t('rules.deleteMessage', { name }) },
-    { success: t('rules.deleted') },
+  const deletion = useWrite(() => api.deleteRule({ params: { id } }), { success: t('rules.deleted') })
+  const askToDelete = useAskFirst(
+    { title: t('rules.deleteTitle'), message: t('rules.deleteMessage', { name }), confirmLabel: t('common.delete') },
+    deletion.run,
   )
 
   return (
@@ -34,10 +36,10 @@ export const RuleCard = ({ rule }: RuleCardProps): ReactNode => {
         <View style={styles.words}>
           <Text variant="titleMedium">{name}</Text>
           <Text variant="bodySmall" muted>
-            {dotted(t(incoming ? 'rules.incoming' : 'rules.outgoing'), reference, t('transactions.count', { count: transactionCount }))}
+            {dotted(t(incoming ? 'rules.incoming' : 'rules.outgoing'), reference, t('transactions.count', counted(transactionCount)))}
           </Text>
         </View>
-        <IconButton icon="trash-can-outline" label={t('rules.delete', { name })} disabled={deletion.busy} onPress={deletion.ask} style={styles.delete} />
+        <IconButton icon="trash-can-outline" label={t('rules.delete', { name })} disabled={deletion.busy} onPress={askToDelete} style={styles.delete} />
       </View>
       <View style={[layout.row, styles.chips]}>
         {category && <CategoryChip category={category} />}

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react'
 import { type UseFormReturn, useWatch } from 'react-hook-form'
-import { SegmentedButtons } from 'react-native-paper'
-import { AmountField, CheckboxField, DateField, FieldRow, SelectField, TextField, usePropertyOptions } from '@/components'
+import { AmountField, CheckboxField, DateField, FieldRow, Segments, SelectField, TextField, usePropertyOptions } from '@/components'
 import { useLinkableContracts } from '@/hooks/useTransactions'
 import { t } from '@/lang/i18n'
 import type { EntryValues } from '@/utils/manualEntry'
@@ -30,10 +29,11 @@ export const EntryFields = ({ form: { control, setValue }, divided }: EntryField
 
   return (
     <>
-      <SegmentedButtons
+      <Segments
+        label={t('transactions.entry.direction')}
         value={flow}
-        onValueChange={turn}
-        buttons={[{ value: 'expenses', label: t('transactions.entry.expense') }, { value: 'income', label: t('transactions.entry.income') }]}
+        onChange={turn}
+        options={[{ value: 'expenses', label: t('transactions.entry.expense') }, { value: 'income', label: t('transactions.entry.income') }]}
       />
       <FieldRow>
         <AmountField control={control} name="amountCents" label={t('transactions.entry.amount')} />

@@ -3,6 +3,7 @@ import { Card, Checkbox, Select, usePropertyOptions } from '@/components'
 import type { TransactionEdits } from '@/hooks/useTransactionEdits'
 import type { KnownTransaction } from '@/hooks/useTransactions'
 import { t } from '@/lang/i18n'
+import { counted } from '@/utils/reading'
 import { sliceName, slicesIn } from '@/utils/slices'
 import { choicesAfter } from '@/utils/transactionChoices'
 import { categoryOptions, contractOptions } from './options'
@@ -54,7 +55,7 @@ export const TransactionChoices = ({ transaction, editing }: EditingProps): Reac
       )}
       {similarCount !== null && (
         <Checkbox
-          label={similarCount > 0 ? t('transactions.detail.applyToSimilar', { count: similarCount }) : t('transactions.detail.applyToFuture')}
+          label={similarCount > 0 ? t('transactions.detail.applyToSimilar', counted(similarCount)) : t('transactions.detail.applyToFuture')}
           value={applyToSimilar}
           onChange={setApplyToSimilar}
         />

@@ -40,13 +40,13 @@ export const portfolio: typeof en.portfolio = {
     review: 'Prüfen',
   },
   toReview: {
-    title: { one: '1 Umsatz zu prüfen', other: '%{count} Umsätze zu prüfen' },
+    title: { one: '1 Umsatz zu prüfen', other: '%{figure} Umsätze zu prüfen' },
     detail: 'Kategorie oder Immobilie ist noch offen',
   },
   notAssigned: {
     title: 'Keiner Immobilie zugeordnet',
     short: 'Nicht zugeordnet',
-    detail: { one: '1 Umsatz, nicht in der Summe', other: '%{count} Umsätze, nicht in der Summe' },
+    detail: { one: '1 Umsatz, nicht in der Summe', other: '%{figure} Umsätze, nicht in der Summe' },
   },
   reportDetail: 'Zahlen für die Steuererklärung, als PDF oder CSV',
   notices: {

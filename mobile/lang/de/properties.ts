@@ -15,7 +15,6 @@ export const properties: typeof en.properties = {
     add: 'Vertrag anlegen',
     since: 'seit %{day}',
     until: 'bis %{day}',
-    interval: { one: 'Monatlich', other: 'Alle %{count} Monate' },
     rentAccount: 'Mietkonto',
     payments: 'Zahlungen',
     emptyTitle: 'Noch keine Verträge',

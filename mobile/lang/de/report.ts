@@ -40,6 +40,7 @@ export const report: typeof en.report = {
       other: '%{count} Umsätze sind noch zu prüfen (%{amount}). Dadurch können sich die Zahlen ändern.',
     },
     unsplit: 'Darlehensraten über %{amount} sind noch nicht aufgeteilt. Die darin enthaltenen Zinsen fehlen in den Werbungskosten.',
+    unsplitRent: 'In %{amount} der Kaltmiete können Umlagen enthalten sein. Tragen Sie die Vorauszahlungen in den Mietverträgen ein.',
     estimated: '%{amount} der Schuldzinsen sind geschätzt. Vergleichen Sie sie mit dem Jahreskontoauszug Ihres Darlehens.',
     review: 'Umsätze prüfen',
     showInstalments: 'Raten anzeigen',

@@ -38,13 +38,13 @@ export const portfolio = {
     review: 'Review',
   },
   toReview: {
-    title: { one: '1 transaction to review', other: '%{count} transactions to review' },
+    title: { one: '1 transaction to review', other: '%{figure} transactions to review' },
     detail: 'The category or property is still open',
   },
   notAssigned: {
     title: 'Not assigned to a property',
     short: 'Not assigned',
-    detail: { one: '1 transaction, not in the total', other: '%{count} transactions, not in the total' },
+    detail: { one: '1 transaction, not in the total', other: '%{figure} transactions, not in the total' },
   },
   reportDetail: 'Figures for your tax return, as PDF or CSV',
   notices: {

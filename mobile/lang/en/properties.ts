@@ -13,7 +13,6 @@ export const properties = {
     add: 'Add a contract',
     since: 'since %{day}',
     until: 'until %{day}',
-    interval: { one: 'Monthly', other: 'Every %{count} months' },
     rentAccount: 'Rent account',
     payments: 'Payments',
     emptyTitle: 'No contracts yet',

@@ -38,6 +38,7 @@ export const report = {
       other: '%{count} transactions still wait for review (%{amount}), which may change these figures.',
     },
     unsplit: 'Loan instalments of %{amount} are not yet split, so their interest is missing from the expenses.',
+    unsplitRent: '%{amount} of the base rent may include utilities. Enter the prepayments in the leases to show them apart.',
     estimated: '%{amount} of the interest is estimated. Compare it with your lender’s yearly statement.',
     review: 'Review transactions',
     showInstalments: 'Show the instalments',
