@@ -10,6 +10,8 @@ describe('a single booking on a private account', () => {
     [950, 'Jonas Albers', 'Miete', 'rent'],
     [950, 'Jonas Albers', 'rent', 'rent'],
     [620, 'Franz Huber', 'Zins Top 4 Jänner', 'rent'],
+    [60, 'Bodo Nowitz', 'Garage 5 Motorrad', 'rent'],
+    [-180, 'Sparkle UG', 'End of tenancy clean', 'operating_cost'],
     [-300, 'Kontor GmbH', 'Hausgeld', 'maintenance_fee'],
     [-340, 'Realkanzlei Novak', 'Monatsvorschreibung Lindenstr. 12/4', 'maintenance_fee'],
     [-80, 'Kontor GmbH', 'Nebenkosten', 'operating_cost'],
@@ -30,6 +32,8 @@ describe('a single booking on a private account', () => {
     [-1465, 'Musterbank AG', 'Baufinanzierung Eigenheim', 'own_home'],
     [-287, 'Sixt', 'Mietvertrag 7525576239 Mietwagen', 'household'],
     [420, 'Ole Brink', 'Anteil Miete Ferienhaus', 'household'],
+    [285, 'Hollie Brack', 'chalet rent, my share', 'household'],
+    [-129, 'Musterbank AG', 'Finanzierung Küchenkauf', 'consumer_credit'],
     [185, 'Karl Bleher', 'Pacht Flurstück 1412', 'household'],
     [-88, 'Elbstrom GmbH', 'Abschlag Strom', 'household'],
     [-1100, OWNER, 'Entnahme Mietüberschuss', 'own_transfer'],
@@ -69,11 +73,12 @@ describe('a single booking on a private account', () => {
 describe('an account that is used for letting', () => {
   const rents = monthly(950, 'Jonas Albers', 'Miete')
 
-  test('makes a bare invoice an operating cost, but not the income tax', () => {
+  test('makes a bare invoice an operating cost, but neither income tax nor a donation', () => {
     const [bill, tax] = [booking('2026-11-05', -900, 'Bodenwerk Diel', 'Re.Nr. 82700'), booking('2026-09-10', -900, 'Finanzamt', 'EINK.ST 3.VJ')]
-    const { of } = file([...rents, bill, tax])
+    const gift = booking('2026-09-05', -25, 'Seenothilfe e.V.', '')
+    const { of } = file([...rents, ...monthly(700, 'Eva Brandt', 'Miete'), ...monthly(600, 'Kai Ott', 'Miete'), bill, tax, gift])
     expect(of(bill)).toMatchObject({ category: 'operating_cost', reason: { category: 'letting_account' } })
-    expect(of(tax).category).toBe('other')
+    expect([of(tax).category, of(gift).category]).toEqual(['other', 'other'])
   })
 
   test('keeps the sweep of its surplus out of the property that it is assigned to', () => {
@@ -101,6 +106,19 @@ describe('the owner\'s own home', () => {
     expect(of(fees[0]!)).toMatchObject({ propertyId: null, toReview: true })
   })
 
+  test('keeps the settlement with its landlord, and a partner\'s half of its rent', () => {
+    const [refund, half] = [booking('2026-08-12', 177, 'Erich Voll', 'Guthaben Nebenkostenabrechnung'), monthly(600, 'Tom Berg', 'Miete Hälfte')]
+    const { of, amounts } = file([...letting(), ...monthly(-1200, 'Erich Voll', 'Miete'), refund, ...half], { properties: [LINDEN] })
+    expect([amounts, of(refund).reason.category, of(half[0]!).reason.category]).toEqual([[950], 'own_home', 'own_home'])
+  })
+
+  test('may be a flat in the house that is let', () => {
+    const [own, common] = [monthly(-80, 'Elbstrom GmbH', 'Strom Lindenstr. 12'), monthly(-20, 'Elbstrom GmbH', 'Allgemeinstrom Lindenstr. 12')]
+    const [ownFee, letFee] = [monthly(-300, 'WEG Lindenstr. 12', 'Hausgeld WE 8'), monthly(-250, 'WEG Lindenstr. 12', 'Hausgeld WE 3')]
+    const { of } = file([...letting(), ...own, ...common, ...ownFee, ...letFee], { properties: [{ ...LINDEN, units: ['WE 3'] }] })
+    expect([own, common, ownFee, letFee].map(([first]) => of(first!).propertyId)).toEqual([null, 'linden', null, 'linden'])
+  })
+
   test('is private once the owner has said so', () => {
     const { of, amounts } = file([...letting(), ...fees], { properties: [LINDEN], homes: ['Amselhalde 2'] })
     expect([amounts, of(fees[0]!).category]).toEqual([[950], 'other'])
@@ -112,7 +130,8 @@ describe('a booking\'s property', () => {
 
   test.each([
     ['LINDENSTRASSE 12', 'linden'], ['Linden-Str.12', 'linden'], ['Lindenstr. 10-14', 'linden'], ['Lindenstr.', 'linden'], ['Linden 12', 'linden'],
-    ['Birkenw. 3', 'birken'], ['OBJEKTBIRKENWEG 3', 'birken'], ['Lindenstr. 40', null], ['', null],
+    ['Birkenw. 3', 'birken'], ['OBJEKTBIRKENWEG 3', 'birken'], ['Lin denstr. 12', 'linden'], ['Lindenstraße 1', 'linden'],
+    ['Lindenstr. 40', null], ['', null],
   ])('for "Grundsteuer %s" is %s', (address, propertyId) => {
     expect(file([tax(`Grundsteuer ${address}`)], { properties: [LINDEN, BIRKEN] }).filings[0]).toMatchObject({ propertyId, toReview: !propertyId })
   })
@@ -128,6 +147,13 @@ describe('a booking\'s property', () => {
     const bills = [tax('Grundsteuer', 'Stadt Taucha'), tax('Therme Top 11', 'Installateur Wondra'), tax('Spülkasten bei Albers', 'Installateur Wondra')]
     const { of } = file([...bills, ...privateLife(), ...monthly(950, 'Jonas Albers', 'Miete Lindenstr. 12')], { properties })
     expect(bills.map((bill) => `${of(bill).category} ${of(bill).propertyId}`)).toEqual(['operating_cost birken', 'operating_cost birken', 'operating_cost linden'])
+  })
+
+  test('follows its name, and the number that the town gives it', () => {
+    const bills = [tax('Plumber Schwabing flat', 'Sanitär Wim'), tax('FAD 20417 Obj. 2 Wasser/Kanal')]
+    const known = [tax('FAD 20417 Obj. 1 Grundsteuer Lindenstr. 12'), tax('FAD 20417 Obj. 2 Grundsteuer Birkenweg 3')]
+    const { of } = file([...bills, ...known, ...privateLife()], { properties: [{ ...LINDEN, name: 'Wohnung Schwabing' }, BIRKEN] })
+    expect(bills.map((bill) => `${of(bill).category} ${of(bill).propertyId}`)).toEqual(['operating_cost linden', 'operating_cost birken'])
   })
 
   test('takes a supplier\'s refund along', () => {

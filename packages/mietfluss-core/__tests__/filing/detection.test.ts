@@ -45,6 +45,11 @@ describe('a series', () => {
     expect(file(monthly(-300, 'WEG Birkenweg 3', 'Hausgeld')).suggestions).toMatchObject([{ address: 'Birkenweg 3', question: 'home_or_property' }])
   })
 
+  test('takes its address from the tenant\'s deposit', () => {
+    const bookings = [booking('2026-06-20', 2400, 'Jonas Albers', 'Kaution Birkenweg 3'), ...monthly(950, 'Jonas Albers', 'Miete')]
+    expect(file(bookings, { properties: [LINDEN, BIRKEN] }).suggestions).toMatchObject([{ propertyId: 'birken' }])
+  })
+
   test('keeps its id as bookings arrive', () => {
     const bookings = monthly(950, 'Jonas Albers', 'Miete')
     expect(file(bookings).suggestions[0]!.id).toBe(file(bookings.slice(0, 2)).suggestions[0]!.id)
@@ -54,6 +59,8 @@ describe('a series', () => {
 describe('one IBAN holds several contracts', () => {
   test.each([
     ['flat and garage', 'Murat Öz', [670, 'Miete WE 2'], [55, 'Garage']],
+    ['flat and a garage that is not called so', 'Murat Öz', [600, 'Lindenstr 12'], [50, 'G 1']],
+    ['two wards of a guardian', 'Betreuungsbüro Wend', [455, 'Unterkunft Qualmann'], [423, 'Miete Egon Susemihl']],
     ['two tenants of an office', 'Jobcenter', [595, 'Miete Haddou, Samira'], [595, 'KdU Wollschon']],
     ['two loans', 'Musterbank', [-885, 'Darlehen 7931207441'], [-885, 'Darlehen 7969311799']],
     ['two loans that only their amounts tell apart', 'Musterbank', [-885, 'Darlehensrate'], [-410, 'Darlehensrate']],
@@ -154,6 +161,7 @@ test.each([
   [-950, 'Retoure SEPA Lastschrift', 'rent', 'return'],
   [-200, 'Rückzahlung zu viel gezahlte Miete', 'rent', 'return'],
   [154.3, 'Abrechnung 2025', 'utilities', 'extra'],
+  [241.07, 'NACHZ 25', 'utilities', 'extra'],
   [-47.6, 'Guthaben Nebenkosten 2025', 'utilities', 'extra'],
   [950, 'Kaution Teil 1', 'other', null],
   [12, 'Pizza', 'other', null],

@@ -26,7 +26,8 @@ test('no two vocabularies share the name of a topic', () => {
 test.each([
   ['Kaltmiete', 'rent'], ['MIETZINS JAENNER', 'rent'], ['Miete03/26', 'rent'], ['Meite', 'rent'], ['Kosten der Unterkunft', 'rent'],
   ['Haus geld', 'fee'], ['GuthabenNebenkosten', 'utilities'], ['NK-Abr. 2025', 'statement'], ['Wohngebaudeversicherung', 'buildingCost'],
-  ['Kauzion 3', 'deposit'], ['Rg 5890 Treppenhaus', 'landlordCost'],
+  ['Kauzion 3', 'deposit'], ['KAUCION 2', 'deposit'], ['Nebenksoten', 'utilities'], ['Hauszins', 'rent'],
+  ['Rg 5890 Treppenhaus', 'landlordCost'],
 ])('"%s" speaks of %s', (text, topic) => {
   expect([...read(text).topics.keys()]).toContain(topic)
 })

@@ -29,16 +29,22 @@ const byContract = ({ entry, agreement: { type, saved, place }, role, reason }: 
   return { category, reason, evidence: null }
 }
 
+/** Whether a booking without an address names a let unit, or calls a property by its name or as "the flat in" its town. */
+const namesLetProperty = ({ profile, place }: Entry, { isLetUnit, calledBy }: Surroundings): boolean => {
+  const { byName, byTown } = calledBy(profile)
+  return !place && (isLetUnit(profile.wording.unit) || byName !== null || (byTown !== null && profile.signs.has('dwelling')))
+}
+
 /** A bill without an address, on an account that is also private: who gets such bills decides whose it is. */
-const unplacedCost = (entry: Entry, found: Categorised, { home, isLetUnit }: Surroundings): Categorised => {
-  if (showsAny(entry, ['landlordCost', 'landlordService', 'letting']) || isLetUnit(entry.profile.wording.unit)) {
+const unplacedCost = (entry: Entry, found: Categorised, { ownsHome, ownRentCents }: Surroundings): Categorised => {
+  if (showsAny(entry, ['landlordCost', 'landlordService', 'letting'])) {
     return found
   }
   if (showsAny(entry, ['buildingCost', 'buildingService', 'taxCode']) && !shows(entry, 'supply')) {
-    return home === 'owned' ? doubtful(entry) : found
+    return ownsHome ? doubtful(entry) : found
   }
   if (shows(entry, 'utilities')) {
-    return home === 'rented' && shows(entry, 'out') ? { ...found, category: 'other', reason: 'own_home' } : found
+    return ownRentCents !== null && !shows(entry, 'statement') ? doubtful(entry) : found
   }
   return showsAny(entry, ['repair', 'upkeep', 'trade', 'upkeepFirm', 'buildingCost']) ? doubtful(entry) : { ...found, category: 'other', reason: 'household' }
 }
@@ -61,20 +67,22 @@ const byEvidence = (entry: Entry, surroundings: Surroundings): Categorised => {
   if (isPrivate(nature)) {
     return { category: 'other', reason, evidence }
   }
-  if (use === 'home') {
+  if (use === 'home' || surroundings.isOwnFlats(entry)) {
     return { category: 'other', reason: 'own_home', evidence: entry.place?.label ?? null }
   }
+  const isLet = use === 'let' || namesLetProperty(entry, surroundings)
+  if (nature === 'unknown' && isLet && shows(entry, 'out')) {
+    return { category: 'operating_cost', reason: 'keyword', evidence: entry.place?.label ?? entry.profile.signs.get('dwelling') ?? null }
+  }
   if (nature === 'unknown') {
-    return use === 'let' && shows(entry, 'out')
-      ? { category: 'operating_cost', reason: 'keyword', evidence: entry.place?.label ?? null }
-      : { category: 'unassigned', reason, evidence }
+    return surroundings.isLetting(entry.account) ? doubtful(entry) : { category: 'unassigned', reason, evidence }
   }
   const found = { category: CATEGORY_OF[nature], reason, evidence }
   if (use === 'probably home') {
     return doubtful(entry)
   }
   if (nature === 'cost') {
-    return use === 'let' || (use && shows(entry, 'buildingCost')) ? found : unplacedCost(entry, found, surroundings)
+    return isLet || use ? found : unplacedCost(entry, found, surroundings)
   }
   return weight >= CONVINCING ? found : doubtful(entry)
 }

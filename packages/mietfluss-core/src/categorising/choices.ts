@@ -21,14 +21,14 @@ const pick = <Value>(direct: Value | undefined, ruled: Value | undefined): Picke
   return ruled === undefined ? undefined : { value: ruled, by: 'rule' }
 }
 
-/** A direct choice comes first, then a link made on the Rent Board, then a rule. */
+/** A link made on the Rent Board is the owner's latest word. Then comes a direct choice, and then a rule. */
 export const choiceReader = (books: Books): ((booking: Booking, likeness: string | null) => Chosen) => {
   const rules = new Map(books.rules.map((rule) => [rule.likeness, rule]))
   const rentLinks = new Map(books.rentChoices.flatMap(({ contractId, transactionIds }) => transactionIds.map((id) => [id, contractId])))
 
   return ({ id, choice }, likeness) => {
     const rule = likeness !== null && rules.size > 0 ? rules.get(likeness) : undefined
-    const contractId = choice?.contractId === undefined ? rentLinks.get(id) : choice.contractId
+    const contractId = rentLinks.get(id) ?? choice?.contractId
     if (!choice && !rule && !contractId) {
       return NOTHING_CHOSEN
     }
@@ -37,7 +37,7 @@ export const choiceReader = (books: Books): ((booking: Booking, likeness: string
     return {
       ruleId: rule?.id ?? null,
       paysRent: rentLinks.has(id),
-      category: pick(choice?.category, standing?.category),
+      category: rentLinks.has(id) ? undefined : pick(choice?.category, standing?.category),
       propertyId: pick(choice?.propertyId, standing?.propertyId),
       contractId: pick(contractId, rule?.contractId),
       repair: pick(choice?.repair, rule?.repair),

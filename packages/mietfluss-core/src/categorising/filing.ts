@@ -43,7 +43,10 @@ const propertyOf = (entry: Entry, link: Link | undefined, { category, reason }: 
     return { property: null, reason: 'private' }
   }
   const ofContract = link && reason !== 'doubtful' ? assigner.ofAgreement(link.agreement) : NO_PROPERTY
-  return ofContract === NO_PROPERTY ? assigner.ofEntry(entry, isLetting(category) && !link && !detected.dismissed.has(entry)) : ofContract
+  if (ofContract !== NO_PROPERTY || link?.agreement.place) {
+    return ofContract
+  }
+  return assigner.ofEntry(entry, isLetting(category) && !link && !detected.dismissed.has(entry))
 }
 
 const loanParts = ({ booking }: Entry, { interestCents, principalCents, reason }: Split): Divided => {

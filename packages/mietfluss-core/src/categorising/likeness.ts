@@ -1,6 +1,6 @@
 import type { BookingFacts } from '../books'
 import { presentable } from '../evidence/addresses'
-import { digitsOf, spelledReferencesIn } from '../evidence/numbers'
+import { digitsOf, OBJECT_NUMBER, spelledReferencesIn } from '../evidence/numbers'
 import { isCardPayment, type Profile, profileReader, type Sign } from '../evidence/readEvidence'
 import { REFERENCE_LABELS } from '../vocabulary/codes'
 
@@ -17,7 +17,9 @@ const LABELLED = new RegExp(String.raw`\b(?:${REFERENCE_LABELS.join('|')})[ .-]*
 
 const fileNumber = ({ remittance }: BookingFacts, { signs }: Profile): Narrowing | null => {
   const [labelled] = spelledReferencesIn(LABELLED.exec(remittance)?.[1] ?? '')
-  const label = labelled ?? (KEEPS_FILES.some((sign) => signs.has(sign)) ? spelledReferencesIn(remittance)[0] : undefined)
+  const number = labelled ?? (KEEPS_FILES.some((sign) => signs.has(sign)) ? spelledReferencesIn(remittance)[0] : undefined)
+  const [object] = OBJECT_NUMBER.exec(remittance) ?? []
+  const label = [number, object].join(' ').trim()
   return label ? { key: digitsOf(label), label } : null
 }
 
@@ -50,8 +52,8 @@ const narrowingsOf = (booking: BookingFacts, profile: Profile): Narrowing[] => {
 /** The key that similar bookings share, and by which an owner's rule finds them. It follows from the booking alone. */
 export const likenessOf = (booking: BookingFacts, profile: Profile = profileReader()(booking)): string | null => {
   const { party, iban, wording } = profile
-  // Shops share their card processor's IBAN. Where the bank names nobody, the subject of its text stands in.
-  const who = (isCardPayment(profile) ? null : iban) ?? (party.key || wording.subject)
+  // Shops share their card processor's IBAN. Where the bank names nobody, its text's first words stand in.
+  const who = (isCardPayment(profile) ? null : iban) ?? (party.key || wording.words.slice(0, 2).join(' '))
   const keys = narrowingsOf(booking, profile).map(({ key }) => key)
   return who || keys.length > 0 ? `${booking.amountCents < 0 ? '-' : '+'}${who}|${keys.join('|')}` : null
 }

@@ -61,19 +61,26 @@ const signsAt = (place: Place, { signs }: Profile): Profile['signs'] => {
   return place.properties.length > 0 ? placed.set('atProperty', place.label) : placed
 }
 
-/** A booking that says nothing is as private as most of its payer's, and money from one who sends bills is a refund. */
+/** Whether a booking is of the nature that most of its payer's are, though it does not say so. */
+const follows = (entry: Entry, usual: Nature, isOnlyPrivate: boolean): boolean => {
+  const { nature, weight } = entry.verdict
+  if (usual === 'cost') {
+    return (weight < CONVINCING || nature === 'settlement') && showsAny(entry, ['credit', 'refund', 'returned', 'invoice'])
+  }
+  if (usual === 'own_home' && !entry.place && showsAny(entry, ['utilities', 'statement', 'rent'])) {
+    return !isPrivate(nature) && !entry.chosen.category
+  }
+  return nature === 'unknown' && isOnlyPrivate && usual !== 'deposit'
+}
+
+/** Money from one who sends bills is a refund, a settlement with the owner's own landlord is private, and so is an employer's silent transfer. */
 const followPayers = (entries: Entry[]): void => {
   for (const ofPayer of groupBy(entries, (entry) => (shows(entry, 'nameless') ? null : entry.payer)).values()) {
-    const vague = ofPayer.filter(({ verdict }) => verdict.weight < CONVINCING || verdict.nature === 'settlement')
-    const nature = vague.length > 0 ? commonest(ofPayer, ({ verdict }) => verdict.nature) : null
-    if (nature === 'cost' && mostly(ofPayer, (entry) => shows(entry, 'out'))) {
-      for (const entry of vague.filter((other) => showsAny(other, ['credit', 'refund', 'returned', 'invoice']))) {
-        entry.verdict = { nature, weight: HINT, reason: 'payee', evidence: entry.booking.counterparty }
-      }
-    } else if (nature && isPrivate(nature) && nature !== 'deposit' && ofPayer.every(({ verdict }) => verdict === NO_VERDICT || isPrivate(verdict.nature))) {
-      for (const entry of vague.filter(({ verdict }) => verdict === NO_VERDICT)) {
-        entry.verdict = { nature, weight: HINT, reason: nature, evidence: null }
-      }
+    const nature = commonest(ofPayer, ({ verdict }) => verdict.nature) ?? 'unknown'
+    const odd = ofPayer.filter(({ verdict }) => verdict.nature !== nature)
+    const isOnlyPrivate = isPrivate(nature) && odd.every(({ verdict }) => verdict.nature === 'unknown' || isPrivate(verdict.nature))
+    for (const entry of odd.filter((other) => odd.length * 2 < ofPayer.length && follows(other, nature, isOnlyPrivate))) {
+      entry.verdict = { nature, weight: HINT, reason: isPrivate(nature) ? nature : 'payee', evidence: entry.booking.counterparty }
     }
   }
 }

@@ -71,6 +71,11 @@ const isContract = (series: Some<Series>, surroundings: Surroundings): boolean =
   return comesMonthly(entries) && !series.every((one) => paysForSomethingElse(one, surroundings))
 }
 
+/** A partner's half of the rent that the owner pays. */
+const sharesOwnRent = ([only, second]: Some<Series>, { ownRentCents }: Surroundings): boolean =>
+  only.type === 'lease' && !second && !only.place && !only.unit && (often(only, 'share') || often(only, 'relative'))
+  && closeness(only.usualCents * 2, ownRentCents ?? 0) >= 0.9
+
 /** Dismissal holds for the counterparty, but for those of its suggestions that were in the inbox already. */
 const dismissalTest = ({ dismissals }: Books): ((series: Some<Series>) => boolean) => {
   const dismissedIds = new Set(dismissals.flatMap(({ bookingIds }) => bookingIds))
@@ -117,7 +122,7 @@ export const findAgreements = (books: Books, all: Series[], surroundings: Surrou
 
   for (const series of unclaimed.filter(isSome).filter((together) => isContract(together, surroundings))) {
     const agreement = agreementOf(suggestionId(series, takenIds), series[0].type, series)
-    if (surroundings.useOf(agreement.place) === 'home') {
+    if (surroundings.useOf(agreement.place) === 'home' || sharesOwnRent(series, surroundings)) {
       entriesOf(series).forEach((entry) => atHome.add(entry))
     } else if (isDismissed(series)) {
       entriesOf(series).forEach((entry) => dismissed.add(entry))

@@ -1,9 +1,14 @@
-import { bestOf, groupBy, isSome, lastOf, type Some, unions } from '../collections'
+import { bestOf, groupBy, isSome, lastOf, type Some } from '../collections'
 import { unitKey } from '../evidence/units'
 import type { Surroundings } from '../properties/surroundings'
-import { CERTAIN, kinship } from './kinship'
+import { CERTAIN, contradict, kinship } from './kinship'
 import { finderOf } from './lookUp'
 import { often, type Series } from './series'
+
+interface Tie {
+  series: Series
+  other: Series
+}
 
 /** Loans, fees and shares of a rent are listed under their type too, since their kin need have nothing in common with them. */
 const keysOf = (series: Series): unknown[] => [
@@ -19,20 +24,25 @@ const keysOf = (series: Series): unknown[] => [
   ...series.references,
 ]
 
-/** Gathers the series of each contract. One that fits several unrelated others equally well joins none. */
+/** Gathers the series of each contract, surest ties first. One that fits several unrelated others equally well joins none. */
 export const joinSeries = (all: Series[], surroundings: Surroundings): Some<Series>[] => {
   const resembling = finderOf(all, keysOf)
-  const contracts = unions<Series>()
-  const ties = all.map((series) =>
-    resembling([series.type, ...keysOf(series)]).map((other) => ({ series, other, weight: kinship(series, other, surroundings) })).filter(({ weight }) => weight > 0))
-  const join = ({ series, other }: { series: Series, other: Series }): void => contracts.join(other, series)
+  const groups = new Map<Series, Some<Series>>(all.map((series) => [series, [series]]))
+  const join = ({ series, other }: Tie): void => {
+    const [ours = [], theirs] = [groups.get(series), groups.get(other)]
+    if (theirs && ours !== theirs && !ours.some((one) => theirs.some((another) => contradict(one, another)))) {
+      theirs.push(...ours)
+      ours.forEach((one) => groups.set(one, theirs))
+    }
+  }
 
+  const ties = all.map((series) => resembling([series.type, ...keysOf(series)]).map((other) => ({ series, other, weight: kinship(series, other, surroundings) })))
   ties.flat().filter(({ weight }) => weight >= CERTAIN).forEach(join)
-  for (const closest of ties.map((own) => bestOf(own, ({ weight }) => weight)).filter(isSome)) {
+  for (const closest of ties.map((own) => bestOf(own, ({ weight }) => weight)).filter(isSome).sort(([a], [b]) => b.weight - a.weight)) {
     const [{ other: first }] = closest
-    if (closest.every(({ other }) => contracts.leaderOf(other) === contracts.leaderOf(first) || kinship(other, first, surroundings) > 0)) {
+    if (closest.every(({ other }) => groups.get(other) === groups.get(first) || kinship(other, first, surroundings) > 0)) {
       closest.forEach(join)
     }
   }
-  return [...groupBy(all, contracts.leaderOf).values()]
+  return [...groupBy(all, (series) => groups.get(series)).values()]
 }

@@ -17,6 +17,8 @@ const SMALL_RENT_CENTS = 35_000
 
 export const placesDiffer = <Place>(a: Place | null, b: Place | null): boolean => a !== null && b !== null && a !== b
 
+export const contradict = (a: Series, b: Series): boolean => placesDiffer(a.place, b.place) || unitsDiffer(a.unit, b.unit)
+
 /** How much of a party's name is among some words: 2 for the surname, and 1 for each other part. */
 export const naming = (names: string[], { words }: Series['party']): number =>
   countOf(words, (word) => names.includes(word)) + Number(names.includes(words.at(-1) ?? ''))
@@ -47,11 +49,15 @@ const oneClient = (a: Series, b: Series): boolean => {
   return agree(a.names, b.names) && (a.names.length > 0 || agree(a.references, b.references)) && (identified || a.usualCents === b.usualCents)
 }
 
+/** Prepayments sent apart, and odd sums, are no rent of their own. */
+const isSupplement = (series: Series): boolean =>
+  (often(series, 'utilities') && !often(series, 'rent')) || countOf([...series.totals.values()], (cents) => cents === series.usualCents) < 2
+
 const leaseKinship = (a: Series, b: Series, surroundings: Surroundings): number => {
   const shared = sharedPeriods(a, b)
   if (a.payer === b.payer) {
-    const twoMandates = shared > 1 && placesDiffer(a.entries[0].booking.mandateId ?? null, b.entries[0].booking.mandateId ?? null)
-    return (isPerson(a.party) ? !twoMandates : shared < 2 && (oneClient(a, b) || (a.usualCents === b.usualCents && !often(a, 'welfare')))) ? 8 + closeness(a.usualCents, b.usualCents) : 0
+    const continues = shared < 2 && (isPerson(a.party) || oneClient(a, b) || (a.usualCents === b.usualCents && !often(a, 'welfare')))
+    return continues || (isPerson(a.party) && isSupplement(a)) ? 8 + closeness(a.usualCents, b.usualCents) : 0
   }
   // One month in common may be a change of tenant.
   const together = lastOf(a.entries).account === lastOf(b.entries).account
@@ -74,13 +80,14 @@ const leaseKinship = (a: Series, b: Series, surroundings: Surroundings): number 
     [CERTAIN, !letByRoom && shared > 0 && sharers === 2 && a.place !== null && a.place === b.place && !offices],
     [5 + Math.min(named, 3), named > 1 && (together || standsIn || offices > 0 || (worded && shared > 0))],
     [6, standsIn && (related || a.party.words.some((word) => isPerson(a.party) && b.party.words.includes(word)))],
+    [6, equal && shared === 0 && a.references.some((reference) => reference.length > 5 && b.references.includes(reference))],
     [6, offices === 2 && namedByBoth > 0],
     [5, related && together && (named > 0 || namedByBoth > 0 || equal || sharers > 0 || Math.min(a.usualCents, b.usualCents) < SMALL_RENT_CENTS)],
     [4, !letByRoom && together && sharers > 0 && (equal || sameUnit(a.unit, b.unit))],
     [3, worded && named > 0 && (together || standsIn)],
-    [2, !letByRoom && together && sharers === 2],
+    [2, !letByRoom && together && shared > 1 && sharers === 2],
     [2, !letByRoom && together && sharers > 0 && !offices && closeness(a.usualCents, b.usualCents) > 0.8 && [a, b].every(isFlatmate)],
-    [1, together && sharers > 0 && (offices > 0 ? a.names.length + b.names.length === 0 : !letByRoom && a.place !== null && a.place === b.place)],
+    [1, together && shared > 1 && sharers > 0 && (offices > 0 ? a.names.length + b.names.length === 0 : !letByRoom && a.place !== null && a.place === b.place)],
   ]
   return Math.max(...grounds.map(([weight, holds]) => (holds ? weight : 0)))
 }
@@ -104,8 +111,8 @@ const successorKinship = (later: Series, earlier: Series): number => {
 
 /** How strongly the bookings say that two series are one contract; 0 for not at all. */
 export const kinship = (a: Series, b: Series, surroundings: Surroundings): number => {
-  const onlyOneIsParking = a.parking !== b.parking && closeness(a.usualCents, b.usualCents) < 0.7
-  if (a === b || a.type !== b.type || onlyOneIsParking || placesDiffer(a.place, b.place) || unitsDiffer(a.unit, b.unit)) {
+  const onlyOneIsParking = a.parking !== b.parking && (a.payer !== b.payer || closeness(a.usualCents, b.usualCents) < 0.7)
+  if (a === b || a.type !== b.type || onlyOneIsParking || contradict(a, b)) {
     return 0
   }
   return a.type === 'lease' ? leaseKinship(a, b, surroundings) : successorKinship(a, b)

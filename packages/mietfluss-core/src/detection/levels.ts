@@ -1,6 +1,6 @@
 import type { ContractType } from '@mietfluss/types'
-import { type Entry, showsAny } from '../categorising/weigh'
-import { bestOf, distinct, groupBy, lastOf, mostly, type Some } from '../collections'
+import { type Entry, shows, showsAny } from '../categorising/weigh'
+import { bestOf, countOf, distinct, groupBy, lastOf, mostly, type Some } from '../collections'
 import { sumOf } from '../money'
 import type { Link } from './links'
 import { closeness } from './separate'
@@ -55,14 +55,14 @@ const levelsIn = (paid: Paid[]): Level[] => {
   return levels
 }
 
-const payerCount = ({ paid }: Level): number => distinct(lastOf(paid).entries.map(({ payer }) => payer)).length
-const isRemarked = ({ entries }: Paid): boolean => entries.some((entry) => showsAny(entry, ['irregular', 'statement']))
+const payerCount = ({ entries }: Paid): number => distinct(entries.map(({ payer }) => payer)).length
+const isRemarked = ({ entries }: Paid): boolean => entries.some((entry) => showsAny(entry, ['irregular', 'statement']) && !shows(entry, 'rise'))
 
 /** A new amount seen only once counts if it is the latest, and looks like a rise and not like a slip. */
 const isFreshChange = (latest: Paid, before: Level, type: ContractType): boolean =>
-  latest.entries.length === lastOf(before.paid).entries.length && (type === 'lease'
+  countOf(latest.entries, (entry) => !shows(entry, 'rise')) <= lastOf(before.paid).entries.length && (type === 'lease'
     ? latest.cents > before.cents && latest.cents <= before.cents * MAX_RENT_RISE && !isRemarked(latest) && latest.period === lastOf(before.paid).period + 1
-    : closeness(latest.cents, before.cents) > 0.5)
+    : closeness(latest.cents, before.cents) > 0.5 && latest.entries.length === lastOf(before.paid).entries.length)
 
 /** Short payments, arrears paid off in instalments, and a flatmate who has stopped paying are no new rent. */
 const isDetour = (level: Level, before: Level | undefined, after: Level | undefined): boolean => {
@@ -70,18 +70,28 @@ const isDetour = (level: Level, before: Level | undefined, after: Level | undefi
     return false
   }
   const isBrief = level.paid.length <= MAX_PERIODS_OF_DETOUR
-  const fallsShort = level.cents < before.cents && (payerCount(level) < payerCount(before) || (isBrief && level.cents * MAX_RENT_RISE < before.cents))
+  const fallsShort = level.cents < before.cents && (payerCount(lastOf(level.paid)) < payerCount(lastOf(before.paid)) || (isBrief && level.cents * MAX_RENT_RISE < before.cents))
   return fallsShort || (isBrief && after?.cents === before.cents) || (mostly(level.paid, isRemarked) && !mostly(before.paid, isRemarked))
+}
+
+/** Where no amount repeats, the period that has all payers, no double payment, no remark and the fewest bookings must do. */
+const plainest = (paid: Paid[], type: ContractType): Paid[] => {
+  const amounts = new Set(paid.flatMap(({ entries }) => entries.map(({ cents }) => cents)))
+  const merits: ((one: Paid) => number)[] = [
+    payerCount,
+    ({ cents }) => (amounts.has(cents / 2) ? 1 : 2),
+    (one) => (isRemarked(one) ? 1 : 2),
+    ({ entries }) => 1 / entries.length,
+    ({ cents, period }) => (type === 'lease' && paid.length <= 4 ? cents : period),
+  ]
+  return merits.reduce((best, merit) => bestOf(best, merit), paid)
 }
 
 /** The agreed amounts over time, as far as the payments show them. */
 export const levelsOf = (links: Link[], type: ContractType): Level[] => {
   const paid = paidByPeriod(links)
   const repeated = paid.filter(({ cents }, index) => paid.slice(Math.max(0, index - 3), index + 4).filter((other) => other.cents === cents).length > 1)
-  const plain = paid.some((one) => !isRemarked(one)) ? paid.filter((one) => !isRemarked(one)) : paid
-  // Without a repeat, the latest period that has all its payments must do.
-  const fullest = bestOf(plain, ({ entries, cents }) => (type === 'lease' && paid.length <= 4 ? cents : entries.length)).slice(-1)
-  const seen = levelsIn(repeated.length > 0 ? repeated : fullest)
+  const seen = levelsIn(repeated.length > 0 ? repeated : plainest(paid, type))
   const levels = type === 'lease'
     ? levelsIn(seen.filter((level, index) => !isDetour(level, seen[index - 1], seen[index + 1])).flatMap((level) => level.paid))
     : seen

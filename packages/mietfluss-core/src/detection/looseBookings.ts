@@ -11,7 +11,7 @@ import { dueIn, isElsewhere, runsIn } from './claims'
 import { naming, placesDiffer } from './kinship'
 import { finderOf } from './lookUp'
 import { concerns, isExtra, NATURE_OF, roleIn } from './roles'
-import { isParking, namesIn } from './separate'
+import { isParking, MAX_PARKING_CENTS, namesIn } from './separate'
 
 export interface Match {
   agreement: Agreement
@@ -20,7 +20,8 @@ export interface Match {
 }
 
 export const hasIban = ({ saved }: Agreement, { profile }: Entry): boolean => profile.iban !== null && profile.iban === saved?.counterpartyIban
-export const hasName = ({ people }: Agreement, { profile }: Entry): boolean => people.some((party) => sameName(party, profile.party))
+export const hasName = ({ people, series }: Agreement, { profile }: Entry): boolean =>
+  people.some((party) => sameName(party, profile.party)) || series.some(({ type, names }) => type === 'lease' && naming(names, profile.party) > 2)
 
 /** Whether a text names a lease's tenant, or whom its payer usually names. */
 export const isNamedIn = ({ type, people, series }: Agreement, entry: Entry): boolean => {
@@ -68,6 +69,7 @@ const matchOf = (agreement: Agreement, entry: Entry, period: number, hasUsualAmo
     [-4, unitsDiffer(unit, entry.profile.wording.unit)],
     [2, place !== null && place === entry.place],
     [2, parking === isParking(entry)],
+    [1, series.some(({ usualCents }) => usualCents > MAX_PARKING_CENTS)],
   ])
   return [{ agreement, weight, role: belongs && (byParty || !isBill) ? roleIn(entry, type) : null }]
 }

@@ -57,3 +57,14 @@ export const intervalOf = (periods: number[]): number | null => {
   const gaps = periods.slice(1).map((period, index) => period - (periods[index] ?? period))
   return commonest(gaps, (gap) => (gap === 2 ? 1 : INTERVALS.find((interval) => interval === gap)))
 }
+
+/** How many run side by side, at most. One month in common does not count, as that may be a change of tenant. */
+export const mostAtOnce = (spans: { first: number, last: number }[]): number => {
+  const changes = spans.flatMap(({ first, last }) => (first < last ? [{ at: first + 0.5, by: 1 }, { at: last, by: -1 }] : []))
+  let [running, most] = [0, 0]
+  for (const { by } of changes.sort((a, b) => a.at - b.at)) {
+    running += by
+    most = Math.max(most, running)
+  }
+  return most
+}

@@ -17,7 +17,9 @@ const isSettlement = (entry: Entry): boolean => {
   if (showsAny(entry, ['utilities', 'supply', 'buildingCost'])) {
     return showsAny(entry, ['statement', 'backPayment', 'out']) || (shows(entry, 'year') && !shows(entry, 'prepayment'))
   }
-  return shows(entry, 'statement') || (shows(entry, 'year') && showsAny(entry, ['backPayment', 'refund']))
+  // Arrears of rent name a month, or come in round sums.
+  const isOdd = entry.cents % 50 !== 0 && !shows(entry, 'month')
+  return shows(entry, 'statement') || (shows(entry, 'year') && shows(entry, 'refund')) || (shows(entry, 'backPayment') && (shows(entry, 'year') || isOdd))
 }
 
 /** Whether it comes on top of the regular payments. */

@@ -1,6 +1,6 @@
 import type { ContractType } from '@mietfluss/types'
-import { type Entry, shows } from '../categorising/weigh'
-import { bestOf, countOf, groupBy, indexBy, isSome, lastOf, mostly, type Some } from '../collections'
+import { type Entry, shows, showsAny } from '../categorising/weigh'
+import { bestOf, commonest, countOf, groupBy, indexBy, isSome, lastOf, mostly, type Some } from '../collections'
 import { namesOnePart } from '../loans/printedParts'
 import { paymentsOf } from './periods'
 
@@ -43,6 +43,12 @@ const beneficiary = (entries: Entry[]) => {
 /** An office, a firm or a bank can have many contracts behind one IBAN without saying so. A tenant's transfers are one rent. */
 const servesMany = (entry: Entry, type: ContractType): boolean => type !== 'lease' || !shows(entry, 'person')
 
+/** A small second transfer that is neither a prepayment nor a top-up is for a garage, even if it does not say so. */
+const sideRent = (entries: Entry[]) => {
+  const limit = Math.min(MAX_PARKING_CENTS, (commonest(entries, ({ cents }) => (cents > MAX_PARKING_CENTS ? cents : null)) ?? 0) / 5)
+  return (entry: Entry): boolean => entry.cents <= limit && !showsAny(entry, ['utilities', 'supply', 'prepayment', 'rise', 'irregular', 'instalment'])
+}
+
 const MARKS: Mark[] = [
   { of: () => isParking, separates: 'always' },
   { of: () => (entry) => entry.place, separates: 'always', appliesTo: servesMany },
@@ -50,6 +56,8 @@ const MARKS: Mark[] = [
   { of: () => (entry) => entry.profile.wording.unit?.number, separates: 'recurring' },
   { of: () => (entry) => entry.profile.wording.unit?.floor, separates: 'side by side' },
   { of: () => (entry) => entry.profile.wording.unit?.parking, separates: 'side by side' },
+  { of: sideRent, separates: 'side by side', appliesTo: (entry, type) => !servesMany(entry, type) },
+  { of: () => (entry) => entry.profile.principal.key || null, separates: 'side by side' },
   { of: beneficiary, separates: 'always', appliesTo: (entry) => shows(entry, 'welfare') },
   { of: rarest((entry) => entry.references), separates: 'recurring', appliesTo: servesMany },
   { of: rarest(namesIn), separates: 'recurring', appliesTo: servesMany },

@@ -1,6 +1,6 @@
 import { ContractType } from '@mietfluss/types'
-import { type Entry, isForeign, shows } from '../categorising/weigh'
-import { commonest, countOf, groupBy, indexBy, isSome, lastOf, mostly, type Some } from '../collections'
+import { type Entry, isForeign, shows, showsAny } from '../categorising/weigh'
+import { commonest, countOf, groupBy, indexBy, isSome, lastOf, mostly, sole, type Some } from '../collections'
 import type { Party } from '../evidence/parties'
 import type { Sign } from '../evidence/readEvidence'
 import { type Unit, UNIT_FIELDS } from '../evidence/units'
@@ -41,7 +41,7 @@ export const commonUnit = (units: (Unit | null)[]): Unit | null =>
 const usualTokens = (entries: Entry[], tokensOf: (entry: Entry) => string[]): string[] =>
   [...indexBy(entries, tokensOf)].filter(([, { length }]) => length * 2 > entries.length).map(([token]) => token)
 
-const seriesOf = (entries: Some<Entry>, type: ContractType): Series => {
+const seriesOf = (entries: Some<Entry>, type: ContractType, payersPlace: Place | null): Series => {
   const payments = paymentsOf(entries, type)
   const periods = periodsOf(payments)
   const totals = new Map([...groupBy(payments, ({ period }) => period)].map(([period, paid]) => [period, sumOf(paid, ({ entry }) => entry.cents)]))
@@ -56,7 +56,7 @@ const seriesOf = (entries: Some<Entry>, type: ContractType): Series => {
     usualCents: commonest([...totals.values()], (cents) => cents) ?? 0,
     payer,
     party,
-    place: commonest(entries, ({ place }) => place),
+    place: commonest(entries, ({ place }) => place) ?? payersPlace,
     unit: commonUnit(entries.map(({ profile }) => profile.wording.unit)),
     parking: mostly(entries, isParking),
     names: usualTokens(entries, namesIn).filter((name) => !party.words.includes(name)),
@@ -84,5 +84,10 @@ export const formSeries = (entries: Entry[]): Series[] =>
   [...groupBy(entries, (entry) => (entry.account && !isForeign(entry) && entry.cents > 0 ? entry.payer : null)).values()].flatMap((ofPayer) =>
     ContractType.options.flatMap((type) => {
       const regular = regularOnes(ofPayer, type)
-      return isSome(regular) ? separate(regular, type).map((group) => seriesOf(group, type)) : []
+      if (!isSome(regular)) {
+        return []
+      }
+      // A tenant's deposit, or an association's statement, may name the address that their regular payments leave out.
+      const place = showsAny(regular[0], ['person', 'association']) && type !== 'loan' ? sole(ofPayer.map((entry) => entry.place)) : null
+      return separate(regular, type).map((group, _, { length }) => seriesOf(group, type, length === 1 ? place : null))
     }))

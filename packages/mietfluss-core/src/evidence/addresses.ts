@@ -18,6 +18,10 @@ export interface StreetMention {
   /** `street` has a street's ending or opener, `term` is in the vocabulary, and `name` is neither. */
   looks: 'street' | 'name' | 'term'
   abbreviated: boolean
+  /** Its number ends the text, or has more digits behind a space. */
+  mayBeCut: boolean
+  /** The word before it, which a line break may have cut off. */
+  previous: string
   /** The whole address, and its words. */
   spelled: string
   words: Word[]
@@ -72,6 +76,8 @@ const mentionAt = (text: string, words: Word[], word: Word, index: number): Stre
     number: house?.number ?? null,
     looks: isTerm || NOT_A_SQUARE.test(street) ? 'term' : looksLikeStreet ? 'street' : 'name',
     abbreviated,
+    mayBeCut: house !== null && /^(?: \d|$)/.test(text.slice(house.end)),
+    previous: words[index - 1]?.folded ?? '',
     spelled: text.slice(held[0]?.at, house?.end ?? endOf(lastWord)),
     words: held,
   }

@@ -21,7 +21,14 @@ export const spelledReferencesIn = (text: string): string[] => text.match(LONG_N
 
 export const digitsOf = (text: string): string => text.replace(/\D/g, '')
 
-export const referencesIn = (text: string): string[] => spelledReferencesIn(text).map(digitsOf).filter((digits) => digits.length >= MIN_DIGITS)
+/** A town numbers the houses of one taxpayer: "FAD 20417 Obj. 2". */
+export const OBJECT_NUMBER = /\bobj(?:ekt)?[ .-]*(?:nr[ .:]*)?0*(\d{1,3})\b/i
+
+export const referencesIn = (text: string): string[] => {
+  const references = spelledReferencesIn(text).map(digitsOf).filter((digits) => digits.length >= MIN_DIGITS)
+  const object = OBJECT_NUMBER.exec(text)?.[1]
+  return object ? [...references, `${references[0] ?? ''}/${object}`] : references
+}
 
 export const figuresIn = (text: string): Figure[] => {
   const pieces = text.split(/(\d+(?:[.,]\d+)*)/, MAX_PIECES)

@@ -1,8 +1,8 @@
-import { TEXT_WORDS, type TextTopic } from '../vocabulary'
+import { OFTEN_MISSPELT, TEXT_WORDS, type TextTopic } from '../vocabulary'
 import { type StreetMention, streetsIn } from './addresses'
-import { lexiconOf } from './lexicon'
+import { type Found, lexiconOf } from './lexicon'
 import { type Unit, unitIn } from './units'
-import { isLetters, isNumber, type Word, wordsOf } from './words'
+import { isLetters, isNumber, isOneSlipFrom, listed, type Word, wordsOf } from './words'
 
 /** What a text says, leaving aside its dates, amounts and references. */
 export interface Wording {
@@ -11,14 +11,16 @@ export interface Wording {
   names: Word[]
   streets: StreetMention[]
   unit: Unit | null
-  /** Its first two words. */
-  subject: string
+  /** All of them, folded. */
+  words: string[]
 }
 
 export const topicsIn = lexiconOf(TEXT_WORDS)
+const MISSPELT = listed(OFTEN_MISSPELT)
 
 /** Banks' texts are far shorter. What goes on beyond this is boilerplate. */
 const MAX_LETTERS_READ = 500
+const FRACTION = /(?<![\d/]|teil |rate |part )(?:1\/[234](?![\d/])|50 ?%|½)/i
 const FIGURE = /\d[\d.,/-]+\d/g
 const HOUSE_NUMBER_OR_YEAR = /^(?!(?:0\d|1[0-2])\/[23]\d$)(?:\d{1,3}(?:-\d{1,3})?(?:\/\d{1,2}){0,3}|20\d\d(?:\/(?:20)?[2-9]\d)?)$/
 
@@ -32,20 +34,31 @@ export const outsideStreets = (words: Word[], streets: StreetMention[]): Word[] 
   return words.filter((word) => !named.includes(word))
 }
 
+const topicsDespiteSlips = (words: Word[]): Found<TextTopic> => {
+  const found = topicsIn(words)
+  const meant = new Map(found.others.flatMap((word) =>
+    MISSPELT.filter((right) => isOneSlipFrom(word.folded, right)).map((folded) => [word, { ...word, folded }])))
+  return meant.size > 0 ? topicsIn(words.map((word) => meant.get(word) ?? word)) : found
+}
+
 export const readWording = (gist: string): Wording => {
   const words = wordsOf(gist)
   const streets = streetsIn(gist, words)
-  const found = topicsIn(outsideStreets(words, streets))
+  const found = topicsDespiteSlips(outsideStreets(words, streets))
   const topics: Wording['topics'] = found.topics
   const year = words.find((word) => isNumber(word) && word.folded.length === 4)
   if (year && !topics.has('month')) {
     topics.set('year', year.spelled)
+  }
+  const [fraction] = FRACTION.exec(gist) ?? []
+  if (fraction && !topics.has('irregular')) {
+    topics.set('share', fraction)
   }
   return {
     topics,
     names: found.others.filter((word) => isLetters(word) && word.folded.length > 2),
     streets,
     unit: topics.has('dwelling') || topics.has('parking') || gist.includes('/') ? unitIn(gist, words) : null,
-    subject: words.filter(isLetters).slice(0, 2).map((word) => word.folded).join(' '),
+    words: words.filter(isLetters).map((word) => word.folded),
   }
 }

@@ -29,6 +29,15 @@ export const endOf = (word: Word): number => word.at + word.spelled.length
 /** The entries of a vocabulary's comma-separated list. */
 export const listed = (list: string): string[] => list.split(',').map((entry) => fold(entry.trim()))
 
+export const isOneSlipFrom = (typed: string, word: string): boolean => {
+  if (typed[0] !== word[0] || Math.abs(typed.length - word.length) > 1) {
+    return false
+  }
+  const at = [...word].findIndex((letter, index) => letter !== typed[index])
+  const [rest, right] = [typed.slice(at), word.slice(at)]
+  return at < 0 || [rest, rest.slice(1)].includes(right.slice(1)) || [rest.slice(1), `${rest[1]}${rest[0]}${rest.slice(2)}`].includes(right)
+}
+
 /** Gives capitals their place in a text that has only capitals, or none. */
 export const inTitleCase = (text: string): string =>
   /\p{Lu}\p{Ll}/u.test(text) ? text : text.toLowerCase().replace(/(?<![\p{L}\d])\p{L}/gu, (letter) => letter.toUpperCase())

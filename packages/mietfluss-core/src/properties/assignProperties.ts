@@ -1,15 +1,15 @@
 import type { PropertyReason } from '@mietfluss/types'
 import type { BankAccount, Books, OwnedProperty } from '../books'
 import { CONVINCING, isPrivate } from '../categorising/clues'
-import { type Entry, shows } from '../categorising/weigh'
-import { commonest, countOf, distinct, groupBy, indexBy, memoised, sole } from '../collections'
+import type { Entry } from '../categorising/weigh'
+import { commonest, countOf, distinct, groupBy, memoised, sole } from '../collections'
 import { type Agreement, entriesOf, isWorded } from '../detection/agreements'
-import { isCardPayment, type Profile } from '../evidence/readEvidence'
+import { mostAtOnce } from '../detection/periods'
 import { sameUnit, type Unit } from '../evidence/units'
-import { readWording } from '../evidence/wording'
 import { unitOfLabel } from './dwellings'
+import { preferLive } from './nicknames'
 import { addressOf, type Place } from './places'
-import { mostAtOnce, type Surroundings } from './surroundings'
+import type { Surroundings } from './surroundings'
 
 export interface Assignment {
   property: OwnedProperty | null
@@ -28,15 +28,9 @@ export const NO_PROPERTY: Assignment = { property: null, reason: 'unknown' }
 const assigned = (property: OwnedProperty | null | undefined, reason: PropertyReason): Assignment | null =>
   property ? (property.deleted ? { property: null, reason: 'deleted' } : { property, reason }) : null
 
-/** A property that was deleted and entered again is the new one. */
-const preferLive = (properties: OwnedProperty[]): OwnedProperty[] =>
-  properties.some(({ deleted }) => !deleted) ? properties.filter(({ deleted }) => !deleted) : properties
-
-const namesOf = (text: string | null): string[] => readWording(text ?? '').names.map(({ folded }) => folded).filter((word) => word.length > 3)
-
 /** Makes the functions that find a booking's or a contract's property. When in doubt, they find none. */
 export const propertyAssigner = (books: Books, entries: Entry[], agreements: Agreement[], surroundings: Surroundings): Assigner => {
-  const { useOf, unitsOf, isLetting } = surroundings
+  const { useOf, unitsOf, isLetting, calledBy } = surroundings
   const byId = new Map<string | null | undefined, OwnedProperty>(books.properties.map((property) => [property.id, property]))
   const chosen: Assigner['chosen'] = (propertyId, reason) => assigned(byId.get(propertyId), reason) ?? { property: null, reason }
   const suggestionChoices = new Map(books.suggestionChoices.map(({ bookingId, propertyId }) => [bookingId, propertyId]))
@@ -89,18 +83,14 @@ export const propertyAssigner = (books: Books, entries: Entry[], agreements: Agr
     unit && sole(properties.filter((property) => unitsWithName(property).some((listed) => sameUnit(listed, unit))))
   const unitsWithName = memoised((property: OwnedProperty) => [unitOfLabel(property.name), ...unitsOf(property).map(({ unit }) => unit)])
 
-  const byName = indexBy(books.properties, ({ name, city }) => [...namesOf(name), ...namesOf(city).slice(0, 1)])
-  /** A word of one property's name, or its town, as long as no property is missing that it could be too. */
-  const hintedBy = memoised((profile: Profile): OwnedProperty | null => {
-    const words = [...profile.wording.names.map(({ folded }) => folded), ...profile.signs.has('municipality') ? profile.party.words : []]
-    const property = sole(words.map((word) => sole(preferLive(byName.get(word) ?? []))))
-    return allAreEntered && !isCardPayment(profile) && books.properties.length > 1 ? property : null
-  })
-  const listUnits = allAreEntered && books.properties.length > 1 && books.properties.every(({ units }) => units.length > 0)
+  // A town or a unit's number singles out a property only if none is missing that could have it too.
+  const canTellApart = allAreEntered && books.properties.length > 1
+  const unitsAreListed = canTellApart && books.properties.every(({ units }) => units.length > 0)
+  const hintedBy = ({ profile }: Entry): OwnedProperty | null => calledBy(profile).byName ?? (canTellApart ? calledBy(profile).byTown : null)
 
   const find = (scope: Entry[], place: Place | null, unit: Unit | null, mayFall: boolean): Assignment => {
     const here = place ? propertiesAt(place) : []
-    const hinted = mayFall || here.length > 1 ? sole(scope.map(({ profile }) => hintedBy(profile))) : null
+    const hinted = mayFall || here.length > 1 ? sole(scope.map(hintedBy)) : null
     const account = commonest(scope, (entry) => entry.account)
     const ofAccount = byId.get(account?.propertyId)
     if (here.length > 0) {
@@ -110,17 +100,26 @@ export const propertyAssigner = (books: Books, entries: Entry[], agreements: Agr
     const fits = (property: OwnedProperty | null | undefined): OwnedProperty | null => (property && (!place || lacksAddress(property)) ? property : null)
     return assigned(fits(hinted), 'address')
       ?? assigned(fits(ofAccount), 'account')
-      ?? assigned(mayFall && listUnits && !scope.some((entry) => shows(entry, 'repair') && !unit?.number) ? fits(withUnit(books.properties, unit)) : null, 'reference')
+      ?? assigned(mayFall && unitsAreListed ? fits(withUnit(books.properties, unit)) : null, 'reference')
       ?? assigned(mayFall ? fits(onlyProperty) : null, 'only_property')
       ?? assigned(mayFall ? fits(impliedBy(account)) : null, 'account')
       ?? NO_PROPERTY
   }
 
+  /** A second fee to one association, for a flat that the owner has not listed, may be for their own. */
+  const isForUnlistedFlat = ({ type, unit, place }: Agreement, property: OwnedProperty): boolean =>
+    type === 'maintenance_fee' && place !== null && unit?.number !== undefined && !withUnit([property], unit)
+    && (atPlace.get(place) ?? []).some((other) => other.type === type && withUnit([property], other.unit))
+
   return {
     chosen,
     ofAgreement: memoised((agreement) => {
       const { propertyId } = givenTo(agreement)
-      return propertyId === undefined ? find(entriesOf(agreement.series), agreement.place, agreement.unit, true) : chosen(propertyId, 'contract')
+      if (propertyId !== undefined) {
+        return chosen(propertyId, 'contract')
+      }
+      const found = find(entriesOf(agreement.series), agreement.place, agreement.unit, true)
+      return found.property && isForUnlistedFlat(agreement, found.property) ? NO_PROPERTY : found
     }),
     ofEntry: (entry, mayFall) => find([entry], entry.place, entry.profile.wording.unit, mayFall),
   }

@@ -9,7 +9,7 @@ export interface ListedUnit {
   parking: boolean
 }
 
-export const unitOfLabel = (label: string): Unit | null => unitIn(/^\d+$/.test(label) ? `WE ${label}` : label)
+export const unitOfLabel = (label: string): Unit | null => unitIn(/^(nr\.? ?)?\d+$/i.test(label) ? `WE ${label}` : label)
 
 export const listedUnitsOf = ({ units }: OwnedProperty): ListedUnit[] =>
   units.map((label) => ({ label, unit: unitOfLabel(label), parking: readWording(label).topics.has('parking') }))

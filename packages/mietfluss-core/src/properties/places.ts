@@ -33,13 +33,13 @@ const placeOn = (places: Place[], number: HouseNumber | null): Place | null => {
     ?? (number ? sole(near.filter((place) => place.properties.length > 0)) : null)
 }
 
-/** The keys under which a mention may be listed: people leave the ending out, and banks glue the word before to it. */
-const spellingsOf = ({ street, number, looks }: StreetMention): string[] => {
+/** The keys under which a mention may be listed: people leave the ending out, and banks cut and glue words. */
+const spellingsOf = ({ street, number, looks, previous }: StreetMention): string[] => {
   const unglued = looks === 'street' ? Array.from({ length: street.length - TELLING_LETTERS - 3 }, (_, cut) => street.slice(cut + 4)) : []
   if (number) {
-    return looks === 'term' ? [street] : [...ENDINGS_LEFT_OUT.map((ending) => street + ending), ...unglued]
+    return looks === 'term' ? [street] : [previous + street, ...ENDINGS_LEFT_OUT.map((ending) => street + ending), ...unglued]
   }
-  return looks === 'street' || street.length >= TELLING_LETTERS ? [street, ...unglued] : []
+  return looks === 'street' || street.length >= TELLING_LETTERS ? [previous + street, street, ...unglued] : []
 }
 
 /** A street that is cut, abbreviated or misspelt is known by its beginning, with the very house number or a full stop. */
@@ -94,18 +94,25 @@ const mentionsOf = (profile: Profile): StreetMention[] => {
 const spellingMerit = ({ spelled, street, words }: StreetMention): number =>
   street.length + 4 * words.length + 2 * Number(/\p{Lu}\p{Ll}/u.test(spelled)) + Number(/[äöüß]/i.test(spelled))
 
-/** A word with a number is an address if it looks like one, or if two counterparties write it. Single numbers come before ranges. */
+/** "WEG Uferweg 1", cut from "WEG Uferweg 18". */
+const lookUpCut = ({ byName }: Streets, { street, number, mayBeCut }: StreetMention): Place | null =>
+  mayBeCut && number ? sole((byName.get(street) ?? []).filter((place) => String(place.number?.from).startsWith(String(number.from)))) : null
+
+/** A word with a number is an address if it looks like one, or if two counterparties write it. The fullest spellings are entered first. */
 const discoverStreets = (streets: Streets, profiles: Profile[]): void => {
   const named = profiles.flatMap((profile) =>
     mentionsOf(profile).filter(({ number, looks }) => number && looks !== 'term').map((mention) => ({ mention, party: profile.party.key })))
   const addresses = [...groupBy(named, ({ mention: { street, number } }) => `${street} ${number?.from}${number?.letter} ${number?.to}`).values()]
-    .filter((same) => same.some(({ mention }) => mention.looks === 'street')
-      || (same[0].mention.street.length >= MIN_LETTERS_OF_NAME && distinct(same.map(({ party }) => party)).length > 1))
-    .flatMap((same) => bestOf(same.map(({ mention }) => mention), spellingMerit).slice(0, 1))
-  const isRange = ({ number }: StreetMention): number => Number(number?.from !== number?.to)
-  for (const address of addresses.sort((a, b) => isRange(a) - isRange(b) || b.street.length - a.street.length)) {
-    if (!lookUp(streets, address)) {
-      enter(streets, address)
+    .map((same) => ({
+      mention: same.map(({ mention }) => mention).reduce((best, other) => (spellingMerit(other) > spellingMerit(best) ? other : best)),
+      looksRight: same.some(({ mention }) => mention.looks === 'street'),
+      isShared: same.some(({ party }) => party !== same[0].party),
+    }))
+    .filter(({ mention, looksRight, isShared }) => looksRight || (isShared && mention.street.length >= MIN_LETTERS_OF_NAME))
+  const fullness = ({ street, number }: StreetMention): number => (number?.from === number?.to ? `${street}${number?.from}`.length : 0)
+  for (const { mention, isShared } of addresses.sort((a, b) => fullness(b.mention) - fullness(a.mention))) {
+    if (!lookUp(streets, mention) && (isShared || !lookUpCut(streets, mention))) {
+      enter(streets, mention)
     }
   }
 }
@@ -138,7 +145,7 @@ export const locate = (books: Books, all: Evidence[]): Map<Evidence, Location> =
   const streets = enteredStreets(books)
   discoverStreets(streets, distinct(all.map(({ profile }) => profile)))
   const namedBy = memoised((profile: Profile): Location | null => {
-    const places = distinct(mentionsOf(profile).map((mention) => lookUp(streets, mention)))
+    const places = distinct(mentionsOf(profile).map((mention) => lookUp(streets, mention) ?? lookUpCut(streets, mention)))
     const place = sole(places) ?? sole(places.filter(({ properties }) => properties.length > 0))
     return place && { place, reference: null }
   })

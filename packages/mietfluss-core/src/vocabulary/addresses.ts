@@ -1,7 +1,7 @@
 /** Endings that make a word a street, each with its abbreviations. */
 export const STREET_ENDINGS = [
   ['straße', 'str', 'strase'], ['gasse', 'g'], ['platz', 'pl'], ['weg'], ['allee'], ['ring'], ['damm'], ['ufer'], ['chaussee'], ['gäßchen'],
-  ['gässle'], ['pfad'], ['steig'], ['steige'], ['stieg'], ['stiege'], ['twiete'], ['kamp'], ['redder'], ['deich'], ['wall'], ['graben'],
+  ['gässle'], ['gaßl'], ['gasserl'], ['pfad'], ['steig'], ['steige'], ['stieg'], ['stiege'], ['twiete'], ['kamp'], ['redder'], ['deich'], ['wall'], ['graben'],
   ['gürtel'], ['kai'], ['lände'], ['zeile'], ['promenade'], ['anger'], ['leite'], ['leiten'], ['halde'], ['höhe'], ['hang'], ['bogen'],
   ['winkel'], ['blick'], ['hof'], ['markt'], ['park'], ['garten'], ['feld'], ['wiese'], ['wiesen'], ['acker'], ['berg'], ['tal'], ['grund'],
   ['brücke'], ['street'], ['road'], ['lane'], ['avenue'],
@@ -20,10 +20,10 @@ export const FILLER_WORDS = {
     gemäß, plus, zzgl, sowie, ihr, ihre, ihrem, mein, meine, unser, unsere, herr, herrn, frau, familie, fam, sohn, tochter, monat*, mtl,
     lfd, laufend*, quartal*, vj, halbjahr*, jahr, jahres*, teil, objekt*, obj, haus, vertrag*, *vertrag, kunde*, kd, konto*, *konto, kto,
     *nummer, *zeichen, beleg*, referenz*, ref, programm, position, datum, uhr, fällig*, *beitrag, betrag, zahlung*, überweisung*,
-    dauerauftrag*, lastschrift*, gutschrift*, sepa, iban, bic, eur, euro, ust, mwst, netto, brutto, kalt, warm, km, neu, neue, links,
-    rechts, mitte, oben, unten, hinten, vorne, danke, sorry, gruß, grüße, lg, vg, mfg, bitte, folgt, kommt, spät, verspätet, for, the,
-    and, from, with, part, month*, payment, thanks, cold, echtzeit*, online, tan, securego, pushtan, chiptan, kred, kreditor, debitor, ma,
-    mitarbeiter*`,
+    dauerauftrag*, lastschrift*, gutschrift*, sepa, iban, bic, eur, euro, ust, mwst, netto, brutto, km, neu, neue, links, rechts, mitte,
+    oben, unten, hinten, vorne, danke, sorry, gruß, grüße, lg, vg, mfg, bitte, folgt, kommt, spät, verspätet, for, the, and, from, with,
+    part, month*, payment, thanks, cold, echtzeit*, online, tan, securego, pushtan, chiptan, kred, kreditor, debitor, ma, mitarbeiter*,
+    to, freigabe, basislastschrift, folgelastschrift, betreute*, anwesen`,
   month: `
     januar, jänner, january, jan, jän, februar, feber, february, feb, febr, märz, march, mär, mrz, april, apr, mai, may, juni, june, jun, juli,
     july, jul, august, aug, september, sept, sep, oktober, october, okt, oct, november, nov, dezember, december, dez, dec`,

@@ -10,7 +10,8 @@ export const COST_WORDS = {
     *grundbesitzerhaft*, grundbesitzer haftpfl*, haus und grund*, haus u grund*, hug haftpfl*, mietersuche, mietinserat*,
     wohnungsinserat*, vermietungsprovision*, bonitätsprüfung mieter, property management, letting fee*, landlord insurance, caretaker,
     allg, allgemein, treppenhaus*, hausflur*, ablesung*, gerätemiete zähler, heizkostenabrechnung erstell*, mietvertragsgeb*,
-    mietvertragserr*, wohnungsübergabe*, wohnungsabnahme*, räumung, räumungsklage*`,
+    mietvertragserr*, wohnungsübergabe*, wohnungsabnahme*, räumung, räumungsklage*, flur putzen, flurreinig*, treppe putzen, kehrwoche*,
+    hausordnung, tonnenservice*, tonnendienst*`,
   buildingCost: `
     *grundsteuer*, grundst, grundsteu*, grdst, grst, grundbesitzabg*, grundbes abg*, grundabgabe*, grundstücksabg*, grundstücksgeb*, gba,
     gemeindeabgabe*, hausabgabe*, hausbesitzabg*, kommunalabg*, abgaben, abgabenbescheid*, benutzungsgeb*, erbbauzins*, erbpacht*, baurechtszins*,
@@ -26,6 +27,7 @@ export const COST_WORDS = {
     strom, *strom, stromabschl*, stromrechn*, stromkost*, stromliefer*, gas, erdgas*, gasabschl*, gasliefer*, flüssiggas*, *wärme, fernwärme*,
     heizöl*, *pellets, brennholz, energie, teilbetrag, electricity, heating`,
   electricity: 'strom, ökostrom, naturstrom, stromabschl*, stromrechn*, stromkost*, stromliefer*, electricity',
+  commonElectricity: 'allgemeinstrom*, allg strom, strom allg*, hausstrom*, gemeinschaftsstrom*, treppenhausstrom*',
   repair: `
     *reparatur*, rep, repar*, *instandsetz*, instandhaltung, instandhaltungsarb*, *renovier*, *sanierung*, *modernisierung, *erneuer*,
     *austausch*, *tausch, *montage*, einbau*, notdienst*, *störung*, defekt*, undicht*, rohrbruch*, *verstopf*, rohrreinig*,
@@ -36,7 +38,8 @@ export const COST_WORDS = {
     umwälzpumpe*, thermostat*, boiler*, durchlauferh*, warmwasserspeicher*, armatur*, mischbatterie*, wasserhahn*, spülkasten*, siphon*,
     abfluss*, waschbecken*, wc, dusche*, badewanne*, steckdose*, sicherungskasten*, elektroarb*, elektroinst*, e check, handwerker*,
     einbauküche*, entrümpel*, repair*, painting, plumb*, renovation*, locksmith, leak*, bad, *kessel, erneuert, getauscht, schleifen,
-    versiegel*, steigleitung*, unterverteilung*, markise*, *jalousie*`,
+    versiegel*, steigleitung*, unterverteilung*, markise*, *jalousie*, dachdeck*, *dach, dielen*, *schloss, tor, sektionaltor*,
+    gurtwickler*, repainting`,
   upkeep: `
     *wartung*, thermenservice, gartenpfl*, gartenarb*, grünpfl*, grünschnitt*, baumschnitt*, baumpfl*, baumfäll*, heckenschn*, hecke, rasen*,
     *rinnenreinig*, endreinig*, grundreinig*, fensterreinig*, tankreinig*, schädlings*, cleaning, gardening, servicing`,

@@ -7,3 +7,6 @@ import { PRIVATE_WORDS } from './privateLife'
 /** All that is looked for in a booking's text. */
 export const TEXT_WORDS = { ...LETTING_WORDS, ...LOAN_WORDS, ...COST_WORDS, ...PRIVATE_WORDS, ...FILLER_WORDS }
 export type TextTopic = keyof typeof TEXT_WORDS
+
+/** Words that decide much, and so are recognised with one letter wrong, missing, added or swapped. */
+export const OFTEN_MISSPELT = 'kaution, mietkaution, nebenkosten, betriebskosten, abrechnung, nachzahlung, hausgeld, grundsteuer, darlehen, wohnung, stellplatz'

@@ -7,15 +7,16 @@ export const LETTING_WORDS = {
     mietpreis*, mietentgelt*, mietvorschreib*, mietforder*, mietbeitrag*, mietgeld, mietvertr*, mietverh*, meite, mite, miette, mieet,
     mieete, mitee, miiete, mietw, mtmiete, pacht, *pacht, pachtzins*, pachtzahl*, nutzungsentgelt*, nutzungsentschädig*, nutzungsgebühr*,
     benützungsentgelt*, wohnungszins, monatszins, zimmergeld, wohnkosten*, kdu, kduh, kosten der unterkunft, kosten d unterkunft,
-    kosten für unterkunft, unterkunftskosten, bedarfe für unterkunft, unterkunft und heizung, rent, rents, rental, tenancy, lease, kira,
-    kirasi, affitto, alquiler, loyer, czynsz, chirie, huur, kirija, unterkunft, unterbringung*`,
+    kosten für unterkunft, unterkunftskosten, bedarfe für unterkunft, unterkunft und heizung, rent, rents, rental, lease, kira, kirasi,
+    affitto, alquiler, loyer, czynsz, chirie, huur, kirija, unterkunft, unterbringung*, hauszins, wohnzins, bestandzins, bestandszins,
+    quartiergeld, wohnungsgeld, garagengeld, garagenzins, stellplatzgeb*, nettokalt, bruttokalt, bruttowarm, housing`,
   dwelling: `
     wohnung, wohnung*, *wohnung, whg, whng, wohng, wohn, we, wohneinheit*, einheit, app, apt, apartment*, appartement*, appartment*,
     *apartment, top, stiege, garconniere, studio, maisonette, penthouse, souterrain, mansarde, zimmer, *zimmer, wg, bude, etw, eg, og, dg,
     ug, *geschoss, parterre, hochparterre, etage, stock, hinterhaus, vorderhaus, seitenflügel, dhh, doppelhaushälfte, reihenhaus, laden,
     ladenlokal*, ladenfläche*, geschäftslokal*, geschäftsräume, gewerbeeinheit*, gewerbefläche*, gewerberäume, büro, büroräume,
     bürofläche*, praxisräume, lagerraum, lagerhalle, lagerfläche*, halle, atelier, flat, room, unit, premises, stg, ve, ladenmiete,
-    ground floor`,
+    ground floor, warm, kalt, wohnen, se nr`,
   room: 'zimmer, zimmermiete, zimmergeld, room',
   parking: `
     garage, garagen, *garage, garagenmiete, garagenplatz*, tg, stellplatz*, *stellplatz, stellpl, stpl, stellplätze, parkplatz*, carport*,
@@ -27,17 +28,19 @@ export const LETTING_WORDS = {
     *abschlag*, advance, prepayment`,
   statement: `
     *abrechnung*, *abrechn, *abrech, abr, abrg, *kostenabr, jahresabr, nka, bka, hka, *guthaben*, abrechnungsspitze, nachschuss*,
-    nachverrechnung*, statement, settlement, reconciliation`,
-  credit: '*guthaben*, gutschrift*',
-  backPayment: '*nachzahl*, nachz, nz, *nachforder*, back payment, balance',
+    nachverrechnung*, statement, settlement, reconciliation, ergebnis, *geldabr, guth, abrechnungsergebnis*`,
+  credit: '*guthaben*, gutschrift*, guth',
+  backPayment: '*nachzahl*, nachz, nz, *nachforder*, back payment, balance, nachzlg, nachzhlg',
   share: `
     anteil*, *anteil, mietanteil*, hälfte, *hälfte, halbe, halber, drittel, wg, wohngemeinschaft, mitbewohner*, mein teil, meine hälfte,
     share, half, my part, flatshare, flatmate`,
   /** A payment that says nothing of the agreed amount. */
   irregular: `
-    rest, restbetrag, restzahl*, restmiete, mietrest*, teilzahlung, teilbetrag, teilmiete, anzahlung, *rückstand*, *rückstände, mietschuld*,
-    *minderung*, gemindert, *kürzung*, gekürzt, abzgl, abzüglich, abzug, minus, verrechn*, einbehalt*, anteilig*, ratenzahlung, nachträglich,
-    *differenz*, *nachzahl*, nachz, *guthaben*, mahngebühr*, remaining, remainder, partial, arrears, less, pro rata`,
+    rest, restbetrag, restzahl*, restmiete, mietrest*, teilzahlung, teilbetrag, teilmiete, anzahlung, *rückstand*, *rückstände,
+    mietschuld*, *minderung*, gemindert, *kürzung*, gekürzt, abzgl, abzüglich, abzug, minus, verrechn*, einbehalt*, anteilig*,
+    ratenzahlung, nachträglich, *differenz*, *nachzahl*, nachz, *guthaben*, mahngebühr*, remaining, remainder, partial, arrears, less,
+    pro rata, diff`,
+  rise: '*erhöhung*, *anpassung*, index*, staffel*, wertsicherung*, *zuschlag*, *aufschlag*, aufstockung*, increase',
   refund: `
     rückzahl*, *rückzahlung, rücküberw*, *erstattung*, erstatt, zurück, doppelt, doppelzahl*, zu viel, zuviel*, überzahl*, irrtüm*,
     fehlüberw*, retour, refund*, overpa*, paid twice`,
@@ -52,12 +55,14 @@ export const LETTING_WORDS = {
     mieter, mieterin, mietern, mieters, mieterwechsel*, mieterwohn*, nachmieter*, vormieter*, vermietet*, vermietung, neuvermiet*,
     wiedervermiet*, mietwohn*, mietwhg, mietshaus*, miethaus*, mietobjekt*, mietimmobil*, mieteinheit*, zinshaus*, mehrfamilienhaus*, mfh,
     kapitalanlage*, anlegerwohnung*, anlageobjekt*, vorsorgewohnung*, renditeobjekt*, leerstand*, tenant*, rental flat, rental property,
-    rental apartment, buy to let`,
+    rental apartment, buy to let, tenancy, herrichtung*, wiederherrichtung*, vor einzug, nach auszug`,
   fee: `
     *hausgeld*, hausg, hg, hgv, *wohngeld*, wirtschaftsplan*, *erhaltungsrückl*, instandhaltungsrückl*, instandsetzungsrückl*,
-    reparaturrückl*, reparaturfonds, rep fonds, wohnbeitrag*, eigentümerbeitrag*, weg beitrag, weg vorschuss, house money, maintenance fee*,
-    hoa, condo fee*`,
-  levy: 'sonderumlage*, *sonderumlage, sonderuml, sondervorschreib*, sanierungsumlage*, liquiditätsumlage*, einmalvorschreib*, special levy',
+    reparaturrückl*, reparaturfonds, rep fonds, wohnbeitrag*, eigentümerbeitrag*, weg beitrag, weg vorschuss, house money,
+    maintenance fee*, hoa, condo fee*, wp`,
+  levy: `
+    sonderumlage*, *sonderumlage, sonderuml, sondervorschreib*, sanierungsumlage*, liquiditätsumlage*, einmalvorschreib*, special levy,
+    su, beschluss*`,
   /** Austria's word for any recurring charge: who is paid tells what for. */
   charge: '*vorschreibung*, vorschr, *rücklage*',
   ownersCommunity: 'weg, gdwe, wohnungseigent*, eigentümergem*, eigentümerkonto',

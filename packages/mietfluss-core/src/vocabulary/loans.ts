@@ -23,7 +23,9 @@ export const LOAN_WORDS = {
     anschaffungsdarl*, anschaffungskredit*, rahmenkredit*, abrufkredit*, onlinekredit*, autokredit*, autocredit*, autodarl*, autofinanz*,
     kfz finanz*, kfz kredit*, kfz darl*, fahrzeugfinanz*, fahrzeugkredit*, möbelkredit*, küchenfinanz*, ratenkauf*, *leasing*, easycredit,
     studienkredit*, studiendarl*, bildungskredit*, bafög*, car loan, personal loan, student loan`,
-  consumerGoods: 'auto, pkw, kfz, fahrzeug*, motorrad*, wohnmobil*, wohnwagen*, e bike, ebike, möbel*, sofa, fernseher, car',
+  consumerGoods: `
+    auto, pkw, kfz, fahrzeug*, motorrad*, wohnmobil*, wohnwagen*, e bike, ebike, möbel*, sofa, fernseher, car, küche, küchenkauf*,
+    autokauf*, gebrauchtwagen*, neuwagen*, smartphone*, iphone, notebook*, elektronik*, roller`,
 }
 
 /** Beside a figure in a loan booking, even a single letter is a label. */

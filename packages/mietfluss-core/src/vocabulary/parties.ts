@@ -4,7 +4,8 @@ export const PARTY_WORDS = {
     gmbh, ggmbh, mbh, gesmbh, ag, kg, kgaa, ohg, og, ug, se, eg, gbr, e k, e u, e v, ev, vvag, aör, partg*, co, inh, fa, firma,
     *gesellschaft, *genossenschaft, *verein, *verband, *stiftung, *betrieb, *betriebe, *service, *dienst, *dienste, *technik, *werk,
     *werke, *handel, *kasse, *zentrum, *studio, praxis, kanzlei, klinik*, universität*, söhne, ltd, limited, inc, llc, plc, bv, sarl,
-    vertrieb*`,
+    vertrieb*, *büro, *agentur, *institut, *amt, betreuer*, betreuung*, erwachsenenvertret*, rechtsanw*, nachlass*, caritas*, diakoni*,
+    awo, lebenshilfe*`,
   bank: `
     *bank, *banken, bankhaus, *sparkasse*, spk, ksk, ssk, haspa, naspa, sparda*, raiffeisen*, raiba, voba, vr, psd, ing, diba, dkb, dsl, bawag*,
     unicredit, helaba, lbbw, nord lb, bayernlb, comdirect, rlb, bks, btv, *kreditinstitut*, *kreditanstalt*, *darlehenskasse*`,
@@ -16,7 +17,8 @@ export const PARTY_WORDS = {
     consumer*, targobank, teambank, easycredit, creditplus, consors finanz, cofidis, auxmoney, smava, klarna, younited, barclays,
     advanzia, hanseatic bank, ikano, swk bank, volkswagen*, vw bank, vw leasing, audi bank, bmw*, mercedes*, toyota*, renault*, rci,
     opel*, ford bank, stellantis*, porsche bank, skoda*, seat bank, hyundai*, *autobank*, auto bank, kraftfahrzeuggewerbe, *leasing*,
-    bundesverwaltungsamt, autokredit*, autofinanz*, *ratenkredit*, *konsumkredit*, *teilzahlungsbank*, kfz*, financial services, mobility`,
+    bundesverwaltungsamt, autokredit*, autofinanz*, *ratenkredit*, *konsumkredit*, *teilzahlungsbank*, kfz*, financial services, mobility,
+    raten*, *konsum*`,
   association: `
     weg, gdwe, gde, wohnungseigent*, *eigentümergem*, eigentümer gem*, eigentümerg, eigentumsgem*, eigent gem*, etg, miteigentümer*,
     gemeinschaft der wohnungs*, gem d wohnungs*, hausgemeinschaft*, hausgeldkonto`,
@@ -25,7 +27,8 @@ export const PARTY_WORDS = {
     liegenschaft*, grundbesitz, wohnbau*, wohnungsbau*, property management, realkanzlei*, realbüro*, realverw*, anderkonto, wohnungsges*`,
   welfare: `
     jobcenter*, job center, bundesagentur*, agentur für arbeit, arbeitsagentur, sozialamt*, sozialhilfe*, sozialreferat*, sozialbehörde*,
-    soziales, grundsicherung*, wohngeldstelle*, wohngeldbehörde*, wohnbeihilfe*, kommunales center*`,
+    soziales, grundsicherung*, wohngeldstelle*, wohngeldbehörde*, wohnbeihilfe*, kommunales center*, soziale dienste, sozialleistung*,
+    sozialagentur*, asyl*, ausländeramt*, jugendamt*, eingliederungshilfe*, landschaftsverband*, mindestsicherung*`,
   municipality: `
     stadt, stadtkasse*, *stadtkasse, stadtverwaltung*, stadtgemeinde*, stadtamt*, stadtsteuer*, stadtkämmerei*, *hauptstadt, hansestadt,
     kreisstadt, universitätsstadt, gemeinde, *gemeinde, gemeindekasse*, *gemeindekasse, gemeindeverwaltung*, gemeindeamt*,
@@ -44,7 +47,7 @@ export const PARTY_WORDS = {
     hauswart*, hausbetreu*, hausservice*, objektservice*, objektbetreu*, gebäudeservice*, gebäudedienst*, gebäudereinig*, facility*,
     attensam, haus und grund*, haus grund, haus u grund*, hausbesitzer*, grundeigentümer*, vermieterverein*, objego, immocloud, messwerk*,
     *ablese*, *abrechnungsdienst*, *abrechnungsservice*, hausreinig*, treppenhausreinig*, reinigungsservice*, reinigungsdienst*,
-    immobilienscout*, immoscout*, immowelt`,
+    immobilienscout*, immoscout*, immowelt, *zähl, *mess`,
   supplier: `
     stadtwerk*, gemeindewerk*, *energie*, energy, *strom, *gas, gasag, *wärme, *versorgung, *brennstoff*, *heizöl*, mineralöl*, e on, eon,
     enbw, rwe, ewe, vattenfall, mainova, entega, enercity, envia*, eprimo, yello, lichtblick, tibber, swm, mvv, evn, verbund, kelag, tiwag, vkw`,
@@ -67,6 +70,7 @@ export const PARTY_WORDS = {
     trade republic, scalable*, flatex*, smartbroker, finanzen net zero, dws, deka*, union investment, fondsdepot*, ebase, fnz, bitpanda,
     coinbase, weltsparen, raisin`,
   conveyancer: 'notar, notarin, notare, notariat*, *justizkasse*, gerichtskasse*, grundbuchamt*',
+  club: 'e v, ev, *verein, *club, *stiftung, *gewerkschaft*, *partei, kirche*, pfarr*',
   shop: `
     aldi*, lidl*, rewe, edeka*, penny, netto, norma, kaufland*, globus, tegut, famila, marktkauf, alnatura, denns, billa, spar, interspar,
     eurospar, mpreis, dm, rossmann, bipa, budni*, *drogerie*, *supermarkt*, getränke*, *bäckerei*, backstube*, konditorei*, metzgerei*,

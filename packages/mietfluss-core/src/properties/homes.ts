@@ -1,0 +1,93 @@
+import type { BankAccount, Books } from '../books'
+import { type Entry, shows, showsAny } from '../categorising/weigh'
+import { bestOf, commonest, countOf, groupBy, memoised, mostly, sole, weightOf } from '../collections'
+import { MAX_PARKING_CENTS } from '../detection/separate'
+import type { Series } from '../detection/series'
+import { addressOf, type Place } from './places'
+
+/** Where the bookings only lean one way, the owner is asked. */
+export type PlaceUse = 'let' | 'home' | 'probably let' | 'probably home'
+
+export interface Homes {
+  useOf: (place: Place | null) => PlaceUse | null
+  /** What the owner pays in rent for their own home, if they do. */
+  ownRentCents: number | null
+  /** Some of the bills that only owners get are for the owner's home. */
+  ownsHome: boolean
+  /** Whether a bill is the owner's own, in a house that they both let and live in. */
+  isOwnFlats: (entry: Entry) => boolean
+}
+
+const SURELY_HOME = 4
+const LIVED_IN = 3
+/** A staircase's light costs less. */
+const HOUSEHOLD_ELECTRICITY_CENTS = 3500
+
+const isOwnersBill = (entry: Entry): boolean =>
+  entry.verdict.nature === 'loan' || entry.verdict.nature === 'fee' || (entry.verdict.nature === 'cost' && shows(entry, 'buildingCost'))
+
+const isOwnRent = (entry: Entry): boolean => entry.verdict.nature === 'own_home' && shows(entry, 'rent') && entry.cents > MAX_PARKING_CENTS
+
+const isHouseholdElectricity = (entry: Entry): boolean =>
+  shows(entry, 'electricity') && !showsAny(entry, ['landlordCost', 'letting']) && entry.cents >= HOUSEHOLD_ELECTRICITY_CENTS
+
+/** Above zero speaks for the owner's home, below for a let property. */
+const homeliness = (entries: Entry[], hasTenant: boolean, isLetting: (account: BankAccount | null) => boolean): number => weightOf([
+  [20, countOf(entries, isOwnRent) > 1],
+  [12, entries.some((entry) => shows(entry, 'ownHome'))],
+  [4, entries.some((entry) => showsAny(entry, ['residence', 'private']))],
+  [2, entries.some(isHouseholdElectricity)],
+  [1, entries.some((entry) => showsAny(entry, ['supply', 'supplier']))],
+  [-3, hasTenant],
+  [-4, entries.some((entry) => showsAny(entry, ['landlordCost', 'letting']))],
+  [-6, mostly(entries, ({ account }) => isLetting(account))],
+  [-9, entries.some((entry) => entry.verdict.nature === 'rent' && shows(entry, 'in'))],
+])
+
+/** Tells the owner's home from what they let. They live somewhere: until that is found, an address without rent is likely to be it. */
+export const findHomes = (books: Books, entries: Entry[], leases: Series[], isLetting: (account: BankAccount | null) => boolean): Homes => {
+  const byPlace = groupBy(entries, ({ place }) => place)
+  const anyAt = (place: Place, holds: (entry: Entry) => boolean): boolean => byPlace.get(place)?.some(holds) ?? false
+  const rented = new Set(leases.map(({ place }) => place))
+  const scoreOf = memoised((place: Place) => (place.properties.length > 0 ? -Infinity : homeliness(byPlace.get(place) ?? [], rented.has(place), isLetting)))
+  const places = [...byPlace.keys()]
+  const ownRents = entries.filter(isOwnRent)
+  const ownRentCents = ownRents.length > 1 ? commonest(ownRents, ({ cents }) => cents) : null
+
+  const sureHomes = places.filter((place) => scoreOf(place) >= SURELY_HOME)
+  // An owner may pay the rent of a child's flat too, so only one home with electricity rules out another.
+  const livesElsewhere = books.homes.length > 0 || sureHomes.some((place) => anyAt(place, isHouseholdElectricity))
+  const homeIsKnown = livesElsewhere || sureHomes.length > 0 || ownRentCents !== null
+  const letsElsewhere = leases.length > 0 && books.properties.every(addressOf) && (books.properties.length > 0 || places.some((place) => scoreOf(place) < 0))
+  const likeliest = sole(bestOf(places.filter((place) => scoreOf(place) < SURELY_HOME), scoreOf))
+
+  const useOf = memoised((place: Place | null): PlaceUse | null => {
+    if (!place) {
+      return null
+    }
+    const score = scoreOf(place)
+    if (score >= SURELY_HOME || (place.calledHome && place.properties.every(({ deleted }) => deleted))) {
+      return 'home'
+    }
+    if (score < 0) {
+      return 'let'
+    }
+    if (!anyAt(place, isOwnersBill)) {
+      return score > 0 ? 'home' : 'probably home'
+    }
+    if ((likeliest && likeliest !== place) || (score < LIVED_IN ? homeIsKnown || !letsElsewhere : livesElsewhere)) {
+      return 'probably let'
+    }
+    return likeliest && (score >= LIVED_IN || !rented.has(null)) ? 'home' : 'probably home'
+  })
+
+  const livesAt = memoised((place: Place) => place.calledHome || anyAt(place, (entry) =>
+    shows(entry, 'ownHome') || (shows(entry, 'residence') && shows(entry, 'privateBill')) || (shows(entry, 'commonElectricity') && !isLetting(entry.account))))
+
+  return {
+    useOf,
+    ownRentCents,
+    ownsHome: entries.some((entry) => shows(entry, 'ownHome')) || places.some((place) => useOf(place)?.endsWith('home') && anyAt(place, isOwnersBill)),
+    isOwnFlats: (entry) => entry.place !== null && (isHouseholdElectricity(entry) || shows(entry, 'residence')) && !shows(entry, 'buildingCost') && livesAt(entry.place),
+  }
+}

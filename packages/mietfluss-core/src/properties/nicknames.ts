@@ -1,0 +1,35 @@
+import type { OwnedProperty } from '../books'
+import { indexBy, memoised, sole } from '../collections'
+import { isCardPayment, type Profile } from '../evidence/readEvidence'
+import { readWording } from '../evidence/wording'
+
+/** The property that a booking calls by a word of its name, and the one whose town it names. */
+export interface Called {
+  byName: OwnedProperty | null
+  byTown: OwnedProperty | null
+}
+
+const MIN_LETTERS = 4
+
+/** A property that was deleted and entered again is the new one. */
+export const preferLive = (properties: OwnedProperty[]): OwnedProperty[] =>
+  properties.some(({ deleted }) => !deleted) ? properties.filter(({ deleted }) => !deleted) : properties
+
+const townOf = ({ city }: OwnedProperty): string | undefined => readWording(city ?? '').words.find((word) => word !== 'bad' && word.length > 2)
+
+/** "Schwabing" and "Mietshaus" tell which property is meant; "Wohnung" and "Haus" do not. */
+const isTelling = (word: string): boolean => {
+  const { topics } = readWording(word)
+  return word.length >= MIN_LETTERS && (topics.size === 0 || (topics.has('letting') && !word.includes('woh')))
+}
+
+export const nicknameReader = (properties: OwnedProperty[]): ((profile: Profile) => Called) => {
+  const byName = indexBy(properties, (property) => readWording(property.name).words.filter((word) => isTelling(word) && word !== townOf(property)))
+  const byTown = indexBy(properties, (property) => [townOf(property)])
+  const find = (index: typeof byName, words: string[]): OwnedProperty | null => sole(words.map((word) => sole(preferLive(index.get(word) ?? []))))
+
+  return memoised((profile) => {
+    const words = isCardPayment(profile) ? [] : profile.wording.words.filter((word) => !profile.party.words.includes(word))
+    return { byName: find(byName, words), byTown: find(byTown, profile.signs.has('municipality') ? [...words, ...profile.party.words] : words) }
+  })
+}
