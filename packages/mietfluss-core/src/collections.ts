@@ -5,6 +5,9 @@ export const lastOf = <Item>(items: Some<Item>): Item => items.at(-1) ?? items[0
 export const distinct = <Item>(items: (Item | null | undefined)[]): Item[] =>
   [...new Set(items)].filter((item) => item !== null && item !== undefined)
 
+/** As `flat`, which is many times slower on long lists. */
+export const concatenated = <Item>(lists: Item[][]): Item[] => ([] as Item[]).concat(...lists)
+
 export const addTo = <Key, Item>(groups: Map<Key, Some<Item>>, key: Key, item: Item): void => {
   const group = groups.get(key)
   if (group) {

@@ -90,7 +90,7 @@ const withShares = (filing: Filing, shares: Share[], { assigner }: Findings): Fi
 /** Puts together where one booking goes, and why. */
 const fileEntry = (entry: Entry, findings: Findings): Filing => {
   const { chosen, booking } = entry
-  const link = findings.links.ofEntry.get(entry)
+  const link = findings.links.ofEntry[entry.index]
   const categorised = isForeign(entry) && !chosen.category ? IN_OTHER_CURRENCY : categorise(entry, link, findings.detected, findings.surroundings)
   const { property, reason: propertyReason } = propertyOf(entry, link, categorised, findings)
   const { category, parts, split } = divide(entry, link, categorised.category, findings)

@@ -1,7 +1,7 @@
 import type { BookingFacts } from '../books'
 import { presentable } from '../evidence/addresses'
 import { digitsOf, OBJECT_NUMBER, spelledReferencesIn } from '../evidence/numbers'
-import { isCardPayment, type Profile, profileReader, type Sign } from '../evidence/readEvidence'
+import { type Evidence, isCardPayment, type Profile, profileReader, type Sign } from '../evidence/readEvidence'
 import { REFERENCE_LABELS } from '../vocabulary/codes'
 
 interface Narrowing {
@@ -49,13 +49,26 @@ const narrowingsOf = (booking: BookingFacts, profile: Profile): Narrowing[] => {
   return [word(profile, OCCASIONS), house, flat(profile), number, mandate].filter((narrowing) => narrowing !== null)
 }
 
-/** The key that similar bookings share, and by which an owner's rule finds them. It follows from the booking alone. */
-export const likenessOf = (booking: BookingFacts, profile: Profile = profileReader()(booking)): string | null => {
+const likenessOf = (booking: BookingFacts, profile: Profile): string | null => {
   const { party, iban, wording } = profile
   // Shops share their card processor's IBAN. Where the bank names nobody, its text's first words stand in.
   const who = (isCardPayment(profile) ? null : iban) ?? (party.key || wording.words.slice(0, 2).join(' '))
   const keys = narrowingsOf(booking, profile).map(({ key }) => key)
   return who || keys.length > 0 ? `${booking.amountCents < 0 ? '-' : '+'}${who}|${keys.join('|')}` : null
+}
+
+/** Makes the function that gives the key which similar bookings share. An owner's rule stores it, so it follows from the booking alone. */
+export const likenessReader = (): ((evidence: Evidence) => string | null) => {
+  const latest = new Map<Profile, { numbers: string, likeness: string | null }>()
+  return ({ booking, profile, references }) => {
+    const numbers = `${references.join()} ${booking.mandateId}`
+    let known = latest.get(profile)
+    if (known?.numbers !== numbers) {
+      known = { numbers, likeness: likenessOf(booking, profile) }
+      latest.set(profile, known)
+    }
+    return known.likeness
+  }
 }
 
 /** What a booking must share, beside its counterparty, to be similar: a reference, an address or a subject. */

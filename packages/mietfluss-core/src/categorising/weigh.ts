@@ -1,13 +1,13 @@
 import type { Category, CategoryReason } from '@mietfluss/types'
 import type { Books } from '../books'
-import { commonest, groupBy, memoised, mostly } from '../collections'
+import { commonest, groupBy, memoised } from '../collections'
 import type { Evidence, Profile, Sign } from '../evidence/readEvidence'
-import type { Location, Place } from '../properties/places'
+import type { Locations, Place } from '../properties/places'
 import { CODE_WORDS } from '../vocabulary/codes'
 import { PARTY_WORDS } from '../vocabulary/parties'
 import { type Chosen, choiceReader } from './choices'
 import { type Clue, CONVINCING, HINT, isPrivate, LETTING_CLUES, type Nature, PRIVATE_CLUES } from './clues'
-import { likenessOf } from './likeness'
+import { likenessReader } from './likeness'
 
 /** What a booking is, going by its own signs. */
 export interface Verdict {
@@ -86,14 +86,15 @@ const followPayers = (entries: Entry[]): void => {
 }
 
 /** Weighs each booking's signs. An owner who calls something rent, a fee or a loan lets it be detected as that. */
-export const weigh = (books: Books, all: Evidence[], locations: Map<Evidence, Location>): Entry[] => {
+export const weigh = (books: Books, all: Evidence[], locations: Locations): Entry[] => {
   const choiceFor = choiceReader(books)
+  const likenessOf = likenessReader()
   const verdictsAt = memoised((place: Place | null) => memoised((profile: Profile) => verdictOn(place ? signsAt(place, profile) : profile.signs)))
 
   const entries = all.map((evidence): Entry => {
     const { booking, index, account, profile, payer, references, cents, date } = evidence
-    const { place = null, reference: placedBy = null } = locations.get(evidence) ?? {}
-    const likeness = booking.accountId === null ? null : likenessOf(booking, profile)
+    const { place = null, reference: placedBy = null } = locations[index] ?? {}
+    const likeness = booking.accountId === null ? null : likenessOf(evidence)
     const chosen = choiceFor(booking, likeness)
     const chosenNature = chosen.category && CHOSEN_NATURES[chosen.category.value]
     const verdict: Verdict = chosenNature

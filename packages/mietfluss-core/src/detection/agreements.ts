@@ -2,7 +2,7 @@ import type { ContractType } from '@mietfluss/types'
 import type { Books, SavedContract } from '../books'
 import { CONVINCING } from '../categorising/clues'
 import type { Entry } from '../categorising/weigh'
-import { commonest, countOf, distinct, isSome, lastOf, mostly, type Some } from '../collections'
+import { commonest, concatenated, countOf, distinct, isSome, lastOf, mostly, type Some } from '../collections'
 import { isPerson, type Party, readParty } from '../evidence/parties'
 import type { Unit } from '../evidence/units'
 import type { Place } from '../properties/places'
@@ -42,7 +42,7 @@ export interface Detected {
 const MONTH_APART = { from: 24, to: 39 }
 const SIMILAR_AMOUNT = 0.95
 
-export const entriesOf = (series: Series[]): Entry[] => series.flatMap(({ entries }) => entries)
+export const entriesOf = (series: Series[]): Entry[] => concatenated(series.map(({ entries }) => entries))
 
 export const isWorded = (series: Series[]): boolean => {
   const entries = entriesOf(series)
@@ -62,7 +62,7 @@ const paysForSomethingElse = (series: Series, { isLetting }: Surroundings): bool
 /** Payments that say what they are need only recur. Others must keep both the month and the amount. */
 const isContract = (series: Some<Series>, surroundings: Surroundings): boolean => {
   const [{ type, usualCents }] = series
-  const interval = intervalOf(periodsOf(series.flatMap(({ payments }) => payments))) ?? Infinity
+  const interval = intervalOf(periodsOf(concatenated(series.map(({ payments }) => payments)))) ?? Infinity
   const entries = entriesOf(series).sort((a, b) => a.date.day - b.date.day)
   const isHinted = mostly(entries, ({ verdict, cents }) => verdict.weight > 0 && cents === usualCents)
   if (isWorded(series) ? interval <= (type === 'lease' ? 3 : 12) : isHinted && interval <= 3) {
@@ -95,7 +95,7 @@ const agreementOf = (id: string, type: ContractType, series: Series[], claim?: C
   saved: claim?.contract ?? null,
   series,
   people: distinct([claim?.party, ...series.map(({ party }) => party).filter(isPerson)]),
-  place: commonest(entriesOf(series), ({ place }) => place),
+  place: commonest(series, ({ place }) => place),
   unit: commonUnit(series.map(({ unit }) => unit)) ?? claim?.unit ?? null,
   parking: series.some(({ parking }) => parking),
   first: series.reduce((first, other) => Math.min(first, other.first), Infinity),

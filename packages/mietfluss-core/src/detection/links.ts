@@ -21,7 +21,8 @@ export interface Link extends Payment {
 }
 
 export interface Links {
-  ofEntry: Map<Entry, Link>
+  /** By a booking's index. */
+  ofEntry: (Link | undefined)[]
   /** Oldest first. */
   ofAgreement: Map<Agreement, Link[]>
 }
@@ -80,7 +81,7 @@ const obeyOwner = (entry: Entry, found: Link | undefined, agreementWith: (id: st
 
 /** Ties each booking to its contract: by its series, else by who and what it names, and in the end as the owner says. */
 export const linkBookings = (entries: Entry[], { agreements, dismissed, atHome }: Detected, surroundings: Surroundings): Links => {
-  const links = new Map<Entry, Link>()
+  const links = new Array<Link | undefined>(entries.length)
   const contractFor = contractFinder(agreements, surroundings)
   const savedAmounts = new Set(agreements.flatMap(({ type, saved }) => saved?.terms.map((term) => totalOf(type, term)) ?? []))
   for (const agreement of agreements) {
@@ -89,21 +90,16 @@ export const linkBookings = (entries: Entry[], { agreements, dismissed, atHome }
       // What looks like one series may be two of the owner's contracts with one party: one after the other, or side by side.
       const strays = saved && (!runsIn(saved, period) || (savedAmounts.has(entry.cents) && entry.cents !== dueIn(saved, period)))
       const other = strays ? contractFor(entry, period)?.agreement : undefined
-      links.set(entry, linkOf(other?.saved ? other : agreement, entry, 'regular', period))
+      links[entry.index] = linkOf(other?.saved ? other : agreement, entry, 'regular', period)
     }
   }
 
   const agreementWith = agreementsById(agreements)
   for (const entry of entries.filter((other) => !isForeign(other))) {
-    const inSeries = links.get(entry)
+    const inSeries = links[entry.index]
     const isLoose = !inSeries && !isCardPayment(entry.profile) && !dismissed.has(entry) && !atHome.has(entry)
     const found = isLoose ? contractFor(entry, entry.date.month) : undefined
-    const link = obeyOwner(entry, found ? linkOf(found.agreement, entry, found.role) : inSeries, agreementWith)
-    if (!link) {
-      links.delete(entry)
-    } else if (link !== inSeries) {
-      links.set(entry, link)
-    }
+    links[entry.index] = obeyOwner(entry, found ? linkOf(found.agreement, entry, found.role) : inSeries, agreementWith)
   }
-  return { ofEntry: links, ofAgreement: groupBy(entries.flatMap((entry) => links.get(entry) ?? []), ({ agreement, role }) => role && agreement) }
+  return { ofEntry: links, ofAgreement: groupBy(entries.map(({ index }) => links[index]).filter((link) => link !== undefined), ({ agreement, role }) => role && agreement) }
 }

@@ -44,9 +44,11 @@ export const paymentsOf = (entries: Some<Entry>, type: ContractType): Payment[] 
   }
   const ahead = usualDay >= AHEAD_FROM_DAY && !mostly(entries.slice(-3), (entry) => namedMonth(entry) === entry.date.month)
   return entries.map((entry, index) => {
-    const isRoutine = daysApart(entry.date.dayOfMonth, usualDay) <= DAYS_OF_LEEWAY && entry.cents === entries[index - 1]?.cents
-    const isRepeated = [index - 1, index + 1].some((other) => entries[other]?.booking.remittance === entry.booking.remittance)
-    return { entry, period: (isRoutine || isRepeated ? null : namedMonth(entry)) ?? nearestMonth(entry, usualDay) + Number(ahead) }
+    const [before, after] = [entries[index - 1], entries[index + 1]]
+    const isRoutine = daysApart(entry.date.dayOfMonth, usualDay) <= DAYS_OF_LEEWAY && (entry.cents === before?.cents || entry.profile === before?.profile)
+    // A month that a standing order repeats unchanged means nothing.
+    const isTelling = !isRoutine && ![before, after].some((other) => other?.booking.remittance === entry.booking.remittance)
+    return { entry, period: (isTelling ? namedMonth(entry) : null) ?? nearestMonth(entry, usualDay) + Number(ahead) }
   })
 }
 

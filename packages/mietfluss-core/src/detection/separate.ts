@@ -1,7 +1,8 @@
 import type { ContractType } from '@mietfluss/types'
 import { type Entry, shows, showsAny } from '../categorising/weigh'
-import { bestOf, commonest, countOf, groupBy, indexBy, isSome, lastOf, mostly, type Some } from '../collections'
+import { bestOf, commonest, countOf, groupBy, indexBy, lastOf, mostly, type Some } from '../collections'
 import { namesOnePart } from '../loans/printedParts'
+import { sumOf } from '../money'
 import { paymentsOf } from './periods'
 
 type Group = Some<Entry>
@@ -26,14 +27,12 @@ const recurs = (entries: Group): boolean => lastOf(entries).date.day - entries[0
 /** Of the recurring words or numbers that a booking has, the one that fewest others share. */
 const rarest = (tokensOf: (entry: Entry) => string[]) => (entries: Entry[]) => {
   const index = indexBy(entries, tokensOf)
-  const rarity = (token: string): number => {
-    const sharing = index.get(token)
-    return sharing && recurs(sharing) ? 1 / sharing.length : 0
-  }
-  return (entry: Entry): string | undefined => bestOf(tokensOf(entry), rarity)[0]
+  const counts = new Map([...index].filter(([, sharing]) => recurs(sharing)).map(([token, { length }]) => [token, length]))
+  const countFor = (token = ''): number => counts.get(token) ?? Infinity
+  return (entry: Entry) => tokensOf(entry).reduce<string | undefined>((best, token) => (countFor(token) < countFor(best) ? token : best), undefined)
 }
 
-export const namesIn = ({ profile }: Entry): string[] => [...profile.principal.words, ...profile.wording.names.map((word) => word.folded)]
+export const namesIn = ({ profile }: Entry): string[] => profile.names
 
 const beneficiary = (entries: Entry[]) => {
   const recurringName = rarest(namesIn)(entries)
@@ -76,6 +75,9 @@ const separateBy = (entries: Group, mark: Mark): Group[] => {
   if (groups.length < 2 || (mark.separates === 'side by side' && !runSideBySide(groups))) {
     return [entries]
   }
+  if (sumOf(groups, ({ length }) => length) === entries.length) {
+    return groups
+  }
   const marked = new Map(groups.flatMap((group) => group.map((entry) => [entry, group])))
   const byAmount = indexBy(groups, (group) => group.map(({ cents }) => cents))
   const withAmountOf = ({ cents }: Entry): Group | undefined => (byAmount.get(cents)?.length === 1 ? byAmount.get(cents)?.[0] : undefined)
@@ -115,5 +117,5 @@ const isBookedInParts = (entries: Group, type: ContractType): boolean =>
 export const separate = (entries: Group, type: ContractType): Group[] => {
   const marks = MARKS.filter(({ appliesTo }) => appliesTo?.(entries[0], type) ?? true)
   const groups = marks.reduce((found, mark) => found.flatMap((group) => (group.length > 1 ? separateBy(group, mark) : [group])), [entries])
-  return groups.flatMap((group) => (servesMany(group[0], type) && !isBookedInParts(group, type) ? separateByAmount(group, type) : [group])).filter(isSome)
+  return groups.flatMap((group) => (servesMany(group[0], type) && !isBookedInParts(group, type) ? separateByAmount(group, type) : [group]))
 }

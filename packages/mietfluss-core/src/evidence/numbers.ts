@@ -16,16 +16,17 @@ const DATE = new RegExp(String.raw`^(?:${DAY}(?:-${DAY})?|(?:\d\d?-)?${MONTH}|20
 const MIN_DIGITS = 4
 const MAX_PIECES = 61
 
-/** The numbers in a text that may name a loan, a customer or a tax file, as they are spelled. */
-export const spelledReferencesIn = (text: string): string[] => text.match(LONG_NUMBER)?.filter((number) => !DATE.test(number)) ?? []
-
 export const digitsOf = (text: string): string => text.replace(/\D/g, '')
+
+/** The numbers in a text that may name a loan, a customer or a tax file, as they are spelled. */
+export const spelledReferencesIn = (text: string): string[] =>
+  text.match(LONG_NUMBER)?.filter((number) => !DATE.test(number) && digitsOf(number).length >= MIN_DIGITS) ?? []
 
 /** A town numbers the houses of one taxpayer: "FAD 20417 Obj. 2". */
 export const OBJECT_NUMBER = /\bobj(?:ekt)?[ .-]*(?:nr[ .:]*)?0*(\d{1,3})\b/i
 
 export const referencesIn = (text: string): string[] => {
-  const references = spelledReferencesIn(text).map(digitsOf).filter((digits) => digits.length >= MIN_DIGITS)
+  const references = spelledReferencesIn(text).map(digitsOf)
   const object = OBJECT_NUMBER.exec(text)?.[1]
   return object ? [...references, `${references[0] ?? ''}/${object}`] : references
 }

@@ -22,6 +22,8 @@ export interface Profile {
   party: Party
   /** For whom the party pays or collects. */
   principal: Party
+  /** The folded words of that party and of the text that may be names. */
+  names: string[]
   iban: string | null
 }
 
@@ -65,7 +67,7 @@ export const profileReader = (): ((booking: BookingFacts) => Profile) => {
       if (principal.topics.has('association')) {
         signs.set('association', ultimateParty)
       }
-      profile = { signs, wording, party, principal, iban }
+      profile = { signs, wording, party, principal, names: [...principal.words, ...wording.names.map(({ folded }) => folded)], iban }
       profiles.set(key, profile)
     }
     return profile

@@ -1,5 +1,5 @@
 import type { Books, OwnedProperty } from '../books'
-import { addTo, bestOf, distinct, groupBy, memoised, sole, type Some } from '../collections'
+import { addTo, distinct, groupBy, memoised, sole, type Some } from '../collections'
 import { type HouseNumber, overlap, presentable, type StreetMention, typedStreet } from '../evidence/addresses'
 import { type Evidence, isCardPayment, type Profile } from '../evidence/readEvidence'
 
@@ -15,10 +15,13 @@ export interface Place {
 }
 
 /** Where a booking is, and the reference that says so if it does not name the address itself. */
-export interface Location {
+interface Location {
   place: Place
   reference: string | null
 }
+
+/** By a booking's index. */
+export type Locations = (Location | null)[]
 
 type Streets = Record<'byName' | 'byBeginning', Map<string, Some<Place>>>
 
@@ -121,27 +124,27 @@ const discoverStreets = (streets: Streets, profiles: Profile[]): void => {
  * Gives a booking without an address that of its payer's other bookings with the same tax, customer or loan number. A mandate
  * counts only where no such number recurs, since one mandate can cover several houses.
  */
-const spreadByReference = (ofPayer: Evidence[], locations: Map<Evidence, Location>): void => {
+const spreadByReference = (ofPayer: Evidence[], locations: Locations): void => {
   const seen = new Map<string, { count: number, places: Set<Place> }>()
   for (const evidence of ofPayer) {
-    const place = locations.get(evidence)?.place
+    const place = locations[evidence.index]?.place
     for (const reference of distinct([...evidence.references, evidence.booking.mandateId])) {
       const { count, places } = seen.get(reference) ?? { count: 0, places: new Set<Place>() }
       seen.set(reference, { count: count + 1, places: place ? places.add(place) : places })
     }
   }
-  for (const evidence of ofPayer.filter((other) => !locations.has(other))) {
+  for (const evidence of ofPayer.filter(({ index }) => !locations[index])) {
     const recurring = evidence.references.filter((reference) => (seen.get(reference)?.count ?? 0) > 1)
     const telling = (recurring.length > 0 ? recurring : distinct([evidence.booking.mandateId])).filter((reference) => seen.get(reference)?.places.size === 1)
     const place = sole(telling.flatMap((reference) => [...seen.get(reference)?.places ?? []]))
     if (place) {
-      locations.set(evidence, { place, reference: telling[0] ?? null })
+      locations[evidence.index] = { place, reference: telling[0] ?? null }
     }
   }
 }
 
 /** Finds the address of each booking that has one. */
-export const locate = (books: Books, all: Evidence[]): Map<Evidence, Location> => {
+export const locate = (books: Books, all: Evidence[]): Locations => {
   const streets = enteredStreets(books)
   discoverStreets(streets, distinct(all.map(({ profile }) => profile)))
   const namedBy = memoised((profile: Profile): Location | null => {
@@ -150,15 +153,12 @@ export const locate = (books: Books, all: Evidence[]): Map<Evidence, Location> =
     return place && { place, reference: null }
   })
 
-  const locations = new Map<Evidence, Location>()
-  for (const evidence of all) {
-    const location = namedBy(evidence.profile)
-    if (location) {
-      locations.set(evidence, location)
-    }
+  const locations: Locations = all.map(() => null)
+  for (const { index, profile } of all) {
+    locations[index] = namedBy(profile)
   }
   for (const ofPayer of groupBy(all, ({ payer }) => payer).values()) {
-    if (ofPayer.some((evidence) => locations.has(evidence)) && !ofPayer.every((evidence) => locations.has(evidence))) {
+    if (ofPayer.some(({ index }) => locations[index]) && ofPayer.some(({ index }) => !locations[index])) {
       spreadByReference(ofPayer, locations)
     }
   }
