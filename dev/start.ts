@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util'
 import { exitAfter } from '@mietfluss/backend/cli/exitAfter'
 import { serve } from '@mietfluss/backend/cli/serve'
 import { readSettings, refuseSandboxInPublic } from '@mietfluss/backend/config/settings'
+import { loadSettingsFile } from '@mietfluss/backend/config/settingsFile'
 import { buildWeb } from '../scripts/buildWeb'
 import { lanAddress, onLan } from './lan'
 import { openSandbox } from './sandbox'
@@ -12,7 +13,7 @@ const SETTINGS_FILE = 'backend/.env'
 await exitAfter(async () => {
   const { values: { lan }, positionals: [address] } = parseArgs({ options: { lan: { type: 'boolean' } }, allowPositionals: true })
   if (existsSync(SETTINGS_FILE)) {
-    process.loadEnvFile(SETTINGS_FILE)
+    loadSettingsFile(SETTINGS_FILE)
   }
   const local = readSettings(process.env)
   refuseSandboxInPublic(local)

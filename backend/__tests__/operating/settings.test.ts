@@ -3,6 +3,7 @@ import { join } from 'node:path'
 import { describe, expect, test } from '@jest/globals'
 import { lanAddress, onLan } from '@mietfluss/dev/lan'
 import { readSettings, refuseSandboxInPublic } from '../../src/config/settings'
+import { loadSettingsFile } from '../../src/config/settingsFile'
 import { Variables } from '../../src/config/variables'
 import { tempFolders } from '../support/tempFolder'
 
@@ -78,6 +79,16 @@ test.each([
 
 test.each(['docs/operating.md', 'backend/.env.example'])('%s names every setting, and no other', (file) => {
   expect([...new Set(readFileSync(file, 'utf8').match(/\b(PORT|MIETFLUSS_\w+)/g))].sort()).toEqual(Object.keys(Variables.shape).sort())
+})
+
+test('the example file changes nothing, even as Notepad saves it, and the environment takes precedence over a file', () => {
+  const file = join(newFolder(), '.env')
+  const text = `MIETFLUSS_FIRST=line\n${readFileSync('backend/.env.example', 'utf8')}PORT=1\nMIETFLUSS_OPERATOR_NAME="Müller GmbH"\n`
+  writeFileSync(file, `\uFEFF${text.replaceAll('\n', '\r\n')}`)
+  const env = { PORT: '2' }
+  loadSettingsFile(file, env)
+  expect(Object.fromEntries(Object.entries(env).filter(([, value]) => value)))
+    .toEqual({ PORT: '2', MIETFLUSS_FIRST: 'line', MIETFLUSS_OPERATOR_NAME: 'Müller GmbH' })
 })
 
 describe('--lan', () => {

@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url'
 import { parseArgs } from 'node:util'
 import { buildDirectory } from '../banking/directory/buildDirectory'
 import { readSettings, refuseSandboxInPublic } from '../config/settings'
+import { loadSettingsFile } from '../config/settingsFile'
 import { VERSION } from '../config/version'
 import { HELP } from './help'
 import type { OpenBackend } from './serve'
@@ -56,7 +57,7 @@ export const runCommand = async (args: string[], build: URL): Promise<void> => {
     return console.log(values.help ? HELP : VERSION)
   }
   if (values.settings) {
-    process.loadEnvFile(values.settings)
+    loadSettingsFile(values.settings)
   }
   if (name === undefined) {
     return serveFrom(build, values.sandbox)

@@ -12,10 +12,13 @@ export interface Mailer {
   send(mail: Mail): Promise<void>
 }
 
+/** Only the code is passed on, because a mail server's refusal quotes the recipient. */
+const notSent = (code?: string | number): Promise<never> => Promise.reject(Object.assign(new Error('A mail was not sent.'), { code }))
+
 /** Mail leaves this machine over TLS only. */
 export const createMailer = ({ smtpUrl, mailFrom }: Pick<Settings, 'smtpUrl' | 'mailFrom'>): Mailer => {
   if (!smtpUrl) {
-    return { send: () => Promise.reject(new Error('No mail can be sent, because MIETFLUSS_SMTP_URL is not set.')) }
+    return { send: () => notSent('MIETFLUSS_SMTP_URL is not set') }
   }
   const transport = createTransport({
     url: smtpUrl,
@@ -28,10 +31,7 @@ export const createMailer = ({ smtpUrl, mailFrom }: Pick<Settings, 'smtpUrl' | '
   return {
     send: async ({ to, subject, text }) => {
       await transport.sendMail({ from: mailFrom, to: { name: '', address: to }, subject, text, headers: { 'Auto-Submitted': 'auto-generated' } })
-        // A mail server's refusal quotes the recipient, who must not appear in a log.
-        .catch(({ code, responseCode }: { code?: string, responseCode?: number }) => {
-          throw new Error(`The mail server did not take a mail (${responseCode ?? code}).`)
-        })
+        .catch(({ code, responseCode }: { code?: string, responseCode?: number }) => notSent(responseCode ?? code))
     },
   }
 }

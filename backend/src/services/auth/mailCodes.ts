@@ -5,6 +5,7 @@ import * as texts from '../../lang/auth'
 import { type CodePurpose, expiringIn } from '../../models/auth'
 import type { UserRow } from '../../models/User'
 import { ApiError, invalidFields } from '../../utils/ApiError'
+import { traceOf } from '../../utils/logger'
 import { keyedHash } from './secrets'
 
 const VALID_MINUTES = 15
@@ -23,7 +24,7 @@ export const sendCode = async (context: Context, user: UserRow, purpose: CodePur
   try {
     await context.mailer.send({ to, subject: texts.codeSubjects[purpose][language], text: texts.codeText(purpose, code, VALID_MINUTES)[language] })
   } catch (error) {
-    context.logger.warn('code not mailed', { reason: (error as Error).message })
+    context.logger.warn('code not mailed', traceOf(error))
     throw new ApiError(503, 'mail_not_sent', texts.mailNotSent)
   }
 }
