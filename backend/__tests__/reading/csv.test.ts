@@ -38,6 +38,10 @@ describe('an unlisted bank\'s layout', () => {
       'TRANSFER,2026-11-16 09:00:00,2026-11-16 09:00:01,Stadtkasse,Grundsteuer,-58.00,0.40,EUR,COMPLETED',
       'CARD_PAYMENT,2026-11-17 09:00:00,,Shell,,-30.00,0.00,EUR,REVERTED',
     ),
+    'a foreign amount beside the euros': lines(
+      'Datum;Name;Zweck;Betrag;Währung;Betrag in EUR', '02.11.26;Jonas Albers;Miete;1600,00;USD;1450,00', '16.11.26;Stadtkasse;Grundsteuer;-58,40;EUR;-58,40',
+    ),
+    'a sum of pending entries in the title': `Vorgemerkte Umsätze;0,00 EUR\n${table(RENT, TAX)}`,
     'a table of pending entries first': `Vorgemerkte Umsätze\n${table('17.11.2026;Shell;;-30,00;EUR')}Gebuchte Umsätze\n${table(RENT, TAX)}`,
     'two overlapping exports pasted together': table(RENT, TAX) + table(RENT, TAX),
   }))('with %s', async (_name, file) => {
@@ -90,6 +94,10 @@ test('a party that is only in the text is found, and the text mended', async () 
   expect(bookings.map(({ counterparty }) => counterparty))
     .toEqual(expect.arrayContaining(['Anna und Paul Rehbaum', 'WEG Am Kanalbogen 7', 'Auenland Hypothekenbank AG', 'Lea Brandhorst', 'Katrin Sommerfeld']))
   expect(bookings.map(({ remittance }) => remittance).join()).toMatch(/Kaltmiete 860 \+ NK 240.*Tilgung 1\.078,17 Zinsen 461,83/)
+})
+
+test.each(['Felix Zumbrock', 'Dr. Eva von Arnim', 'Eigentümergem. Im Rebgärtle 19', 'Pohl GmbH & Co. KG'])('the name %s is told from the purpose behind it', async (name) => {
+  expect(await bookingsIn(lines('Datum;Buchungstext;Betrag', `02.11.2026;${name} Mai Whg. 2 End-to-End-Ref.: 7;950`))).toMatchObject([{ counterparty: name }])
 })
 
 describe('days with slashes and no number above twelve', () => {

@@ -13,7 +13,7 @@ export interface Reading {
   /** A bank's answer is its latest word. A file may be older than what is stored. */
   kind: 'sync' | 'import'
   bookings: ReadBooking[]
-  /** The days that were asked for, or that the file covers. */
+  /** The days that were asked for, or that the file covers. None for an answer that broke off. */
   covers: DayRange[]
 }
 

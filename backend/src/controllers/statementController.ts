@@ -1,6 +1,5 @@
 import type { StatementImport } from '@mietfluss/types'
 import { tidy } from '../banking/entries/words'
-import type { StatementImportRow } from '../models/StatementImport'
 import { findingsOf } from '../services/findings'
 import * as statements from '../services/statements'
 import { pageFrom } from '../utils/paging'
@@ -8,7 +7,7 @@ import type { Controller } from './Controller'
 
 const MAX_FILE_NAME_LENGTH = 200
 
-export const presentImport = ({ _id, fileName, format, accountIds, added, known, from, to, createdAt }: StatementImportRow): StatementImport =>
+export const presentImport = ({ _id, fileName, format, accountIds, added, known, from, to, createdAt }: statements.ImportSummary): StatementImport =>
   ({ id: _id, fileName, format, accountId: accountIds[0] ?? '', accountIds, added, known, from, to, createdAt: createdAt.toISOString() })
 
 export const list: Controller<'listImports'> = async ({ owner, query }) => pageFrom((await statements.listImports(owner)).map(presentImport), query)

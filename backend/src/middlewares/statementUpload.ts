@@ -3,6 +3,7 @@ import { MAX_STATEMENT_BYTES } from '@mietfluss/types'
 import multer from 'multer'
 import type { Guard } from '../routes/route'
 import { refusedFile } from '../services/statements'
+import { invalid } from '../utils/ApiError'
 
 const receive = promisify(multer({
   storage: multer.memoryStorage(),
@@ -13,7 +14,10 @@ const receive = promisify(multer({
 /** Reads the multipart body, in which an empty field means none. The file stays in memory, and is never written to disk. */
 export const statementUpload: Guard = async ({ request, response }) => {
   await receive(request, response).catch((error: unknown) => {
-    throw refusedFile({ code: error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE' ? 'file_too_large' : 'file_required' })
+    const limit = error instanceof multer.MulterError ? error : null
+    throw limit?.code === 'LIMIT_FIELD_VALUE'
+      ? invalid({ [limit.field ?? 'body']: 'invalid' })
+      : refusedFile({ code: limit?.code === 'LIMIT_FILE_SIZE' ? 'file_too_large' : 'file_required' })
   })
   request.body = { iban: request.body?.iban || undefined, accountId: request.body?.accountId || undefined }
 }

@@ -9,7 +9,7 @@ export interface StoredBooking extends BookingFacts {
   providerTxId: string
   /** The id that the bank gave it at the last read. */
   bankId: string | null
-  /** The syncs and imports that have supplied it. */
+  /** The syncs that have supplied it, and the import that added it. Later imports list it in their `knownIds`. */
   sources: string[]
   choice?: BookingChoice
 }

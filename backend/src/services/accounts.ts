@@ -19,6 +19,7 @@ export const assignAccount = (owner: Owner, id: string, propertyId: string | nul
 /** Removes the accounts with all their bookings. */
 export const dropAccounts = async (books: OpenBooks, ids: string[]): Promise<void> => {
   await books.accounts.remove({ _id: { $in: ids } })
+  await books.imports.remove({ accountIds: { $nin: await books.accounts.distinct('_id', {}) } })
   for (const { _id, accountId } of books.bookings.all()) {
     if (accountId && ids.includes(accountId)) {
       books.bookings.remove(_id)

@@ -1,5 +1,6 @@
 import { subtle } from 'node:crypto'
 import { mergeRanges } from '@mietfluss/core/calendar'
+import { sumOf } from '@mietfluss/core/money'
 import type { Statement } from '../banking/ReadBooking'
 import type { StatementFile } from '../banking/statements/readStatementFile'
 import type { Refusal } from '../banking/statements/Refusal'
@@ -20,6 +21,8 @@ export interface Upload {
   accountId?: string
 }
 
+export type ImportSummary = Omit<StatementImportRow, 'knownIds'>
+type StoredStatement = Stored & { accountId: string }
 type NewImport = Pick<StatementImportRow, 'source' | 'fileName' | 'createdAt'>
 
 export const refusedFile = (refusal: Refusal): ApiError => {
@@ -27,7 +30,7 @@ export const refusedFile = (refusal: Refusal): ApiError => {
   return new ApiError(400, refusal.code, text, { [refusal.code === 'iban_required' ? 'iban' : 'file']: text })
 }
 
-const storeStatement = async (books: OpenBooks, source: string, statement: Statement): Promise<Stored & { accountId: string }> => {
+const storeStatement = async (books: OpenBooks, source: string, statement: Statement): Promise<StoredStatement> => {
   const { bookings, covers, balanceCents } = statement
   const account = await openAccount(books, { ...statement, sample: false })
   const isLatestWord = !account.connectionId && lastCoveredDay(covers) >= lastCoveredDay(account.coverage)
@@ -48,8 +51,8 @@ const repeatImport = async (books: Owner, again: NewImport): Promise<StatementIm
   if (!earlier || await books.accounts.count({ _id: { $in: earlier.accountIds } }) < earlier.accountIds.length) {
     return null
   }
-  const { format, accountIds, from, to, added, known } = earlier
-  return books.imports.insert({ ...again, format, accountIds, from, to, added: 0, known: added + known })
+  const { format, accountIds, knownIds, from, to, added, known } = earlier
+  return books.imports.insert({ ...again, format, accountIds, knownIds, from, to, added: 0, known: added + known })
 }
 
 const readAndStore = async (owner: Owner, file: Pick<StatementFile, 'bytes' | 'iban' | 'currency'>, row: NewImport): Promise<StatementImportRow> => {
@@ -61,14 +64,21 @@ const readAndStore = async (owner: Owner, file: Pick<StatementFile, 'bytes' | 'i
   const covered = mergeRanges(read.statements.flatMap(({ covers }) => covers))
   const to = lastCoveredDay(covered)
   return changeBooks(owner, async (books) => {
-    const totals = { accountIds: [] as string[], added: 0, known: 0 }
+    const stored: StoredStatement[] = []
     for (const statement of read.statements) {
-      const { accountId, added, known } = await storeStatement(books, row.source, statement)
-      totals.accountIds.push(accountId)
-      totals.added += added
-      totals.known += known
+      stored.push(await storeStatement(books, row.source, statement))
     }
-    return books.imports.insert({ ...row, ...totals, format: read.format, from: covered[0]?.from ?? to, to })
+    const added = sumOf(stored, (one) => one.added)
+    return books.imports.insert({
+      ...row,
+      format: read.format,
+      accountIds: stored.map(({ accountId }) => accountId),
+      added,
+      known: sumOf(read.statements, ({ bookings }) => bookings.length) - added,
+      knownIds: stored.flatMap(({ knownIds }) => knownIds),
+      from: covered[0]?.from ?? to,
+      to,
+    })
   })
 }
 
@@ -82,7 +92,8 @@ export const importStatement = async (owner: Owner, { fileName, bytes, iban, acc
   return (isRepeat ? await lockBooks(owner, (books) => repeatImport(books, row)) : null) ?? readAndStore(owner, { bytes, ...assumed }, row)
 }
 
-export const listImports = (owner: Owner): Promise<StatementImportRow[]> => owner.imports.find({}, { sort: { _id: -1 } })
+export const listImports = (owner: Owner): Promise<ImportSummary[]> =>
+  owner.imports.find({}, { sort: { _id: -1 }, projection: { knownIds: 0 } })
 
 /** Answers how many bookings were removed. */
 export const undoImport = (owner: Owner, id: string): Promise<number> =>

@@ -1,15 +1,17 @@
 import { mergeRanges } from '@mietfluss/core/calendar'
+import { distinct } from '@mietfluss/core/collections'
 import type { DayRange } from '@mietfluss/types'
 import type { Pairing } from '../banking/pairing/pairBookings'
 import type { ReadAccount, Reading } from '../banking/ReadBooking'
 import type { AccountRow } from '../models/Account'
 import { newId } from '../models/owned'
+import type { StoredBooking } from '../models/Transaction'
 import { dropAccounts } from './accounts'
 import type { OpenBooks } from './books/changeBooks'
 
 export interface Stored {
   added: number
-  known: number
+  knownIds: string[]
 }
 
 export const lastCoveredDay = (ranges: DayRange[]): string => ranges.reduce((last, { to }) => (to > last ? to : last), '')
@@ -40,29 +42,35 @@ export const storeBookings = async (books: OpenBooks, accountId: string, source:
 
   const takenIds = new Set(stored.map(({ providerTxId }) => providerTxId))
   const takeId = (bankId: string | null | undefined): string | null => (bankId && !takenIds.has(bankId) && takenIds.add(bankId) ? bankId : null)
+  const knownIds: string[] = []
   for (const { index, changes } of known) {
-    const booking = stored[index]
-    if (booking && (Object.keys(changes).length > 0 || !booking.sources.includes(source))) {
-      const providerTxId = takeId(changes.bankId) ?? booking.providerTxId
-      books.bookings.put({ ...booking, ...changes, providerTxId, sources: [...new Set([...booking.sources, source])] })
+    const booking = stored[index] as StoredBooking
+    const sources = reading.kind === 'import' || booking.sources.includes(source) ? booking.sources : [...booking.sources, source]
+    if (sources !== booking.sources || Object.keys(changes).length > 0) {
+      books.bookings.put({ ...booking, ...changes, sources, providerTxId: takeId(changes.bankId) ?? booking.providerTxId })
     }
+    knownIds.push(booking._id)
   }
   for (const booking of added) {
     const _id = newId()
     books.bookings.put({ ...booking, _id, accountId, providerTxId: takeId(booking.bankId) ?? _id, sources: [source] })
   }
   await addCoverage(books, accountId, source, reading)
-  return { added: added.length, known: reading.bookings.length - added.length }
+  return { added: added.length, knownIds }
 }
 
 /** Removes what only this source supplied: bookings, covered days, and unconnected accounts. Answers the number of bookings. */
 export const withdrawSource = async (books: OpenBooks, source: string): Promise<number> => {
-  const supplied = books.bookings.all().filter(({ sources }) => sources.includes(source))
-  for (const booking of supplied) {
-    if (booking.sources.length > 1) {
-      books.bookings.put({ ...booking, sources: booking.sources.filter((other) => other !== source) })
+  const otherImports = await books.imports.find({ source: { $ne: source }, known: { $gt: 0 } })
+  const heirs = new Map(otherImports.flatMap((other) => other.knownIds.map((id) => [id, other.source] as const)))
+  let removed = 0
+  for (const booking of books.bookings.all().filter(({ sources }) => sources.includes(source))) {
+    const sources = distinct([...booking.sources, heirs.get(booking._id)]).filter((other) => other !== source)
+    if (sources.length > 0) {
+      books.bookings.put({ ...booking, sources })
     } else {
       books.bookings.remove(booking._id)
+      removed += 1
     }
   }
   const inUse = new Set(books.bookings.all().map(({ accountId }) => accountId))
@@ -75,5 +83,5 @@ export const withdrawSource = async (books: OpenBooks, source: string): Promise<
       await dropAccounts(books, [_id])
     }
   }
-  return supplied.filter(({ sources }) => sources.length === 1).length
+  return removed
 }

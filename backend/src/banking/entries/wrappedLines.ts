@@ -39,9 +39,9 @@ const withoutNumbers = (given: string[]): string[] | null => {
 export const joinLines = (given: string[]): string => {
   const unnumbered = withoutNumbers(given)
   const lines = unnumbered ?? given
-  const longest = Math.max(...lines.map((line) => line.length))
-  const widthHoldsNumber = unnumbered !== null && isFull(longest + NUMBER_WIDTH)
-  const width = widthHoldsNumber || longest === NARROW ? longest : WIDE
+  // Some banks count a line's number into its width.
+  const widths = [WIDE, NARROW].flatMap((width) => (unnumbered ? [width, width - NUMBER_WIDTH] : width))
+  const width = widths.find((candidate) => lines.some(({ length }) => length === candidate)) ?? WIDE
   let joined = ''
   let lostSpaces = 0
   for (const [index, line] of lines.entries()) {

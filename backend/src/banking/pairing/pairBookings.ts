@@ -40,37 +40,43 @@ const REWORDED: Pass[] = [
 const ANY = 'any'
 const SAME_DAY: Pass = { keyOf: () => ANY, accepts: isRewording }
 
-/** A bank may answer with less history than was asked for, so only the days from its first booking on count as answered. */
-const daysAnswered = ({ kind, bookings, covers }: Reading): Set<number> => {
+interface Days {
+  asked: (day: number) => boolean
+  /** A bank may answer with less history than was asked for, so only the days from its first booking on count. */
+  answered: (day: number) => boolean
+}
+
+const daysOf = ({ kind, bookings, covers }: Reading): Days => {
   const days = bookings.map(({ bookingDate }) => dayNumber(bookingDate))
   const first = days.reduce((a, b) => Math.min(a, b), Infinity)
-  const last = kind === 'sync' ? Infinity : days.reduce((a, b) => Math.max(a, b), -Infinity)
-  const answered = new Set(days)
+  const last = kind === 'sync' && covers.length > 0 ? Infinity : days.reduce((a, b) => Math.max(a, b), -Infinity)
+  const covered = new Set(days)
   for (const { from, to } of covers) {
-    for (let day = Math.max(first, dayNumber(from)), end = Math.min(last, dayNumber(to)); day <= end; day++) {
-      answered.add(day)
+    for (let day = dayNumber(from), end = dayNumber(to); day <= end; day++) {
+      covered.add(day)
     }
   }
-  return answered
+  const asked = (day: number): boolean => covers.length === 0 || covered.has(day)
+  return { asked, answered: (day) => day >= first && day <= last && asked(day) }
 }
 
 /** An id that repeats within one reading is none, and neither is one that has plainly passed to another party's payment. */
-const sameId = ({ bookings }: Reading, answered: Set<number>): Pass => {
+const sameId = ({ bookings }: Reading, { asked, answered }: Days): Pass => {
   const holders = groupBy(bookings, ({ bankId }) => bankId)
   return {
-    keyOf: ({ booking }) => (holders.get(booking.bankId ?? '')?.length === 1 ? booking.bankId : null),
+    keyOf: ({ booking, day }) => (asked(day) && holders.get(booking.bankId ?? '')?.length === 1 ? booking.bankId : null),
     withinDays: TWO_WEEKS,
     accepts: ({ wording: a, day }, { wording: b }) => {
       // A card payment often names its payee anew when it settles.
-      const mayBeRenamed = a.facts.amountCents < 0 || answered.has(day)
+      const mayBeRenamed = a.facts.amountCents < 0 || answered(day)
       return differIn(a, b, 'counterpartyIban') ? a.name === b.name : mayBeRenamed || mayBeOneParty(a, b)
     },
   }
 }
 
 /** A stored booking that the reading should hold and does not has moved, if a like one has turned up nearby. */
-const moved = ({ kind }: Reading, answered: Set<number>): Pass => ({
-  keyOf: ({ day }) => (answered.has(day) ? ANY : null),
+const moved = ({ kind }: Reading, { answered }: Days): Pass => ({
+  keyOf: ({ day }) => (answered(day) ? ANY : null),
   withinDays: TWO_WEEKS,
   accepts: ({ wording: a, day: storedDay }, { wording: b, day: readDay }) => {
     const sameIban = agreeIn(a, b, 'counterpartyIban')
@@ -102,8 +108,8 @@ const takeBatches = (stored: Candidate[], read: Candidate[]): void => {
  */
 export const pairBookings = ({ stored, reading }: { stored: ReadBooking[], reading: Reading }): Pairing => {
   const matching = new Matching(stored, reading.bookings)
-  const answered = daysAnswered(reading)
-  for (const pass of [...EQUAL_CONTENT, ...REWORDED, sameId(reading, answered), SAME_DAY, moved(reading, answered)]) {
+  const days = daysOf(reading)
+  for (const pass of [...EQUAL_CONTENT, ...REWORDED, sameId(reading, days), SAME_DAY, moved(reading, days)]) {
     matching.run(pass)
   }
   takeBatches(matching.stored, matching.read)

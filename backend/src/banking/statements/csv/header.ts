@@ -15,7 +15,7 @@ export interface Column {
 export type Header = Partial<Record<Role, Column[]>>
 
 const MAX_NAME_LENGTH = 60
-const TRAILING_CURRENCY = /^(.+?)(?:[\s_]in)?[\s_([]*((?<!\p{L})(?:euro|[a-z]{3})|[€£$?])[)\]]?$/iu
+const TRAILING_CURRENCY = /^(.+?)(?:[\s_]in)?[\s_([]*((?<!\p{L})(?:euro|[a-z]{3})|[€£$])[)\]]?$/iu
 
 const keyOf = (name: string): string => plainWords(name).join('').replace(/\d+$/, '')
 
@@ -32,8 +32,11 @@ const columnsOf = (cell: string, index: number): (Column & { role: Role })[] => 
   return (withCurrency ?? MEANINGS.get(keyOf(name)) ?? []).map(({ role, rank }) => ({ role, rank, index, currency: withCurrency && currency }))
 }
 
+/** Of "Betrag" and "Betrag in EUR", the first is the foreign amount. */
+const bestFirst = (a: Column, b: Column): number => a.rank - b.rank || Number(b.currency === 'EUR') - Number(a.currency === 'EUR')
+
 export const readHeader = (cells: string[]): Header =>
-  Object.fromEntries(groupBy(cells.flatMap(columnsOf).sort((a, b) => a.rank - b.rank), ({ role }) => role))
+  Object.fromEntries(groupBy(cells.flatMap(columnsOf).sort(bestFirst), ({ role }) => role))
 
 export const hasDay = (header: Header): boolean => Boolean(header.day ?? header.valueDay)
 export const hasAmount = (header: Header): boolean => Boolean(header.amount ?? (header.debit && header.credit))

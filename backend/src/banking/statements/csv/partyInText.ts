@@ -12,9 +12,9 @@ const FROM_OR_TO = /^(?:(?:payment|transfer|sent money|received money) (?:from|t
 
 const NAME_LENGTH = 35
 const FIRM = /^\D*? (?:g?GmbH|mbH|AG|SE|KG|OHG|GbR|eG|UG|AöR|e\.V\.|a\.G\.|VVaG|Ltd\.?)(?: [&+] Co\.?(?: KG| OHG)?)?(?= |$)/i
-const ASSOCIATION = /^(?:WEG|GdWE|\p{L}*gemeinschaft) \D+\d[\d\-/a-z]*(?= |$)/iu
+const ASSOCIATION = /^(?:WEG|GdWE|\p{L}*gem(?:einschaft|\.)) \D+\d[\d\-/a-z]*(?= |$)/iu
 /** Two words, with a title, a partner's first name or a particle where there is one. */
-const PERSON = /^(?:(?:Dr\.|Prof\.) )*(?:\S+ (?:und|u\.|&|\+) )?(\S+)(?: (?:von|van|de|der|zu|für))*(?: (?!\1 )[\p{L}'.-]+(?= |$))?/iu
+const PERSON = /^(?:(?:Dr\.|Prof\.) )*(?:\S+ (?:und|u\.|&|\+) )?(\S+)(?: (?:von|van|de|der|zu|für|fuer)(?= ))*(?: (?!\1 )[\p{L}'.-]+(?= |$))?/iu
 const PURPOSE_WORD = / (?:\p{L}*miete|rent|hausgeld|wohngeld|nebenkosten\p{L}*|grundsteuer|abschlag|rechnung|\p{L}*darlehen\p{L}*|vertrag)(?: .*)?$/iu
 
 const fromLabels = (text: string): TextWithParty | null => {
@@ -26,7 +26,7 @@ const fromLabels = (text: string): TextWithParty | null => {
 
 /** Nothing marks where the name ends. It is told by its form, and stays in the text in case that is wrong. */
 const guessName = (text: string): string => {
-  const head = text.slice(0, NAME_LENGTH).replace(PURPOSE_WORD, '')
+  const head = text.slice(0, 2 * NAME_LENGTH).replace(PURPOSE_WORD, '').slice(0, NAME_LENGTH)
   return (FIRM.exec(head) ?? ASSOCIATION.exec(head) ?? PERSON.exec(head))?.[0] ?? ''
 }
 

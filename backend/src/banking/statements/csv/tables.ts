@@ -107,7 +107,7 @@ export const findTables = (rows: Row[], endsInLineBreak: boolean): Table[] => {
     const header = headerIn(row, table)
     const kind = table && !header ? kindOf(row, table.header) : 'note'
     if (header) {
-      allPending = PENDING_TITLE.test(cleanCell(notes.at(-1)?.cells[0]))
+      allPending = notes.slice(-1).some((title) => PENDING_TITLE.test(filledCells(title).join()))
       tables.push(tableOf(header, row, notes.splice(0)))
     } else if (kind === 'booking' && !allPending) {
       table?.rows.push(row)

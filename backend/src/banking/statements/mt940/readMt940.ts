@@ -15,7 +15,7 @@ const readBalance = ({ line, lines: [text = ''] }: Field): Balance & { currency:
 
 const openStatement = (account: string, field: Field): StatementPart => {
   const { currency, ...opening } = readBalance(field)
-  const accountNumber = account.trim().replace(currency, '')
+  const accountNumber = account.replace(currency, '').trim()
   return { iban: findIban(account), accountNumber, currency, name: null, ownerName: null, bankName: null, opening, from: null, to: null, entries: [] }
 }
 
