@@ -49,7 +49,8 @@ test('the consent page speaks the browser\'s language, says that it is a sample,
   const sandbox = await startSandboxBank({ now: () => new Date() })
   sandbox.putBank('odd', { name: '<b>Bank</b>', consentPage: true, accounts: [{ name: '<i>Konto</i>' }] })
   const { url } = await createXs2aProvider({ now: () => new Date(), banks: sandbox.banks }).startConsent('odd', RETURN_URL, { ip: '127.0.0.1' })
-  const [german, english] = await Promise.all(['de-AT', 'fr'].map(async (language) => (await fetch(url, { headers: { 'accept-language': language } })).text()))
+  const [german, english] = await Promise.all(['de-AT', 'fr'].map(async (language) =>
+    (await fetch(url, { headers: { 'accept-language': language } })).text()))
   await sandbox.close()
   expect(german).toMatch(/Beispielbank.*Zustimmen/s)
   expect(english).toMatch(/&lt;b&gt;Bank.*Sample bank.*&lt;i&gt;Konto.*Approve/s)

@@ -59,7 +59,8 @@ export const accountRoutes = (sandbox: Sandbox): Router => {
   const router = Router({ mergeParams: true })
 
   router.get('/', (request, response) => {
-    const accounts = [...open(sandbox, request).accounts].map(([resourceId, { balance, booked, pending, ...details }]) => ({ ...details, resourceId }))
+    const accounts = [...open(sandbox, request).accounts]
+      .map(([resourceId, { balance, booked, pending, ...details }]) => ({ ...details, resourceId }))
     response.json({ accounts })
   })
 

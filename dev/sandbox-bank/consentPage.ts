@@ -27,7 +27,8 @@ const TEXTS = {
 }
 
 const STYLE = `
-  :root { color-scheme: light dark; --ground: #f4f6f5; --panel: #fff; --ink: #14211d; --soft: #4f5f59; --line: #d5ddda; --brand: #12695a; --on-brand: #fff }
+  html { color-scheme: light dark }
+  :root { --ground: #f4f6f5; --panel: #fff; --ink: #14211d; --soft: #4f5f59; --line: #d5ddda; --brand: #12695a; --on-brand: #fff }
   @media (prefers-color-scheme: dark) {
     :root { --ground: #0f1614; --panel: #19231f; --ink: #ecf2ef; --soft: #a7b6b0; --line: #33423c; --brand: #7ad6c0; --on-brand: #06251e }
   }
@@ -43,7 +44,10 @@ const STYLE = `
   li + li { border-top: 1px solid var(--line) }
   small { color: var(--soft); font-size: 14px }
   form { display: grid; gap: 10px; margin-top: 8px }
-  button { background: none; border: 1px solid transparent; border-radius: 8px; color: var(--brand); cursor: pointer; font: inherit; font-weight: 600; min-height: 52px }
+  button {
+    background: none; border: 1px solid transparent; border-radius: 8px; color: var(--brand);
+    cursor: pointer; font: inherit; font-weight: 600; min-height: 52px
+  }
   button:active { opacity: .7 }
   [value=approve] { background: var(--brand); color: var(--on-brand) }
   [value=refuse] { border-color: var(--brand) }`

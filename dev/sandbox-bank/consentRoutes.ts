@@ -46,7 +46,8 @@ export const consentRoutes = (sandbox: Sandbox): Router => {
     }
     sandbox.state.consents.push(consent)
     const embedded = bank.approach === 'embedded'
-    const start = { [embedded ? 'startAuthorisationWithPsuAuthentication' : 'startAuthorisation']: { href: `/v1/consents/${consent.id}/authorisations` } }
+    const href = `/v1/consents/${consent.id}/authorisations`
+    const start = { [embedded ? 'startAuthorisationWithPsuAuthentication' : 'startAuthorisation']: { href } }
     response.status(201).set('ASPSP-SCA-Approach', embedded ? 'EMBEDDED' : 'REDIRECT').json({
       consentStatus: consent.status,
       consentId: consent.id,

@@ -90,7 +90,8 @@ const stop = async (server: Server): Promise<void> => {
 }
 
 /** Starts a server that plays any number of banks over XS2A, beginning with the sample banks. */
-export const startSandboxBank = async ({ now, host = LOOPBACK, port = 0, publicHost, dataDir, certificates }: SandboxOptions): Promise<SandboxBank> => {
+export const startSandboxBank = async (options: SandboxOptions): Promise<SandboxBank> => {
+  const { now, host = LOOPBACK, port = 0, publicHost, dataDir, certificates } = options
   const state = loadState(dataDir)
   const plain = createServer()
   const secure = certificates && createTlsServer({ ...certificates.server, ca: certificates.ca, requestCert: true, rejectUnauthorized: false })

@@ -154,7 +154,8 @@ describe('connecting a bank again', () => {
     const { id } = await connect(owner, bankId)
     putBank([joint], { oneConsent: true }, bankId)
     expect((await connect(owner, bankId)).id).toBe(id)
-    expect(await owner.list('/accounts')).toMatchObject([{ connectionId: id, problem: null }, { connectionId: null, problem: { code: 'account_unavailable' } }])
+    expect(await owner.list('/accounts'))
+      .toMatchObject([{ connectionId: id, problem: null }, { connectionId: null, problem: { code: 'account_unavailable' } }])
     expect(await owner.list('/transactions')).toHaveLength(2)
   })
 

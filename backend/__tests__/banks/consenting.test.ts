@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from '@jest/globals'
 import { startSandboxBank } from '@mietfluss/dev/sandbox-bank/startSandboxBank'
 import { makeTestCertificates, TEST_LICENCE } from '@mietfluss/dev/sandbox-bank/testCertificates'
+import { isKeyPair } from '../../src/banking/xs2a/certificates'
 import { createXs2aProvider } from '../../src/banking/xs2a/createXs2aProvider'
 import { bankAccount, browse, entry } from '../support/banks'
 import { accessTo, NOW, OWNER_IP, refusal, RETURN_URL, scriptedBank } from './scriptedBank'
@@ -34,6 +35,10 @@ const consent = async (behaviour, { provider = providerWith(), decision = 'appro
   return { provider, access, validUntil: step.validUntil }
 }
 
+test('a certificate is taken only with its own key', () => {
+  expect([qwac, { ...qwac, key: qseal.key }, { ...qwac, key: '' }].map(isKeyPair)).toEqual([true, false, false])
+})
+
 describe('against the sandbox bank', () => {
   test.each([
     {},
@@ -49,7 +54,8 @@ describe('against the sandbox bank', () => {
     const [account] = await provider.fetchAccounts(access)
     expect(account).toMatchObject({ name: 'Girokonto', ownerName: 'Mira Held', balanceCents: 250000 })
     const { bookings } = await provider.fetchTransactions(account, '2020-01-01', access)
-    expect(bookings).toMatchObject(BOOKED.map(({ bookingDate }) => ({ bookingDate, amountCents: 95000, counterparty: 'Albers & <Söhne>', remittance: 'Miete' })))
+    expect(bookings).toMatchObject(BOOKED.map(({ bookingDate }) =>
+      ({ bookingDate, amountCents: 95000, counterparty: 'Albers & <Söhne>', remittance: 'Miete' })))
     await provider.revoke(access)
     await expect(provider.fetchAccounts(access)).rejects.toMatchObject({ problem: 'consent_ended' })
   })
@@ -133,7 +139,8 @@ describe('against a scripted bank', () => {
     const bank = await scriptedBank(script, { qwac, profile: () => ({ oauthOrigins: [other.baseUrl], oauthWithoutRedirectUri: true }) })
     const { url, state } = await bank.start()
     expect(Object.fromEntries(new URL(url).searchParams)).toEqual({
-      response_type: 'code', client_id: TEST_LICENCE, scope: 'AIS:c1', state, code_challenge: expect.stringMatching(/^[\w-]{43}$/), code_challenge_method: 'S256',
+      response_type: 'code', client_id: TEST_LICENCE, scope: 'AIS:c1', state,
+      code_challenge: expect.stringMatching(/^[\w-]{43}$/), code_challenge_method: 'S256',
     })
   })
 

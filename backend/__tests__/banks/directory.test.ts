@@ -15,11 +15,13 @@ const ROWS = [
   ['37040044', '1', 'Commerzbank', 'Köln', 'COBADEFFXXX'],
   ['10011001', '1', 'N26 Bank', 'Berlin', 'NTSBDEB1XXX'],
   ['25410200', '1', 'BHW Bausparkasse', 'Hameln', 'BHWBDE2HXXX'],
-].map(([blz, kind, name, city, bic, change = 'U', successor = '00000000']) => [blz, kind, name, '10115', city, '', '', bic, '09', '000001', change, '0', successor])
+].map(([blz, kind, name, city, bic, change = 'U', successor = '00000000']) =>
+  [blz, kind, name, '10115', city, '', '', bic, '09', '000001', change, '0', successor])
 const WIDTHS = [8, 1, 58, 5, 35, 27, 5, 11, 2, 6, 1, 1, 8]
 
 const txt = ROWS.map((row) => row.map((field, index) => field.padEnd(WIDTHS[index])).join('')).join('\r\n')
-const csv = ['Bankleitzahl;Merkmal;Bezeichnung;PLZ;Ort;Kurzbezeichnung;PAN;BIC;Methode;Nummer;Änderung;Löschung;Nachfolge', ...ROWS.map((row) => `"${row.join('";"')}"`)].join('\r\n')
+const header = 'Bankleitzahl;Merkmal;Bezeichnung;PLZ;Ort;Kurzbezeichnung;PAN;BIC;Methode;Nummer;Änderung;Löschung;Nachfolge'
+const csv = [header, ...ROWS.map((row) => `"${row.join('";"')}"`)].join('\r\n')
 const file = buildDirectory(Buffer.from(txt, 'latin1'))
 const load = (profiles = {}) => DirectoryText.parse(JSON.stringify({ ...file, profiles }))
 const profileOf = (banks, blz) => banks.find((bank) => bank.blz === blz).profile

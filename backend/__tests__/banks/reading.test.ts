@@ -14,6 +14,12 @@ const readReport = async (bank, since = '2026-09-11', access = {}) => bank.provi
 const idsIn = ({ bookings }) => bookings.map(({ bankId }) => bankId)
 const idsOf = (...entries) => entries.map(({ transactionId }) => transactionId)
 
+test('accounts without an IBAN get names of their own, and a closed one is left out', async () => {
+  const accounts = [{ name: 'Space' }, { name: 'Space' }, {}, { name: 'Alt', status: 'deleted' }]
+  const bank = await scriptedBank({ [ACCOUNTS]: { body: { accounts: accounts.map((account, resourceId) => ({ ...account, resourceId })) } } })
+  expect((await bank.provider.fetchAccounts(await bank.access())).map(({ name }) => name)).toEqual(['Space', 'Space 2', 'EUR'])
+})
+
 describe('the balance', () => {
   const balanceFrom = async (answer) => {
     const bank = await scriptedBank({ [ACCOUNTS]: listing(), [BALANCES]: answer })
@@ -101,8 +107,19 @@ describe('a report', () => {
     expect(bank.sent(REPORT)[0].headers).not.toHaveProperty('psu-ip-address')
   })
 
+  test('is shortened if it is too large, but not for a passing fault', async () => {
+    const large = await scriptedBank({ [REPORT]: [report(Array(100).fill(FIRST)), report([FIRST])] }, { limits: { reportBytes: 10_000 } })
+    expect((await readReport(large, '2016-01-01')).since).toBe('2024-12-10')
+    const garbled = await scriptedBank({ [REPORT]: [{ body: '{' }, report([FIRST])] })
+    await expect(readReport(garbled, '2016-01-01')).rejects.toMatchObject({ problem: 'unreadable' })
+  })
+
   test('is read under the account\'s new id when the old one is unknown', async () => {
-    const bank = await scriptedBank({ [REPORT]: refusal(404, 'RESOURCE_UNKNOWN'), [ACCOUNTS]: listing('a2'), 'GET /v1/accounts/a2/transactions': report([FIRST]) })
+    const bank = await scriptedBank({
+      [REPORT]: refusal(404, 'RESOURCE_UNKNOWN'),
+      [ACCOUNTS]: listing('a2'),
+      'GET /v1/accounts/a2/transactions': report([FIRST]),
+    })
     expect(idsIn(await readReport(bank))).toEqual(idsOf(FIRST))
   })
 

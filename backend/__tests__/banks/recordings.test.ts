@@ -31,7 +31,9 @@ describeIfPresent(`banks' recorded answers (skipped without ${FOLDER}, which is 
     expect(await readAll('commerzbank', 'ACCOUNT_ID')).toMatchObject({
       accounts: { length: 4 },
       account: { iban: 'DE78240176185167050131', name: 'Main personal account', balanceCents: 1337 },
-      bookings: [{ bankId: '1234567', bookingDate: '2021-09-12', amountCents: -25667, counterparty: 'John Miles', counterpartyIban: 'DE43533700240123456900' }],
+      bookings: [{
+        bankId: '1234567', bookingDate: '2021-09-12', amountCents: -25667, counterparty: 'John Miles', counterpartyIban: 'DE43533700240123456900',
+      }],
       unreadable: 0,
       failure: null,
     })
@@ -48,7 +50,8 @@ describeIfPresent(`banks' recorded answers (skipped without ${FOLDER}, which is 
   })
 
   test('Sparkasse: 31 camt entries without ids', async () => {
-    const { account, bookings, unreadable } = await readAll('sparkasse', '3217d050-f5b5-4318-a799-413bce784ef6', { balances: null, transactions: 'transactions.xml' })
+    const files = { balances: null, transactions: 'transactions.xml' }
+    const { account, bookings, unreadable } = await readAll('sparkasse', '3217d050-f5b5-4318-a799-413bce784ef6', files)
     expect(account).toMatchObject({ iban: 'DE86999999990000001000', name: 'Girokonto', ownerName: 'Anton Apfel' })
     expect(bookings).toMatchObject(Array(31).fill({ amountCents: -100, bankId: null }))
     expect(unreadable).toBe(0)

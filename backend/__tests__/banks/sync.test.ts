@@ -1,5 +1,6 @@
 import { afterEach, describe, expect, jest, test } from '@jest/globals'
 import { BankError } from '../../src/banking/BankProvider'
+import { MAX_BOOKINGS } from '../../src/services/books/storeDerived'
 import { resumeSyncs, startOwnersDay } from '../../src/services/connections/dailyRound'
 import { syncStaleConnections } from '../../src/services/connections/sync'
 import { bankAccount, banking, entry, OWN_IBAN, SECOND_IBAN } from '../support/banks'
@@ -19,7 +20,8 @@ const connected = async (accounts = [bankAccount(RENTS)], behaviour = {}) => {
 /** Puts `instead` in the place of the provider's report call, which it gets as its first argument. */
 const interceptReports = (instead) => {
   const { fetchTransactions } = server.context.bankProvider
-  return jest.spyOn(server.context.bankProvider, 'fetchTransactions').mockImplementation((...given) => instead(() => fetchTransactions(...given), ...given))
+  return jest.spyOn(server.context.bankProvider, 'fetchTransactions')
+    .mockImplementation((...given) => instead(() => fetchTransactions(...given), ...given))
 }
 
 /** Holds reports back after the bank has answered them. */
@@ -102,13 +104,34 @@ describe('what a sync stores', () => {
   })
 
   test('a first read that the bank gives only once outlasts a failure to store it', async () => {
-    jest.spyOn(server.context.workers, 'run').mockRejectedValue(new Error('The worker died'))
+    const { run } = server.context.workers
+    jest.spyOn(server.context.workers, 'run')
+      .mockImplementation((task, input) => (task === 'readReportPage' ? run(task, input) : Promise.reject(new Error('The worker died'))))
     const { owner, id, problem } = await connected([bankAccount(RENTS)], { history: 'first-read-only' })
     await sync(owner, id)
     expect([problem.code, await owner.rows.transactions.count(), await owner.rows.keptReads.count()]).toEqual(['operator_fault', 0, 1])
     jest.restoreAllMocks()
     expect(await sync(owner, id)).toMatchObject({ status: 'active', findings: { transactions: 3 } })
     expect([(await owner.list('/accounts'))[0].dataFrom, await owner.rows.keptReads.count()]).toEqual(['2025-02-03', 0])
+  })
+
+  test('the long history is asked for again after an empty first answer', async () => {
+    const { owner, bankId, id } = await connected([bankAccount([])])
+    putBank([bankAccount(RENTS)], {}, bankId)
+    expect((await sync(owner, id)).findings.transactions).toBe(3)
+  })
+
+  test('a bank that fails on every long report is read for 89 days from the next day on', async () => {
+    interceptReports((fetch, _account, since) => (since < '2026' ? Promise.reject(new BankError('unreachable', 'Down')) : fetch()))
+    const { owner, id, status } = await connected()
+    server.setDay('2026-12-10')
+    expect([status, await sync(owner, id)]).toMatchObject(['error', { status: 'active', findings: { transactions: 2 } }])
+  })
+
+  test('more bookings than the books hold are refused, with a problem that says so', async () => {
+    interceptReports((fetch) => fetch().then((read) => ({ ...read, bookings: Array(MAX_BOOKINGS + 1).fill(read.bookings[0]) })))
+    const { owner, problem } = await connected()
+    expect([problem.code, await owner.rows.transactions.count(), await owner.rows.keptReads.count()]).toEqual(['too_many_bookings', 0, 0])
   })
 
   test('the pages of a first read that broke off are stored, but cover no day', async () => {

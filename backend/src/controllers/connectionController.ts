@@ -10,12 +10,14 @@ import { finishConsent } from '../services/connections/finishConsent'
 import { isSyncing } from '../services/connections/lease'
 import { daysLeft, statusOf } from '../services/connections/lifecycle'
 import * as removal from '../services/connections/removeConnections'
-import { returnFromBank, startConsent, startRenewal } from '../services/connections/startConsent'
+import { returnFromBank } from '../services/connections/returnFromBank'
+import { startConsent, startRenewal } from '../services/connections/startConsent'
 import { requestSync } from '../services/connections/sync'
 import { pageFrom } from '../utils/paging'
 import { type Controller, done } from './Controller'
 
-export const presentProblem = (code: BankProblem | null, language: Language): Connection['problem'] => code && { code, message: problems[code][language] }
+export const presentProblem = (code: BankProblem | null, language: Language): Connection['problem'] =>
+  code && { code, message: problems[code][language] }
 
 export const presentConnection = (row: ConnectionRow, { clock }: Context, language: Language): Connection => {
   const { _id, userId, bankId, bankName, providerRef, sample, consentExpiresAt, findings } = row
@@ -43,7 +45,8 @@ export const presentConnection = (row: ConnectionRow, { clock }: Context, langua
 export const listBanks: Controller<'listBanks'> = async ({ context, query, language }) => {
   const { items, nextCursor } = pageFrom(context.bankProvider.listBanks(query.query), query)
   return {
-    items: items.map(({ customerNumber: asked, ...bank }) => ({ ...bank, customerNumber: asked && { hint: asked.hint[language], pattern: asked.pattern } })),
+    items: items.map(({ customerNumber: asked, ...bank }) =>
+      ({ ...bank, customerNumber: asked && { hint: asked.hint[language], pattern: asked.pattern } })),
     nextCursor,
   }
 }
@@ -63,7 +66,8 @@ export const finish: Controller<'finishConsent'> = async ({ context, owner, body
 export const sync: Controller<'syncConnection'> = async ({ context, owner, params, request, language }) =>
   presentConnection(await requestSync(owner, params.id, ownerIpOf(request)), context, language)
 
-export const remove: Controller<'removeConnection'> = ({ owner, params, query }) => removal.removeConnection(owner, params.id, query.transactions).then(done)
+export const remove: Controller<'removeConnection'> = ({ owner, params, query }) =>
+  removal.removeConnection(owner, params.id, query.transactions).then(done)
 
 export const removeSample: Controller<'removeSample'> = ({ owner }) => removal.removeSample(owner).then(done)
 

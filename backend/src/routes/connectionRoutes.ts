@@ -15,4 +15,5 @@ export const connectionRoutes = [
   route('removeSample', connections.removeSample),
 ]
 
-export const bankReturnRouter = (context: Context): Router => Router().get(`${CONSENT_RETURN_PATH}{/:state{/:outcome}}`, connections.bankReturn(context))
+export const bankReturnRouter = (context: Context): Router =>
+  Router().get(`${CONSENT_RETURN_PATH}{/:state{/:outcome}}`, connections.bankReturn(context))

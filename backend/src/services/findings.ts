@@ -12,7 +12,8 @@ export const findingsOf = async (owner: Owner, accountIds: string[]): Promise<Fi
     owner.transactions.distinct('filing.contractId', { accountId }),
   ])
   const count = async (type: ContractType): Promise<number> =>
-    await owner.contracts.count({ _id: { $in: contractIds }, type }) + await owner.suggestions.count({ key: { $in: contractIds }, 'value.type': type })
+    await owner.contracts.count({ _id: { $in: contractIds }, type })
+    + await owner.suggestions.count({ key: { $in: contractIds }, 'value.type': type })
   const [leases, loans, maintenanceFees] = await Promise.all([count('lease'), count('loan'), count('maintenance_fee')])
   return { accounts: accountIds.length, transactions, categorised, leases, loans, maintenanceFees }
 }

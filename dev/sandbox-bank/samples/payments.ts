@@ -90,7 +90,8 @@ const toEntry = ({ cents, party, iban = inventIban(party), text, kind, mandate =
 }
 
 /** The account as it stands today, from two years before the month in which the sample was first shown. */
-export const playStory = ({ story, openingCents, currency = 'EUR', ...account }: SampleAccount, firstShown: string, today: string): SandboxAccount => {
+export const playStory = (sample: SampleAccount, firstShown: string, today: string): SandboxAccount => {
+  const { story, openingCents, currency = 'EUR', ...account } = sample
   const booked = monthRange(addMonths(firstShown, -HISTORY_MONTHS), monthOf(today))
     .flatMap((month) => story({ month, number: Number(month.slice(5)), age: monthsBetween(firstShown, month) })
       .flatMap((payment) => (payment ? [{ payment, day: bankingDay(dayIn(month, payment.day)) }] : [])))

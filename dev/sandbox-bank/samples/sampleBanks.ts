@@ -21,6 +21,12 @@ export const BANK_THAT_WANTS_THE_PIN: DirectoryBank = {
   profile: { unavailable: 'needs_pin' },
 }
 
+const FLATS = {
+  kiel: { street: 'Uferstraße 8', tenant: 'Selin Achterberg', baseRent: 940, utilities: 210, maintenanceFee: 290, instalment: 610 },
+  lueneburg: { street: 'Kontorgasse 5', tenant: 'Malte Oltmann', baseRent: 560, utilities: 130, maintenanceFee: 185, instalment: 340 },
+  siegen: { street: 'Ahornweg 12', tenant: 'Nora Brandhoff', baseRent: 630, utilities: 150, maintenanceFee: 205, instalment: 395 },
+}
+
 const DOLLAR_ACCOUNT: SampleAccount = {
   name: 'Dollarkonto',
   iban: inventIban('Dollarkonto', FOERDEWIK.blz),
@@ -44,10 +50,7 @@ export const sampleBanks = (now: () => Date, state: SandboxState): BankSetup[] =
       ...FOERDEWIK,
       approach: 'token-first',
       pageSize: 50,
-      accounts: holding(
-        singleFlat(FOERDEWIK, { street: 'Uferstraße 8', tenant: 'Selin Achterberg', baseRent: 940, utilities: 210, maintenanceFee: 290, instalment: 610 }),
-        DOLLAR_ACCOUNT,
-      ),
+      accounts: holding(singleFlat(FOERDEWIK, FLATS.kiel), DOLLAR_ACCOUNT),
     },
     {
       ...HEIDMOOR,
@@ -58,9 +61,7 @@ export const sampleBanks = (now: () => Date, state: SandboxState): BankSetup[] =
         pattern: '^\\d{10}$',
         hint: { en: 'Ten digits. This sample bank takes any.', de: 'Zehn Ziffern. Diese Beispielbank nimmt beliebige an.' },
       },
-      accounts: holding(
-        singleFlat(HEIDMOOR, { street: 'Kontorgasse 5', tenant: 'Malte Oltmann', baseRent: 560, utilities: 130, maintenanceFee: 185, instalment: 340 }),
-      ),
+      accounts: holding(singleFlat(HEIDMOOR, FLATS.lueneburg)),
     },
     {
       ...WEIDENAU,
@@ -68,9 +69,7 @@ export const sampleBanks = (now: () => Date, state: SandboxState): BankSetup[] =
       approach: 'oauth',
       reports: 'camt',
       history: 'first-read-only',
-      accounts: holding(
-        singleFlat(WEIDENAU, { street: 'Ahornweg 12', tenant: 'Nora Brandhoff', baseRent: 630, utilities: 150, maintenanceFee: 205, instalment: 395 }),
-      ),
+      accounts: holding(singleFlat(WEIDENAU, FLATS.siegen)),
     },
   ]
 }

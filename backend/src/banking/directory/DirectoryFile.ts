@@ -28,7 +28,7 @@ const DirectoryFile = z.object({
     bic: z.string().nullable().default(null),
     formerBlz: z.array(Blz).default([]),
     profile: z.string().nullable().default(null),
-  })),
+  })).refine((banks) => new Set(banks.map(({ id }) => id)).size === banks.length, 'each needs an id of its own'),
 })
 export type DirectoryFile = z.input<typeof DirectoryFile>
 

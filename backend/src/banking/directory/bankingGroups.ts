@@ -53,7 +53,7 @@ export const BANKING_GROUPS: Record<string, BankingGroup> = {
     profile: { unavailable: 'needs_pin' },
   },
   sparkassen: {
-    known: { name: /(?<!Bau)sparkasse/i },
+    known: { name: /(?<!Bau)sparkasse|\bSpk\b/i },
     profile: { baseUrl: 'https://xs2a.f-i-apim.de:8443/fixs2aop-env/xs2a-api/{blz}', reports: 'camt', oauthWithoutRedirectUri: true },
   },
 }

@@ -1,4 +1,4 @@
-import { asBankError, BankError, type ListedAccount } from '../BankProvider'
+import { accountKey, asBankError, BankError, type ListedAccount } from '../BankProvider'
 import { readIban, readName } from '../entries/counterparty'
 import { textAt, valueAt } from '../entries/tree'
 import { balanceIn } from './balance'
@@ -6,6 +6,12 @@ import { read } from './call'
 import type { Session } from './Session'
 
 export const accountPath = ({ id }: ListedAccount): string => `/v1/accounts/${encodeURIComponent(id)}`
+
+/** Without an IBAN an account is known by its name, so two of one name are numbered, lest their bookings mix. */
+const toldApart = (account: ListedAccount, index: number, all: ListedAccount[]): ListedAccount => {
+  const namesakes = all.slice(0, index).filter((earlier) => accountKey(earlier) === accountKey(account)).length
+  return account.iban ? account : { ...account, name: (account.name ?? account.currency) + (namesakes > 0 ? ` ${namesakes + 1}` : '') }
+}
 
 export const listAccounts = async (session: Session): Promise<ListedAccount[]> => {
   const listed = valueAt((await read(session, '/v1/accounts')).json, 'accounts')
@@ -26,7 +32,7 @@ export const listAccounts = async (session: Session): Promise<ListedAccount[]> =
       ownerName: readName(textAt(account, 'ownerName')),
       balanceCents: balanceIn(account, currency),
     }]
-  })
+  }).map(toldApart)
 }
 
 /** A balance is not worth a second try, and its failure stops nothing. */

@@ -27,7 +27,7 @@ export interface ClientOptions {
 /** Axios's own error holds the request with its tokens, so only its code is passed on. */
 const failWithoutAnswer = ({ code, message }: AxiosError): never => {
   if (message.includes('maxContentLength')) {
-    throw new BankError('unreadable', 'The bank\'s answer is too large')
+    throw new BankError('unreadable', 'The bank\'s answer is too large', { codes: ['TOO_LARGE'] })
   }
   throw new BankError(/CERT|SSL|VERIFY/.test(code ?? '') ? 'operator_fault' : 'unreachable', `The bank did not answer: ${code}`)
 }

@@ -9,7 +9,7 @@ const shorterPeriods = ({ ownerIp }: Session): number[] => [...(ownerIp ? [729, 
 
 /** Not every bank says PERIOD_INVALID: some blame the parameter or the consent, or send more than can be read. */
 const refusesPeriod = (error: BankError): boolean =>
-  error.problem !== 'consent_ended' && (error.details.status === 400 || error.hasCode(/^(PERIOD|CONSENT)_INVALID$/) || error.problem === 'unreadable')
+  error.problem !== 'consent_ended' && (error.details.status === 400 || error.hasCode(/^(PERIOD_INVALID|CONSENT_INVALID|TOO_LARGE)$/))
 
 const readLongest = async (session: Session, account: ListedAccount, since: string): Promise<BankReport> => {
   try {

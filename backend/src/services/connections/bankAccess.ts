@@ -27,7 +27,8 @@ const spendUnattendedRead = async ({ context, connections }: Owner, _id: string)
 }
 
 /** Only for the holder of the connection's lease, so that its tokens are refreshed one at a time. */
-export const connectionAccess = async (owner: Owner, { _id, providerRef, sealedConsent }: ConnectionRow, ownerIp: string | null): Promise<BankAccess> => {
+export const connectionAccess = async (owner: Owner, connection: ConnectionRow, ownerIp: string | null): Promise<BankAccess> => {
+  const { _id, providerRef, sealedConsent } = connection
   const access = await openAccess(owner.context, sealedConsent, ownerIp, (change) => owner.connections.updateMany({ _id, providerRef }, change))
   return ownerIp ? access : { ...access, mayRead: () => spendUnattendedRead(owner, _id) }
 }

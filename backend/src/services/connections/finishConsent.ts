@@ -11,14 +11,14 @@ import { type LockedBooks, lockBooks } from '../books/lockBooks'
 import { NO_FINDINGS } from '../findings'
 import { connectionAccess, pendingAccess } from './bankAccess'
 import { holdLease, newLease, takeLease } from './lease'
+import { hashOfCode } from './pendingConsents'
 import { queueRevocations } from './revocations'
-import { hashOfCode } from './startConsent'
 import { endLease, runSync } from './sync'
 
 type Granted = PendingConsentRow & { validUntil: string }
 
-const findGranted = async (owner: Owner, code: string): Promise<Granted> => {
-  const pending = await owner.pendingConsents.findOne({ 'granted.codeHash': hashOfCode(owner.context, code), expiresAt: { $gte: owner.context.clock.now() } })
+const findGranted = async ({ context, pendingConsents }: Owner, code: string): Promise<Granted> => {
+  const pending = await pendingConsents.findOne({ 'granted.codeHash': hashOfCode(context, code), expiresAt: { $gte: context.clock.now() } })
   if (!pending?.granted) {
     throw new ApiError(404, 'consent_spent', consentSpent)
   }

@@ -76,7 +76,8 @@ export const readBank = async (owner: Owner, connection: ConnectionRow, access: 
   const reads = await loadKeptReads(owner, connection._id)
   const listed = await bankProvider.fetchAccounts(access).catch(asBankError)
   if (listed instanceof BankError || listed.length === 0) {
-    return { reads, listed: null, failures: [listed instanceof BankError ? listed : new BankError('account_unavailable', 'The bank lists no account')] }
+    const failure = listed instanceof BankError ? listed : new BankError('account_unavailable', 'The bank lists no account')
+    return { reads, listed: null, failures: [failure] }
   }
   await owner.connections.updateMany(stillLeased(connection), { $set: { step: 'transactions', 'findings.accounts': listed.length } })
 

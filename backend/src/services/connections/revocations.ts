@@ -18,7 +18,8 @@ const revocationOf = ({ clock }: Context, { sealedConsent }: { sealedConsent: st
   ({ _id: randomUUID(), sealedConsent, retryAt: new Date(), giveUpAt: addHours(clock.now(), GIVE_UP_HOURS) })
 
 const attempt = (context: Context, _id: string): Promise<void> => context.background.run('revoking a consent', async () => {
-  const claimed = await Revocation.findOneAndUpdate({ _id, retryAt: { $lte: new Date() } }, { retryAt: addMinutes(new Date(), ATTEMPT_MINUTES) }).lean()
+  const now = new Date()
+  const claimed = await Revocation.findOneAndUpdate({ _id, retryAt: { $lte: now } }, { retryAt: addMinutes(now, ATTEMPT_MINUTES) }).lean()
   if (claimed) {
     const access = await openAccess(context, claimed.sealedConsent, null, (change) => Revocation.updateOne({ _id }, change).exec())
     const failure = await context.bankProvider.revoke(access).catch(asBankError)

@@ -1,23 +1,15 @@
-import { APP_REDIRECT_URL, type ConsentError, type ConsentRenewal } from '@mietfluss/types'
-import { addMinutes } from 'date-fns/addMinutes'
-import { asBankError, type BankReturn, type BankVisit, ConsentFailure, type ListedBank } from '../../banking/BankProvider'
+import { APP_REDIRECT_URL, type ConsentRenewal } from '@mietfluss/types'
+import { ConsentFailure, type ListedBank } from '../../banking/BankProvider'
 import type { Context } from '../../Context'
-import { type Owner, ownerOf } from '../../database/Owner'
+import type { Owner } from '../../database/Owner'
 import { tooManyAttempts } from '../../lang/auth'
 import * as texts from '../../lang/banks'
 import type { ConnectionRow } from '../../models/Connection'
-import { PendingConsent, type PendingConsentRow } from '../../models/PendingConsent'
 import { ApiError, invalidFields, notFound } from '../../utils/ApiError'
-import { keyedHash, randomToken } from '../auth/secrets'
 import { lockBooks } from '../books/lockBooks'
-import { logBankError, pendingAccess } from './bankAccess'
+import { awaitingReturn, consentErrorOf, PENDING_MINUTES } from './pendingConsents'
 
 export const CONSENT_RETURN_PATH = '/consent/return'
-/** For the stay at the bank, and again for opening the app afterwards. */
-const PENDING_MINUTES = 30
-
-const hashOfState = (context: Context, state: string): string => keyedHash(context, 'consent state', state)
-export const hashOfCode = (context: Context, code: string): string => keyedHash(context, 'consent code', code)
 
 const requireOwnApp = ({ settings }: Context, redirectUrl: string): void => {
   const isWebApp = URL.canParse(redirectUrl) && /^https?:/i.test(redirectUrl) && settings.webOrigins.includes(new URL(redirectUrl).origin)
@@ -39,20 +31,12 @@ const readCustomerNumber = ({ customerNumber: wanted }: ListedBank, typed = ''):
   if (!wanted) {
     return undefined
   }
-  const fitting = [typed, typed.replace(/[\s./-]/g, '').toUpperCase()].find((number) => /^[ -~]+$/.test(number) && new RegExp(wanted.pattern).test(number))
+  const fitting = [typed, typed.replace(/[\s./-]/g, '').toUpperCase()]
+    .find((number) => /^[ -~]+$/.test(number) && new RegExp(wanted.pattern).test(number))
   if (!fitting) {
     throw invalidFields({ customerNumber: wanted.hint })
   }
   return fitting
-}
-
-const consentErrorOf = (context: Context, bankId: string, error: unknown): ConsentError => {
-  if (error instanceof ConsentFailure) {
-    return error.reason === 'cancelled' || error.reason === 'timeout' ? error.reason : 'refused'
-  }
-  const failure = asBankError(error)
-  logBankError(context, bankId, failure)
-  return failure.problem === 'unreachable' ? 'timeout' : 'refused'
 }
 
 const refusalOfStart = (context: Context, bankId: string, error: unknown): ApiError => {
@@ -65,12 +49,6 @@ const refusalOfStart = (context: Context, bankId: string, error: unknown): ApiEr
   const code = consentErrorOf(context, bankId, error)
   return new ApiError(502, code, code === 'timeout' ? texts.bankSilent : texts.bankRefused)
 }
-
-const awaitingReturn = async (context: Context, visit: BankVisit): Promise<Pick<PendingConsentRow, 'sealedConsent' | 'stateHash' | 'expiresAt'>> => ({
-  sealedConsent: await context.cipher.seal(visit.ref),
-  stateHash: hashOfState(context, visit.state),
-  expiresAt: addMinutes(context.clock.now(), PENDING_MINUTES),
-})
 
 /** Gives the bank's page to send the owner to. An earlier consent stays as it is until the new one is finished. */
 export const startConsent = async (owner: Owner, bankId: string, input: ConsentRenewal, ip: string, renewed?: ConnectionRow): Promise<string> => {
@@ -106,38 +84,4 @@ export const startConsent = async (owner: Owner, bankId: string, input: ConsentR
 export const startRenewal = async (owner: Owner, id: string, input: ConsentRenewal, ip: string): Promise<string> => {
   const connection = await owner.connections.get({ _id: id })
   return startConsent(owner, connection.bankId, input, ip, connection)
-}
-
-/**
- * Takes the browser back from the bank, and gives its next address; null if the state is unknown or spent. The app's code is
- * made only here, so that someone who passes their own consent link to another person never learns it.
- */
-export const returnFromBank = async (context: Context, state: string, answer: BankReturn, ip: string): Promise<string | null> => {
-  const pending = await PendingConsent.findOneAndUpdate({ stateHash: hashOfState(context, state) }, { $set: { stateHash: null } }).lean<PendingConsentRow>()
-  if (!pending) {
-    return null
-  }
-  const toApp = (name: 'code' | 'error', value: string): string => {
-    const url = new URL(pending.redirectUrl)
-    url.searchParams.set(name, value)
-    return url.href
-  }
-  if (pending.expiresAt < context.clock.now()) {
-    return toApp('error', 'timeout')
-  }
-
-  const owner = ownerOf(context, pending.userId)
-  const outcome = await context.bankProvider.finishConsent(answer, await pendingAccess(owner, pending, ip))
-    .catch((error: unknown) => consentErrorOf(context, pending.bankId, error))
-  if (typeof outcome === 'string') {
-    return toApp('error', outcome)
-  }
-  if ('url' in outcome) {
-    await owner.pendingConsents.updateMany({ _id: pending._id }, { $set: await awaitingReturn(context, outcome) })
-    return outcome.url
-  }
-  const code = randomToken()
-  const granted = { codeHash: hashOfCode(context, code), validUntil: outcome.validUntil }
-  await owner.pendingConsents.updateMany({ _id: pending._id }, { $set: { granted, expiresAt: addMinutes(context.clock.now(), PENDING_MINUTES) } })
-  return toApp('code', code)
 }

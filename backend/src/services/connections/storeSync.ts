@@ -31,22 +31,24 @@ const storeAccount = async (books: OpenBooks, connection: ConnectionRow, read: A
       ...!problem && { lastSyncAt: books.context.clock.now(), unreadableCount: read.unreadable },
     },
   })
-  if (!problem) {
+  // A bank may answer with nothing while it is still gathering the history.
+  if (!problem && bookings.length > 0) {
     await books.connections.updateMany({ _id: connection._id }, { $addToSet: { historyRead: stored._id } })
   }
   return stored._id
 }
 
 const storeAccounts = async (books: OpenBooks, connection: ConnectionRow, { reads, listed }: BankRead): Promise<void> => {
+  const connectionId = connection._id
   const ids: string[] = []
   for (const read of reads) {
     ids.push(await storeAccount(books, connection, read))
   }
-  await books.keptReads.remove({ connectionId: connection._id })
+  await books.keptReads.remove({ connectionId })
   if (listed) {
     // An account that the bank has stopped listing keeps its history. One that the new consent never had is let go as well.
-    await books.accounts.updateMany({ connectionId: connection._id, _id: { $nin: ids } }, { $set: { problem: 'account_unavailable' } })
-    await books.accounts.updateMany({ connectionId: connection._id, _id: { $nin: [...ids, ...connection.historyRead] } }, { $set: { connectionId: null } })
+    await books.accounts.updateMany({ connectionId, _id: { $nin: ids } }, { $set: { problem: 'account_unavailable' } })
+    await books.accounts.updateMany({ connectionId, _id: { $nin: [...ids, ...connection.historyRead] } }, { $set: { connectionId: null } })
   }
 }
 
@@ -58,7 +60,8 @@ const recordOutcome = async (books: LockedBooks, connection: ConnectionRow, { li
   const [ended, limited] = [having('consent_ended'), having('rate_limited')]
   const someRead = failures.length < (listed?.length ?? 0)
   const fault = ended ? undefined : failures.find(({ problem }) => problem !== 'rate_limited' && !(someRead && problem === 'account_unavailable'))
-  const outage = fault ? connection.outage ?? randomUUID() : someRead ? null : connection.outage
+  const recovered = someRead && !fault
+  const outage = recovered ? null : connection.outage ?? (fault ? randomUUID() : null)
 
   await books.connections.updateMany({ _id }, {
     $set: {

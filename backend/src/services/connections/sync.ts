@@ -46,7 +46,8 @@ const recordOwnFault = async (owner: Owner, connection: ConnectionRow, error: un
     if (full) {
       await owner.keptReads.remove({ connectionId: connection._id })
     }
-    await storeSync(owner, connection, { reads: [], listed: null, failures: [new BankError(full ? 'too_many_bookings' : 'operator_fault', 'Not stored')] })
+    const failure = new BankError(full ? 'too_many_bookings' : 'operator_fault', 'The sync was not stored')
+    await storeSync(owner, connection, { reads: [], listed: null, failures: [failure] })
   }
 }
 
