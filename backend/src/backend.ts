@@ -9,6 +9,7 @@ import type { Settings } from './config/settings'
 import type { Context } from './Context'
 import { connectDatabase, createIndexes } from './database/connect'
 import { migrate } from './database/format'
+import { requireTransactions } from './database/requireTransactions'
 import { startJobs } from './jobs'
 import { createRateLimitIndexes } from './services/auth/rateLimits'
 import { createBackground } from './utils/background'
@@ -39,6 +40,7 @@ export const openBackend = async (settings: Settings, parts: BackendParts): Prom
   const { workers, clock = createClock(), moreBanks = () => [], scheduled = true } = parts
   const logger = createLogger(settings.logLevel)
   const database = await connectDatabase(settings)
+  await requireTransactions(database)
   await migrate(database)
   await Promise.all([createIndexes(), createRateLimitIndexes()])
   const context: Context = {

@@ -6,7 +6,9 @@ import { basename, join, resolve } from 'node:path'
 import { afterEach, beforeAll, describe, expect, test } from '@jest/globals'
 import getPort from 'get-port'
 import { buildServer } from '../../../scripts/buildServer'
+import { findMongod } from '../../src/database/embedded/findMongod'
 import { apiClient } from '../support/apiClient'
+import { browse } from '../support/banks'
 import { tempFolders } from '../support/tempFolder'
 
 // The build lies inside the checkout, where it finds the libraries that are not bundled.
@@ -24,9 +26,9 @@ beforeAll(async () => {
 })
 afterEach(() => Promise.all(running.splice(0).map((command) => command.stop())))
 
-const launch = (args: string[], env = {}) => {
+const launch = (args: string[], env = {}, [program, ...start] = [process.execPath, join(build, 'mietfluss.js')]) => {
   const { PATH, HOME, XDG_CACHE_HOME } = process.env
-  const child = spawn(process.execPath, [join(build, 'mietfluss.js'), ...args], { env: { PATH, HOME, XDG_CACHE_HOME, MIETFLUSS_DATA_DIR: newFolder(), ...env } })
+  const child = spawn(program, [...start, ...args], { env: { PATH, HOME, XDG_CACHE_HOME, MIETFLUSS_DATA_DIR: newFolder(), ...env } })
   let output = ''
   for (const stream of [child.stdout, child.stderr]) {
     stream.on('data', (text) => child.emit('output', output += text))
@@ -45,10 +47,10 @@ const launch = (args: string[], env = {}) => {
   return { ended, printed, stop }
 }
 const run = (args: string[], env = {}) => launch(args, env).ended
-const serve = async (args: string[] = [], env = {}) => {
+const serve = async (args: string[] = [], env = {}, program?: string[]) => {
   const port = await getPort({ host: '127.0.0.1' })
-  const url = `http://127.0.0.1:${port}`
-  const command = launch(args, { PORT: port, ...env })
+  const url = `http://${args[0] === '--lan' ? args[1] : '127.0.0.1'}:${port}`
+  const command = launch(args, { PORT: port, ...env }, program)
   await command.printed(`ready at ${url}`)
   const signedIn = async (route: string) => apiClient(url, (await apiClient(url).post(route, credentials)).accessToken)
   return { ...command, port, url, signedIn }
@@ -91,6 +93,13 @@ test.each([
   expect(output).not.toMatch(/^\s+at /m)
 })
 
+test('a MongoDB without transactions is refused at the start', async () => {
+  const port = await getPort({ host: '127.0.0.1' })
+  const mongod = spawn(await findMongod(), ['--bind_ip=127.0.0.1', `--port=${port}`, `--dbpath=${newFolder()}`], { stdio: 'ignore' })
+  running.push({ stop: () => mongod.kill() && once(mongod, 'exit') })
+  expect(await run([], { MIETFLUSS_DATABASE_URI: `mongodb://127.0.0.1:${port}` })).toEqual({ code: 1, output: expect.stringContaining('standalone') })
+})
+
 test('it serves the app, imports and reports, with no sample bank and no /dev route', async () => {
   const server = await serve()
   expect(await (await fetch(server.url)).text()).toBe('the app')
@@ -111,6 +120,18 @@ test('--sandbox adds sample banks and prints mail, but has no /dev route either'
   await owner.post('/account/email-code')
   await server.printed(`Caught a mail to ${credentials.email}`)
   expect((await owner.send('GET', '/dev/mail')).status).toBe(404)
+})
+
+test('npm start -- --lan takes a consent at the address given, and stops when npm alone is signalled', async () => {
+  // Only Linux has a second loopback address.
+  const address = process.platform === 'linux' ? '127.0.0.2' : '127.0.0.1'
+  const server = await serve(['--lan', address], { MIETFLUSS_WEB_DIR: join(build, 'web'), npm_config_update_notifier: false }, ['npm', 'start', '--'])
+  const owner = await server.signedIn('/auth/signup')
+  const { consentUrl } = await owner.post('/connections', { bankId: 'elsterfeld', redirectUrl: `${server.url}/app/consent` })
+  expect(new URL(consentUrl).hostname).toBe(address)
+  expect((await browse(consentUrl, { destination: `${server.url}/app/consent` })).searchParams.has('code')).toBe(true)
+  expect((await owner.send('GET', '/dev/mail')).status).toBe(404)
+  expect((await server.stop()).output).toContain('Stopping')
 })
 
 test('on SIGTERM it finishes the request under way', async () => {
