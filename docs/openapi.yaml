@@ -1992,6 +1992,11 @@ components:
           type: boolean
         likely:
           type: boolean
+        paysMonths:
+          type: array
+          items:
+            type: string
+            pattern: ^(19|20|21)\d\d-(0[1-9]|1[0-2])$
       required:
         - transactionId
         - bookingDate
@@ -2000,6 +2005,7 @@ components:
         - amountCents
         - linked
         - likely
+        - paysMonths
     CashFlow:
       type: object
       properties:

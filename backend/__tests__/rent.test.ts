@@ -83,6 +83,7 @@ describe('a period', () => {
     const { id } = await period()
     const [first, ...rest] = await owner.list(`/rent-periods/${id}/candidates`)
     expect([first.amountCents, first.likely, rest.some(({ likely }) => likely)]).toEqual([90000, true, false])
+    expect(rest.flatMap(({ paysMonths }) => paysMonths)).toEqual(['2026-11', '2026-10'])
 
     const transaction = () => owner.get(`/transactions/${first.transactionId}`)
     const before = await transaction()

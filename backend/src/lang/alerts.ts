@@ -33,7 +33,7 @@ export const alertMessage = (facts: AlertFacts, today: string): Wording => {
     case 'connection_renewal':
       return {
         en: `Your consent for ${facts.bankName} ${facts.endsOn < today ? 'ran until' : 'ends on'} ${en.day(facts.endsOn)}.`,
-        de: `Ihre Einwilligung für ${facts.bankName} ${facts.endsOn < today ? 'galt bis zum' : 'endet am'} ${de.day(facts.endsOn)}.`,
+        de: `Ihre Freigabe für ${facts.bankName} ${facts.endsOn < today ? 'galt bis zum' : 'endet am'} ${de.day(facts.endsOn)}.`,
       }
     case 'sync_error':
       return inEachLanguage((language) => `${facts.bankName}: ${problems[facts.problem][language]}`)
@@ -57,5 +57,5 @@ export const nextSteps: Record<AlertType, Wording> = {
 
 export const mailFooter: Wording = {
   en: 'You can turn these alerts off under Notifications. Mietfluss never asks for your PIN or a TAN.',
-  de: 'Diese Hinweise können Sie unter „Benachrichtigungen“ abschalten. Mietfluss fragt nie nach Ihrer PIN oder einer TAN.',
+  de: 'Diese Hinweise können Sie unter „Mitteilungen“ abschalten. Mietfluss fragt nie nach Ihrer PIN oder einer TAN.',
 }

@@ -61,7 +61,11 @@ export type RentBoard = z.infer<typeof RentBoard>
 export const RentPeriodChange = z.object({ manual: z.boolean(), transactionIds: z.array(Id).max(50) }).partial()
 export type RentPeriodChange = z.infer<typeof RentPeriodChange>
 
-export const RentCandidate = RentPayment.extend({ likely: z.boolean() })
+export const RentCandidate = RentPayment.extend({
+  likely: z.boolean(),
+  /** The months of other periods that it pays now, which linking it may reopen. */
+  paysMonths: z.array(Month),
+})
 export type RentCandidate = z.infer<typeof RentCandidate>
 
 export const LeaseAccount = z.object({

@@ -1,6 +1,7 @@
 import type { RentCandidate, RentPeriod } from '@mietfluss/types'
 import type { Booking } from '../books'
 import { daysBetween } from '../calendar'
+import { distinct } from '../collections'
 import type { Filing } from '../derived'
 
 const NEAR_DAYS = 25
@@ -21,7 +22,9 @@ export const rentCandidates = (period: RentPeriod, filed: { booking: Booking, fi
     const fitsAmount = amountCents === period.expectedCents || amountCents === period.expectedCents - period.paidCents
     const paysOtherRent = filing.contractId === period.contractId ? Boolean(filing.rentMonths) : filing.contractId !== null
     const points = 3 * Number(fromTenant) + 2 * Number(fitsAmount) + Number(distance <= NEAR_DAYS) - 3 * Number(paysOtherRent)
-    return { points, distance, candidate: { transactionId, bookingDate, counterparty, remittance, amountCents, linked: false } }
+    const paysMonths = distinct(filing.rentMonths?.map(({ month }) => month) ?? [])
+      .filter((month) => month !== period.month || filing.contractId !== period.contractId)
+    return { points, distance, candidate: { transactionId, bookingDate, counterparty, remittance, amountCents, linked: false, paysMonths } }
   })
     .sort((a, b) => b.points - a.points || a.distance - b.distance)
     .map(({ points, candidate }) => ({ ...candidate, likely: points >= LIKELY_FROM_POINTS }))
