@@ -35,8 +35,8 @@ export const PortfolioScreen = (): ReactNode => {
                 twelveMonths={twelveMonths}
                 totals={totals}
                 properties={properties}
+                contracts={contracts}
                 hasBank={accounts.length > 0}
-                hasLeases={contracts.some(({ type }) => type === 'lease')}
                 onMonth={setMonth}
               />
             )}

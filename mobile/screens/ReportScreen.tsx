@@ -26,10 +26,12 @@ export const ReportScreen = ({ route, navigation }: ScreenProps<'Report'>): Reac
     >
       <Loaded queries={[query]} skeleton={<CardsSkeleton body={72} />}>
         {(report) => (isEmptyReport(report) ? (
-          <>
-            <EmptyState icon="file-chart-outline" title={t('report.emptyTitle', { year })} message={t('report.emptyMessage')} />
-            <ReportCaveats report={report} />
-          </>
+          <EmptyState icon="file-chart-outline" title={t('report.emptyTitle', { year })} message={t('report.emptyMessage')}>
+            {report.toReview.count > 0 && (
+              <Button label={t('report.open.review')} onPress={() => navigation.navigate('TransactionList', { toReview: 'true' })} />
+            )}
+            <Button mode="tonal" icon="file-upload-outline" label={t('transactions.empty.import')} onPress={() => navigation.navigate('ImportStatement')} />
+          </EmptyState>
         ) : (
           <>
             <ReportCaveats report={report} />

@@ -6,7 +6,7 @@ import { amountsOf, FLOWS, type Slice, SLICES } from './slices'
 
 const MOST_STEPS = 6
 const AXIS_CHARACTER_WIDTH = 8
-const STEPS_IN_CENTS = Array.from({ length: 13 }, (_, power) => [100, 200, 500].map((cents) => cents * 10 ** power)).flat()
+const STEPS_IN_CENTS = Array.from({ length: 13 }, (_, power) => [100, 200, 300, 500].map((cents) => cents * 10 ** power)).flat()
 
 /** The value between two grid lines, and how many such steps lie above and below zero. */
 export interface Scale {
@@ -45,11 +45,12 @@ export const chartSpan = (lastMonth: string): string => {
   return `${formatMonth(first, yearOf(first) === yearOf(lastMonth) ? 'abbreviation' : 'short')} – ${formatMonth(lastMonth, 'short')}`
 }
 
-/** The slices that have a bar, in columns of two. */
-export const legendOf = (months: Totals[]): Slice[][] => {
+/** The slices that have a bar, in three columns where their names leave the room, else in two. */
+export const legendOf = (months: Totals[], cramped: boolean): Slice[][] => {
   const present = new Set(months.flatMap((totals) => FLOWS.flatMap((flow) => amountsOf(totals, flow))).map(({ slice }) => slice))
   const listed = SLICES.filter((slice) => present.has(slice))
-  return listed.flatMap((_, index) => (index % 2 === 0 ? [listed.slice(index, index + 2)] : []))
+  const rows = Math.ceil(listed.length / (cramped || listed.length > 6 || present.has('unsplit_loan') ? 2 : 3))
+  return listed.flatMap((_, index) => (index % rows === 0 ? [listed.slice(index, index + rows)] : []))
 }
 
 /** Room for the longest label of the axis. */

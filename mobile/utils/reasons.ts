@@ -1,5 +1,6 @@
-import type { Contract, Reason } from '@mietfluss/types'
+import type { Contract, Reason, Transaction } from '@mietfluss/types'
 import { t } from '@/lang/i18n'
+import type { Choices, Edits } from './transactionChoices'
 
 const contractPhrase = (contract?: Pick<Contract, 'type' | 'status'>): string =>
   t(contract ? `transactions.contract.${contract.status === 'suggested' ? 'suggested' : 'saved'}.${contract.type}` : 'transactions.contract.unknown')
@@ -10,3 +11,9 @@ export const explainCategory = ({ category, evidence, split }: Reason, contract?
   evidence && t('transactions.clue', { evidence }),
   split && t(`transactions.splitReason.${split}`),
 ].filter(Boolean).join(' ')
+
+/** Why the property field shows what it does, unless the owner has just picked it. */
+export const explainProperty = ({ propertyId, reason }: Transaction, edits: Edits, shown: Choices): string | undefined => {
+  const implied = shown.propertyId ? 'contract' : 'private'
+  return 'propertyId' in edits ? undefined : t(`transactions.propertyReason.${shown.propertyId === propertyId ? reason.property : implied}`)
+}

@@ -3,6 +3,7 @@ import type { CashFlow } from '@mietfluss/types'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon, IconButton, Text } from '@/components'
+import { useCramped } from '@/hooks/useCramped'
 import { useToday } from '@/hooks/useToday'
 import { t } from '@/lang/i18n'
 import { layout, space } from '@/theme'
@@ -21,7 +22,8 @@ interface TwelveMonthsProps extends Omit<MonthsProps, 'months'> {
 export const TwelveMonths = ({ cashFlow: { month: lastMonth, months }, brief, ...selection }: TwelveMonthsProps): ReactNode => {
   const [asTable, setAsTable] = useState(false)
   const title = t(lastMonth === monthOf(useToday()) ? 'portfolio.chart.title' : 'portfolio.chart.otherTitle')
-  const legend = brief || asTable ? [] : legendOf(months)
+  const cramped = useCramped(380)
+  const legend = brief || asTable ? [] : legendOf(months, cramped)
 
   return (
     <View style={styles.block}>

@@ -1,4 +1,4 @@
-import type { CashFlow, Property, Totals } from '@mietfluss/types'
+import type { CashFlow, Contract, Property, Totals } from '@mietfluss/types'
 import type { ReactNode } from 'react'
 import { Card, Link, Row, RowCard, SectionTitle } from '@/components'
 import { CategoryTotals } from '@/components/cash-flow/CategoryTotals'
@@ -8,8 +8,8 @@ import { useDetections, useRentBoard } from '@/hooks/useBooks'
 import { useList } from '@/hooks/useRead'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
-import { counted } from '@/utils/reading'
 import { FoundContracts } from './FoundContracts'
+import { OpenMatters } from './OpenMatters'
 import { PropertyFigures } from './PropertyFigures'
 import { RentSummaryCard } from './RentSummaryCard'
 
@@ -18,18 +18,17 @@ interface PortfolioOverviewProps {
   twelveMonths: CashFlow
   totals?: Totals
   properties: Property[]
+  contracts: Contract[]
   hasBank: boolean
-  hasLeases: boolean
   onMonth: (month: string) => void
 }
 
-export const PortfolioOverview = ({ month, twelveMonths, totals, properties, hasBank, hasLeases, onMonth }: PortfolioOverviewProps): ReactNode => {
+export const PortfolioOverview = ({ month, twelveMonths, totals, properties, contracts, hasBank, onMonth }: PortfolioOverviewProps): ReactNode => {
   const navigation = useNavigation()
   const { data: board } = useRentBoard(month)
   const { data: detections = [] } = useDetections()
   const { data: proposals = [] } = useList('listProposals')
-  const { toReviewCount } = twelveMonths
-  const earlierOpenCount = board?.earlierOpen.length ?? 0
+  const hasLeases = contracts.some(({ type }) => type === 'lease')
   const found = <FoundContracts found={detections.length} changes={proposals.length} />
   const openRent = (): void => navigation.navigate('Tabs', { screen: 'Rent', params: { month } }, { pop: true })
 
@@ -49,22 +48,12 @@ export const PortfolioOverview = ({ month, twelveMonths, totals, properties, has
       {hasLeases ? <RentSummaryCard board={board} onPress={openRent} /> : found}
       <Card dense><TwelveMonths cashFlow={twelveMonths} selected={month} onSelect={onMonth} /></Card>
       {hasLeases && found}
-      {earlierOpenCount + toReviewCount > 0 && (
-        <RowCard>
-          {earlierOpenCount > 0 && (
-            <Row icon="alert-circle" tone="error" title={t('portfolio.rent.earlierOpen', { count: earlierOpenCount })} onPress={openRent} />
-          )}
-          {toReviewCount > 0 && (
-            <Row
-              icon="help-circle-outline"
-              tone="warning"
-              title={t('portfolio.toReview.title', counted(toReviewCount))}
-              detail={t('portfolio.toReview.detail')}
-              onPress={() => navigation.navigate('TransactionList', { toReview: 'true' })}
-            />
-          )}
-        </RowCard>
-      )}
+      <OpenMatters
+        earlierRents={board?.earlierOpen.length ?? 0}
+        toReview={twelveMonths.toReviewCount}
+        unplacedContracts={contracts.filter(({ propertyId, status }) => !propertyId && status === 'active').length}
+        onRent={openRent}
+      />
       <SectionTitle
         large
         title={t('portfolio.properties')}
@@ -77,7 +66,16 @@ export const PortfolioOverview = ({ month, twelveMonths, totals, properties, has
           <CategoryTotals totals={totals} scope={{ month, propertyId: 'any' }} />
         </>
       )}
-      <ReportLink />
+      <RowCard>
+        <ReportLink />
+        <Row
+          icon="text-box-search-outline"
+          tone="primary"
+          title={t('detections.title')}
+          detail={t('portfolio.detectionsDetail')}
+          onPress={() => navigation.navigate('Detections')}
+        />
+      </RowCard>
     </>
   )
 }

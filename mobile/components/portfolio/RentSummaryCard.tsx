@@ -33,12 +33,13 @@ export const RentSummaryCard = ({ board, onPress }: RentSummaryCardProps): React
       </View>
       <View style={styles.tiles}>
         {ORDER.map((status) => {
-          const { color, tint } = tones[statuses[status].tone]
+          const count = board?.summary.counts[status]
+          const { color, tint } = tones[count ? statuses[status].tone : 'neutral']
           return (
             <View key={status} style={[styles.tile, cramped && styles.halfTile, { backgroundColor: colors[tint] }]}>
               <View style={styles.count}>
                 <Icon name={statuses[status].icon} size={16} color={color} />
-                <Text variant="titleLarge" color={color} tabular>{board?.summary.counts[status] ?? '–'}</Text>
+                <Text variant="titleLarge" color={color} tabular>{count ?? '–'}</Text>
               </View>
               <Text variant="labelMedium" color={color} align="center">{t(`common.status.${status}`)}</Text>
             </View>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Amount, Bone, Card, CardsSkeleton, Loaded, MonthPicker, Text, Touchable } from '@/components'
+import { Amount, Bone, Card, CardsSkeleton, Loaded, MonthPicker, RowCard, Text, Touchable } from '@/components'
 import { CategoryTotals } from '@/components/cash-flow/CategoryTotals'
 import { TwelveMonths } from '@/components/cash-flow/TwelveMonths'
 import { ReportLink } from '@/components/report/ReportLink'
@@ -39,7 +39,7 @@ export const PropertyCashFlow = ({ propertyId, month, onMonth }: PropertyCashFlo
           ? <CategoryTotals totals={totals} scope={{ month, propertyId }} />
           : <Card><Text muted align="center">{t('properties.quietMonth', { month: formatMonth(month) })}</Text></Card>)}
       </Loaded>
-      <ReportLink propertyId={propertyId} />
+      <RowCard><ReportLink propertyId={propertyId} /></RowCard>
     </>
   )
 }

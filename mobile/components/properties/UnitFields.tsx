@@ -2,7 +2,7 @@ import type { PropertyInput } from '@mietfluss/types'
 import { type ReactNode, useState } from 'react'
 import { type Control, useController } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
-import { Button, IconButton, Input, Notice } from '@/components'
+import { Button, IconButton, Input } from '@/components'
 import { t } from '@/lang/i18n'
 import { layout, space } from '@/theme'
 
@@ -11,9 +11,12 @@ interface UnitFieldsProps {
 }
 
 export const UnitFields = ({ control }: UnitFieldsProps): ReactNode => {
-  const { field: { value: units = [], onChange }, formState: { errors } } = useController({ control, name: 'units' })
+  const { field: { value: units = [], onChange, ref }, formState: { errors } } = useController({ control, name: 'units' })
   const [added, setAdded] = useState(false)
   const listError = errors.units?.message ?? errors.units?.root?.message
+  // The line that gets the whole list's message, and the focus when saving fails.
+  const labels = units.map((unit) => unit.trim())
+  const suspect = labels.findIndex((label, index) => !label || labels.indexOf(label) < index || index === labels.length - 1)
 
   const add = (): void => {
     setAdded(true)
@@ -29,7 +32,8 @@ export const UnitFields = ({ control }: UnitFieldsProps): ReactNode => {
               label={t('properties.form.unit', { number: index + 1 })}
               placeholder={t('properties.form.unitExample')}
               value={unit}
-              error={errors.units?.[index]?.message}
+              ref={index === suspect ? ref : undefined}
+              error={errors.units?.[index]?.message ?? (index === suspect ? listError : undefined)}
               autoFocus={added}
               onChangeText={(typed) => onChange(units.map((other, at) => (at === index ? typed : other)))}
             />
@@ -42,7 +46,6 @@ export const UnitFields = ({ control }: UnitFieldsProps): ReactNode => {
           />
         </View>
       ))}
-      {listError ? <Notice tone="error" message={listError} /> : null}
       <Button compact mode="tonal" icon="plus" label={t('properties.form.addUnit')} onPress={add} />
     </>
   )

@@ -52,4 +52,4 @@ export const ReportNotes = (): ReactNode => (
   </Notice>
 )
 
-const styles = StyleSheet.create({ paragraph: { marginTop: space.xs }, remedy: { flexDirection: 'row' } })
+const styles = StyleSheet.create({ paragraph: { marginTop: space.xs, gap: 2 }, remedy: { flexDirection: 'row' } })

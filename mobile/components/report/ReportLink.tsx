@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { Row, RowCard } from '@/components'
+import { Row } from '@/components'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
 
@@ -10,14 +10,12 @@ interface ReportLinkProps {
 export const ReportLink = ({ propertyId }: ReportLinkProps): ReactNode => {
   const navigation = useNavigation()
   return (
-    <RowCard>
-      <Row
-        icon="file-chart-outline"
-        tone="primary"
-        title={t('report.title')}
-        detail={t('portfolio.reportDetail')}
-        onPress={() => navigation.navigate('Report', { propertyId })}
-      />
-    </RowCard>
+    <Row
+      icon="file-chart-outline"
+      tone="primary"
+      title={t('report.title')}
+      detail={t('portfolio.reportDetail')}
+      onPress={() => navigation.navigate('Report', { propertyId })}
+    />
   )
 }

@@ -36,7 +36,7 @@ export const RuleCard = ({ rule }: RuleCardProps): ReactNode => {
         <View style={styles.words}>
           <Text variant="titleMedium">{name}</Text>
           <Text variant="bodySmall" muted>
-            {dotted(t(incoming ? 'rules.incoming' : 'rules.outgoing'), reference, t('transactions.count', counted(transactionCount)))}
+            {dotted(t(incoming ? 'rules.incoming' : 'rules.outgoing'), t('transactions.count', counted(transactionCount)), reference)}
           </Text>
         </View>
         <IconButton icon="trash-can-outline" label={t('rules.delete', { name })} disabled={deletion.busy} onPress={askToDelete} style={styles.delete} />

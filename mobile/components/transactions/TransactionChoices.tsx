@@ -4,6 +4,7 @@ import type { TransactionEdits } from '@/hooks/useTransactionEdits'
 import type { KnownTransaction } from '@/hooks/useTransactions'
 import { t } from '@/lang/i18n'
 import { counted } from '@/utils/reading'
+import { explainProperty } from '@/utils/reasons'
 import { sliceName, slicesIn } from '@/utils/slices'
 import { choicesAfter } from '@/utils/transactionChoices'
 import { categoryOptions, contractOptions } from './options'
@@ -15,7 +16,7 @@ export interface EditingProps {
 
 export const TransactionChoices = ({ transaction, editing }: EditingProps): ReactNode => {
   const { edits, choices, contracts, pick, applyToSimilar, setApplyToSimilar } = editing
-  const { reason, currency, propertyId, similarCount = null } = transaction
+  const { currency, similarCount = null } = transaction
   const propertyOptions = usePropertyOptions()
   const canStaySplit = choicesAfter(transaction, { contractId: edits.contractId }, contracts).category === null
   const splitName = edits.contractId ? t('transactions.detail.fromContract') : slicesIn(transaction).map(sliceName).join(' + ')
@@ -32,7 +33,7 @@ export const TransactionChoices = ({ transaction, editing }: EditingProps): Reac
         <>
           <Select
             label={t('common.property')}
-            hint={choices.propertyId === propertyId ? t(`transactions.propertyReason.${reason.property}`) : undefined}
+            hint={explainProperty(transaction, edits, choices)}
             options={propertyOptions}
             value={choices.propertyId}
             onChange={(id) => pick('propertyId', id)}

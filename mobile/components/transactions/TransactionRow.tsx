@@ -37,7 +37,7 @@ export const TransactionRow = memo(({ transaction, filters, properties, first, l
   ]
 
   return (
-    <View style={[styles.frame, first && styles.first, last ? styles.last : styles.overlapping, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
+    <View style={[styles.frame, first ? styles.first : styles.later, last && styles.last, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
       <Touchable aria-label={spoken.filter(Boolean).join(', ')} onPress={() => navigation.navigate('TransactionDetail', { id })} style={styles.row}>
         <View style={styles.top}>
           <Text variant="titleSmall" numberOfLines={2} style={styles.name}>{name}</Text>
@@ -64,8 +64,8 @@ const styles = StyleSheet.create({
   frame: { marginHorizontal: space.lg, borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden' },
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-  // Reaches below the next row, so that no seam shows where a row ends between two pixels.
-  overlapping: { paddingBottom: 1, marginBottom: -1 },
+  // As tall as a first row with its border: FlashList overlooks a difference of one pixel, which would leave a seam.
+  later: { paddingTop: 1 },
   row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: 9 },
   top: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 100, paddingTop: 1 },

@@ -43,12 +43,17 @@ export const portfolio: typeof en.portfolio = {
     title: { one: '1 Umsatz zu prüfen', other: '%{figure} Umsätze zu prüfen' },
     detail: 'Kategorie oder Immobilie ist noch offen',
   },
+  unplaced: {
+    title: { one: '1 Vertrag ohne Immobilie', other: '%{count} Verträge ohne Immobilie' },
+    detail: 'Ordnen Sie eine zu, damit die Zahlungen zählen',
+  },
   notAssigned: {
     title: 'Keiner Immobilie zugeordnet',
     short: 'Nicht zugeordnet',
     detail: { one: '1 Umsatz, nicht in der Summe', other: '%{figure} Umsätze, nicht in der Summe' },
   },
   reportDetail: 'Zahlen für die Steuererklärung, als PDF oder CSV',
+  detectionsDetail: 'Offene und verworfene Vorschläge',
   notices: {
     expiring: { one: 'Die Freigabe für %{bank} endet in 1 Tag.', other: 'Die Freigabe für %{bank} endet in %{count} Tagen.' },
     expired: 'Die Freigabe für %{bank} ist abgelaufen. Neue Umsätze fehlen deshalb.',

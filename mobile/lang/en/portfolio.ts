@@ -41,12 +41,17 @@ export const portfolio = {
     title: { one: '1 transaction to review', other: '%{figure} transactions to review' },
     detail: 'The category or property is still open',
   },
+  unplaced: {
+    title: { one: '1 contract without a property', other: '%{count} contracts without a property' },
+    detail: 'Choose one, so that the payments count',
+  },
   notAssigned: {
     title: 'Not assigned to a property',
     short: 'Not assigned',
     detail: { one: '1 transaction, not in the total', other: '%{figure} transactions, not in the total' },
   },
   reportDetail: 'Figures for your tax return, as PDF or CSV',
+  detectionsDetail: 'Suggested and dismissed contracts',
   notices: {
     expiring: { one: 'Access to %{bank} ends in 1 day.', other: 'Access to %{bank} ends in %{count} days.' },
     expired: 'Access to %{bank} has ended, so new transactions are missing.',

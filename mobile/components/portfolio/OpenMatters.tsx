@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react'
+import { Row, RowCard } from '@/components'
+import { t } from '@/lang/i18n'
+import { useNavigation } from '@/navigation/routes'
+import { counted } from '@/utils/reading'
+
+interface OpenMattersProps {
+  earlierRents: number
+  toReview: number
+  unplacedContracts: number
+  onRent: () => void
+}
+
+/** What waits for the owner, whichever month it is from. */
+export const OpenMatters = ({ earlierRents, toReview, unplacedContracts, onRent }: OpenMattersProps): ReactNode => {
+  const navigation = useNavigation()
+  return earlierRents + toReview + unplacedContracts > 0 && (
+    <RowCard>
+      {earlierRents > 0 && <Row icon="alert-circle" tone="error" title={t('portfolio.rent.earlierOpen', { count: earlierRents })} onPress={onRent} />}
+      {unplacedContracts > 0 && (
+        <Row
+          icon="file-question-outline"
+          tone="warning"
+          title={t('portfolio.unplaced.title', { count: unplacedContracts })}
+          detail={t('portfolio.unplaced.detail')}
+          onPress={() => navigation.navigate('Detections')}
+        />
+      )}
+      {toReview > 0 && (
+        <Row
+          icon="help-circle-outline"
+          tone="warning"
+          title={t('portfolio.toReview.title', counted(toReview))}
+          detail={t('portfolio.toReview.detail')}
+          onPress={() => navigation.navigate('TransactionList', { toReview: 'true' })}
+        />
+      )}
+    </RowCard>
+  )
+}
