@@ -91,7 +91,7 @@ export interface SavedContract extends ContractFacts {
 
 export interface OwnerRule extends Choice {
   id: string
-  /** Applies to the bookings that `likenessOf` gives this key. */
+  /** Applies to the bookings whose filing has this `likeness`. */
   likeness: string
 }
 

@@ -20,6 +20,8 @@ describe('a single booking on a private account', () => {
     [-612, 'Calor GmbH', 'Gerätemiete Lindenstr. 12', 'operating_cost'],
     [-529, 'Möbel Kranz', 'Spülmaschine Lindenstr. 12', 'operating_cost'],
     [131.07, 'Jonas Albers', 'Nachzahlung Nebenkosten 2025', 'utilities'],
+    [-132, 'Putzfee', 'Reinigung Küche Lindenstr.', 'operating_cost'],
+    [-612, 'Landesbank', 'KfW-Durchleitung Quartalsleistung', 'interest'],
     [-300, 'Musterbank AG', 'Zins', 'interest'],
     [-700, 'Musterbank AG', 'Tilgung', 'principal'],
   ])('%d from or to %s for "%s" is %s', (euros, name, text, category) => {
@@ -42,6 +44,8 @@ describe('a single booking on a private account', () => {
     [35, null, 'Zinsgutschrift', 'bank_charge'],
     [-142, 'Musterbank AG', 'Ratenkredit Zins und Tilgung', 'consumer_credit'],
     [-279, 'Autokredit Süd Bank', 'Finanzierung 8841207 Rate', 'consumer_credit'],
+    [-538, 'Nordic Car Finance', 'Zins und Tilgung', 'consumer_credit'],
+    [-5319, 'Canal Makler GmbH', 'Rechnung Lindenstr. 12', 'purchase'],
     [170000, 'Musterbank AG', 'Auszahlung Darlehen Lindenstr. 12', 'loan_payout'],
     [-198000, 'Erna Eick', 'Kaufpreis Lindenstraße 12', 'purchase'],
   ])('%d from or to %s for "%s" is private: %s', (euros, name, text, reason) => {

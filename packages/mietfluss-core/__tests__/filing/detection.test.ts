@@ -23,9 +23,25 @@ describe('a series', () => {
 
   test.each([
     [3200, 'Acme GmbH', 'Lohn/Gehalt'], [255, 'Bundesagentur für Arbeit - Familienkasse', 'KG037695FK325271'], [900, 'Tom Held', 'Danke'],
-    [250, 'Arjun Rao', 'Paying you back'], [950, 'Funkhaus GmbH', 'Pauschale Moderation'], [-40, 'Sportpark', 'Beitrag'], [-90, 'Stadtkasse', 'Grundsteuer'],
+    [250, 'Arjun Rao', 'Paying you back'], [950, 'Funkhaus GmbH', 'Honorar'], [-40, 'Sportpark', 'Beitrag'], [-90, 'Stadtkasse', 'Grundsteuer'],
   ])('of %d with %s for "%s" is no contract', (euros, name, text) => {
     expect(file([...monthly(euros, name, text), ...privateLife()]).amounts).toEqual([])
+  })
+
+  test.each([[950, 'Funkhaus GmbH', 'Pauschale Moderation'], [95, 'Arne Pauls', 'Bienenstock'], [-187, 'Flink Bank AG', 'Darlehen 188247729']])(
+    'of %d with %s for "%s" counts only once the owner gives it a property',
+    (euros, name, text) => {
+      const bookings = [...monthly(euros, name, text), ...privateLife()]
+      const { suggestions, filings } = file(bookings, { properties: [FLAT] })
+      expect(suggestions).toMatchObject([{ question: 'is_it_letting' }])
+      expect(filings[0]).toMatchObject({ category: 'unassigned', propertyId: null, toReview: true })
+      const suggestionChoices = [{ bookingId: bookings[0]!.id, propertyId: 'linden' }]
+      expect(file(bookings, { properties: [FLAT], suggestionChoices }).filings[0]).toMatchObject({ propertyId: 'linden', toReview: false })
+    },
+  )
+
+  test('of rent paid by the quarter is a monthly lease', () => {
+    expect(file(monthly([180, 0, 0, 180], 'Kai Ott', 'Garagenmiete')).suggestions).toMatchObject([{ amountCents: 6000, intervalMonths: 1, question: null }])
   })
 
   test('may be quarterly, or slip over the end of the month', () => {
@@ -62,6 +78,7 @@ describe('one IBAN holds several contracts', () => {
     ['flat and a garage that is not called so', 'Murat Öz', [600, 'Lindenstr 12'], [50, 'G 1']],
     ['two wards of a guardian', 'Betreuungsbüro Wend', [455, 'Unterkunft Qualmann'], [423, 'Miete Egon Susemihl']],
     ['two tenants of an office', 'Jobcenter', [595, 'Miete Haddou, Samira'], [595, 'KdU Wollschon']],
+    ['two children\'s rooms', 'Reinhold Eck', [460, 'Miete Carla'], [440, 'Miete Moritz']],
     ['two loans', 'Musterbank', [-885, 'Darlehen 7931207441'], [-885, 'Darlehen 7969311799']],
     ['two loans that only their amounts tell apart', 'Musterbank', [-885, 'Darlehensrate'], [-410, 'Darlehensrate']],
     ['two flats of an association', 'WEG Lindenstr. 12', [-244, 'Hausgeld WE 03'], [-238, 'Hausgeld WE 08']],
@@ -95,6 +112,13 @@ describe('one contract has several payers', () => {
   test('the name is the tenant\'s and the IBAN the main payer\'s', () => {
     const bookings = [...monthly([655, 655, 655], 'Rüdiger Saal', 'Miete'), ...monthly([655, 655, 655], 'Jobcenter', 'KDU SAAL RUEDIGER', { from: '2026-09', day: 29 })]
     expect(file(bookings).suggestions).toMatchObject([{ counterparty: 'Rüdiger Saal', counterpartyIban: ibanOf('Jobcenter'), amountCents: 65500 }])
+  })
+
+  test.each([
+    ['Ulrich und Beate Holt', 'Miete für Tim', 'Tim Holt'], ['Martina Groth', 'Paula Wesselink App. 23', 'Paula Wesselink'],
+    ['Jobcenter', 'KDU HADDOU SAMIRA', 'Haddou Samira'], ['Anna Reh', 'Miete Anna und Paul', 'Anna Reh'],
+  ])('%s pays "%s" for %s', (name, text, counterparty) => {
+    expect(file(monthly(510, name, text)).suggestions).toMatchObject([{ counterparty }])
   })
 
   test.each([
@@ -163,6 +187,10 @@ test.each([
   [154.3, 'Abrechnung 2025', 'utilities', 'extra'],
   [241.07, 'NACHZ 25', 'utilities', 'extra'],
   [-47.6, 'Guthaben Nebenkosten 2025', 'utilities', 'extra'],
+  [226.81, 'Betriebskosten lt. Schreiben', 'utilities', 'extra'],
+  [950, 'Miete Oktober, Kaution folgt', 'rent', 'regular'],
+  [1900, 'Miete Oktober und Kaution', 'unassigned', null],
+  [60, 'Pfand Handsender', 'other', null],
   [950, 'Kaution Teil 1', 'other', null],
   [12, 'Pizza', 'other', null],
   [-89, 'Erstattung Reparatur Wasserhahn', 'operating_cost', null],

@@ -18,6 +18,12 @@ test('each term of the vocabulary is letters, with a star at most at either end'
   expect(terms.filter((term) => !/^\*?[a-z]+( [a-z]+)*\*?$/.test(term))).toEqual([])
 })
 
+test('a compound that one topic lists does not thereby stop being rent', () => {
+  const { hire: _hire, landlordCost: _meters, ...others } = TEXT_WORDS
+  const compounds = Object.values(others).flatMap(listed).filter((term) => term.endsWith('miete'))
+  expect(compounds.filter((term) => !read(term).topics.has('rent'))).toEqual([])
+})
+
 test('no two vocabularies share the name of a topic', () => {
   const topics = [TEXT_WORDS, PARTY_WORDS, CODE_WORDS].flatMap(Object.keys)
   expect(new Set(topics).size).toBe(topics.length)

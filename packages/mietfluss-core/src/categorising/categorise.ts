@@ -1,6 +1,8 @@
 import type { Category, CategoryReason } from '@mietfluss/types'
-import type { Detected } from '../detection/agreements'
+import type { Knowledge } from '../detection/inbox'
 import type { Link } from '../detection/links'
+import { isRentWithDeposit } from '../detection/roles'
+import { isFirstName, type Party } from '../evidence/parties'
 import type { Surroundings } from '../properties/surroundings'
 import { CONVINCING, isPrivate, type LETTING_CLUES } from './clues'
 import { type Entry, shows, showsAny } from './weigh'
@@ -18,8 +20,8 @@ const CATEGORY_OF: Record<keyof typeof LETTING_CLUES, Category> = {
 
 const doubtful = ({ place, verdict }: Entry): Categorised => ({ category: 'unassigned', reason: 'doubtful', evidence: place?.label ?? verdict.evidence })
 
-const byContract = ({ entry, agreement: { type, saved, place }, role, reason }: Link, { useOf }: Surroundings): Categorised => {
-  if (!saved && !entry.chosen.contractId && useOf(place) === 'probably home') {
+const byContract = ({ entry, agreement: { type }, role, reason }: Link, isInDoubt: boolean): Categorised => {
+  if (isInDoubt && !entry.chosen.contractId) {
     return doubtful(entry)
   }
   if (!role) {
@@ -49,13 +51,15 @@ const unplacedCost = (entry: Entry, found: Categorised, { ownsHome, ownRentCents
   return showsAny(entry, ['repair', 'upkeep', 'trade', 'upkeepFirm', 'buildingCost']) ? doubtful(entry) : { ...found, category: 'other', reason: 'household' }
 }
 
+const isTradeName = ({ words, initials }: Party): boolean => words.length > 0 && initials.length === 0 && !words.some(isFirstName)
+
 /** On an account for letting, what is bought or billed is for the house. */
 const isHouseBill = (entry: Entry): boolean => {
   const { nature, weight } = entry.verdict
   if (nature === 'household') {
     return shows(entry, 'diyStore') || (weight < 70 && showsAny(entry, ['trade', 'repair']))
   }
-  return nature === 'cost' || (nature === 'unknown' && shows(entry, 'out') && showsAny(entry, ['invoice', 'firm', 'manager']))
+  return nature === 'cost' || (nature === 'unknown' && shows(entry, 'out') && (showsAny(entry, ['invoice', 'firm']) || isTradeName(entry.profile.party)))
 }
 
 const byEvidence = (entry: Entry, surroundings: Surroundings): Categorised => {
@@ -65,7 +69,7 @@ const byEvidence = (entry: Entry, surroundings: Surroundings): Categorised => {
     return { category: 'operating_cost', ...nature === 'cost' && weight >= CONVINCING ? { reason, evidence } : { reason: 'letting_account', evidence: null } }
   }
   if (isPrivate(nature)) {
-    return { category: 'other', reason, evidence }
+    return isRentWithDeposit(entry) ? doubtful(entry) : { category: 'other', reason, evidence }
   }
   if (use === 'home' || surroundings.isOwnFlats(entry)) {
     return { category: 'other', reason: 'own_home', evidence: entry.place?.label ?? null }
@@ -88,13 +92,13 @@ const byEvidence = (entry: Entry, surroundings: Surroundings): Categorised => {
 }
 
 /** The owner's choice, then the contract, then what the booking says, then `unassigned`. */
-export const categorise = (entry: Entry, link: Link | undefined, { dismissed, atHome }: Detected, surroundings: Surroundings): Categorised => {
+export const categorise = (entry: Entry, link: Link | undefined, { detected: { dismissed, atHome }, surroundings, assigner }: Knowledge): Categorised => {
   const { category } = entry.chosen
   if (category) {
     return { category: category.value, reason: entry.booking.accountId === null ? 'entered' : category.by, evidence: null }
   }
   if (link) {
-    return byContract(link, surroundings)
+    return byContract(link, Boolean(link.agreement.doubt?.leansPrivate) && !assigner.ofAgreement(link.agreement).property)
   }
   if (atHome.has(entry)) {
     return { category: 'other', reason: 'own_home', evidence: entry.place?.label ?? null }

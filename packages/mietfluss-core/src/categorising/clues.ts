@@ -10,6 +10,7 @@ export const HINT = 30
 
 export const LETTING_CLUES = {
   rent: [
+    [94, 'rent', 'cashDeposit', 'in'],
     [76, 'rent', 'in', 'atProperty'],
     [65, 'fee', 'welfare', 'in'], // Here "Wohngeld" is housing benefit.
     [64, 'rent', 'out', 'refund'],
@@ -43,6 +44,7 @@ export const LETTING_CLUES = {
   ],
   loan: [
     [96, 'loan', 'atProperty', 'out'],
+    [95, 'consumerCredit', 'atProperty', 'out'],
     [92, 'loan', 'owner', 'out'],
     [92, 'principal', 'owner', 'out'],
     [92, 'specialRepayment', 'owner', 'out'],
@@ -83,6 +85,7 @@ export const LETTING_CLUES = {
   ],
   cost: [
     [78, 'landlordCost', 'out'],
+    [78, 'commonElectricity', 'supply', 'out'],
     [68, 'landlordService', 'out'],
     [66, 'letting', 'out'],
     [66, 'buildingCost', 'municipality'],
@@ -122,7 +125,14 @@ export const PRIVATE_CLUES = {
   own_transfer: [[100, 'ownAccount'], [90, 'owner'], [55, 'transfer'], [54, 'savingsContract'], [50, 'broker']],
   deposit: [[98, 'deposit']],
   own_home: [[99, 'ownHome', 'out'], [63, 'rent', 'out'], [56, 'rentCode', 'out']],
-  consumer_credit: [[94, 'consumerCredit', 'out'], [94, 'consumerGoods', 'loan'], [88, 'consumerLender', 'out']],
+  consumer_credit: [
+    [94, 'consumerCredit', 'out'],
+    [94, 'consumerGoods', 'loan'],
+    [85, 'consumerGoods', 'interest', 'out'],
+    [88, 'consumerLender', 'loan', 'out'],
+    [88, 'consumerLender', 'interest', 'out'],
+    [46, 'consumerLender', 'out'],
+  ],
   loan_payout: [[91, 'payout', 'loan', 'in'], [91, 'payout', 'mortgage', 'in'], [54, 'loan', 'in'], [54, 'mortgage', 'in'], [50, 'mortgageLender', 'in']],
   purchase: [[83, 'purchase', 'out'], [55, 'purchase', 'in'], [69, 'conveyancer', 'out']],
   bank_charge: [
@@ -131,23 +141,32 @@ export const PRIVATE_CLUES = {
     [91, 'bankCharge', 'owner'],
     [56, 'interest', 'chargeCode'],
     [55, 'bankCharge'],
+    [53, 'debitInterest', 'nameless'],
     [50, 'interest', 'in'],
     [45, 'chargeCode', 'out'],
-    [45, 'income', 'nameless', 'out'],
+    [45, 'earnings', 'nameless', 'out'],
   ],
-  income: [[80, 'income', 'firm', 'in'], [57, 'income', 'in'], [55, 'incomeCode', 'in'], [55, 'incomePayer', 'in'], [28, 'invoice', 'in']],
+  income: [
+    [80, 'income', 'firm', 'in'],
+    [57, 'income', 'in'],
+    [55, 'incomeCode', 'in'],
+    [55, 'incomePayer', 'in'],
+    [48, 'earnings', 'in'],
+    [28, 'invoice', 'in'],
+  ],
   household: [
     [93, 'card', 'owner'],
     [79, 'private', 'repair'],
     [79, 'private', 'buildingCost'],
-    [75, 'privateBill'],
+    [75, 'privateBill', 'out'],
     [75, 'hire'],
     [74, 'support', 'out'],
-    [73, 'consumerGoods', 'out'],
     [62, 'share', 'relative', 'in'],
     [61, 'support'],
     [58, 'card'],
     [58, 'cardCode'],
+    [55, 'privateBill'],
+    [55, 'consumerGoods', 'insurer'],
     [45, 'household'],
     [45, 'residence', 'out'],
     [45, 'private'],

@@ -91,7 +91,7 @@ const withShares = (filing: Filing, shares: Share[], { assigner }: Findings): Fi
 const fileEntry = (entry: Entry, findings: Findings): Filing => {
   const { chosen, booking } = entry
   const link = findings.links.ofEntry[entry.index]
-  const categorised = isForeign(entry) && !chosen.category ? IN_OTHER_CURRENCY : categorise(entry, link, findings.detected, findings.surroundings)
+  const categorised = isForeign(entry) && !chosen.category ? IN_OTHER_CURRENCY : categorise(entry, link, findings)
   const { property, reason: propertyReason } = propertyOf(entry, link, categorised, findings)
   const { category, parts, split } = divide(entry, link, categorised.category, findings)
   const held = link?.role && findings.contracts.has(link.agreement.id) ? link : undefined

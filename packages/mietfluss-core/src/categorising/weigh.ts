@@ -70,7 +70,7 @@ const follows = (entry: Entry, usual: Nature, isOnlyPrivate: boolean): boolean =
   if (usual === 'own_home' && !entry.place && showsAny(entry, ['utilities', 'statement', 'rent'])) {
     return !isPrivate(nature) && !entry.chosen.category
   }
-  return nature === 'unknown' && isOnlyPrivate && usual !== 'deposit'
+  return nature === 'unknown' && isOnlyPrivate && !entry.place && usual !== 'deposit'
 }
 
 /** Money from one who sends bills is a refund, a settlement with the owner's own landlord is private, and so is an employer's silent transfer. */

@@ -1,6 +1,5 @@
 import type { ContractType } from '@mietfluss/types'
 import type { Books, SavedContract } from '../books'
-import { CONVINCING } from '../categorising/clues'
 import type { Entry } from '../categorising/weigh'
 import { commonest, concatenated, countOf, distinct, isSome, lastOf, mostly, type Some } from '../collections'
 import { isPerson, type Party, readParty } from '../evidence/parties'
@@ -8,11 +7,12 @@ import type { Unit } from '../evidence/units'
 import type { Place } from '../properties/places'
 import type { Surroundings } from '../properties/surroundings'
 import { type Claim, claimSeries } from './claims'
+import { type Doubt, doubtAbout, isWorded, sharesOwnRent } from './doubts'
 import { idFrom } from './ids'
 import { joinSeries } from './joinSeries'
 import { intervalOf, periodsOf } from './periods'
 import { closeness } from './separate'
-import { commonUnit, often, type Series } from './series'
+import { commonUnit, entriesOf, type Series } from './series'
 
 /** A saved contract or one to be suggested, with the series that pay it. */
 export interface Agreement {
@@ -28,6 +28,7 @@ export interface Agreement {
   /** The first and last period paid. */
   first: number
   last: number
+  doubt: Doubt | null
 }
 
 export interface Detected {
@@ -42,39 +43,21 @@ export interface Detected {
 const MONTH_APART = { from: 24, to: 39 }
 const SIMILAR_AMOUNT = 0.95
 
-export const entriesOf = (series: Series[]): Entry[] => concatenated(series.map(({ entries }) => entries))
-
-export const isWorded = (series: Series[]): boolean => {
-  const entries = entriesOf(series)
-  return countOf(entries, ({ verdict }) => verdict.weight >= CONVINCING) * 4 >= entries.length
-}
-
 const comesMonthly = (entries: Entry[]): boolean => {
   const steps = countOf([...entries.entries()], ([index, { date, cents }]) => entries.slice(Math.max(0, index - 3), index).some((before) =>
     date.day - before.date.day >= MONTH_APART.from && date.day - before.date.day <= MONTH_APART.to && closeness(cents, before.cents) >= SIMILAR_AMOUNT))
   return steps > 0 && steps * 4 >= entries.length
 }
 
-/** A firm's bookkeeping says what it pays for. If that is nothing to do with letting, it is no tenant. */
-const paysForSomethingElse = (series: Series, { isLetting }: Surroundings): boolean =>
-  often(series, 'firm') && series.names.length > 0 && series.entries.every(({ verdict, account }) => verdict.weight === 0 && !isLetting(account))
-
 /** Payments that say what they are need only recur. Others must keep both the month and the amount. */
-const isContract = (series: Some<Series>, surroundings: Surroundings): boolean => {
+const isContract = (series: Some<Series>): boolean => {
   const [{ type, usualCents }] = series
   const interval = intervalOf(periodsOf(concatenated(series.map(({ payments }) => payments)))) ?? Infinity
   const entries = entriesOf(series).sort((a, b) => a.date.day - b.date.day)
   const isHinted = mostly(entries, ({ verdict, cents }) => verdict.weight > 0 && cents === usualCents)
-  if (isWorded(series) ? interval <= (type === 'lease' ? 3 : 12) : isHinted && interval <= 3) {
-    return true
-  }
-  return comesMonthly(entries) && !series.every((one) => paysForSomethingElse(one, surroundings))
+  const recurs = isWorded(series) ? interval <= (type === 'lease' ? 3 : 12) : isHinted && interval <= 3
+  return recurs || comesMonthly(entries)
 }
-
-/** A partner's half of the rent that the owner pays. */
-const sharesOwnRent = ([only, second]: Some<Series>, { ownRentCents }: Surroundings): boolean =>
-  only.type === 'lease' && !second && !only.place && !only.unit && (often(only, 'share') || often(only, 'relative'))
-  && closeness(only.usualCents * 2, ownRentCents ?? 0) >= 0.9
 
 /** Dismissal holds for the counterparty, but for those of its suggestions that were in the inbox already. */
 const dismissalTest = ({ dismissals }: Books): ((series: Some<Series>) => boolean) => {
@@ -100,6 +83,7 @@ const agreementOf = (id: string, type: ContractType, series: Series[], claim?: C
   parking: series.some(({ parking }) => parking),
   first: series.reduce((first, other) => Math.min(first, other.first), Infinity),
   last: series.reduce((last, other) => Math.max(last, other.last), -Infinity),
+  doubt: null,
 })
 
 /** A suggestion is known by its oldest booking, which no later sync changes. */
@@ -120,14 +104,14 @@ export const findAgreements = (books: Books, all: Series[], surroundings: Surrou
   const isDismissed = dismissalTest(books)
   const takenIds = new Set([...books.contracts, ...books.dismissals].map(({ id }) => id))
 
-  for (const series of unclaimed.filter(isSome).filter((together) => isContract(together, surroundings))) {
+  for (const series of unclaimed.filter(isSome).filter(isContract)) {
     const agreement = agreementOf(suggestionId(series, takenIds), series[0].type, series)
     if (surroundings.useOf(agreement.place) === 'home' || sharesOwnRent(series, surroundings)) {
       entriesOf(series).forEach((entry) => atHome.add(entry))
     } else if (isDismissed(series)) {
       entriesOf(series).forEach((entry) => dismissed.add(entry))
     } else {
-      agreements.push(agreement)
+      agreements.push({ ...agreement, doubt: doubtAbout(series, agreement.place, surroundings) })
     }
   }
   return { agreements, dismissed, atHome }

@@ -1,14 +1,13 @@
 import type { Books, SavedContract } from '../books'
 import { monthFromNumber, monthNumber } from '../calendar'
 import { commonest, countOf, mostly, type Some, weightOf } from '../collections'
-import { type Party, readParty, sameName } from '../evidence/parties'
+import { NAMED, naming, type Party, readParty, sameName } from '../evidence/parties'
 import { sameUnit, type Unit, unitsDiffer } from '../evidence/units'
 import { sumOf } from '../money'
 import { unitOfLabel } from '../properties/dwellings'
 import type { Place } from '../properties/places'
 import type { Surroundings } from '../properties/surroundings'
 import { termIn, totalOf } from '../terms'
-import { naming } from './kinship'
 import { finderOf } from './lookUp'
 import { closeness } from './separate'
 import { often, type Series } from './series'
@@ -47,7 +46,7 @@ const fit = ({ contract, party, unit }: Claim, series: Series, { useOf }: Surrou
   const byIban = series.entries.some(({ profile }) => profile.iban && profile.iban === contract.counterpartyIban)
     && !(often(series, 'welfare') && series.names.length > 0 && amount < 1)
   const byName = sameName(party, series.party) || (party.words.length === 1 && naming(series.party.words, party) > 0)
-  const byText = isLease && naming([...series.names, ...series.party.words], party) > (naming(series.names, party) > 0 || amount === 1 ? 1 : 2)
+  const byText = isLease && naming([...series.names, ...series.party.words], party) >= (naming(series.names, party) > 0 || amount === 1 ? NAMED.bySurname : NAMED.inFull)
   const named = byIban || byName || byText
   const atProperty = series.place?.properties.some(({ id }) => id === contract.propertyId) ?? false
   const weight = weightOf([

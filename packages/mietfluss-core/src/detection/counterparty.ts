@@ -1,33 +1,49 @@
 import { type Entry, shows } from '../categorising/weigh'
 import { bestOf, lastOf, type Some } from '../collections'
-import { isPerson } from '../evidence/parties'
-import { inTitleCase } from '../evidence/words'
+import { isFirstName, isPerson, NAMED, naming } from '../evidence/parties'
+import { inTitleCase, type Word, wordsOf } from '../evidence/words'
 import type { Agreement } from './agreements'
-import { naming } from './kinship'
 import type { Series } from './series'
 
-/** Whom an office pays for. */
-const clientOf = ({ entries, names }: Series): string | null => {
-  const { booking, profile } = lastOf(entries)
-  const spelled = profile.wording.names.filter(({ folded }) => names.includes(folded)).slice(0, 3).map((word) => word.spelled)
-  return booking.ultimateParty ?? (inTitleCase(spelled.join(' ')) || null)
+const MAX_NAME_LENGTH = 140
+
+const spell = (words: Word[]): string | null => inTitleCase(words.map(({ spelled }) => spelled).join(' ')) || null
+
+/** Whom an office or a parent pays for, as in "KdU Wollschon" or "Miete für Tim". */
+const beneficiaryOf = ({ entries, names, party }: Series): string | null => {
+  const latest = lastOf(entries)
+  const { booking, profile: { wording } } = latest
+  const named = wording.names.filter(({ folded }) => names.includes(folded))
+  if (shows(latest, 'welfare')) {
+    return booking.ultimateParty ?? spell(named.slice(0, 3))
+  }
+  const first = named.find(({ folded }) => isFirstName(folded))
+  if (!first || !isPerson(party) || wording.words.some((word) => isFirstName(word) && party.words.includes(word))) {
+    return null
+  }
+  const position = wording.words.indexOf(first.folded)
+  const surname = wording.names.filter(({ folded }) => folded === wording.words[position + 1]).slice(0, 1)
+  const family = wordsOf(booking.counterparty ?? '').filter(({ folded }) => party.surnames.includes(folded))
+  return surname.length > 0 ? spell([first, ...surname]) : wording.words[position - 1] === 'fur' ? `${spell([first])} ${spell(family)}` : null
 }
 
 /** A bank that collects its own loan names nobody, so the loan is called by its word and number. */
 const labelOf = ({ booking, verdict, references }: Entry): string =>
   booking.counterparty ?? ([verdict.evidence, references[0]].join(' ').trim() || (booking.counterpartyIban ?? booking.bookingKind ?? '?'))
 
-/** The name is the tenant's, and the IBAN that of whoever pays the most by now: that may be a parent or an office. */
-export const counterpartyOf = ({ series, last }: Agreement, entries: Some<Entry>): { counterparty: string, counterpartyIban: string | null } => {
-  const weight = (one: Series): number => (one.last >= last - 1 ? one.usualCents + one.totals.size / 1000 : 0.0001)
-  const [main] = series[0]?.type === 'lease' ? bestOf(series, weight) : bestOf(series, (one) => one.last)
-  const people = series.filter(({ party, type }) => type === 'lease' && isPerson(party))
-  const [named] = bestOf(people, ({ party }) => Math.max(...series.map(({ names }) => naming(names, party) - 1)))
-  const tenant = named ?? bestOf(people, weight)[0]
+/** The tenant is the one whom the other payers name, else the person who pays the most. */
+const tenantAmong = (series: Series[], current: Series[]): Series | undefined => {
+  const named = series.find(({ party }) => isPerson(party) && series.some(({ names }) => naming(names, party) >= NAMED.bySurname))
+  return named ?? bestOf(current, ({ party, usualCents }) => (isPerson(party) ? usualCents : 0))[0]
+}
+
+/** A lease's name is the tenant's, and its IBAN that of whoever pays the most by now: that may be a parent or an office. */
+export const counterpartyOf = ({ type, series, last }: Agreement, entries: Some<Entry>): { counterparty: string, counterpartyIban: string | null } => {
+  // A second payer's share of the latest month may be still to come; a payer whom another has followed is gone.
+  const current = series.filter((one) => one.last >= last - 1 && !series.some(({ first, totals }) => first > one.last && (type !== 'lease' || totals.size > 1)))
+  const main = bestOf(current, ({ usualCents }) => usualCents)[0]
+  const tenant = type === 'lease' ? tenantAmong(series, current) ?? main : undefined
   const latest = lastOf(main?.entries ?? entries)
-  const client = main && shows(latest, 'welfare') ? clientOf(main) : null
-  return {
-    counterparty: (tenant ? labelOf(lastOf(tenant.entries)) : client ?? labelOf(latest)).slice(0, 140),
-    counterpartyIban: latest.booking.counterpartyIban,
-  }
+  const name = tenant ? beneficiaryOf(tenant) ?? labelOf(lastOf(tenant.entries)) : labelOf(latest)
+  return { counterparty: name.slice(0, MAX_NAME_LENGTH), counterpartyIban: latest.booking.counterpartyIban }
 }

@@ -3,11 +3,11 @@ import { dayOfMonth, monthNumber } from '../calendar'
 import { CONVINCING } from '../categorising/clues'
 import { type Entry, shows } from '../categorising/weigh'
 import { countOf, lastOf } from '../collections'
-import { sameName } from '../evidence/parties'
+import { NAMED, naming, sameName } from '../evidence/parties'
 import { sameUnit, unitKey, unitsDiffer } from '../evidence/units'
 import type { Surroundings } from '../properties/surroundings'
 import type { Agreement } from './agreements'
-import { naming, placesDiffer } from './kinship'
+import { placesDiffer } from './kinship'
 import { finderOf } from './lookUp'
 import { closeness, namesIn } from './separate'
 import type { Series } from './series'
@@ -31,7 +31,7 @@ export const standingReader = (books: Books, entries: Entry[], all: Series[], { 
 
   const gotDepositBack = ({ series, people, last }: Agreement): boolean =>
     refundsTo([...series.map(({ payer }) => payer), ...people.flatMap(({ words }) => words), ...series.flatMap(({ names }) => names)]).some((refund) =>
-      refund.date.month >= last && (series.some((one) => one.payer === refund.payer || naming([...one.names, ...one.party.words], refund.profile.party) > 2)
+      refund.date.month >= last && (series.some((one) => one.payer === refund.payer || naming([...one.names, ...one.party.words], refund.profile.party) === NAMED.inFull)
         || people.some((party) => sameName(party, refund.profile.party))))
 
   const hasSuccessor = (lease: Agreement): boolean => {

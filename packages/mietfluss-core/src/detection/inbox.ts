@@ -1,7 +1,6 @@
 import { DEFAULT_GRACE_DAYS, type Proposal, type Term } from '@mietfluss/types'
 import type { SavedContract } from '../books'
 import { dayIn, lastDayOf, monthFromNumber } from '../calendar'
-import { HINT } from '../categorising/clues'
 import type { Entry } from '../categorising/weigh'
 import { distinct, groupBy, isSome, lastOf, sole, type Some } from '../collections'
 import type { Filed, PrintedParts, Suggestion } from '../derived'
@@ -10,7 +9,7 @@ import type { Assigner } from '../properties/assignProperties'
 import { unitsMatching } from '../properties/dwellings'
 import type { Surroundings } from '../properties/surroundings'
 import { termIn } from '../terms'
-import { type Agreement, type Detected, isWorded } from './agreements'
+import type { Agreement, Detected } from './agreements'
 import { dueIn } from './claims'
 import { counterpartyOf } from './counterparty'
 import type { Standing } from './endings'
@@ -46,18 +45,6 @@ const dueDayOf = ({ type }: Agreement, entries: Some<Entry>): number => {
   return usualDay >= 10 && usualDay < AHEAD_FROM_DAY && days.every((day) => day >= usualDay - 4) ? earliest : USUAL_RENT_DAY
 }
 
-const questionOn = (agreement: Agreement, entries: Entry[], standing: Standing, { useOf, isLetting }: Surroundings): Suggestion['question'] => {
-  const use = useOf(agreement.place)
-  if (use === 'probably home' || use === 'probably let') {
-    return 'home_or_property'
-  }
-  const isHinted = entries.some(({ verdict, account }) => (verdict.weight >= HINT && agreement.type === 'lease') || isLetting(account))
-  if (!isWorded(agreement.series) && use !== 'let' && !isHinted) {
-    return 'is_it_letting'
-  }
-  return standing === 'silent' ? 'ended_or_arrears' : null
-}
-
 const suggest = (agreement: Agreement, links: Link[], knowledge: Knowledge): Suggestion[] => {
   const { surroundings, assigner, printedPartsOf, standingOf } = knowledge
   const { id, type, place } = agreement
@@ -70,7 +57,7 @@ const suggest = (agreement: Agreement, links: Link[], knowledge: Knowledge): Sug
   const terms = levels.map((level) => termOf(level, type, printedPartsOf))
   const intervalMonths = intervalOf(periodsOf(regular)) ?? 1
   const standing = standingOf(agreement, intervalMonths)
-  const { property } = assigner.ofAgreement(agreement)
+  const { property, reason } = assigner.ofAgreement(agreement)
   const listed = property ? surroundings.unitsOf(property) : []
   const unit = sole(unitsMatching(listed, agreement.unit, agreement.parking)) ?? sole(listed.filter(({ parking }) => parking === agreement.parking))
   return [{
@@ -83,7 +70,7 @@ const suggest = (agreement: Agreement, links: Link[], knowledge: Knowledge): Sug
     amountCents: lastOf(levels).cents,
     interestRatePct: type === 'loan' ? interestRateIn(lastOf(entries), intervalMonths, printedPartsOf) : null,
     split: terms.some(({ interestCents = null }) => interestCents !== null) ? 'printed' : null,
-    intervalMonths,
+    intervalMonths: type === 'lease' ? 1 : intervalMonths,
     dueDay: dueDayOf(agreement, entries),
     graceDays: DEFAULT_GRACE_DAYS,
     startDate: dayIn(monthFromNumber(levels[0].from), 1),
@@ -91,7 +78,7 @@ const suggest = (agreement: Agreement, links: Link[], knowledge: Knowledge): Sug
     transactionIds: links.map(({ entry }) => entry.booking.id),
     months: distinct(links.map(({ entry }) => entry.date.month)).map(monthFromNumber),
     address: place && place.properties.length === 0 && !property ? place.label : null,
-    question: questionOn(agreement, entries, standing, surroundings),
+    question: (reason === 'contract' ? null : agreement.doubt?.question) ?? (standing === 'silent' ? 'ended_or_arrears' : null),
   }]
 }
 

@@ -1,7 +1,7 @@
 import { CONVINCING } from '../categorising/clues'
 import { showsAny } from '../categorising/weigh'
 import { countOf, type Ground, lastOf } from '../collections'
-import { isPerson, shareSurname } from '../evidence/parties'
+import { isPerson, NAMED, naming, shareSurname } from '../evidence/parties'
 import { sameUnit, unitsDiffer } from '../evidence/units'
 import { namesOnePart } from '../loans/printedParts'
 import { unitsMatching } from '../properties/dwellings'
@@ -18,10 +18,6 @@ const SMALL_RENT_CENTS = 35_000
 export const placesDiffer = <Place>(a: Place | null, b: Place | null): boolean => a !== null && b !== null && a !== b
 
 export const contradict = (a: Series, b: Series): boolean => placesDiffer(a.place, b.place) || unitsDiffer(a.unit, b.unit)
-
-/** How much of a party's name is among some words: 2 for the surname, and 1 for each other part. */
-export const naming = (names: string[], { words }: Series['party']): number =>
-  countOf(words, (word) => names.includes(word)) + Number(names.includes(words.at(-1) ?? ''))
 
 const follows = (later: Series, earlier: Series, months: number): boolean =>
   later.first > earlier.first && later.first >= earlier.last && later.first - earlier.last <= months
@@ -71,14 +67,15 @@ const leaseKinship = (a: Series, b: Series, surroundings: Surroundings): number 
   const named = Math.max(isPerson(b.party) ? naming(a.names, b.party) : 0, isPerson(a.party) ? naming(b.names, a.party) : 0)
   const namedByBoth = countOf(a.names, (name) => b.names.includes(name))
   const related = shareSurname(a.party, b.party)
-  const letByRoom = (a.place ?? b.place)?.properties.flatMap(surroundings.unitsOf).some(({ unit }) => unit?.room) ?? false
+  const listed = (a.place ?? b.place ?? surroundings.onlyPlace)?.properties.flatMap(surroundings.unitsOf) ?? []
+  const letByRoom = [a, b, ...listed].some(({ unit }) => unit?.room)
   const isFlatmate = (series: Series): boolean =>
     series.entries.some((entry) => showsAny(entry, ['room', 'share'])) || (surroundings.isFullyLet && !series.place && !series.unit && worded)
 
   const grounds: Ground[] = [
     [CERTAIN, !letByRoom && together && inOneFlat(a, b, surroundings)],
     [CERTAIN, !letByRoom && shared > 0 && sharers === 2 && a.place !== null && a.place === b.place && !offices],
-    [5 + Math.min(named, 3), named > 1 && (together || standsIn || offices > 0 || (worded && shared > 0))],
+    [5 + named, named >= NAMED.bySurname && (together || standsIn || offices > 0 || (worded && shared > 0))],
     [6, standsIn && (related || a.party.words.some((word) => isPerson(a.party) && b.party.words.includes(word)))],
     [6, equal && shared === 0 && a.references.some((reference) => reference.length > 5 && b.references.includes(reference))],
     [6, offices === 2 && namedByBoth > 0],

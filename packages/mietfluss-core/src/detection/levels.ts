@@ -102,5 +102,10 @@ export const levelsOf = (links: Link[], type: ContractType): Level[] => {
   }
   first.from = paid[0]?.period ?? first.from
   const fresh = paid.slice(-2).findLast((one) => one.period > lastOf(last.paid).period && one.cents !== last.cents && isFreshChange(one, last, type))
-  return fresh ? [...levels, { from: fresh.period, cents: fresh.cents, paid: [fresh] }] : levels
+  if (fresh) {
+    levels.push({ from: fresh.period, cents: fresh.cents, paid: [fresh] })
+  }
+  // Rent is agreed by the month, even where it is paid by the quarter.
+  const isQuarterly = type === 'lease' && paid.length > 1 && paid.every(({ period }) => (period - first.from) % 3 === 0)
+  return isQuarterly ? levels.map((level) => ({ ...level, cents: Math.floor(level.cents / 3) })) : levels
 }

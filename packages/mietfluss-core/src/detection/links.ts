@@ -5,12 +5,13 @@ import type { ContractRole } from '../derived'
 import { isCardPayment } from '../evidence/readEvidence'
 import type { Surroundings } from '../properties/surroundings'
 import { totalOf } from '../terms'
-import { type Agreement, type Detected, entriesOf } from './agreements'
+import type { Agreement, Detected } from './agreements'
 import { dueIn, runsIn } from './claims'
 import { idFrom } from './ids'
 import { contractFinder, hasIban, hasName, isNamedIn } from './looseBookings'
 import type { Payment } from './periods'
 import { roleIn, runsForward } from './roles'
+import { entriesOf } from './series'
 
 /** What ties a booking to a contract. */
 export interface Link extends Payment {

@@ -1,17 +1,18 @@
-import { CONVINCING } from '../categorising/clues'
-import { type Entry, shows } from '../categorising/weigh'
+import { HINT } from '../categorising/clues'
+import { type Entry, shows, showsAny } from '../categorising/weigh'
 import { bestOf, memoised, weightOf } from '../collections'
 import type { ContractRole } from '../derived'
-import { sameName } from '../evidence/parties'
+import { NAMED, naming, sameName } from '../evidence/parties'
 import { sameUnit, unitsDiffer } from '../evidence/units'
 import type { Surroundings } from '../properties/surroundings'
 import { totalOf } from '../terms'
-import { type Agreement, entriesOf } from './agreements'
+import type { Agreement } from './agreements'
 import { dueIn, isElsewhere, runsIn } from './claims'
-import { naming, placesDiffer } from './kinship'
+import { placesDiffer } from './kinship'
 import { finderOf } from './lookUp'
 import { concerns, isExtra, NATURE_OF, roleIn } from './roles'
 import { isParking, MAX_PARKING_CENTS, namesIn } from './separate'
+import { entriesOf } from './series'
 
 export interface Match {
   agreement: Agreement
@@ -21,24 +22,27 @@ export interface Match {
 
 export const hasIban = ({ saved }: Agreement, { profile }: Entry): boolean => profile.iban !== null && profile.iban === saved?.counterpartyIban
 export const hasName = ({ people, series }: Agreement, { profile }: Entry): boolean =>
-  people.some((party) => sameName(party, profile.party)) || series.some(({ type, names }) => type === 'lease' && naming(names, profile.party) > 2)
+  people.some((party) => sameName(party, profile.party)) || series.some(({ type, names }) => type === 'lease' && naming(names, profile.party) === NAMED.inFull)
 
 /** Whether a text names a lease's tenant, or whom its payer usually names. */
 export const isNamedIn = ({ type, people, series }: Agreement, entry: Entry): boolean => {
   const names = type === 'lease' ? namesIn(entry) : []
-  return names.length > 0 && (people.some((party) => naming(names, party) > 1)
+  return names.length > 0 && (people.some((party) => naming(names, party) >= NAMED.bySurname)
     || series.some((one) => one.payer === entry.payer && one.names.length > 0 && one.names.every((name) => names.includes(name))))
 }
 
 const isAtOtherAddress = ({ place, saved }: Agreement, entry: Entry, { useOf }: Surroundings): boolean =>
   placesDiffer(place, entry.place) || (saved !== null && isElsewhere(entry.place, saved)) || (useOf(entry.place) === 'home' && place !== entry.place)
 
+const isBill = (entry: Entry): boolean =>
+  shows(entry, 'out') && (entry.verdict.nature === 'cost' || (entry.verdict.nature === 'unknown' && showsAny(entry, ['dwelling', 'invoice'])))
+
 /** A stranger's booking must say by itself what it is, and for whom or what. */
 const speaksOf = (agreement: Agreement, entry: Entry, byReference: boolean): boolean => {
   const { type, place } = agreement
   const { nature, weight } = entry.verdict
   if (type === 'lease') {
-    return (nature === 'rent' || nature === 'settlement' || nature === 'cost') && weight >= CONVINCING && isNamedIn(agreement, entry)
+    return (isBill(entry) || ((nature === 'rent' || nature === 'settlement') && weight >= HINT)) && isNamedIn(agreement, entry)
   }
   return nature === NATURE_OF[type] && (byReference || (place !== null && place === entry.place && isExtra(entry, type)))
 }
@@ -46,8 +50,8 @@ const speaksOf = (agreement: Agreement, entry: Entry, byReference: boolean): boo
 const matchOf = (agreement: Agreement, entry: Entry, period: number, hasUsualAmount: boolean): Match[] => {
   const { type, saved, series, place, unit, parking, first, last } = agreement
   const belongs = concerns(entry, type, hasUsualAmount)
-  const isBill = type === 'lease' && entry.verdict.nature === 'cost' && shows(entry, 'out')
-  if (!belongs && !isBill) {
+  const isForTenant = type === 'lease' && isBill(entry)
+  if (!belongs && !isForTenant) {
     return []
   }
   const named = isNamedIn(agreement, entry)
@@ -71,7 +75,7 @@ const matchOf = (agreement: Agreement, entry: Entry, period: number, hasUsualAmo
     [2, parking === isParking(entry)],
     [1, series.some(({ usualCents }) => usualCents > MAX_PARKING_CENTS)],
   ])
-  return [{ agreement, weight, role: belongs && (byParty || !isBill) ? roleIn(entry, type) : null }]
+  return [{ agreement, weight, role: belongs && (byParty || !isForTenant) ? roleIn(entry, type) : null }]
 }
 
 /** Makes the function that finds the contract of a booking outside any series: a return, a settlement, a one-off payer. A tie finds none. */

@@ -14,13 +14,16 @@ const isSettlement = (entry: Entry): boolean => {
   if (shows(entry, 'rent')) {
     return shows(entry, 'out') && shows(entry, 'utilities') && shows(entry, 'statement')
   }
+  // Prepayments and arrears name a month, or come in round sums.
+  const isYearly = shows(entry, 'year') || (entry.cents % 50 !== 0 && !shows(entry, 'month'))
   if (showsAny(entry, ['utilities', 'supply', 'buildingCost'])) {
-    return showsAny(entry, ['statement', 'backPayment', 'out']) || (shows(entry, 'year') && !shows(entry, 'prepayment'))
+    return showsAny(entry, ['statement', 'backPayment', 'out']) || (isYearly && !shows(entry, 'prepayment'))
   }
-  // Arrears of rent name a month, or come in round sums.
-  const isOdd = entry.cents % 50 !== 0 && !shows(entry, 'month')
-  return shows(entry, 'statement') || (shows(entry, 'year') && shows(entry, 'refund')) || (shows(entry, 'backPayment') && (shows(entry, 'year') || isOdd))
+  return shows(entry, 'statement') || (shows(entry, 'year') && shows(entry, 'refund')) || (shows(entry, 'backPayment') && isYearly)
 }
+
+/** "Miete Mai, Kaution folgt", or both in one sum. */
+export const isRentWithDeposit = (entry: Entry): boolean => shows(entry, 'deposit') && shows(entry, 'rent') && shows(entry, 'month') && shows(entry, 'in')
 
 /** Whether it comes on top of the regular payments. */
 export const isExtra = (entry: Entry, type: ContractType): boolean => {
@@ -48,7 +51,7 @@ export const concerns = (entry: Entry, type: ContractType, hasUsualAmount: boole
   const { nature, weight } = entry.verdict
   const forward = runsForward(entry, type)
   if (nature === 'deposit' || shows(entry, 'ownAccount')) {
-    return false
+    return nature === 'deposit' && forward && hasUsualAmount && isRentWithDeposit(entry)
   }
   if (hasUsualAmount || nature === NATURE_OF[type] || (!forward && isReturned(entry) && nature !== 'bank_charge')) {
     return true

@@ -1,6 +1,7 @@
 import type { ContractType } from '@mietfluss/types'
 import { type Entry, shows, showsAny } from '../categorising/weigh'
-import { bestOf, commonest, countOf, groupBy, indexBy, lastOf, mostly, type Some } from '../collections'
+import { commonest, countOf, groupBy, indexBy, lastOf, mostly, type Some } from '../collections'
+import { isFirstName } from '../evidence/parties'
 import { namesOnePart } from '../loans/printedParts'
 import { sumOf } from '../money'
 import { paymentsOf } from './periods'
@@ -20,7 +21,7 @@ export const MAX_PARKING_CENTS = 25_000
 const MAX_LANES = 24
 
 /** "Miete inkl. Garage" is a flat's rent. */
-export const isParking = (entry: Entry): boolean => shows(entry, 'parking') && entry.cents <= MAX_PARKING_CENTS
+export const isParking = (entry: Entry): boolean => shows(entry, 'parking') && entry.cents <= MAX_PARKING_CENTS / (shows(entry, 'dwelling') ? 2 : 1)
 
 const recurs = (entries: Group): boolean => lastOf(entries).date.day - entries[0].date.day >= 20
 
@@ -48,15 +49,20 @@ const sideRent = (entries: Entry[]) => {
   return (entry: Entry): boolean => entry.cents <= limit && !showsAny(entry, ['utilities', 'supply', 'prepayment', 'rise', 'irregular', 'instalment'])
 }
 
+const childNamedIn = ({ profile: { names, party } }: Entry): string | undefined => names.find((name) => isFirstName(name) && !party.words.includes(name))
+
 const MARKS: Mark[] = [
   { of: () => isParking, separates: 'always' },
   { of: () => (entry) => entry.place, separates: 'always', appliesTo: servesMany },
   { of: () => (entry) => entry.place, separates: 'recurring' },
   { of: () => (entry) => entry.profile.wording.unit?.number, separates: 'recurring' },
   { of: () => (entry) => entry.profile.wording.unit?.floor, separates: 'side by side' },
+  { of: () => (entry) => entry.profile.wording.unit?.room, separates: 'side by side' },
+  { of: () => (entry) => entry.profile.wording.unit?.side, separates: 'side by side' },
   { of: () => (entry) => entry.profile.wording.unit?.parking, separates: 'side by side' },
   { of: sideRent, separates: 'side by side', appliesTo: (entry, type) => !servesMany(entry, type) },
   { of: () => (entry) => entry.profile.principal.key || null, separates: 'side by side' },
+  { of: () => childNamedIn, separates: 'side by side' },
   { of: beneficiary, separates: 'always', appliesTo: (entry) => shows(entry, 'welfare') },
   { of: rarest((entry) => entry.references), separates: 'recurring', appliesTo: servesMany },
   { of: rarest(namesIn), separates: 'recurring', appliesTo: servesMany },

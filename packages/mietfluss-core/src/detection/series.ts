@@ -1,6 +1,7 @@
 import { ContractType } from '@mietfluss/types'
+import { isPrivate } from '../categorising/clues'
 import { type Entry, isForeign, shows, showsAny } from '../categorising/weigh'
-import { commonest, countOf, groupBy, indexBy, isSome, lastOf, mostly, sole, type Some } from '../collections'
+import { commonest, concatenated, countOf, groupBy, indexBy, isSome, lastOf, mostly, sole, type Some } from '../collections'
 import type { Party } from '../evidence/parties'
 import type { Sign } from '../evidence/readEvidence'
 import { type Unit, UNIT_FIELDS } from '../evidence/units'
@@ -29,6 +30,8 @@ export interface Series {
   names: string[]
   references: string[]
 }
+
+export const entriesOf = (series: Series[]): Entry[] => concatenated(series.map(({ entries }) => entries))
 
 /** True of at least a third of its bookings. */
 export const often = ({ entries }: Series, sign: Sign): boolean => countOf(entries, (entry) => shows(entry, sign)) * 3 >= entries.length
@@ -72,8 +75,8 @@ const regularOnes = (ofPayer: Entry[], type: ContractType): Entry[] => {
   const monthly = new Set(prepayments.filter(({ cents, date }) => paid.has(`${cents} ${date.month - 1}`) || paid.has(`${cents} ${date.month + 1}`)))
   return forward.filter((entry) => {
     const { nature } = entry.verdict
-    if (nature === 'settlement' || nature === 'cost') {
-      return monthly.has(entry)
+    if (monthly.has(entry) && !isPrivate(nature)) {
+      return true
     }
     return (nature === NATURE_OF[type] || (nature === 'unknown' && type === 'lease' && !shows(entry, 'nameless'))) && !isExtra(entry, type)
   })

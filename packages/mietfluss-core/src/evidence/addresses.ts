@@ -103,6 +103,7 @@ export const overlap = (a: HouseNumber, b: HouseNumber): boolean =>
 export const presentable = (address: string): string =>
   inTitleCase(address)
     .replace(/g\.(?= ?\d)/, 'gasse')
+    .replace(/(p)l\.(?= ?\d)/i, '$1latz')
     .replace(/[.,]? ?(?:nr\.? ?)?(?=\d)/i, ' ')
     .replace(/(s)tr(?:asse)?(?= \d|$)/i, '$1traße')
     .replace(/ De([rnm]) /, ' de$1 ')

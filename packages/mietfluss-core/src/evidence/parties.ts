@@ -1,9 +1,11 @@
 import { countOf } from '../collections'
+import type { TextTopic } from '../vocabulary'
+import { NAME_WORDS } from '../vocabulary/firstNames'
 import { NAME_FILLERS, PARTY_WORDS } from '../vocabulary/parties'
 import { type StreetMention, streetsIn } from './addresses'
 import { lexiconOf } from './lexicon'
-import { outsideStreets } from './wording'
-import { isLetters, listed, wordsOf } from './words'
+import { outsideStreets, topicsIn } from './wording'
+import { isLetters, listed, type Word, wordsOf } from './words'
 
 export type PartyTopic = keyof typeof PARTY_WORDS
 
@@ -13,6 +15,7 @@ export interface Party {
   /** Folded, and without titles, initials and legal forms. */
   words: string[]
   initials: string[]
+  surnames: string[]
   /** The same for its words in any order; empty for no name. */
   key: string
   streets: StreetMention[]
@@ -20,9 +23,28 @@ export interface Party {
 
 const partyTopicsIn = lexiconOf(PARTY_WORDS)
 const FILLERS = new Set(listed(NAME_FILLERS))
-/** Trades and shops are left out, as they are surnames too. */
+const FIRST_NAMES = new Set(listed(NAME_WORDS.firstName))
+/** These are surnames too. */
 const PERSONAL_TOPICS = new Set<PartyTopic>(['trade', 'shop', 'supplier'])
+/** A firm is often named after what it bills for. */
+const NAMED_AFTER: Partial<Record<TextTopic, PartyTopic>> = {
+  repair: 'trade', upkeep: 'upkeepFirm', landlordCost: 'landlordService', consumerCredit: 'consumerLender', mortgage: 'mortgageLender',
+}
+const MIN_LETTERS_OF_TRADE = 8
 const MIN_LETTERS_OF_CUT_WORD = 4
+
+export const isFirstName = (word: string): boolean => FIRST_NAMES.has(word)
+
+const topicsOf = (words: Word[], isPlainName: boolean): Party['topics'] => {
+  const { topics } = partyTopicsIn(words)
+  for (const [subject, spelled] of topicsIn(words.filter(({ folded }) => folded.length >= MIN_LETTERS_OF_TRADE)).topics) {
+    if (NAMED_AFTER[subject]) {
+      topics.set(NAMED_AFTER[subject], spelled)
+    }
+  }
+  // "Ing. Franz Kreis" is neither a bank nor a district.
+  return isPlainName && !topics.has('firm') ? new Map([...topics].filter(([topic, { length }]) => PERSONAL_TOPICS.has(topic) || length >= MIN_LETTERS_OF_TRADE)) : topics
+}
 
 export const readParty = (name: string): Party => {
   const all = wordsOf(name)
@@ -30,27 +52,36 @@ export const readParty = (name: string): Party => {
   const letters = all.filter(isLetters).map((word) => word.folded)
   const words = letters.filter((word) => word.length > 1 && !FILLERS.has(word))
   const numbers = streets.flatMap(({ number }) => (number ? [`${number.from}${number.letter}`] : []))
+  const others = words.filter((word) => !isFirstName(word))
+  const hasBothNames = others.length > 0 && others.length < words.length
   return {
-    topics: partyTopicsIn(outsideStreets(all, streets)).topics,
+    topics: topicsOf(outsideStreets(all, streets), hasBothNames && others.length === 1),
     words,
     initials: letters.filter((word) => word.length === 1),
+    surnames: hasBothNames ? others : name.includes(',') ? words.slice(0, 1) : words.slice(-1),
     key: [...words, ...numbers].sort().join(' '),
     streets,
   }
 }
 
+/** Nothing says that it is a firm or an office. */
 export const isPerson = (party: Party): boolean => party.words.length > 0 && [...party.topics.keys()].every((topic) => PERSONAL_TOPICS.has(topic))
 
 /** Whether all of one name is in the other: "M. Held" and the cut "Held Mirj" are in "Mirjam und Tom Held". */
 const isPartOf = (part: Party, whole: Party): boolean => {
-  const holds = (word: string): boolean =>
-    whole.words.includes(word) || (word === part.words.at(-1) && word.length >= MIN_LETTERS_OF_CUT_WORD && whole.words.some((full) => full.startsWith(word)))
+  const isCut = (word: string): boolean =>
+    word === part.words.at(-1) && word.length >= MIN_LETTERS_OF_CUT_WORD && !isFirstName(word) && whole.words.some((full) => full.startsWith(word))
   const initials = countOf(part.initials, (initial) => whole.words.some((word) => word.startsWith(initial) && !part.words.includes(word)))
-  return part.words.length > 0 && part.words.length + initials > 1 && part.words.every(holds)
+  return part.words.length > 0 && part.words.length + initials > 1 && part.words.every((word) => whole.words.includes(word) || isCut(word))
 }
 
 export const sameName = (a: Party, b: Party): boolean => (a.key !== '' && a.key === b.key) || isPartOf(a, b) || isPartOf(b, a)
 
-/** Names come in either order, so a shared word counts if it ends one of them. */
 export const shareSurname = (a: Party, b: Party): boolean =>
-  isPerson(a) && isPerson(b) && (b.words.includes(a.words.at(-1) ?? '') || a.words.includes(b.words.at(-1) ?? ''))
+  isPerson(a) && isPerson(b) && (a.surnames.some((name) => b.words.includes(name)) || b.surnames.some((name) => a.words.includes(name)))
+
+/** How fully some words name a party. */
+export const NAMED = { byFirstName: 1, bySurname: 2, inFull: 3 }
+
+export const naming = (names: string[], { words, surnames }: Party): number =>
+  Math.min(NAMED.inFull, countOf(words, (word) => names.includes(word)) + Number(surnames.some((surname) => names.includes(surname))))

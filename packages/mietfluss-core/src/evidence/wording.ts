@@ -22,7 +22,7 @@ const MISSPELT = listed(OFTEN_MISSPELT)
 const MAX_LETTERS_READ = 500
 const FRACTION = /(?<![\d/]|teil |rate |part )(?:1\/[234](?![\d/])|50 ?%|½)/i
 const FIGURE = /\d[\d.,/-]+\d/g
-const HOUSE_NUMBER_OR_YEAR = /^(?!(?:0\d|1[0-2])\/[23]\d$)(?:\d{1,3}(?:-\d{1,3})?(?:\/\d{1,2}){0,3}|20\d\d(?:\/(?:20)?[2-9]\d)?)$/
+const HOUSE_NUMBER_OR_YEAR = /^(?!(?:(?:0\d|1[0-2])[/-]|\d-)(?:2[3-9]|3\d)$)(?:\d{1,3}(?:-\d{1,3})?(?:\/\d{1,2}){0,3}|20\d\d(?:\/(?:20)?[2-9]\d)?)$/
 
 /** The text with "#" for each date, amount and reference, so that a standing order is read once and not every month. */
 export const gistOf = (text: string): string =>
@@ -49,6 +49,10 @@ export const readWording = (gist: string): Wording => {
   const year = words.find((word) => isNumber(word) && word.folded.length === 4)
   if (year && !topics.has('month')) {
     topics.set('year', year.spelled)
+  }
+  const baseRent = topics.get('baseRent')
+  if (baseRent && topics.has('utilities') && !topics.has('rent')) {
+    topics.set('rent', baseRent)
   }
   const [fraction] = FRACTION.exec(gist) ?? []
   if (fraction && !topics.has('irregular')) {

@@ -3,8 +3,10 @@ import type { BankAccount, Books, OwnedProperty } from '../books'
 import { CONVINCING, isPrivate } from '../categorising/clues'
 import type { Entry } from '../categorising/weigh'
 import { commonest, countOf, distinct, groupBy, memoised, sole } from '../collections'
-import { type Agreement, entriesOf, isWorded } from '../detection/agreements'
+import type { Agreement } from '../detection/agreements'
+import { isWorded } from '../detection/doubts'
 import { mostAtOnce } from '../detection/periods'
+import { entriesOf } from '../detection/series'
 import { sameUnit, type Unit } from '../evidence/units'
 import { unitOfLabel } from './dwellings'
 import { preferLive } from './nicknames'
@@ -66,7 +68,7 @@ export const propertyAssigner = (books: Books, entries: Entry[], agreements: Agr
 
   const isReplaced = (property: OwnedProperty): boolean => property.deleted
     && books.properties.some((other) => !other.deleted && other.street === property.street && (property.street !== null || other.name === property.name))
-  const lettingContracts = agreements.filter(({ place }) => useOf(place) !== 'probably home')
+  const lettingContracts = agreements.filter(({ doubt }) => !doubt?.leansPrivate)
   const only = sole(books.properties.filter((property) => !isReplaced(property)))
   const onlyProperty = only && couldAllBe(only, lettingEntries, lettingContracts) ? only : null
 
@@ -118,7 +120,7 @@ export const propertyAssigner = (books: Books, entries: Entry[], agreements: Agr
       if (propertyId !== undefined) {
         return chosen(propertyId, 'contract')
       }
-      const found = find(entriesOf(agreement.series), agreement.place, agreement.unit, true)
+      const found = find(entriesOf(agreement.series), agreement.place, agreement.unit, !agreement.doubt?.leansPrivate)
       return found.property && isForUnlistedFlat(agreement, found.property) ? NO_PROPERTY : found
     }),
     ofEntry: (entry, mayFall) => find([entry], entry.place, entry.profile.wording.unit, mayFall),

@@ -3,6 +3,7 @@ import { type Entry, shows, showsAny } from '../categorising/weigh'
 import { bestOf, commonest, countOf, groupBy, memoised, mostly, sole, weightOf } from '../collections'
 import { MAX_PARKING_CENTS } from '../detection/separate'
 import type { Series } from '../detection/series'
+import type { Sign } from '../evidence/readEvidence'
 import { addressOf, type Place } from './places'
 
 /** Where the bookings only lean one way, the owner is asked. */
@@ -18,6 +19,7 @@ export interface Homes {
   isOwnFlats: (entry: Entry) => boolean
 }
 
+const ONLY_WHEN_LET: Sign[] = ['landlordCost', 'letting', 'commonElectricity']
 const SURELY_HOME = 4
 const LIVED_IN = 3
 /** A staircase's light costs less. */
@@ -29,7 +31,7 @@ const isOwnersBill = (entry: Entry): boolean =>
 const isOwnRent = (entry: Entry): boolean => entry.verdict.nature === 'own_home' && shows(entry, 'rent') && entry.cents > MAX_PARKING_CENTS
 
 const isHouseholdElectricity = (entry: Entry): boolean =>
-  shows(entry, 'electricity') && !showsAny(entry, ['landlordCost', 'letting']) && entry.cents >= HOUSEHOLD_ELECTRICITY_CENTS
+  shows(entry, 'electricity') && !showsAny(entry, ONLY_WHEN_LET) && entry.cents >= HOUSEHOLD_ELECTRICITY_CENTS
 
 /** Above zero speaks for the owner's home, below for a let property. */
 const homeliness = (entries: Entry[], hasTenant: boolean, isLetting: (account: BankAccount | null) => boolean): number => weightOf([
@@ -39,7 +41,7 @@ const homeliness = (entries: Entry[], hasTenant: boolean, isLetting: (account: B
   [2, entries.some(isHouseholdElectricity)],
   [1, entries.some((entry) => showsAny(entry, ['supply', 'supplier']))],
   [-3, hasTenant],
-  [-4, entries.some((entry) => showsAny(entry, ['landlordCost', 'letting']))],
+  [-4, entries.some((entry) => entry.verdict.nature === 'cost' && showsAny(entry, ONLY_WHEN_LET) && !shows(entry, 'insurer'))],
   [-6, mostly(entries, ({ account }) => isLetting(account))],
   [-9, entries.some((entry) => entry.verdict.nature === 'rent' && shows(entry, 'in'))],
 ])

@@ -17,6 +17,8 @@ import type { Place } from './places'
 export interface Surroundings extends Homes {
   /** Whether an account is used almost only for letting. */
   isLetting: (account: BankAccount | null) => boolean
+  /** Whether the owner's private life runs through it. An account with few bookings may be neither. */
+  isPersonal: (account: BankAccount | null) => boolean
   /** Each flat that the owner has listed has a tenant who names its address. */
   isFullyLet: boolean
   /** The address of all that is let, if there is just one. */
@@ -28,14 +30,16 @@ export interface Surroundings extends Homes {
 }
 
 const PRIVATE_LIFE = new Set<Nature>(['household', 'income', 'consumer_credit', 'own_home'])
-const MIN_LETTING_BOOKINGS = 5
+const MIN_BOOKINGS = 5
 
 /** Taxes, transfers and bank fees are on both kinds of account, and count for neither. */
+const isPrivateLife = (entry: Entry): boolean => PRIVATE_LIFE.has(entry.verdict.nature) && !showsAny(entry, ['municipality', 'diyStore'])
+
 const isUsedForLetting = (account: BankAccount, entries: Entry[]): boolean => {
   const letting = countOf(entries, ({ verdict }) => !isPrivate(verdict.nature) && verdict.weight >= HINT)
-  const living = countOf(entries, (entry) => PRIVATE_LIFE.has(entry.verdict.nature) && !showsAny(entry, ['municipality', 'diyStore']))
+  const living = countOf(entries, isPrivateLife)
   const tolerated = LETTING_ACCOUNT_NAME.test(fold(account.name)) ? 0.3 : 0.08
-  return letting >= MIN_LETTING_BOOKINGS && living <= letting * tolerated && entries.some(({ verdict }) => verdict.nature === 'rent')
+  return letting >= MIN_BOOKINGS && living <= letting * tolerated && entries.some(({ verdict }) => verdict.nature === 'rent')
 }
 
 /** Learns what each account is used for, and where the owner lives. */
@@ -55,6 +59,8 @@ export const survey = (books: Books, entries: Entry[], series: Series[]): Surrou
   return {
     ...homes,
     isLetting,
+    isPersonal: memoised((account) =>
+      account !== null && !isLetting(account) && countOf(byAccount.get(account) ?? [], isPrivateLife) >= MIN_BOOKINGS),
     isFullyLet: live.length > 0 && live.every(isFull),
     onlyPlace: live.length > 1 ? null : sole(letPlaces),
     isLetUnit: memoised((unit) => letUnits.some((other) => sameUnit(other.unit, unit))),

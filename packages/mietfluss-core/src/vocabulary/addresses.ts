@@ -23,7 +23,10 @@ export const FILLER_WORDS = {
     dauerauftrag*, lastschrift*, gutschrift*, sepa, iban, bic, eur, euro, ust, mwst, netto, brutto, km, neu, neue, links, rechts, mitte,
     oben, unten, hinten, vorne, danke, sorry, gruß, grüße, lg, vg, mfg, bitte, folgt, kommt, spät, verspätet, for, the, and, from, with,
     part, month*, payment, thanks, cold, echtzeit*, online, tan, securego, pushtan, chiptan, kred, kreditor, debitor, ma, mitarbeiter*,
-    to, freigabe, basislastschrift, folgelastschrift, betreute*, anwesen`,
+    to, freigabe, basislastschrift, folgelastschrift, betreute*, anwesen, auftraggeber*, empfänger*, verwendungszweck*, zahlungsreferenz*,
+    zahlungsgrund, einreicher, gläubiger*, mandat*, id, auftrag, schreiben, vereinbart, besprochen, wie, anbei, hallo, liebe, lieber,
+    frohe*, entschuldigung, vergessen, leider, nochmal, erneut, sgb, alg, bg, bürgergeld, grundsicherung*, bescheid*, direktzahlung*,
+    vermieter*`,
   month: `
     januar, jänner, january, jan, jän, februar, feber, february, feb, febr, märz, march, mär, mrz, april, apr, mai, may, juni, june, jun, juli,
     july, jul, august, aug, september, sept, sep, oktober, october, okt, oct, november, nov, dezember, december, dez, dec`,

@@ -9,9 +9,9 @@ export const COST_WORDS = {
     aufzugsprüf*, liftwart*, vermieterrechtsschutz*, vermieter rechtsschutz*, vermieterhaftpfl*, mietausfallvers*, mietnomaden*,
     *grundbesitzerhaft*, grundbesitzer haftpfl*, haus und grund*, haus u grund*, hug haftpfl*, mietersuche, mietinserat*,
     wohnungsinserat*, vermietungsprovision*, bonitätsprüfung mieter, property management, letting fee*, landlord insurance, caretaker,
-    allg, allgemein, treppenhaus*, hausflur*, ablesung*, gerätemiete zähler, heizkostenabrechnung erstell*, mietvertragsgeb*,
-    mietvertragserr*, wohnungsübergabe*, wohnungsabnahme*, räumung, räumungsklage*, flur putzen, flurreinig*, treppe putzen, kehrwoche*,
-    hausordnung, tonnenservice*, tonnendienst*`,
+    treppenhaus*, hausflur*, ablesung*, gerätemiete zähler, heizkostenabrechnung erstell*, mietvertragsgeb*, mietvertragserr*,
+    wohnungsübergabe*, wohnungsabnahme*, räumung, räumungsklage*, flur putzen, flurreinig*, treppe putzen, kehrwoche*, hausordnung,
+    tonnenservice*, tonnendienst*, unterhaltsreinig*, gebäudereinig*, objektbetreu*, objektpflege*`,
   buildingCost: `
     *grundsteuer*, grundst, grundsteu*, grdst, grst, grundbesitzabg*, grundbes abg*, grundabgabe*, grundstücksabg*, grundstücksgeb*, gba,
     gemeindeabgabe*, hausabgabe*, hausbesitzabg*, kommunalabg*, abgaben, abgabenbescheid*, benutzungsgeb*, erbbauzins*, erbpacht*, baurechtszins*,
@@ -24,10 +24,13 @@ export const COST_WORDS = {
     elementar*, leitungswasser*, sturmschaden*, rauchmelder*, rauchwarnmeld*, rwm, feuerlöscher*, energieausweis*, aufzug*,
     property tax, land tax, building insurance, buildings insurance, chimney*, waste collection, ground rent`,
   supply: `
-    strom, *strom, stromabschl*, stromrechn*, stromkost*, stromliefer*, gas, erdgas*, gasabschl*, gasliefer*, flüssiggas*, *wärme, fernwärme*,
-    heizöl*, *pellets, brennholz, energie, teilbetrag, electricity, heating`,
-  electricity: 'strom, ökostrom, naturstrom, stromabschl*, stromrechn*, stromkost*, stromliefer*, electricity',
-  commonElectricity: 'allgemeinstrom*, allg strom, strom allg*, hausstrom*, gemeinschaftsstrom*, treppenhausstrom*',
+    strom, *strom, stromabschl*, stromrechn*, stromkost*, stromliefer*, gas, erdgas*, gasabschl*, gasliefer*, flüssiggas*, *wärme,
+    fernwärme*, heizöl*, *pellets, brennholz, energie, teilbetrag, electricity, heating, ökostrom, naturstrom, heizungsstrom*,
+    betriebsstrom*`,
+  electricity: 'strom, ökostrom, naturstrom, stromabschl*, stromrechn*, stromkost*, stromliefer*, electricity, haushaltsstrom*',
+  commonElectricity: `
+    allgemeinstrom*, allg strom, strom allg*, hausstrom*, gemeinschaftsstrom*, treppenhausstrom*, allg, allgemein, treppenhaus,
+    treppenlicht*, hauslicht*, heizungsstrom*, betriebsstrom*`,
   repair: `
     *reparatur*, rep, repar*, *instandsetz*, instandhaltung, instandhaltungsarb*, *renovier*, *sanierung*, *modernisierung, *erneuer*,
     *austausch*, *tausch, *montage*, einbau*, notdienst*, *störung*, defekt*, undicht*, rohrbruch*, *verstopf*, rohrreinig*,
@@ -39,9 +42,12 @@ export const COST_WORDS = {
     abfluss*, waschbecken*, wc, dusche*, badewanne*, steckdose*, sicherungskasten*, elektroarb*, elektroinst*, e check, handwerker*,
     einbauküche*, entrümpel*, repair*, painting, plumb*, renovation*, locksmith, leak*, bad, *kessel, erneuert, getauscht, schleifen,
     versiegel*, steigleitung*, unterverteilung*, markise*, *jalousie*, dachdeck*, *dach, dielen*, *schloss, tor, sektionaltor*,
-    gurtwickler*, repainting`,
+    gurtwickler*, repainting, gebäudeunterhalt*, bauunterhalt*, *dichtung*, glasbruch*, wespen*, taubenabwehr*, graffiti*, gaube*,
+    balkon*, treppe*, geländer*, *ventil*, *pumpe, lüfter*, herd, backofen*, kochfeld*, spülmaschine*, geschirrspüler*, kühlschrank*,
+    bautenschutz*`,
   upkeep: `
-    *wartung*, thermenservice, gartenpfl*, gartenarb*, grünpfl*, grünschnitt*, baumschnitt*, baumpfl*, baumfäll*, heckenschn*, hecke, rasen*,
-    *rinnenreinig*, endreinig*, grundreinig*, fensterreinig*, tankreinig*, schädlings*, cleaning, gardening, servicing`,
+    *wartung*, thermenservice, gartenpfl*, gartenarb*, grünpfl*, grünschnitt*, baumschnitt*, baumpfl*, baumfäll*, heckenschn*, hecke,
+    rasen*, *rinnenreinig*, endreinig*, grundreinig*, fensterreinig*, tankreinig*, schädlings*, cleaning, gardening, servicing, reinigung,
+    ungeziefer*, rattenbek*`,
   invoice: 'rechnung*, *rechnung, rechn, rech, re, rg, rgnr, renr, rnr, honorarnote*, auftrag, bv, bauvorhaben, lieferschein*, invoice*, inv',
 }

@@ -9,18 +9,22 @@ export const LETTING_WORDS = {
     benützungsentgelt*, wohnungszins, monatszins, zimmergeld, wohnkosten*, kdu, kduh, kosten der unterkunft, kosten d unterkunft,
     kosten für unterkunft, unterkunftskosten, bedarfe für unterkunft, unterkunft und heizung, rent, rents, rental, lease, kira, kirasi,
     affitto, alquiler, loyer, czynsz, chirie, huur, kirija, unterkunft, unterbringung*, hauszins, wohnzins, bestandzins, bestandszins,
-    quartiergeld, wohnungsgeld, garagengeld, garagenzins, stellplatzgeb*, nettokalt, bruttokalt, bruttowarm, housing`,
+    quartiergeld, wohnungsgeld, garagengeld, garagenzins, stellplatzgeb*, nettokalt, bruttokalt, bruttowarm, housing, garagenmiete,
+    zimmermiete, ladenmiete, restmiete, teilmiete`,
+  /** Rent, where a prepayment stands beside it. */
+  baseRent: 'km, gm, nkm, hmz, kalt, cold',
   dwelling: `
     wohnung, wohnung*, *wohnung, whg, whng, wohng, wohn, we, wohneinheit*, einheit, app, apt, apartment*, appartement*, appartment*,
     *apartment, top, stiege, garconniere, studio, maisonette, penthouse, souterrain, mansarde, zimmer, *zimmer, wg, bude, etw, eg, og, dg,
     ug, *geschoss, parterre, hochparterre, etage, stock, hinterhaus, vorderhaus, seitenflügel, dhh, doppelhaushälfte, reihenhaus, laden,
     ladenlokal*, ladenfläche*, geschäftslokal*, geschäftsräume, gewerbeeinheit*, gewerbefläche*, gewerberäume, büro, büroräume,
     bürofläche*, praxisräume, lagerraum, lagerhalle, lagerfläche*, halle, atelier, flat, room, unit, premises, stg, ve, ladenmiete,
-    ground floor, warm, kalt, wohnen, se nr`,
-  room: 'zimmer, zimmermiete, zimmergeld, room',
+    ground floor, warm, kalt, wohnen, se nr, zi`,
+  room: 'zimmer, zimmermiete, zimmergeld, room, zi',
   parking: `
     garage, garagen, *garage, garagenmiete, garagenplatz*, tg, stellplatz*, *stellplatz, stellpl, stpl, stellplätze, parkplatz*, carport*,
-    abstellplatz*, duplexparker, parkbox, parking, sp, apl, tgs, tg platz, garag, garasch*, garaasch*, einstellplatz*, unterstellplatz*`,
+    abstellplatz*, duplexparker, parkbox, parking, sp, apl, tgs, tg platz, garag, garasch*, garaasch*, einstellplatz*, unterstellplatz*,
+    gar, box, stellplatzgeb*, garagenbox*`,
   utilities: `
     *nebenkost*, nebenk, nk, nka, nkv, nkvz, *betriebskost*, betriebsk, betr kosten, bk, bka, bkv, bkvz, beko, *heizkost*, heizk, hk,
     hka, hkv, hkvz, hzk, umlage, umlagen*, utilities, utility, bills, service charge*, ancillary cost*`,
@@ -30,7 +34,7 @@ export const LETTING_WORDS = {
     *abrechnung*, *abrechn, *abrech, abr, abrg, *kostenabr, jahresabr, nka, bka, hka, *guthaben*, abrechnungsspitze, nachschuss*,
     nachverrechnung*, statement, settlement, reconciliation, ergebnis, *geldabr, guth, abrechnungsergebnis*`,
   credit: '*guthaben*, gutschrift*, guth',
-  backPayment: '*nachzahl*, nachz, nz, *nachforder*, back payment, balance, nachzlg, nachzhlg',
+  backPayment: '*nachzahl*, nachz, nz, *nachforder*, back payment, balance, nachzlg, nachzhlg, nachtrag*, *kostennachz, nachford',
   share: `
     anteil*, *anteil, mietanteil*, hälfte, *hälfte, halbe, halber, drittel, wg, wohngemeinschaft, mitbewohner*, mein teil, meine hälfte,
     share, half, my part, flatshare, flatmate`,
@@ -49,7 +53,7 @@ export const LETTING_WORDS = {
     lastschriftrück*, wiedergutschrift, storno*, rls, mangels deckung, nicht eingelöst, widerspruch, return, returned, reversal, unpaid`,
   deposit: `
     *kaution*, kaut, mietsicherheit*, sicherheitsleistung*, genossenschaftsanteil*, schlüsselpfand, deposit, bond, kauzion*, kaudion*,
-    caution, mietkaut*, deponat*, depozito, cauzione, kaucja, fianza`,
+    caution, mietkaut*, deponat*, depozito, cauzione, kaucja, fianza, pfand, *pfand`,
   /** Says that something is for a let property. */
   letting: `
     mieter, mieterin, mietern, mieters, mieterwechsel*, mieterwohn*, nachmieter*, vormieter*, vermietet*, vermietung, neuvermiet*,

@@ -8,21 +8,30 @@ export const LOAN_WORDS = {
     immobilienfinanz*, immokredit*, immodarl*, immofinanz*, wohnbaudarl*, wohnbaukredit*, wohnbaufinanz*, wohnungsbaudarl*, wohnkredit*,
     wohnungskredit*, wohndarl*, wohnraumdarl*, hauskredit*, hausdarl*, hausfinanz*, annuitätendarl*, modernisierungsdarl*,
     modernisierungskredit*, sanierungsdarl*, sanierungskredit*, förderdarl*, förderkredit*, landesdarl*, wohnbauförder*, vorausdarl*,
-    forwarddarl*, zwischenkredit*, zwischenfinanz*, vorfinanzierung*, anschlussfinanz*, grundschulddarl*, realkredit*, mortgage*, home loan`,
-  interest: '*zins, *zinsen, zinsanteil*, zinsbetrag, zinszahl*, zinsrate*, zinsleist*, zinsbelast*, kreditzins*, zi, zs, zns, sollz, interest',
+    forwarddarl*, zwischenkredit*, zwischenfinanz*, vorfinanzierung*, anschlussfinanz*, grundschulddarl*, realkredit*, mortgage*,
+    home loan, kfw, baufinanz, wohnungsfinanz*, objektfinanz*, objektdarl*, immobiliar*, kaufpreisfinanz*, energieeffizient*,
+    wohneigentumsprog*`,
+  interest: `
+    *zins, *zinsen, zinsanteil*, zinsbetrag, zinszahl*, zinsrate*, zinsleist*, zinsbelast*, kreditzins*, zi, zs, zns, sollz, interest,
+    sollzins, sollzinsen`,
+  /** On an overdraft, unless a loan is named. */
+  debitInterest: 'sollzins, sollzinsen',
   principal: '*tilgung*, tilg, tilgg, tlg, til, kredittilg*, kapital, kapitalanteil*, kapitalrate*, amortis*, principal, repayment',
   specialRepayment: `
     sondertilg*, sonderzahlung*, sondertlg, außerplanmäßig*, apl tilg*, vorzeitige*, teilrückzahlung*, teiltilgung*, ablösung*,
     restschuldablös*, extra repayment, special repayment, early repayment, overpayment`,
-  instalment: 'rate, raten, monatsrate*, quartalsrate*, leistung, leistungen, leistungsrate*, instalment*, installment*',
+  instalment: `
+    rate, raten, monatsrate*, quartalsrate*, leistung, leistungen, leistungsrate*, instalment*, installment*, *leistung, *rate`,
   /** "Rate inkl. Zinsen" is more than interest. */
   including: 'inkl, incl, inklusive, einschl, einschließlich, samt, davon, including',
   payout: '*auszahlung*, *valutierung*, valuta, zuzählung*, payout, disbursement',
   consumerCredit: `
-    ratenkredit*, privatkredit*, privatdarlehen auto, konsumkredit*, konsumentenkredit*, verbraucherkredit*, sofortkredit*, kleinkredit*,
-    anschaffungsdarl*, anschaffungskredit*, rahmenkredit*, abrufkredit*, onlinekredit*, autokredit*, autocredit*, autodarl*, autofinanz*,
-    kfz finanz*, kfz kredit*, kfz darl*, fahrzeugfinanz*, fahrzeugkredit*, möbelkredit*, küchenfinanz*, ratenkauf*, *leasing*, easycredit,
-    studienkredit*, studiendarl*, bildungskredit*, bafög*, car loan, personal loan, student loan`,
+    ratenkredit*, privatkredit*, konsumkredit*, konsumentenkredit*, verbraucherkredit*, sofortkredit*, kleinkredit*, anschaffungsdarl*,
+    anschaffungskredit*, rahmenkredit*, abrufkredit*, onlinekredit*, autokredit*, autocredit*, autodarl*, autofinanz*, kfz finanz*,
+    kfz kredit*, kfz darl*, fahrzeugfinanz*, fahrzeugkredit*, möbelkredit*, küchenfinanz*, ratenkauf*, *leasing*, easycredit,
+    studienkredit*, studiendarl*, bildungskredit*, bafög*, car loan, personal loan, student loan, privatdarl*, zielfinanz*, ballonfinanz*,
+    ballonkredit*, schlussrate*, wegefinanz*, wunschkredit*, komfortkredit*, persönlicher kredit, allzweck*, barkredit*, minikredit*,
+    expresskredit*, konsumfinanz*, warenkredit*, warenfinanz*, nullprozent*, teilzahlungskauf*`,
   consumerGoods: `
     auto, pkw, kfz, fahrzeug*, motorrad*, wohnmobil*, wohnwagen*, e bike, ebike, möbel*, sofa, fernseher, car, küche, küchenkauf*,
     autokauf*, gebrauchtwagen*, neuwagen*, smartphone*, iphone, notebook*, elektronik*, roller`,

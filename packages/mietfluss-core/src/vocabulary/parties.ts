@@ -7,18 +7,20 @@ export const PARTY_WORDS = {
     vertrieb*, *büro, *agentur, *institut, *amt, betreuer*, betreuung*, erwachsenenvertret*, rechtsanw*, nachlass*, caritas*, diakoni*,
     awo, lebenshilfe*`,
   bank: `
-    *bank, *banken, bankhaus, *sparkasse*, spk, ksk, ssk, haspa, naspa, sparda*, raiffeisen*, raiba, voba, vr, psd, ing, diba, dkb, dsl, bawag*,
-    unicredit, helaba, lbbw, nord lb, bayernlb, comdirect, rlb, bks, btv, *kreditinstitut*, *kreditanstalt*, *darlehenskasse*`,
+    *bank, *banken, bankhaus, *sparkasse*, spk, ksk, ssk, haspa, naspa, sparda*, raiffeisen*, raiba, voba, vr, psd, ing, diba, dkb, dsl,
+    bawag*, unicredit, helaba, lbbw, nord lb, bayernlb, comdirect, rlb, bks, btv, *kreditinstitut*, *kreditanstalt*, *darlehenskasse*,
+    *landesbank*, *kreditbank*, oberbank, erste`,
   mortgageLender: `
-    *hypothek*, hyp, *hyp, hypo, *bodenkredit*, *pfandbrief*, *baufinanz*, *wohnbaubank*, kfw, kreditanstalt für wiederaufbau, *förderbank*,
-    *aufbaubank*, *investitionsbank*, nrw bank, l bank, wibank, nbank, bayernlabo`,
+    *hypothek*, hyp, *hyp, hypo, *bodenkredit*, *pfandbrief*, *baufinanz*, *wohnbaubank*, kfw, kreditanstalt für wiederaufbau,
+    *förderbank*, *aufbaubank*, *investitionsbank*, nrw bank, l bank, wibank, nbank, bayernlabo, *realkredit*, *baukredit*, *wohnkredit*,
+    *immobilienkredit*, *immobilienbank*, *immobilienfinanz*, *grundkredit*, *kommunalkredit*, mortgage*`,
   buildingSociety: '*bauspar*, *bausparkasse*, lbs, bhw, schwäbisch hall, wüstenrot, badenia',
   consumerLender: `
     consumer*, targobank, teambank, easycredit, creditplus, consors finanz, cofidis, auxmoney, smava, klarna, younited, barclays,
     advanzia, hanseatic bank, ikano, swk bank, volkswagen*, vw bank, vw leasing, audi bank, bmw*, mercedes*, toyota*, renault*, rci,
     opel*, ford bank, stellantis*, porsche bank, skoda*, seat bank, hyundai*, *autobank*, auto bank, kraftfahrzeuggewerbe, *leasing*,
     bundesverwaltungsamt, autokredit*, autofinanz*, *ratenkredit*, *konsumkredit*, *teilzahlungsbank*, kfz*, financial services, mobility,
-    raten*, *konsum*`,
+    raten*, *konsum*, car, auto, motor*, finance, *kredit, *credit, *kreditkarte*, cards`,
   association: `
     weg, gdwe, gde, wohnungseigent*, *eigentümergem*, eigentümer gem*, eigentümerg, eigentumsgem*, eigent gem*, etg, miteigentümer*,
     gemeinschaft der wohnungs*, gem d wohnungs*, hausgemeinschaft*, hausgeldkonto`,
@@ -69,7 +71,9 @@ export const PARTY_WORDS = {
   broker: `
     trade republic, scalable*, flatex*, smartbroker, finanzen net zero, dws, deka*, union investment, fondsdepot*, ebase, fnz, bitpanda,
     coinbase, weltsparen, raisin`,
-  conveyancer: 'notar, notarin, notare, notariat*, *justizkasse*, gerichtskasse*, grundbuchamt*',
+  conveyancer: `
+    notar, notarin, notare, notariat*, *justizkasse*, gerichtskasse*, grundbuchamt*, engel völkers, remax, mcmakler, immobilienmakler*,
+    makler, maklerbüro*`,
   club: 'e v, ev, *verein, *club, *stiftung, *gewerkschaft*, *partei, kirche*, pfarr*',
   shop: `
     aldi*, lidl*, rewe, edeka*, penny, netto, norma, kaufland*, globus, tegut, famila, marktkauf, alnatura, denns, billa, spar, interspar,

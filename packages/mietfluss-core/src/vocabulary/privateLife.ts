@@ -1,17 +1,22 @@
 /** What is recognisably not letting. */
 export const PRIVATE_WORDS = {
   income: `
-    gehalt*, *gehalt, lohn, *lohn, lohnzahl*, lohnabr*, bezüge*, *bezüge, bezug, monatsbezug, besoldung*, verdienst*, entgelt,
-    arbeitsentgelt, entgeltzahl*, vergütung, ausbildungsverg*, pers nr, personalnr, personalnummer, pnr, tantieme*, bonus, prämie,
-    abfindung*, weihnachtsgeld, urlaubsgeld, reisekosten*, spesen*, honorar*, aufwandsentschäd*, sitzungsgeld*, übungsleiter*, minijob*,
-    provision*, rente, *rente, renten*, pension, *pension, pensions*, ruhegeld*, ruhegenuss*, versorgungsbez*, kindergeld*,
-    familienbeihilfe*, kinderbetreuungsgeld*, elterngeld*, familiengeld*, mutterschaftsgeld*, pflegegeld*, krankengeld*, arbeitslosengeld,
-    beihilfe*, stipendi*, klimabonus, dividende*, ertragsgutschr*, *einspeis*, eeg, photovoltaik*, salary, salaries, wage, wages, payroll,
-    payslip, dividend*, freelance, retainer, expenses, lektorat*, beratung*, dozent*, lehrauftrag*, gage, royalt*, lizenz*, consulting`,
+    gehalt*, *gehalt, lohn, *lohn, lohnzahl*, lohnabr*, bezüge*, *bezüge, monatsbezug, besoldung*, verdienst*, arbeitsentgelt,
+    entgeltzahl*, ausbildungsverg*, pers nr, personalnr, personalnummer, pnr, tantieme*, abfindung*, weihnachtsgeld, urlaubsgeld,
+    reisekosten*, spesen*, aufwandsentschäd*, sitzungsgeld*, übungsleiter*, minijob*, rente, *rente, renten*, pensions*, ruhegeld*,
+    ruhegenuss*, versorgungsbez*, kindergeld*, familienbeihilfe*, kinderbetreuungsgeld*, elterngeld*, familiengeld*, mutterschaftsgeld*,
+    pflegegeld*, krankengeld*, arbeitslosengeld, beihilfe*, stipendi*, klimabonus, dividende*, ertragsgutschr*, *einspeis*, eeg,
+    photovoltaik*, salary, salaries, wage, wages, payroll, payslip, dividend*, alterspension*, witwenpension*, firmenpension*,
+    betriebspension*`,
+  /** Words for pay that a firm's rent can hold too. */
+  earnings: `
+    honorar*, *honorar, provision*, *vergütung, bonus, prämie, lektorat*, beratung*, dozent*, lehrauftrag*, gage, royalt*, lizenz*,
+    consulting, freelance, retainer, expenses, entgelt, bezug, pension`,
   transfer: `
     umbuchung*, übertrag, *übertrag, eigenübertr*, eigenerlag, kontoausgleich, *entnahme*, privateinlage*, tagesgeld*, festgeld*, sparen,
-    *sparen, sparplan*, *sparplan, sparrate*, *sparrate, sparbeitr*, *sparbeitrag, sparbuch*, sparkonto*, sparvertrag*, ansparung*, depot*,
-    wertpapier*, etf, fonds*, vermögenswirks*, vwl, riester*, rürup*, altersvorsorge*, notgroschen, savings, top up, own account`,
+    *sparen, sparplan*, *sparplan, sparrate*, *sparrate, sparbeitr*, *sparbeitrag, sparbuch*, sparkonto*, sparvertrag*, ansparung*,
+    depot*, wertpapier*, etf, fonds*, vermögenswirks*, vwl, riester*, rürup*, altersvorsorge*, notgroschen, savings, top up, own account,
+    einlage, *einlage, einlagen`,
   savingsContract: 'bausparvertr*, bausparkonto*, bausparer',
   bankCharge: `
     entgeltabr*, entgeltabschl*, entgeltinfo*, kontoführung*, kontoentgelt*, kontogebühr*, kontopreis*, kontopaket*, grundpreis konto,
@@ -23,7 +28,8 @@ export const PRIVATE_WORDS = {
   purchase: `
     kaufpreis*, *kaufpreis, kaufvertr*, grunderwerb*, grest, notar, notarin, notare, notariat*, notarkost*, notargeb*, notarrechn*,
     grundbuch*, grundschuldbest*, auflassung*, eintragungsgeb*, makler*, *courtage*, käuferprovision*, verkaufserlös*, vorfälligkeit*,
-    purchase price, ablöse, *ablöse, abstandszahl*`,
+    purchase price, ablöse, *ablöse, abstandszahl*, verkäuferprovision*, verkaufsprovision*, wertgutachten*, wertermittl*,
+    löschungsbewill*, verwalterzustimm*, reservierungsgeb*, immoest, vertragserricht*`,
   ownHome: `
     eigenheim*, eigene wohnung, eigene whg, eigene etw, eigenes haus, eigennutz*, eigengenutz*, selbstgenutz*, selbst genutzt*,
     selbstbewohn*, selbst bewohnt*, privathaus*, privatwohnung*, wohnhaus privat, haus privat, unser haus, unsere wohnung, hauptwohnsitz*,
@@ -62,7 +68,11 @@ export const PRIVATE_WORDS = {
     abo, *abo, abonnement*, mobilfunk*, handy*, tarifrechnung*, netflix, spotify, streaming, fitness*, yoga*, nachhilfe*, *unterricht*,
     babysit*, *arzt*, physio*, brille*, rezept*, inspektion*, reifen*, lotto*, kleinanzeigen, flohmarkt*, kreditkarte*, gift, present,
     birthday, dinner, lunch, drinks, groceries, holiday*, vacation, trip, paying you back, pay back, payback, owe, subscription*,
-    donation*, gym, förderbeitr*, patenschaft*, jahresspende`,
+    donation*, gym, förderbeitr*, patenschaft*, jahresspende, boot*, segel*, pferd*, reitbeteil*, hund, hunde*, katze*, futter*,
+    stammtisch*, kegel*, skat, chor, familienabo, handyvertrag*, zeitung*, bier, wein, kaffee*, party, feier*, ausflug*, festival*, jga,
+    kurs, *kurs, training*, führerschein*, wichtel*, kinder, patengeld*, *tippgemeinschaft*, kaffeekasse*, klassenkasse*,
+    mannschaftskasse*, urlaubskasse*, reisekasse*, vereinskasse*`,
+  cashDeposit: 'bareinzahl*, bargeldeinzahl*, einzahlung, bar erhalten, cash deposit',
   card: `
     kartenzahl*, kartenumsatz*, karteneinsatz*, kartenverfüg*, karte nr, kaufumsatz, debitk, debitkarte*, girocard, maestro, mastercard,
     visa, kontaktlos, apple pay, google pay, folgenr, pos, elv, ccrd, sagt danke, bargeld*, barauszahl*, barabheb*, barbeheb*, geldautomat*,
