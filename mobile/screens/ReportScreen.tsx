@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { CardsSkeleton, EmptyState, Layout, Loaded } from '@/components'
+import { Button, CardsSkeleton, EmptyState, Layout, Loaded } from '@/components'
 import { ReportCaveats, ReportNotes } from '@/components/report/ReportCaveats'
 import { ReportDownloads } from '@/components/report/ReportDownloads'
 import { ReportFigures } from '@/components/report/ReportFigures'
