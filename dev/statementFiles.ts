@@ -45,12 +45,15 @@ const mt940 = (iban: string, bookings: BookingFacts[]): string => {
   const mark = (cents: number): string => (cents < 0 ? 'D' : 'C')
   const subfields = (first: number, lines: string[]): string => lines.map((line, index) => `?${first + index}${line}`).join('')
   let balance = 0
-  return [...groupBy(bookings, ({ bookingDate }) => bookingDate.slice(2).replaceAll('-', ''))].sort(([a], [b]) => a.localeCompare(b)).flatMap(([day, own]) => {
+  const days = groupBy(bookings, ({ bookingDate }) => bookingDate.slice(2).replaceAll('-', ''))
+  return [...days].sort(([a], [b]) => a.localeCompare(b)).flatMap(([day, own]) => {
     const opening = `:60F:${mark(balance)}${day}EUR${figure(Math.abs(balance))}`
     balance += sumOf(own, ({ amountCents }) => amountCents)
     const entries = own.flatMap(({ amountCents, counterparty, counterpartyIban, remittance, endToEndId, mandateId }) => {
-      const purpose = [endToEndId && `EREF+${endToEndId}`, mandateId && `MREF+${mandateId}`, `SVWZ+${remittance}`].flatMap((text) => cut(text ?? '', 27))
-      const details = `:86:166${subfields(20, purpose.slice(0, 10))}?31${counterpartyIban ?? ''}${subfields(32, cut(counterparty ?? '', 27).slice(0, 2))}`
+      const purpose = [endToEndId && `EREF+${endToEndId}`, mandateId && `MREF+${mandateId}`, `SVWZ+${remittance}`]
+        .flatMap((text) => cut(text ?? '', 27))
+      const name = subfields(32, cut(counterparty ?? '', 27).slice(0, 2))
+      const details = `:86:166${subfields(20, purpose.slice(0, 10))}?31${counterpartyIban ?? ''}${name}`
       return [`:61:${day}${day.slice(2)}${mark(amountCents)}R${figure(Math.abs(amountCents))}NMSCNONREF`, ...cut(details, 65)]
     })
     return [':20:STARTUMS', `:25:${iban}`, ':28C:0', opening, ...entries, `:62F:${mark(balance)}${day}EUR${figure(Math.abs(balance))}`, '-']

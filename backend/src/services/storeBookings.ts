@@ -1,7 +1,7 @@
 import { mergeRanges } from '@mietfluss/core/calendar'
 import { distinct } from '@mietfluss/core/collections'
 import type { DayRange } from '@mietfluss/types'
-import type { Pairing } from '../banking/pairing/pairBookings'
+import { type Pairing, withinReach } from '../banking/pairing/pairBookings'
 import type { ReadAccount, Reading } from '../banking/ReadBooking'
 import type { AccountRow } from '../models/Account'
 import { newId } from '../models/owned'
@@ -35,12 +35,13 @@ const addCoverage = async (books: OpenBooks, accountId: string, source: string, 
 
 /** Stores what a connection or a file (the `source`) says of an account. A known booking keeps its id and the owner's choices. */
 export const storeBookings = async (books: OpenBooks, accountId: string, source: string, reading: Reading): Promise<Stored> => {
-  const stored = books.bookings.all().filter((booking) => booking.accountId === accountId)
+  const onAccount = books.bookings.all().filter((booking) => booking.accountId === accountId)
+  const stored = withinReach(onAccount, reading)
   const { known, added }: Pairing = stored.length > 0
     ? await books.context.workers.run('pairBookings', { stored, reading })
     : { known: [], added: reading.bookings }
 
-  const takenIds = new Set(stored.map(({ providerTxId }) => providerTxId))
+  const takenIds = new Set(onAccount.map(({ providerTxId }) => providerTxId))
   const takeId = (bankId: string | null | undefined): string | null => (bankId && !takenIds.has(bankId) && takenIds.add(bankId) ? bankId : null)
   const knownIds: string[] = []
   for (const { index, changes } of known) {
@@ -53,7 +54,7 @@ export const storeBookings = async (books: OpenBooks, accountId: string, source:
   }
   for (const booking of added) {
     const _id = newId()
-    books.bookings.put({ ...booking, _id, accountId, providerTxId: takeId(booking.bankId) ?? _id, sources: [source] })
+    books.bookings.put({ _id, accountId, providerTxId: takeId(booking.bankId) ?? _id, sources: [source], ...booking })
   }
   await addCoverage(books, accountId, source, reading)
   return { added: added.length, knownIds }

@@ -64,7 +64,7 @@ export const readCamtReports = (xml: string): CamtReport[] | null => {
   const takeMessage = (): void => {
     isCamt = true
   }
-  walkXml(xml, new Map([['Ntry', takeEntry], ['Rpt', takeReport], ['Stmt', takeReport], ['BkToCstmrAcctRpt', takeMessage], ['BkToCstmrStmt', takeMessage]]))
+  walkXml(xml, { Ntry: takeEntry, Rpt: takeReport, Stmt: takeReport, BkToCstmrAcctRpt: takeMessage, BkToCstmrStmt: takeMessage })
   return isCamt ? reports : null
 }
 

@@ -24,7 +24,7 @@ const addChild = (parent: XmlElement, name: string, child: unknown): void => {
  * Hands each element that `takers` names to its taker and then forgets it, so that a long document never stands in
  * memory as one tree. Namespace prefixes are dropped. A document type, and with it any entity of its own, is refused.
  */
-export const walkXml = (xml: string, takers: Map<string, (element: unknown, line: number) => void>): void => {
+export const walkXml = (xml: string, takers: Record<string, (element: unknown, line: number) => void>): void => {
   const parser = new SaxesParser()
   const open: { children: XmlElement | null, line: number }[] = []
   let text = ''
@@ -48,7 +48,7 @@ export const walkXml = (xml: string, takers: Map<string, (element: unknown, line
     const { children, line = parser.line } = open.pop() ?? {}
     const name = tag.name.slice(tag.name.indexOf(':') + 1)
     const element = children ?? (Object.keys(tag.attributes).length > 0 ? { ...tag.attributes, '#text': text } : text)
-    const take = takers.get(name)
+    const take = Object.hasOwn(takers, name) ? takers[name] : undefined
     const parent = open.at(-1)
     if (take) {
       take(element, line)

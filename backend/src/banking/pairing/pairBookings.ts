@@ -1,5 +1,5 @@
-import { dayNumber } from '@mietfluss/core/calendar'
-import { groupBy } from '@mietfluss/core/collections'
+import { addDays, dayNumber } from '@mietfluss/core/calendar'
+import { distinct, groupBy, isSome, lastOf } from '@mietfluss/core/collections'
 import { sumOf } from '@mietfluss/core/money'
 import type { ReadBooking, Reading } from '../ReadBooking'
 import { changedFacts } from './changedFacts'
@@ -100,6 +100,16 @@ const takeBatches = (stored: Candidate[], read: Candidate[]): void => {
       }
     }
   }
+}
+
+/** The stored bookings that lie near enough to a reading to pair with it. */
+export const withinReach = <Stored extends ReadBooking>(stored: Stored[], { bookings }: Reading): Stored[] => {
+  const days = distinct(bookings.map(({ bookingDate }) => bookingDate)).sort()
+  if (!isSome(days)) {
+    return []
+  }
+  const [from, to] = [addDays(days[0], -TWO_WEEKS), addDays(lastOf(days), TWO_WEEKS)]
+  return stored.filter(({ bookingDate }) => bookingDate >= from && bookingDate <= to)
 }
 
 /**

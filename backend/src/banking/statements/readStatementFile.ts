@@ -4,19 +4,16 @@ import iconv from 'iconv-lite'
 import { readCamtReports } from '../camt/readCamt'
 import { BrokenXmlError } from '../camt/walkXml'
 import type { Statement, StatementPart } from '../ReadBooking'
-import { readCsv } from './csv/readCsv'
+import { type CsvSetting, readCsv } from './csv/readCsv'
 import { joinParts } from './joinParts'
 import { readMt940 } from './mt940/readMt940'
 import { type Refusal, refuse, RefusedFileError } from './Refusal'
 import { type Member, unzip } from './unzip'
 
-export interface StatementFile {
+export interface StatementFile extends CsvSetting {
   bytes: Uint8Array
-  /** These two hold only where the file names none. */
+  /** Holds where the file names none. */
   iban?: string
-  currency: string
-  today: string
-  maxBookings: number
 }
 
 type Format = StatementImport['format']

@@ -1,4 +1,4 @@
-import { commonest, distinct, groupBy } from '@mietfluss/core/collections'
+import { commonest, distinct } from '@mietfluss/core/collections'
 import { chooseCounterparty, counterpartySide, type OwnAccount, readIban, type Side } from '../../entries/counterparty'
 import { MAX_TEXT_LENGTH } from '../../entries/repairText'
 import type { Entry } from '../../entries/toBooking'
@@ -31,7 +31,8 @@ export const settleIbanColumns = ({ header, rows }: Table): Header => {
 
 /** The best-named text that the row has, in the lines that numbered columns cut it into. */
 const linesOf = ({ cells }: Row, columns: Column[] = []): string[] => {
-  const [best = []] = groupBy(columns.filter(({ index }) => cleanCell(cells[index])), ({ rank }) => rank).values()
+  const filled = columns.filter(({ index }) => cleanCell(cells[index]))
+  const best = filled.filter(({ rank }) => rank === filled[0]?.rank)
   return best.map(({ index }) => (best.length > 1 ? cells[index] ?? '' : cleanCell(cells[index])))
 }
 
@@ -57,16 +58,21 @@ const partyIn = (row: BookedRow, header: Header, account: OwnAccount): Side => {
   }
 }
 
+const hasPartyColumn = ({ party, payer, payee }: Header): boolean => Boolean(party ?? payer ?? payee)
+
+/** All that the row says, once. "Buchungstext" is the kind of booking, unless it is all there is or has to hold the party. */
+const wordingIn = (row: Row, header: Header): { written: string, kind?: string } => {
+  const [purpose = '', description = '', bookingText = ''] = [header.purpose, header.description, header.bookingText]
+    .map((columns) => linesOf(row, columns).join('\n').slice(0, MAX_TEXT_LENGTH))
+  const isKind = Boolean(purpose || description) && (hasPartyColumn(header) || !header.kind)
+  const around = isKind ? description : `${bookingText} ${description}`
+  return { written: (around.includes(purpose) ? around : `${around} ${purpose}`).trim(), kind: isKind ? bookingText : undefined }
+}
+
 export const entryOf = (row: BookedRow, header: Header, account: OwnAccount): Entry => {
-  const hasPartyColumn = Boolean(header.party ?? header.payer ?? header.payee)
-  const purpose = linesOf(row, header.purpose)
-  const bookingText = cellOf(row, header.bookingText)
-  const described = linesOf(row, header.description)
-  const isKind = (purpose.length > 0 || described.length > 0) && (hasPartyColumn || !header.kind)
-  const description = isKind || !bookingText ? described.join('\n') : [bookingText, ...described].join('\n')
-  const written = description.includes(purpose.join('\n')) ? description : distinct([description || null, purpose.join('\n')]).join(' ')
+  const { written, kind } = wordingIn(row, header)
   const column = partyIn(row, header, account)
-  const { text, name = column.name, iban = column.iban } = hasPartyColumn ? { ...column, text: written } : partyInText(written.slice(0, MAX_TEXT_LENGTH))
+  const { text, name, iban = column.iban } = hasPartyColumn(header) ? { ...column, text: written } : partyInText(written)
   return {
     bookingDate: row.bookingDate,
     amountCents: row.amountCents,
@@ -75,6 +81,6 @@ export const entryOf = (row: BookedRow, header: Header, account: OwnAccount): En
     mandateId: cellOf(row, header.mandateId),
     creditorId: cellOf(row, header.creditorId),
     endToEndId: cellOf(row, header.endToEndId),
-    kinds: [cellOf(row, header.kind), isKind ? bookingText : undefined],
+    kinds: [cellOf(row, header.kind), kind],
   }
 }

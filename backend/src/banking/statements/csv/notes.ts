@@ -30,7 +30,8 @@ export const readNotes = (rows: Row[], readDay: (cell: string) => string[]): Not
 
   const [beforeIban = '', ...rest] = notes.find((cells) => cells.some(findIban)) ?? []
   const section = readName(/^Umsätze (\D+)$/i.exec(labelled(/^Umsätze /i)[0] ?? '')?.[1])
-  const [from, to] = notes.map(daysIn).find((days) => days.length === 2) ?? [/^(?:von|from)\b/i, /^(?:bis|to)\b/i].map((label) => daysIn(labelled(label))[0])
+  const [from, to] = notes.map(daysIn).find((days) => days.length === 2)
+    ?? [/^(?:von|from)\b/i, /^(?:bis|to)\b/i].map((label) => daysIn(labelled(label))[0])
   // A period can run past the day of the export, and the bookings cannot.
   const [exportedOn] = daysIn(notes.find((cells) => /erstellt am|kontostand vom/i.test(cells.join())) ?? [])
   return {

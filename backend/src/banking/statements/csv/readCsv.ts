@@ -13,6 +13,13 @@ import { type Notes, readNotes } from './notes'
 import { cellOf, splitRows } from './rows'
 import { dayCellOf, findTables, type Table } from './tables'
 
+export interface CsvSetting {
+  today: string
+  /** Holds where the file names none. */
+  currency: string
+  maxBookings: number
+}
+
 /** How this file writes days and figures. Each gives all that a cell can mean. */
 interface Spelling {
   readDay: (cell: string) => string[]
@@ -76,7 +83,7 @@ const partsOf = (table: Table, notes: Notes, spelling: Spelling, currency: strin
 }
 
 /** Reads a bank's CSV export, or what a spreadsheet has made of one. Columns are found by their names. */
-export const readCsv = (text: string, { today, currency, maxBookings }: { today: string, currency: string, maxBookings: number }): StatementPart[] => {
+export const readCsv = (text: string, { today, currency, maxBookings }: CsvSetting): StatementPart[] => {
   const tables = findTables(splitRows(text, 2 * maxBookings), text.endsWith('\n'))
   const spelling = spellingOf(tables, today)
   let account: Pick<Notes, 'iban' | 'section'> = { iban: null, section: null }

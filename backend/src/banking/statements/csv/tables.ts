@@ -75,7 +75,8 @@ const checkWidths = ({ headerRow, rows }: Table, unfinishedRow: Row | undefined)
 
 const checkRepeatedColumns = ({ header, headerRow, rows }: Table): void => {
   for (const [first, second] of [header.day ?? [], header.amount ?? []]) {
-    if (first && second?.rank === first.rank && second.currency === first.currency && rows.some((row) => cellOf(row, [first]) !== cellOf(row, [second]))) {
+    const isRepeated = first && second && second.rank === first.rank && second.currency === first.currency
+    if (isRepeated && rows.some((row) => cellOf(row, [first]) !== cellOf(row, [second]))) {
       refuse('repeated_column', headerRow.line, headerRow.cells[first.index])
     }
   }

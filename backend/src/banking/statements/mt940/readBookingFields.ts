@@ -2,6 +2,7 @@ import { daysInMonth, monthOf } from '@mietfluss/core/calendar'
 import { readAmount } from '../../entries/amount'
 import { counterpartySide } from '../../entries/counterparty'
 import { dayFrom, fullYear } from '../../entries/day'
+import { MAX_TEXT_LENGTH } from '../../entries/repairText'
 import type { Entry } from '../../entries/toBooking'
 import { refuse } from '../Refusal'
 import type { Field } from './fields'
@@ -40,14 +41,17 @@ export const withDetails = (entry: Entry, { lines }: Field): Entry => {
   const joined = lines.join('')
   const [, code, separator] = STRUCTURED.exec(joined) ?? []
   if (!separator) {
-    return { ...entry, lines: [...entry.lines.slice(0, 20), lines.map((line) => (line.length === LINE_WIDTH ? line : `${line} `)).join('')] }
+    const text = lines.map((line) => (line.length === LINE_WIDTH ? line : `${line} `)).join('')
+    return { ...entry, lines: [(entry.lines.join(' ') + text).slice(0, MAX_TEXT_LENGTH)] }
   }
   const pieces = joined.split(new RegExp(`[${separator}](?=\\d\\d)`)).slice(1)
   const subfields = (numbers: RegExp): string[] => pieces.filter((piece) => numbers.test(piece)).map((piece) => piece.slice(2))
   return {
-    ...entry,
-    ...counterpartySide(entry.amountCents, { name: subfields(/^3[23]/).join(''), iban: subfields(/^3[18]/).at(-1) }),
+    bankId: entry.bankId,
+    bookingDate: entry.bookingDate,
+    amountCents: entry.amountCents,
     lines: subfields(/^(?:2\d|6[0-5])/),
     kinds: [...subfields(/^00/), code],
+    ...counterpartySide(entry.amountCents, { name: subfields(/^3[23]/).join(''), iban: subfields(/^3[18]/).at(-1) }),
   }
 }
