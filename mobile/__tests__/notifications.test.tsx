@@ -99,7 +99,7 @@ describe('notifications', () => {
     await renderApp('Settings')
     expect(screen.queryByText('Notifications are turned off')).toBeNull()
     await press(/Alert types/)
-    await press(/Turn on/)
+    await press(/On this device/)
     await press('Back')
     expect(screen.getByText('Notifications are turned off')).toBeOnTheScreen()
   })

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, screen } from '@testing-library/react-native'
 import { cacheStorage } from '@/services/cacheStorage'
+import { wipeDeviceState } from '@/services/deviceState'
+import { keychain } from '@/services/keychain'
 import { refreshAll } from '@/services/queryClient'
 import { readTokens } from '@/services/session'
 import { inbox, missingRent } from './support/alerts'
@@ -56,4 +58,13 @@ it.each([
   }
   expect(app.currentRoute()?.name).toBe('Welcome')
   expect(await stored()).not.toMatch(/Brandhoff|vosskamp|refresh/)
+})
+
+it('wipes a cache that has outlived its session at the next start', async () => {
+  await renderApp('Notifications', { answers })
+  expect(await stored()).toContain('Brandhoff')
+  screen.unmount()
+  await Promise.all([wipeDeviceState(), keychain.removeItem('mietfluss.tokens')])
+  await startApp()
+  expect(await stored()).not.toContain('Brandhoff')
 })

@@ -25,5 +25,5 @@ export const HeroAmount = ({ variant = 'displaySmall', style, ...props }: Amount
   const { width, fontScale } = useWindowDimensions()
   const room = Math.min(width, size.column) - 2 * space.lg
   const fontSize = Math.min(useTheme().fonts[variant].fontSize * fontScale, room / (formatMoney(props.cents, props).length * CHARACTER_WIDTH))
-  return <Amount variant={variant} color="onAppBar" allowFontScaling={false} style={[{ fontSize, lineHeight: fontSize * 1.2 }, style]} {...props} />
+  return <Amount variant={variant} color="onAppBar" allowFontScaling={false} style={[{ fontSize, lineHeight: Math.ceil(fontSize * 1.2) }, style]} {...props} />
 }

@@ -17,10 +17,14 @@ export const Text = ({ variant = 'bodyMedium', muted, color, align, tabular, sty
   const { colors } = useTheme()
   const ink = colors[color ?? (muted ? 'onSurfaceVariant' : 'onSurface')]
   return (
-    <PaperText variant={variant} style={[{ color: ink }, align && { textAlign: align }, tabular && styles.tabular, style]} {...props}>
+    <PaperText variant={variant} style={[styles.text, { color: ink }, align && { textAlign: align }, tabular && styles.tabular, style]} {...props}>
       {children}
     </PaperText>
   )
 }
 
-const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } })
+const styles = StyleSheet.create({
+  // A browser would otherwise let one long word widen its row.
+  text: { minWidth: 0 },
+  tabular: { fontVariant: ['tabular-nums'] },
+})

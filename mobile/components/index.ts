@@ -1,4 +1,5 @@
 export * from './Amount'
+export * from './AmountRow'
 export * from './Button'
 export * from './Card'
 export * from './Chip'

@@ -2,11 +2,13 @@ import { Directory, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import type { Download } from './api'
 
-const folder = (): Directory => new Directory(Paths.cache, 'downloads')
+const DOWNLOADS = 'downloads'
+/** Where the file picker leaves its copy of a chosen statement. */
+const PICKED = 'DocumentPicker'
 
 /** Hands a download to the share sheet, from which the owner can save or send it. */
 export const saveFile = async (name: string, { bytes, mimeType }: Download): Promise<void> => {
-  const file = new File(folder(), name.replace(/[\\/:*?"<>|#%]/g, '-'))
+  const file = new File(Paths.cache, DOWNLOADS, name.replace(/[\\/:*?"<>|#%]/g, '-'))
   file.create({ intermediates: true, overwrite: true })
   file.write(new Uint8Array(bytes))
   await shareAsync(file.uri, { mimeType, dialogTitle: name })
@@ -14,7 +16,10 @@ export const saveFile = async (name: string, { bytes, mimeType }: Download): Pro
 
 /** A receiving app may read its file long after the sheet has closed, so the copies stay until the owner signs out. */
 export const wipeSavedFiles = (): void => {
-  if (folder().exists) {
-    folder().delete()
+  for (const name of [DOWNLOADS, PICKED]) {
+    const folder = new Directory(Paths.cache, name)
+    if (folder.exists) {
+      folder.delete()
+    }
   }
 }

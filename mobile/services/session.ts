@@ -39,14 +39,15 @@ const followOtherTab = async (): Promise<void> => {
   const ownerId = deviceState().user?.id
   await loadDeviceState()
   if (deviceState().user?.id !== ownerId) {
+    await wipeCache()
     window.location.reload()
   }
 }
 
-/** Half a session is none: iOS keeps the keychain when an app is deleted, and leaves it out of a backup. */
+/** Anything less than a whole session is wiped: iOS keeps the keychain when an app is deleted, and leaves it out of a backup. */
 export const restoreSession = async (): Promise<void> => {
   const [tokens] = await Promise.all([readTokens(), loadDeviceState()])
-  if (Boolean(tokens) !== Boolean(deviceState().user)) {
+  if (!tokens || !deviceState().user) {
     await endSession()
   }
   if (Platform.OS === 'web') {

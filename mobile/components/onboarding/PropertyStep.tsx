@@ -1,43 +1,14 @@
 import type { ReactNode } from 'react'
-import { Button, Intro, Loaded, Point, Row, RowSection } from '@/components'
+import { Button, Card, Intro, Loaded, Point, Row, RowSection, SectionTitle } from '@/components'
+import { AddressLine } from '@/components/detections/QuickSetup'
 import { useDetections, useProperties } from '@/hooks/useBooks'
-import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
-import { api } from '@/services/api'
+import { addressesIn } from '@/utils/detections'
 import { Bridge } from './Bridge'
 import { StepLayout, type StepProps } from './StepLayout'
 
 const POINTS = [['cashFlow', 'chart-box-outline'], ['rent', 'calendar-check-outline'], ['report', 'file-chart-outline']] as const
-
-interface FoundAddressProps {
-  address: string
-  /** How many suggested contracts name it. */
-  count: number
-}
-
-const FoundAddress = ({ address, count }: FoundAddressProps): ReactNode => {
-  const add = useWrite(() => api.answerAddress({ body: { street: address, use: 'property' } }))
-  return (
-    <Row
-      icon="map-marker-outline"
-      tone="primary"
-      title={address}
-      detail={t('onboarding.property.contracts', { count })}
-      right={(
-        <Button
-          compact
-          mode="tonal"
-          icon="plus"
-          label={t('onboarding.property.addFound')}
-          aria-label={t('onboarding.property.addNamed', { address })}
-          busy={add.busy}
-          onPress={add.run}
-        />
-      )}
-    />
-  )
-}
 
 export const PropertyStep = ({ onNext }: StepProps): ReactNode => {
   const navigation = useNavigation()
@@ -59,7 +30,7 @@ export const PropertyStep = ({ onNext }: StepProps): ReactNode => {
       </Intro>
       <Loaded queries={[properties, detections]}>
         {(added, suggested) => {
-          const named = suggested.flatMap(({ address }) => address ?? [])
+          const named = addressesIn(suggested)
           return added.length + named.length === 0 ? (
             <RowSection title={t('onboarding.property.meaning')}>
               {POINTS.map(([point, icon]) => (
@@ -68,11 +39,12 @@ export const PropertyStep = ({ onNext }: StepProps): ReactNode => {
             </RowSection>
           ) : (
             <>
-              <RowSection title={t('onboarding.property.found')}>
-                {[...new Set(named)].map((address) => (
-                  <FoundAddress key={address} address={address} count={named.filter((other) => other === address).length} />
-                ))}
-              </RowSection>
+              {named.length > 0 && (
+                <>
+                  <SectionTitle title={t('detections.address.title')} />
+                  <Card dense>{named.map((line) => <AddressLine key={line.address} {...line} />)}</Card>
+                </>
+              )}
               <RowSection title={t('onboarding.property.yours')}>
                 {added.map(({ id, name, city }) => (
                   <Row key={id} icon="check-bold" tone="positive" title={name} detail={city ?? undefined} onPress={() => openForm(id)} />

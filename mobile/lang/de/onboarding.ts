@@ -21,10 +21,6 @@ export const onboarding: typeof en.onboarding = {
   property: {
     headline: 'Was vermieten Sie?',
     intro: 'Ein Name genügt. Mit der Adresse können wir mehr Umsätze für Sie zuordnen.',
-    found: 'In Ihren Umsätzen gefunden',
-    contracts: { one: 'In 1 Vertrag genannt', other: 'In %{count} Verträgen genannt' },
-    addFound: 'Anlegen',
-    addNamed: '%{address} anlegen',
     yours: 'Ihre Immobilien',
     add: 'Immobilie anlegen',
     another: 'Weitere Immobilie anlegen',

@@ -19,10 +19,6 @@ export const onboarding = {
   property: {
     headline: 'Add your properties',
     intro: 'A name is enough. An address helps us to assign your transactions.',
-    found: 'Found in your transactions',
-    contracts: { one: 'Named in 1 contract', other: 'Named in %{count} contracts' },
-    addFound: 'Add',
-    addNamed: 'Add %{address}',
     yours: 'Your properties',
     add: 'Add a property',
     another: 'Add another property',
