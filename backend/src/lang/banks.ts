@@ -5,7 +5,7 @@ import type { Wording } from './Wording'
 export const problems: Record<BankProblem, Wording> = {
   consent_ended: {
     en: 'Your consent has ended. Renew it to get new transactions.',
-    de: 'Ihre Einwilligung ist beendet. Erneuern Sie sie, um neue Umsätze zu erhalten.',
+    de: 'Ihre Freigabe ist beendet. Erneuern Sie sie, um neue Umsätze zu erhalten.',
   },
   rate_limited: {
     en: 'Your bank allows no more syncs for now. You need do nothing: we will try again later.',
@@ -25,7 +25,7 @@ export const problems: Record<BankProblem, Wording> = {
   },
   account_unavailable: {
     en: 'Your bank does not share this account. If it is still open, renew the consent and select it at the bank.',
-    de: 'Ihre Bank gibt dieses Konto nicht frei. Falls es noch besteht, erneuern Sie die Einwilligung und wählen Sie es bei der Bank aus.',
+    de: 'Ihre Bank gibt dieses Konto nicht frei. Falls es noch besteht, erneuern Sie die Freigabe und wählen Sie es bei der Bank aus.',
   },
   unreadable: {
     en: 'Your bank sent data that could not be read. Try again later, or import a statement meanwhile.',
@@ -33,7 +33,7 @@ export const problems: Record<BankProblem, Wording> = {
   },
   too_many_bookings: {
     en: 'These accounts have more transactions than your books can hold. Renew the consent and select fewer accounts.',
-    de: 'Diese Konten haben mehr Umsätze, als sich speichern lassen. Erneuern Sie die Einwilligung und wählen Sie weniger Konten aus.',
+    de: 'Diese Konten haben mehr Umsätze, als sich speichern lassen. Erneuern Sie die Freigabe und wählen Sie weniger Konten aus.',
   },
 }
 
@@ -65,7 +65,7 @@ export const unknownCustomer: Wording = {
 
 export const foreignRedirect: Wording = {
   en: 'A consent can only return to the Mietfluss app.',
-  de: 'Eine Einwilligung kann nur zur Mietfluss-App zurückführen.',
+  de: 'Eine Freigabe kann nur zur Mietfluss-App zurückführen.',
 }
 
 export const consentSpent: Wording = {
