@@ -14,6 +14,12 @@ export const explainCategory = ({ category, evidence, split }: Reason, contract?
 
 /** Why the property field shows what it does, unless the owner has just picked it. */
 export const explainProperty = ({ propertyId, reason }: Transaction, edits: Edits, shown: Choices): string | undefined => {
-  const implied = shown.propertyId ? 'contract' : 'private'
-  return 'propertyId' in edits ? undefined : t(`transactions.propertyReason.${shown.propertyId === propertyId ? reason.property : implied}`)
+  if ('propertyId' in edits) {
+    return undefined
+  }
+  if (shown.propertyId !== propertyId) {
+    return t(`transactions.propertyReason.${shown.propertyId ? 'contract' : 'private'}`)
+  }
+  const mayGetOne = edits.category && edits.category !== 'other' && (reason.property === 'private' || reason.property === 'unknown')
+  return t(mayGetOne ? 'transactions.detail.propertyOpen' : `transactions.propertyReason.${reason.property}`)
 }

@@ -40,6 +40,7 @@ export const TransactionChoices = ({ transaction, editing }: EditingProps): Reac
           />
           <Select
             label={t('transactions.detail.contract')}
+            hint={edits.category && choices.contractId && !edits.contractId ? t('transactions.detail.linkMayEnd') : undefined}
             options={contractOptions(contracts, transaction.contractId)}
             value={choices.contractId}
             onChange={(id) => pick('contractId', id)}

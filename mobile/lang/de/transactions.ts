@@ -39,6 +39,8 @@ export const transactions: typeof en.transactions = {
     noContract: 'Kein Vertrag',
     suggested: '%{contract} (Vorschlag)',
     fromContract: 'Wie im Vertrag',
+    linkMayEnd: 'Passt die Kategorie nicht zum Vertrag, endet eine automatische Verknüpfung.',
+    propertyOpen: 'Wählen Sie eine aus, sonst wird sie automatisch gesucht.',
     repair: 'Das ist eine Reparatur',
     repairDetail: 'Der Jahresbericht führt sie als Erhaltungsaufwand.',
     applyToSimilar: { one: 'Auf 1 ähnlichen und künftige anwenden', other: 'Auf %{figure} ähnliche und künftige anwenden' },

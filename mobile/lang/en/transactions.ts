@@ -37,6 +37,8 @@ export const transactions = {
     noContract: 'No contract',
     suggested: '%{contract} (suggested)',
     fromContract: 'As in the contract',
+    linkMayEnd: 'A category that does not fit the contract ends an automatic link.',
+    propertyOpen: 'Choose one, or leave it to be found automatically.',
     repair: 'This is a repair',
     repairDetail: 'The yearly report lists repairs separately.',
     applyToSimilar: { one: 'Apply to 1 similar and future ones', other: 'Apply to %{figure} similar and future ones' },
