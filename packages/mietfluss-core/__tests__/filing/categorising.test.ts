@@ -123,6 +123,14 @@ describe('the owner\'s own home', () => {
     expect([own, common, ownFee, letFee].map(([first]) => of(first!).propertyId)).toEqual([null, 'linden', null, 'linden'])
   })
 
+  test('may be what a second property tax is for, or a mortgage beside an account for letting', () => {
+    const [ofFlat, second] = [booking('2026-11-16', -60, 'Stadtkasse', 'Grundsteuer Lindenstr. 12'), booking('2026-11-16', -190, 'Stadtkasse', 'Grundsteuer')]
+    expect(file([...letting(), ofFlat, second], { properties: [LINDEN] }).of(second)).toMatchObject({ propertyId: null, toReview: true })
+
+    const bookings = [...monthly(-1400, 'Musterbank', 'Baufinanzierung'), ...privateLife(), ...monthly(950, 'Jonas Albers', 'Miete', { accountId: 'rents' })]
+    expect(file(bookings, { properties: [LINDEN], accounts: [account('giro'), account('rents')] }).filings[0]).toMatchObject({ propertyId: null, toReview: true })
+  })
+
   test('is private once the owner has said so', () => {
     const { of, amounts } = file([...letting(), ...fees], { properties: [LINDEN], homes: ['Amselhalde 2'] })
     expect([amounts, of(fees[0]!).category]).toEqual([[950], 'other'])
@@ -135,7 +143,7 @@ describe('a booking\'s property', () => {
   test.each([
     ['LINDENSTRASSE 12', 'linden'], ['Linden-Str.12', 'linden'], ['Lindenstr. 10-14', 'linden'], ['Lindenstr.', 'linden'], ['Linden 12', 'linden'],
     ['Birkenw. 3', 'birken'], ['OBJEKTBIRKENWEG 3', 'birken'], ['Lin denstr. 12', 'linden'], ['Lindenstraße 1', 'linden'],
-    ['Lindenstr. 40', null], ['', null],
+    ['Lidnenstr. 12', 'linden'], ['Lindenstr. 40', null], ['', null],
   ])('for "Grundsteuer %s" is %s', (address, propertyId) => {
     expect(file([tax(`Grundsteuer ${address}`)], { properties: [LINDEN, BIRKEN] }).filings[0]).toMatchObject({ propertyId, toReview: !propertyId })
   })
@@ -169,6 +177,13 @@ describe('a booking\'s property', () => {
   test('is not the only one entered when the bookings show a second', () => {
     const bookings = [tax('Grundsteuer'), ...monthly(700, 'Eva Brandt', 'Miete Birkenweg 3')]
     expect(file(bookings, { properties: [LINDEN] }).filings.map(({ propertyId }) => propertyId)).toEqual(Array(7).fill(null))
+  })
+
+  test('is the only one although two of its flats pay fees, but not for a bill that names another street', () => {
+    const [loan, elsewhere] = [monthly(-900, 'Musterbank', 'Baudarlehen'), tax('Grundsteuer Amselweg')]
+    const fees = ['3', '8'].flatMap((flat) => monthly(-240, 'WEG Lindenstr. 12', `Hausgeld WE ${flat}`))
+    expect(file([...loan, ...fees], { properties: [LINDEN] }).filings[0]!.propertyId).toBe('linden')
+    expect(file([elsewhere], { properties: [LINDEN] }).filings[0]!.propertyId).toBeNull()
   })
 
   test('is the only one, entered without an address, when the bookings name just one', () => {

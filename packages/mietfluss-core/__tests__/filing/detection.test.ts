@@ -165,6 +165,13 @@ describe('a lease whose rent has stopped', () => {
     expect(file([...stopped(), ...next()], { properties: [HOUSE] }).suggestions[0]).toMatchObject({ endDate: null, question: 'ended_or_arrears' })
   })
 
+  test('nor by a newcomer on a floor with two flats, or by someone who carries on with the same rent', () => {
+    const floor = [...stopped('Miete 1. OG'), ...next('Miete 1. OG'), ...monthly(500, 'Kai Ott', 'Miete 1. OG', { day: 4 })]
+    expect(file(floor).suggestions[0]!.endDate).toBeNull()
+    const carriedOn = [...stopped(), ...monthly([810, 810, 810], 'Ben Roth', 'Miete Lindenstr. 12', { from: '2026-10' })]
+    expect(file(carriedOn, { properties: [FLAT] }).suggestions[0]!.endDate).toBeNull()
+  })
+
   test.each([
     ['a successor in the only flat', [...stopped(), ...next()], FLAT],
     ['a successor in the same unit', [...stopped('Miete DG'), ...next('Miete Dachgeschoss')], HOUSE],

@@ -48,7 +48,7 @@ test.each([
 test.each([
   ['MIETE LINDENSTR.12', 'Lindenstraße 12'], ['Hausgeld Karl-Marx-Str. 7a WE 3', 'Karl-Marx-Straße 7a'], ['Miete Berliner Str. 5', 'Berliner Straße 5'],
   ['GRUNDSTEUER AN DER ALTEN FAEHRE 3', 'An der Alten Faehre 3'], ['Vorschreibung Fasaneng. 7/4', 'Fasanengasse 7'],
-  ['WEG Uferweg 12-14', 'Uferweg 12-14'], ['Miete Alte Poststraße 9', 'Alte Poststraße 9'],
+  ['WEG Uferweg 18 c/o Kontor', 'Uferweg 18'], ['WEG Uferweg 12-14', 'Uferweg 12-14'], ['Miete Alte Poststraße 9', 'Alte Poststraße 9'],
 ])('"%s" names %s', (text, address) => {
   expect(presentable(typedStreet(text)!.spelled)).toBe(address)
 })

@@ -42,6 +42,7 @@ export interface Ledger {
 /** What the owner has entered, and how far back the bank's data goes. */
 export interface Setting {
   properties?: number
+  withoutUnits?: boolean
   days?: number
 }
 
@@ -52,7 +53,7 @@ export const readLedgers = (folder: string): Ledger[] =>
   })
 
 /** The books after the first sync. Bookings have the ledger's ids, and properties its keys. */
-export const booksOf = ({ today, accounts, truth }: Ledger, { properties, days }: Setting = {}): Books => {
+export const booksOf = ({ today, accounts, truth }: Ledger, { properties, withoutUnits, days }: Setting = {}): Books => {
   const from = days ? addDays(today, -days) : '2000-01-01'
   const bookings = accounts.flatMap((account) =>
     readJsonEntries(account.booked, account).bookings.map(({ bankId, ...facts }): Booking => ({ ...facts, id: bankId ?? '', accountId: account.iban })))
@@ -61,7 +62,8 @@ export const booksOf = ({ today, accounts, truth }: Ledger, { properties, days }
     ownerName: null,
     homes: [],
     accounts: accounts.map(({ iban, name, ownerName, currency }) => ({ id: iban, iban, name, ownerName, currency, propertyId: null, coverage: [{ from, to: today }] })),
-    properties: truth.properties.slice(0, properties).map(({ key, ...property }) => ({ ...property, id: key, deleted: false })),
+    properties: truth.properties.slice(0, properties).map(({ key, units, ...property }) =>
+      ({ ...property, id: key, units: withoutUnits ? [] : units, deleted: false })),
     bookings: bookings.filter(({ bookingDate }) => bookingDate >= from),
     contracts: [],
     rules: [],

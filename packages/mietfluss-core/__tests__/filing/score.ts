@@ -20,6 +20,7 @@ export const LEDGER_FOLDERS = ['test/data/ledgers', ...readdirSync('test/data/mo
 
 export const SETTINGS = {
   'all properties entered': {},
+  'properties entered without their units': { withoutUnits: true },
   'no property entered': { properties: 0 },
   'only the first property entered': { properties: 1 },
   'the last 89 days': { days: 89 },

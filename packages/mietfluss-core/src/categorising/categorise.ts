@@ -38,12 +38,12 @@ const namesLetProperty = ({ profile, place }: Entry, { isLetUnit, calledBy }: Su
 }
 
 /** A bill without an address, on an account that is also private: who gets such bills decides whose it is. */
-const unplacedCost = (entry: Entry, found: Categorised, { ownsHome, ownRentCents }: Surroundings): Categorised => {
+const unplacedCost = (entry: Entry, found: Categorised, { couldBeHomes, ownRentCents }: Surroundings): Categorised => {
   if (showsAny(entry, ['landlordCost', 'landlordService', 'letting'])) {
     return found
   }
   if (showsAny(entry, ['buildingCost', 'buildingService', 'taxCode']) && !shows(entry, 'supply')) {
-    return ownsHome ? doubtful(entry) : found
+    return couldBeHomes(entry) ? doubtful(entry) : found
   }
   if (shows(entry, 'utilities')) {
     return ownRentCents !== null && !shows(entry, 'statement') ? doubtful(entry) : found

@@ -67,6 +67,7 @@ export const LETTING_CLUES = {
   fee: [
     [82, 'levy', 'out'],
     [82, 'fee', 'association'],
+    [82, 'fee', 'manager', 'out'],
     [80, 'association', 'out'],
     [72, 'fee', 'out'],
     [70, 'association', 'statement'],
@@ -84,6 +85,7 @@ export const LETTING_CLUES = {
     [35, 'manager', 'dwelling', 'out'],
   ],
   cost: [
+    [81, 'landlordCost', 'manager', 'out'],
     [78, 'landlordCost', 'out'],
     [78, 'commonElectricity', 'supply', 'out'],
     [68, 'landlordService', 'out'],
@@ -114,6 +116,7 @@ export const LETTING_CLUES = {
     [41, 'supplier', 'firm'],
     [40, 'utilities', 'in'],
     [30, 'supplier', 'out'],
+    [29, 'repair', 'in'],
     [25, 'diyStore'],
     [15, 'insurer'],
     [15, 'municipality', 'out'],
@@ -122,7 +125,7 @@ export const LETTING_CLUES = {
 
 /** Named after the reason that the owner is shown. */
 export const PRIVATE_CLUES = {
-  own_transfer: [[100, 'ownAccount'], [90, 'owner'], [55, 'transfer'], [54, 'savingsContract'], [50, 'broker']],
+  own_transfer: [[100, 'ownAccount'], [90, 'owner'], [67, 'drawing', 'out'], [55, 'transfer'], [54, 'savingsContract'], [50, 'broker']],
   deposit: [[98, 'deposit']],
   own_home: [[99, 'ownHome', 'out'], [63, 'rent', 'out'], [56, 'rentCode', 'out']],
   consumer_credit: [

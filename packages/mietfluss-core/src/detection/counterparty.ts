@@ -12,17 +12,20 @@ const spell = (words: Word[]): string | null => inTitleCase(words.map(({ spelled
 /** Whom an office or a parent pays for, as in "KdU Wollschon" or "Miete für Tim". */
 const beneficiaryOf = ({ entries, names, party }: Series): string | null => {
   const latest = lastOf(entries)
-  const { booking, profile: { wording } } = latest
+  const { booking, profile: { wording, principal } } = latest
   const named = wording.names.filter(({ folded }) => names.includes(folded))
+  if (booking.ultimateParty && isPerson(principal)) {
+    return booking.ultimateParty
+  }
   if (shows(latest, 'welfare')) {
-    return booking.ultimateParty ?? spell(named.slice(0, 3))
+    return spell(named.slice(0, 3))
   }
   const first = named.find(({ folded }) => isFirstName(folded))
   if (!first || !isPerson(party) || wording.words.some((word) => isFirstName(word) && party.words.includes(word))) {
     return null
   }
   const position = wording.words.indexOf(first.folded)
-  const surname = wording.names.filter(({ folded }) => folded === wording.words[position + 1]).slice(0, 1)
+  const surname = named.filter(({ folded }) => folded === wording.words[position + 1]).slice(0, 1)
   const family = wordsOf(booking.counterparty ?? '').filter(({ folded }) => party.surnames.includes(folded))
   return surname.length > 0 ? spell([first, ...surname]) : wording.words[position - 1] === 'fur' ? `${spell([first])} ${spell(family)}` : null
 }

@@ -34,16 +34,20 @@ export const sharesOwnRent = ([only, second]: Some<Series>, { ownRentCents }: Su
   only.type === 'lease' && !second && !only.place && !only.unit && (often(only, 'share') || often(only, 'relative'))
   && closeness(only.usualCents * 2, ownRentCents ?? 0) >= 0.9
 
-export const doubtAbout = (series: Some<Series>, place: Place | null, { useOf, isLetting, isPersonal }: Surroundings): Doubt | null => {
+export const doubtAbout = (series: Some<Series>, place: Place | null, { useOf, isLetting, isPersonal, mayPayForHome }: Surroundings): Doubt | null => {
   const [{ type, usualCents }] = series
   const [use, entries] = [useOf(place), entriesOf(series)]
   if (use === 'probably home' || use === 'probably let') {
     return { question: 'home_or_property', leansPrivate: use === 'probably home' }
   }
-  if (use === 'let' || entries.some(({ account, chosen }) => isLetting(account) || account?.propertyId || chosen.category)) {
+  if (use === 'let' || entries.some((entry) => isLetting(entry.account) || entry.account?.propertyId || entry.chosen.category)) {
     return null
   }
-  const amidPrivateLife = isPersonal(series[0].entries[0].account)
+  const [{ account }] = series[0].entries
+  const amidPrivateLife = isPersonal(account)
+  if (type !== 'lease' && amidPrivateLife && mayPayForHome(account) && !entries.some((entry) => shows(entry, 'letting'))) {
+    return { question: 'is_it_letting', leansPrivate: true }
+  }
   if (type === 'loan' && amidPrivateLife && !entries.some((entry) => showsAny(entry, SIGNS_OF_MORTGAGE))) {
     const printsParts = entries.some((entry) => shows(entry, 'interest') && shows(entry, 'principal'))
     return { question: 'is_it_letting', leansPrivate: usualCents < SMALL_INSTALMENT_CENTS && !printsParts }

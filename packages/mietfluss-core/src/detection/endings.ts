@@ -5,15 +5,16 @@ import { type Entry, shows } from '../categorising/weigh'
 import { countOf, lastOf } from '../collections'
 import { NAMED, naming, sameName } from '../evidence/parties'
 import { sameUnit, unitKey, unitsDiffer } from '../evidence/units'
+import { unitsMatching } from '../properties/dwellings'
 import type { Surroundings } from '../properties/surroundings'
 import type { Agreement } from './agreements'
 import { placesDiffer } from './kinship'
 import { finderOf } from './lookUp'
-import { closeness, namesIn } from './separate'
+import { namesIn } from './separate'
 import type { Series } from './series'
 
 /** `silent` is a lease whose rent has stopped with nothing to say why: a tenant in arrears looks just like one who has left. */
-export type Standing = 'running' | 'silent' | 'ended'
+export type StandingOf = (agreement: Agreement, intervalMonths: number) => 'running' | 'silent' | 'ended'
 
 /** The last month whose payment the account's data should show by now. */
 const reachOf = ({ series }: Agreement, today: string): number => {
@@ -23,7 +24,7 @@ const reachOf = ({ series }: Agreement, today: string): number => {
 }
 
 /** Makes the function that tells whether a contract has evidently ended. */
-export const standingReader = (books: Books, entries: Entry[], all: Series[], { unitsOf }: Surroundings) => {
+export const standingReader = (books: Books, entries: Entry[], all: Series[], { unitsOf }: Surroundings): StandingOf => {
   const refunds = entries.filter((entry) => entry.verdict.nature === 'deposit' && shows(entry, 'out') && !shows(entry, 'owner'))
   const refundsTo = finderOf(refunds, (entry) => [entry.payer, ...entry.profile.party.words, ...namesIn(entry)])
   const newcomers = all.filter(({ type, totals, entries: [{ verdict }] }) => type === 'lease' && (totals.size > 1 || verdict.weight >= CONVINCING))
@@ -38,15 +39,23 @@ export const standingReader = (books: Books, entries: Entry[], all: Series[], { 
     const listed = lease.place?.properties.flatMap(unitsOf) ?? []
     const neighbours = leasesAt([lease.place, unitKey(lease.unit)]).filter((other) =>
       !lease.series.includes(other) && other.parking === lease.parking && !placesDiffer(other.place, lease.place) && !unitsDiffer(other.unit, lease.unit))
-    const isOnlyUnit = listed.length > 0
-      ? countOf(listed, ({ parking }) => parking === lease.parking) === 1
-      : neighbours.every(({ first, last }) => first >= lease.last || last <= lease.first)
-    const rent = lease.series.reduce((most, { usualCents }) => Math.max(most, usualCents), 0)
-    return neighbours.some((other) => other.first >= lease.last && other.last > lease.last && closeness(other.usualCents, rent) > 0.4
-      && (sameUnit(other.unit, lease.unit) || (isOnlyUnit && lease.place !== null && other.place === lease.place)))
+    const alongside = neighbours.filter(({ first, last }) => first < lease.last && last > lease.first)
+    const isOnlyUnit = listed.length > 0 ? countOf(listed, ({ parking }) => parking === lease.parking) === 1 : alongside.length === 0
+    // A floor may have two flats, and another house a flat of the same number.
+    const unitIsUnique = !alongside.some(({ unit }) => sameUnit(unit, lease.unit)) && unitsMatching(listed, lease.unit, lease.parking).length < 2
+    const housesWithUnit = countOf(books.properties, (property) =>
+      property.units.length === 0 || unitsMatching(unitsOf(property), lease.unit, lease.parking).length > 0)
+    const rent = lease.series.reduce((most, { entries: paid }) => Math.max(most, lastOf(paid).cents), 0)
+    return neighbours.some((other) => {
+      const sameHouse = lease.place !== null && other.place === lease.place
+      const sameFlat = (isOnlyUnit && sameHouse) || (unitIsUnique && sameUnit(other.unit, lease.unit) && (sameHouse || housesWithUnit < 2))
+      // Whoever carries on with the very same rent may just be paying for the tenant.
+      const carriesOn = other.entries[0].cents === rent && other.first <= lease.last + 1
+      return sameFlat && !carriesOn && other.first >= lease.last && other.last > lease.last && other.usualCents * 2 > rent
+    })
   }
 
-  return (agreement: Agreement, intervalMonths: number): Standing => {
+  return (agreement, intervalMonths) => {
     const missed = Math.floor((reachOf(agreement, books.today) - agreement.last) / intervalMonths)
     if (agreement.series.length === 0 || missed < 1) {
       return 'running'

@@ -12,7 +12,7 @@ import { termIn } from '../terms'
 import type { Agreement, Detected } from './agreements'
 import { dueIn } from './claims'
 import { counterpartyOf } from './counterparty'
-import type { Standing } from './endings'
+import type { StandingOf } from './endings'
 import { idFrom } from './ids'
 import { levelsOf } from './levels'
 import type { Link, Links } from './links'
@@ -26,7 +26,7 @@ export interface Knowledge {
   links: Links
   assigner: Assigner
   printedPartsOf: PrintedPartsOf
-  standingOf: (agreement: Agreement, intervalMonths: number) => Standing
+  standingOf: StandingOf
 }
 
 /** Unless agreed otherwise, rent is due by the third working day (§ 556b BGB). */

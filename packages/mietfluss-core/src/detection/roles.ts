@@ -59,7 +59,7 @@ export const concerns = (entry: Entry, type: ContractType, hasUsualAmount: boole
   switch (type) {
     case 'lease':
       if (forward) {
-        return weight < CONVINCING || isSettlement(entry) || shows(entry, 'utilities')
+        return (weight < CONVINCING && nature !== 'cost') || isSettlement(entry) || shows(entry, 'utilities')
       }
       return !shows(entry, 'repair') && (isSettlement(entry) || showsAny(entry, ['rent', 'refund']))
     case 'loan':

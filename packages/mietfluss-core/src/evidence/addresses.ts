@@ -33,7 +33,7 @@ const OPENERS = new Set(listed(STREET_OPENERS))
 const LINKS = new Set(listed(STREET_LINKS))
 const TERMS = wholeWordsOf(TEXT_WORDS)
 const NOT_A_SQUARE = /(stell|park|liege|arbeits|kita|garagen)pl$/
-const HOUSE_NUMBER = /[.,]? ?(?:nr\.? ?)?([1-9]\d{0,2})(?: ?([a-h])(?![\p{L}.]))?(?: ?[-+] ?([1-9]\d{0,2})(?![\d.]))?(?!\d|\. ?(?:og|stock|etage|quartal|vj))/iuy
+const HOUSE_NUMBER = /[.,]? ?(?:nr\.? ?)?([1-9]\d{0,2})(?: ?([a-h])(?![\p{L}.]|\/o))?(?: ?[-+] ?([1-9]\d{0,2})(?![\d.]))?(?!\d|[.,]\d|\. ?(?:og|stock|etage|quartal|vj))/iuy
 
 const houseNumberAfter = (text: string, word: Word): { number: HouseNumber, end: number } | null => {
   HOUSE_NUMBER.lastIndex = endOf(word)

@@ -1,13 +1,13 @@
 import type { BankAccount, Booking, BookingFacts, Books } from '../books'
 import { dayNumber, dayOfMonth, monthNumber } from '../calendar'
 import { distinct, memoised, unions } from '../collections'
+import type { TextTopic } from '../vocabulary'
 import { CODE_WORDS } from '../vocabulary/codes'
 import { lexiconOf } from './lexicon'
 import { referencesIn } from './numbers'
 import { isPerson, type Party, type PartyTopic, readParty, sameName, shareSurname } from './parties'
 import { gistOf, readWording, type Wording } from './wording'
 import { wordsOf } from './words'
-import type { TextTopic } from '../vocabulary'
 
 /** Anything that can be true of a booking and bear on what it is. */
 export type Sign
@@ -74,7 +74,10 @@ export const profileReader = (): ((booking: BookingFacts) => Profile) => {
   }
 }
 
-/** Adds how each party stands to the owner. Money sent to a loan account is an instalment, even if the owner holds that account. */
+/**
+ * Adds how each party stands to the owner, and takes the owner's name and towns out of the names that texts hold.
+ * Money sent to a loan account is an instalment, even if the owner holds that account.
+ */
 const markOwner = (books: Books, profiles: Profile[]): void => {
   const owners = distinct([books.ownerName, ...books.accounts.map((account) => account.ownerName)]).map(readParty)
   const isLoanAccount = ({ name }: BankAccount): boolean => (['loan', 'mortgage'] as const).some((topic) => readWording(name).topics.has(topic))
@@ -85,7 +88,10 @@ const markOwner = (books: Books, profiles: Profile[]): void => {
     }
     return owners.some((owner) => shareSurname(owner, party)) ? 'relative' : null
   })
-  for (const { signs, party, iban } of profiles) {
+  const notTenants = new Set([...owners, ...books.properties.map(({ city }) => readParty(city ?? ''))].flatMap(({ surnames }) => surnames))
+  for (const profile of profiles) {
+    const { signs, party, iban, names } = profile
+    profile.names = names.filter((name) => !notTenants.has(name))
     const sign = iban && ownIbans.has(iban) ? 'ownAccount' : standing(party)
     if (sign) {
       signs.set(sign, null)

@@ -61,7 +61,8 @@ export const readWording = (gist: string): Wording => {
   return {
     topics,
     names: found.others.filter((word) => isLetters(word) && word.folded.length > 2),
-    streets,
+    // "Grundmiete 1" is no address, although the vocabulary lists only a part of the word.
+    streets: streets.map((street) => (street.looks === 'name' && !found.others.some((word) => word === street.words.at(-1)) ? { ...street, looks: 'term' } : street)),
     unit: topics.has('dwelling') || topics.has('parking') || gist.includes('/') ? unitIn(gist, words) : null,
     words: words.filter(isLetters).map((word) => word.folded),
   }

@@ -59,11 +59,12 @@ export const propertyAssigner = (books: Books, entries: Entry[], agreements: Agr
     const places = placesOf(scope)
     const others = places.filter((place) => !propertiesAt(place).includes(property))
     const flats = countOf(unitsOf(property), ({ parking }) => !parking)
-    const atOnce = (type: Agreement['type']): number =>
-      mostAtOnce(contracts.filter((other) => other.type === type && !other.parking && other.series.length > 0 && isWorded(other.series)))
-    const allAreGiven = contracts.every((other) => givenTo(other).propertyId === property.id)
+    const fitIn = (type: Agreement['type'], room: number): boolean => {
+      const ofType = contracts.filter((other) => other.type === type && !other.parking && other.series.length > 0 && isWorded(other.series))
+      return ofType.every((other) => other.place || givenTo(other).propertyId === property.id) || mostAtOnce(ofType) <= room
+    }
     return (others.length === 0 || (places.length === 1 && lacksAddress(property) && others.every((place) => propertiesAt(place).length === 0)))
-      && (allAreGiven || ((flats === 0 || atOnce('lease') <= flats) && atOnce('maintenance_fee') <= Math.max(flats, 1)))
+      && fitIn('lease', flats || Infinity) && fitIn('maintenance_fee', flats || 1)
   }
 
   const isReplaced = (property: OwnedProperty): boolean => property.deleted

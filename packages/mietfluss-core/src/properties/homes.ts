@@ -13,8 +13,10 @@ export interface Homes {
   useOf: (place: Place | null) => PlaceUse | null
   /** What the owner pays in rent for their own home, if they do. */
   ownRentCents: number | null
-  /** Some of the bills that only owners get are for the owner's home. */
-  ownsHome: boolean
+  /** Whether a bill that only owners get, and that names no address, could be for the owner's home. */
+  couldBeHomes: (entry: Entry) => boolean
+  /** Whether a loan or fee is on the private account of an owner who keeps letting apart, and pays no rent. */
+  mayPayForHome: (account: BankAccount | null) => boolean
   /** Whether a bill is the owner's own, in a house that they both let and live in. */
   isOwnFlats: (entry: Entry) => boolean
 }
@@ -86,10 +88,26 @@ export const findHomes = (books: Books, entries: Entry[], leases: Series[], isLe
   const livesAt = memoised((place: Place) => place.calledHome || anyAt(place, (entry) =>
     shows(entry, 'ownHome') || (shows(entry, 'residence') && shows(entry, 'privateBill')) || (shows(entry, 'commonElectricity') && !isLetting(entry.account))))
 
+  const [homes, allLet] = [places.filter((place) => useOf(place)?.endsWith('home')), places.filter((place) => useOf(place)?.endsWith('let'))]
+  const ownsHome = entries.some((entry) => shows(entry, 'ownHome')) || homes.some((place) => anyAt(place, isOwnersBill))
+  const mayOwnHome = ownsHome || ownRentCents === null
+  const keepsLettingApart = leases.length > 0 && leases.every(({ entries: [{ account }] }) => isLetting(account))
+  // A house is taxed once. A flat's water, waste and insurance are in its maintenance fee.
+  const isTaxed = memoised((place: Place) => anyAt(place, (entry) => shows(entry, 'propertyTax')))
+  const areAllSeen = leases.length > 0 && !rented.has(null)
+  const allLetAreTaxed = areAllSeen && allLet.every(isTaxed)
+  const allLetAreFlats = areAllSeen && allLet.every((place) => anyAt(place, ({ verdict }) => verdict.nature === 'fee'))
+
   return {
     useOf,
     ownRentCents,
-    ownsHome: entries.some((entry) => shows(entry, 'ownHome')) || places.some((place) => useOf(place)?.endsWith('home') && anyAt(place, isOwnersBill)),
-    isOwnFlats: (entry) => entry.place !== null && (isHouseholdElectricity(entry) || shows(entry, 'residence')) && !shows(entry, 'buildingCost') && livesAt(entry.place),
+    couldBeHomes: (entry) => {
+      if (shows(entry, 'propertyTax')) {
+        return mayOwnHome && !homes.some(isTaxed) && (ownsHome || keepsLettingApart || allLetAreTaxed)
+      }
+      return ownsHome || (mayOwnHome && (keepsLettingApart || allLetAreFlats))
+    },
+    mayPayForHome: (account) => mayOwnHome && keepsLettingApart && !isLetting(account),
+    isOwnFlats: (entry) => entry.place !== null && isHouseholdElectricity(entry) && !entry.profile.wording.unit && !shows(entry, 'buildingCost') && livesAt(entry.place),
   }
 }

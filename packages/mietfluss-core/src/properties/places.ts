@@ -1,7 +1,8 @@
 import type { Books, OwnedProperty } from '../books'
 import { addTo, distinct, groupBy, memoised, sole, type Some } from '../collections'
 import { type HouseNumber, overlap, presentable, type StreetMention, typedStreet } from '../evidence/addresses'
-import { type Evidence, isCardPayment, type Profile } from '../evidence/readEvidence'
+import { type Evidence, isCardPayment, type Profile, type Sign } from '../evidence/readEvidence'
+import { isOneSlipFrom } from '../evidence/words'
 
 /** An address that the owner has entered, or that bookings name. */
 export interface Place {
@@ -23,11 +24,13 @@ interface Location {
 /** By a booking's index. */
 export type Locations = (Location | null)[]
 
-type Streets = Record<'byName' | 'byBeginning', Map<string, Some<Place>>>
+type Streets = Record<'byName' | 'byBeginning' | 'byNumber', Map<string | number | undefined, Some<Place>>>
 
 /** So many letters of a street's name do not occur by chance. */
 const TELLING_LETTERS = 7
 const MIN_LETTERS_OF_NAME = 5
+const NAMED_AFTER_HOUSE: Sign[] = ['association', 'manager', 'fee', 'charge']
+const SURE_ENDING = /.{5}(str|weg|allee)$/
 const ENDINGS_LEFT_OUT = ['', 'str', 'weg', 'g', 'allee', 'pl']
 
 const placeOn = (places: Place[], number: HouseNumber | null): Place | null => {
@@ -46,21 +49,25 @@ const spellingsOf = ({ street, number, looks, previous }: StreetMention): string
 }
 
 /** A street that is cut, abbreviated or misspelt is known by its beginning, with the very house number or a full stop. */
-const lookUp = ({ byName, byBeginning }: Streets, mention: StreetMention): Place | null => {
+const lookUp = ({ byName, byBeginning, byNumber }: Streets, mention: StreetMention): Place | null => {
   const { street, number, looks, abbreviated } = mention
   const named = byName.get(spellingsOf(mention).find((spelling) => byName.has(spelling)) ?? '')
   if (named || looks === 'term') {
     return placeOn(named ?? [], number)
   }
-  return sole((byBeginning.get(street.slice(0, TELLING_LETTERS)) ?? []).filter((place) =>
-    (number ? place.number?.from === number.from : abbreviated && place.street.startsWith(street))))
+  const beginning = street.slice(0, TELLING_LETTERS)
+  const isMisspelt = (place: Place): boolean => street.length > TELLING_LETTERS && isOneSlipFrom(street, place.street)
+  return number
+    ? sole(byNumber.get(number.from)?.filter((place) => place.street.slice(0, TELLING_LETTERS) === beginning || isMisspelt(place)) ?? [])
+    : sole(byBeginning.get(beginning)?.filter((place) => (abbreviated && place.street.startsWith(street)) || isMisspelt(place)) ?? [])
 }
 
-const enter = ({ byName, byBeginning }: Streets, { street, number, spelled }: StreetMention): Place => {
+const enter = ({ byName, byBeginning, byNumber }: Streets, { street, number, spelled }: StreetMention): Place => {
   const known = byName.get(street)?.find((place) => place.number?.from === number?.from && place.number?.letter === number?.letter)
   const place = known ?? { label: presentable(spelled), street, number, properties: [], calledHome: false }
   if (!known) {
     addTo(byName, street, place)
+    addTo(byNumber, number?.from, place)
     addTo(byBeginning, street.slice(0, TELLING_LETTERS), place)
   }
   return place
@@ -73,7 +80,7 @@ export const addressOf = ({ street, name }: OwnedProperty): StreetMention | null
 }
 
 const enteredStreets = ({ properties, homes }: Books): Streets => {
-  const streets: Streets = { byName: new Map(), byBeginning: new Map() }
+  const streets: Streets = { byName: new Map(), byBeginning: new Map(), byNumber: new Map() }
   for (const property of properties) {
     const address = addressOf(property)
     if (address) {
@@ -89,7 +96,7 @@ const enteredStreets = ({ properties, homes }: Books): Streets => {
 /** An association is named after its house. Any other party's address, like that on a card slip, is its own. */
 const mentionsOf = (profile: Profile): StreetMention[] => {
   const { signs, wording, party, principal } = profile
-  const inName = signs.has('association') || signs.has('manager') || signs.has('fee') ? [...principal.streets, ...party.streets] : []
+  const inName = NAMED_AFTER_HOUSE.some((sign) => signs.has(sign)) ? [...principal.streets, ...party.streets] : []
   return isCardPayment(profile) ? [] : [...wording.streets, ...inName]
 }
 
@@ -115,6 +122,12 @@ const discoverStreets = (streets: Streets, profiles: Profile[]): void => {
   const fullness = ({ street, number }: StreetMention): number => (number?.from === number?.to ? `${street}${number?.from}`.length : 0)
   for (const { mention, isShared } of addresses.sort((a, b) => fullness(b.mention) - fullness(a.mention))) {
     if (!lookUp(streets, mention) && (isShared || !lookUpCut(streets, mention))) {
+      enter(streets, mention)
+    }
+  }
+  // A bill for a street that nobody gives a number for is still not for the houses that are known.
+  for (const mention of profiles.filter(({ signs }) => signs.has('out')).flatMap(mentionsOf)) {
+    if (mention.looks === 'street' && SURE_ENDING.test(mention.street) && !streets.byName.has(mention.street) && !lookUp(streets, mention)) {
       enter(streets, mention)
     }
   }

@@ -23,6 +23,7 @@ export const COST_WORDS = {
     immissionsmess*, *gebäudevers*, *wohngebäude*, wohngeb, gebäude, geb vers*, vgv, gebäudehaftpfl*, gebäudebündel*, feuervers*, brandvers*,
     elementar*, leitungswasser*, sturmschaden*, rauchmelder*, rauchwarnmeld*, rwm, feuerlöscher*, energieausweis*, aufzug*,
     property tax, land tax, building insurance, buildings insurance, chimney*, waste collection, ground rent`,
+  propertyTax: '*grundsteuer*, grundst, grundsteu*, grdst, grst, grundbesitzabg*, grundbes abg*, grundabgabe*, grundstücksabg*, gba, property tax',
   supply: `
     strom, *strom, stromabschl*, stromrechn*, stromkost*, stromliefer*, gas, erdgas*, gasabschl*, gasliefer*, flüssiggas*, *wärme,
     fernwärme*, heizöl*, *pellets, brennholz, energie, teilbetrag, electricity, heating, ökostrom, naturstrom, heizungsstrom*,
@@ -44,7 +45,7 @@ export const COST_WORDS = {
     versiegel*, steigleitung*, unterverteilung*, markise*, *jalousie*, dachdeck*, *dach, dielen*, *schloss, tor, sektionaltor*,
     gurtwickler*, repainting, gebäudeunterhalt*, bauunterhalt*, *dichtung*, glasbruch*, wespen*, taubenabwehr*, graffiti*, gaube*,
     balkon*, treppe*, geländer*, *ventil*, *pumpe, lüfter*, herd, backofen*, kochfeld*, spülmaschine*, geschirrspüler*, kühlschrank*,
-    bautenschutz*`,
+    bautenschutz*, schlüssel, *schlüssel, schadenersatz*, schadensersatz*, schadenregul*, schadensregul*`,
   upkeep: `
     *wartung*, thermenservice, gartenpfl*, gartenarb*, grünpfl*, grünschnitt*, baumschnitt*, baumpfl*, baumfäll*, heckenschn*, hecke,
     rasen*, *rinnenreinig*, endreinig*, grundreinig*, fensterreinig*, tankreinig*, schädlings*, cleaning, gardening, servicing, reinigung,

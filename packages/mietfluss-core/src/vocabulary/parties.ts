@@ -87,7 +87,7 @@ export const PARTY_WORDS = {
     congstar, freenet, magenta, drillisch, netflix*, spotify*, disney*, dazn, sky, audible, apple, google, microsoft, rundfunk*,
     beitragsservice, *fitness*, mcfit, *sportverein*, turnverein*, tsv, *verlag*, *zeitung*, musikschule*, volkshochschule*, fahrschule*,
     *arzt*, tierklinik*, fressnapf, bundeskasse*, hauptzollamt*, rotes kreuz, drk, unicef, greenpeace, *markt, *versand*, *shop, *store,
-    kiosk*`,
+    kiosk*, steuerberat*, steuerkanzlei*`,
 }
 
 /** Words of a name that do not tell one party from another. */

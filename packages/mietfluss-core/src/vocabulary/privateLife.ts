@@ -17,6 +17,8 @@ export const PRIVATE_WORDS = {
     *sparen, sparplan*, *sparplan, sparrate*, *sparrate, sparbeitr*, *sparbeitrag, sparbuch*, sparkonto*, sparvertrag*, ansparung*,
     depot*, wertpapier*, etf, fonds*, vermögenswirks*, vwl, riester*, rürup*, altersvorsorge*, notgroschen, savings, top up, own account,
     einlage, *einlage, einlagen`,
+  /** Earnings passed on to the owner or a co-owner. */
+  drawing: '*ausschüttung*, *überschuss*, gewinnanteil*, erbanteil*, erbteil*, miterbe*, auskehrung*',
   savingsContract: 'bausparvertr*, bausparkonto*, bausparer',
   bankCharge: `
     entgeltabr*, entgeltabschl*, entgeltinfo*, kontoführung*, kontoentgelt*, kontogebühr*, kontopreis*, kontopaket*, grundpreis konto,
@@ -48,7 +50,7 @@ export const PRIVATE_WORDS = {
     risikoleben*, rentenvers*, unfallvers*, berufsunfähig*, reisevers*, sterbegeld*, sozialvers*, kita*, kindergarten*, kinderkrippe*,
     hort, hortbeitrag*, elternbeitrag*, schulgeld*, essensgeld*, semesterbeitr*, studiengeb*, income tax, health insurance, car insurance,
     kv, pkv, bu, krankenzusatz*, sonderklasse, ganztag*, mittagsbetreuung*, elternverein*, hausrat*, haushaltsvers*, rundfunk*,
-    orf beitrag`,
+    orf beitrag, steuerberat*, steuererklär*, lohnsteuerhilfe*`,
   hire: `
     mietwagen*, mietauto*, automiete, autovermiet*, fahrzeugmiete, miete fahrzeug*, leihwagen*, carsharing, *radmiete, miete fahrrad,
     bootsmiete, skimiete, saalmiete, instrumentenmiete, klaviermiete, geige, klavier, cello, router*, receiver*, laptop*, *schließfach*,
@@ -75,6 +77,6 @@ export const PRIVATE_WORDS = {
   cashDeposit: 'bareinzahl*, bargeldeinzahl*, einzahlung, bar erhalten, cash deposit',
   card: `
     kartenzahl*, kartenumsatz*, karteneinsatz*, kartenverfüg*, karte nr, kaufumsatz, debitk, debitkarte*, girocard, maestro, mastercard,
-    visa, kontaktlos, apple pay, google pay, folgenr, pos, elv, ccrd, sagt danke, bargeld*, barauszahl*, barabheb*, barbeheb*, geldautomat*,
+    visa, kontaktlos, apple pay, google pay, folgenr, elv, ccrd, sagt danke, bargeld*, barauszahl*, barabheb*, barbeheb*, geldautomat*,
     bankomat*, gaa, atm, card payment, cash withdrawal`,
 }
