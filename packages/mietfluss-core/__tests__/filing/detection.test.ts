@@ -177,7 +177,7 @@ describe('a lease whose rent has stopped', () => {
     ['a successor in the same unit', [...stopped('Miete DG'), ...next('Miete Dachgeschoss')], HOUSE],
     ['the refund of its deposit', [...stopped(), booking('2026-11-12', -1931, 'Mia Falk', 'Rückzahlung Kaution')], HOUSE],
   ])('is ended by %s', (_, bookings, entered) => {
-    expect(file(bookings, { properties: [entered, BIRKEN] }).suggestions[0]).toMatchObject({ endDate: '2026-09-30', question: null })
+    expect(file(bookings, { properties: [entered, { ...BIRKEN, units: ['WE 1'] }] }).suggestions[0]).toMatchObject({ endDate: '2026-09-30', question: null })
   })
 
   test('raises no question where the bank data stops too', () => {
