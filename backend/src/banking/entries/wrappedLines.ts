@@ -48,7 +48,7 @@ export const joinLines = (given: string[]): string => {
     const next = lines[index + 1] ?? ''
     const full = line.length + lostSpaces === width
     const nextRunsOn = next.length === width - 1 && INSIDE_A_FIGURE.test(seamOf(next, lines[index + 2]))
-    lostSpaces = full && next.length < width && (nextRunsOn || BETWEEN_WORDS.test(seamOf(line, next))) ? 1 : 0
+    lostSpaces = full && next.length !== width && (nextRunsOn || BETWEEN_WORDS.test(seamOf(line, next))) ? 1 : 0
     joined += full && !lostSpaces ? line : `${line} `
   }
   return joined
