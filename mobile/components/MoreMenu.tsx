@@ -21,42 +21,38 @@ interface MoreMenuProps {
   actions: MenuAction[]
 }
 
-/** Three dots at the end of a line. Unlike those of Paper's own items, the labels wrap. */
+/**
+ * Three dots at the end of a line. Paper's menu is mounted only while open, because a closed one takes the browser's focus,
+ * and its own items are not used, because their labels do not wrap.
+ */
 export const MoreMenu = ({ name, actions }: MoreMenuProps): ReactNode => {
   const [open, setOpen] = useState(false)
+  const choose = ({ onPress }: MenuAction): unknown => {
+    setOpen(false)
+    return onPress()
+  }
   return (
     <View style={styles.overhang}>
-      <Menu
-        visible={open}
-        onDismiss={() => setOpen(false)}
-        anchorPosition="bottom"
-        overlayAccessibilityLabel={t('common.close')}
-        contentStyle={styles.menu}
-        anchor={<IconButton icon="dots-vertical" label={t('common.moreFor', { name })} aria-expanded={open} onPress={() => setOpen(true)} />}
-      >
-        <View role="menu">
-          {actions.map(({ label, icon, destructive, onPress }) => (
-            <Touchable
-              key={label}
-              role="menuitem"
-              style={styles.item}
-              onPress={() => {
-                setOpen(false)
-                onPress()
-              }}
-            >
-              <Icon name={icon} color={destructive ? 'error' : 'onSurfaceVariant'} />
-              <Text variant="bodyLarge" color={destructive ? 'error' : 'onSurface'} style={layout.shrink}>{label}</Text>
-            </Touchable>
-          ))}
-        </View>
-      </Menu>
+      <IconButton icon="dots-vertical" label={t('common.moreFor', { name })} aria-expanded={open} onPress={() => setOpen(true)} />
+      {open && (
+        <Menu visible onDismiss={() => setOpen(false)} overlayAccessibilityLabel={t('common.close')} contentStyle={styles.menu} anchor={<View style={styles.anchor} />}>
+          <View role="menu">
+            {actions.map((action) => (
+              <Touchable key={action.label} role="menuitem" style={styles.item} onPress={() => choose(action)}>
+                <Icon name={action.icon} color={action.destructive ? 'error' : 'onSurfaceVariant'} />
+                <Text variant="bodyLarge" color={action.destructive ? 'error' : 'onSurface'} style={layout.shrink}>{action.label}</Text>
+              </Touchable>
+            ))}
+          </View>
+        </Menu>
+      )}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  overhang: { marginVertical: -space.xs, marginLeft: -space.md, marginRight: -space.lg },
+  overhang: { height: size.touch, marginVertical: -space.xs, marginLeft: -space.md, marginRight: -space.lg },
+  anchor: { height: 1 },
   menu: { maxWidth: 300, borderRadius: radius.control },
   item: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.touch, paddingHorizontal: space.lg, paddingVertical: space.sm },
 })

@@ -4,11 +4,9 @@ import { api } from '@/services/api'
 import { toast } from '@/utils/toast'
 import { useWrite, type Write } from './useWrite'
 
-export const useTakeBackHome = (): Write<string, unknown> => useWrite((id: string) => api.deleteHome({ params: { id } }))
-
 /** Makes an address that bookings name a property, or the owner's own home. */
 export const useAddressAnswer = (address: string): Write<AddressAnswer['use'], unknown> => {
-  const takeBack = useTakeBackHome()
+  const takeBack = useWrite((id: string) => api.deleteHome({ params: { id } }))
   return useWrite((use: AddressAnswer['use']) => api.answerAddress({ body: { street: address, use } }), {
     onDone: ({ homeId }) => (homeId
       ? toast.undo(t('detections.address.isHome', { address }), () => takeBack.run(homeId))

@@ -6,6 +6,7 @@ import { type StackParams, useNavigation } from '@/navigation/routes'
 import { api } from '@/services/api'
 import { changeOf, type ContractSource, ContractValues, followUp, initialValues, isDetection, mayRewritePast } from '@/utils/contractForm'
 import { NEW_PROPERTY } from '@/utils/detections'
+import { toast } from '@/utils/toast'
 import { useAlertOffer } from './useAlertOffer'
 import { useLeaveGuard } from './useLeaveGuard'
 import { useSchemaForm } from './useSchemaForm'
@@ -73,7 +74,7 @@ export const useContractForm = (source: ContractSource | undefined, given: Stack
 
   const send = (checked: ContractValues, from?: string): unknown => {
     setUndecided(undefined)
-    return save.run(changeOf(checked, initial, today, from))
+    return save.run(changeOf(checked, source && !isDetection(source) ? initial : undefined, today, from))
   }
 
   return {
@@ -82,7 +83,11 @@ export const useContractForm = (source: ContractSource | undefined, given: Stack
     initial,
     values,
     fill: (changes) => fillIn(form, changes),
-    submit: form.handleSubmit((checked) => blockedOffline() || (mayRewritePast(checked, source, today) ? setUndecided(checked) : send(checked))),
+    submit: form.handleSubmit(
+      (checked) => blockedOffline() || (mayRewritePast(checked, source, today) ? setUndecided(checked) : send(checked)),
+      // A date cannot take the focus, so its message may be out of sight.
+      ({ endDate }) => endDate && toast.error(t('contracts.invalid')),
+    ),
     saving: save.busy,
     question: undecided && { onAnswer: (from) => send(undecided, from), onCancel: () => setUndecided(undefined) },
   }

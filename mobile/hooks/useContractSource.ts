@@ -13,8 +13,11 @@ export const useContractSource = ({ id = '', detectionId }: NonNullable<StackPar
   const [held, setHeld] = useState<ContractSource>()
   const list = detectionId ? detections : contracts
   const found = itemOf<ContractSource>(list, detectionId ?? id)
-  if (!held && found.data && !list.isFetching) {
+  if (held?.id === (detectionId ?? id)) {
+    return { data: held, error: null }
+  }
+  if (found.data && !list.isFetching) {
     setHeld(found.data)
   }
-  return held || found.data ? { data: held, error: null } : found
+  return found.data ? { data: undefined, error: null } : found
 }

@@ -13,11 +13,12 @@ export const STATEMENT_LIMIT = { megabytes: MAX_STATEMENT_BYTES / 2 ** 20 }
 
 export interface Upload {
   file: DocumentPickerAsset
-  iban?: string
+  /** For a file that does not name its account. */
+  account?: { iban: string } | { accountId: string }
 }
 
 export type ImportStage = Upload & (
-  | { name: 'sample' | 'iban' }
+  | { name: 'sample' | 'account' }
   | { name: 'reading', sentShare: number, result?: ImportResult }
   | { name: 'refused' | 'interrupted', message: string }
 )
@@ -36,15 +37,15 @@ export const useStatementImport = (): StatementImport => {
   const uri = stage?.file.uri
   useEffect(() => (uri ? () => discardPickedFile(uri) : undefined), [uri])
 
-  const { run: send } = useWrite(({ file, iban }: Upload) => {
+  const { run: send } = useWrite(({ file, account }: Upload) => {
     const onProgress = (sentShare: number): void => setStage((now) => (now?.name === 'reading' ? { ...now, sentShare } : now))
     setStage({ name: 'reading', file, sentShare: 0 })
-    return api.importStatement({ file, body: { iban }, onProgress })
+    return api.importStatement({ file, body: account ?? {}, onProgress })
   }, {
     onDone: (result, { file }) => setStage({ name: 'reading', file, sentShare: 1, result }),
-    onError: (error, { file, iban }) => {
+    onError: (error, { file, account }) => {
       const failure = hasStatus(error, 400, 413) ? 'refused' : 'interrupted'
-      setStage(error.code === 'iban_required' ? { name: 'iban', file } : { name: failure, file, iban, message: error.message })
+      setStage(error.code === 'iban_required' ? { name: 'account', file } : { name: failure, file, account, message: error.message })
       return true
     },
   })

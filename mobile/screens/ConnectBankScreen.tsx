@@ -35,11 +35,13 @@ export const ConnectBankScreen = ({ route, navigation }: ScreenProps<'ConnectBan
     return customerNumber || joinsSample ? setQuestions({ bankId, title: name, numberHint: customerNumber?.hint, joinsSample }) : consent.run({ bankId })
   }
 
+  // Above the keyboard or in large text, a footer would leave no room for the banks.
+  const pinned = query === '' && !largeText
   const promise = <Notice icon="shield-lock-outline" message={t('banks.promise')} />
   return (
-    <Layout title={t('banks.title')} bar={<SearchField placeholder={t('banks.search')} onSearch={setQuery} />} footer={!largeText && promise}>
-      {largeText && promise}
+    <Layout title={t('banks.title')} bar={<SearchField placeholder={t('banks.search')} onSearch={setQuery} />} footer={pinned && promise}>
       <BankList query={query} busyId={consent.input?.bankId} onChoose={choose} onImport={openImport} />
+      {!pinned && promise}
       {questions && <ConsentDialog {...questions} consent={consent} onCancel={closeDialog} />}
     </Layout>
   )

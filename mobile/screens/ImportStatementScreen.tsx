@@ -26,7 +26,7 @@ export const ImportStatementScreen = ({ route }: ScreenProps<'ImportStatement'>)
         />
       )}
     >
-      {stage ? <ImportSteps stage={stage} onSend={send} /> : <ImportIntro account={account} />}
+      {stage ? <ImportSteps stage={stage} accountId={account?.id} onSend={send} /> : <ImportIntro account={account} />}
       {finished && <Button compact mode="text" icon="plus" label={t('statements.another')} onPress={choose} />}
     </ReadingLayout>
   )

@@ -1,5 +1,5 @@
 import { APP_REDIRECT_URL } from '@mietfluss/types'
-import { addEventListener, parse } from 'expo-linking'
+import { addEventListener } from 'expo-linking'
 import { dismissAuthSession, openAuthSessionAsync } from 'expo-web-browser'
 import { Platform } from 'react-native'
 
@@ -14,8 +14,8 @@ export interface ConsentOutcome {
 export const consentRedirectUrl = (): string => APP_REDIRECT_URL
 
 const outcomeOf = (url: string): ConsentOutcome => {
-  const { code, error } = parse(url).queryParams ?? {}
-  return typeof code === 'string' ? { code } : { error: String(error) }
+  const { searchParams } = new URL(url)
+  return { code: searchParams.get('code') ?? undefined, error: searchParams.get('error') ?? undefined }
 }
 
 /**

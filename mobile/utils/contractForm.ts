@@ -1,6 +1,6 @@
 import { dayIn, monthOf } from '@mietfluss/core/calendar'
 import { termIn, totalOf } from '@mietfluss/core/terms'
-import { type Contract, ContractChange, ContractInput, ContractType, Day, DEFAULT_GRACE_DAYS, type Detection, Term } from '@mietfluss/types'
+import { Amounts, type Contract, ContractChange, ContractInput, ContractType, Day, DEFAULT_GRACE_DAYS, type Detection, Term } from '@mietfluss/types'
 import { z } from 'zod'
 import type { StackParams } from '@/navigation/routes'
 import { amountFields, isDivided, retyped, sameAmounts, termOf, withTerm } from './contractTerms'
@@ -59,7 +59,7 @@ export const termsOf = (values: ContractValues, today: string, from?: string): T
 /** After an edit of the history, the fields show the term that is in force now, unless that is still the one being typed over. */
 export const withHistory = (values: ContractValues, history: Term[], today: string): Partial<ContractValues> => {
   const inForce = termIn(history, monthOf(today))
-  return { history, ...(!sameAmounts(values.type, inForce, termInForce(values, today) ?? {}) && amountFields(values.type, inForce)) }
+  return { history, ...(inForce !== termInForce(values, today) && amountFields(values.type, inForce)) }
 }
 
 /** What else changes when the owner edits a field. */
@@ -91,15 +91,19 @@ export const mayRewritePast = (values: ContractValues, source: ContractSource | 
   return totalOf(type, before) !== totalOf(type, values) || (!isDetection(source) && isDivided(type, before))
 }
 
+/** The history as it will be saved. Typed amounts join it at once, unless they are unreadable or must be asked about. */
+export const listedTerms = (values: ContractValues, source: ContractSource | undefined, today: string): Term[] =>
+  (mayRewritePast(values, source, today) || !Amounts.safeParse(values).success ? values.history : termsOf(values, today))
+
 /**
- * Amounts go only as whole `terms`, because amount fields alone would replace the history. Terms that the owner has not touched
- * are not sent at all, so that a change made elsewhere meanwhile is kept.
+ * Amounts go only as whole `terms`, because amount fields alone would replace the history. A saved contract's terms are not
+ * sent at all unless the owner has touched them, so that a change made elsewhere meanwhile is kept.
  */
-export const changeOf = (values: ContractValues, initial: ContractValues, today: string, from?: string): ContractInput => {
+export const changeOf = (values: ContractValues, saved: ContractValues | undefined, today: string, from?: string): ContractInput => {
   const { type, counterparty, counterpartyIban, propertyId, unit, interestRatePct, split, intervalMonths, dueDay, graceDays, startDate, endDate } = values
   const terms = termsOf(values, today, from)
-  const untouched = type === initial.type && split === initial.split && terms.length === initial.history.length
-    && initial.history.every((term, index) => term.from === terms[index]?.from && sameAmounts(type, term, terms[index]))
+  const untouched = type === saved?.type && split === saved.split && terms.length === saved.history.length
+    && saved.history.every((term, index) => term.from === terms[index]?.from && sameAmounts(type, term, terms[index]))
   return {
     ...{ type, counterparty, counterpartyIban, propertyId, unit, interestRatePct, split, intervalMonths, dueDay, graceDays, startDate, endDate },
     ...(!untouched && { terms }),

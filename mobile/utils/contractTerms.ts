@@ -75,8 +75,9 @@ export const partsMismatchOf = (amounts: Partial<Amounts>): PartsMismatch | unde
   }
 }
 
-/** The base rent that leaves the total at what the tenant pays, once typed utilities have moved it. */
-export const fittingBaseRent = (amounts: Partial<Amounts>, paidCents: number): number | undefined => {
-  const utilities = amounts.utilitiesCents ?? 0
-  return utilities > 0 && utilities < paidCents && totalOf('lease', amounts) !== paidCents ? paidCents - utilities : undefined
+/** The base rent that keeps the total as it was, when utilities are typed for the first time. */
+export const fittingBaseRent = (amounts: Partial<Amounts>, before: Partial<Amounts>): number | undefined => {
+  const [utilities, total] = [amounts.utilitiesCents ?? 0, totalOf('lease', before)]
+  const moved = !isDivided('lease', before) && totalOf('lease', amounts) !== total
+  return moved && utilities > 0 && utilities < total ? total - utilities : undefined
 }

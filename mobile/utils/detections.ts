@@ -1,6 +1,8 @@
 import { addMonths, monthOf, monthRange } from '@mietfluss/core/calendar'
 import { distinct, groupBy } from '@mietfluss/core/collections'
-import type { ContractType, Detection } from '@mietfluss/types'
+import type { Contract, ContractType, Detection } from '@mietfluss/types'
+import { formatMoney } from '@/lang/format'
+import { t } from '@/lang/i18n'
 
 /** In a picker, the property that accepting a suggestion will make of its address. */
 export const NEW_PROPERTY = 'new'
@@ -8,6 +10,8 @@ export const NEW_PROPERTY = 'new'
 export const suggestedPropertyOf = ({ propertyId, address }: Detection): string | null => propertyId ?? (address ? NEW_PROPERTY : null)
 
 export const signedAmountOf = (type: ContractType, cents: number): number => (type === 'lease' ? cents : -cents)
+
+export const typeAndAmountOf = ({ type, amountCents }: Contract): string => `${t(`common.contractType.${type}`)} · ${formatMoney(amountCents)}`
 
 export const lastMonthOf = ({ months, startDate }: Detection): string => months.reduce((last, month) => (month > last ? month : last), monthOf(startDate))
 

@@ -1,7 +1,7 @@
 import { groupBy } from '@mietfluss/core/collections'
 import { parseTypedAmount, sumOf } from '@mietfluss/core/money'
 import type { LeaseAccount, Property, RentCandidate, RentPayment, RentPeriod, RentSummary } from '@mietfluss/types'
-import { formatDay, formatMoney, formatMonth, formatPercent } from '@/lang/format'
+import { dotted, formatDay, formatMoney, formatMonth, formatPercent } from '@/lang/format'
 import { t } from '@/lang/i18n'
 
 /** `Ahornsteig 12, ground floor` */
@@ -18,7 +18,7 @@ export const linkedIdsOf = ({ payments }: RentPeriod): string[] => payments.flat
 
 /** `8 Dec · “Miete Dezember”` */
 export const paymentLineOf = ({ bookingDate, remittance, counterparty }: RentPayment): string =>
-  [formatDay(bookingDate, 'short'), remittance ? t('rent.quoted', { text: remittance }) : counterparty].filter(Boolean).join(' · ')
+  dotted(formatDay(bookingDate, 'short'), remittance ? t('rent.quoted', { text: remittance }) : counterparty)
 
 /** Why a month whose day has passed is still only expected. */
 export const dataLimitOf = ({ status, dataFrom, dataUntil }: RentPeriod): string | null => {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { Remark, Text } from '@/components'
 import { useCramped } from '@/hooks/useCramped'
 import { t } from '@/lang/i18n'
-import { brand, layout, radius, size, space } from '@/theme'
+import { brand, radius, size, space } from '@/theme'
 import { bankColor } from '@/utils/banks'
 import { initialsOf } from '@/utils/initials'
 
@@ -37,9 +37,9 @@ export const BankHeading = ({ name, detail, sample, tile, status, right, childre
       <View style={styles.words}>
         <Text variant="titleSmall">{name}</Text>
         {detail ? <Text variant="bodySmall" muted>{detail}</Text> : null}
-        {sample && <Remark icon="flask-outline" tone="primary" text={t('banks.sample')} />}
+        {sample && <Remark icon="flask-outline" text={t('banks.sample')} />}
         {children}
-        {cramped && status ? <View style={layout.row}>{status}</View> : null}
+        {cramped && status ? <View style={styles.status}>{status}</View> : null}
       </View>
       {!cramped && status}
       {right}
@@ -50,6 +50,7 @@ export const BankHeading = ({ name, detail, sample, tile, status, right, childre
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1, gap: 2 },
+  status: { flexDirection: 'row', marginTop: space.xs },
   tile: { width: size.compact, height: size.compact, borderRadius: radius.control, alignItems: 'center', justifyContent: 'center' },
   initials: { color: brand.white },
 })

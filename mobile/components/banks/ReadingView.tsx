@@ -35,8 +35,10 @@ const Line = ({ label, state, value }: ReadingLine): ReactNode => {
       {state === 'running'
         ? <ActivityIndicator color={colors.primary} aria-hidden />
         : <Icon name={state === 'done' ? 'check-circle' : 'circle-outline'} color={state === 'done' ? 'positive' : 'outline'} />}
-      <Text muted={state === 'waiting'} style={layout.fill}>{label}</Text>
-      {typeof value === 'number' ? <Text variant="titleSmall" tabular>{formatNumber(value)}</Text> : <Text muted>{value}</Text>}
+      <View style={[layout.fill, layout.spread]}>
+        <Text muted={state === 'waiting'} style={layout.shrink}>{label}</Text>
+        {typeof value === 'number' ? <Text variant="titleSmall" tabular>{formatNumber(value)}</Text> : <Text muted>{value}</Text>}
+      </View>
     </View>
   )
 }

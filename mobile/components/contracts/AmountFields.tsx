@@ -5,10 +5,13 @@ import { AmountField, FieldRow, Notice } from '@/components'
 import { formatMoney } from '@/lang/format'
 import { language, t } from '@/lang/i18n'
 import { partsMismatchOf } from '@/utils/contractTerms'
+import { LeaseTotal } from './LeaseTotal'
 
 interface AmountFieldsProps {
   type: ContractType
   monthly: boolean
+  /** The amounts as they were, if there were any. */
+  before?: Partial<Amounts>
 }
 
 const LoanAmounts = ({ monthly }: Pick<AmountFieldsProps, 'monthly'>): ReactNode => {
@@ -38,15 +41,18 @@ const LoanAmounts = ({ monthly }: Pick<AmountFieldsProps, 'monthly'>): ReactNode
 }
 
 /** The amounts of one term, in whichever form provides them: the contract's own, or that of an earlier term. */
-export const AmountFields = ({ type, monthly }: AmountFieldsProps): ReactNode => {
+export const AmountFields = ({ type, monthly, before }: AmountFieldsProps): ReactNode => {
   const { control } = useFormContext<Amounts>()
   switch (type) {
     case 'lease':
       return (
-        <FieldRow>
-          <AmountField control={control} name="baseRentCents" label={t('contracts.baseRent')} />
-          <AmountField control={control} name="utilitiesCents" label={t('contracts.utilities')} />
-        </FieldRow>
+        <>
+          <FieldRow>
+            <AmountField control={control} name="baseRentCents" label={t('contracts.baseRent')} />
+            <AmountField control={control} name="utilitiesCents" label={t('contracts.utilities')} />
+          </FieldRow>
+          <LeaseTotal before={before} />
+        </>
       )
     case 'loan':
       return <LoanAmounts monthly={monthly} />

@@ -20,8 +20,8 @@ interface ChangedAmountDialogProps {
 export const ChangedAmountDialog = ({ values, onAnswer, onCancel }: ChangedAmountDialogProps): ReactNode => {
   const thisMonth = monthOf(useToday())
   const term = termIn(values.history, thisMonth)
-  const { usual, options } = startingMonths(term.from, thisMonth)
-  const [answer, setAnswer] = useState<'later' | 'correction'>('later')
+  const { usual, options } = startingMonths(term.from, values.endDate && values.endDate < thisMonth ? monthOf(values.endDate) : thisMonth)
+  const [answer, setAnswer] = useState<'later' | 'correction'>(term.from < thisMonth ? 'later' : 'correction')
   const [from, setFrom] = useState(usual)
   const [before, after] = [formatMoney(totalOf(values.type, term)), formatMoney(totalOf(values.type, values))]
 

@@ -1,19 +1,24 @@
 import { totalOf } from '@mietfluss/core/terms'
+import type { Amounts } from '@mietfluss/types'
 import type { ReactNode } from 'react'
+import { useFormContext, useWatch } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import { Amount, Notice, Text } from '@/components'
-import type { ContractForm } from '@/hooks/useContractForm'
 import { formatMoney } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { layout, radius, space, useTheme } from '@/theme'
-import { isDetection } from '@/utils/contractForm'
-import { fittingBaseRent, isDivided } from '@/utils/contractTerms'
+import { fittingBaseRent } from '@/utils/contractTerms'
+
+interface LeaseTotalProps {
+  before?: Partial<Amounts>
+}
 
 /** Bookings seldom tell the utilities, so typing them offers to take them out of the base rent. */
-export const LeaseTotal = ({ source, values, fill }: ContractForm): ReactNode => {
+export const LeaseTotal = ({ before = {} }: LeaseTotalProps): ReactNode => {
   const { colors } = useTheme()
-  const paidCents = source && (isDetection(source) || !isDivided('lease', source)) ? source.amountCents : 0
-  const baseRentCents = fittingBaseRent(values, paidCents)
+  const { control, setValue } = useFormContext<Amounts>()
+  const values = useWatch({ control })
+  const baseRentCents = fittingBaseRent(values, before)
   return (
     <>
       <View accessible style={[layout.spread, styles.total, { backgroundColor: colors.surfaceVariant }]}>
@@ -22,8 +27,11 @@ export const LeaseTotal = ({ source, values, fill }: ContractForm): ReactNode =>
       </View>
       {baseRentCents !== undefined && (
         <Notice
-          message={t('contracts.differs', { amount: formatMoney(paidCents) })}
-          action={{ label: t('contracts.setBaseRent', { amount: formatMoney(baseRentCents) }), onPress: () => fill({ baseRentCents }) }}
+          message={t('contracts.differs', { amount: formatMoney(totalOf('lease', before)) })}
+          action={{
+            label: t('contracts.setBaseRent', { amount: formatMoney(baseRentCents) }),
+            onPress: () => setValue('baseRentCents', baseRentCents, { shouldDirty: true, shouldValidate: true }),
+          }}
         />
       )}
     </>

@@ -41,7 +41,7 @@ export const TermDialog = ({ values, term, onChange, onClose }: TermDialogProps)
     >
       <FormProvider {...form}>
         {term?.from !== firstMonth && <SelectField control={form.control} name="from" label={t('contracts.terms.month')} options={options} />}
-        <AmountFields type={type} monthly={intervalMonths === 1} />
+        <AmountFields type={type} monthly={intervalMonths === 1} before={term} />
       </FormProvider>
       {term && others.length > 0 && (
         <Button compact mode="text" color="error" icon="trash-can-outline" label={t('contracts.terms.remove')} onPress={() => onChange(others)} />

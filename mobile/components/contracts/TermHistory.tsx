@@ -1,24 +1,24 @@
 import { totalOf } from '@mietfluss/core/terms'
 import type { Term } from '@mietfluss/types'
 import { type ReactNode, useState } from 'react'
-import { Amount, Icon, Row, RowSection } from '@/components'
+import { AmountRow, Icon, Row, RowSection } from '@/components'
 import type { ContractForm } from '@/hooks/useContractForm'
 import { useToday } from '@/hooks/useToday'
-import { formatMonth } from '@/lang/format'
+import { dotted, formatMonth } from '@/lang/format'
 import { t } from '@/lang/i18n'
-import { termInForce, withHistory } from '@/utils/contractForm'
+import { listedTerms, termInForce, withHistory } from '@/utils/contractForm'
 import { divisionOf } from '@/utils/contractTerms'
 import { TermDialog } from './TermDialog'
 
-export const TermHistory = ({ values, fill }: ContractForm): ReactNode => {
+export const TermHistory = ({ source, values, fill }: ContractForm): ReactNode => {
   const { type, history } = values
   const today = useToday()
   const [edited, setEdited] = useState<{ term?: Term }>()
 
-  const titleOf = ({ from }: Term, index: number): string => [
+  const titleOf = ({ from }: Term, index: number): string => dotted(
     index === 0 ? t('contracts.terms.first') : t('contracts.terms.from', { month: formatMonth(from, 'short') }),
     history.length > 1 && from === termInForce(values, today)?.from && t('contracts.terms.current'),
-  ].filter(Boolean).join(' · ')
+  )
 
   const change = (changed: Term[]): void => {
     fill(withHistory(values, changed, today))
@@ -28,12 +28,12 @@ export const TermHistory = ({ values, fill }: ContractForm): ReactNode => {
   return history.length > 0 && (
     <>
       <RowSection title={t('contracts.terms.title')}>
-        {history.map((term, index) => (
-          <Row
+        {listedTerms(values, source, today).map((term, index) => (
+          <AmountRow
             key={term.from}
             title={titleOf(term, index)}
             detail={divisionOf(type, term)}
-            right={<Amount variant="titleSmall" cents={totalOf(type, term)} />}
+            cents={totalOf(type, term)}
             onPress={() => setEdited({ term })}
           />
         ))}

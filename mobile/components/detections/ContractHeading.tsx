@@ -18,7 +18,7 @@ interface ContractHeadingProps {
 
 export const ContractHeading = ({ type, name, cents, payments, interval }: ContractHeadingProps): ReactNode => (
   <View style={styles.heading}>
-    {!useCramped(240) && <IconTile icon={contractIcons[type]} />}
+    {!useCramped() && <IconTile icon={contractIcons[type]} />}
     <View style={layout.fill}>
       <View style={[layout.spread, styles.tight]}>
         <Text variant="titleSmall" style={styles.name}>{name}</Text>
@@ -41,6 +41,6 @@ export const ContractHeading = ({ type, name, cents, payments, interval }: Contr
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   tight: { rowGap: 0 },
-  name: { flexGrow: 1, flexBasis: '55%' },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
   kind: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
 })

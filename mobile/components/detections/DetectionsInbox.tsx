@@ -5,9 +5,10 @@ import { useList } from '@/hooks/useRead'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
 import { DetectionCard } from './DetectionCard'
+import { DismissedList } from './DismissedList'
 import { ProposalCard } from './ProposalCard'
 import { QuickSetup } from './QuickSetup'
-import { SetAside } from './SetAside'
+import { WithoutProperty } from './WithoutProperty'
 
 const NothingToReview = (): ReactNode => {
   const navigation = useNavigation()
@@ -42,8 +43,9 @@ export const DetectionsInbox = ({ onEmptied }: DetectionsInboxProps): ReactNode 
         )}
         <QuickSetup detections={detections} onEmptied={proposals.length === 0 ? onEmptied : undefined} />
         <Unfolding items={detections}>{(shown) => shown.map((detection) => <DetectionCard key={detection.id} detection={detection} />)}</Unfolding>
+        <WithoutProperty />
         {detections.length + proposals.length === 0 && <NothingToReview />}
-        <SetAside />
+        <DismissedList />
       </>
     )}
   </Loaded>

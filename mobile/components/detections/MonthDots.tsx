@@ -29,7 +29,7 @@ export const MonthDots = ({ detection }: MonthDotsProps): ReactNode => {
 }
 
 const styles = StyleSheet.create({
-  months: { flexDirection: 'row', justifyContent: 'space-between' },
+  months: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: space.xs },
   month: { alignItems: 'center', gap: space.xs, minWidth: 14 },
   dot: { width: 12, height: 12, borderRadius: radius.pill },
 })

@@ -16,32 +16,34 @@ interface AddressLineProps {
   count: number
 }
 
-const AddressLine = ({ address, count }: AddressLineProps): ReactNode => {
+export const AddressLine = ({ address, count }: AddressLineProps): ReactNode => {
   const answer = useAddressAnswer(address)
   return (
-    <View style={styles.address}>
-      <View style={layout.fill}>
+    <View style={layout.spread}>
+      <View style={styles.address}>
         <Text variant="titleSmall">{address}</Text>
         <Text variant="bodySmall" muted>{t('detections.address.contracts', { count })}</Text>
       </View>
-      <Button
-        compact
-        mode="tonal"
-        icon="plus"
-        label={t('detections.address.add')}
-        aria-label={t('detections.address.addNamed', { address })}
-        busy={answer.busy}
-        onPress={() => answer.run('property')}
-        style={styles.add}
-      />
-      <MoreMenu name={address} actions={[{ icon: 'home-account', label: t('detections.address.home'), onPress: () => answer.run('home') }]} />
+      <View style={styles.answers}>
+        <Button
+          compact
+          mode="tonal"
+          icon="plus"
+          label={t('detections.address.add')}
+          aria-label={t('detections.address.addNamed', { address })}
+          busy={answer.busy}
+          onPress={() => answer.run('property')}
+          style={styles.add}
+        />
+        <MoreMenu name={address} actions={[{ icon: 'home-account', label: t('detections.address.home'), onPress: () => answer.run('home') }]} />
+      </View>
     </View>
   )
 }
 
 interface QuickSetupProps {
   detections: Detection[]
-  /** All suggestions have been accepted. */
+  /** All suggestions have been accepted, each with its property. */
   onEmptied?: () => void
 }
 
@@ -56,7 +58,7 @@ export const QuickSetup = ({ detections, onEmptied }: QuickSetupProps): ReactNod
       if (contracts.some(({ type }) => type === 'lease')) {
         offerAlerts()
       }
-      if (contracts.length >= detections.length) {
+      if (contracts.filter(({ propertyId }) => propertyId).length === detections.length) {
         onEmptied?.()
       }
     },
@@ -85,7 +87,8 @@ export const QuickSetup = ({ detections, onEmptied }: QuickSetupProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  address: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  address: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  answers: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   add: { paddingRight: space.md },
   all: { marginTop: space.xs },
 })

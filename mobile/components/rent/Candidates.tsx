@@ -1,13 +1,11 @@
 import type { RentCandidate, RentPeriod } from '@mietfluss/types'
 import type { ReactNode } from 'react'
-import { ActivityIndicator, StyleSheet, View } from 'react-native'
-import { Amount, Button, EmptyState, Loaded, RowSection, Text, Touchable, Unfolding } from '@/components'
+import { AmountRow, Button, EmptyState, Loaded, Remark, RowSection, Unfolding } from '@/components'
 import { useList } from '@/hooks/useRead'
 import { useRentChange } from '@/hooks/useRentChange'
-import { formatDay } from '@/lang/format'
+import { dotted, formatDay, formatMonth } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
-import { layout, space, useTheme } from '@/theme'
 import { candidatesMatching } from '@/utils/rent'
 
 interface CandidatesProps {
@@ -16,20 +14,27 @@ interface CandidatesProps {
 }
 
 export const Candidates = ({ period, search }: CandidatesProps): ReactNode => {
-  const { colors } = useTheme()
   const { link, mark } = useRentChange(period, useNavigation().goBack)
   const candidates = useList('listRentCandidates', { params: { id: period.id } }, { meta: { passing: true } })
   const matching = candidatesMatching(candidates.data ?? [], search)
   const likely = matching.filter((candidate) => candidate.likely)
 
-  const rowOf = ({ transactionId: id, counterparty, bookingDate, remittance, amountCents }: RentCandidate): ReactNode => (
-    <Touchable key={id} disabled={link.busy} aria-busy={link.input === id} onPress={() => link.run(id)} style={styles.row}>
-      <View style={layout.spread}>
-        <Text variant="titleSmall" style={styles.payer}>{counterparty ?? t('rent.candidates.unnamed')}</Text>
-        {link.input === id ? <ActivityIndicator color={colors.primary} aria-hidden /> : <Amount cents={amountCents} signed />}
-      </View>
-      <Text variant="bodySmall" muted numberOfLines={2}>{[formatDay(bookingDate), remittance].filter(Boolean).join(' · ')}</Text>
-    </Touchable>
+  const rowOf = ({ transactionId: id, counterparty, bookingDate, remittance, amountCents, paysMonths }: RentCandidate): ReactNode => (
+    <AmountRow
+      key={id}
+      title={counterparty ?? t('rent.candidates.unnamed')}
+      detail={dotted(formatDay(bookingDate), remittance)}
+      cents={amountCents}
+      signed
+      chevron={false}
+      disabled={link.busy}
+      busy={link.input === id}
+      onPress={() => link.run(id)}
+    >
+      {paysMonths.length > 0 && (
+        <Remark icon="link-variant" tone="warning" text={t('rent.candidates.pays', { months: paysMonths.map((month) => formatMonth(month)).join(', ') })} />
+      )}
+    </AmountRow>
   )
 
   return (
@@ -49,8 +54,3 @@ export const Candidates = ({ period, search }: CandidatesProps): ReactNode => {
     </Loaded>
   )
 }
-
-const styles = StyleSheet.create({
-  row: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md },
-  payer: { flexGrow: 1, flexBasis: '50%' },
-})

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Amount, HeroAmount, StatusChip, Text } from '@/components'
 import { useProperties } from '@/hooks/useBooks'
-import { formatDay } from '@/lang/format'
+import { dotted, formatDay } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { radius, space, useTheme } from '@/theme'
 import { balanceOf, placeOf } from '@/utils/rent'
@@ -33,7 +33,7 @@ export const LeaseHero = ({ lease, account }: LeaseHeroProps): ReactNode => {
     <View style={styles.hero}>
       <View>
         <Text role="heading" aria-level={2} variant="titleMedium" color="onAppBar">{lease.counterparty}</Text>
-        <Text variant="bodySmall" color="onAppBarMuted">{[placeOf(lease, useProperties().data), runs].filter(Boolean).join(' · ')}</Text>
+        <Text variant="bodySmall" color="onAppBarMuted">{dotted(placeOf(lease, useProperties().data), runs)}</Text>
       </View>
       <View accessible style={[styles.line, styles.balance]}>
         <HeroAmount cents={cents} />

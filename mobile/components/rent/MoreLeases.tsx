@@ -1,6 +1,7 @@
 import { monthOf } from '@mietfluss/core/calendar'
+import { runsIn } from '@mietfluss/core/rent/period'
 import type { ReactNode } from 'react'
-import { Button, EmptyState, Notice } from '@/components'
+import { Button, CardsSkeleton, EmptyState, Notice } from '@/components'
 import { useAccounts, useContracts, useDetections } from '@/hooks/useBooks'
 import { useToday } from '@/hooks/useToday'
 import { formatMonth } from '@/lang/format'
@@ -18,13 +19,17 @@ interface MoreLeasesProps {
 export const MoreLeases = ({ month, empty, onThisMonth }: MoreLeasesProps): ReactNode => {
   const navigation = useNavigation()
   const thisMonth = monthOf(useToday())
-  const hasLeases = useContracts().data?.some(({ type }) => type === 'lease')
+  const leases = useContracts().data?.filter(({ type }) => type === 'lease') ?? []
   const noBank = useAccounts().data?.length === 0
   const count = useDetections().data?.filter(({ type }) => type === 'lease').length ?? 0
   const review = { label: t('rent.review'), onPress: () => navigation.navigate('Detections') }
   const add = <Button mode="tonal" icon="plus" label={t('rent.addLease')} onPress={() => navigation.navigate('ContractForm', { type: 'lease' })} />
 
-  if (empty && !hasLeases) {
+  // A lease that was just saved is listed sooner than its rent, which may wait for a sync.
+  if (empty && leases.some((lease) => runsIn(lease, month))) {
+    return <CardsSkeleton count={1} />
+  }
+  if (empty && leases.length === 0) {
     return (
       <EmptyState icon="key-variant" title={t('rent.empty.title')} message={count > 0 ? t('rent.waiting', { count }) : t('rent.empty.message')}>
         {count > 0 && <Button icon="text-box-search-outline" {...review} />}

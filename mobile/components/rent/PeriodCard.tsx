@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { Amount, Button, ButtonRow, Card, ProgressBar, StatusChip, Text, Touchable } from '@/components'
 import { useRentChange } from '@/hooks/useRentChange'
 import { blockedOffline } from '@/hooks/useWrite'
-import { capitalised, formatDay, formatMoney } from '@/lang/format'
+import { capitalised, dotted, formatDay, formatMoney } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
 import { layout, radius, space } from '@/theme'
@@ -38,7 +38,7 @@ export const PeriodCard = ({ period, title, place, children }: PeriodCardProps):
           </Text>
         </View>
         <View style={layout.spread}>
-          <Text variant="bodySmall" muted style={styles.detail}>{place ? `${place} · ${due}` : capitalised(due)}</Text>
+          <Text variant="bodySmall" muted style={styles.detail}>{place ? dotted(place, due) : capitalised(due)}</Text>
           <StatusChip status={status} />
         </View>
       </Touchable>

@@ -23,7 +23,7 @@ export const RentHero = ({ month, onMonth, summary }: RentHeroProps): ReactNode 
         <MonthPicker month={month} onChange={onMonth} />
       </View>
       <View accessible style={styles.amounts}>
-        {summary ? <HeroAmount variant="headlineSmall" cents={summary.paidCents} /> : <Bone width="60%" height={31} color="appBarInset" />}
+        {summary ? <HeroAmount variant="headlineSmall" cents={summary.paidCents} /> : <Bone width="60%" height={32} color="appBarInset" />}
         {summary && <Text color="onAppBarMuted" tabular>{t('rent.ofExpected', { amount: formatMoney(summary.expectedCents) })}</Text>}
       </View>
       <ProgressBar share={collection?.share ?? 0} label={t('rent.collected')} color="appBarAccent" track="appBarInset" height={8} />

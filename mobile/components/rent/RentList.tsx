@@ -1,13 +1,13 @@
 import type { RentBoard } from '@mietfluss/types'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
-import { Amount, Icon, Link, Row, RowSection, SectionTitle, Unfolding } from '@/components'
+import { StyleSheet, View } from 'react-native'
+import { AmountRow, Icon, Link, RowSection, SectionTitle, Unfolding } from '@/components'
 import { useProperties } from '@/hooks/useBooks'
 import { useReminder } from '@/hooks/useReminder'
 import { formatMonth } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
-import { layout } from '@/theme'
+import { layout, space } from '@/theme'
 import { arrearsByLease, inArrears, placeOf } from '@/utils/rent'
 import { PeriodCard } from './PeriodCard'
 
@@ -25,12 +25,13 @@ export const RentList = ({ board: { items, earlierOpen }, month }: RentListProps
     <>
       <RowSection title={t('rent.earlier.title')}>
         {arrearsByLease(earlierOpen).map(({ contractId, tenant, months, cents }) => (
-          <Row
+          <AmountRow
             key={contractId}
             left={<Icon name="alert-circle" color="error" />}
             title={tenant}
             detail={months}
-            right={<Amount variant="titleSmall" cents={cents} color="error" />}
+            cents={cents}
+            color="error"
             onPress={() => openAccount(contractId)}
           />
         ))}
@@ -39,7 +40,7 @@ export const RentList = ({ board: { items, earlierOpen }, month }: RentListProps
       <Unfolding items={items}>
         {(shown) => shown.map((period) => (
           <PeriodCard key={period.id} period={period} title={period.tenant} place={placeOf(period, properties)}>
-            <View style={layout.spread}>
+            <View style={[layout.spread, styles.links]}>
               <Link icon="book-open-outline" label={t('rent.account.title')} onPress={() => openAccount(period.contractId)} />
               {inArrears(period) && (
                 <Link
@@ -55,3 +56,5 @@ export const RentList = ({ board: { items, earlierOpen }, month }: RentListProps
     </>
   )
 }
+
+const styles = StyleSheet.create({ links: { rowGap: space.xl } })

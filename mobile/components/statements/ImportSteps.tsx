@@ -1,16 +1,13 @@
-import { StatementUpload } from '@mietfluss/types'
 import { type ReactNode, useState } from 'react'
-import { Button, Card, EmptyState, ErrorState, IconTile, Notice, TextField } from '@/components'
+import { Button, Card, EmptyState, ErrorState, IconTile } from '@/components'
 import { useSample } from '@/hooks/useSample'
-import { useSchemaForm } from '@/hooks/useSchemaForm'
 import type { ImportStage, Upload } from '@/hooks/useStatementImport'
 import { t } from '@/lang/i18n'
 import { importReading, periodOf } from '@/utils/reading'
 import { BankHeading } from '../banks/BankHeading'
 import { ReadingView } from '../banks/ReadingView'
 import { SampleChoice } from '../banks/SampleChoice'
-
-const IbanAnswer = StatementUpload.pick({ iban: true }).required()
+import { WhichAccount } from './WhichAccount'
 
 interface FileHeadingProps extends Upload {
   detail?: string
@@ -36,26 +33,23 @@ const SampleStep = ({ stage: { file }, onSend }: StepProps): ReactNode => {
   )
 }
 
-const IbanStep = ({ stage: { file }, onSend }: StepProps): ReactNode => {
-  const form = useSchemaForm(IbanAnswer, { iban: '' })
-  const submit = form.handleSubmit(({ iban }) => onSend({ file, iban }))
-  return (
-    <Card>
-      <FileHeading file={file} />
-      <Notice message={t('statements.ibanWhy')} />
-      <TextField control={form.control} name="iban" label={t('statements.iban')} autoCapitalize="characters" autoCorrect={false} autoFocus onSubmitEditing={() => submit()} />
-      <Button label={t('statements.start')} onPress={submit} />
-    </Card>
-  )
+interface ImportStepsProps extends StepProps {
+  /** The account from which the import was started. */
+  accountId?: string
 }
 
 /** What becomes of a chosen file. */
-export const ImportSteps = ({ stage, onSend }: StepProps): ReactNode => {
+export const ImportSteps = ({ stage, accountId, onSend }: ImportStepsProps): ReactNode => {
   switch (stage.name) {
     case 'sample':
       return <SampleStep stage={stage} onSend={onSend} />
-    case 'iban':
-      return <IbanStep stage={stage} onSend={onSend} />
+    case 'account':
+      return (
+        <Card>
+          <FileHeading file={stage.file} />
+          <WhichAccount likelyId={accountId} onAnswer={(account) => onSend({ file: stage.file, account })} />
+        </Card>
+      )
     case 'refused':
       return (
         <>

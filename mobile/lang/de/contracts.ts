@@ -71,6 +71,7 @@ export const contracts: typeof en.contracts = {
     correction: 'Es ist eine Korrektur',
     correctionDetail: 'Er ersetzt den Betrag seit %{month}.',
   },
+  invalid: 'Bitte prüfen Sie die markierten Felder.',
   saved: 'Vertrag gespeichert.',
   end: {
     action: 'Vertrag beenden',

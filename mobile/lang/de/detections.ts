@@ -53,9 +53,9 @@ export const detections: typeof en.detections = {
     accept: { amount: 'Übernehmen', end: 'Vertrag beenden' },
     decline: 'So lassen',
   },
-  aside: {
+  unassigned: { title: 'Verträge ohne Immobilie', hint: 'Sie zählen im Cashflow, sobald sie eine Immobilie haben.' },
+  dismissed: {
     title: 'Verworfen (%{count})',
-    restore: 'Zurückholen',
-    restoreNamed: '%{name} zurückholen',
+    restore: '%{name} zurückholen',
   },
 }

@@ -61,6 +61,7 @@ export const rent: typeof en.rent = {
     likely: 'Wahrscheinlich',
     others: 'Weitere Eingänge',
     all: 'Eingänge',
+    pays: 'Zählt schon für %{months}',
     unnamed: 'Unbekannter Absender',
     none: { title: 'Kein passender Umsatz', message: 'Kein Eingang passt. Kam die Miete bar oder auf ein anderes Konto, markieren Sie sie als bezahlt.' },
     gone: { title: 'Diese Miete ist nicht mehr fällig', message: 'Der Mietvertrag wurde geändert oder gelöscht.' },

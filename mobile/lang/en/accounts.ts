@@ -24,7 +24,7 @@ export const accounts = {
     keep: 'Keep its transactions',
     keepDetail: 'Your figures stay as they are.',
     delete: 'Delete its transactions',
-    deleteDetail: 'Your corrections go with them. Imported ones stay.',
+    deleteDetail: 'With your corrections. Imported ones stay.',
     confirm: 'Remove',
     done: 'Connection removed.',
   },

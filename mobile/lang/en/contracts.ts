@@ -69,6 +69,7 @@ export const contracts = {
     correction: 'It is a correction',
     correctionDetail: 'It replaces the amount since %{month}.',
   },
+  invalid: 'Please check the marked fields.',
   saved: 'Contract saved.',
   end: {
     action: 'End contract',

@@ -21,7 +21,7 @@ export const detections = {
   all: {
     accept: 'Accept all %{count}',
     acceptClear: 'Accept the %{count} clear ones',
-    adds: { one: 'This also adds 1 property. You can edit everything later.', other: 'This also adds %{count} properties. You can edit everything later.' },
+    adds: { one: 'Also adds 1 property. You can edit it all later.', other: 'Also adds %{count} properties. You can edit it all later.' },
     editable: 'You can edit everything later.',
     done: { one: '1 contract accepted.', other: '%{count} contracts accepted.' },
   },
@@ -51,9 +51,9 @@ export const detections = {
     accept: { amount: 'Use new amount', end: 'End contract' },
     decline: 'Leave as it is',
   },
-  aside: {
+  unassigned: { title: 'Contracts without a property', hint: 'They count in your cash flow once they have a property.' },
+  dismissed: {
     title: 'Dismissed (%{count})',
-    restore: 'Restore',
-    restoreNamed: 'Restore %{name}',
+    restore: 'Restore %{name}',
   },
 }

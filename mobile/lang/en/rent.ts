@@ -59,6 +59,7 @@ export const rent = {
     likely: 'Likely',
     others: 'Other incoming payments',
     all: 'Incoming payments',
+    pays: 'Already pays %{months}',
     unnamed: 'Unknown payer',
     none: { title: 'No payment to link', message: 'No incoming payment fits. If the rent came in cash or to another account, mark it as paid.' },
     gone: { title: 'This rent is no longer due', message: 'Its lease has been changed or deleted.' },
