@@ -19,7 +19,10 @@ describe('Property Detail', () => {
   it('lists its own contracts, the ended ones apart, and its transactions', async () => {
     const former = { ...lease, id: 'former', counterparty: 'Emil Tannhoff', status: 'ended', endDate: '2024-12-31' }
     const elsewhere = { ...lease, id: 'elsewhere', counterparty: 'Katrin Wendeling', propertyId: 'flat' }
-    const app = await renderApp('PropertyDetail', { params: { id: 'house' }, answers: { ...books, listContracts: page([former, lease, elsewhere]) } })
+    const app = await renderApp('PropertyDetail', {
+      params: { id: 'house' },
+      answers: { ...books, listContracts: page([former, lease, elsewhere]) },
+    })
     await press('Transactions', 'tab')
     expect(app.callsTo('listTransactions')[0]?.query.propertyId).toBe('house')
     await press('Contracts', 'tab')
@@ -49,7 +52,13 @@ describe('Property Form', () => {
     await type('Name', ' Flat A ')
     await press('Remove unit 2')
     await press('Save')
-    expect(app.callsTo('createProperty').map(({ body }) => body)).toEqual([{ name: 'Flat A', street: null, postcode: null, city: null, units: ['Attic'] }])
+    expect(app.callsTo('createProperty').map(({ body }) => body)).toEqual([{
+      name: 'Flat A',
+      street: null,
+      postcode: null,
+      city: null,
+      units: ['Attic'],
+    }])
     expect(app.currentRoute()?.name).toBe('Portfolio')
   })
 

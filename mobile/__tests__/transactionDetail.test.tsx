@@ -6,7 +6,10 @@ import { pick } from './support/pick'
 import { press, renderApp, settle } from './support/renderApp'
 
 const open = async (transaction, answers = {}) => {
-  const app = await renderApp('TransactionDetail', { params: { id: transaction.id }, answers: { ...books, getTransaction: transaction, ...answers } })
+  const app = await renderApp('TransactionDetail', {
+    params: { id: transaction.id },
+    answers: { ...books, getTransaction: transaction, ...answers },
+  })
   return { ...app, sent: () => app.callsTo('changeTransaction').map(({ body }) => body) }
 }
 
@@ -93,7 +96,12 @@ describe('dividing', () => {
   })
 
   it('shows each part\'s property, and joins the parts again', async () => {
-    const parts = [{ category: 'operating_cost', amountCents: -10_000, propertyId: 'flat', repair: true }, { category: 'other', amountCents: -4861, propertyId: null }]
+    const parts = [{
+      category: 'operating_cost',
+      amountCents: -10_000,
+      propertyId: 'flat',
+      repair: true,
+    }, { category: 'other', amountCents: -4861, propertyId: null }]
     const app = await open({ ...water, parts, reason: { ...water.reason, category: 'divided' } })
     expect(screen.getByText('Uferzeile 8 · Repair')).toBeOnTheScreen()
     expect(screen.queryByRole('combobox')).toBeNull()
@@ -109,7 +117,15 @@ describe('the owner\'s rules', () => {
   })
 
   it('lists rules and own homes, and deletes them after asking', async () => {
-    const rule = { id: 'rule', counterparty: 'Baumarkt', reference: null, incoming: false, category: 'operating_cost', propertyId: 'flat', transactionCount: 4 }
+    const rule = {
+      id: 'rule',
+      counterparty: 'Baumarkt',
+      reference: null,
+      incoming: false,
+      category: 'operating_cost',
+      propertyId: 'flat',
+      transactionCount: 4,
+    }
     const app = await renderApp('Rules', {
       answers: { ...books, listRules: page([rule]), listHomes: page([{ id: 'home', street: 'Lindenallee 4' }]), deleteRule: {}, deleteHome: {} },
     })

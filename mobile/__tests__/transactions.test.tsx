@@ -40,7 +40,9 @@ describe('the list', () => {
   })
 
   it('loads older rows at its end, and offers a retry when that fails', async () => {
-    const app = await renderApp('Transactions', { answers: { ...books, listTransactions: (call) => (call.query.cursor ? refusal(429) : pagesOf(2)(call)) } })
+    const app = await renderApp('Transactions', {
+      answers: { ...books, listTransactions: (call) => (call.query.cursor ? refusal(429) : pagesOf(2)(call)) },
+    })
     expect(screen.getByText('Older transactions could not be loaded.')).toBeOnTheScreen()
     expect(app.callsTo('listTransactions')).toHaveLength(2)
     app.answers.listTransactions = pagesOf(2)
@@ -96,7 +98,9 @@ describe('a payment by hand', () => {
 
   it('is changed in the fields that differ, and deleted together with its page', async () => {
     const cash = { ...water, accountId: null }
-    const app = await renderApp('Transactions', { answers: { ...books, listTransactions: page([cash]), getTransaction: cash, deleteTransaction: { ok: true } } })
+    const app = await renderApp('Transactions', {
+      answers: { ...books, listTransactions: page([cash]), getTransaction: cash, deleteTransaction: { ok: true } },
+    })
     await press(/^Wasserwerk/)
     await press('Edit payment')
     await press('Income', 'radio')

@@ -39,9 +39,6 @@ interface CategoryChipProps {
 export const CategoryChip = ({ category, label = t(`common.category.${category}`) }: CategoryChipProps): ReactNode =>
   <Chip label={label} color="onSurface" left={<CategoryIcon category={category} size={14} />} />
 
-/** Marks whatever comes from an invented bank. */
-export const SampleChip = (): ReactNode => <Chip label={t('common.sample')} icon="flask-outline" />
-
 const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
@@ -51,6 +48,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingLeft: space.sm,
     paddingRight: 10,
-    borderRadius: radius.pill,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
   },
 })

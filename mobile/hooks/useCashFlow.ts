@@ -5,7 +5,8 @@ import { lastChartMonth } from '@/utils/chart'
 import { useRead } from './useRead'
 import { useToday } from './useToday'
 
-export const useCashFlow = (month: string, propertyId?: string): UseQueryResult<CashFlow> => useRead('getCashFlow', { query: { month, propertyId } })
+export const useCashFlow = (month: string, propertyId?: string): UseQueryResult<CashFlow> =>
+  useRead('getCashFlow', { query: { month, propertyId } })
 
 /** The chart's twelve months around a month. They hold that month's totals, so moving between them needs no request. */
 export const useTwelveMonths = (month: string, propertyId?: string): { query: UseQueryResult<CashFlow>, totals?: Totals } => {

@@ -36,7 +36,11 @@ export const useTransactionEdits = (transaction: KnownTransaction): TransactionE
   useLeaveGuard(form)
 
   const send = (body: TransactionChange): Promise<TransactionDetail> => api.changeTransaction({ params: { id: transaction.id }, body })
-  const write = useWrite(send, { form, success: t(applyToSimilar ? 'transactions.detail.ruleMade' : 'common.saved'), onDone: () => navigation.goBack() })
+  const write = useWrite(send, {
+    form,
+    success: t(applyToSimilar ? 'transactions.detail.ruleMade' : 'common.saved'),
+    onDone: () => navigation.goBack(),
+  })
 
   return {
     edits,

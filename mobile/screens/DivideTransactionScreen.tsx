@@ -31,7 +31,8 @@ const DivisionForm = ({ transaction }: DivisionFormProps): ReactNode => {
     ({ shares }: Division) => api.changeTransaction({ params: { id: transaction.id }, body: { shares: withSignOf(transaction, shares) } }),
     { form, success: t('common.saved'), onDone: () => navigation.goBack() },
   )
-  const setAmount = (cents: number, index: number): void => setValue(`shares.${index}.amountCents`, cents, { shouldDirty: true, shouldValidate: true })
+  const setAmount = (cents: number, index: number): void =>
+    setValue(`shares.${index}.amountCents`, cents, { shouldDirty: true, shouldValidate: true })
 
   return (
     <Layout

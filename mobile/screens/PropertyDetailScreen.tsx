@@ -21,7 +21,13 @@ export const PropertyDetailScreen = ({ route, navigation }: ScreenProps<'Propert
       {(property) => (
         <Layout
           title={property.name}
-          actions={<HeaderAction icon="pencil-outline" label={t('properties.form.editTitle')} onPress={() => navigation.navigate('PropertyForm', { id })} />}
+          actions={(
+            <HeaderAction
+              icon="pencil-outline"
+              label={t('properties.form.editTitle')}
+              onPress={() => navigation.navigate('PropertyForm', { id })}
+            />
+          )}
           bar={<PropertyTabs property={property} tab={tab} onTab={setTab} />}
           barStyle={styles.bar}
           pageKey={tab}

@@ -30,7 +30,12 @@ export const ReportScreen = ({ route, navigation }: ScreenProps<'Report'>): Reac
             {report.toReview.count > 0 && (
               <Button label={t('report.open.review')} onPress={() => navigation.navigate('TransactionList', { toReview: 'true' })} />
             )}
-            <Button mode="tonal" icon="file-upload-outline" label={t('transactions.empty.import')} onPress={() => navigation.navigate('ImportStatement')} />
+            <Button
+              mode="tonal"
+              icon="file-upload-outline"
+              label={t('transactions.empty.import')}
+              onPress={() => navigation.navigate('ImportStatement')}
+            />
           </EmptyState>
         ) : (
           <>

@@ -25,7 +25,11 @@ const Detail = ({ transaction }: DetailProps): ReactNode => {
     <Layout
       title={t('transactions.detail.title')}
       actions={accountId === null && (
-        <HeaderAction icon="pencil-outline" label={t('transactions.entry.editTitle')} onPress={() => navigation.navigate('TransactionForm', { id })} />
+        <HeaderAction
+          icon="pencil-outline"
+          label={t('transactions.entry.editTitle')}
+          onPress={() => navigation.navigate('TransactionForm', { id })}
+        />
       )}
       hero={<TransactionHero transaction={transaction} />}
       footer={whole && <Button label={t('common.save')} busy={editing.saving} onPress={editing.save} />}

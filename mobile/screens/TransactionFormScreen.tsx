@@ -74,7 +74,14 @@ const SavedEntry = ({ transaction }: SavedEntryProps): ReactNode => {
       footer={<Button label={t('common.save')} busy={save.busy} onPress={form.handleSubmit(save.run)} />}
     >
       <EntryFields form={form} divided={isDivided(transaction)} />
-      <Button mode="text" color="error" icon="trash-can-outline" label={t('transactions.entry.delete')} busy={deletion.busy} onPress={askToDelete} />
+      <Button
+        mode="text"
+        color="error"
+        icon="trash-can-outline"
+        label={t('transactions.entry.delete')}
+        busy={deletion.busy}
+        onPress={askToDelete}
+      />
     </Layout>
   )
 }

@@ -18,7 +18,9 @@ export const TransactionListScreen = ({ route: { params: filters = NO_FILTERS } 
   const property = useProperties().data?.find(({ id }) => id === filters.propertyId)
   const account = useAccounts().data?.find(({ id }) => id === filters.accountId)
   const contract = useLinkableContracts().find(({ id }) => id === filters.contractId)
-  const all = pages.hasNextPage ? undefined : pages.data
+  // An account's sum would pass for its balance, and that of open questions means nothing.
+  const summed = !filters.accountId && !filters.toReview
+  const all = summed && !pages.hasNextPage ? pages.data : undefined
   const sumCents = all ? matchingSum(all, filters) : null
 
   return (
@@ -30,7 +32,7 @@ export const TransactionListScreen = ({ route: { params: filters = NO_FILTERS } 
           <HeroAmount cents={sumCents} signed />
           <Text variant="bodySmall" color="onAppBarMuted">{t('transactions.sumOf', counted(all.length))}</Text>
         </>
-      ) : pages.isLoading && <Bone width={200} height={64} color="appBarInset" />}
+      ) : summed && pages.isLoading && <Bone width={200} height={64} color="appBarInset" />}
       scroll={false}
     >
       <TransactionFeed pages={pages} filters={filters} empty={<NoTransactions filters={filters} />} />

@@ -10,7 +10,17 @@ export const EntryValues = ManualEntry.extend({
 export type EntryValues = z.infer<typeof EntryValues>
 
 export const blankEntry = (today: string, propertyId: string | null): Partial<EntryValues> =>
-  ({ flow: 'expenses', bookingDate: today, amountCents: undefined, counterparty: '', remittance: '', category: 'operating_cost', propertyId, contractId: null, repair: false })
+  ({
+    flow: 'expenses',
+    bookingDate: today,
+    amountCents: undefined,
+    counterparty: '',
+    remittance: '',
+    category: 'operating_cost',
+    propertyId,
+    contractId: null,
+    repair: false,
+  })
 
 export const valuesOfEntry = ({ bookingDate, amountCents, counterparty, remittance, category, propertyId, contractId, repair }: Transaction): EntryValues => ({
   flow: amountCents > 0 ? 'income' : 'expenses',

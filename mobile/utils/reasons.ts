@@ -3,7 +3,9 @@ import { t } from '@/lang/i18n'
 import type { Choices, Edits } from './transactionChoices'
 
 const contractPhrase = (contract?: Pick<Contract, 'type' | 'status'>): string =>
-  t(contract ? `transactions.contract.${contract.status === 'suggested' ? 'suggested' : 'saved'}.${contract.type}` : 'transactions.contract.unknown')
+  t(contract
+    ? `transactions.contract.${contract.status === 'suggested' ? 'suggested' : 'saved'}.${contract.type}`
+    : 'transactions.contract.unknown')
 
 /** Why a booking has its category and its split, in plain sentences. */
 export const explainCategory = ({ category, evidence, split }: Reason, contract?: Pick<Contract, 'type' | 'status'>): string => [

@@ -10,7 +10,8 @@ export const likeliestYear = (today: string): number => yearOf(today) - (today.s
 
 export const reportYears = (today: string): number[] => Array.from({ length: YEARS_LISTED }, (_, back) => yearOf(today) - back)
 
-export const isEmptyReport = ({ groups, movedOut }: YearlyReport): boolean => movedOut.length === 0 && groups.every(({ lines }) => lines.length === 0)
+export const isEmptyReport = ({ groups, movedOut }: YearlyReport): boolean =>
+  movedOut.length === 0 && groups.every(({ lines }) => lines.length === 0)
 
 /** `January – March, June` */
 export const monthRuns = (months: string[]): string => {

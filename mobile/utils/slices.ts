@@ -34,6 +34,9 @@ export const amountsOf = (totals: Totals, flow: Flow): SliceAmount[] =>
   }).filter(({ cents }) => cents !== 0)
 
 export const filtersForSlice = (slice?: Slice): Pick<TransactionFilters, 'category' | 'splitKnown'> =>
-  slice === 'unsplit_loan' ? { category: 'interest', splitKnown: 'false' } : { category: slice, splitKnown: slice === 'interest' ? 'true' : undefined }
+  slice === 'unsplit_loan'
+    ? { category: 'interest', splitKnown: 'false' }
+    : { category: slice, splitKnown: slice === 'interest' ? 'true' : undefined }
 
-export const sliceOfFilters = ({ category, splitKnown }: TransactionFilters): Slice | undefined => category && sliceOf(category, splitKnown !== 'false')
+export const sliceOfFilters = ({ category, splitKnown }: TransactionFilters): Slice | undefined =>
+  category && sliceOf(category, splitKnown !== 'false')

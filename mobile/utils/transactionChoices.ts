@@ -42,7 +42,11 @@ export const withPick = <Field extends keyof Choices>(
 
 /** Only what was edited, since whatever is sent becomes the owner's choice. A rule made without any edit confirms what is shown. */
 export const changeOf = (transaction: Transaction, edits: Edits, applyToSimilar: boolean): TransactionChange => {
-  const confirmed = { category: soleCategory(transaction), propertyId: transaction.propertyId ?? undefined, contractId: transaction.contractId ?? undefined }
+  const confirmed = {
+    category: soleCategory(transaction),
+    propertyId: transaction.propertyId ?? undefined,
+    contractId: transaction.contractId ?? undefined,
+  }
   const { category, repair, ...links }: Edits = applyToSimilar && Object.keys(edits).length === 0 ? confirmed : edits
   return {
     ...links,

@@ -7,11 +7,13 @@ import { formatMoney } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { type TransactionFilters, useNavigation } from '@/navigation/routes'
 import { layout, radius, size, space } from '@/theme'
-import { amountsOf, filtersForSlice, FLOWS, sliceName } from '@/utils/slices'
+import { amountsOf, filtersForSlice, FLOWS, type SliceAmount, sliceName } from '@/utils/slices'
+import { FigureLine } from './FigureLine'
 import { SliceIcon, useSliceColors } from './SliceIcon'
 
 const BAR = { width: 64, height: 8 }
 const DIGIT_WIDTH = 8.5
+const WIDTH_BESIDE_AMOUNT = 295
 
 interface CategoryTotalsProps {
   totals: Totals
@@ -26,25 +28,31 @@ export const CategoryTotals = ({ totals, scope }: CategoryTotalsProps): ReactNod
   const cards = FLOWS.map((flow) => ({ flow, amounts: amountsOf(totals, flow) })).filter(({ amounts }) => amounts.length > 0)
   const largest = Math.max(0, ...cards.flatMap(({ amounts }) => amounts.map(({ cents }) => Math.abs(cents))))
   const amountWidth = formatMoney(-largest).length * DIGIT_WIDTH
-  const withBars = !useCramped(285 + amountWidth)
+  const withBars = !useCramped(WIDTH_BESIDE_AMOUNT + amountWidth)
+  const open = (filters: TransactionFilters): void => navigation.navigate('TransactionList', { ...scope, ...filters })
+
+  const figureOf = ({ slice, cents }: SliceAmount): ReactNode => (
+    <View style={layout.row}>
+      {withBars && (
+        <View style={BAR}>
+          <View style={[styles.bar, { width: (BAR.width * Math.abs(cents)) / largest, backgroundColor: sliceColors[slice] }]} />
+        </View>
+      )}
+      <Amount cents={cents} signed variant="bodyMedium" color="onSurface" align="right" style={withBars && { minWidth: amountWidth }} />
+    </View>
+  )
 
   return cards.map(({ flow, amounts }) => (
     <RowCard key={flow} aria-label={t(`portfolio.${flow}`)}>
-      <Touchable onPress={() => navigation.navigate('TransactionList', { ...scope, flow })} style={[styles.row, layout.spread]}>
+      <Touchable onPress={() => open({ flow })} style={[styles.row, layout.spread]}>
         <Text variant="titleMedium">{t(`portfolio.${flow}`)}</Text>
         <Amount cents={totals[`${flow}Cents`]} signed />
       </Touchable>
       <View>
         {amounts.map(({ slice, cents }) => (
-          <Touchable key={slice} onPress={() => navigation.navigate('TransactionList', { ...scope, flow, ...filtersForSlice(slice) })} style={styles.row}>
+          <Touchable key={slice} onPress={() => open({ flow, ...filtersForSlice(slice) })} style={[layout.row, styles.row]}>
             <SliceIcon slice={slice} />
-            <Text style={layout.fill}>{sliceName(slice)}</Text>
-            {withBars && (
-              <View style={BAR}>
-                <View style={[styles.bar, { width: (BAR.width * Math.abs(cents)) / largest, backgroundColor: sliceColors[slice] }]} />
-              </View>
-            )}
-            <Amount cents={cents} signed variant="bodyMedium" color="onSurface" align="right" style={withBars && { minWidth: amountWidth }} />
+            <FigureLine figure={figureOf({ slice, cents })} style={layout.fill}><Text>{sliceName(slice)}</Text></FigureLine>
           </Touchable>
         ))}
       </View>
@@ -53,6 +61,6 @@ export const CategoryTotals = ({ totals, scope }: CategoryTotalsProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', alignContent: 'center', columnGap: space.sm, minHeight: size.touch, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  row: { alignContent: 'center', minHeight: size.touch, paddingHorizontal: space.lg, paddingVertical: space.xs },
   bar: { height: BAR.height, minWidth: BAR.height, borderRadius: radius.pill },
 })

@@ -57,5 +57,13 @@ const styles = StyleSheet.create({
   chart: { paddingBottom: LETTER_SIZE - space.xs },
   columns: { position: 'absolute', top: 0, bottom: 0, flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', borderRadius: space.xs },
-  letter: { width: '100%', maxWidth: LETTER_SIZE, aspectRatio: 1, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  letter: {
+    width: '100%',
+    maxWidth: LETTER_SIZE,
+    aspectRatio: 1,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
 })

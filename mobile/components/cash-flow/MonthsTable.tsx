@@ -28,7 +28,9 @@ export const MonthsTable = ({ months, selected, onSelect }: MonthsProps): ReactN
           </View>
           <View style={layout.spread}>
             {FLOWS.map((flow) => (
-              <Text key={flow} variant="bodySmall" muted tabular>{t(`portfolio.${flow}`)} {formatMoney(totals[`${flow}Cents`], { signed: true })}</Text>
+              <Text key={flow} variant="bodySmall" muted tabular>
+                {t(`portfolio.${flow}`)} {formatMoney(totals[`${flow}Cents`], { signed: true })}
+              </Text>
             ))}
           </View>
         </Touchable>

@@ -32,7 +32,11 @@ export const TwelveMonths = ({ cashFlow: { month: lastMonth, months }, brief, ..
           <Text role="heading" aria-level={2} variant={brief ? 'labelMedium' : 'titleMedium'} muted={brief}>{title}</Text>
           <Text variant="bodySmall" muted>{chartSpan(lastMonth)}</Text>
         </View>
-        <IconButton label={t(asTable ? 'portfolio.chart.showChart' : 'portfolio.chart.showTable')} onPress={() => setAsTable(!asTable)} style={styles.toggle}>
+        <IconButton
+          label={t(asTable ? 'portfolio.chart.showChart' : 'portfolio.chart.showTable')}
+          onPress={() => setAsTable(!asTable)}
+          style={styles.toggle}
+        >
           <Icon name={asTable ? 'chart-bar' : 'format-list-bulleted'} color="primary" />
         </IconButton>
       </View>

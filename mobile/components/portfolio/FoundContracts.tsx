@@ -15,16 +15,21 @@ interface FoundContractsProps {
 export const FoundContracts = ({ found, changes = 0 }: FoundContractsProps): ReactNode => {
   const navigation = useNavigation()
   const { colors } = useTheme()
-  const cramped = useCramped(370)
+  const withAction = !useCramped(370)
+  const withIcon = !useCramped(240)
   return found + changes > 0 && (
-    <Touchable ink="primary" onPress={() => navigation.navigate('Detections')} style={[styles.card, { backgroundColor: colors.primaryContainer }]}>
-      <IconTile icon="text-box-search-outline" solid />
+    <Touchable
+      ink="primary"
+      onPress={() => navigation.navigate('Detections')}
+      style={[styles.card, { backgroundColor: colors.primaryContainer }]}
+    >
+      {withIcon && <IconTile icon="text-box-search-outline" solid />}
       <View style={layout.fill}>
         <Text variant="titleMedium">{t(found > 0 ? 'portfolio.found.title' : 'portfolio.found.changes', { count: found || changes })}</Text>
         <Text variant="bodySmall" muted>{t('portfolio.found.detail')}</Text>
       </View>
       <View style={styles.action}>
-        {!cramped && <Text variant="titleSmall" color="primary">{t('portfolio.found.review')}</Text>}
+        {withAction && <Text variant="titleSmall" color="primary">{t('portfolio.found.review')}</Text>}
         <Icon name="chevron-right" color="primary" />
       </View>
     </Touchable>

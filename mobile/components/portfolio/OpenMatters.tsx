@@ -16,7 +16,14 @@ export const OpenMatters = ({ earlierRents, toReview, unplacedContracts, onRent 
   const navigation = useNavigation()
   return earlierRents + toReview + unplacedContracts > 0 && (
     <RowCard>
-      {earlierRents > 0 && <Row icon="alert-circle" tone="error" title={t('portfolio.rent.earlierOpen', { count: earlierRents })} onPress={onRent} />}
+      {earlierRents > 0 && (
+        <Row
+          icon="alert-circle"
+          tone="error"
+          title={t('portfolio.rent.earlierOpen', { count: earlierRents })}
+          onPress={onRent}
+        />
+      )}
       {unplacedContracts > 0 && (
         <Row
           icon="file-question-outline"

@@ -26,7 +26,12 @@ export const PortfolioNotices = ({ sample, otherCurrencies }: Pick<CashFlow, 'sa
         />
       ))}
       {sample && <Remark icon="flask-outline" text={t('portfolio.notices.sample')} />}
-      {otherCurrencies.length > 0 && <Remark icon="currency-eur-off" text={t('portfolio.notices.currencies', { currencies: otherCurrencies.join(', ') })} />}
+      {otherCurrencies.length > 0 && (
+        <Remark
+          icon="currency-eur-off"
+          text={t('portfolio.notices.currencies', { currencies: otherCurrencies.join(', ') })}
+        />
+      )}
     </>
   )
 }

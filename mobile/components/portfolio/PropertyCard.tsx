@@ -21,10 +21,16 @@ interface PropertyCardProps {
 export const PropertyCard = ({ property, month, totals, rent, onRent }: PropertyCardProps): ReactNode => {
   const navigation = useNavigation()
   const cramped = useCramped(350)
+  const stacked = useCramped(300)
   const { id, name, units } = property
   const place = placeLine(property)
   const headline = rent && rentHeadline(rent)
   const open = (): void => navigation.navigate('PropertyDetail', { id, month })
+  const rentChip = headline && (
+    <Touchable aria-label={t('portfolio.rent.ofProperty', { name, status: headline.label })} onPress={onRent} style={styles.rent}>
+      <StatusChip {...headline} />
+    </Touchable>
+  )
 
   return (
     <RowCard aria-label={name}>
@@ -36,13 +42,10 @@ export const PropertyCard = ({ property, month, totals, rent, onRent }: Property
             {place ? <Text variant="bodySmall" muted numberOfLines={2}>{place}</Text> : null}
           </View>
         </Touchable>
-        {headline && (
-          <Touchable aria-label={t('portfolio.rent.ofProperty', { name, status: headline.label })} onPress={onRent} style={styles.rent}>
-            <StatusChip {...headline} />
-          </Touchable>
-        )}
+        {!stacked && rentChip}
         <Pressable aria-hidden tabIndex={-1} onPress={open} style={styles.chevron}><Icon name="chevron-right" /></Pressable>
       </View>
+      {stacked && rentChip && <View style={styles.ownLine}>{rentChip}</View>}
       <View style={styles.figures}>
         {FLOWS.map((flow) => (
           <Touchable key={flow} onPress={() => navigation.navigate('TransactionList', { month, propertyId: id, flow })} style={styles.figure}>
@@ -61,10 +64,27 @@ export const PropertyCard = ({ property, month, totals, rent, onRent }: Property
 
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center' },
-  identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.touch, paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.md },
-  rent: { minHeight: size.touch, maxWidth: '45%', justifyContent: 'center', borderRadius: radius.control },
+  identity: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.touch,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingVertical: space.md,
+  },
+  rent: { minHeight: size.touch, justifyContent: 'center', borderRadius: radius.control },
+  ownLine: { alignItems: 'flex-start', paddingHorizontal: space.lg },
   chevron: { alignSelf: 'stretch', justifyContent: 'center', paddingLeft: space.xs, paddingRight: 10 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.md },
-  figure: { minWidth: '31%', justifyContent: 'space-between', paddingHorizontal: space.xs, paddingTop: space.sm, paddingBottom: 10, borderRadius: radius.control },
+  figure: {
+    minWidth: '31%',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.xs,
+    paddingTop: space.sm,
+    paddingBottom: 10,
+    borderRadius: radius.control,
+  },
   net: { flexGrow: 1, alignItems: 'flex-end' },
 })

@@ -1,7 +1,8 @@
 import type { Property, RentBoard, Totals } from '@mietfluss/types'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { Amount, CardsSkeleton, Loaded, Row, Text, Touchable } from '@/components'
+import { Amount, CardsSkeleton, Icon, Loaded, Text, Touchable } from '@/components'
+import { FigureLine } from '@/components/cash-flow/FigureLine'
 import { useCashFlow } from '@/hooks/useCashFlow'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
@@ -18,13 +19,16 @@ export const NotAssigned = ({ month, totals: { count, netCents } }: NotAssignedP
   const navigation = useNavigation()
   const { colors } = useTheme()
   return count > 0 && (
-    <Row
-      title={t('portfolio.notAssigned.title')}
-      detail={t('portfolio.notAssigned.detail', counted(count))}
-      right={<Amount cents={netCents} signed color="onSurface" style={styles.nearChevron} />}
+    <Touchable
       onPress={() => navigation.navigate('TransactionList', { month, propertyId: 'none' })}
-      style={[styles.apart, { borderColor: colors.outline }]}
-    />
+      style={[layout.row, styles.apart, { borderColor: colors.outline }]}
+    >
+      <FigureLine figure={<Amount cents={netCents} signed color="onSurface" />} style={layout.fill}>
+        <Text variant="titleSmall">{t('portfolio.notAssigned.title')}</Text>
+        <Text variant="bodySmall" muted>{t('portfolio.notAssigned.detail', counted(count))}</Text>
+      </FigureLine>
+      <Icon name="chevron-right" />
+    </Touchable>
   )
 }
 
@@ -65,6 +69,13 @@ export const PropertyFigures = ({ month, properties, board, onRent }: PropertyFi
 
 const styles = StyleSheet.create({
   total: { marginVertical: -space.md, paddingVertical: space.md + 1, paddingHorizontal: space.lg + 1, borderRadius: radius.control },
-  apart: { borderWidth: 1, borderStyle: 'dashed', borderRadius: radius.card, paddingRight: 10 },
-  nearChevron: { marginRight: -space.sm },
+  apart: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: radius.card,
+    gap: space.xs,
+    paddingVertical: space.md,
+    paddingLeft: space.lg,
+    paddingRight: 10,
+  },
 })

@@ -1,14 +1,15 @@
 import { type Contract, ContractType } from '@mietfluss/types'
 import { Fragment, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Amount, Button, EmptyState, Link, Loaded, Row, RowCard, SectionTitle, Text } from '@/components'
+import { Amount, Button, EmptyState, IconTile, Link, Loaded, RowCard, SectionTitle, Text, Touchable } from '@/components'
+import { FigureLine } from '@/components/cash-flow/FigureLine'
 import { FoundContracts } from '@/components/portfolio/FoundContracts'
 import { useContracts, useDetections } from '@/hooks/useBooks'
 import { useCramped } from '@/hooks/useCramped'
 import { dotted, formatDay } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
-import { contractIcons, space } from '@/theme'
+import { contractIcons, layout, space } from '@/theme'
 import { intervalName } from '@/utils/intervals'
 
 const SECTIONS = [...ContractType.options, 'ended'] as const
@@ -21,25 +22,31 @@ const ContractCard = ({ contract }: ContractCardProps): ReactNode => {
   const navigation = useNavigation()
   const { id, type, status, counterparty, unit, split, amountCents, intervalMonths, startDate, endDate } = contract
   const span = t(endDate ? 'properties.contracts.until' : 'properties.contracts.since', { day: formatDay(endDate ?? startDate) })
+  const cramped = useCramped(350)
+  const amount = (
+    <>
+      <Amount cents={type === 'lease' ? amountCents : -amountCents} signed muted={status === 'ended'} />
+      <Text variant="bodySmall" muted>{intervalName(intervalMonths)}</Text>
+    </>
+  )
+
   return (
     <RowCard aria-label={counterparty}>
-      <Row
-        icon={useCramped(350) ? undefined : contractIcons[type]}
-        tone={status === 'ended' ? 'neutral' : 'primary'}
-        title={counterparty}
-        detail={dotted(unit, span, type === 'loan' && !split && t('portfolio.unsplitLoan'))}
-        right={(
-          <View style={styles.amount}>
-            <Amount cents={type === 'lease' ? amountCents : -amountCents} signed muted={status === 'ended'} />
-            <Text variant="bodySmall" muted>{intervalName(intervalMonths)}</Text>
-          </View>
-        )}
-        onPress={() => navigation.navigate('ContractForm', { id })}
-        chevron={false}
-      />
+      <Touchable onPress={() => navigation.navigate('ContractForm', { id })} style={styles.row}>
+        {!cramped && <IconTile icon={contractIcons[type]} tone={status === 'ended' ? 'neutral' : 'primary'} />}
+        <FigureLine figure={amount} style={layout.fill}>
+          <Text variant="titleSmall">{counterparty}</Text>
+          <Text variant="bodySmall" muted>{dotted(unit, span, type === 'loan' && !split && t('portfolio.unsplitLoan'))}</Text>
+        </FigureLine>
+      </Touchable>
       <View style={styles.links}>
         <Link label={t('properties.contracts.payments')} onPress={() => navigation.navigate('TransactionList', { contractId: id })} />
-        {type === 'lease' && <Link label={t('properties.contracts.rentAccount')} onPress={() => navigation.navigate('LeaseAccount', { contractId: id })} />}
+        {type === 'lease' && (
+          <Link
+            label={t('properties.contracts.rentAccount')}
+            onPress={() => navigation.navigate('LeaseAccount', { contractId: id })}
+          />
+        )}
       </View>
     </RowCard>
   )
@@ -52,7 +59,14 @@ interface PropertyContractsProps {
 export const PropertyContracts = ({ propertyId }: PropertyContractsProps): ReactNode => {
   const navigation = useNavigation()
   const isOwn = (contract: Contract): boolean => contract.propertyId === propertyId
-  const add = <Button mode="tonal" icon="plus" label={t('properties.contracts.add')} onPress={() => navigation.navigate('ContractForm', { propertyId })} />
+  const add = (
+    <Button
+      mode="tonal"
+      icon="plus"
+      label={t('properties.contracts.add')}
+      onPress={() => navigation.navigate('ContractForm', { propertyId })}
+    />
+  )
 
   return (
     <>
@@ -72,7 +86,9 @@ export const PropertyContracts = ({ propertyId }: PropertyContractsProps): React
             {add}
           </>
         ) : (
-          <EmptyState icon="file-sign" title={t('properties.contracts.emptyTitle')} message={t('properties.contracts.emptyMessage')}>{add}</EmptyState>
+          <EmptyState icon="file-sign" title={t('properties.contracts.emptyTitle')} message={t('properties.contracts.emptyMessage')}>
+            {add}
+          </EmptyState>
         ))}
       </Loaded>
     </>
@@ -80,6 +96,6 @@ export const PropertyContracts = ({ propertyId }: PropertyContractsProps): React
 }
 
 const styles = StyleSheet.create({
-  amount: { alignItems: 'flex-end' },
-  links: { flexDirection: 'row', gap: space.xl, paddingHorizontal: space.lg, paddingVertical: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  links: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xl, paddingHorizontal: space.lg, paddingVertical: 10 },
 })

@@ -16,7 +16,8 @@ import { UnitFields } from './UnitFields'
 
 /** A last unit line that was added and left empty is no unit. */
 const PropertyValues = z.preprocess(
-  ({ units = [], ...values }: PropertyInput) => ({ ...values, units: units.filter((_, index) => units.slice(index).some((unit) => unit.trim())) }),
+  ({ units = [], ...values }: PropertyInput) =>
+    ({ ...values, units: units.filter((_, index) => units.slice(index).some((unit) => unit.trim())) }),
   PropertyInput,
 )
 
@@ -50,7 +51,16 @@ const DeleteProperty = ({ property: { id, name }, form }: DeletePropertyProps): 
     { title: t('properties.form.deleteTitle', { name }), message: t('properties.form.deleteMessage'), confirmLabel: t('common.delete') },
     deletion.run,
   )
-  return <Button mode="text" color="error" icon="trash-can-outline" label={t('properties.form.delete')} busy={deletion.busy} onPress={askToDelete} />
+  return (
+    <Button
+      mode="text"
+      color="error"
+      icon="trash-can-outline"
+      label={t('properties.form.delete')}
+      busy={deletion.busy}
+      onPress={askToDelete}
+    />
+  )
 }
 
 interface PropertyFormProps {
@@ -83,7 +93,13 @@ export const PropertyForm = ({ property }: PropertyFormProps): ReactNode => {
       <FormSection title={t('properties.form.address')} hint={t('properties.form.addressHint')} />
       <TextField control={control} name="street" label={t('properties.form.street')} autoCapitalize="words" {...leadsTo('postcode')} />
       <FieldRow>
-        <TextField control={control} name="postcode" label={t('properties.form.postcode')} keyboardType="numbers-and-punctuation" {...leadsTo('city')} />
+        <TextField
+          control={control}
+          name="postcode"
+          label={t('properties.form.postcode')}
+          keyboardType="numbers-and-punctuation"
+          {...leadsTo('city')}
+        />
         <TextField control={control} name="city" label={t('properties.form.city')} autoCapitalize="words" />
       </FieldRow>
       <FormSection title={t('properties.form.units')} hint={t('properties.form.unitsHint')} />

@@ -28,4 +28,6 @@ export const PropertyTransactions = ({ propertyId }: PropertyTransactionsProps):
   )
 }
 
-const styles = StyleSheet.create({ header: { flexDirection: 'row', justifyContent: 'flex-end', paddingHorizontal: space.lg, paddingTop: space.md } })
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', justifyContent: 'flex-end', paddingHorizontal: space.lg, paddingTop: space.md },
+})

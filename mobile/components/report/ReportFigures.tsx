@@ -18,7 +18,8 @@ export const ReportFigures = ({ report, onProperty }: ReportFiguresProps): React
     return listed.length > 0 && (
       <RowCard aria-label={t(`report.sections.${section}`)}>
         <ReportRow strong label={t(`report.sections.${section}`)} cents={cents} />
-        {listed.map(({ group, totalCents, lines }) => <ReportRow key={group} label={t(`report.groups.${group}`)} cents={totalCents} lines={lines} />)}
+        {listed.map(({ group, totalCents, lines }) =>
+          <ReportRow key={group} label={t(`report.groups.${group}`)} cents={totalCents} lines={lines} />)}
       </RowCard>
     )
   }

@@ -2,6 +2,7 @@ import type { ReportLine } from '@mietfluss/types'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Amount, Icon, Text, Touchable, Unfolding } from '@/components'
+import { FigureLine } from '@/components/cash-flow/FigureLine'
 import { useProperties } from '@/hooks/useBooks'
 import { dotted, formatDay } from '@/lang/format'
 import { useNavigation } from '@/navigation/routes'
@@ -49,11 +50,11 @@ interface ReportRowProps {
 export const ReportRow = ({ label, cents, strong, lines = [], onPress }: ReportRowProps): ReactNode => {
   const { colors } = useTheme()
   const [open, setOpen] = useState(false)
+  const variant = strong ? 'titleMedium' : 'bodyMedium'
   const figure = (
-    <View style={styles.figure}>
-      <Text variant={strong ? 'titleMedium' : 'bodyMedium'} style={styles.label}>{label}</Text>
-      <Amount cents={cents} signed variant={strong ? 'titleMedium' : 'bodyMedium'} color={strong ? undefined : 'onSurface'} style={styles.amount} />
-    </View>
+    <FigureLine figure={<Amount cents={cents} signed variant={variant} color={strong ? undefined : 'onSurface'} />} style={layout.fill}>
+      <Text variant={variant}>{label}</Text>
+    </FigureLine>
   )
 
   if (onPress) {
@@ -75,9 +76,14 @@ export const ReportRow = ({ label, cents, strong, lines = [], onPress }: ReportR
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: size.touch, paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: size.touch,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    paddingVertical: space.sm,
+  },
   withoutChevron: { paddingRight: space.sm + space.xs + CHEVRON_SIZE },
-  figure: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 135 },
-  amount: { marginLeft: 'auto', paddingLeft: space.sm },
 })

@@ -39,7 +39,13 @@ export const RuleCard = ({ rule }: RuleCardProps): ReactNode => {
             {dotted(t(incoming ? 'rules.incoming' : 'rules.outgoing'), t('transactions.count', counted(transactionCount)), reference)}
           </Text>
         </View>
-        <IconButton icon="trash-can-outline" label={t('rules.delete', { name })} disabled={deletion.busy} onPress={askToDelete} style={styles.delete} />
+        <IconButton
+          icon="trash-can-outline"
+          label={t('rules.delete', { name })}
+          disabled={deletion.busy}
+          onPress={askToDelete}
+          style={styles.delete}
+        />
       </View>
       <View style={[layout.row, styles.chips]}>
         {category && <CategoryChip category={category} />}

@@ -50,9 +50,21 @@ export const EntryFields = ({ form: { control, setValue }, divided }: EntryField
         <>
           <SelectField control={control} name="category" label={t('transactions.filter.category')} options={categoryOptions()} />
           <SelectField control={control} name="propertyId" label={t('common.property')} options={propertyOptions} />
-          {contracts.length > 1 && <SelectField control={control} name="contractId" label={t('transactions.detail.contract')} options={contracts} />}
+          {contracts.length > 1 && (
+            <SelectField
+              control={control}
+              name="contractId"
+              label={t('transactions.detail.contract')}
+              options={contracts}
+            />
+          )}
           {category === 'operating_cost' && (
-            <CheckboxField control={control} name="repair" label={t('transactions.detail.repair')} detail={t('transactions.detail.repairDetail')} />
+            <CheckboxField
+              control={control}
+              name="repair"
+              label={t('transactions.detail.repair')}
+              detail={t('transactions.detail.repairDetail')}
+            />
           )}
         </>
       )}

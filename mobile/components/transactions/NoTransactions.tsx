@@ -15,12 +15,21 @@ export const NoTransactions = ({ filters: { toReview, ...others }, onClear }: No
 
   if (Object.values(others).some(Boolean)) {
     return clear
-      ? <EmptyState icon="magnify" title={t('transactions.empty.noMatchTitle')} message={t('transactions.empty.noMatchMessage')}>{clear}</EmptyState>
+      ? (
+          <EmptyState icon="magnify" title={t('transactions.empty.noMatchTitle')} message={t('transactions.empty.noMatchMessage')}>
+            {clear}
+          </EmptyState>
+        )
       : <EmptyState icon="swap-horizontal" title={t('transactions.empty.noneTitle')} message={t('transactions.empty.noneMessage')} />
   }
   if (toReview) {
     return (
-      <EmptyState icon="check-all" tone="positive" title={t('transactions.empty.reviewedTitle')} message={t('transactions.empty.reviewedMessage')}>
+      <EmptyState
+        icon="check-all"
+        tone="positive"
+        title={t('transactions.empty.reviewedTitle')}
+        message={t('transactions.empty.reviewedMessage')}
+      >
         {clear}
       </EmptyState>
     )
@@ -28,7 +37,12 @@ export const NoTransactions = ({ filters: { toReview, ...others }, onClear }: No
   return (
     <EmptyState icon="swap-horizontal" title={t('transactions.empty.title')} message={t('transactions.empty.message')}>
       <Button icon="bank-outline" label={t('portfolio.connectBank')} onPress={() => navigation.navigate('ConnectBank')} />
-      <Button mode="tonal" icon="file-upload-outline" label={t('transactions.empty.import')} onPress={() => navigation.navigate('ImportStatement')} />
+      <Button
+        mode="tonal"
+        icon="file-upload-outline"
+        label={t('transactions.empty.import')}
+        onPress={() => navigation.navigate('ImportStatement')}
+      />
     </EmptyState>
   )
 }

@@ -30,12 +30,25 @@ export const ShareCard = ({ control, index, fittingCents, onAmount, onRemove }: 
             <Link label={t('transactions.divide.takeRest', { amount: formatMoney(fittingCents) })} onPress={() => onAmount(fittingCents)} />
           )}
         </View>
-        {onRemove && <IconButton icon="close" label={t('transactions.divide.remove', { number: index + 1 })} onPress={onRemove} style={styles.remove} />}
+        {onRemove && (
+          <IconButton
+            icon="close"
+            label={t('transactions.divide.remove', { number: index + 1 })}
+            onPress={onRemove}
+            style={styles.remove}
+          />
+        )}
       </View>
       <AmountField control={control} name={`shares.${index}.amountCents`} label={t('transactions.entry.amount')} />
       <SelectField control={control} name={`shares.${index}.propertyId`} label={t('common.property')} options={usePropertyOptions()} />
       <SelectField control={control} name={`shares.${index}.category`} label={t('transactions.filter.category')} options={categoryOptions()} />
-      {category === 'operating_cost' && <CheckboxField control={control} name={`shares.${index}.repair`} label={t('transactions.detail.repair')} />}
+      {category === 'operating_cost' && (
+        <CheckboxField
+          control={control}
+          name={`shares.${index}.repair`}
+          label={t('transactions.detail.repair')}
+        />
+      )}
     </Card>
   )
 }

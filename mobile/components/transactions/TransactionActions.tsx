@@ -23,7 +23,12 @@ export const TransactionActions = ({ transaction, editing: { reset, join } }: Ed
       )}
       {divided && <Row icon="call-merge" title={t('transactions.detail.join')} chevron={false} busy={join.busy} onPress={join.run} />}
       {ruleId && (
-        <Row icon="auto-fix" title={t('transactions.detail.rule')} detail={t('transactions.detail.ruleDetail')} onPress={() => navigation.navigate('Rules')} />
+        <Row
+          icon="auto-fix"
+          title={t('transactions.detail.rule')}
+          detail={t('transactions.detail.ruleDetail')}
+          onPress={() => navigation.navigate('Rules')}
+        />
       )}
       {chosen && (
         <Row

@@ -21,6 +21,19 @@ const STAY_AT_OFFSET = { disabled: true }
 const keyOf = ({ key }: FeedItem): string => key
 const kindOf = ({ kind }: FeedItem): string => kind
 
+interface DayHeadingProps {
+  day: string
+  today: string
+  sumCents: number | null
+}
+
+const DayHeading = ({ day, today, sumCents }: DayHeadingProps): ReactNode => (
+  <View style={[layout.spread, styles.day]}>
+    <Text role="heading" aria-level={2} variant="labelMedium" muted>{dayHeading(day, today)}</Text>
+    {sumCents !== null && <Amount cents={sumCents} signed muted variant="bodySmall" />}
+  </View>
+)
+
 interface TransactionFeedProps {
   pages: TransactionPages
   /** Must keep its identity until a filter changes. */
@@ -52,12 +65,12 @@ export const TransactionFeed = ({ pages, filters, header, empty }: TransactionFe
   useScrollToTop(list)
   useEffect(() => list.current?.scrollToTop(), [filters])
 
-  const renderItem = useCallback(({ item }: { item: FeedItem }): ReactElement => (item.kind === 'day' ? (
-    <View style={[layout.spread, styles.day]}>
-      <Text role="heading" aria-level={2} variant="labelMedium" muted>{dayHeading(item.day, today)}</Text>
-      {item.sumCents !== null && <Amount cents={item.sumCents} signed muted variant="bodySmall" />}
-    </View>
-  ) : <TransactionRow transaction={item.transaction} first={item.first} last={item.last} filters={filters} properties={properties} />), [filters, properties, today])
+  const renderItem = useCallback(({ item }: { item: FeedItem }): ReactElement => {
+    if (item.kind === 'day') {
+      return <DayHeading day={item.day} sumCents={item.sumCents} today={today} />
+    }
+    return <TransactionRow transaction={item.transaction} first={item.first} last={item.last} filters={filters} properties={properties} />
+  }, [filters, properties, today])
 
   // Asking for a page while the list is being refreshed joins that refresh, so it is asked for again afterwards.
   const loadOlder = async (): Promise<void> => {
@@ -82,7 +95,11 @@ export const TransactionFeed = ({ pages, filters, header, empty }: TransactionFe
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
-      ListEmptyComponent={<View style={styles.padded}><Loaded queries={[pages]} skeleton={<CardsSkeleton count={6} />}>{() => empty}</Loaded></View>}
+      ListEmptyComponent={(
+        <View style={styles.padded}>
+          <Loaded queries={[pages]} skeleton={<CardsSkeleton count={6} />}>{() => empty}</Loaded>
+        </View>
+      )}
       ListFooterComponent={<View style={styles.footer}>{hasNextPage && <OlderRows pages={pages} />}</View>}
     />
   )

@@ -91,6 +91,14 @@ export const TransactionFilterBar = ({ filters, onChange }: TransactionFilterBar
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: space.lg, paddingTop: space.md, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: space.sm },
+  bar: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: space.sm,
+  },
   links: { flexDirection: 'row', flexShrink: 1, gap: space.lg, marginLeft: 'auto' },
 })

@@ -2,13 +2,14 @@ import type { Transaction } from '@mietfluss/types'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Amount, Card, Notice, Text } from '@/components'
+import { FigureLine } from '@/components/cash-flow/FigureLine'
 import { SliceIcon, useSliceColors } from '@/components/cash-flow/SliceIcon'
 import { useProperties } from '@/hooks/useBooks'
 import { useLinkableContracts } from '@/hooks/useTransactions'
 import { dotted, formatPercent } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
-import { radius, space } from '@/theme'
+import { layout, radius, space } from '@/theme'
 import { propertyNameOf } from '@/utils/propertyWords'
 import { explainCategory } from '@/utils/reasons'
 import { isDivided } from '@/utils/shares'
@@ -49,9 +50,9 @@ export const TransactionParts = ({ transaction }: TransactionPartsProps): ReactN
         </View>
       )}
       {parts.map((part, index) => (
-        <View key={index} accessible style={styles.part}>
+        <View key={index} accessible style={layout.row}>
           <SliceIcon slice={part.slice} />
-          <View style={styles.partName}>
+          <FigureLine figure={<Amount cents={part.amountCents} currency={currency} signed />} style={layout.fill}>
             <Text>
               {sliceName(part.slice)}
               {isSplit && <Text muted> · {formatPercent((100 * part.amountCents) / amountCents)}</Text>}
@@ -59,8 +60,7 @@ export const TransactionParts = ({ transaction }: TransactionPartsProps): ReactN
             {isDivided(transaction) && (
               <Text variant="bodySmall" muted>{dotted(propertyNameOf([part.propertyId], properties), part.repair && t('rules.repair'))}</Text>
             )}
-          </View>
-          <Amount cents={part.amountCents} currency={currency} signed style={styles.partAmount} />
+          </FigureLine>
         </View>
       ))}
       <Notice action={splitKnown ? undefined : { label: t('transactions.detail.splitLoan'), trailingIcon: 'chevron-right', onPress: splitLoan }}>
@@ -77,8 +77,5 @@ const styles = StyleSheet.create({
   reference: { gap: 2 },
   bar: { flexDirection: 'row', gap: 2 },
   segment: { flexBasis: 0, height: space.sm, minWidth: space.xs, borderRadius: radius.pill },
-  part: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  partName: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
-  partAmount: { marginLeft: 'auto' },
   reason: { paddingTop: 2 },
 })

@@ -2,6 +2,7 @@ import type { Property, Transaction } from '@mietfluss/types'
 import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Amount, Chip, Divider, Icon, Text, Touchable } from '@/components'
+import { FigureLine } from '@/components/cash-flow/FigureLine'
 import { SliceChip } from '@/components/cash-flow/SliceIcon'
 import { formatDay, formatMoney } from '@/lang/format'
 import { t } from '@/lang/i18n'
@@ -30,22 +31,26 @@ export const TransactionRow = memo(({ transaction, filters, properties, first, l
   const slices = slicesIn({ parts, splitKnown })
   const name = partyName(transaction)
   const property = propertyNameOf(parts.map(({ propertyId }) => propertyId), properties)
-  const whole = cents !== amountCents && t('transactions.partOf', { amount: formatMoney(amountCents, { signed: true, currency }) })
+  const money = (value: number): string => formatMoney(value, { signed: true, currency })
+  const whole = cents !== amountCents && t('transactions.partOf', { amount: money(amountCents) })
   const toReview = transaction.toReview && !filters.toReview && t('transactions.filter.toReview')
-  const spoken = [
-    name, formatMoney(cents, { signed: true, currency }), whole, formatDay(bookingDate), ...slices.map(sliceName), property, toReview, sample && t('common.sample'),
-  ]
+  const spoken = [name, money(cents), whole, formatDay(bookingDate), ...slices.map(sliceName), property, toReview, sample && t('common.sample')]
+  const card = { backgroundColor: colors.surface, borderColor: colors.outlineVariant }
+  const amount = (
+    <>
+      <Amount cents={cents} currency={currency} signed />
+      {whole && <Text variant="bodySmall" muted tabular>{whole}</Text>}
+    </>
+  )
 
   return (
-    <View style={[styles.frame, first ? styles.first : styles.later, last && styles.last, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
-      <Touchable aria-label={spoken.filter(Boolean).join(', ')} onPress={() => navigation.navigate('TransactionDetail', { id })} style={styles.row}>
-        <View style={styles.top}>
-          <Text variant="titleSmall" numberOfLines={2} style={styles.name}>{name}</Text>
-          <View style={styles.amount}>
-            <Amount cents={cents} currency={currency} signed />
-            {whole && <Text variant="bodySmall" muted tabular>{whole}</Text>}
-          </View>
-        </View>
+    <View style={[styles.frame, first ? styles.first : styles.later, last && styles.last, card]}>
+      <Touchable
+        aria-label={spoken.filter(Boolean).join(', ')}
+        onPress={() => navigation.navigate('TransactionDetail', { id })}
+        style={styles.row}
+      >
+        <FigureLine figure={amount}><Text variant="titleSmall" numberOfLines={2}>{name}</Text></FigureLine>
         <View style={styles.bottom}>
           {slices.map((slice, index) => <SliceChip key={index} slice={slice} />)}
           {toReview && <Chip tone="warning" label={toReview} />}
@@ -67,9 +72,6 @@ const styles = StyleSheet.create({
   // As tall as a first row with its border: FlashList overlooks a difference of one pixel, which would leave a seam.
   later: { paddingTop: 1 },
   row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: 9 },
-  top: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 100, paddingTop: 1 },
-  amount: { alignItems: 'flex-end', marginLeft: 'auto' },
   bottom: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
   property: { flexGrow: 1, flexShrink: 1, flexBasis: 90, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: space.xs },
 })
