@@ -101,6 +101,11 @@ describe('money that goes back', () => {
     expect(statuses('2026-02-15', bookings)).toBe('01 partial 800, 02 paid, 03 expected')
   })
 
+  it('does not count a fee that the tenant makes good as rent', () => {
+    const bookings = [january, paid('2026-01-05', -950), paid('2026-01-15', 953.5, 'Miete Januar plus Bankgebühr')]
+    expect(statuses('2026-02-15', bookings)).toBe('01 paid, 02 overdue, 03 expected')
+  })
+
   it('does not take the bank\'s fee from another month', () => {
     const returned = [january, paid('2026-02-02', 950), paid('2026-02-04', -953.5)]
     expect(statuses('2026-02-15', returned)).toBe('01 paid, 02 overdue, 03 expected')

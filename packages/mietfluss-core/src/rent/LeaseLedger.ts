@@ -115,9 +115,15 @@ export class LeaseLedger {
     return cents
   }
 
-  carryForward(payment: Payment, cents: number): void {
+  /** Repays up to `cents` of what returns took beyond the rent, and answers how much. */
+  repayCharges(cents: number): number {
     const repaid = Math.min(cents, this.chargedCents)
     this.chargedCents -= repaid
+    return repaid
+  }
+
+  carryForward(payment: Payment, cents: number): void {
+    const repaid = this.repayCharges(cents)
     if (cents > repaid) {
       this.surplus.push({ payment, cents: cents - repaid })
     }

@@ -11,6 +11,9 @@ const NAMED_MONTHS = { back: 6, ahead: 12 }
 const HABIT_PAYMENTS = 6
 /** Housing benefit is paid in advance. */
 const BENEFIT_OFFICE = /jobcenter|bundesagentur|sozialamt/i
+/** Banks add their fee to a returned debit, and tenants to the rent that makes up for it. */
+export const MAX_RETURN_FEE_CENTS = 1500
+const FEE = /geb(?:ü|ue|u)hr|spesen|mahnkosten|r(?:ü|ue|u)cklast|\bfees?\b/i
 
 export const isPastWindow = ({ period }: Due, day: string): boolean => daysBetween(period.dueDate, day) > WINDOW_DAYS
 
@@ -93,7 +96,9 @@ const otherDues = (ledger: LeaseLedger, day: string, cents: number, isSurplus: b
 export const placePayment = (ledger: LeaseLedger, payment: Payment, cents: number, habit: boolean[]): boolean => {
   const day = payment.booking.bookingDate
   let left = payPlainly(ledger, payment, cents, habit)
-  if (left > 0) {
+  if (left > 0 && left <= MAX_RETURN_FEE_CENTS && FEE.test(payment.booking.remittance)) {
+    ledger.repayCharges(left)
+  } else if (left > 0) {
     left = ledger.pay(payment, left, otherDues(ledger, day, left, left < payment.cents))
     ledger.carryForward(payment, left)
   }

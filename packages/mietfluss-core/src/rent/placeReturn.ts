@@ -2,10 +2,7 @@ import { dayOfMonth, monthOf } from '../calendar'
 import type { Due, LeaseLedger } from './LeaseLedger'
 import type { Payment } from './payments'
 import { AHEAD_FROM_DAY } from './period'
-import { namedDues } from './placePayment'
-
-/** Banks add their fee to a returned debit. */
-const MAX_RETURN_FEE_CENTS = 1500
+import { MAX_RETURN_FEE_CENTS, namedDues } from './placePayment'
 
 /** A payment made twice was meant for a month that it did not pay. */
 const wasMeantFor = (payment: Payment, { period: { month }, paidBy }: Due): boolean => {
