@@ -4,9 +4,9 @@ import { cacheStorage } from '@/services/cacheStorage'
 import { wipeDeviceState } from '@/services/deviceState'
 import { keychain } from '@/services/keychain'
 import { refreshAll } from '@/services/queryClient'
-import { readTokens } from '@/services/session'
+import { readTokens, rememberUser } from '@/services/session'
 import { inbox, missingRent } from './support/alerts'
-import { noAnswer } from './support/fakeApi'
+import { noAnswer, owner } from './support/fakeApi'
 import { press, renderApp, setOnline, settle, startApp } from './support/renderApp'
 
 const answers = { listAlerts: inbox(missingRent), signOut: { ok: true }, deleteUser: { ok: true } }
@@ -67,4 +67,14 @@ it('wipes a cache that has outlived its session at the next start', async () => 
   await Promise.all([wipeDeviceState(), keychain.removeItem('mietfluss.tokens')])
   await startApp()
   expect(await stored()).not.toContain('Brandhoff')
+})
+
+it('does not fall back to an older profile after a restart', async () => {
+  const app = await renderApp('Onboarding', { user: { onboarded: false } })
+  await settle(3000)
+  screen.unmount()
+  await rememberUser(owner)
+  app.answers.getUser = noAnswer
+  await startApp()
+  expect(screen.getByRole('tab', { name: 'Portfolio' })).toBeOnTheScreen()
 })

@@ -57,5 +57,12 @@ const styles = StyleSheet.create({
   logo: { paddingLeft: space.md, paddingRight: space.sm },
   titles: { flex: 1, paddingHorizontal: space.xs },
   actions: { flexDirection: 'row', alignItems: 'center' },
-  action: { minHeight: size.touch, minWidth: size.touch, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: radius.control },
+  action: {
+    minHeight: size.touch,
+    minWidth: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.control,
+  },
 })

@@ -79,7 +79,16 @@ export const PropertyPill = ({ label = t('common.property'), ...picker }: Proper
   <PillPicker label={label} icon="home-outline" options={usePropertyOptions()} {...picker} />
 
 const styles = StyleSheet.create({
-  pill: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: size.filter, paddingLeft: 10, paddingRight: 10, borderWidth: 1, borderRadius: radius.pill },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: size.filter,
+    paddingLeft: 10,
+    paddingRight: 10,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+  },
   caret: { marginLeft: -space.xs },
   picker: { flexShrink: 1, maxWidth: '100%', paddingRight: space.xs },
 })

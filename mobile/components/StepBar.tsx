@@ -18,7 +18,15 @@ export const StepBar = ({ step, done = [] }: StepBarProps): ReactNode => {
   const number = ONBOARDING_STEPS.indexOf(step) + 1
   const total = ONBOARDING_STEPS.length
   return (
-    <View accessible role="progressbar" aria-label={t('onboarding.step', { number, total })} aria-valuemin={0} aria-valuemax={total} aria-valuenow={number} style={layout.row}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('onboarding.step', { number, total })}
+      aria-valuemin={0}
+      aria-valuemax={total}
+      aria-valuenow={number}
+      style={layout.row}
+    >
       {ONBOARDING_STEPS.map((name, index) => (
         <View key={name} style={styles.step}>
           <View style={[styles.line, { backgroundColor: colors.onAppBar }, index >= number && styles.ahead]} />

@@ -2,26 +2,23 @@ import { usePreventRemove } from '@react-navigation/native'
 import { useEffect, useRef } from 'react'
 import type { FieldValues, UseFormReturn } from 'react-hook-form'
 import { Platform } from 'react-native'
+import type { Question } from '@/components/ConfirmDialog'
 import { useConfirm } from '@/context/ConfirmContext'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
 
-/** Asks whether what has been typed may be thrown away. */
-export const useConfirmDiscard = (): (() => Promise<boolean>) => {
-  const confirm = useConfirm()
-  return () => confirm({
-    title: t('common.leave.title'),
-    message: t('common.leave.message'),
-    confirmLabel: t('common.leave.discard'),
-    cancelLabel: t('common.leave.stay'),
-    destructive: true,
-  })
-}
+const discardQuestion = (): Question => ({
+  title: t('common.leave.title'),
+  message: t('common.leave.message'),
+  confirmLabel: t('common.leave.discard'),
+  cancelLabel: t('common.leave.stay'),
+  destructive: true,
+})
 
 /** Asks before a screen with unsaved changes is left, by button, gesture, back key or closing the tab. */
 export const useLeaveGuard = <Values extends FieldValues>({ formState, subscribe }: Pick<UseFormReturn<Values>, 'formState' | 'subscribe'>): void => {
   const navigation = useNavigation()
-  const confirmDiscard = useConfirmDiscard()
+  const confirm = useConfirm()
   // A save leaves the screen at once, before a render could tell that the form is clean.
   const unsaved = useRef(false)
 
@@ -41,7 +38,7 @@ export const useLeaveGuard = <Values extends FieldValues>({ formState, subscribe
   }, [formState.isDirty])
 
   usePreventRemove(formState.isDirty, async ({ data }) => {
-    if (!unsaved.current || await confirmDiscard()) {
+    if (!unsaved.current || await confirm(discardQuestion())) {
       navigation.dispatch(data.action)
     }
   })

@@ -1,7 +1,9 @@
 import type { Session, UserChange } from '@mietfluss/types'
+import { useQuery } from '@tanstack/react-query'
 import { useConfirm } from '@/context/ConfirmContext'
 import { t } from '@/lang/i18n'
 import { api } from '@/services/api'
+import { queryClient } from '@/services/queryClient'
 import { saveFile } from '@/services/saveFile'
 import { endSession, rememberUser, startSession } from '@/services/session'
 import { useToday } from './useToday'
@@ -10,7 +12,19 @@ import { blockedOffline, useWrite, type Write } from './useWrite'
 /** The options of a write that signs the owner in. */
 export const signsIn = { refresh: false, onDone: (session: Session | null) => session && startSession(session) }
 
-export const changeUser = async (body: UserChange): Promise<void> => rememberUser(await api.changeUser({ body }))
+const PROFILE = { queryKey: ['getUser'] }
+
+/** The profile is kept in the device's state alone, so that no older copy in the cache can replace it. */
+export const useFreshProfile = (): void => {
+  useQuery({ ...PROFILE, queryFn: ({ signal }) => api.getUser({ signal }).then(rememberUser).then(() => null), meta: { passing: true } })
+}
+
+export const changeUser = async (body: UserChange): Promise<void> => {
+  const user = await api.changeUser({ body })
+  // A read that began before the change would undo it.
+  await queryClient.cancelQueries(PROFILE)
+  await rememberUser(user)
+}
 
 export const useExport = (): Write<void, void> => {
   const today = useToday()

@@ -31,7 +31,7 @@ const startDelivery = async (): Promise<void> => {
 export const usePushDelivery = (): void => {
   const navigation = useNavigation()
   const granted = usePushPermission() === 'granted'
-  const { data: inbox, isFetchedAfterMount } = useAlerts()
+  const { data: inbox } = useAlerts()
 
   useEffect(() => {
     if (granted) {
@@ -41,10 +41,10 @@ export const usePushDelivery = (): void => {
   }, [granted])
 
   useEffect(() => {
-    if (granted && inbox && isFetchedAfterMount) {
+    if (granted && inbox) {
       void announce(pushGateway, inbox.items)
     }
-  }, [granted, inbox, isFetchedAfterMount])
+  }, [granted, inbox])
 
   useEffect(() => pushGateway.onReceive((push, opened) => {
     void (opened ? openAlert(navigation, push) : queryClient.invalidateQueries({ queryKey: ['listAlerts'] }))

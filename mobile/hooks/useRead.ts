@@ -12,7 +12,9 @@ const withQuery = (request: AnyRequest | undefined, query: object, signal: Abort
   ({ ...request, query: { ...request?.query, ...query }, signal })
 
 /** The first page's answer, with the items of all pages. */
-export const readAllPages = async <Answer extends Page<unknown>>(name: ListName, request: AnyRequest | undefined, signal: AbortSignal): Promise<Answer> => {
+export const readAllPages = async <Answer extends Page<unknown>>(
+  name: ListName, request: AnyRequest | undefined, signal: AbortSignal,
+): Promise<Answer> => {
   const read = (cursor?: string): Promise<Answer> => call(name, withQuery(request, { limit: MAX_PAGE_SIZE, cursor }, signal))
   const whole = await read()
   while (whole.nextCursor) {

@@ -25,7 +25,11 @@ export const PrivacyScreen = (): ReactNode => (
         <Card dense>
           {name ? <Text variant="titleMedium" selectable>{name}</Text> : null}
           {address ? <Text muted selectable>{address}</Text> : null}
-          {email ? <View style={layout.row}><Link role="link" icon="email-outline" label={email} onPress={() => openURL(`mailto:${email}`)} /></View> : null}
+          {email ? (
+            <View style={layout.row}>
+              <Link role="link" icon="email-outline" label={email} onPress={() => openURL(`mailto:${email}`)} />
+            </View>
+          ) : null}
           {!name && !address && !email && <Text muted>{t('privacy.noOperator')}</Text>}
         </Card>
       )}

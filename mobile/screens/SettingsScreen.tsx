@@ -30,7 +30,13 @@ export const SettingsScreen = ({ navigation: { navigate } }: ScreenProps<'Settin
       <AppSettings />
 
       <RowSection title={t('settings.data')}>
-        <Row icon="tray-arrow-down" title={t('settings.export.title')} detail={t('settings.export.detail')} busy={dataExport.busy} onPress={dataExport.run} />
+        <Row
+          icon="tray-arrow-down"
+          title={t('settings.export.title')}
+          detail={t('settings.export.detail')}
+          busy={dataExport.busy}
+          onPress={dataExport.run}
+        />
         <Row icon="shield-check-outline" title={t('privacy.title')} detail={t('settings.privacyDetail')} onPress={() => navigate('Privacy')} />
         <Row
           icon="trash-can-outline"

@@ -32,7 +32,14 @@ export const WelcomeScreen = ({ navigation }: ScreenProps<'Welcome'>): ReactNode
     <Layout title={t('auth.signIn')} headerless plain hero={<Claim />}>
       <View style={styles.form}>
         <EmailField control={form.control} name="email" enterKeyHint="next" onSubmitEditing={() => form.setFocus('password')} />
-        <PasswordField control={form.control} name="password" label={t('auth.password')} autoComplete="current-password" enterKeyHint="go" onSubmitEditing={submit} />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label={t('auth.password')}
+          autoComplete="current-password"
+          enterKeyHint="go"
+          onSubmitEditing={submit}
+        />
         <View style={styles.forgot}>
           <Link label={t('auth.forgot.title')} onPress={() => navigation.navigate('ForgotPassword')} />
         </View>
@@ -52,5 +59,13 @@ const styles = StyleSheet.create({
   brand: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginBottom: space.lg },
   form: { flexGrow: 1, gap: space.md, padding: space.sm },
   forgot: { flexDirection: 'row', justifyContent: 'flex-end', marginBottom: space.xs },
-  signUp: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', columnGap: 6, marginTop: 'auto', paddingTop: space.lg },
+  signUp: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 6,
+    marginTop: 'auto',
+    paddingTop: space.lg,
+  },
 })

@@ -1,16 +1,15 @@
-import type { IdentitySignIn, ServerInfo, Session } from '@mietfluss/types'
+import type { ServerInfo, Session } from '@mietfluss/types'
 import * as Apple from 'expo-apple-authentication'
 import { AuthRequest, exchangeCodeAsync, Prompt, ResponseType } from 'expo-auth-session'
 import { discovery as google } from 'expo-auth-session/providers/google'
 import { Platform } from 'react-native'
-import type { z } from 'zod'
 import { APP_ID } from '@/config/env'
 import { api } from './api'
 
 /** Shows a provider's sign-in, and gives its identity token, or null if the owner has backed out. */
 type AskProvider = (nonce: string) => Promise<string | null>
 
-const signInThrough = async (ask: AskProvider, verify: (request: { body: z.input<typeof IdentitySignIn> }) => Promise<Session>): Promise<Session | null> => {
+const signInThrough = async (ask: AskProvider, verify: typeof api.signInWithApple): Promise<Session | null> => {
   const { nonce } = await api.signInNonce()
   const identityToken = await ask(nonce)
   return identityToken === null ? null : verify({ body: { identityToken, nonce } })

@@ -30,7 +30,14 @@ const themeFrom = (base: MD3Theme, colors: typeof lightColors, categoryColors: T
       onBackground: colors.onSurface,
       surfaceDisabled: colors.outlineVariant,
       onSurfaceDisabled: colors.outline,
-      elevation: { level0: 'transparent', level1: surface, level2: base.dark ? colors.surfaceVariant : surface, level3: surface, level4: surface, level5: surface },
+      elevation: {
+        level0: 'transparent',
+        level1: surface,
+        level2: base.dark ? colors.surfaceVariant : surface,
+        level3: surface,
+        level4: surface,
+        level5: surface,
+      },
     },
   }
 }

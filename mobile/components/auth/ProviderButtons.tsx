@@ -38,7 +38,9 @@ export const ProviderButtons = (): ReactNode => {
           onPress={() => void (apple.busy || apple.run())}
         />
       )}
-      {clientId ? <Button mode="neutral" left={<GoogleMark />} label={t('auth.withGoogle')} busy={google.busy} onPress={() => google.run(clientId)} /> : null}
+      {clientId ? (
+        <Button mode="neutral" left={<GoogleMark />} label={t('auth.withGoogle')} busy={google.busy} onPress={() => google.run(clientId)} />
+      ) : null}
     </>
   )
 }

@@ -80,7 +80,15 @@ export const pickedFieldStyle = { marginTop: 6, borderRadius: radius.control }
 
 const styles = StyleSheet.create({
   remark: { paddingHorizontal: space.lg, paddingTop: space.xs },
-  face: { flexDirection: 'row', alignItems: 'center', minHeight: size.control, paddingLeft: 15, paddingRight: space.md, paddingVertical: space.md, borderRadius: radius.control },
+  face: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.control,
+    paddingLeft: 15,
+    paddingRight: space.md,
+    paddingVertical: space.md,
+    borderRadius: radius.control,
+  },
   notch: { position: 'absolute', top: -14, height: 40, left: 10, right: 10, flexDirection: 'row', alignItems: 'center', pointerEvents: 'none' },
   label: { paddingHorizontal: 5 },
   icon: { width: 22 },

@@ -49,7 +49,7 @@ const Channel = ({ setUp, ...row }: ChannelProps): ReactNode => {
 
 export const AlertSettings = (): ReactNode => {
   const navigation = useNavigation()
-  const { email, emailConfirmed } = useUser()
+  const { emailConfirmed } = useUser()
   const permission = usePushPermission()
   return (
     <>
@@ -67,7 +67,7 @@ export const AlertSettings = (): ReactNode => {
         <Channel
           icon="email-outline"
           title={t('notifications.channels.email')}
-          detail={emailConfirmed ? email : t('notifications.channels.unconfirmed')}
+          detail={t(emailConfirmed ? 'notifications.channels.confirmed' : 'notifications.channels.unconfirmed')}
           setUp={!emailConfirmed && { label: t('notifications.channels.confirm'), onPress: () => navigation.navigate('ConfirmEmail') }}
         />
       </RowSection>

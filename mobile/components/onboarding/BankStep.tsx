@@ -14,12 +14,12 @@ export const BankStep = ({ onNext }: StepProps): ReactNode => {
   const navigation = useNavigation()
   const count = useAccounts().data?.length ?? 0
   const chooseBank = (): void => navigation.navigate('ConnectBank')
+  const footer = count > 0
+    ? <Button label={t('onboarding.nextProperty')} onPress={onNext} />
+    : <Button label={t('onboarding.bank.choose')} onPress={chooseBank} />
+
   return (
-    <StepLayout
-      step="bank"
-      onNext={onNext}
-      footer={count > 0 ? <Button label={t('onboarding.nextProperty')} onPress={onNext} /> : <Button label={t('onboarding.bank.choose')} onPress={chooseBank} />}
-    >
+    <StepLayout step="bank" onNext={onNext} footer={footer}>
       <Intro headline={t('onboarding.bank.headline')} text={t('onboarding.bank.intro')}>
         <Bridge from="bank-outline" through="lock" />
       </Intro>

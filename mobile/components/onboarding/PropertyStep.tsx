@@ -16,12 +16,9 @@ export const PropertyStep = ({ onNext }: StepProps): ReactNode => {
   const detections = useDetections()
   const openForm = (id?: string): void => navigation.navigate('PropertyForm', id ? { id } : undefined)
 
-  const footer = properties.data?.length ? (
-    <>
-      <Button mode="tonal" icon="plus" label={t('onboarding.property.another')} onPress={openForm} />
-      <Button label={t('onboarding.nextReview')} onPress={onNext} />
-    </>
-  ) : <Button icon="plus" label={t('onboarding.property.add')} onPress={openForm} />
+  const footer = properties.data?.length
+    ? <Button label={t('onboarding.nextReview')} onPress={onNext} />
+    : <Button icon="plus" label={t('onboarding.property.add')} onPress={openForm} />
 
   return (
     <StepLayout step="property" onNext={onNext} footer={footer}>
@@ -50,6 +47,7 @@ export const PropertyStep = ({ onNext }: StepProps): ReactNode => {
                   <Row key={id} icon="check-bold" tone="positive" title={name} detail={city ?? undefined} onPress={() => openForm(id)} />
                 ))}
               </RowSection>
+              {added.length > 0 && <Button mode="tonal" icon="plus" label={t('onboarding.property.another')} onPress={openForm} />}
             </>
           )
         }}

@@ -38,7 +38,9 @@ export const AppSettings = (): ReactNode => {
           busy={change.busy}
         />
       </OptionPicker>
-      {lockable && <SwitchRow icon="fingerprint" label={t('settings.lock.title')} detail={t('settings.lock.detail')} value={appLock} onChange={setAppLock} />}
+      {lockable && (
+        <SwitchRow icon="fingerprint" label={t('settings.lock.title')} detail={t('settings.lock.detail')} value={appLock} onChange={setAppLock} />
+      )}
       <Row
         icon="lock-outline"
         title={t(hasPassword ? 'auth.newPassword.change' : 'auth.newPassword.set')}

@@ -19,8 +19,23 @@ const NameDialog = ({ onClose }: NameDialogProps): ReactNode => {
   const save = useWrite(changeUser, { form, refresh: false, onDone: onClose })
   const submit = form.handleSubmit(save.run)
   return (
-    <ConfirmDialog title={t('settings.profile.title')} message={email} confirmLabel={t('common.save')} busy={save.busy} onConfirm={submit} onCancel={onClose}>
-      <TextField control={form.control} name="name" label={t('settings.profile.name')} autoComplete="name" autoCapitalize="words" autoFocus onSubmitEditing={submit} />
+    <ConfirmDialog
+      title={t('settings.profile.title')}
+      message={email}
+      confirmLabel={t('common.save')}
+      busy={save.busy}
+      onConfirm={submit}
+      onCancel={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('settings.profile.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoFocus
+        onSubmitEditing={submit}
+      />
     </ConfirmDialog>
   )
 }

@@ -28,6 +28,7 @@ export const notifications: typeof en.notifications = {
     undecided: 'Noch nicht eingeschaltet',
     turnOn: 'Einschalten',
     email: 'Per E-Mail',
+    confirmed: 'An Ihre bestätigte Adresse',
     unconfirmed: 'Adresse noch unbestätigt',
     confirm: 'Bestätigen',
     on: 'An',

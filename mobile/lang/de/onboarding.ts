@@ -20,7 +20,7 @@ export const onboarding: typeof en.onboarding = {
   },
   property: {
     headline: 'Was vermieten Sie?',
-    intro: 'Ein Name genügt. Mit der Adresse können wir mehr Umsätze für Sie zuordnen.',
+    intro: 'Ein Name genügt. Die Adresse hilft uns, Ihre Umsätze zuzuordnen.',
     yours: 'Ihre Immobilien',
     add: 'Immobilie anlegen',
     another: 'Weitere Immobilie anlegen',

@@ -26,6 +26,7 @@ export const notifications = {
     undecided: 'Not turned on yet',
     turnOn: 'Turn on',
     email: 'By e-mail',
+    confirmed: 'To your confirmed address',
     unconfirmed: 'Confirm your address first',
     confirm: 'Confirm',
     on: 'On',
