@@ -76,5 +76,6 @@ it('does not fall back to an older profile after a restart', async () => {
   await rememberUser(owner)
   app.answers.getUser = noAnswer
   await startApp()
+  await settle(4000)
   expect(screen.getByRole('tab', { name: 'Portfolio' })).toBeOnTheScreen()
 })
