@@ -74,6 +74,12 @@ describe('a correction', () => {
     expect(await amounts(owner, 'category=operating_cost')).toEqual([-30000])
   })
 
+  test('is not offered for a booking that has a category of the owner\'s own', async () => {
+    const { owner, path } = await scene()
+    await owner.post(`/transactions/${(await owner.list('/transactions'))[1].id}`, { category: 'other' })
+    expect(await owner.get(path)).toMatchObject({ similarCount: 0 })
+  })
+
   test('cannot alter or delete what the bank says', async () => {
     const { owner, path } = await scene()
     expect(Object.keys((await owner.send('POST', path, { amountCents: -1 })).body.error.fields)).toEqual(['amountCents'])

@@ -72,6 +72,6 @@ export const listTransactions = async (owner: Owner, query: TransactionQuery): P
   return { items: rows.slice(0, limit), nextCursor: last ? `${last.bookingDate}_${last._id}` : null }
 }
 
-/** How many other bookings a rule made from this one would reach. */
-export const countSimilar = async (owner: Owner, { filing: { likeness } }: TransactionRow): Promise<number | null> =>
-  (likeness ? await owner.transactions.count({ 'filing.likeness': likeness }) - 1 : null)
+/** How many other bookings a rule made from this one would reach. One with a chosen category is beyond a rule. */
+export const countSimilar = async (owner: Owner, { _id, filing: { likeness } }: TransactionRow): Promise<number | null> =>
+  (likeness ? owner.transactions.count({ 'filing.likeness': likeness, _id: { $ne: _id }, 'choice.category': null, 'choice.shares': null }) : null)
