@@ -14,13 +14,7 @@ export const createApp = (context: Context): Express => {
   const app = express().set('trust proxy', trustProxy).set('etag', false)
 
   app.use(helmet({
-    contentSecurityPolicy: {
-      directives: {
-        // The web build's offline cache is SQLite in WebAssembly.
-        scriptSrc: ['\'self\'', '\'wasm-unsafe-eval\''],
-        upgradeInsecureRequests: publicUrl.startsWith('https:') ? [] : null,
-      },
-    },
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: publicUrl.startsWith('https:') ? [] : null } },
     // Sign-in with Google on the web talks to its pop-up.
     crossOriginOpenerPolicy: false,
   }))
