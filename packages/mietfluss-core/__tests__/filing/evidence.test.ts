@@ -19,7 +19,7 @@ test('each term of the vocabulary is letters, with a star at most at either end'
 })
 
 test('a compound that one topic lists does not thereby stop being rent', () => {
-  const { hire: _hire, landlordCost: _meters, ...others } = TEXT_WORDS
+  const { hire: _hire, landlordCost: _meters, buildingCost: _tanks, ...others } = TEXT_WORDS
   const compounds = Object.values(others).flatMap(listed).filter((term) => term.endsWith('miete'))
   expect(compounds.filter((term) => !read(term).topics.has('rent'))).toEqual([])
 })

@@ -1,6 +1,6 @@
 import type { ContractType } from '@mietfluss/types'
 import { monthNumber } from '../calendar'
-import type { Entry } from '../categorising/weigh'
+import { type Entry, shows } from '../categorising/weigh'
 import { bestOf, commonest, distinct, groupBy, mostly, type Some } from '../collections'
 import { sumOf } from '../money'
 import { mentionsIn, monthsMeant } from '../rent/monthMentions'
@@ -47,7 +47,8 @@ export const paymentsOf = (entries: Some<Entry>, type: ContractType): Payment[] 
     const [before, after] = [entries[index - 1], entries[index + 1]]
     const isRoutine = daysApart(entry.date.dayOfMonth, usualDay) <= DAYS_OF_LEEWAY && (entry.cents === before?.cents || entry.profile === before?.profile)
     // A month that a standing order repeats unchanged means nothing.
-    const isTelling = !isRoutine && ![before, after].some((other) => other?.booking.remittance === entry.booking.remittance)
+    const isTelling = !isRoutine && (shows(entry, 'month') || /\d[./-]\d/.test(entry.booking.remittance))
+      && ![before, after].some((other) => other?.booking.remittance === entry.booking.remittance)
     return { entry, period: (isTelling ? namedMonth(entry) : null) ?? nearestMonth(entry, usualDay) + Number(ahead) }
   })
 }

@@ -42,6 +42,7 @@ export interface Evidence {
   date: { day: number, month: number, dayOfMonth: number }
 }
 
+const NO_REFERENCES: string[] = []
 const codesIn = lexiconOf(CODE_WORDS)
 
 export const isCardPayment = ({ signs }: Profile): boolean => signs.has('card') || signs.has('cardCode')
@@ -121,23 +122,26 @@ export const readEvidence = (books: Books): Evidence[] => {
   const accounts = new Map(books.accounts.map((account) => [account.id, account]))
   const dateOf = memoised((day: string) => ({ day: dayNumber(day), month: monthNumber(day), dayOfMonth: dayOfMonth(day) }))
   const profileOf = profileReader()
-  const read = books.bookings
-    .map((booking, index) => ({ booking, index, date: dateOf(booking.bookingDate), profile: profileOf(booking) }))
-    .sort((a, b) => a.date.day - b.date.day || compareSameDay(a.booking, b.booking))
+  const all = books.bookings.map((booking, index): Evidence => {
+    const profile = profileOf(booking)
+    return {
+      booking,
+      index,
+      account: accounts.get(booking.accountId ?? '') ?? null,
+      profile,
+      payer: '',
+      references: isCardPayment(profile) ? NO_REFERENCES : referencesIn(booking.remittance),
+      cents: Math.abs(booking.amountCents),
+      date: dateOf(booking.bookingDate),
+    }
+  }).sort((a, b) => a.date.day - b.date.day || compareSameDay(a.booking, b.booking))
 
-  const profiles = distinct(read.map(({ profile }) => profile))
+  const profiles = distinct(all.map(({ profile }) => profile))
   markOwner(books, profiles)
   const payerOf = payersOf(profiles)
-
-  return read.map(({ booking, index, date, profile }) => ({
-    booking,
-    index,
-    account: accounts.get(booking.accountId ?? '') ?? null,
-    profile,
+  for (const evidence of all) {
     // A booking that names nobody is the account's own bank's.
-    payer: payerOf(profile) || `bank of ${booking.accountId}`,
-    references: isCardPayment(profile) ? [] : referencesIn(booking.remittance),
-    cents: Math.abs(booking.amountCents),
-    date,
-  }))
+    evidence.payer = payerOf(evidence.profile) || `bank of ${evidence.booking.accountId}`
+  }
+  return all
 }

@@ -21,7 +21,8 @@ const MISSPELT = listed(OFTEN_MISSPELT)
 /** Banks' texts are far shorter. What goes on beyond this is boilerplate. */
 const MAX_LETTERS_READ = 500
 const FRACTION = /(?<![\d/]|teil |rate |part )(?:1\/[234](?![\d/])|50 ?%|½)/i
-const FIGURE = /\d[\d.,/-]+\d/g
+/** A date, a time, a sum or a number; or a code such as "5R1UC2". */
+const FIGURE = /\d+(?:[A-Z]{1,4}\d+){2,}[A-Z]*|\d[\d.,:/-]+\d/g
 const HOUSE_NUMBER_OR_YEAR = /^(?!(?:(?:0\d|1[0-2])[/-]|\d-)(?:2[3-9]|3\d)$)(?:\d{1,3}(?:-\d{1,3})?(?:\/\d{1,2}){0,3}|20\d\d(?:\/(?:20)?[2-9]\d)?)$/
 
 /** The text with "#" for each date, amount and reference, so that a standing order is read once and not every month. */

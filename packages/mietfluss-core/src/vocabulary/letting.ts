@@ -10,7 +10,8 @@ export const LETTING_WORDS = {
     kosten für unterkunft, unterkunftskosten, bedarfe für unterkunft, unterkunft und heizung, rent, rents, rental, lease, kira, kirasi,
     affitto, alquiler, loyer, czynsz, chirie, huur, kirija, unterkunft, unterbringung*, hauszins, wohnzins, bestandzins, bestandszins,
     quartiergeld, wohnungsgeld, garagengeld, garagenzins, stellplatzgeb*, nettokalt, bruttokalt, bruttowarm, housing, garagenmiete,
-    zimmermiete, ladenmiete, restmiete, teilmiete`,
+    zimmermiete, ladenmiete, restmiete, teilmiete, dauernutzung*, nutzungsvertrag*, eigentümerauszahl*, auszahlung eigentümer,
+    eigentümerabrechn*, eigentümerausschütt*, hauseigentümerabr*`,
   /** Rent, where a prepayment stands beside it. */
   baseRent: 'km, gm, nkm, hmz, kalt, cold',
   dwelling: `
@@ -63,7 +64,8 @@ export const LETTING_WORDS = {
   fee: `
     *hausgeld*, hausg, hg, hgv, *wohngeld*, wirtschaftsplan*, *erhaltungsrückl*, instandhaltungsrückl*, instandsetzungsrückl*,
     reparaturrückl*, reparaturfonds, rep fonds, wohnbeitrag*, eigentümerbeitrag*, weg beitrag, weg vorschuss, house money,
-    maintenance fee*, hoa, condo fee*, wp`,
+    maintenance fee*, hoa, condo fee*, wp, bewirtschaftungskost*, bewirtschaftungsvor*, lastenbeitrag*, hsg, hausgeldvz, wohnlast*,
+    hauslast*`,
   levy: `
     sonderumlage*, *sonderumlage, sonderuml, sondervorschreib*, sanierungsumlage*, liquiditätsumlage*, einmalvorschreib*, special levy,
     su, beschluss*`,

@@ -2,7 +2,7 @@
 export const LOAN_WORDS = {
   loan: `
     *darlehen*, *darlehn*, darl, *kredit, kreditrate*, kreditkonto*, kreditkto, kreditnr, kreditnummer, kreditvertr*, kreditrückz*,
-    kredittilg*, kreditzins*, finanzierung*, annuität*, pauschalrate*, abstattung*, kapitaldienst, loan*`,
+    kredittilg*, kreditzins*, finanzierung*, annuität*, pauschalrate*, abstattung*, kapitaldienst, loan*, annu, annuit, dl, darlnr, z t`,
   mortgage: `
     baufinanz*, baufi, baudarl*, baukredit*, baugeld, bauspardarl*, *hypothek*, hypo, hyp, immobiliendarl*, immobilienkredit*,
     immobilienfinanz*, immokredit*, immodarl*, immofinanz*, wohnbaudarl*, wohnbaukredit*, wohnbaufinanz*, wohnungsbaudarl*, wohnkredit*,
@@ -31,10 +31,13 @@ export const LOAN_WORDS = {
     kfz kredit*, kfz darl*, fahrzeugfinanz*, fahrzeugkredit*, möbelkredit*, küchenfinanz*, ratenkauf*, *leasing*, easycredit,
     studienkredit*, studiendarl*, bildungskredit*, bafög*, car loan, personal loan, student loan, privatdarl*, zielfinanz*, ballonfinanz*,
     ballonkredit*, schlussrate*, wegefinanz*, wunschkredit*, komfortkredit*, persönlicher kredit, allzweck*, barkredit*, minikredit*,
-    expresskredit*, konsumfinanz*, warenkredit*, warenfinanz*, nullprozent*, teilzahlungskauf*`,
+    expresskredit*, konsumfinanz*, warenkredit*, warenfinanz*, nullprozent*, teilzahlungskauf*, praxisdarl*, praxisfinanz*, praxiskredit*,
+    betriebsmittel*, betriebsmittelkredit*, investitionskredit*, investitionsdarl*, existenzgründ*, gründerkredit*, firmenkredit*,
+    geschäftskredit*, solarkredit*`,
   consumerGoods: `
     auto, pkw, kfz, fahrzeug*, motorrad*, wohnmobil*, wohnwagen*, e bike, ebike, möbel*, sofa, fernseher, car, küche, küchenkauf*,
-    autokauf*, gebrauchtwagen*, neuwagen*, smartphone*, iphone, notebook*, elektronik*, roller`,
+    autokauf*, gebrauchtwagen*, neuwagen*, smartphone*, iphone, notebook*, elektronik*, roller, maschine, maschinen*, traktor*, schlepper,
+    lkw, firmenwagen*, praxiseinricht*, praxisausstatt*, camper, caravan*`,
 }
 
 /** Beside a figure in a loan booking, even a single letter is a label. */

@@ -20,13 +20,16 @@ export const PARTY_WORDS = {
     advanzia, hanseatic bank, ikano, swk bank, volkswagen*, vw bank, vw leasing, audi bank, bmw*, mercedes*, toyota*, renault*, rci,
     opel*, ford bank, stellantis*, porsche bank, skoda*, seat bank, hyundai*, *autobank*, auto bank, kraftfahrzeuggewerbe, *leasing*,
     bundesverwaltungsamt, autokredit*, autofinanz*, *ratenkredit*, *konsumkredit*, *teilzahlungsbank*, kfz*, financial services, mobility,
-    raten*, *konsum*, car, auto, motor*, finance, *kredit, *credit, *kreditkarte*, cards`,
+    raten*, *konsum*, car, auto, motor*, finance, *kredit, *credit, *kreditkarte*, cards, santander*`,
   association: `
     weg, gdwe, gde, wohnungseigent*, *eigentümergem*, eigentümer gem*, eigentümerg, eigentumsgem*, eigent gem*, etg, miteigentümer*,
-    gemeinschaft der wohnungs*, gem d wohnungs*, hausgemeinschaft*, hausgeldkonto`,
+    gemeinschaft der wohnungs*, gem d wohnungs*, hausgemeinschaft*, hausgeldkonto, wohnanlage*, wohnungseigentum, wohnpark*`,
   manager: `
     *verwaltung*, *verwalter*, hausverw*, immobilienverw*, verw, hv, immobilien*, immo, *treuhand*, *treuhänd*, realitäten*,
     liegenschaft*, grundbesitz, wohnbau*, wohnungsbau*, property management, realkanzlei*, realbüro*, realverw*, anderkonto, wohnungsges*`,
+  housingCompany: `
+    *baugenossenschaft*, wohnungsgenossenschaft*, wohngenossenschaft*, bauverein*, wiener wohnen, vonovia, deutsche wohnen, leg wohnen,
+    saga, degewo, gewobag, howoge, gewoba, gewofag, vivawest, sozialbau, studierendenwerk*, studentenwerk*, wohnheim*`,
   welfare: `
     jobcenter*, job center, bundesagentur*, agentur für arbeit, arbeitsagentur, sozialamt*, sozialhilfe*, sozialreferat*, sozialbehörde*,
     soziales, grundsicherung*, wohngeldstelle*, wohngeldbehörde*, wohnbeihilfe*, kommunales center*, soziale dienste, sozialleistung*,

@@ -7,7 +7,8 @@ export const PRIVATE_WORDS = {
     ruhegenuss*, versorgungsbez*, kindergeld*, familienbeihilfe*, kinderbetreuungsgeld*, elterngeld*, familiengeld*, mutterschaftsgeld*,
     pflegegeld*, krankengeld*, arbeitslosengeld, beihilfe*, stipendi*, klimabonus, dividende*, ertragsgutschr*, *einspeis*, eeg,
     photovoltaik*, salary, salaries, wage, wages, payroll, payslip, dividend*, alterspension*, witwenpension*, firmenpension*,
-    betriebspension*`,
+    betriebspension*, alg i, arbeitslosengeld i, pv, pv anlage, solar*, notstandshilfe*, kurzarbeitergeld*, übergangsgeld*,
+    unterhaltsvorschuss*, ehrenamt*, aushilfe, taggeld*`,
   /** Words for pay that a firm's rent can hold too. */
   earnings: `
     honorar*, *honorar, provision*, *vergütung, bonus, prämie, lektorat*, beratung*, dozent*, lehrauftrag*, gage, royalt*, lizenz*,
@@ -50,7 +51,8 @@ export const PRIVATE_WORDS = {
     risikoleben*, rentenvers*, unfallvers*, berufsunfähig*, reisevers*, sterbegeld*, sozialvers*, kita*, kindergarten*, kinderkrippe*,
     hort, hortbeitrag*, elternbeitrag*, schulgeld*, essensgeld*, semesterbeitr*, studiengeb*, income tax, health insurance, car insurance,
     kv, pkv, bu, krankenzusatz*, sonderklasse, ganztag*, mittagsbetreuung*, elternverein*, hausrat*, haushaltsvers*, rundfunk*,
-    orf beitrag, steuerberat*, steuererklär*, lohnsteuerhilfe*`,
+    orf beitrag, steuerberat*, steuererklär*, lohnsteuerhilfe*, abgabenkonto*, privat rechtsschutz, privatrechtsschutz*,
+    verkehrsrechtsschutz*`,
   hire: `
     mietwagen*, mietauto*, automiete, autovermiet*, fahrzeugmiete, miete fahrzeug*, leihwagen*, carsharing, *radmiete, miete fahrrad,
     bootsmiete, skimiete, saalmiete, instrumentenmiete, klaviermiete, geige, klavier, cello, router*, receiver*, laptop*, *schließfach*,
@@ -66,14 +68,15 @@ export const PRIVATE_WORDS = {
     haushalt, einkauf*, einkäufe, lebensmittel*, geschenk*, *geschenk, geburtstag*, weihnacht*, ostern, hochzeit*, taufe, alles gute,
     urlaub*, *urlaub, reise, *reise, flug, flüge, hotel*, kino*, konzert*, theater*, *ticket*, pizza, essen gehen, abendessen,
     mittagessen, restaurant*, tanken, benzin, sprit*, fahrgemeinschaft*, fahrtkosten*, auslegen, ausgelegt, geliehen*, schulden,
-    unterstützung*, zuschuss studium, studium, enkel*, oma, opa, mama, papa, spende*, mitgliedsbeitr*, mitgliedschaft*, vereinsbeitr*,
-    abo, *abo, abonnement*, mobilfunk*, handy*, tarifrechnung*, netflix, spotify, streaming, fitness*, yoga*, nachhilfe*, *unterricht*,
-    babysit*, *arzt*, physio*, brille*, rezept*, inspektion*, reifen*, lotto*, kleinanzeigen, flohmarkt*, kreditkarte*, gift, present,
-    birthday, dinner, lunch, drinks, groceries, holiday*, vacation, trip, paying you back, pay back, payback, owe, subscription*,
-    donation*, gym, förderbeitr*, patenschaft*, jahresspende, boot*, segel*, pferd*, reitbeteil*, hund, hunde*, katze*, futter*,
-    stammtisch*, kegel*, skat, chor, familienabo, handyvertrag*, zeitung*, bier, wein, kaffee*, party, feier*, ausflug*, festival*, jga,
-    kurs, *kurs, training*, führerschein*, wichtel*, kinder, patengeld*, *tippgemeinschaft*, kaffeekasse*, klassenkasse*,
-    mannschaftskasse*, urlaubskasse*, reisekasse*, vereinskasse*`,
+    unterstützung*, spende*, mitgliedsbeitr*, mitgliedschaft*, vereinsbeitr*, abo, *abo, abonnement*, mobilfunk*, handy*, tarifrechnung*,
+    netflix, spotify, streaming, fitness*, yoga*, nachhilfe*, *unterricht*, babysit*, *arzt*, physio*, brille*, rezept*, inspektion*,
+    reifen*, lotto*, kleinanzeigen, flohmarkt*, kreditkarte*, gift, present, birthday, dinner, lunch, drinks, groceries, holiday*,
+    vacation, trip, paying you back, pay back, payback, owe, subscription*, donation*, gym, förderbeitr*, patenschaft*, jahresspende,
+    boot*, segel*, pferd*, reitbeteil*, hund, hunde*, katze*, futter*, stammtisch*, kegel*, skat, chor, familienabo, handyvertrag*,
+    zeitung*, bier, wein, kaffee*, party, feier*, ausflug*, festival*, jga, kurs, *kurs, training*, führerschein*, wichtel*, patengeld*,
+    *tippgemeinschaft*, kaffeekasse*, klassenkasse*, mannschaftskasse*, urlaubskasse*, reisekasse*, vereinskasse*`,
+  /** Private, unless a flat is named: families pay each other's rent. */
+  family: 'mama, papa, mutti, vati, oma, opa, enkel*, kinder, studium, mum, mom, dad',
   cashDeposit: 'bareinzahl*, bargeldeinzahl*, einzahlung, bar erhalten, cash deposit',
   card: `
     kartenzahl*, kartenumsatz*, karteneinsatz*, kartenverfüg*, karte nr, kaufumsatz, debitk, debitkarte*, girocard, maestro, mastercard,
