@@ -35,7 +35,13 @@ export const MoreMenu = ({ name, actions }: MoreMenuProps): ReactNode => {
     <View style={styles.overhang}>
       <IconButton icon="dots-vertical" label={t('common.moreFor', { name })} aria-expanded={open} onPress={() => setOpen(true)} />
       {open && (
-        <Menu visible onDismiss={() => setOpen(false)} overlayAccessibilityLabel={t('common.close')} contentStyle={styles.menu} anchor={<View style={styles.anchor} />}>
+        <Menu
+          visible
+          onDismiss={() => setOpen(false)}
+          overlayAccessibilityLabel={t('common.close')}
+          contentStyle={styles.menu}
+          anchor={<View style={styles.anchor} />}
+        >
           <View role="menu">
             {actions.map((action) => (
               <Touchable key={action.label} role="menuitem" style={styles.item} onPress={() => choose(action)}>

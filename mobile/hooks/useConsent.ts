@@ -32,7 +32,9 @@ export const useConsent = ({ returnedWith, onNumberWanted, onVisited }: ConsentO
 
   const visit = useWrite(async ({ bankId, connectionId, customerNumber }: ConsentRequest) => {
     const body = { redirectUrl: consentRedirectUrl(), customerNumber }
-    const { consentUrl } = await (connectionId ? api.renewConnection({ params: { id: connectionId }, body }) : api.startConsent({ body: { ...body, bankId } }))
+    const { consentUrl } = await (connectionId
+      ? api.renewConnection({ params: { id: connectionId }, body })
+      : api.startConsent({ body: { ...body, bankId } }))
     await changeDeviceState({ consentAttempt: { bankId, connectionId, knownRefs: connections.map(({ providerRef }) => providerRef) } })
     return visitConsentPage(consentUrl)
   }, {

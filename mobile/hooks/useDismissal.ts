@@ -6,6 +6,8 @@ import { useWrite, type Write } from './useWrite'
 
 export const useDismissal = ({ id, counterparty: name }: Detection): Record<'dismiss' | 'restore', Write<void, unknown>> => {
   const restore = useWrite(() => api.restoreDetection({ params: { id } }))
-  const dismiss = useWrite(() => api.dismissDetection({ params: { id } }), { onDone: () => toast.undo(t('detections.dismissedOne', { name }), restore.run) })
+  const dismiss = useWrite(() => api.dismissDetection({ params: { id } }), {
+    onDone: () => toast.undo(t('detections.dismissedOne', { name }), restore.run),
+  })
   return { dismiss, restore }
 }

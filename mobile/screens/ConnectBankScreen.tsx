@@ -32,7 +32,9 @@ export const ConnectBankScreen = ({ route, navigation }: ScreenProps<'ConnectBan
       return await confirm({ title: t('banks.unavailable.title'), message, confirmLabel: t('statements.title') }) && openImport()
     }
     const joinsSample = sample.present && !isSample
-    return customerNumber || joinsSample ? setQuestions({ bankId, title: name, numberHint: customerNumber?.hint, joinsSample }) : consent.run({ bankId })
+    return customerNumber || joinsSample
+      ? setQuestions({ bankId, title: name, numberHint: customerNumber?.hint, joinsSample })
+      : consent.run({ bankId })
   }
 
   // Above the keyboard or in large text, a footer would leave no room for the banks.

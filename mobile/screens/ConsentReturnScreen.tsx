@@ -12,7 +12,9 @@ export const ConsentReturnScreen = ({ route, navigation }: ScreenProps<'ConsentR
   const retry = (): unknown => (hasStatus(error, 400, 404) ? navigation.popTo('ConnectBank') : refetch())
   return (
     <ReadingLayout title={t('banks.title')}>
-      {error ? <ErrorState title={t('banks.consent.failed')} message={messageOf(error)} onRetry={retry} /> : <Headline text={t('banks.consent.finishing')} />}
+      {error
+        ? <ErrorState title={t('banks.consent.failed')} message={messageOf(error)} onRetry={retry} />
+        : <Headline text={t('banks.consent.finishing')} />}
     </ReadingLayout>
   )
 }

@@ -19,7 +19,7 @@ export const FirstSyncScreen = ({ route, navigation }: ScreenProps<'FirstSync'>)
   return (
     <ReadingLayout
       title={t('banks.sync.title')}
-      finished={query.data?.syncing === false && !failed}
+      findings={failed || query.data?.syncing ? undefined : query.data?.findings}
       footer={query.data && <Button mode="text" label={t(failed ? 'banks.sync.later' : 'banks.sync.background')} onPress={leave} />}
     >
       <Loaded queries={[query]} skeleton={<Headline text={t('banks.sync.running')} />}>

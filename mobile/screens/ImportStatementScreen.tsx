@@ -12,11 +12,11 @@ export const ImportStatementScreen = ({ route }: ScreenProps<'ImportStatement'>)
   const account = useAccounts().data?.find(({ id }) => id === route.params?.accountId)
   const { stage, choose, send } = useStatementImport()
   const reading = stage?.name === 'reading'
-  const finished = reading && stage.result !== undefined
+  const findings = reading ? stage.result?.findings : undefined
   return (
     <ReadingLayout
       title={t('statements.title')}
-      finished={finished}
+      findings={findings}
       footer={!reading && (
         <Button
           mode={!stage || stage.name === 'refused' ? 'contained' : 'text'}
@@ -27,7 +27,7 @@ export const ImportStatementScreen = ({ route }: ScreenProps<'ImportStatement'>)
       )}
     >
       {stage ? <ImportSteps stage={stage} accountId={account?.id} onSend={send} /> : <ImportIntro account={account} />}
-      {finished && <Button compact mode="text" icon="plus" label={t('statements.another')} onPress={choose} />}
+      {findings && <Button compact mode="text" icon="plus" label={t('statements.another')} onPress={choose} />}
     </ReadingLayout>
   )
 }

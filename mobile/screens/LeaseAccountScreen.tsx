@@ -16,15 +16,18 @@ export const LeaseAccountScreen = ({ route: { params: { contractId: id } }, navi
   const gone = contract.data !== undefined && !lease
   // Not while its form lies on top, where the lease may just have been deleted.
   const account = useRead('getLeaseAccount', { params: { id } }, { enabled: useIsFocused() && !gone })
+  const edit = (): void => navigation.navigate('ContractForm', { id }, { pop: true })
   return (
     <Layout
       title={t('rent.account.title')}
       scrolledSubtitle={lease?.counterparty}
-      actions={lease && <HeaderAction icon="pencil-outline" label={t('contracts.title.saved')} onPress={() => navigation.navigate('ContractForm', { id }, { pop: true })} />}
+      actions={lease && <HeaderAction icon="pencil-outline" label={t('contracts.title.saved')} onPress={edit} />}
       hero={lease && account.data && <LeaseHero lease={lease} account={account.data} />}
       refreshable
     >
-      {gone ? <ContractGone /> : <Loaded queries={[account, contract]}>{({ periods }) => lease && <LeaseMonths lease={lease} periods={periods} />}</Loaded>}
+      {gone ? <ContractGone /> : (
+        <Loaded queries={[account, contract]}>{({ periods }) => lease && <LeaseMonths lease={lease} periods={periods} />}</Loaded>
+      )}
     </Layout>
   )
 }

@@ -19,7 +19,14 @@ export const LinkPaymentScreen = ({ route: { params: { periodId, month } } }: Sc
             <Text muted><Text variant="titleSmall">{period.tenant}</Text> · {formatMonth(month)} · {openAmountOf(period)}</Text>
             <Candidates period={period} search={search} />
           </>
-        ) : <EmptyState icon="calendar-remove-outline" tone="neutral" title={t('rent.candidates.gone.title')} message={t('rent.candidates.gone.message')} />)}
+        ) : (
+          <EmptyState
+            icon="calendar-remove-outline"
+            tone="neutral"
+            title={t('rent.candidates.gone.title')}
+            message={t('rent.candidates.gone.message')}
+          />
+        ))}
       </Loaded>
     </Layout>
   )

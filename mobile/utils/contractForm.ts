@@ -100,12 +100,10 @@ export const listedTerms = (values: ContractValues, source: ContractSource | und
  * sent at all unless the owner has touched them, so that a change made elsewhere meanwhile is kept.
  */
 export const changeOf = (values: ContractValues, saved: ContractValues | undefined, today: string, from?: string): ContractInput => {
-  const { type, counterparty, counterpartyIban, propertyId, unit, interestRatePct, split, intervalMonths, dueDay, graceDays, startDate, endDate } = values
+  const { baseRentCents, utilitiesCents, installmentCents, interestCents, principalCents, amountCents, history, ...facts } = values
+  const { type, split } = facts
   const terms = termsOf(values, today, from)
   const untouched = type === saved?.type && split === saved.split && terms.length === saved.history.length
     && saved.history.every((term, index) => term.from === terms[index]?.from && sameAmounts(type, term, terms[index]))
-  return {
-    ...{ type, counterparty, counterpartyIban, propertyId, unit, interestRatePct, split, intervalMonths, dueDay, graceDays, startDate, endDate },
-    ...(!untouched && { terms }),
-  }
+  return untouched ? facts : { ...facts, terms }
 }

@@ -13,7 +13,8 @@ export const signedAmountOf = (type: ContractType, cents: number): number => (ty
 
 export const typeAndAmountOf = ({ type, amountCents }: Contract): string => `${t(`common.contractType.${type}`)} · ${formatMoney(amountCents)}`
 
-export const lastMonthOf = ({ months, startDate }: Detection): string => months.reduce((last, month) => (month > last ? month : last), monthOf(startDate))
+export const lastMonthOf = ({ months, startDate }: Detection): string =>
+  months.reduce((last, month) => (month > last ? month : last), monthOf(startDate))
 
 /** Twelve months up to today or, for a contract that has ended or long been silent, up to its last payment. */
 export const monthDotsOf = (detection: Detection, today: string): { month: string, matched: boolean }[] => {

@@ -24,7 +24,7 @@ export const counted = (count: number): { count: number, figure: string } => ({ 
 
 export const periodOf = ({ from, to }: DayRange): string => `${formatDay(from)} – ${formatDay(to)}`
 
-const contractsIn = ({ leases, loans, maintenanceFees }: Findings): number => leases + loans + maintenanceFees
+export const contractsIn = ({ leases, loans, maintenanceFees }: Findings): number => leases + loans + maintenanceFees
 
 const resultOf = (transactions: number, findings: Findings): Omit<Reading, 'lines'> => {
   const count = contractsIn(findings)

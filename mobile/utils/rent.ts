@@ -45,7 +45,8 @@ export const collectionOf = ({ expectedCents, paidCents, counts }: RentSummary):
 export const arrearsByLease = (periods: RentPeriod[]): { contractId: string, tenant: string, months: string, cents: number }[] =>
   [...groupBy(periods, ({ contractId }) => contractId)].map(([contractId, own]) => {
     const month = formatMonth(own[0].month)
-    return { contractId, tenant: own[0].tenant, months: own.length > 1 ? t('rent.earlier.months', { count: own.length, month }) : month, cents: arrearsOf(own) }
+    const months = own.length > 1 ? t('rent.earlier.months', { count: own.length, month }) : month
+    return { contractId, tenant: own[0].tenant, months, cents: arrearsOf(own) }
   })
 
 export const balanceOf = ({ arrearsCents, creditCents }: LeaseAccount): { kind: 'arrears' | 'credit' | 'settled', cents: number } => {

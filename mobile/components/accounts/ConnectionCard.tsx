@@ -72,7 +72,9 @@ export const ConnectionCard = ({ connection, accounts, renewing, onRenew }: Conn
         {(renewing || needsRenewal(connection, accounts)) && (
           <Button compact icon="shield-refresh-outline" label={t('accounts.renew')} busy={renewing} onPress={onRenew} />
         )}
-        {status !== 'expired' && <Button compact mode="outlined" icon="sync" label={t('accounts.sync')} busy={syncing || sync.busy} onPress={sync.run} />}
+        {status !== 'expired' && (
+          <Button compact mode="outlined" icon="sync" label={t('accounts.sync')} busy={syncing || sync.busy} onPress={sync.run} />
+        )}
       </ButtonRow>
       {removing && <RemoveConnectionDialog connection={connection} onClose={() => setRemoving(false)} />}
     </Card>

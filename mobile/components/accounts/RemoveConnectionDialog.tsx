@@ -15,7 +15,10 @@ interface RemoveConnectionDialogProps {
 
 export const RemoveConnectionDialog = ({ connection: { id, bankName }, onClose }: RemoveConnectionDialogProps): ReactNode => {
   const [transactions, setTransactions] = useState<(typeof CHOICES)[number]>('keep')
-  const remove = useWrite(() => api.removeConnection({ params: { id }, query: { transactions } }), { success: t('accounts.remove.done'), onDone: onClose })
+  const remove = useWrite(() => api.removeConnection({ params: { id }, query: { transactions } }), {
+    success: t('accounts.remove.done'),
+    onDone: onClose,
+  })
   return (
     <ConfirmDialog
       title={t('accounts.remove.title')}

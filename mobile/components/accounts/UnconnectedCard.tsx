@@ -1,6 +1,6 @@
 import type { Account } from '@mietfluss/types'
 import type { ReactNode } from 'react'
-import { Button, Card, MoreMenu } from '@/components'
+import { Button, Card, IconTile, MoreMenu } from '@/components'
 import { useAskFirst } from '@/hooks/useAskFirst'
 import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
@@ -30,6 +30,7 @@ export const UnconnectedCard = ({ account }: UnconnectedCardProps): ReactNode =>
     <Card aria-label={bankName}>
       <BankHeading
         name={bankName}
+        tile={account.bankName ? undefined : <IconTile icon="bank-outline" />}
         sample={account.sample}
         detail={t('accounts.unconnected.detail')}
         right={(
@@ -43,7 +44,14 @@ export const UnconnectedCard = ({ account }: UnconnectedCardProps): ReactNode =>
         )}
       />
       <AccountLines account={account} />
-      <Button compact mode="outlined" icon="file-upload-outline" label={t('accounts.unconnected.update')} busy={remove.busy} onPress={openImport} />
+      <Button
+        compact
+        mode="outlined"
+        icon="file-upload-outline"
+        label={t('accounts.unconnected.update')}
+        busy={remove.busy}
+        onPress={openImport}
+      />
     </Card>
   )
 }

@@ -25,7 +25,12 @@ export const FirstSync = ({ connection }: FirstSyncProps): ReactNode => {
     </ErrorState>
   ) : (
     <ReadingView {...syncReading(connection)}>
-      <BankHeading name={bankName} sample={sample} detail={t('banks.daysLeft', { count: daysLeft })} status={!syncing && <StatusChip status={status} />} />
+      <BankHeading
+        name={bankName}
+        sample={sample}
+        detail={t('banks.daysLeft', { count: daysLeft })}
+        status={!syncing && <StatusChip status={status} />}
+      />
       {problem && !syncing && <Notice tone="warning" message={problem.message} action={{ label: t('common.retry'), onPress: retry }} />}
     </ReadingView>
   )

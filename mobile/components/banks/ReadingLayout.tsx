@@ -1,11 +1,13 @@
+import type { Findings } from '@mietfluss/types'
 import type { PropsWithChildren, ReactNode } from 'react'
 import { Button, Layout, StepBar } from '@/components'
 import { useDetections } from '@/hooks/useBooks'
 import { useOnboarding } from '@/hooks/useOnboarding'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
+import { contractsIn } from '@/utils/reading'
 
-const NextButton = (): ReactNode => {
+const NextButton = (findings: Findings): ReactNode => {
   const navigation = useNavigation()
   const onboarding = useOnboarding()
   const { data: suggestions = [], isFetching } = useDetections()
@@ -16,27 +18,28 @@ const NextButton = (): ReactNode => {
     navigation.popTo('Tabs', { screen: 'Portfolio' })
     navigation.navigate('Detections')
   }
-  return suggestions.length > 0
+  return contractsIn(findings) > 0 && suggestions.length > 0
     ? <Button label={t('banks.sync.review')} onPress={review} />
     : <Button label={t('common.done')} busy={isFetching} onPress={() => navigation.popTo('Tabs', { screen: 'Accounts' })} />
 }
 
 interface ReadingLayoutProps extends PropsWithChildren {
   title: string
-  finished?: boolean
-  /** Shown until it has finished. */
+  /** Set once it has finished. */
+  findings?: Findings
+  /** Shown until then. */
   footer?: ReactNode
 }
 
 /** The frame of a first sync or an import, which is part of onboarding's first step while that lasts. */
-export const ReadingLayout = ({ title, finished, footer, children }: ReadingLayoutProps): ReactNode => {
+export const ReadingLayout = ({ title, findings, footer, children }: ReadingLayoutProps): ReactNode => {
   const { active } = useOnboarding()
   return (
     <Layout
       title={title}
-      leading={active && finished ? 'logo' : 'back'}
-      bar={active && <StepBar step="bank" done={finished ? ['bank'] : []} />}
-      footer={finished ? <NextButton /> : footer}
+      leading={active && findings ? 'logo' : 'back'}
+      bar={active && <StepBar step="bank" done={findings ? ['bank'] : []} />}
+      footer={findings ? <NextButton {...findings} /> : footer}
     >
       {children}
     </Layout>

@@ -21,7 +21,13 @@ const EndDialog = ({ values: { startDate }, fill, submit, onClose }: ContractFor
     return submit()
   })
   return (
-    <ConfirmDialog title={t('contracts.end.title')} message={t('contracts.end.message')} confirmLabel={t('contracts.end.action')} onConfirm={end} onCancel={onClose}>
+    <ConfirmDialog
+      title={t('contracts.end.title')}
+      message={t('contracts.end.message')}
+      confirmLabel={t('contracts.end.action')}
+      onConfirm={end}
+      onCancel={onClose}
+    >
       <DateField control={control} name="endDate" label={t('contracts.end.day')} />
     </ConfirmDialog>
   )
@@ -41,7 +47,11 @@ export const ContractActions = ({ saved: { id, type }, ...contract }: ContractAc
     // A lease's account goes with it.
     onDone: () => navigation.pop(fromAccount ? 2 : 1),
   })
-  const askToDelete = useAskFirst({ title: t('contracts.delete.title'), message: t('contracts.delete.message'), confirmLabel: t('common.delete') }, remove.run)
+  const askToDelete = useAskFirst({
+    title: t('contracts.delete.title'),
+    message: t('contracts.delete.message'),
+    confirmLabel: t('common.delete'),
+  }, remove.run)
 
   return (
     <>
@@ -49,7 +59,9 @@ export const ContractActions = ({ saved: { id, type }, ...contract }: ContractAc
         {type === 'lease' && !fromAccount && (
           <Row icon="book-open-outline" title={t('rent.account.title')} onPress={() => navigation.navigate('LeaseAccount', { contractId: id })} />
         )}
-        {!contract.values.endDate && <Row icon="calendar-remove-outline" title={t('contracts.end.action')} onPress={() => setEnding(!blockedOffline())} />}
+        {!contract.values.endDate && (
+          <Row icon="calendar-remove-outline" title={t('contracts.end.action')} onPress={() => setEnding(!blockedOffline())} />
+        )}
         <Row icon="trash-can-outline" tone="error" title={t('contracts.delete.action')} busy={remove.busy} onPress={askToDelete} />
       </RowCard>
       {ending && <EndDialog {...contract} onClose={() => setEnding(false)} />}

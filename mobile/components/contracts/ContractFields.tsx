@@ -32,7 +32,12 @@ export const ContractFields = (contract: ContractForm): ReactNode => {
       <TextField control={control} name="counterparty" label={t(`contracts.counterparty.${type}`)} autoCapitalize="words" autoCorrect={false} />
       <SelectField control={control} name="propertyId" label={t('common.property')} options={properties} />
       {type === 'lease' && units.length > 0 && (
-        <SelectField control={control} name="unit" label={t('contracts.unit')} options={[{ value: null, label: t('contracts.noUnit') }, ...units]} />
+        <SelectField
+          control={control}
+          name="unit"
+          label={t('contracts.unit')}
+          options={[{ value: null, label: t('contracts.noUnit') }, ...units]}
+        />
       )}
       <AmountFields type={type} monthly={intervalMonths === 1} before={termInForce(values, today)} />
       {type === 'loan' && <WorkOutParts {...contract} />}

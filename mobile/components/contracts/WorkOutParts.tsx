@@ -52,7 +52,9 @@ export const WorkOutParts = (contract: ContractForm): ReactNode => {
   const action = { label: t('contracts.workOut.action'), onPress: () => setOpen(true) }
   return split !== 'printed' && (
     <>
-      {split ? <Button compact mode="text" icon="calculator-variant-outline" {...action} /> : <Notice message={t('contracts.split.unknown')} action={action} />}
+      {split
+        ? <Button compact mode="text" icon="calculator-variant-outline" {...action} />
+        : <Notice message={t('contracts.split.unknown')} action={action} />}
       {open && <WorkOutDialog {...contract} onClose={() => setOpen(false)} />}
     </>
   )

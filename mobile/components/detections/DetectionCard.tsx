@@ -29,7 +29,8 @@ export const DetectionCard = ({ detection }: DetectionCardProps): ReactNode => {
   // An address stays on offer until it is answered for, so "no property" could not hold beside it.
   const choices = usePropertyChoices(address).filter(({ value }) => value !== null || !address)
   const assign = useWrite((body: Pick<Detection, 'propertyId'>) => api.changeDetection({ params: { id }, body }))
-  const accept = (endedOn?: string): unknown => blockedOffline() || navigation.navigate('ContractForm', { detectionId: id, ...(endedOn && { endDate: endedOn }) })
+  const accept = (endedOn?: string): unknown =>
+    blockedOffline() || navigation.navigate('ContractForm', { detectionId: id, ...(endedOn && { endDate: endedOn }) })
 
   return (
     <Card aria-label={name} style={styles.card}>

@@ -20,7 +20,14 @@ const HomeOrProperty = ({ address }: { address: string }): ReactNode => {
   return (
     <Question text={t('detections.question.home_or_property', { address })}>
       {(['home', 'property'] as const).map((use) => (
-        <Button key={use} compact mode="outlined" label={t(`detections.address.${use}`)} busy={answer.input === use} onPress={() => answer.run(use)} />
+        <Button
+          key={use}
+          compact
+          mode="outlined"
+          label={t(`detections.address.${use}`)}
+          busy={answer.input === use}
+          onPress={() => answer.run(use)}
+        />
       ))}
     </Question>
   )

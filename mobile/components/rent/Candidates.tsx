@@ -32,7 +32,11 @@ export const Candidates = ({ period, search }: CandidatesProps): ReactNode => {
       onPress={() => link.run(id)}
     >
       {paysMonths.length > 0 && (
-        <Remark icon="link-variant" tone="warning" text={t('rent.candidates.pays', { months: paysMonths.map((month) => formatMonth(month)).join(', ') })} />
+        <Remark
+          icon="link-variant"
+          tone="warning"
+          text={t('rent.candidates.pays', { months: paysMonths.map((month) => formatMonth(month)).join(', ') })}
+        />
       )}
     </AmountRow>
   )

@@ -8,7 +8,8 @@ import { t } from '@/lang/i18n'
 import { inArrears } from '@/utils/rent'
 import { PeriodCard } from './PeriodCard'
 
-const cardsOf = (periods: RentPeriod[]): ReactNode => periods.map((period) => <PeriodCard key={period.id} period={period} title={formatMonth(period.month)} />)
+const cardsOf = (periods: RentPeriod[]): ReactNode =>
+  periods.map((period) => <PeriodCard key={period.id} period={period} title={formatMonth(period.month)} />)
 
 interface LeaseMonthsProps {
   lease: Contract
@@ -20,7 +21,11 @@ export const LeaseMonths = ({ lease, periods }: LeaseMonthsProps): ReactNode => 
   const open = periods.filter(inArrears)
   const others = periods.filter((period) => !inArrears(period))
   return periods.length === 0 ? (
-    <EmptyState icon="calendar-start-outline" title={t('rent.account.empty.title')} message={t('rent.account.empty.message', { day: formatDay(lease.startDate) })} />
+    <EmptyState
+      icon="calendar-start-outline"
+      title={t('rent.account.empty.title')}
+      message={t('rent.account.empty.message', { day: formatDay(lease.startDate) })}
+    />
   ) : (
     <>
       {isSome(open) && (

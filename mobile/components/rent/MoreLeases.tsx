@@ -41,7 +41,12 @@ export const MoreLeases = ({ month, empty, onThisMonth }: MoreLeasesProps): Reac
   return (
     <>
       {empty && (
-        <EmptyState icon="calendar-blank-outline" tone="neutral" title={t('rent.empty.month')} message={t('rent.empty.monthMessage', { month: formatMonth(month) })}>
+        <EmptyState
+          icon="calendar-blank-outline"
+          tone="neutral"
+          title={t('rent.empty.month')}
+          message={t('rent.empty.monthMessage', { month: formatMonth(month) })}
+        >
           {month !== thisMonth && <Button label={t('rent.empty.thisMonth')} onPress={onThisMonth} />}
         </EmptyState>
       )}

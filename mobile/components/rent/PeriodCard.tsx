@@ -64,7 +64,7 @@ export const PeriodCard = ({ period, title, place, children }: PeriodCardProps):
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: 2, marginHorizontal: -space.sm, marginVertical: -space.xs, paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.control },
+  heading: { gap: 2, margin: -6, padding: 6, borderRadius: radius.control },
   detail: { flexGrow: 1, flexBasis: '50%' },
   actions: { gap: space.md, paddingBottom: 2 },
 })

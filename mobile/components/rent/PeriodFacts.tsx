@@ -35,13 +35,22 @@ export const PeriodFacts = ({ period }: PeriodFactsProps): ReactNode => {
     <>
       {period.payments.map((payment) => (
         <Fragment key={payment.transactionId}>
-          <Touchable hitSlop={slopFor(size.filter)} onPress={() => navigation.navigate('TransactionDetail', { id: payment.transactionId })} style={styles.payment}>
+          <Touchable
+            hitSlop={slopFor(size.filter)}
+            onPress={() => navigation.navigate('TransactionDetail', { id: payment.transactionId })}
+            style={styles.payment}
+          >
             <Icon name={payment.amountCents < 0 ? 'arrow-u-left-top' : 'link-variant'} size={16} />
             <Text variant="bodySmall" muted numberOfLines={1} style={layout.fill}>{paymentLineOf(payment)}</Text>
             <Amount variant="labelMedium" cents={payment.amountCents} signed />
           </Touchable>
           {payment.linked && (
-            <OwnersWord text={t('rent.linkedByYou')} label={t('rent.unlink')} disabled={unlink.busy} onPress={() => unlink.run(payment.transactionId)} />
+            <OwnersWord
+              text={t('rent.linkedByYou')}
+              label={t('rent.unlink')}
+              disabled={unlink.busy}
+              onPress={() => unlink.run(payment.transactionId)}
+            />
           )}
         </Fragment>
       ))}

@@ -19,11 +19,16 @@ export const ImportIntro = ({ account }: ImportIntroProps): ReactNode => (
       <Bridge from="file-document-outline" through="arrow-right" />
     </Intro>
     {account && (
-      <Notice icon="history" title={t('statements.forAccount', { name: account.name, iban: account.ibanMasked })} message={dataReachOf(account)} />
+      <Notice icon="history" title={t('statements.forAccount', { iban: account.ibanMasked })} message={dataReachOf(account)} />
     )}
     <RowCard>
       {POINTS.map(([point, icon]) => (
-        <Point key={point} icon={icon} title={t(`statements.points.${point}.title`)} text={t(`statements.points.${point}.text`, STATEMENT_LIMIT)} />
+        <Point
+          key={point}
+          icon={icon}
+          title={t(`statements.points.${point}.title`)}
+          text={t(`statements.points.${point}.text`, STATEMENT_LIMIT)}
+        />
       ))}
     </RowCard>
   </>

@@ -17,7 +17,9 @@ interface ImportRowProps {
 export const ImportRow = ({ imported }: ImportRowProps): ReactNode => {
   const { id, fileName: name, added, createdAt } = imported
   const day = formatRecentDay(createdAt, useToday())
-  const undo = useWrite(() => api.undoImport({ params: { id } }), { onDone: ({ removed }) => toast.success(t('statements.undo.done', counted(removed))) })
+  const undo = useWrite(() => api.undoImport({ params: { id } }), {
+    onDone: ({ removed }) => toast.success(t('statements.undo.done', counted(removed))),
+  })
 
   const askToUndo = useAskFirst({
     title: t('statements.undo.title'),

@@ -28,7 +28,11 @@ const SampleStep = ({ stage: { file }, onSend }: StepProps): ReactNode => {
     <Card>
       <FileHeading file={file} />
       <SampleChoice remove={remove} onChange={setRemove} />
-      <Button label={t('statements.start')} busy={sample.remove.busy} onPress={async () => (!remove || await sample.remove.run()) && onSend({ file })} />
+      <Button
+        label={t('statements.start')}
+        busy={sample.remove.busy}
+        onPress={async () => (!remove || await sample.remove.run()) && onSend({ file })}
+      />
     </Card>
   )
 }

@@ -27,11 +27,22 @@ export const WhichAccount = ({ likelyId, onAnswer }: WhichAccountProps): ReactNo
       <Notice message={t('statements.whichAccount')} />
       {known.length > 0 && (
         <View role="radiogroup" aria-label={t('statements.whichAccount')}>
-          {known.map(({ id, name, ibanMasked }) => <Radio key={id} label={name} detail={ibanMasked} value={id === pickedId} onChange={() => setPickedId(id)} />)}
+          {known.map(({ id, name, ibanMasked }) => (
+            <Radio key={id} label={name} detail={ibanMasked} value={id === pickedId} onChange={() => setPickedId(id)} />
+          ))}
           <Radio label={t('statements.otherAccount')} value={!picked} onChange={() => setPickedId(undefined)} />
         </View>
       )}
-      {!picked && <TextField control={control} name="iban" label={t('statements.iban')} autoCapitalize="characters" autoCorrect={false} onSubmitEditing={submit} />}
+      {!picked && (
+        <TextField
+          control={control}
+          name="iban"
+          label={t('statements.iban')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          onSubmitEditing={submit}
+        />
+      )}
       <Button label={t('statements.start')} onPress={submit} />
     </>
   )

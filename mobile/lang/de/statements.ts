@@ -4,7 +4,7 @@ export const statements: typeof en.statements = {
   title: 'Auszug importieren',
   headline: 'Ganze Jahre aus einer Datei',
   intro: 'Exportieren Sie Ihre Umsätze im Online-Banking und wählen Sie hier die Datei.',
-  forAccount: 'Für %{name}, %{iban}',
+  forAccount: 'Für %{iban}',
   points: {
     formats: { title: 'CSV, camt oder MT940', text: 'Auch als ZIP, bis %{megabytes} MB. PDF-Auszüge lassen sich nicht lesen.' },
     overlap: { title: 'Nichts zählt doppelt', text: 'Dateien dürfen sich untereinander und mit einer verbundenen Bank überschneiden.' },

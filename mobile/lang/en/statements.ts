@@ -1,8 +1,8 @@
 export const statements = {
   title: 'Import a statement',
-  headline: 'Years of books from one file',
+  headline: 'Bring in your history',
   intro: 'Export your transactions in online banking, and choose the file here.',
-  forAccount: 'For %{name}, %{iban}',
+  forAccount: 'For %{iban}',
   points: {
     formats: { title: 'CSV, camt or MT940', text: 'Also as a ZIP, up to %{megabytes} MB. PDF statements cannot be read.' },
     overlap: { title: 'Nothing is doubled', text: 'Files may overlap with each other and with a connected bank.' },
