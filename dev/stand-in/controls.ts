@@ -26,7 +26,7 @@ export const controls = (stack: Stack, clock: SettableClock): Router => {
   let apiFault: z.infer<typeof Fault>['mode'] = 'none'
 
   const routes = Router()
-    .use(express.json({ limit: '60mb' }))
+    .use(express.json({ limit: '60mb', type: () => true }))
     .post('/clock', answering(({ body }) => {
       const { now } = validate(ClockSetting, body)
       clock.set(now === null ? null : new Date(now))

@@ -76,11 +76,11 @@ export const entryOf = (row: BookedRow, header: Header, account: OwnAccount): En
   return {
     bookingDate: row.bookingDate,
     amountCents: row.amountCents,
-    ...counterpartySide(row.amountCents, { name, iban, ultimate: column.ultimate }),
     lines: [text],
     mandateId: cellOf(row, header.mandateId),
     creditorId: cellOf(row, header.creditorId),
     endToEndId: cellOf(row, header.endToEndId),
     kinds: [cellOf(row, header.kind), kind],
+    ...counterpartySide(row.amountCents, { name, iban, ultimate: column.ultimate }),
   }
 }

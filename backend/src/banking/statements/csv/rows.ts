@@ -19,8 +19,11 @@ const TEXT_GUARD = /^="(.*)"$|^'(?=[-+=\d])/s
 const NOTHING = /^(?:n\/a|null|-{1,2})$/i
 
 export const cleanCell = (cell: string | undefined): string => {
-  const text = cell?.trim().replace(TEXT_GUARD, '$1') ?? ''
-  return NOTHING.test(text) ? '' : text
+  const text = cell?.trim() ?? ''
+  if (text.startsWith('=') || text.startsWith('\'')) {
+    return text.replace(TEXT_GUARD, '$1')
+  }
+  return text.length <= 4 && NOTHING.test(text) ? '' : text
 }
 
 /** The cell of the best column. */
