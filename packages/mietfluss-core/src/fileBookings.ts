@@ -1,35 +1,35 @@
 import type { Books } from './books'
-import { fileEntries } from './categorising/filing'
-import { weigh } from './categorising/weigh'
+import { buildFilings } from './categorising/filing'
+import { classifyBookings } from './categorising/classifyBookings'
 import type { Filed } from './derived'
-import { findAgreements } from './detection/agreements'
-import { standingReader } from './detection/endings'
-import { fillInbox } from './detection/inbox'
+import { detectContracts } from './detection/agreements'
+import { createStatusResolver } from './detection/endings'
+import { buildInbox } from './detection/inbox'
 import { linkBookings } from './detection/links'
-import { formSeries } from './detection/series'
+import { buildSeries } from './detection/series'
 import { readEvidence } from './evidence/readEvidence'
-import { printedPartsReader } from './loans/printedParts'
-import { propertyAssigner } from './properties/assignProperties'
-import { locate } from './properties/places'
-import { survey } from './properties/surroundings'
+import { createPrintedPartsParser } from './loans/printedParts'
+import { createPropertyAssigner } from './properties/assignProperties'
+import { resolveAddresses } from './properties/places'
+import { inferOwnerContext } from './properties/ownerContext'
 
 /** Gives each booking its category, parts, property and contract, and finds the contracts to suggest. See docs/categorising.md. */
 export const fileBookings = (books: Books): Filed => {
   const evidence = readEvidence(books)
-  const locations = locate(books, evidence)
-  const entries = weigh(books, evidence, locations)
-  const series = formSeries(entries)
-  const surroundings = survey(books, entries, series)
-  const detected = findAgreements(books, series, surroundings)
-  const links = linkBookings(entries, detected, surroundings)
+  const locations = resolveAddresses(books, evidence)
+  const entries = classifyBookings(books, evidence, locations)
+  const series = buildSeries(entries)
+  const ownerContext = inferOwnerContext(books, entries, series)
+  const detected = detectContracts(books, series, ownerContext)
+  const links = linkBookings(entries, detected, ownerContext)
   const knowledge = {
-    surroundings,
+    ownerContext,
     detected,
     links,
-    assigner: propertyAssigner(books, entries, detected.agreements, surroundings),
-    standingOf: standingReader(books, entries, series, surroundings),
-    printedPartsOf: printedPartsReader(),
+    assigner: createPropertyAssigner(books, entries, detected.agreements, ownerContext),
+    resolveStatus: createStatusResolver(books, entries, series, ownerContext),
+    parsePrintedParts: createPrintedPartsParser(),
   }
-  const inbox = fillInbox(knowledge)
-  return { ...inbox, filings: fileEntries(entries, [...books.contracts, ...inbox.suggestions], knowledge) }
+  const inbox = buildInbox(knowledge)
+  return { ...inbox, filings: buildFilings(entries, [...books.contracts, ...inbox.suggestions], knowledge) }
 }

@@ -3,9 +3,9 @@ import type { Knowledge } from '../detection/inbox'
 import type { Link } from '../detection/links'
 import { isRentWithDeposit } from '../detection/roles'
 import { isFirstName, type Party } from '../evidence/parties'
-import type { Surroundings } from '../properties/surroundings'
+import type { OwnerContext } from '../properties/ownerContext'
 import { CONVINCING, isPrivate, type LETTING_CLUES } from './clues'
-import { type Entry, shows, showsAny } from './weigh'
+import { type Entry, shows, showsAny } from './classifyBookings'
 
 /** `interest` stands for any loan booking, until it is split. */
 export interface Categorised {
@@ -32,13 +32,13 @@ const byContract = ({ entry, agreement: { type }, role, reason }: Link, isInDoub
 }
 
 /** Whether a booking without an address names a let unit, or calls a property by its name or as "the flat in" its town. */
-const namesLetProperty = ({ profile, place }: Entry, { isLetUnit, calledBy }: Surroundings): boolean => {
+const namesLetProperty = ({ profile, place }: Entry, { isLetUnit, calledBy }: OwnerContext): boolean => {
   const { byName, byTown } = calledBy(profile)
   return !place && (isLetUnit(profile.wording.unit) || byName !== null || (byTown !== null && profile.signs.has('dwelling')))
 }
 
 /** A bill without an address, on an account that is also private: who gets such bills decides whose it is. */
-const unplacedCost = (entry: Entry, found: Categorised, { couldBeHomes, ownRentCents }: Surroundings): Categorised => {
+const unplacedCost = (entry: Entry, found: Categorised, { couldBeHomes, ownRentCents }: OwnerContext): Categorised => {
   if (showsAny(entry, ['landlordCost', 'landlordService', 'letting'])) {
     return found
   }
@@ -62,37 +62,37 @@ const isHouseBill = (entry: Entry): boolean => {
   return nature === 'cost' || (nature === 'unknown' && shows(entry, 'out') && (showsAny(entry, ['invoice', 'firm']) || isTradeName(entry.profile.party)))
 }
 
-const byEvidence = (entry: Entry, surroundings: Surroundings): Categorised => {
+const byEvidence = (entry: Entry, ownerContext: OwnerContext): Categorised => {
   const { nature, weight, reason, evidence } = entry.verdict
-  const use = surroundings.useOf(entry.place)
-  if (use !== 'home' && surroundings.isLetting(entry.account) && isHouseBill(entry)) {
+  const use = ownerContext.useOf(entry.place)
+  if (use !== 'home' && ownerContext.isLetting(entry.account) && isHouseBill(entry)) {
     return { category: 'operating_cost', ...nature === 'cost' && weight >= CONVINCING ? { reason, evidence } : { reason: 'letting_account', evidence: null } }
   }
   if (isPrivate(nature)) {
     return isRentWithDeposit(entry) ? doubtful(entry) : { category: 'other', reason, evidence }
   }
-  if (use === 'home' || surroundings.isOwnFlats(entry)) {
+  if (use === 'home' || ownerContext.isOwnFlats(entry)) {
     return { category: 'other', reason: 'own_home', evidence: entry.place?.label ?? null }
   }
-  const isLet = use === 'let' || namesLetProperty(entry, surroundings)
+  const isLet = use === 'let' || namesLetProperty(entry, ownerContext)
   if (nature === 'unknown' && isLet && shows(entry, 'out')) {
     return { category: 'operating_cost', reason: 'keyword', evidence: entry.place?.label ?? entry.profile.signs.get('dwelling') ?? null }
   }
   if (nature === 'unknown') {
-    return surroundings.isLetting(entry.account) ? doubtful(entry) : { category: 'unassigned', reason, evidence }
+    return ownerContext.isLetting(entry.account) ? doubtful(entry) : { category: 'unassigned', reason, evidence }
   }
   const found = { category: CATEGORY_OF[nature], reason, evidence }
   if (use === 'probably home') {
     return doubtful(entry)
   }
   if (nature === 'cost') {
-    return isLet || use ? found : unplacedCost(entry, found, surroundings)
+    return isLet || use ? found : unplacedCost(entry, found, ownerContext)
   }
   return weight >= CONVINCING ? found : doubtful(entry)
 }
 
 /** The owner's choice, then the contract, then what the booking says, then `unassigned`. */
-export const categorise = (entry: Entry, link: Link | undefined, { detected: { dismissed, atHome }, surroundings, assigner }: Knowledge): Categorised => {
+export const categorise = (entry: Entry, link: Link | undefined, { detected: { dismissed, atHome }, ownerContext, assigner }: Knowledge): Categorised => {
   const { category } = entry.chosen
   if (category) {
     return { category: category.value, reason: entry.booking.accountId === null ? 'entered' : category.by, evidence: null }
@@ -103,6 +103,6 @@ export const categorise = (entry: Entry, link: Link | undefined, { detected: { d
   if (atHome.has(entry)) {
     return { category: 'other', reason: 'own_home', evidence: entry.place?.label ?? null }
   }
-  const found = byEvidence(entry, surroundings)
+  const found = byEvidence(entry, ownerContext)
   return dismissed.has(entry) && found.category === 'unassigned' ? { ...found, reason: 'dismissed', evidence: null } : found
 }

@@ -9,7 +9,7 @@ import { sumOf } from '../money'
 import { type Assignment, NO_PROPERTY } from '../properties/assignProperties'
 import { leaseParts } from '../rent/leaseParts'
 import { categorise, type Categorised } from './categorise'
-import { type Entry, isForeign, shows, showsAny } from './weigh'
+import { type Entry, isForeign, shows, showsAny } from './classifyBookings'
 
 interface Findings extends Knowledge {
   /** Saved and suggested, by id. */
@@ -57,14 +57,14 @@ const loanParts = ({ booking }: Entry, { interestCents, principalCents, reason }
 }
 
 /** A category that the owner has chosen takes the whole amount, but for rent, which still holds its prepayment. */
-const divide = (entry: Entry, link: Link | undefined, category: Category, { contracts, loanSplits, printedPartsOf }: Findings): Divided => {
+const divide = (entry: Entry, link: Link | undefined, category: Category, { contracts, loanSplits, parsePrintedParts }: Findings): Divided => {
   const { amountCents, bookingDate } = entry.booking
   const lease = category === 'rent' && link?.agreement.type === 'lease' ? contracts.get(link.agreement.id) : undefined
   if (lease) {
     return { category, parts: leaseParts(lease.terms, monthOf(bookingDate), amountCents), split: 'lease_ratio' }
   }
   if (category === 'interest' && !entry.chosen.category) {
-    return loanParts(entry, loanSplits.get(entry) ?? splitByText(entry, printedPartsOf))
+    return loanParts(entry, loanSplits.get(entry) ?? splitByText(entry, parsePrintedParts))
   }
   return { category, parts: [{ category, amountCents }], split: null }
 }
@@ -117,11 +117,11 @@ const fileEntry = (entry: Entry, findings: Findings): Filing => {
 }
 
 /** One filing for each booking, in the order of the books. */
-export const fileEntries = (entries: Entry[], all: ContractFacts[], knowledge: Knowledge): Filing[] => {
+export const buildFilings = (entries: Entry[], all: ContractFacts[], knowledge: Knowledge): Filing[] => {
   const contracts = new Map(all.map((contract) => [contract.id, contract]))
   const loanSplits = new Map([...knowledge.links.ofAgreement].flatMap(([{ id }, links]) => {
     const contract = contracts.get(id)
-    return contract?.type === 'loan' ? [...splitLoan(links, contract, knowledge.printedPartsOf)] : []
+    return contract?.type === 'loan' ? [...splitLoan(links, contract, knowledge.parsePrintedParts)] : []
   }))
   const findings = { ...knowledge, contracts, loanSplits }
   const filings = new Array<Filing>(entries.length)

@@ -1,11 +1,11 @@
 import type { ContractType } from '@mietfluss/types'
 import type { Books, SavedContract } from '../books'
-import type { Entry } from '../categorising/weigh'
+import type { Entry } from '../categorising/classifyBookings'
 import { commonest, concatenated, countOf, distinct, isSome, lastOf, mostly, type Some } from '../collections'
 import { isPerson, type Party, readParty } from '../evidence/parties'
 import type { Unit } from '../evidence/units'
 import type { Place } from '../properties/places'
-import type { Surroundings } from '../properties/surroundings'
+import type { OwnerContext } from '../properties/ownerContext'
 import { type Claim, claimSeries } from './claims'
 import { type Doubt, doubtAbout, isWorded, sharesOwnRent } from './doubts'
 import { idFrom } from './ids'
@@ -97,8 +97,8 @@ const suggestionId = (series: Some<Series>, taken: Set<string>): string => {
 }
 
 /** Joins series into contracts, lets the saved ones take theirs, and keeps of the rest what is worth suggesting. */
-export const findAgreements = (books: Books, all: Series[], surroundings: Surroundings): Detected => {
-  const { claims, unclaimed } = claimSeries(books, joinSeries(all, surroundings), surroundings)
+export const detectContracts = (books: Books, all: Series[], ownerContext: OwnerContext): Detected => {
+  const { claims, unclaimed } = claimSeries(books, joinSeries(all, ownerContext), ownerContext)
   const agreements = claims.map((claim) => agreementOf(claim.contract.id, claim.contract.type, claim.series, claim))
   const [dismissed, atHome] = [new Set<Entry>(), new Set<Entry>()]
   const isDismissed = dismissalTest(books)
@@ -106,12 +106,12 @@ export const findAgreements = (books: Books, all: Series[], surroundings: Surrou
 
   for (const series of unclaimed.filter(isSome).filter(isContract)) {
     const agreement = agreementOf(suggestionId(series, takenIds), series[0].type, series)
-    if (surroundings.useOf(agreement.place) === 'home' || sharesOwnRent(series, surroundings)) {
+    if (ownerContext.useOf(agreement.place) === 'home' || sharesOwnRent(series, ownerContext)) {
       entriesOf(series).forEach((entry) => atHome.add(entry))
     } else if (isDismissed(series)) {
       entriesOf(series).forEach((entry) => dismissed.add(entry))
     } else {
-      agreements.push({ ...agreement, doubt: doubtAbout(series, agreement.place, surroundings) })
+      agreements.push({ ...agreement, doubt: doubtAbout(series, agreement.place, ownerContext) })
     }
   }
   return { agreements, dismissed, atHome }

@@ -6,7 +6,7 @@ import { sameUnit, type Unit, unitsDiffer } from '../evidence/units'
 import { sumOf } from '../money'
 import { unitOfLabel } from '../properties/dwellings'
 import type { Place } from '../properties/places'
-import type { Surroundings } from '../properties/surroundings'
+import type { OwnerContext } from '../properties/ownerContext'
 import { termIn, totalOf } from '../terms'
 import { finderOf } from './lookUp'
 import { closeness } from './separate'
@@ -38,7 +38,7 @@ const hasRoomFor = ({ contract, series: taken }: Claim, series: Series): boolean
   }))
 
 /** How well a series fits what the owner has typed. */
-const fit = ({ contract, party, unit }: Claim, series: Series, { useOf }: Surroundings): { named: boolean, weight: number } => {
+const fit = ({ contract, party, unit }: Claim, series: Series, { useOf }: OwnerContext): { named: boolean, weight: number } => {
   const amount = Math.max(...[series.first, series.last].flatMap((period) =>
     [series.usualCents, series.totals.get(period) ?? 0].map((cents) => closeness(cents, dueIn(contract, period)))))
   const isLease = contract.type === 'lease'
@@ -69,7 +69,7 @@ const fit = ({ contract, party, unit }: Claim, series: Series, { useOf }: Surrou
  * Gives saved contracts their series: first those that they were accepted from, then those that fit by IBAN, name, text and amount,
  * best fit first, and last those that detection has joined to any of these.
  */
-export const claimSeries = (books: Books, joined: Some<Series>[], surroundings: Surroundings): { claims: Claim[], unclaimed: Series[][] } => {
+export const claimSeries = (books: Books, joined: Some<Series>[], ownerContext: OwnerContext): { claims: Claim[], unclaimed: Series[][] } => {
   const claims = books.contracts.map((contract): Claim =>
     ({ contract, party: readParty(contract.counterparty), unit: contract.unit === null ? null : unitOfLabel(contract.unit), series: [] }))
   const taken = new Map<Series, Claim>()
@@ -91,7 +91,7 @@ export const claimSeries = (books: Books, joined: Some<Series>[], surroundings: 
   const fits = joined.flat().filter((series) => !taken.has(series)).flatMap((series) =>
     resembling([series.usualCents, ...series.party.words, ...series.names, ...new Set(series.entries.map(({ profile }) => profile.iban))])
       .filter(({ contract }) => contract.type === series.type)
-      .map((claim) => ({ claim, series, ...fit(claim, series, surroundings) })))
+      .map((claim) => ({ claim, series, ...fit(claim, series, ownerContext) })))
   for (const { claim, series, named, weight } of fits.sort((a, b) => b.weight - a.weight || b.series.totals.size - a.series.totals.size)) {
     if (weight >= MIN_FIT && !taken.has(series) && (named ? hasRoomFor(claim, series) : claim.series.length === 0)) {
       take(claim, series)

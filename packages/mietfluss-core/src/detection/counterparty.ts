@@ -1,4 +1,4 @@
-import { type Entry, shows } from '../categorising/weigh'
+import { type Entry, shows } from '../categorising/classifyBookings'
 import { bestOf, lastOf, type Some } from '../collections'
 import { isFirstName, isPerson, NAMED, naming } from '../evidence/parties'
 import { inTitleCase, type Word, wordsOf } from '../evidence/words'

@@ -1,10 +1,10 @@
 import { CONVINCING, HINT } from '../categorising/clues'
-import { shows, showsAny } from '../categorising/weigh'
+import { shows, showsAny } from '../categorising/classifyBookings'
 import { countOf, type Some } from '../collections'
 import { isFirstName } from '../evidence/parties'
 import type { Sign } from '../evidence/readEvidence'
 import type { Place } from '../properties/places'
-import type { Surroundings } from '../properties/surroundings'
+import type { OwnerContext } from '../properties/ownerContext'
 import { closeness, MAX_PARKING_CENTS } from './separate'
 import { entriesOf, often, type Series } from './series'
 
@@ -30,11 +30,11 @@ const paysForSomethingElse = (series: Series): boolean =>
   && !series.entries.some(({ profile }) => profile.wording.streets.some(({ number }) => number))
 
 /** A partner's half of the rent that the owner pays. */
-export const sharesOwnRent = ([only, second]: Some<Series>, { ownRentCents }: Surroundings): boolean =>
+export const sharesOwnRent = ([only, second]: Some<Series>, { ownRentCents }: OwnerContext): boolean =>
   only.type === 'lease' && !second && !only.place && !only.unit && (often(only, 'share') || often(only, 'relative'))
   && closeness(only.usualCents * 2, ownRentCents ?? 0) >= 0.9
 
-export const doubtAbout = (series: Some<Series>, place: Place | null, { useOf, isLetting, isPersonal, mayPayForHome }: Surroundings): Doubt | null => {
+export const doubtAbout = (series: Some<Series>, place: Place | null, { useOf, isLetting, isPersonal, mayPayForHome }: OwnerContext): Doubt | null => {
   const [{ type, usualCents }] = series
   const [use, entries] = [useOf(place), entriesOf(series)]
   if (use === 'probably home' || use === 'probably let') {

@@ -1,12 +1,12 @@
 import type { Books } from '../books'
 import { dayOfMonth, monthNumber } from '../calendar'
 import { CONVINCING } from '../categorising/clues'
-import { type Entry, shows } from '../categorising/weigh'
+import { type Entry, shows } from '../categorising/classifyBookings'
 import { countOf, lastOf } from '../collections'
 import { NAMED, naming, sameName } from '../evidence/parties'
 import { sameUnit, unitKey, unitsDiffer } from '../evidence/units'
 import { unitsMatching } from '../properties/dwellings'
-import type { Surroundings } from '../properties/surroundings'
+import type { OwnerContext } from '../properties/ownerContext'
 import type { Agreement } from './agreements'
 import { placesDiffer } from './kinship'
 import { finderOf } from './lookUp'
@@ -14,7 +14,7 @@ import { namesIn } from './separate'
 import type { Series } from './series'
 
 /** `silent` is a lease whose rent has stopped with nothing to say why: a tenant in arrears looks just like one who has left. */
-export type StandingOf = (agreement: Agreement, intervalMonths: number) => 'running' | 'silent' | 'ended'
+export type ResolveStatus = (agreement: Agreement, intervalMonths: number) => 'running' | 'silent' | 'ended'
 
 /** The last month whose payment the account's data should show by now. */
 const reachOf = ({ series }: Agreement, today: string): number => {
@@ -24,7 +24,7 @@ const reachOf = ({ series }: Agreement, today: string): number => {
 }
 
 /** Makes the function that tells whether a contract has evidently ended. */
-export const standingReader = (books: Books, entries: Entry[], all: Series[], { unitsOf }: Surroundings): StandingOf => {
+export const createStatusResolver = (books: Books, entries: Entry[], all: Series[], { unitsOf }: OwnerContext): ResolveStatus => {
   const refunds = entries.filter((entry) => entry.verdict.nature === 'deposit' && shows(entry, 'out') && !shows(entry, 'owner'))
   const refundsTo = finderOf(refunds, (entry) => [entry.payer, ...entry.profile.party.words, ...namesIn(entry)])
   const newcomers = all.filter(({ type, totals, entries: [{ verdict }] }) => type === 'lease' && (totals.size > 1 || verdict.weight >= CONVINCING))

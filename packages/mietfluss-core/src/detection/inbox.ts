@@ -1,18 +1,18 @@
 import { DEFAULT_GRACE_DAYS, type Proposal, type Term } from '@mietfluss/types'
 import type { SavedContract } from '../books'
 import { dayIn, lastDayOf, monthFromNumber } from '../calendar'
-import type { Entry } from '../categorising/weigh'
+import type { Entry } from '../categorising/classifyBookings'
 import { distinct, groupBy, isSome, lastOf, sole, type Some } from '../collections'
 import type { Filed, PrintedParts, Suggestion } from '../derived'
-import type { PrintedPartsOf } from '../loans/printedParts'
+import type { ParsePrintedParts } from '../loans/printedParts'
 import type { Assigner } from '../properties/assignProperties'
 import { unitsMatching } from '../properties/dwellings'
-import type { Surroundings } from '../properties/surroundings'
+import type { OwnerContext } from '../properties/ownerContext'
 import { termIn } from '../terms'
 import type { Agreement, Detected } from './agreements'
 import { dueIn } from './claims'
 import { counterpartyOf } from './counterparty'
-import type { StandingOf } from './endings'
+import type { ResolveStatus } from './endings'
 import { idFrom } from './ids'
 import { levelsOf } from './levels'
 import type { Link, Links } from './links'
@@ -21,12 +21,12 @@ import { AHEAD_FROM_DAY, intervalOf, periodsOf, usualDayOf } from './periods'
 
 /** What the earlier passes know. */
 export interface Knowledge {
-  surroundings: Surroundings
+  ownerContext: OwnerContext
   detected: Detected
   links: Links
   assigner: Assigner
-  printedPartsOf: PrintedPartsOf
-  standingOf: StandingOf
+  parsePrintedParts: ParsePrintedParts
+  resolveStatus: ResolveStatus
 }
 
 /** Unless agreed otherwise, rent is due by the third working day (§ 556b BGB). */
@@ -46,7 +46,7 @@ const dueDayOf = ({ type }: Agreement, entries: Some<Entry>): number => {
 }
 
 const suggest = (agreement: Agreement, links: Link[], knowledge: Knowledge): Suggestion[] => {
-  const { surroundings, assigner, printedPartsOf, standingOf } = knowledge
+  const { ownerContext, assigner, parsePrintedParts, resolveStatus } = knowledge
   const { id, type, place } = agreement
   const regular = links.filter(({ role }) => role === 'regular')
   const entries = regular.map(({ entry }) => entry)
@@ -54,11 +54,11 @@ const suggest = (agreement: Agreement, links: Link[], knowledge: Knowledge): Sug
   if (!isSome(entries) || !isSome(levels)) {
     return []
   }
-  const terms = levels.map((level) => termOf(level, type, printedPartsOf))
+  const terms = levels.map((level) => termOf(level, type, parsePrintedParts))
   const intervalMonths = intervalOf(periodsOf(regular)) ?? 1
-  const standing = standingOf(agreement, intervalMonths)
+  const standing = resolveStatus(agreement, intervalMonths)
   const { property, reason } = assigner.ofAgreement(agreement)
-  const listed = property ? surroundings.unitsOf(property) : []
+  const listed = property ? ownerContext.unitsOf(property) : []
   const unit = sole(unitsMatching(listed, agreement.unit, agreement.parking)) ?? sole(listed.filter(({ parking }) => parking === agreement.parking))
   return [{
     id,
@@ -68,7 +68,7 @@ const suggest = (agreement: Agreement, links: Link[], knowledge: Knowledge): Sug
     unit: type === 'lease' ? unit?.label ?? null : null,
     terms,
     amountCents: lastOf(levels).cents,
-    interestRatePct: type === 'loan' ? interestRateIn(lastOf(entries), intervalMonths, printedPartsOf) : null,
+    interestRatePct: type === 'loan' ? interestRateIn(lastOf(entries), intervalMonths, parsePrintedParts) : null,
     split: terms.some(({ interestCents = null }) => interestCents !== null) ? 'printed' : null,
     intervalMonths: type === 'lease' ? 1 : intervalMonths,
     dueDay: dueDayOf(agreement, entries),
@@ -89,13 +89,13 @@ const keepingUtilities = (term: Term, { utilitiesCents }: Term): Term =>
     : term
 
 /** An amount has lasted once it was paid twice. A tenant who ignores a rise that the owner has entered changes nothing. */
-const propose = (agreement: Agreement, contract: SavedContract, links: Link[], { printedPartsOf, standingOf }: Knowledge): Proposal[] => {
+const propose = (agreement: Agreement, contract: SavedContract, links: Link[], { parsePrintedParts, resolveStatus }: Knowledge): Proposal[] => {
   const { id: contractId, type, counterparty, terms, startDate, endDate } = contract
   const about = { contractId, contractType: type, counterparty }
   const proposals: Proposal[] = []
   const level = levelsOf(links, type).findLast(({ paid }) => paid.length > 1)
   if (level && !endDate) {
-    const term = termOf(level, type, printedPartsOf)
+    const term = termOf(level, type, parsePrintedParts)
     const previousCents = dueIn(contract, lastOf(level.paid).period)
     const isStill = !links.some(({ role, period, entry }) => role === 'regular' && period > lastOf(level.paid).period && entry.cents === previousCents)
     if (level.cents !== previousCents && isStill && terms.every(({ from }) => from < term.from)) {
@@ -103,7 +103,7 @@ const propose = (agreement: Agreement, contract: SavedContract, links: Link[], {
       proposals.push({ id, ...about, kind: 'amount', term: keepingUtilities(term, termIn(terms, term.from)), previousCents, amountCents: level.cents })
     }
   }
-  if (!endDate && standingOf(agreement, contract.intervalMonths) === 'ended') {
+  if (!endDate && resolveStatus(agreement, contract.intervalMonths) === 'ended') {
     const lastDay = lastDayOf(monthFromNumber(agreement.last))
     if (lastDay >= startDate && links.every(({ role, period }) => role !== 'regular' || period <= agreement.last)) {
       proposals.push({ id: idFrom('proposal', contractId, lastDay), ...about, kind: 'end', endDate: lastDay })
@@ -113,14 +113,14 @@ const propose = (agreement: Agreement, contract: SavedContract, links: Link[], {
 }
 
 /** Only parts that add up to the saved instalment, so that the contract stays valid. */
-const latestPrinted = (contract: SavedContract, links: Link[], { printedPartsOf }: Knowledge): PrintedParts[] =>
+const latestPrinted = (contract: SavedContract, links: Link[], { parsePrintedParts }: Knowledge): PrintedParts[] =>
   [...groupBy(links, ({ role, period }) => (role === 'regular' ? period : null))].slice(-3).flatMap(([period, paid]) => {
-    const parts = loanPartsOf({ entries: paid.map(({ entry }) => entry) }, printedPartsOf)
+    const parts = loanPartsOf({ entries: paid.map(({ entry }) => entry) }, parsePrintedParts)
     return parts && parts.interestCents + parts.principalCents === dueIn(contract, period) ? [{ contractId: contract.id, ...parts }] : []
   }).slice(-1)
 
 /** Fills in a suggestion for each contract found, and proposes the changes that a saved one's bookings show. */
-export const fillInbox = (knowledge: Knowledge): Omit<Filed, 'filings'> => {
+export const buildInbox = (knowledge: Knowledge): Omit<Filed, 'filings'> => {
   const all = [...knowledge.links.ofAgreement]
   return {
     suggestions: all.flatMap(([agreement, links]) => (agreement.saved ? [] : suggest(agreement, links, knowledge))),

@@ -1,6 +1,6 @@
 import { bestOf, groupBy, isSome, lastOf, type Some } from '../collections'
 import { unitKey } from '../evidence/units'
-import type { Surroundings } from '../properties/surroundings'
+import type { OwnerContext } from '../properties/ownerContext'
 import { CERTAIN, contradict, kinship } from './kinship'
 import { finderOf } from './lookUp'
 import { often, type Series } from './series'
@@ -25,7 +25,7 @@ const keysOf = (series: Series): unknown[] => [
 ]
 
 /** Gathers the series of each contract, surest ties first. One that fits several unrelated others equally well joins none. */
-export const joinSeries = (all: Series[], surroundings: Surroundings): Some<Series>[] => {
+export const joinSeries = (all: Series[], ownerContext: OwnerContext): Some<Series>[] => {
   const resembling = finderOf(all, keysOf)
   const groups = new Map<Series, Some<Series>>(all.map((series) => [series, [series]]))
   const join = ({ series, other }: Tie): void => {
@@ -36,11 +36,11 @@ export const joinSeries = (all: Series[], surroundings: Surroundings): Some<Seri
     }
   }
 
-  const ties = all.map((series) => resembling([series.type, ...keysOf(series)]).map((other) => ({ series, other, weight: kinship(series, other, surroundings) })))
+  const ties = all.map((series) => resembling([series.type, ...keysOf(series)]).map((other) => ({ series, other, weight: kinship(series, other, ownerContext) })))
   ties.flat().filter(({ weight }) => weight >= CERTAIN).forEach(join)
   for (const closest of ties.map((own) => bestOf(own, ({ weight }) => weight)).filter(isSome).sort(([a], [b]) => b.weight - a.weight)) {
     const [{ other: first }] = closest
-    if (closest.every(({ other }) => groups.get(other) === groups.get(first) || kinship(other, first, surroundings) > 0)) {
+    if (closest.every(({ other }) => groups.get(other) === groups.get(first) || kinship(other, first, ownerContext) > 0)) {
       closest.forEach(join)
     }
   }

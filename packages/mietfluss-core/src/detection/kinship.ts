@@ -1,11 +1,11 @@
 import { CONVINCING } from '../categorising/clues'
-import { showsAny } from '../categorising/weigh'
+import { showsAny } from '../categorising/classifyBookings'
 import { countOf, type Ground, lastOf } from '../collections'
 import { isPerson, NAMED, naming, shareSurname } from '../evidence/parties'
 import { sameUnit, unitsDiffer } from '../evidence/units'
 import { namesOnePart } from '../loans/printedParts'
 import { unitsMatching } from '../properties/dwellings'
-import type { Surroundings } from '../properties/surroundings'
+import type { OwnerContext } from '../properties/ownerContext'
 import { closeness } from './separate'
 import { often, type Series, sharedPeriods } from './series'
 
@@ -25,7 +25,7 @@ const follows = (later: Series, earlier: Series, months: number): boolean =>
 const handsOverAmount = (later: Series, earlier: Series): number => closeness(later.entries[0].cents, lastOf(earlier.entries).cents)
 
 /** Whether two tenants' payments are for one flat, going by the units that they name and those that the owner has listed. */
-const inOneFlat = (a: Series, b: Series, { unitsOf, onlyPlace }: Surroundings): boolean => {
+const inOneFlat = (a: Series, b: Series, { unitsOf, onlyPlace }: OwnerContext): boolean => {
   const place = a.place ?? onlyPlace
   if (!place || place !== (b.place ?? onlyPlace) || a.parking) {
     return false
@@ -49,7 +49,7 @@ const oneClient = (a: Series, b: Series): boolean => {
 const isSupplement = (series: Series): boolean =>
   (often(series, 'utilities') && !often(series, 'rent')) || countOf([...series.totals.values()], (cents) => cents === series.usualCents) < 2
 
-const leaseKinship = (a: Series, b: Series, surroundings: Surroundings): number => {
+const leaseKinship = (a: Series, b: Series, ownerContext: OwnerContext): number => {
   const shared = sharedPeriods(a, b)
   if (a.payer === b.payer) {
     const continues = shared < 2 && (isPerson(a.party) || oneClient(a, b) || (a.usualCents === b.usualCents && !often(a, 'welfare')))
@@ -67,13 +67,13 @@ const leaseKinship = (a: Series, b: Series, surroundings: Surroundings): number 
   const named = Math.max(isPerson(b.party) ? naming(a.names, b.party) : 0, isPerson(a.party) ? naming(b.names, a.party) : 0)
   const namedByBoth = countOf(a.names, (name) => b.names.includes(name))
   const related = shareSurname(a.party, b.party)
-  const listed = (a.place ?? b.place ?? surroundings.onlyPlace)?.properties.flatMap(surroundings.unitsOf) ?? []
+  const listed = (a.place ?? b.place ?? ownerContext.onlyPlace)?.properties.flatMap(ownerContext.unitsOf) ?? []
   const letByRoom = [a, b, ...listed].some(({ unit }) => unit?.room)
   const isFlatmate = (series: Series): boolean =>
-    series.entries.some((entry) => showsAny(entry, ['room', 'share'])) || (surroundings.isFullyLet && !series.place && !series.unit && worded)
+    series.entries.some((entry) => showsAny(entry, ['room', 'share'])) || (ownerContext.isFullyLet && !series.place && !series.unit && worded)
 
   const grounds: Ground[] = [
-    [CERTAIN, !letByRoom && together && inOneFlat(a, b, surroundings)],
+    [CERTAIN, !letByRoom && together && inOneFlat(a, b, ownerContext)],
     [CERTAIN, !letByRoom && shared > 0 && sharers === 2 && a.place !== null && a.place === b.place && !offices],
     [5 + named, named >= NAMED.bySurname && (together || standsIn || offices > 0 || (worded && shared > 0))],
     [6, standsIn && (related || a.party.words.some((word) => isPerson(a.party) && b.party.words.includes(word)))],
@@ -107,10 +107,10 @@ const successorKinship = (later: Series, earlier: Series): number => {
 }
 
 /** How strongly the bookings say that two series are one contract; 0 for not at all. */
-export const kinship = (a: Series, b: Series, surroundings: Surroundings): number => {
+export const kinship = (a: Series, b: Series, ownerContext: OwnerContext): number => {
   const onlyOneIsParking = a.parking !== b.parking && (a.payer !== b.payer || closeness(a.usualCents, b.usualCents) < 0.7)
   if (a === b || a.type !== b.type || onlyOneIsParking || contradict(a, b)) {
     return 0
   }
-  return a.type === 'lease' ? leaseKinship(a, b, surroundings) : successorKinship(a, b)
+  return a.type === 'lease' ? leaseKinship(a, b, ownerContext) : successorKinship(a, b)
 }

@@ -1,5 +1,5 @@
 import type { ContractType } from '@mietfluss/types'
-import { type Entry, shows, showsAny } from '../categorising/weigh'
+import { type Entry, shows, showsAny } from '../categorising/classifyBookings'
 import { bestOf, countOf, distinct, groupBy, lastOf, mostly, type Some } from '../collections'
 import { sumOf } from '../money'
 import type { Link } from './links'

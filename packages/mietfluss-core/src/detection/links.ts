@@ -1,9 +1,9 @@
 import type { Category, CategoryReason, ContractType } from '@mietfluss/types'
-import { type Entry, isForeign, shows } from '../categorising/weigh'
+import { type Entry, isForeign, shows } from '../categorising/classifyBookings'
 import { groupBy, memoised } from '../collections'
 import type { ContractRole } from '../derived'
 import { isCardPayment } from '../evidence/readEvidence'
-import type { Surroundings } from '../properties/surroundings'
+import type { OwnerContext } from '../properties/ownerContext'
 import { totalOf } from '../terms'
 import type { Agreement, Detected } from './agreements'
 import { dueIn, runsIn } from './claims'
@@ -81,9 +81,9 @@ const obeyOwner = (entry: Entry, found: Link | undefined, agreementWith: (id: st
 }
 
 /** Ties each booking to its contract: by its series, else by who and what it names, and in the end as the owner says. */
-export const linkBookings = (entries: Entry[], { agreements, dismissed, atHome }: Detected, surroundings: Surroundings): Links => {
+export const linkBookings = (entries: Entry[], { agreements, dismissed, atHome }: Detected, ownerContext: OwnerContext): Links => {
   const links = new Array<Link | undefined>(entries.length)
-  const contractFor = contractFinder(agreements, surroundings)
+  const contractFor = contractFinder(agreements, ownerContext)
   const savedAmounts = new Set(agreements.flatMap(({ type, saved }) => saved?.terms.map((term) => totalOf(type, term)) ?? []))
   for (const agreement of agreements) {
     const { saved, series } = agreement

@@ -1,10 +1,10 @@
 import { HINT } from '../categorising/clues'
-import { type Entry, shows, showsAny } from '../categorising/weigh'
+import { type Entry, shows, showsAny } from '../categorising/classifyBookings'
 import { bestOf, memoised, weightOf } from '../collections'
 import type { ContractRole } from '../derived'
 import { NAMED, naming, sameName } from '../evidence/parties'
 import { sameUnit, unitsDiffer } from '../evidence/units'
-import type { Surroundings } from '../properties/surroundings'
+import type { OwnerContext } from '../properties/ownerContext'
 import { totalOf } from '../terms'
 import type { Agreement } from './agreements'
 import { dueIn, isElsewhere, runsIn } from './claims'
@@ -31,7 +31,7 @@ export const isNamedIn = ({ type, people, series }: Agreement, entry: Entry): bo
     || series.some((one) => one.payer === entry.payer && one.names.length > 0 && one.names.every((name) => names.includes(name))))
 }
 
-const isAtOtherAddress = ({ place, saved }: Agreement, entry: Entry, { useOf }: Surroundings): boolean =>
+const isAtOtherAddress = ({ place, saved }: Agreement, entry: Entry, { useOf }: OwnerContext): boolean =>
   placesDiffer(place, entry.place) || (saved !== null && isElsewhere(entry.place, saved)) || (useOf(entry.place) === 'home' && place !== entry.place)
 
 const isBill = (entry: Entry): boolean =>
@@ -79,7 +79,7 @@ const matchOf = (agreement: Agreement, entry: Entry, period: number, hasUsualAmo
 }
 
 /** Makes the function that finds the contract of a booking outside any series: a return, a settlement, a one-off payer. A tie finds none. */
-export const contractFinder = (agreements: Agreement[], surroundings: Surroundings): ((entry: Entry, period: number) => Match | undefined) => {
+export const contractFinder = (agreements: Agreement[], ownerContext: OwnerContext): ((entry: Entry, period: number) => Match | undefined) => {
   const resembling = finderOf(agreements, ({ saved, series, people, place }) =>
     [saved?.counterpartyIban, place, ...people.flatMap(({ words }) => words), ...series.flatMap((one) => [one.payer, ...one.references, ...one.names])])
   const amountsOf = memoised(({ type, saved, series }: Agreement) =>
@@ -88,7 +88,7 @@ export const contractFinder = (agreements: Agreement[], surroundings: Surroundin
   return (entry, period) => {
     const { payer, place, references, profile } = entry
     const matches = resembling([payer, profile.iban, place, ...profile.party.words, ...references, ...namesIn(entry)])
-      .filter((agreement) => !isAtOtherAddress(agreement, entry, surroundings))
+      .filter((agreement) => !isAtOtherAddress(agreement, entry, ownerContext))
       .flatMap((agreement) => matchOf(agreement, entry, period, amountsOf(agreement).has(entry.cents)))
     const [best, tied] = bestOf(matches, ({ weight }) => weight)
     return tied ? undefined : best

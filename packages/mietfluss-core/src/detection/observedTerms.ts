@@ -1,11 +1,11 @@
 import type { ContractType, Term } from '@mietfluss/types'
 import { monthFromNumber } from '../calendar'
-import { type Entry, shows } from '../categorising/weigh'
+import { type Entry, shows } from '../categorising/classifyBookings'
 import { figuresIn } from '../evidence/numbers'
 import { topicsIn } from '../evidence/wording'
 import { type Word, wordsOf } from '../evidence/words'
 import type { LoanParts } from '../loans/annuity'
-import type { PrintedPartsOf } from '../loans/printedParts'
+import type { ParsePrintedParts } from '../loans/printedParts'
 import { splitByText } from '../loans/splitInstalment'
 import { sumOf } from '../money'
 import type { Level, Paid } from './levels'
@@ -38,15 +38,15 @@ const utilitiesOf = ({ entries, cents }: Paid): number =>
   sumOf(entries, (entry) => (shows(entry, 'utilities') && !shows(entry, 'rent') && entry.cents * 2 < cents ? entry.cents : utilitiesIn(entry)))
 
 /** The parts of one period's instalment, if its bookings give both. */
-export const loanPartsOf = ({ entries }: Pick<Paid, 'entries'>, printedPartsOf: PrintedPartsOf): LoanParts | null => {
-  const splits = entries.map((entry) => splitByText(entry, printedPartsOf))
+export const loanPartsOf = ({ entries }: Pick<Paid, 'entries'>, parsePrintedParts: ParsePrintedParts): LoanParts | null => {
+  const splits = entries.map((entry) => splitByText(entry, parsePrintedParts))
   return splits.some(({ reason }) => reason === 'unknown')
     ? null
     : { interestCents: sumOf(splits, (split) => split.interestCents), principalCents: sumOf(splits, (split) => split.principalCents) }
 }
 
 /** A level as a contract's term, with its parts as far as the texts give them. */
-export const termOf = ({ from: period, cents, paid }: Level, type: ContractType, printedPartsOf: PrintedPartsOf): Term => {
+export const termOf = ({ from: period, cents, paid }: Level, type: ContractType, parsePrintedParts: ParsePrintedParts): Term => {
   const from = monthFromNumber(period)
   const recent = paid.slice(-PERIODS_READ)
   switch (type) {
@@ -55,7 +55,7 @@ export const termOf = ({ from: period, cents, paid }: Level, type: ContractType,
       return { from, baseRentCents: cents - (utilitiesCents ?? 0), utilitiesCents }
     }
     case 'loan': {
-      const parts = recent.map((one) => loanPartsOf(one, printedPartsOf)).findLast((found) => found !== null)
+      const parts = recent.map((one) => loanPartsOf(one, parsePrintedParts)).findLast((found) => found !== null)
       return { from, installmentCents: cents, interestCents: null, principalCents: null, ...parts }
     }
     case 'maintenance_fee':
@@ -64,11 +64,11 @@ export const termOf = ({ from: period, cents, paid }: Level, type: ContractType,
 }
 
 /** The rate that a bank prints, or that follows from the interest and the balance that it prints. */
-export const interestRateIn = (entry: Entry, intervalMonths: number, printedPartsOf: PrintedPartsOf): number | null => {
+export const interestRateIn = (entry: Entry, intervalMonths: number, parsePrintedParts: ParsePrintedParts): number | null => {
   const { remittance } = entry.booking
   const [, labelled, trailing = labelled] = RATE.exec(remittance) ?? []
   const debt = figuresIn(remittance).find(({ before, hasCents }) => hasCents && /(?:saldo|restschuld|restkapital|balance)[\s:]*(?:eur ?)?$/i.test(before))
-  const interestCents = printedPartsOf(entry)?.interestCents
+  const interestCents = parsePrintedParts(entry)?.interestCents
   const implied = debt && interestCents ? Math.round((interestCents * 120_000) / (debt.cents * intervalMonths)) / 100 : 0
   const rate = trailing ? Number(trailing.replace(',', '.')) : implied
   return rate > 0 && rate <= 15 ? rate : null

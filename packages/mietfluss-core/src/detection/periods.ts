@@ -1,6 +1,6 @@
 import type { ContractType } from '@mietfluss/types'
 import { monthNumber } from '../calendar'
-import { type Entry, shows } from '../categorising/weigh'
+import { type Entry, shows } from '../categorising/classifyBookings'
 import { bestOf, commonest, distinct, groupBy, mostly, type Some } from '../collections'
 import { sumOf } from '../money'
 import { mentionsIn, monthsMeant } from '../rent/monthMentions'

@@ -1,6 +1,6 @@
 import type { ContractType } from '@mietfluss/types'
 import { CONVINCING, type Nature } from '../categorising/clues'
-import { type Entry, shows, showsAny } from '../categorising/weigh'
+import { type Entry, shows, showsAny } from '../categorising/classifyBookings'
 import type { ContractRole } from '../derived'
 
 export const NATURE_OF: Record<ContractType, Nature> = { lease: 'rent', loan: 'loan', maintenance_fee: 'fee' }

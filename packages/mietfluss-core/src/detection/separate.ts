@@ -1,5 +1,5 @@
 import type { ContractType } from '@mietfluss/types'
-import { type Entry, shows, showsAny } from '../categorising/weigh'
+import { type Entry, shows, showsAny } from '../categorising/classifyBookings'
 import { commonest, countOf, groupBy, indexBy, lastOf, mostly, type Some } from '../collections'
 import { isFirstName } from '../evidence/parties'
 import { namesOnePart } from '../loans/printedParts'

@@ -1,6 +1,6 @@
 import { ContractType } from '@mietfluss/types'
 import { isPrivate } from '../categorising/clues'
-import { type Entry, isForeign, shows, showsAny } from '../categorising/weigh'
+import { type Entry, isForeign, shows, showsAny } from '../categorising/classifyBookings'
 import { commonest, concatenated, countOf, groupBy, indexBy, isSome, lastOf, mostly, sole, type Some } from '../collections'
 import type { Party } from '../evidence/parties'
 import type { Sign } from '../evidence/readEvidence'
@@ -83,7 +83,7 @@ const regularOnes = (ofPayer: Entry[], type: ContractType): Entry[] => {
 }
 
 /** A series may be a single booking: that can still be a contract's second payer, or its newest. */
-export const formSeries = (entries: Entry[]): Series[] =>
+export const buildSeries = (entries: Entry[]): Series[] =>
   [...groupBy(entries, (entry) => (entry.account && !isForeign(entry) && entry.cents > 0 ? entry.payer : null)).values()].flatMap((ofPayer) =>
     ContractType.options.flatMap((type) => {
       const regular = regularOnes(ofPayer, type)

@@ -1,4 +1,4 @@
-import { type Entry, shows } from '../categorising/weigh'
+import { type Entry, shows } from '../categorising/classifyBookings'
 import { memoised } from '../collections'
 import { lexiconOf } from '../evidence/lexicon'
 import { type Figure, figuresIn } from '../evidence/numbers'
@@ -27,13 +27,13 @@ export const partsWith = (name: PartName, partCents: number, cents: number): Loa
   return { interestCents, principalCents: cents - interestCents }
 }
 
-export type PrintedPartsOf = (entry: Entry) => LoanParts | null
+export type ParsePrintedParts = (entry: Entry) => LoanParts | null
 
 /**
  * Makes the function that reads the split which a bank prints: two figures that add up to the amount, with a label before or
  * behind either. Failing that, one labelled sum is enough, and the rest is the other part.
  */
-export const printedPartsReader = (): PrintedPartsOf => {
+export const createPrintedPartsParser = (): ParsePrintedParts => {
   const labelsBefore = memoised((text: string) => labelsIn(wordsOf(text).slice(-4)))
   const labelsAfter = memoised((text: string) => labelsIn(wordsOf(text).slice(0, 2)))
 

@@ -1,12 +1,12 @@
 import type { SplitReason } from '@mietfluss/types'
 import type { ContractFacts } from '../books'
 import { monthFromNumber, monthNumber } from '../calendar'
-import type { Entry } from '../categorising/weigh'
+import type { Entry } from '../categorising/classifyBookings'
 import type { Link } from '../detection/links'
 import { shareOf } from '../money'
 import { termIn } from '../terms'
 import { type LoanParts, rollAnnuity } from './annuity'
-import { namesOnePart, partsWith, type PrintedPartsOf } from './printedParts'
+import { namesOnePart, partsWith, type ParsePrintedParts } from './printedParts'
 
 /** Without their sign. */
 export interface Split extends LoanParts {
@@ -17,8 +17,8 @@ export interface Split extends LoanParts {
 const unsplit = ({ cents }: Entry): Split => ({ interestCents: cents, principalCents: 0, reason: 'unknown' })
 
 /** How a loan booking divides by its own text. */
-export const splitByText = (entry: Entry, printedPartsOf: PrintedPartsOf): Split => {
-  const [printed, named] = [printedPartsOf(entry), namesOnePart(entry)]
+export const splitByText = (entry: Entry, parsePrintedParts: ParsePrintedParts): Split => {
+  const [printed, named] = [parsePrintedParts(entry), namesOnePart(entry)]
   if (printed) {
     return { ...printed, reason: 'printed' }
   }
@@ -40,8 +40,8 @@ const splitByTerms = ({ entry, period, agreement }: Link, { terms, split, intere
 }
 
 /** Typed parts outrank the text, except on a booking that is only one part of an instalment, or comes on top of it. */
-const splitPayment = (link: Link, contract: ContractFacts, printedPartsOf: PrintedPartsOf): Split => {
-  const byText = splitByText(link.entry, printedPartsOf)
+const splitPayment = (link: Link, contract: ContractFacts, parsePrintedParts: ParsePrintedParts): Split => {
+  const byText = splitByText(link.entry, parsePrintedParts)
   const typed = contract.split === 'stored' || contract.split === 'annuity'
   const isWhole = link.entry.cents === termIn(contract.terms, monthFromNumber(link.period)).installmentCents
   const textHolds = link.role === 'extra' || (byText.reason === 'printed' && !typed) || (byText.reason === 'named' && !(typed && isWhole))
@@ -49,10 +49,10 @@ const splitPayment = (link: Link, contract: ContractFacts, printedPartsOf: Print
 }
 
 /** Splits each booking of one loan, given oldest first. A return mirrors the instalment that it takes back. */
-export const splitLoan = (links: Link[], contract: ContractFacts, printedPartsOf: PrintedPartsOf): Map<Entry, Split> => {
+export const splitLoan = (links: Link[], contract: ContractFacts, parsePrintedParts: ParsePrintedParts): Map<Entry, Split> => {
   const latest = new Map<number, Split>()
   return new Map(links.map((link) => {
-    const split = (link.role === 'return' ? latest.get(link.entry.cents) : undefined) ?? splitPayment(link, contract, printedPartsOf)
+    const split = (link.role === 'return' ? latest.get(link.entry.cents) : undefined) ?? splitPayment(link, contract, parsePrintedParts)
     latest.set(link.entry.cents, split)
     return [link.entry, split]
   }))

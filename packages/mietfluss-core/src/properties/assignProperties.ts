@@ -1,7 +1,7 @@
 import type { PropertyReason } from '@mietfluss/types'
 import type { BankAccount, Books, OwnedProperty } from '../books'
 import { CONVINCING, isPrivate } from '../categorising/clues'
-import type { Entry } from '../categorising/weigh'
+import type { Entry } from '../categorising/classifyBookings'
 import { commonest, countOf, distinct, groupBy, memoised, sole } from '../collections'
 import type { Agreement } from '../detection/agreements'
 import { isWorded } from '../detection/doubts'
@@ -11,7 +11,7 @@ import { sameUnit, type Unit } from '../evidence/units'
 import { unitOfLabel } from './dwellings'
 import { preferLive } from './nicknames'
 import { addressOf, type Place } from './places'
-import type { Surroundings } from './surroundings'
+import type { OwnerContext } from './ownerContext'
 
 export interface Assignment {
   property: OwnedProperty | null
@@ -31,8 +31,8 @@ const assigned = (property: OwnedProperty | null | undefined, reason: PropertyRe
   property ? (property.deleted ? { property: null, reason: 'deleted' } : { property, reason }) : null
 
 /** Makes the functions that find a booking's or a contract's property. When in doubt, they find none. */
-export const propertyAssigner = (books: Books, entries: Entry[], agreements: Agreement[], surroundings: Surroundings): Assigner => {
-  const { useOf, unitsOf, isLetting, calledBy } = surroundings
+export const createPropertyAssigner = (books: Books, entries: Entry[], agreements: Agreement[], ownerContext: OwnerContext): Assigner => {
+  const { useOf, unitsOf, isLetting, calledBy } = ownerContext
   const byId = new Map<string | null | undefined, OwnedProperty>(books.properties.map((property) => [property.id, property]))
   const chosen: Assigner['chosen'] = (propertyId, reason) => assigned(byId.get(propertyId), reason) ?? { property: null, reason }
   const suggestionChoices = new Map(books.suggestionChoices.map(({ bookingId, propertyId }) => [bookingId, propertyId]))

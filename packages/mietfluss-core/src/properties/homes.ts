@@ -1,5 +1,5 @@
 import type { BankAccount, Books } from '../books'
-import { type Entry, shows, showsAny } from '../categorising/weigh'
+import { type Entry, shows, showsAny } from '../categorising/classifyBookings'
 import { bestOf, commonest, countOf, groupBy, memoised, mostly, sole, weightOf } from '../collections'
 import { MAX_PARKING_CENTS } from '../detection/separate'
 import type { Series } from '../detection/series'

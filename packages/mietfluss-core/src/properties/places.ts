@@ -157,7 +157,7 @@ const spreadByReference = (ofPayer: Evidence[], locations: Locations): void => {
 }
 
 /** Finds the address of each booking that has one. */
-export const locate = (books: Books, all: Evidence[]): Locations => {
+export const resolveAddresses = (books: Books, all: Evidence[]): Locations => {
   const streets = enteredStreets(books)
   discoverStreets(streets, distinct(all.map(({ profile }) => profile)))
   const namedBy = memoised((profile: Profile): Location | null => {

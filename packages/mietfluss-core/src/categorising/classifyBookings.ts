@@ -86,7 +86,7 @@ const followPayers = (entries: Entry[]): void => {
 }
 
 /** Weighs each booking's signs. An owner who calls something rent, a fee or a loan lets it be detected as that. */
-export const weigh = (books: Books, all: Evidence[], locations: Locations): Entry[] => {
+export const classifyBookings = (books: Books, all: Evidence[], locations: Locations): Entry[] => {
   const choiceFor = choiceReader(books)
   const likenessOf = likenessReader()
   const verdictsAt = memoised((place: Place | null) => memoised((profile: Profile) => verdictOn(place ? signsAt(place, profile) : profile.signs)))

@@ -1,6 +1,6 @@
 import type { BankAccount, Books, OwnedProperty } from '../books'
 import { HINT, isPrivate, type Nature } from '../categorising/clues'
-import { type Entry, showsAny } from '../categorising/weigh'
+import { type Entry, showsAny } from '../categorising/classifyBookings'
 import { countOf, distinct, groupBy, indexBy, memoised, sole } from '../collections'
 import { mostAtOnce } from '../detection/periods'
 import type { Series } from '../detection/series'
@@ -14,7 +14,7 @@ import { type Called, nicknameReader } from './nicknames'
 import type { Place } from './places'
 
 /** What the books as a whole tell about the owner. */
-export interface Surroundings extends Homes {
+export interface OwnerContext extends Homes {
   /** Whether an account is used almost only for letting. */
   isLetting: (account: BankAccount | null) => boolean
   /** Whether the owner's private life runs through it. An account with few bookings may be neither. */
@@ -43,7 +43,7 @@ const isUsedForLetting = (account: BankAccount, entries: Entry[]): boolean => {
 }
 
 /** Learns what each account is used for, and where the owner lives. */
-export const survey = (books: Books, entries: Entry[], series: Series[]): Surroundings => {
+export const inferOwnerContext = (books: Books, entries: Entry[], series: Series[]): OwnerContext => {
   const byAccount = groupBy(entries, ({ account }) => account)
   const isLetting = memoised((account: BankAccount | null) => account !== null && isUsedForLetting(account, byAccount.get(account) ?? []))
   const leases = series.filter(({ type, totals }) => type === 'lease' && totals.size > 1)
