@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto'
-import { Agent } from 'node:https'
 import { APP_REDIRECT_URL } from '@mietfluss/types'
-import axios from 'axios'
+import { browse } from './browse'
+
+export { browse }
 
 export const OWN_IBAN = 'DE89370400440532013000'
 export const SECOND_IBAN = 'DE02100100100006820101'
@@ -19,21 +20,6 @@ export const entry = (bookingDate: string, amount = '950.00', more = {}) => ({
 
 export const bankAccount = (booked: unknown[], more = {}) =>
   ({ iban: OWN_IBAN, name: 'Girokonto', currency: 'EUR', ownerName: 'Mira Held', balance: '2500.00', booked, ...more })
-
-/** Follows redirects as a browser does, until one leads to `destination`. On a consent page it presses `decision`. */
-export const browse = async (start: string, { destination = APP_REDIRECT_URL, decision = 'approve', ca = undefined } = {}) => {
-  const browser = axios.create({ maxRedirects: 0, validateStatus: null, proxy: false, httpsAgent: new Agent({ ca }) })
-  let url = new URL(start)
-  while (!url.href.startsWith(destination)) {
-    const page = await browser.get(url.href)
-    const { status, headers } = page.status === 200 ? await browser.post(url.href, new URLSearchParams({ decision })) : page
-    if (!headers.location) {
-      throw new Error(`The browser stopped with ${status}`)
-    }
-    url = new URL(headers.location, url)
-  }
-  return url
-}
 
 /** Connecting and syncing, for a `testServer()`. Each waits until the sync has ended, and answers the connection. */
 export const banking = (server) => {
