@@ -4,10 +4,11 @@ import manifest from '../package.json' with { type: 'json' }
 /**
  * Bundles the command, its worker threads' file and the sandbox. They share chunks, but only the sandbox's own file holds
  * anything from dev/. The root's `dependencies` are the libraries that load files of their own, and so stay outside.
+ * `entryPoints` overrides the source file of a bundle by name.
  */
-export const buildServer = async (outdir: string): Promise<Metafile> => {
+export const buildServer = async (outdir: string, entryPoints: Record<string, string> = {}): Promise<Metafile> => {
   const { metafile } = await build({
-    entryPoints: { mietfluss: 'backend/src/index.ts', tasks: 'backend/src/workers/tasks.ts', sandbox: 'dev/sandbox.ts' },
+    entryPoints: { mietfluss: 'backend/src/index.ts', tasks: 'backend/src/workers/tasks.ts', sandbox: 'dev/sandbox.ts', ...entryPoints },
     outdir,
     bundle: true,
     splitting: true,
