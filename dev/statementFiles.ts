@@ -29,17 +29,20 @@ const csvWithoutParty = (iban: string, bookings: BookingFacts[]): string => tabl
   }),
 ])
 
-const camt = (iban: string, bookings: BookingFacts[]): string => camtReport({ iban, currency: 'EUR' }, bookings.map((booking) => {
-  const role = booking.amountCents < 0 ? 'creditor' : 'debtor'
+/** Converts a booking to an entry of an XS2A transaction report. */
+export const toBankEntry = ({ amountCents, counterparty, counterpartyIban, remittance, bookingKind, ...references }: BookingFacts): object => {
+  const role = amountCents < 0 ? 'creditor' : 'debtor'
   return {
-    ...booking,
-    transactionAmount: { currency: 'EUR', amount: (booking.amountCents / 100).toFixed(2) },
-    [`${role}Name`]: booking.counterparty,
-    [`${role}Account`]: { iban: booking.counterpartyIban },
-    remittanceInformationUnstructured: booking.remittance,
-    additionalInformation: booking.bookingKind,
+    ...references,
+    transactionAmount: { currency: 'EUR', amount: (amountCents / 100).toFixed(2) },
+    [`${role}Name`]: counterparty,
+    [`${role}Account`]: { iban: counterpartyIban },
+    remittanceInformationUnstructured: remittance,
+    additionalInformation: bookingKind,
   }
-}), new Date(0))
+}
+
+const camt = (iban: string, bookings: BookingFacts[]): string => camtReport({ iban, currency: 'EUR' }, bookings.map(toBankEntry), new Date(0))
 
 const mt940 = (iban: string, bookings: BookingFacts[]): string => {
   const mark = (cents: number): string => (cents < 0 ? 'D' : 'C')
