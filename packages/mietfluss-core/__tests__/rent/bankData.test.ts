@@ -27,6 +27,27 @@ it.each([
   expect([periods.find(({ month }) => month === '2026-04')?.status, credits[0]?.creditCents]).toEqual(['paid', 0])
 })
 
+describe('rent prepaid before the data begins', () => {
+  const books = { accounts: [accountWith('main', ['2026-01-16', TODAY])], ...leased({ enteredOn: TODAY }) }
+
+  it.each(['Miete April - Juni', 'Miete 2. Quartal 2026', 'Miete Q2/26', 'Miete'])('is not overdue if the next quarter is prepaid with "%s"', (remittance) => {
+    const { periods } = rentOf('2026-06-15', [paid('2026-04-01', 2850, remittance)], { ...books, accounts: [accountWith('main', ['2026-01-16', '2026-06-15'])] })
+    expect(periods.map(({ month, status }) => `${month} ${status}`)).toEqual(['2026-04 paid', '2026-05 paid', '2026-06 paid', '2026-07 expected'])
+  })
+
+  it('is not overdue if the tenant pays in the middle of the previous month', () => {
+    expect(statuses(TODAY, [paid('2026-02-13', 950, 'Miete März'), paid('2026-03-13', 950, 'Miete April')], books)).toBe('03 paid, 04 paid, 05 expected')
+  })
+
+  it('is not assumed if the first payment settles arrears', () => {
+    expect(statuses(TODAY, [paid('2026-04-01', 2850, 'Mietrückstand')], books)).toBe('02 paid, 03 paid, 04 paid, 05 expected')
+  })
+
+  it('is overdue if the data covers the day of the missing prepayment', () => {
+    expect(statuses(TODAY, [paid('2026-04-01', 2850, 'Miete April - Juni')])).toBe('01 overdue, 02 overdue, 03 overdue, 04 paid, 05 paid, 06 paid')
+  })
+})
+
 it('says how far the data reaches after a consent has expired', () => {
   const { periods } = rentOf(TODAY, [paid('2026-01-02', 950)], { accounts: [accountWith('main', ['2025-12-01', '2026-03-08'])] })
   expect(periods.map(({ status, dataUntil }) => [status, dataUntil]))

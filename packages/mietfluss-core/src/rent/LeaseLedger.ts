@@ -5,6 +5,7 @@ import { sumOf } from '../money'
 import { type CoverageIn, type DataLimits, dataLimits } from './bankData'
 import type { Payment } from './payments'
 import { runsIn, unpaidPeriod } from './period'
+import { getEarliestPaymentDay, type Prepayment } from './prepayment'
 
 /** One month of the ledger. */
 export interface Due extends DataLimits {
@@ -62,6 +63,7 @@ export class LeaseLedger {
   constructor(
     readonly lease: SavedContract,
     private readonly coverageIn: CoverageIn,
+    private readonly prepayment: Prepayment | null,
     private readonly markedMonths: Set<string>,
     private readonly today: string,
   ) {
@@ -81,7 +83,7 @@ export class LeaseLedger {
     let due = this.byMonth.get(month)
     if (!due) {
       const period = unpaidPeriod(this.lease, month)
-      const limits = dataLimits(this.coverageIn(month), month, period.deadline)
+      const limits = dataLimits(this.coverageIn(month), getEarliestPaymentDay(month, this.prepayment), period.deadline)
       due = { period, manual: this.markedMonths.has(month), lackingCents: period.expectedCents, paidBy: new Map(), ...limits }
       this.byMonth.set(month, due)
     }

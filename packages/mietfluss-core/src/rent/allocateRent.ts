@@ -6,6 +6,7 @@ import { LeaseLedger } from './LeaseLedger'
 import { type Payment, paymentsByLease } from './payments'
 import { isPastWindow, placePayment } from './placePayment'
 import { placeReturn } from './placeReturn'
+import { inferPreviousPrepayment } from './prepayment'
 
 /** How many of a lease's latest payments a return may reverse. */
 const REVERSIBLE_PAYMENTS = 24
@@ -52,7 +53,7 @@ export const allocateRent = (books: Books, filings: Filing[]): Rent => {
   const ledgers = [...paymentsByLease(books, filings)].map(([lease, payments]) => {
     const marked = books.rentChoices.filter(({ contractId, manual }) => manual && contractId === lease.id).map(({ month }) => month)
     const shown = lease.propertyId && deleted.has(lease.propertyId) ? { ...lease, propertyId: null } : lease
-    const ledger = new LeaseLedger(shown, coverageOf(lease, payments), new Set(marked), books.today)
+    const ledger = new LeaseLedger(shown, coverageOf(lease, payments), inferPreviousPrepayment(lease, payments), new Set(marked), books.today)
     placeAll(ledger, payments)
     spendCredit(ledger, books.today)
     return ledger

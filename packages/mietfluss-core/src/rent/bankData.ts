@@ -1,9 +1,9 @@
 import type { DayRange } from '@mietfluss/types'
 import type { BankAccount, Booking, Books, SavedContract } from '../books'
-import { addDays, addMonths, dayIn, mergeRanges, monthOf } from '../calendar'
+import { addDays, mergeRanges, monthOf } from '../calendar'
 import type { Filing } from '../derived'
 import type { Payment } from './payments'
-import { AHEAD_FROM_DAY, rentDueIn } from './period'
+import { getEarliestRentDay, rentDueIn } from './period'
 
 /** For a month of a lease: the covered days of each place where its rent may arrive. */
 export type CoverageIn = (month: string) => DayRange[][]
@@ -19,11 +19,8 @@ const DISUSED_AFTER_DAYS = 180
 /** So much of the rent in one month shows that no other account gets a share. */
 const WHOLE_RENT_SHARE = 0.9
 
-const earliestRentDay = (month: string): string => dayIn(addMonths(month, -1), AHEAD_FROM_DAY)
-
 /** The data must reach past `lastDay`, because the last day that a sync or statement covers may not have been over. */
-export const dataLimits = (coverages: DayRange[][], month: string, lastDay: string): DataLimits => {
-  const firstDay = earliestRentDay(month)
+export const dataLimits = (coverages: DayRange[][], firstDay: string, lastDay: string): DataLimits => {
   const limits: DataLimits = { dataFrom: null, dataUntil: null }
   for (const coverage of coverages) {
     const range = coverage.findLast(({ from }) => from <= lastDay) ?? coverage[0]
@@ -94,7 +91,7 @@ export const leaseCoverage = (books: Books, filings: Filing[]): ((lease: SavedCo
     const presumed = accounts.length > 0
       ? mergeRanges(likelyAccounts(lease).flatMap(({ coverage }) => coverage))
       // Without any bank data the calendar decides, from the month in which the lease was entered.
-      : [{ from: earliestRentDay(monthOf(lease.enteredOn)), to: books.today }]
+      : [{ from: getEarliestRentDay(monthOf(lease.enteredOn)), to: books.today }]
     const paidInto = accountsPaidInto(lease, payments)
     return (month) => {
       const ids = paidInto(month)

@@ -29,6 +29,9 @@ const MENTION = new RegExp([
   // 03/26, 3.2026, 02+03/2026
   String.raw`${NUMBER_START}(?:(?<first>0[1-9]|1[0-2]) ?(?<joint>[+&-]|und|bis) ?)?`
   + String.raw`(?<number>${NUMBER})[./-](?<year>(?:20)?\d\d)(?![.,/]?\d| ?(?:€|eur))`,
+  // 1. Quartal 2026, Q1/26, 2. Halbjahr
+  String.raw`\b(?:(?<ordinal>[1-4])\. ?(?<spanName>quartal|qu?|vj|vierteljahr|halbjahr|hj)|(?:q|quartal )(?<quarter>[1-4]))\b`
+  + String.raw`(?:[ ./-]{1,2}(?<yearOfSpan>(?:20)?[2-9]\d)${NUMBER_END})?`,
   // Miete 03
   String.raw`(?<=miete )(?<bare>0[1-9]|1[0-2])(?= |$)`,
 ].join('|'), 'gu')
@@ -49,8 +52,15 @@ export const mentionsIn = (remittance: string): Mention[] => {
   for (const { 0: spelling, index: start, groups = {} } of text.matchAll(MENTION)) {
     const before = text.slice(previousEnd, start)
     previousEnd = start + spelling.length
-    const { name, first, joint, spanned } = groups
+    const { name, first, joint, spanned, spanName, quarter, ordinal = quarter } = groups
     if (!spanned && DATING.test(before)) {
+      continue
+    }
+    if (ordinal) {
+      const monthCount = spanName?.startsWith('h') ? 6 : 3
+      const firstIndex = (Number(ordinal) - 1) * monthCount
+      const year = fullYear(groups.yearOfSpan)
+      mentions.push({ spelling, index: firstIndex, year, endsSpan: false }, { spelling, index: firstIndex + monthCount - 1, year, endsSpan: true })
       continue
     }
     if (first) {

@@ -1,11 +1,11 @@
 import type { Category } from '@mietfluss/types'
 import type { Booking, Books, SavedContract } from '../books'
-import { addMonths, dayIn, daysBetween, monthOf } from '../calendar'
+import { addMonths, daysBetween, monthOf } from '../calendar'
 import { groupBy } from '../collections'
 import type { Filing } from '../derived'
 import { sumOf } from '../money'
 import { type Mention, mentionsIn, monthsMeant } from './monthMentions'
-import { AHEAD_FROM_DAY, rentDueIn, runsIn } from './period'
+import { getEarliestRentDay, rentDueIn, runsIn } from './period'
 
 interface Receipt {
   booking: Booking
@@ -83,7 +83,7 @@ const readPayments = (receipts: Receipt[]): Payment[] => {
 
 /** A lone payment well before the start is the first rent. A series of them is rent for a time that the lease does not cover. */
 const withinLease = (lease: SavedContract, payments: Payment[]): Payment[] => {
-  const firstDay = dayIn(addMonths(monthOf(lease.startDate), -1), AHEAD_FROM_DAY)
+  const firstDay = getEarliestRentDay(monthOf(lease.startDate))
   const early = new Set(payments.filter(({ booking, linkedMonth, namedMonths }) =>
     booking.bookingDate < firstDay && !linkedMonth && !namedMonths.some((month) => runsIn(lease, month))))
   return payments.filter((payment) => !early.has(payment) || (early.size === 1 && payment.namedMonths.length === 0))

@@ -1,11 +1,14 @@
 import type { RentPeriod } from '@mietfluss/types'
 import type { ContractFacts } from '../books'
-import { addDays, dayIn, dayOfMonth, daysInMonth, monthOf } from '../calendar'
+import { addDays, addMonths, dayIn, dayOfMonth, daysInMonth, monthOf } from '../calendar'
 import { shareOf } from '../money'
 import { termIn, totalOf } from '../terms'
 
 /** From this day of a month on, money may be next month's rent. */
 export const AHEAD_FROM_DAY = 20
+
+/** The first day on which the rent for `month` normally arrives. */
+export const getEarliestRentDay = (month: string): string => dayIn(addMonths(month, -1), AHEAD_FROM_DAY)
 
 const rentPeriodId = (contractId: string, month: string): string => `${contractId}_${month}`
 
