@@ -61,6 +61,14 @@ describe('a series', () => {
     expect(file(monthly(-300, 'WEG Birkenweg 3', 'Hausgeld')).suggestions).toMatchObject([{ address: 'Birkenweg 3', question: 'home_or_property' }])
   })
 
+  test('uses the spelling with umlauts for the name and the address', () => {
+    const bookings = [
+      ...monthly([950, 950], 'Jörg Müller', 'MIETE MÜHLENSTR. 4'),
+      ...monthly([950, 950], 'MUELLER, JOERG', 'Miete Muehlenstraße 4', { from: '2026-09' }),
+    ]
+    expect(file(bookings).suggestions).toMatchObject([{ counterparty: 'Jörg Müller', address: 'Mühlenstraße 4' }])
+  })
+
   test('takes its address from the tenant\'s deposit', () => {
     const bookings = [booking('2026-06-20', 2400, 'Jonas Albers', 'Kaution Birkenweg 3'), ...monthly(950, 'Jonas Albers', 'Miete')]
     expect(file(bookings, { properties: [LINDEN, BIRKEN] }).suggestions).toMatchObject([{ propertyId: 'birken' }])
@@ -123,7 +131,7 @@ describe('one contract has several payers', () => {
 
   test.each([
     ['a new name', 710, 'Carolin Duf', 'Carolin Maier', 'Miete', { counterpartyIban: ibanOf('Carolin Duf') }],
-    ['a new IBAN', 710, 'Carolin Duf', 'DUF, CAROLIN', 'Miete', {}],
+    ['a new IBAN', 710, 'DUF, CAROLIN', 'Carolin Duf', 'Miete', {}],
     ['a new manager', -295, 'HV Leder', 'Kontor Neun Verwaltung', 'Hausgeld Lindenstr. 12', {}],
     ['a bank that merges', -800, 'Volksbank Nord', 'VR Bank Mitte', 'Darlehen 600123', {}],
   ])('%s continues it', (_, euros, before, after, text, more) => {

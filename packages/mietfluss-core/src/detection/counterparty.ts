@@ -1,23 +1,23 @@
 import { type Entry, shows } from '../categorising/classifyBookings'
 import { bestOf, lastOf, type Some } from '../collections'
 import { isFirstName, isPerson, NAMED, naming } from '../evidence/parties'
-import { inTitleCase, type Word, wordsOf } from '../evidence/words'
+import { fold, inTitleCase, rankSpelling, type Word, wordsOf } from '../evidence/words'
 import type { Agreement } from './agreements'
 import type { Series } from './series'
 
 const MAX_NAME_LENGTH = 140
+const MAX_SPELLINGS_COMPARED = 24
 
 const spell = (words: Word[]): string | null => inTitleCase(words.map(({ spelled }) => spelled).join(' ')) || null
 
 /** Whom an office or a parent pays for, as in "KdU Wollschon" or "Miete für Tim". */
-const beneficiaryOf = ({ entries, names, party }: Series): string | null => {
-  const latest = lastOf(entries)
-  const { booking, profile: { wording, principal } } = latest
+const findBeneficiary = ({ names, party }: Series, entry: Entry): string | null => {
+  const { booking, profile: { wording, principal } } = entry
   const named = wording.names.filter(({ folded }) => names.includes(folded))
   if (booking.ultimateParty && isPerson(principal)) {
     return booking.ultimateParty
   }
-  if (shows(latest, 'welfare')) {
+  if (shows(entry, 'welfare')) {
     return spell(named.slice(0, 3))
   }
   const first = named.find(({ folded }) => isFirstName(folded))
@@ -40,13 +40,19 @@ const tenantAmong = (series: Series[], current: Series[]): Series | undefined =>
   return named ?? bestOf(current, ({ party, usualCents }) => (isPerson(party) ? usualCents : 0))[0]
 }
 
+const toNameKey = (name: string): string => fold(name).split(/\W+/).sort().join('')
+
+/** The latest name, in the best spelling that any of `names` (oldest first) has for it. */
+const selectSpelling = (names: string[]): string => names.reduceRight((best, name) =>
+  (rankSpelling(name) > rankSpelling(best) && toNameKey(name) === toNameKey(best) ? name : best))
+
 /** A lease's name is the tenant's, and its IBAN that of whoever pays the most by now: that may be a parent or an office. */
 export const counterpartyOf = ({ type, series, last }: Agreement, entries: Some<Entry>): { counterparty: string, counterpartyIban: string | null } => {
   // A second payer's share of the latest month may be still to come; a payer whom another has followed is gone.
   const current = series.filter((one) => one.last >= last - 1 && !series.some(({ first, totals }) => first > one.last && (type !== 'lease' || totals.size > 1)))
   const main = bestOf(current, ({ usualCents }) => usualCents)[0]
   const tenant = type === 'lease' ? tenantAmong(series, current) ?? main : undefined
-  const latest = lastOf(main?.entries ?? entries)
-  const name = tenant ? beneficiaryOf(tenant) ?? labelOf(lastOf(tenant.entries)) : labelOf(latest)
-  return { counterparty: name.slice(0, MAX_NAME_LENGTH), counterpartyIban: latest.booking.counterpartyIban }
+  const mainEntries = main?.entries ?? entries
+  const names = (tenant?.entries ?? mainEntries).slice(-MAX_SPELLINGS_COMPARED).map((entry) => (tenant && findBeneficiary(tenant, entry)) ?? labelOf(entry))
+  return { counterparty: selectSpelling(names).slice(0, MAX_NAME_LENGTH), counterpartyIban: lastOf(mainEntries).booking.counterpartyIban }
 }

@@ -38,6 +38,10 @@ export const isOneSlipFrom = (typed: string, word: string): boolean => {
   return at < 0 || [rest, rest.slice(1)].includes(right.slice(1)) || [rest.slice(1), `${rest[1]}${rest[0]}${rest.slice(2)}`].includes(right)
 }
 
+/** Ranks spellings of one text. Umlauts rank above mixed case, because `inTitleCase` can restore only the case. */
+export const rankSpelling = (text: string): number =>
+  3 * Number(/[äöü]/i.test(text)) + Number(text.includes('ß')) + Number(/\p{Lu}\p{Ll}/u.test(text))
+
 /** Gives capitals their place in a text that has only capitals, or none. */
 export const inTitleCase = (text: string): string =>
   /\p{Lu}\p{Ll}/u.test(text) ? text : text.toLowerCase().replace(/(?<![\p{L}\d])\p{L}/gu, (letter) => letter.toUpperCase())

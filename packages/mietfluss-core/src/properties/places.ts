@@ -2,7 +2,7 @@ import type { Books, OwnedProperty } from '../books'
 import { addTo, distinct, groupBy, memoised, sole, type Some } from '../collections'
 import { type HouseNumber, overlap, presentable, type StreetMention, typedStreet } from '../evidence/addresses'
 import { type Evidence, isCardPayment, type Profile, type Sign } from '../evidence/readEvidence'
-import { isOneSlipFrom } from '../evidence/words'
+import { isOneSlipFrom, rankSpelling } from '../evidence/words'
 
 /** An address that the owner has entered, or that bookings name. */
 export interface Place {
@@ -100,9 +100,8 @@ const mentionsOf = (profile: Profile): StreetMention[] => {
   return isCardPayment(profile) ? [] : [...wording.streets, ...inName]
 }
 
-/** The fullest spelling, in small letters and with its umlauts, makes the best name. */
-const spellingMerit = ({ spelled, street, words }: StreetMention): number =>
-  street.length + 4 * words.length + 2 * Number(/\p{Lu}\p{Ll}/u.test(spelled)) + Number(/[äöüß]/i.test(spelled))
+/** The mention with the most words becomes the label of an address; the spelling breaks ties. */
+const rankMention = ({ spelled, words }: StreetMention): number => 6 * words.length + rankSpelling(spelled)
 
 /** "WEG Uferweg 1", cut from "WEG Uferweg 18". */
 const lookUpCut = ({ byName }: Streets, { street, number, mayBeCut }: StreetMention): Place | null =>
@@ -114,7 +113,7 @@ const discoverStreets = (streets: Streets, profiles: Profile[]): void => {
     mentionsOf(profile).filter(({ number, looks }) => number && looks !== 'term').map((mention) => ({ mention, party: profile.party.key })))
   const addresses = [...groupBy(named, ({ mention: { street, number } }) => `${street} ${number?.from}${number?.letter} ${number?.to}`).values()]
     .map((same) => ({
-      mention: same.map(({ mention }) => mention).reduce((best, other) => (spellingMerit(other) > spellingMerit(best) ? other : best)),
+      mention: same.map(({ mention }) => mention).reduce((best, other) => (rankMention(other) > rankMention(best) ? other : best)),
       looksRight: same.some(({ mention }) => mention.looks === 'street'),
       isShared: same.some(({ party }) => party !== same[0].party),
     }))
