@@ -1,0 +1,38 @@
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
+import getPort, { portNumbers } from 'get-port'
+import { apiClient } from '../../../backend/__tests__/support/apiClient'
+import type { FaultMode } from '../../../dev/sandbox-bank/BankSetup'
+
+/** Below the ephemeral port range, so that the OS cannot assign the selected port while the stand-in starts. */
+const MIN_PORT = 21_000
+
+/** Starts the stand-in as a child process that serves the web build in `MIETFLUSS_WEB_DIR`. */
+export const launchStandIn = async () => {
+  const firstPort = MIN_PORT + process.pid % 10_000
+  const port = await getPort({ host: '127.0.0.1', port: portNumbers(firstPort, firstPort + 100) })
+  const url = `http://127.0.0.1:${port}`
+  const child = spawn(process.execPath, ['scripts/run.js', 'dev/stand-in/main.ts'], {
+    env: { ...process.env, PORT: String(port), MIETFLUSS_WORKER_THREADS: '1', MIETFLUSS_LOG_LEVEL: 'silent' },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  })
+  const exited = once(child, 'exit')
+  await new Promise((resolve, reject) => {
+    child.stdout.on('data', (output) => String(output).includes(url) && resolve(url))
+    exited.then(([exitCode]) => reject(new Error(`The stand-in exited with code ${exitCode} before listening on port ${port}.`)), reject)
+  })
+
+  const api = apiClient(url)
+  return {
+    ...api,
+    url,
+    setClock: (date: string, time = '10:00') => api.post('/dev/clock', { now: `${date}T${time}:00Z` }),
+    setFault: (target: 'api' | 'bank', mode: FaultMode) => api.post('/dev/faults', { target, mode }),
+    stop: async () => {
+      child.kill()
+      await exited
+    },
+  }
+}
+
+export type StandIn = Awaited<ReturnType<typeof launchStandIn>>
