@@ -224,3 +224,11 @@ describe('a saved contract', () => {
     expect(screen.getByText('This contract is no longer here')).toBeOnTheScreen()
   })
 })
+
+it('saves utilities of 0 for a lease whose utilities were unknown', async () => {
+  const amounts = { baseRentCents: 6000, utilitiesCents: null }
+  const app = await open({ ...lease, ...amounts, terms: [{ from: '2025-01', ...amounts }] })
+  await type('Utilities', '0')
+  await press('Save')
+  expect(app.stored().terms).toEqual([{ from: '2025-01', baseRentCents: 6000, utilitiesCents: 0 }])
+})

@@ -3,7 +3,7 @@ import { termIn, totalOf } from '@mietfluss/core/terms'
 import { Amounts, type Contract, ContractChange, ContractInput, ContractType, Day, DEFAULT_GRACE_DAYS, type Detection, Term } from '@mietfluss/types'
 import { z } from 'zod'
 import type { StackParams } from '@/navigation/routes'
-import { amountFields, isDivided, retyped, sameAmounts, termOf, withTerm } from './contractTerms'
+import { amountFields, isDivided, retyped, hasEqualAmounts, termOf, withTerm } from './contractTerms'
 import { suggestedPropertyOf } from './detections'
 
 /** Unless agreed otherwise, rent is due by the third working day. */
@@ -85,7 +85,7 @@ export const followUp = (field: string | undefined, values: ContractValues, toda
 export const mayRewritePast = (values: ContractValues, source: ContractSource | undefined, today: string): boolean => {
   const { type } = values
   const before = termInForce(values, today)
-  if (!before || sameAmounts(type, before, values) || values.startDate > today) {
+  if (!before || hasEqualAmounts(type, before, values) || values.startDate > today) {
     return false
   }
   return totalOf(type, before) !== totalOf(type, values) || (!isDetection(source) && isDivided(type, before))
@@ -104,6 +104,6 @@ export const changeOf = (values: ContractValues, saved: ContractValues | undefin
   const { type, split } = facts
   const terms = termsOf(values, today, from)
   const untouched = type === saved?.type && split === saved.split && terms.length === saved.history.length
-    && saved.history.every((term, index) => term.from === terms[index]?.from && sameAmounts(type, term, terms[index]))
+    && saved.history.every((term, index) => term.from === terms[index]?.from && hasEqualAmounts(type, term, terms[index]))
   return untouched ? facts : { ...facts, terms }
 }

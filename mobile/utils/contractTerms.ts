@@ -23,8 +23,9 @@ export const termOf = (type: ContractType, from: string, given: Partial<Amounts>
 export const retyped = (from: ContractType, to: ContractType, amounts: Partial<Amounts>): Amounts =>
   ({ ...NO_AMOUNTS, [AMOUNT_FIELDS[to][0]]: totalOf(from, amounts) || null })
 
-export const sameAmounts = (type: ContractType, a: Partial<Amounts>, b: Partial<Amounts>): boolean =>
-  AMOUNT_FIELDS[type].every((field) => (a[field] ?? 0) === (b[field] ?? 0))
+/** An unknown amount (null) is not equal to 0. */
+export const hasEqualAmounts = (type: ContractType, a: Partial<Amounts>, b: Partial<Amounts>): boolean =>
+  AMOUNT_FIELDS[type].every((field) => (a[field] ?? null) === (b[field] ?? null))
 
 /** Whether the amount is divided, into base rent and utilities or into interest and principal. */
 export const isDivided = (type: ContractType, amounts: Partial<Amounts>): boolean => AMOUNT_FIELDS[type].slice(1).some((field) => amounts[field])

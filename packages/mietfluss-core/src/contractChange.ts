@@ -21,12 +21,13 @@ export const currentAmounts = ({ type, terms, split }: Omit<ContractFacts, 'id'>
 const hasParts = ({ interestCents, principalCents }: Partial<Amounts>): boolean => (interestCents ?? principalCents ?? null) !== null
 const sameParts = (a: Partial<Amounts>, b: Partial<Amounts>): boolean => a.interestCents === b.interestCents && a.principalCents === b.principalCents
 
-const completed = (type: ContractType, { from, ...given }: Term): Term => {
+const completeTerm = (type: ContractType, { from, ...given }: Term): Term => {
   const amounts = amountsOf(type, given)
   return {
     from,
     ...amounts,
-    ...type === 'lease' && { utilitiesCents: amounts.utilitiesCents ?? 0 },
+    // utilitiesCents null means unknown, and 0 means none: the yearly report warns only about null.
+    ...type === 'lease' && { utilitiesCents: amounts.utilitiesCents ?? null },
     ...hasParts(amounts) && { interestCents: amounts.interestCents ?? 0, principalCents: amounts.principalCents ?? 0 },
   }
 }
@@ -70,7 +71,7 @@ export const changedContract = (contract: ContractDraft, change: ContractChange,
   const { type, propertyId, counterparty, counterpartyIban, dueDay, graceDays, startDate } = merged
   const month = monthOf(today)
   const shown = currentAmounts(contract, today, printed)
-  const terms = termsAfter(contract, change, shown).map((term) => completed(type, term))
+  const terms = termsAfter(contract, change, shown).map((term) => completeTerm(type, term))
   const inForce = termIn(terms, month)
   const newParts = hasParts(inForce) && !sameParts(inForce, shown) && !sameParts(inForce, termIn(contract.terms, month))
   const keepsUnit = type === 'lease' && (change.unit !== undefined || propertyId === contract.propertyId)
