@@ -1,5 +1,6 @@
-import { yearOf } from '@mietfluss/core/calendar'
-import { type Language, type ReportLine, ReportSection, type YearlyReport } from '@mietfluss/types'
+import { listCaveats } from '@mietfluss/core/report/notes'
+import { noteTexts } from '@mietfluss/core/report/noteTexts'
+import { type Language, ReportSection, type YearlyReport } from '@mietfluss/types'
 import { formats } from '../lang/formats'
 import { reportTexts } from '../lang/report'
 
@@ -28,7 +29,8 @@ export const propertyNamesOf = ({ report }: Edition): Map<string, string> =>
 /** Without its extension. */
 export const fileNameOf = (edition: Edition): string => {
   const texts = reportTexts[edition.language]
-  return ['Mietfluss', texts.title(edition.report.year), scopeOf(edition), edition.report.sample ? texts.marks.sample : '']
+  const sampleSuffix = edition.report.sample ? noteTexts[edition.language].remarks.sample : ''
+  return ['Mietfluss', texts.title(edition.report.year), scopeOf(edition), sampleSuffix]
     .flatMap((part) => part.match(/[\p{L}\p{N}]+/gu) ?? []).join('-')
 }
 
@@ -58,27 +60,9 @@ export const reconciliationOf = ({ report: { year, surplusCents, reconciliation 
   ]
 }
 
-/** What is open in this report, then what holds for every one. */
-export const notesOf = ({ report, language, today }: Edition): string[] => {
-  const { notes } = reportTexts[language]
+/** Lists the report's caveats, followed by the notes that apply to every report. */
+export const listNotes = ({ report, language, today }: Edition): string[] => {
   const { money, monthName, list } = formats[language]
-  const { year, monthsWithoutData, toReview, estimatedInterestCents, unsplitRentCents } = report
-  const unsplitLoanCents = report.groups.find(({ group }) => group === 'unsplit_loan')?.totalCents ?? 0
-  return [
-    year >= yearOf(today) && notes.running(year),
-    monthsWithoutData.length > 0 && notes.withoutData(list(monthsWithoutData.map(monthName))),
-    toReview.count > 0 && notes.toReview(toReview.count, money(toReview.netCents)),
-    unsplitLoanCents !== 0 && notes.unsplitLoan(money(Math.abs(unsplitLoanCents))),
-    unsplitRentCents > 0 && notes.unsplitRent(money(unsplitRentCents)),
-    estimatedInterestCents !== 0 && notes.estimated(money(Math.abs(estimatedInterestCents))),
-    notes.unknowable,
-    notes.tenDays,
-    notes.noAdvice,
-  ].filter((note) => note !== false)
-}
-
-export const marksOf = ({ sample, estimated, taxYear, bookingDate }: ReportLine, language: Language): string[] => {
-  const { marks } = reportTexts[language]
-  return [sample && marks.sample, estimated && marks.estimated, taxYear !== yearOf(bookingDate) && marks.moved(taxYear)]
-    .filter((mark) => mark !== false)
+  const caveats = listCaveats(report, today, { language, formatMoney: money, formatMonths: (months) => list(months.map(monthName)) })
+  return [...caveats.map(({ text }) => text), ...noteTexts[language].general]
 }

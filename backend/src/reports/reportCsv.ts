@@ -1,8 +1,9 @@
+import { listLineRemarks } from '@mietfluss/core/report/notes'
 import type { ReportLine, ReportSection } from '@mietfluss/types'
 import Papa from 'papaparse'
 import { formats } from '../lang/formats'
 import { reportTexts } from '../lang/report'
-import { type Edition, type Figure, marksOf, notesOf, oneLine, overviewOf, propertyNamesOf, reconciliationOf, scopeOf } from './content'
+import { type Edition, type Figure, listNotes, oneLine, overviewOf, propertyNamesOf, reconciliationOf, scopeOf } from './content'
 
 /** An apostrophe keeps a spreadsheet from running a text as a formula, or reading it as a number or a date. */
 const asText = (text: string | null | undefined): string => {
@@ -30,11 +31,11 @@ export const reportCsv = (edition: Edition): string => {
     asText(line.counterparty),
     asText(line.remittance),
     asNumber(line.amountCents),
-    marksOf(line, language).join(', '),
+    listLineRemarks(line, language).join(', '),
   ]
   const figureRow = ({ label, cents }: Figure): string[] => [label, asNumber(cents)]
   const movedRow = (line: ReportLine): string[] => {
-    const facts = [formats.de.shortDay(line.bookingDate), texts.groups[line.group], line.counterparty ?? [], marksOf(line, language)]
+    const facts = [formats.de.shortDay(line.bookingDate), texts.groups[line.group], line.counterparty ?? [], listLineRemarks(line, language)]
     return figureRow({ label: oneLine(facts.flat().join(' · ')), cents: line.amountCents })
   }
 
@@ -51,7 +52,7 @@ export const reportCsv = (edition: Edition): string => {
     [],
     ...report.movedOut.length > 0 ? [[texts.movedOut(report.year)], ...report.movedOut.map(movedRow), []] : [],
     [texts.notesHeading],
-    ...notesOf(edition).map((note) => [note]),
+    ...listNotes(edition).map((note) => [note]),
   ]
   return `${Papa.BYTE_ORDER_MARK}${Papa.unparse(rows, { delimiter: ';' })}\r\n`
 }

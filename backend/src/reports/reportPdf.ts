@@ -1,8 +1,10 @@
 import { sumOf } from '@mietfluss/core/money'
+import { listLineRemarks } from '@mietfluss/core/report/notes'
+import { noteTexts } from '@mietfluss/core/report/noteTexts'
 import type { ReportLine } from '@mietfluss/types'
 import { formats } from '../lang/formats'
 import { reportTexts } from '../lang/report'
-import { type Edition, type Figure, marksOf, notesOf, oneLine, overviewOf, propertyNamesOf, reconciliationOf, scopeOf } from './content'
+import { type Edition, type Figure, listNotes, oneLine, overviewOf, propertyNamesOf, reconciliationOf, scopeOf } from './content'
 import { Sheet, type TextStyle, WIDTH } from './Sheet'
 
 const PADDING = 8
@@ -68,7 +70,7 @@ const drawFigures = (sheet: Sheet, { language }: Edition, heading: string, figur
 
 const drawNotes = (sheet: Sheet, edition: Edition): void => {
   const style: TextStyle = { x: 10, size: 8.5 }
-  const notes = notesOf(edition).map((note) => ({ note, height: sheet.heightOf(note, style) + 3 }))
+  const notes = listNotes(edition).map((note) => ({ note, height: sheet.heightOf(note, style) + 3 }))
   drawHeading(sheet, reportTexts[edition.language].notesHeading, notes.reduce((sum, { height }) => sum + height, 0))
   for (const { note, height } of notes) {
     sheet.write('•', { size: 8.5, colour: 'primary' })
@@ -126,7 +128,7 @@ const drawBookings = (sheet: Sheet, edition: Edition, { heading, lines, mixed }:
   drawBand(heading, money(sumOf(lines, (line) => line.amountCents)))
   for (const line of lines) {
     const detail = oneLine([mixed && texts.groups[line.group], line.remittance].filter(Boolean).join(' · '))
-    const marks = marksOf(line, language).join(', ')
+    const marks = listLineRemarks(line, language).join(', ')
     const height = ROW + Math.max(sheet.heightOf(detail, CELLS.detail), sheet.heightOf(marks, CELLS.marks))
     if (sheet.makeRoom(height)) {
       drawBand(`${heading} (${texts.continued})`)
@@ -146,7 +148,7 @@ const drawBookings = (sheet: Sheet, edition: Edition, { heading, lines, mixed }:
 export const reportPdf = (edition: Edition): Promise<Uint8Array> => {
   const { report, language } = edition
   const texts = reportTexts[language]
-  const title = [report.sample && texts.marks.sample, texts.title(report.year), scopeOf(edition)].filter(Boolean).join(' · ')
+  const title = [report.sample && noteTexts[language].remarks.sample, texts.title(report.year), scopeOf(edition)].filter(Boolean).join(' · ')
   const sheet = new Sheet(title, language)
 
   drawTitle(sheet, edition)

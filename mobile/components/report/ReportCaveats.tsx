@@ -1,15 +1,16 @@
+import { type Caveat, listCaveats } from '@mietfluss/core/report/notes'
+import { noteTexts } from '@mietfluss/core/report/noteTexts'
 import type { YearlyReport } from '@mietfluss/types'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Link, Notice, Text } from '@/components'
 import { useToday } from '@/hooks/useToday'
-import { t } from '@/lang/i18n'
+import { formatMoney } from '@/lang/format'
+import { language, t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
 import { space } from '@/theme'
-import { type Caveat, caveatsOf } from '@/utils/reportWords'
+import { formatMonthRanges } from '@/utils/reportWords'
 import { filtersForSlice } from '@/utils/slices'
-
-const NOTES = ['unknowable', 'tenDays', 'noAdvice'] as const
 
 interface ReportCaveatsProps {
   report: YearlyReport
@@ -18,11 +19,11 @@ interface ReportCaveatsProps {
 /** What is still open in this report, each with the way to settle it. */
 export const ReportCaveats = ({ report }: ReportCaveatsProps): ReactNode => {
   const navigation = useNavigation()
-  const caveats = caveatsOf(report, useToday())
+  const caveats = listCaveats(report, useToday(), { language: language(), formatMoney, formatMonths: formatMonthRanges })
   const remedies: Partial<Record<Caveat['kind'], { label: string, onPress: () => void }>> = {
     withoutData: { label: t('transactions.empty.import'), onPress: () => navigation.navigate('ImportStatement') },
     toReview: { label: t('report.open.review'), onPress: () => navigation.navigate('TransactionList', { toReview: 'true' }) },
-    unsplit: {
+    unsplitLoan: {
       label: t('report.open.showInstalments'),
       onPress: () => navigation.navigate('TransactionList', { propertyId: report.propertyId ?? 'any', ...filtersForSlice('unsplit_loan') }),
     },
@@ -47,8 +48,8 @@ export const ReportCaveats = ({ report }: ReportCaveatsProps): ReactNode => {
 
 /** What holds for every report. */
 export const ReportNotes = (): ReactNode => (
-  <Notice tone="neutral" title={t('report.notes.title')}>
-    {NOTES.map((note) => <Text key={note} muted style={styles.paragraph}>{t(`report.notes.${note}`)}</Text>)}
+  <Notice tone="neutral" title={t('report.notesTitle')}>
+    {noteTexts[language()].general.map((note) => <Text key={note} muted style={styles.paragraph}>{note}</Text>)}
   </Notice>
 )
 

@@ -1,3 +1,4 @@
+import { listLineRemarks } from '@mietfluss/core/report/notes'
 import type { ReportLine } from '@mietfluss/types'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -5,10 +6,10 @@ import { Amount, Icon, Text, Touchable, Unfolding } from '@/components'
 import { FigureLine } from '@/components/cash-flow/FigureLine'
 import { useProperties } from '@/hooks/useBooks'
 import { dotted, formatDay } from '@/lang/format'
+import { language } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
 import { layout, size, space, useTheme } from '@/theme'
 import { propertyNameOf } from '@/utils/propertyWords'
-import { marksOf } from '@/utils/reportWords'
 import { partyName } from '@/utils/transactionFeed'
 
 const CHEVRON_SIZE = 20
@@ -28,7 +29,7 @@ const BookingLine = ({ line }: BookingLineProps): ReactNode => {
           <Amount cents={line.amountCents} signed variant="bodyMedium" color="onSurface" />
         </View>
         <Text variant="bodySmall" muted numberOfLines={2}>
-          {dotted(formatDay(line.bookingDate), ...marksOf(line), properties.length > 1 && propertyNameOf([line.propertyId], properties))}
+          {dotted(formatDay(line.bookingDate), ...listLineRemarks(line, language()), properties.length > 1 && propertyNameOf([line.propertyId], properties))}
         </Text>
       </View>
       <Icon name="chevron-right" size={CHEVRON_SIZE} />

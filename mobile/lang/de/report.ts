@@ -18,8 +18,6 @@ export const report: typeof en.report = {
     other: 'Sonstiges',
     unassigned: 'Ohne Kategorie',
   },
-  estimated: 'Geschätzt',
-  countsFor: 'Zählt für %{year}',
   byProperty: 'Nach Immobilie',
   reconciliation: 'Abstimmung mit dem Cashflow',
   movedIn: 'Abzüglich: für %{year} gezählt, in einem anderen Jahr gezahlt',
@@ -33,24 +31,8 @@ export const report: typeof en.report = {
   emptyMessage: 'Kein Umsatz dieses Jahres gehört zu einer Immobilie. Importieren Sie ältere Kontoauszüge oder wählen Sie ein anderes Jahr.',
   open: {
     title: 'Bevor Sie diese Zahlen verwenden',
-    running: 'Das Jahr %{year} ist noch nicht zu Ende.',
-    withoutData: 'Für %{months} fehlen Bankdaten ganz oder teilweise.',
-    toReview: {
-      one: '1 Umsatz ist noch zu prüfen (%{amount}). Dadurch können sich die Zahlen ändern.',
-      other: '%{count} Umsätze sind noch zu prüfen (%{amount}). Dadurch können sich die Zahlen ändern.',
-    },
-    unsplit: 'Darlehensraten über %{amount} sind noch nicht aufgeteilt. Die darin enthaltenen Zinsen fehlen in den Werbungskosten.',
-    unsplitRent: 'In %{amount} der Kaltmiete können Umlagen enthalten sein. Tragen Sie die Vorauszahlungen in den Mietverträgen ein.',
-    estimated: '%{amount} der Schuldzinsen sind geschätzt. Vergleichen Sie sie mit dem Jahreskontoauszug Ihres Darlehens.',
     review: 'Umsätze prüfen',
     showInstalments: 'Raten anzeigen',
   },
-  notes: {
-    title: 'Gut zu wissen',
-    unknowable: 'Bankdaten zeigen weder die Abschreibung (AfA) noch den Teil des Hausgelds, der in die Erhaltungsrücklage geflossen ist. '
-      + 'Diesen Teil nennt die Jahresabrechnung der Eigentümergemeinschaft.',
-    tenDays: 'Es zählt der Tag der Zahlung. Regelmäßige Zahlungen, die zwischen dem 22. Dezember und dem 10. Januar fällig waren und '
-      + 'geleistet wurden, zählen für das Jahr, zu dem sie wirtschaftlich gehören (§ 11 EStG).',
-    noAdvice: 'Dieser Bericht bereitet Ihre Steuererklärung vor. Er ist keine Steuerberatung.',
-  },
+  notesTitle: 'Gut zu wissen',
 }

@@ -16,8 +16,6 @@ export const report = {
     other: 'Other',
     unassigned: 'Not categorised',
   },
-  estimated: 'Estimated',
-  countsFor: 'Counts for %{year}',
   byProperty: 'By property',
   reconciliation: 'Reconciliation with the cash flow',
   movedIn: 'Less: counted for %{year}, paid in another year',
@@ -31,24 +29,8 @@ export const report = {
   emptyMessage: 'No transaction of that year belongs to a property. Import older statements, or choose another year.',
   open: {
     title: 'Before you use these figures',
-    running: '%{year} is not over yet.',
-    withoutData: 'Bank data is missing or incomplete for %{months}.',
-    toReview: {
-      one: '1 transaction still waits for review (%{amount}), which may change these figures.',
-      other: '%{count} transactions still wait for review (%{amount}), which may change these figures.',
-    },
-    unsplit: 'Loan instalments of %{amount} are not yet split, so their interest is missing from the expenses.',
-    unsplitRent: '%{amount} of the base rent may include utilities. Enter the prepayments in the leases to show them apart.',
-    estimated: '%{amount} of the interest is estimated. Compare it with your lender’s yearly statement.',
     review: 'Review transactions',
     showInstalments: 'Show the instalments',
   },
-  notes: {
-    title: 'Good to know',
-    unknowable: 'Bank data cannot show depreciation, or how much of the maintenance fees went into the reserve. '
-      + 'The association’s yearly statement gives the reserve share.',
-    tenDays: 'Payments count on the day they were made. Regular ones that were both due and paid between 22 December and 10 January '
-      + 'count for the year that they are for (§ 11 EStG).',
-    noAdvice: 'This report prepares your tax return. It is not tax advice.',
-  },
+  notesTitle: 'Good to know',
 }
