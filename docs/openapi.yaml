@@ -770,6 +770,52 @@ components:
           maxItems: 200
       required:
         - name
+    PropertyChange:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        street:
+          type:
+            - string
+            - "null"
+          maxLength: 120
+        postcode:
+          type:
+            - string
+            - "null"
+          maxLength: 12
+        city:
+          type:
+            - string
+            - "null"
+          maxLength: 80
+        units:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 60
+          maxItems: 200
+        renamedUnits:
+          type: array
+          items:
+            type: object
+            properties:
+              from:
+                type: string
+                minLength: 1
+                maxLength: 60
+              to:
+                type: string
+                minLength: 1
+                maxLength: 60
+            required:
+              - from
+              - to
+          maxItems: 200
     AddressAnswered:
       type: object
       properties:
@@ -3551,34 +3597,7 @@ paths:
         content:
           application/json:
             schema:
-              type: object
-              properties:
-                name:
-                  type: string
-                  minLength: 1
-                  maxLength: 80
-                street:
-                  type:
-                    - string
-                    - "null"
-                  maxLength: 120
-                postcode:
-                  type:
-                    - string
-                    - "null"
-                  maxLength: 12
-                city:
-                  type:
-                    - string
-                    - "null"
-                  maxLength: 80
-                units:
-                  type: array
-                  items:
-                    type: string
-                    minLength: 1
-                    maxLength: 60
-                  maxItems: 200
+              $ref: "#/components/schemas/PropertyChange"
       responses:
         "200":
           description: Done

@@ -16,13 +16,17 @@ test('a change touches only the fields given', async () => {
   expect(await owner.list('/properties')).toEqual([{ ...flat, city: 'Leipzig' }])
 })
 
-test('a lease follows its unit\'s new label, and outlasts the unit', async () => {
+test.each([
+  ['renamed', { units: ['Left', 'Attic'], renamedUnits: [{ from: 'Right', to: 'Attic' }] }, 'Attic'],
+  ['swapped with another', { units: ['Right', 'Left'], renamedUnits: [{ from: 'Right', to: 'Left' }, { from: 'Left', to: 'Right' }] }, 'Left'],
+  ['kept', { units: ['Right'] }, 'Right'],
+  ['removed', { units: ['Left'] }, null],
+  ['removed while another is added', { units: ['Left', 'Attic'] }, null],
+])('a lease keeps its property and gets the correct unit when its unit is %s', async (_, change, expectedUnit) => {
   const { owner, flat } = await landlord(server)
-  await owner.post('/contracts', { type: 'lease', ...TENANT, baseRentCents: 1, dueDay: 1, startDate: '2026-01-01', propertyId: flat.id, unit: 'Left' })
-  await owner.post(`/properties/${flat.id}`, { units: ['Ground floor', 'Right'] })
-  expect(await owner.list('/contracts')).toMatchObject([{ unit: 'Ground floor' }])
-  await owner.post(`/properties/${flat.id}`, { units: ['Right'] })
-  expect(await owner.list('/contracts')).toMatchObject([{ unit: null, propertyId: flat.id }])
+  await owner.post('/contracts', { type: 'lease', ...TENANT, baseRentCents: 1, dueDay: 1, startDate: '2026-01-01', propertyId: flat.id, unit: 'Right' })
+  await owner.post(`/properties/${flat.id}`, change)
+  expect(await owner.list('/contracts')).toMatchObject([{ unit: expectedUnit, propertyId: flat.id }])
 })
 
 test('deleting a property unassigns what it had, and nothing falls to the remaining one', async () => {

@@ -62,6 +62,23 @@ describe('Property Form', () => {
     expect(app.currentRoute()?.name).toBe('Portfolio')
   })
 
+  it('sends an edited unit label as a rename', async () => {
+    const app = await renderApp('PropertyForm', { params: { id: 'house' }, answers: { ...books, changeProperty: house } })
+    await press('Remove unit 1')
+    await type('Unit 1', 'Studio')
+    await press('Save')
+    expect(app.callsTo('changeProperty')[0]?.body).toMatchObject({ renamedUnits: [{ from: house.units[1], to: 'Studio' }] })
+  })
+
+  it('sends no rename when the last unit is removed and another is added', async () => {
+    const app = await renderApp('PropertyForm', { params: { id: 'house' }, answers: { ...books, changeProperty: house } })
+    await press(`Remove unit ${house.units.length}`)
+    await press('Add a unit')
+    await type(`Unit ${house.units.length}`, 'Studio')
+    await press('Save')
+    expect(app.callsTo('changeProperty')[0]?.body).toMatchObject({ renamedUnits: [] })
+  })
+
   it('keeps what was typed when saving fails', async () => {
     const app = await renderApp('PropertyForm', { params: { id: 'house' }, answers: { ...books, changeProperty: refusal(503, 'Not now.') } })
     await type('City', 'Leipzig')

@@ -1,4 +1,4 @@
-import type { PropertyInput } from '@mietfluss/types'
+import type { PropertyChange, PropertyInput } from '@mietfluss/types'
 import type { Owner } from '../database/Owner'
 import type { PropertyRow } from '../models/Property'
 import { changeBooks, type OpenBooks } from './books/changeBooks'
@@ -14,21 +14,21 @@ export const addProperty = async (books: OpenBooks, input: PropertyInput, sample
 
 export const createProperty = (owner: Owner, input: PropertyInput): Promise<PropertyRow> => changeBooks(owner, (books) => addProperty(books, input))
 
-/** A label that is typed over keeps its leases; those of a removed one stay with the property. */
-const relabelLeases = async (books: OpenBooks, { _id, units: before }: PropertyRow, after: string[]): Promise<void> => {
-  for (const [index, unit] of before.entries()) {
-    if (!after.includes(unit)) {
-      const inItsPlace = after.length >= before.length ? after[index] : undefined
-      const renamed = inItsPlace && !before.includes(inItsPlace) ? inItsPlace : null
-      await books.contracts.updateMany({ propertyId: _id, unit }, { $set: { unit: renamed } })
+/** The leases of a renamed unit get its new label. Those of a removed unit keep their property and lose their unit. */
+const relabelLeases = async (books: OpenBooks, property: PropertyRow, { units = property.units, renamedUnits = [] }: PropertyChange): Promise<void> => {
+  for (const { _id, unit } of await books.contracts.find({ propertyId: property._id, unit: { $ne: null } })) {
+    const newLabel = renamedUnits.find(({ from }) => from === unit)?.to ?? unit
+    const newUnit = units.find((label) => label === newLabel) ?? null
+    if (newUnit !== unit) {
+      await books.contracts.updateMany({ _id }, { $set: { unit: newUnit } })
     }
   }
 }
 
-export const changeProperty = (owner: Owner, id: string, change: Partial<PropertyInput>): Promise<PropertyRow> =>
+export const changeProperty = (owner: Owner, id: string, { renamedUnits, ...change }: PropertyChange): Promise<PropertyRow> =>
   changeBooks(owner, async (books) => {
     const property = await books.properties.get({ _id: id, deleted: false })
-    await relabelLeases(books, property, change.units ?? property.units)
+    await relabelLeases(books, property, { units: change.units, renamedUnits })
     // Once the owner has given it another address it is theirs, and must outlast the sample that it came from.
     const sample = property.sample && (change.street === undefined || change.street === property.street)
     await books.properties.updateMany({ _id: id }, { $set: { ...change, sample } })

@@ -1,5 +1,5 @@
-import { type Property, PropertyInput } from '@mietfluss/types'
-import type { ReactNode } from 'react'
+import { type Property, type PropertyChange, PropertyInput } from '@mietfluss/types'
+import { type ReactNode, useState } from 'react'
 import type { UseFormReturn } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import { z } from 'zod'
@@ -23,6 +23,9 @@ const PropertyValues = z.preprocess(
 
 const valuesOf = ({ name = '', street, postcode, city, units = [] }: Partial<Property> = {}): PropertyInput =>
   ({ name, street: street ?? '', postcode: postcode ?? '', city: city ?? '', units })
+
+const findRenamedUnits = (savedLabels: string[], units: string[] = []): PropertyChange['renamedUnits'] =>
+  savedLabels.map((from, index) => ({ from, to: units[index] ?? from })).filter(({ from, to }) => from !== to)
 
 interface FormSectionProps {
   title: string
@@ -72,10 +75,14 @@ export const PropertyForm = ({ property }: PropertyFormProps): ReactNode => {
   const navigation = useNavigation()
   const form = useSchemaForm(PropertyValues, valuesOf(property))
   const { control, setFocus } = form
+  // The saved label of each remaining unit row, by index. Added rows come after these.
+  const [savedLabels, setSavedLabels] = useState(property?.units ?? [])
   useLeaveGuard(form)
 
   const save = useWrite(
-    (body: PropertyInput) => (property ? api.changeProperty({ params: { id: property.id }, body }) : api.createProperty({ body })),
+    (body: PropertyInput) => (property
+      ? api.changeProperty({ params: { id: property.id }, body: { ...body, renamedUnits: findRenamedUnits(savedLabels, body.units) } })
+      : api.createProperty({ body })),
     { form, success: t('common.saved'), onDone: () => navigation.goBack() },
   )
 
@@ -103,7 +110,7 @@ export const PropertyForm = ({ property }: PropertyFormProps): ReactNode => {
         <TextField control={control} name="city" label={t('properties.form.city')} autoCapitalize="words" />
       </FieldRow>
       <FormSection title={t('properties.form.units')} hint={t('properties.form.unitsHint')} />
-      <UnitFields control={control} />
+      <UnitFields control={control} onRemove={(removedIndex) => setSavedLabels(savedLabels.filter((_, index) => index !== removedIndex))} />
       {property && <DeleteProperty property={property} form={form} />}
     </Layout>
   )

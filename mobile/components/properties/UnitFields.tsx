@@ -8,9 +8,10 @@ import { layout, space } from '@/theme'
 
 interface UnitFieldsProps {
   control: Control<PropertyInput>
+  onRemove: (index: number) => void
 }
 
-export const UnitFields = ({ control }: UnitFieldsProps): ReactNode => {
+export const UnitFields = ({ control, onRemove }: UnitFieldsProps): ReactNode => {
   const { field: { value: units = [], onChange, ref }, formState: { errors } } = useController({ control, name: 'units' })
   const [added, setAdded] = useState(false)
   const listError = errors.units?.message ?? errors.units?.root?.message
@@ -21,6 +22,11 @@ export const UnitFields = ({ control }: UnitFieldsProps): ReactNode => {
   const add = (): void => {
     setAdded(true)
     onChange([...units, ''])
+  }
+
+  const removeUnit = (index: number): void => {
+    onChange(units.filter((_, otherIndex) => otherIndex !== index))
+    onRemove(index)
   }
 
   return (
@@ -41,7 +47,7 @@ export const UnitFields = ({ control }: UnitFieldsProps): ReactNode => {
           <IconButton
             icon="close"
             label={t('properties.form.removeUnit', { number: index + 1 })}
-            onPress={() => onChange(units.filter((_, at) => at !== index))}
+            onPress={() => removeUnit(index)}
             style={styles.remove}
           />
         </View>

@@ -6,7 +6,7 @@ import { Done, IdParams, pageOf, PageQuery } from './common'
 import { Bank, BankQuery, Connection, ConnectionRemoval, ConsentFinish, ConsentLink, ConsentRenewal, ConsentStart } from './connection'
 import { Contract, ContractChange, ContractInput, ContractQuery } from './contract'
 import { Detection, DetectionChange, DetectionIds, DetectionQuery, Proposal } from './detection'
-import { AddressAnswer, AddressAnswered, Home, Property, PropertyInput } from './property'
+import { AddressAnswer, AddressAnswered, Home, Property, PropertyChange, PropertyInput } from './property'
 import { LeaseAccount, RentBoard, RentCandidate, RentPeriod, RentPeriodChange, RentQuery } from './rent'
 import { ReportParams, ReportQuery, YearlyReport } from './report'
 import { ServerInfo } from './server'
@@ -77,7 +77,7 @@ export const endpoints = {
 
   listProperties: { method: 'get', path: '/properties', summary: 'Lists properties', query: PageQuery, answer: pageOf(Property) },
   createProperty: { method: 'post', path: '/properties', summary: 'Creates a property', body: PropertyInput, answer: Property },
-  changeProperty: { method: 'post', path: '/properties/:id', summary: 'Changes a property', params, body: PropertyInput.partial(), answer: Property },
+  changeProperty: { method: 'post', path: '/properties/:id', summary: 'Changes a property', params, body: PropertyChange, answer: Property },
   deleteProperty: { method: 'delete', path: '/properties/:id', summary: 'Deletes a property and unassigns what it had', params, answer: Done },
   answerAddress: { method: 'post', path: '/addresses', summary: 'Makes a found address a property or the owner\'s home', body: AddressAnswer, answer: AddressAnswered },
   listHomes: { method: 'get', path: '/homes', summary: 'Lists the owner\'s own addresses', query: PageQuery, answer: pageOf(Home) },

@@ -11,6 +11,12 @@ export const PropertyInput = z.object({
 })
 export type PropertyInput = z.infer<typeof PropertyInput>
 
+/** `units` alone cannot distinguish a rename from a removal plus an addition, so `renamedUnits` lists the renames. */
+export const PropertyChange = PropertyInput.partial().extend({
+  renamedUnits: z.array(z.object({ from: text(60), to: text(60) })).max(200).optional(),
+})
+export type PropertyChange = z.infer<typeof PropertyChange>
+
 export const Property = z.object({
   id: Id,
   userId: Id,
