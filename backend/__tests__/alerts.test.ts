@@ -123,7 +123,7 @@ describe('alert mail', () => {
   }
   const retryOnTwoServers = async (owner) => {
     await owner.rows.alerts.updateMany({ mailDueAt: { $exists: true } }, { $set: { mailDueAt: new Date() } })
-    await Promise.all([1, 2].map(() => alertMailJob.run(server.context, undefined as never, { touch: async () => {} } as never)))
+    await Promise.all([1, 2].map(() => alertMailJob.run(server.context, undefined as never)))
   }
 
   it('is in the owner\'s language, with no name or amount in its subject', async () => {

@@ -1,5 +1,3 @@
-import { MongoBackend } from '@agendajs/mongo-backend'
-import { Agenda } from 'agenda'
 import type { Express } from 'express'
 import mongoose from 'mongoose'
 import { createApp } from './app'
@@ -9,8 +7,10 @@ import type { Settings } from './config/settings'
 import type { Context } from './Context'
 import { connectDatabase, createIndexes } from './database/connect'
 import { migrate } from './database/format'
+import { monitorTransactions } from './database/orphanedTransactions'
 import { requireTransactions } from './database/requireTransactions'
 import { startJobs } from './jobs'
+import { createAgenda } from './jobs/queue'
 import { createRateLimitIndexes } from './services/auth/rateLimits'
 import { createBackground } from './utils/background'
 import { createCipher } from './utils/cipher'
@@ -24,7 +24,7 @@ export interface BackendParts {
   clock?: Clock
   /** Banks to offer beside those of the operator's directory. */
   moreBanks?: () => DirectoryBank[]
-  /** Whether recurring jobs start by themselves. */
+  /** Whether recurring jobs and the transaction monitor start by themselves. */
   scheduled?: boolean
 }
 
@@ -56,13 +56,18 @@ export const openBackend = async (settings: Settings, parts: BackendParts): Prom
       readPage: (page) => workers.run('readReportPage', page),
     }),
     cipher: createCipher(settings.encryptionKey),
-    agenda: new Agenda({ backend: new MongoBackend({ mongo: database, collection: 'Job' }), processEvery: '2 seconds', removeOnComplete: true }),
+    agenda: await createAgenda(database),
     background: createBackground(logger),
   }
-  await startJobs(context, scheduled)
+  const stopJobs = await startJobs(context, scheduled)
+  const shutdown = new AbortController()
+  if (scheduled) {
+    void monitorTransactions(context, database, shutdown.signal)
+  }
 
   const close = async (): Promise<void> => {
-    await context.agenda.drain()
+    shutdown.abort()
+    await stopJobs()
     await context.background.idle()
     await workers.close()
     await mongoose.disconnect()

@@ -13,7 +13,7 @@ const { EJSON } = mongo.BSON
 /** The length of text at which a line of rows ends. */
 const LINE_LENGTH = 1_000_000
 /** A starting server makes these anew. */
-const LEFT_OUT = /^(Format|Job|DailyPlan|RateLimit|system\..*)$/
+const LEFT_OUT = /^(Format|Heartbeat|Job|DailyPlan|RateLimit|system\..*)$/
 
 /** A backup is gzipped lines of Extended JSON: a header, then batches. `keyCheck` opens only under the encryption key in use. */
 const Header = z.object({ mietflussBackup: z.literal(1), formatVersion: z.int().min(1), keyCheck: z.string() })

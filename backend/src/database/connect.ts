@@ -1,9 +1,27 @@
+import { randomUUID } from 'node:crypto'
 import mongoose, { type mongo } from 'mongoose'
 import type { Settings } from '../config/settings'
 
-/** A write counts only once most members have it, so that losing the primary loses nothing that was acknowledged. */
+/** MongoDB reports each transaction with its client's `appName`. Every process that uses `databaseName` has this prefix. */
+export const buildAppNamePrefix = (databaseName: string): string => `mietfluss/${databaseName}/`
+
+/** These options take precedence over those in `databaseUri`. */
 export const connectDatabase = async ({ databaseUri, databaseName }: Pick<Settings, 'databaseUri' | 'databaseName'>): Promise<mongo.Db> => {
-  await mongoose.connect(databaseUri, { dbName: databaseName, writeConcern: { w: 'majority' }, autoIndex: false, autoCreate: false })
+  await mongoose.connect(databaseUri, {
+    dbName: databaseName,
+    appName: buildAppNamePrefix(databaseName) + randomUUID(),
+    // An acknowledged write survives a failover, and the next read sees it.
+    writeConcern: { w: 'majority' },
+    readPreference: 'primary',
+    // Mongoose's buffer times out after 10 s, and an election can take longer. Unbuffered, the driver waits for the new primary.
+    bufferCommands: false,
+    serverSelectionTimeoutMS: 20_000,
+    // Their sum bounds how long an operation stays blocked on a primary that no longer responds.
+    heartbeatFrequencyMS: 5000,
+    connectTimeoutMS: 10_000,
+    autoIndex: false,
+    autoCreate: false,
+  })
   return mongoose.connection.getClient().db(databaseName)
 }
 

@@ -51,7 +51,11 @@ export const scoped = <Row extends Owned>(model: Model<Row>, userId: string, ses
       const withId = options?.upsert && !('_id' in filter) ? { ...update, $setOnInsert: { _id: newId(), ...update.$setOnInsert } } : update
       return model.findOneAndUpdate(own(filter), withId, { returnDocument: 'after', ...options, session }).lean<Row>().exec()
     },
-    updateMany: async (filter, update) => (await model.updateMany(own(filter), update, { session })).matchedCount,
+    updateMany: async (filter, update) => {
+      // After a failover the driver retries only single-document writes, so a filter on one `_id` is sent as `updateOne`.
+      const operation = typeof filter._id === 'string' ? 'updateOne' : 'updateMany'
+      return (await model[operation](own(filter), update, { session })).matchedCount
+    },
     remove: async (filter) => (await model.deleteMany(own(filter), { session })).deletedCount,
     writeAll: async ({ added = [], replaced = [], removedIds = [] }) => {
       await inBatches(removedIds, (ids) => [{ deleteMany: { filter: { userId, _id: { $in: ids } } } }])

@@ -5,10 +5,9 @@ import type { Job } from './Job'
 export const alertMailJob: Job = {
   name: 'alert mail',
   schedule: '* * * * *',
-  run: async (context, _data, job) => {
+  run: async (context) => {
     for (const userId of await ownersWithDueMail()) {
       await sendAlertMail(context, userId)
-      await job.touch()
     }
   },
 }

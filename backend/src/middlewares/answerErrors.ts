@@ -1,6 +1,7 @@
 import type { ErrorAnswer } from '@mietfluss/types'
 import type { ErrorRequestHandler } from 'express'
 import type { Logger } from 'winston'
+import { isDatabaseUnavailable } from '../database/errors'
 import * as texts from '../lang/errors'
 import { ApiError } from '../utils/ApiError'
 import { traceOf } from '../utils/logger'
@@ -18,6 +19,10 @@ const refusalFor = (error: unknown): ApiError | null => {
   return status >= 400 && status < 500 ? new ApiError(400, 'unreadable_request', texts.unreadableRequest) : null
 }
 
+const toServerError = (error: unknown): ApiError => (isDatabaseUnavailable(error)
+  ? new ApiError(503, 'database_unreachable', texts.serverFault)
+  : new ApiError(500, 'server_fault', texts.serverFault))
+
 export const answerErrors = (logger: Logger): ErrorRequestHandler => (error: unknown, request, response, _next) => {
   const refusal = refusalFor(error)
   if (!refusal) {
@@ -28,7 +33,7 @@ export const answerErrors = (logger: Logger): ErrorRequestHandler => (error: unk
     return
   }
   const language = languageOf(request)
-  const { status, code, wording, fields } = refusal ?? new ApiError(500, 'server_fault', texts.serverFault)
+  const { status, code, wording, fields } = refusal ?? toServerError(error)
   const messages = fields && Object.fromEntries(Object.entries(fields).map(([field, text]) => [field, text[language]]))
   response.removeHeader('Content-Disposition')
   response.status(status).type('json').json({ error: { code, message: wording[language], fields: messages } } satisfies ErrorAnswer)

@@ -1,4 +1,5 @@
 import type { Language } from '@mietfluss/types'
+import type { UpdateQuery } from 'mongoose'
 import type { Context } from '../../Context'
 import { type Owner, ownerOf } from '../../database/Owner'
 import * as texts from '../../lang/auth'
@@ -34,6 +35,18 @@ export const signIn = async (context: Context, attempt: Attempt): Promise<Tokens
   return beginSignIn(context, user)
 }
 
+/**
+ * Applies `update` and ends every sign-in except `keptSessionId`. They are removed before the update, so that a crash
+ * cannot leave them valid under the new password, and after it, for those that the old password created meanwhile.
+ */
+const replacePassword = async (owner: Owner, update: UpdateQuery<UserRow>, keptSessionId?: string): Promise<UserRow> => {
+  const otherSignIns = keptSessionId ? { _id: { $ne: keptSessionId } } : {}
+  await owner.signIns.remove(otherSignIns)
+  const user = await updateUser(owner, update)
+  await owner.signIns.remove(otherSignIns)
+  return user
+}
+
 interface PasswordChange {
   currentPassword: string
   password: string
@@ -47,8 +60,7 @@ export const changePassword = async (owner: Owner, { currentPassword, password, 
   if (!await knowsPassword(owner.context, user, { email: user.email, password: currentPassword, network })) {
     throw invalidFields({ currentPassword: texts.wrongPassword })
   }
-  await updateUser(owner, { $set: { passwordHash: await hashPassword(password) } })
-  await owner.signIns.remove({ _id: { $ne: sessionId } })
+  await replacePassword(owner, { $set: { passwordHash: await hashPassword(password) } }, sessionId)
   await owner.mailCodes.remove({ purpose: 'resetPassword' })
 }
 
@@ -67,12 +79,10 @@ export const resetPassword = async (context: Context, { email, password, code }:
     throw wrongCode()
   }
   await redeemCode(context, user, 'resetPassword', code)
-  const owner = ownerOf(context, user._id)
-  const reset = await updateUser(owner, {
+  const reset = await replacePassword(ownerOf(context, user._id), {
     $set: { passwordHash: await hashPassword(password), emailConfirmed: true },
     // Whoever made the account never proved the address, and may be a stranger who must keep no way in.
     ...!user.emailConfirmed && { $unset: { appleId: true, googleId: true } },
   })
-  await owner.signIns.remove()
   return beginSignIn(context, reset)
 }

@@ -8,17 +8,19 @@ import { deriveIfStale } from '../books/changeBooks'
 import { lockBooks } from '../books/lockBooks'
 import { alertRenewal, needsRenewal } from './lifecycle'
 import { retryRevocations } from './revocations'
-import { syncIfDue } from './sync'
+import { isSyncedToday, syncIfDue } from './sync'
 
 export const PARALLEL_SYNCS = 8
 
 /** One owner's part of the daily job. It syncs before it derives, so that rent is judged by today's data. Safe to repeat. */
-export const startOwnersDay = async (owner: Owner): Promise<void> => {
+export const startOwnersDay = async (owner: Owner, { skipSyncedToday = false } = {}): Promise<void> => {
   for (const connection of await owner.connections.find()) {
     if (needsRenewal(connection, owner.context.clock.today())) {
       await lockBooks(owner, (books) => alertRenewal(books, connection._id))
     }
-    await syncIfDue(owner, connection, null)
+    if (!skipSyncedToday || !isSyncedToday(owner, connection)) {
+      await syncIfDue(owner, connection, null)
+    }
   }
   await deriveIfStale(owner)
 }
@@ -33,8 +35,10 @@ export const runDailyJob = async (context: Context): Promise<void> => {
   await retryRevocations(context)
 }
 
+/** The batches are small because MongoDB closes a cursor that has been idle for 10 minutes. */
 const syncEach = (context: Context, filter: QueryFilter<ConnectionRow>): Promise<void> =>
-  Connection.find(filter).lean().cursor().eachAsync((row) => syncIfDue(ownerOf(context, row.userId), row, null), { parallel: PARALLEL_SYNCS })
+  Connection.find(filter).lean().cursor({ batchSize: PARALLEL_SYNCS })
+    .eachAsync((row) => syncIfDue(ownerOf(context, row.userId), row, null), { parallel: PARALLEL_SYNCS })
 
 /** Takes up the syncs whose process has died. */
 export const resumeSyncs = async (context: Context): Promise<void> => {
@@ -45,4 +49,4 @@ export const resumeSyncs = async (context: Context): Promise<void> => {
 
 /** Lets a connection recover by itself on the same day, as far as its four reads go. */
 export const retryFailedSyncs = (context: Context): Promise<void> =>
-  syncEach(context, { problem: { $in: ['unreachable', 'rate_limited'] }, lastTriedAt: { $lte: addHours(context.clock.now(), -1) } })
+  syncEach(context, { problem: { $in: ['unreachable', 'rate_limited', 'operator_fault'] }, lastTriedAt: { $lte: addHours(context.clock.now(), -1) } })

@@ -4,7 +4,7 @@ import type { Owner } from '../../database/Owner'
 import type { ConnectionRow, SyncLease } from '../../models/Connection'
 
 const LEASE_MS = 30_000
-const RENEW_EVERY_MS = 8000
+const RENEW_EVERY_MS = 5000
 
 const leaseEnd = (): Date => new Date(Date.now() + LEASE_MS)
 
@@ -15,9 +15,9 @@ export const isSyncing = ({ lease }: ConnectionRow): boolean => Boolean(lease &&
 /** Matches the connection until it is removed, renewed or taken over. Every write of a sync goes through it. */
 export const stillLeased = ({ _id, lease }: ConnectionRow): QueryFilter<ConnectionRow> => ({ _id, 'lease.token': lease?.token ?? '' })
 
-/** Null if someone else holds it. */
-export const takeLease = (owner: Owner, id: string): Promise<ConnectionRow | null> => owner.connections.updateOne(
-  { _id: id, $or: [{ lease: null }, { 'lease.until': { $lte: new Date() } }] },
+/** Null if someone else holds it, or if the connection does not match `precondition`. */
+export const takeLease = (owner: Owner, id: string, precondition?: QueryFilter<ConnectionRow>): Promise<ConnectionRow | null> => owner.connections.updateOne(
+  { ...precondition, _id: id, $or: [{ lease: null }, { 'lease.until': { $lte: new Date() } }] },
   { $set: { lease: newLease(), step: 'accounts' } },
 )
 

@@ -13,6 +13,7 @@ import { openAccess } from './bankAccess'
 const GIVE_UP_HOURS = 30 * 24 - 2
 const ATTEMPT_MINUTES = 5
 const OWNER_WAIT_MS = 3000
+const PARALLEL_REVOCATIONS = 8
 
 const revocationOf = ({ clock }: Context, { sealedConsent }: { sealedConsent: string }): RevocationRow =>
   ({ _id: randomUUID(), sealedConsent, retryAt: new Date(), giveUpAt: addHours(clock.now(), GIVE_UP_HOURS) })
@@ -48,5 +49,6 @@ export const retryRevocations = async (context: Context): Promise<void> => {
     await PendingConsent.deleteOne({ _id: abandoned._id })
   }
   await Revocation.deleteMany({ giveUpAt: { $lte: context.clock.now() } })
-  await Revocation.find({}, { _id: 1 }).lean().cursor().eachAsync(({ _id }) => attempt(context, _id), { parallel: 8 })
+  await Revocation.find({}, { _id: 1 }).lean().cursor({ batchSize: PARALLEL_REVOCATIONS })
+    .eachAsync(({ _id }) => attempt(context, _id), { parallel: PARALLEL_REVOCATIONS })
 }

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { dayAt } from '@mietfluss/core/calendar'
 import { BankError } from '../../banking/BankProvider'
+import { isDatabaseUnavailable } from '../../database/errors'
 import type { Owner } from '../../database/Owner'
 import type { ConnectionRow } from '../../models/Connection'
 import { ApiError } from '../../utils/ApiError'
@@ -24,6 +25,9 @@ const maySync = (owner: Owner, connection: ConnectionRow): boolean => {
   return statusOf(connection, clock.today()) !== 'expired' && !paused && !isCoolingDown(owner, connection.lastSyncAt)
 }
 
+export const isSyncedToday = ({ context }: Owner, { lastSyncAt }: ConnectionRow): boolean =>
+  lastSyncAt !== null && dayAt(lastSyncAt) === context.clock.today()
+
 const readAndStore = async (owner: Owner, connection: ConnectionRow, ownerIp: string | null): Promise<void> => {
   const access = await connectionAccess(owner, connection, ownerIp)
   if (!await access.mayRead()) {
@@ -38,8 +42,14 @@ const readAndStore = async (owner: Owner, connection: ConnectionRow, ownerIp: st
   }
 }
 
-/** A fault of our own must show like a bank's, or the connection would die silently. */
+/**
+ * An internal error is shown like a bank's, or the connection would fail silently. A database outage is rethrown instead:
+ * the lease then expires and `resumeSyncs` repeats the sync, without an alert.
+ */
 const recordOwnFault = async (owner: Owner, connection: ConnectionRow, error: unknown): Promise<void> => {
+  if (isDatabaseUnavailable(error)) {
+    throw error
+  }
   if (await owner.connections.count(stillLeased(connection))) {
     owner.context.logger.error('sync failed', traceOf(error))
     const full = error instanceof ApiError && error.code === 'too_many_bookings'
@@ -66,9 +76,9 @@ export const runSync = (owner: Owner, leased: ConnectionRow, ownerIp: string | n
     await endLease(owner, leased, ownerIp)
   })
 
-/** Does nothing if the connection is expired, paused, freshly synced or being synced. */
+/** Does nothing if the connection is expired, paused, freshly synced, being synced, or was tried since `connection` was loaded. */
 export const syncIfDue = async (owner: Owner, connection: ConnectionRow, ownerIp: string | null): Promise<void> => {
-  const leased = maySync(owner, connection) && await takeLease(owner, connection._id)
+  const leased = maySync(owner, connection) && await takeLease(owner, connection._id, { lastTriedAt: connection.lastTriedAt })
   if (leased) {
     await runSync(owner, leased, ownerIp)
   }
@@ -91,8 +101,8 @@ export const requestSync = async (owner: Owner, id: string, ownerIp: string): Pr
 export const syncStaleConnections = async (owner: Owner, ownerIp: string | null, waitMs: number): Promise<void> => {
   const deadline = Date.now() + waitMs
   for (const connection of await owner.connections.find()) {
-    const fresh = connection.lastSyncAt !== null && dayAt(connection.lastSyncAt) === owner.context.clock.today()
-    const leased = !fresh && !isCoolingDown(owner, connection.lastTriedAt) && maySync(owner, connection) && await takeLease(owner, connection._id)
+    const isDue = !isSyncedToday(owner, connection) && !isCoolingDown(owner, connection.lastTriedAt) && maySync(owner, connection)
+    const leased = isDue && await takeLease(owner, connection._id)
     if (leased) {
       void runSync(owner, leased, ownerIp)
     }
