@@ -1,20 +1,22 @@
 import type { Context } from '../../Context'
 import { ownerOf } from '../../database/Owner'
 import { alertMessage, alertTitles, mailFooter, nextSteps } from '../../lang/alerts'
-import { Alert, type AlertFacts } from '../../models/Alert'
+import { Alert, type AlertRow } from '../../models/Alert'
 import { User, type UserRow } from '../../models/User'
 import { traceOf } from '../../utils/logger'
-import type { Mail } from '../../utils/mailer'
+import { type Mail, MailError } from '../../utils/mailer'
+import { keyedHash } from '../auth/secrets'
 import { wantsAlert } from './toggles'
 
 /** The pauses between attempts double from two minutes, so the last comes after almost three days. */
 export const MAX_MAIL_ATTEMPTS = 12
 const FIRST_PAUSE_MS = 120_000
 
-const mailOf = ({ email, language }: UserRow, facts: AlertFacts, today: string): Mail => ({
+const buildMail = (context: Context, { email, language }: UserRow, { _id, facts }: AlertRow): Mail => ({
+  messageId: `<${keyedHash(context, 'alert mail', _id)}@${new URL(context.settings.publicUrl).hostname}>`,
   to: email,
   subject: `Mietfluss: ${alertTitles[facts.type][language]}`,
-  text: [alertMessage(facts, today), nextSteps[facts.type], mailFooter].map((paragraph) => paragraph[language]).join('\n\n'),
+  text: [alertMessage(facts, context.clock.today()), nextSteps[facts.type], mailFooter].map((paragraph) => paragraph[language]).join('\n\n'),
 })
 
 const isDue = () => ({ mailDueAt: { $lte: new Date() } })
@@ -31,11 +33,12 @@ export const sendAlertMail = async (context: Context, userId: string): Promise<v
     const user = await User.findById(userId).lean()
     try {
       if (user?.emailConfirmed && wantsAlert(user, alert.facts.type) && !alert.settled) {
-        await context.mailer.send(mailOf(user, alert.facts, context.clock.today()))
+        await context.mailer.send(buildMail(context, user, alert))
       }
     } catch (error) {
       context.logger.warn('alert mail not sent', { attempt: alert.mailAttempts, ...traceOf(error) })
-      if (alert.mailAttempts < MAX_MAIL_ATTEMPTS) {
+      const isPermanent = error instanceof MailError && error.isPermanent
+      if (!isPermanent && alert.mailAttempts < MAX_MAIL_ATTEMPTS) {
         continue
       }
     }
