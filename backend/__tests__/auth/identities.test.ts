@@ -95,6 +95,11 @@ test('Google proves only the addresses that it hosts', async () => {
   expect((await signInWith('google', { email, hd: 'example.org', iss: 'accounts.google.com' })).body.user.id).toBe(id)
 })
 
+test('Google verifies a googlemail.com address like a gmail.com one', async () => {
+  const { body } = await signInWith('google', { email: `${randomUUID()}@googlemail.com` })
+  expect(body.user.emailConfirmed).toBe(true)
+})
+
 test('whoever took an address without proving it is shut out once its holder resets the password', async () => {
   const stranger = { sub: randomUUID(), email: gmail(), email_verified: false }
   const { body } = await signInWith('google', stranger)

@@ -8,12 +8,15 @@ import { createUser } from '../user/users'
 import { type IdentityProof, type IdentityProvider, verifyIdentityToken } from './identityTokens'
 import { beginSignIn, type Tokens } from './signIns'
 
+/** Gmail accounts that were opened in Germany or the UK can still have the domain googlemail.com. */
+const GMAIL_ADDRESS = /@(gmail|googlemail)\.com$/
+
 /**
  * Apple sends the flag as a boolean or as a string. Google vouches only for the addresses that it hosts (Gmail, and a
  * Workspace domain in `hd`): any other may have changed hands since it was verified.
  */
 const provesAddress = (provider: IdentityProvider, claims: JWTPayload, email: string): boolean =>
-  String(claims.email_verified) === 'true' && (provider === 'apple' || email.endsWith('@gmail.com') || Boolean(claims.hd))
+  String(claims.email_verified) === 'true' && (provider === 'apple' || GMAIL_ADDRESS.test(email) || Boolean(claims.hd))
 
 const userOf = async (context: Context, provider: IdentityProvider, claims: JWTPayload, language: Language): Promise<UserRow> => {
   const idField = `${provider}Id` as const
