@@ -10,6 +10,7 @@ describe('a single booking on a private account', () => {
     [950, 'Jonas Albers', 'Miete', 'rent'],
     [950, 'Jonas Albers', 'rent', 'rent'],
     [620, 'Franz Huber', 'Zins Top 4 Jänner', 'rent'],
+    [620, 'Ing. Kajetan Huber', 'Zins Jänner', 'rent'],
     [60, 'Bodo Nowitz', 'Garage 5 Motorrad', 'rent'],
     [-180, 'Sparkle UG', 'End of tenancy clean', 'operating_cost'],
     [-300, 'Kontor GmbH', 'Hausgeld', 'maintenance_fee'],
@@ -83,6 +84,11 @@ describe('an account that is used for letting', () => {
     const { of } = file([...rents, ...monthly(700, 'Eva Brandt', 'Miete'), ...monthly(600, 'Kai Ott', 'Miete'), bill, tax, gift])
     expect(of(bill)).toMatchObject({ category: 'operating_cost', reason: { category: 'letting_account' } })
     expect([of(tax).category, of(gift).category]).toEqual(['other', 'other'])
+  })
+
+  test('makes a person\'s single payment for a named month rent', () => {
+    const payment = booking('2026-10-15', 200, 'Eva Brandt', 'Oktober')
+    expect(file([...rents, payment]).of(payment).category).toBe('rent')
   })
 
   test('keeps the sweep of its surplus out of the property that it is assigned to', () => {
@@ -166,6 +172,11 @@ describe('a booking\'s property', () => {
     const known = [tax('FAD 20417 Obj. 1 Grundsteuer Lindenstr. 12'), tax('FAD 20417 Obj. 2 Grundsteuer Birkenweg 3')]
     const { of } = file([...bills, ...known, ...privateLife()], { properties: [{ ...LINDEN, name: 'Wohnung Schwabing' }, BIRKEN] })
     expect(bills.map((bill) => `${of(bill).category} ${of(bill).propertyId}`)).toEqual(['operating_cost linden', 'operating_cost birken'])
+  })
+
+  test('follows the district in a tax office\'s name', () => {
+    const properties = [LINDEN, { ...BIRKEN, name: 'Wohnung Zehlendorf' }]
+    expect(file([tax('Grundsteuer', 'Finanzamt Steglitz-Zehlendorf')], { properties }).filings[0]!.propertyId).toBe('birken')
   })
 
   test('takes a supplier\'s refund along', () => {

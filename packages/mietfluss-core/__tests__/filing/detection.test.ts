@@ -40,6 +40,20 @@ describe('a series', () => {
     },
   )
 
+  describe('that states a purpose other than letting', () => {
+    const bookings = [...monthly(650, 'Funkhaus GmbH', 'Pauschale Moderation'), ...monthly(950, 'Jonas Albers', 'Miete'), ...privateLife()]
+
+    test('is left for review without a suggestion if every unit has a tenant', () => {
+      const { amounts, filings } = file(bookings, { properties: [FLAT] })
+      expect(amounts).toEqual([950])
+      expect(filings[0]).toMatchObject({ category: 'unassigned', toReview: true })
+    })
+
+    test('is suggested if a unit has no tenant', () => {
+      expect(file(bookings, { properties: [HOUSE] }).amounts).toEqual([650, 950])
+    })
+  })
+
   test('of rent paid by the quarter is a monthly lease', () => {
     expect(file(monthly([180, 0, 0, 180], 'Kai Ott', 'Garagenmiete')).suggestions).toMatchObject([{ amountCents: 6000, intervalMonths: 1, question: null }])
   })
@@ -115,6 +129,11 @@ describe('one contract has several payers', () => {
   test('but neighbours with one surname or one rent stay apart', () => {
     const bookings = [...monthly(600, 'Anna Müller', 'Miete EG'), ...monthly(700, 'Kai Müller', 'Miete DG'), ...monthly(600, 'Eva Brandt', 'Miete')]
     expect(file(bookings, { properties: [HOUSE] }).amounts).toEqual([600, 600, 700])
+  })
+
+  test('but a small rent at a flat with a parking space is a separate lease', () => {
+    const bookings = [...monthly(950, 'Jonas Albers', 'Miete Lindenstr. 12'), ...monthly(70, 'Eva Brandt', 'Miete Lindenstr. 12')]
+    expect(file(bookings, { properties: [{ ...LINDEN, units: ['WE 5', 'TG 12'] }] }).amounts).toEqual([70, 950])
   })
 
   test('the name is the tenant\'s and the IBAN the main payer\'s', () => {
@@ -200,6 +219,7 @@ test.each([
   [-950, 'Retoure SEPA Lastschrift', 'rent', 'return'],
   [-200, 'Rückzahlung zu viel gezahlte Miete', 'rent', 'return'],
   [154.3, 'Abrechnung 2025', 'utilities', 'extra'],
+  [84.19, 'Elszámolás 2025', 'utilities', 'extra'],
   [241.07, 'NACHZ 25', 'utilities', 'extra'],
   [-47.6, 'Guthaben Nebenkosten 2025', 'utilities', 'extra'],
   [226.81, 'Betriebskosten lt. Schreiben', 'utilities', 'extra'],
@@ -207,6 +227,9 @@ test.each([
   [1900, 'Miete Oktober und Kaution', 'unassigned', null],
   [60, 'Pfand Handsender', 'other', null],
   [950, 'Kaution Teil 1', 'other', null],
+  [93.6, 'Riesling Rg 418', 'other', null],
+  [150, 'Waschmaschine', 'unassigned', null],
+  [437.5, 'sorry, mehr am Freitag', 'rent', 'regular'],
   [12, 'Pizza', 'other', null],
   [-89, 'Erstattung Reparatur Wasserhahn', 'operating_cost', null],
 ])('a tenant\'s %d for "%s" is %s, with the role %s', (euros, text, category, role) => {

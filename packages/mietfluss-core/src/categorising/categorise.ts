@@ -2,7 +2,7 @@ import type { Category, CategoryReason } from '@mietfluss/types'
 import type { Knowledge } from '../detection/inbox'
 import type { Link } from '../detection/links'
 import { isRentWithDeposit } from '../detection/roles'
-import { isFirstName, type Party } from '../evidence/parties'
+import { isTradeName } from '../evidence/parties'
 import type { OwnerContext } from '../properties/ownerContext'
 import { CONVINCING, isPrivate, type LETTING_CLUES } from './clues'
 import { type Entry, shows, showsAny } from './classifyBookings'
@@ -51,8 +51,6 @@ const unplacedCost = (entry: Entry, found: Categorised, { couldBeHomes, ownRentC
   return showsAny(entry, ['repair', 'upkeep', 'trade', 'upkeepFirm', 'buildingCost']) ? doubtful(entry) : { ...found, category: 'other', reason: 'household' }
 }
 
-const isTradeName = ({ words, initials }: Party): boolean => words.length > 0 && initials.length === 0 && !words.some(isFirstName)
-
 /** On an account for letting, what is bought or billed is for the house. */
 const isHouseBill = (entry: Entry): boolean => {
   const { nature, weight } = entry.verdict
@@ -88,11 +86,13 @@ const byEvidence = (entry: Entry, ownerContext: OwnerContext): Categorised => {
   if (nature === 'cost') {
     return isLet || use ? found : unplacedCost(entry, found, ownerContext)
   }
-  return weight >= CONVINCING ? found : doubtful(entry)
+  const isPartPayment = nature === 'rent' && !entry.isRecurring && ownerContext.isLetting(entry.account)
+  return weight >= CONVINCING || isPartPayment ? found : doubtful(entry)
 }
 
 /** The owner's choice, then the contract, then what the booking says, then `unassigned`. */
-export const categorise = (entry: Entry, link: Link | undefined, { detected: { dismissed, atHome }, ownerContext, assigner }: Knowledge): Categorised => {
+export const categorise = (entry: Entry, link: Link | undefined, { detected, ownerContext, assigner }: Knowledge): Categorised => {
+  const { dismissed, atHome, unrelated } = detected
   const { category } = entry.chosen
   if (category) {
     return { category: category.value, reason: entry.booking.accountId === null ? 'entered' : category.by, evidence: null }
@@ -103,6 +103,6 @@ export const categorise = (entry: Entry, link: Link | undefined, { detected: { d
   if (atHome.has(entry)) {
     return { category: 'other', reason: 'own_home', evidence: entry.place?.label ?? null }
   }
-  const found = byEvidence(entry, ownerContext)
+  const found = unrelated.has(entry) ? doubtful(entry) : byEvidence(entry, ownerContext)
   return dismissed.has(entry) && found.category === 'unassigned' ? { ...found, reason: 'dismissed', evidence: null } : found
 }

@@ -1,6 +1,6 @@
 import type { Category, CategoryReason } from '@mietfluss/types'
 import type { Books } from '../books'
-import { commonest, groupBy, memoised } from '../collections'
+import { commonest, groupBy, memoised, mostly } from '../collections'
 import type { Evidence, Profile, Sign } from '../evidence/readEvidence'
 import type { Locations, Place } from '../properties/places'
 import { CODE_WORDS } from '../vocabulary/codes'
@@ -23,6 +23,8 @@ export interface Entry extends Evidence {
   /** The reference that gave it its place. */
   placedBy: string | null
   verdict: Verdict
+  /** Its payer has the same signed amount or the same text about a month earlier or later. */
+  isRecurring: boolean
   likeness: string | null
   chosen: Chosen
 }
@@ -31,6 +33,8 @@ export const shows = (entry: Evidence, sign: Sign): boolean => entry.profile.sig
 export const showsAny = (entry: Evidence, signs: Sign[]): boolean => signs.some((sign) => shows(entry, sign))
 export const isForeign = ({ account }: Evidence): boolean => account !== null && account.currency !== 'EUR'
 
+const DAYS_PER_MONTH = 30
+const REFUND_SIGNS: Sign[] = ['returned', 'returnCode', 'refund']
 const NO_VERDICT: Verdict = { nature: 'unknown', weight: 0, reason: 'no_evidence', evidence: null }
 
 const CLUES_BY_FIRST_SIGN = groupBy(
@@ -73,19 +77,54 @@ const follows = (entry: Entry, usual: Nature, isOnlyPrivate: boolean): boolean =
   return nature === 'unknown' && isOnlyPrivate && !entry.place && usual !== 'deposit'
 }
 
-/** Money from one who sends bills is a refund, a settlement with the owner's own landlord is private, and so is an employer's silent transfer. */
-const followPayers = (entries: Entry[]): void => {
-  for (const ofPayer of groupBy(entries, (entry) => (shows(entry, 'nameless') ? null : entry.payer)).values()) {
-    const nature = commonest(ofPayer, ({ verdict }) => verdict.nature) ?? 'unknown'
-    const odd = ofPayer.filter(({ verdict }) => verdict.nature !== nature)
-    const isOnlyPrivate = isPrivate(nature) && odd.every(({ verdict }) => verdict.nature === 'unknown' || isPrivate(verdict.nature))
-    for (const entry of odd.filter((other) => odd.length * 2 < ofPayer.length && follows(other, nature, isOnlyPrivate))) {
-      entry.verdict = { nature, weight: HINT, reason: isPrivate(nature) ? nature : 'payee', evidence: entry.booking.counterparty }
+/** Applies a payer's majority nature to its inconclusive bookings, such as a supplier's refund or an employer's transfer without text. */
+const propagatePayerNature = (payerEntries: Entry[]): void => {
+  const nature = commonest(payerEntries, ({ verdict }) => verdict.nature) ?? 'unknown'
+  const outliers = payerEntries.filter(({ verdict }) => verdict.nature !== nature)
+  const isOnlyPrivate = isPrivate(nature) && outliers.every(({ verdict }) => verdict.nature === 'unknown' || isPrivate(verdict.nature))
+  for (const entry of outliers.filter((outlier) => outliers.length * 2 < payerEntries.length && follows(outlier, nature, isOnlyPrivate))) {
+    entry.verdict = { nature, weight: HINT, reason: isPrivate(nature) ? nature : 'payee', evidence: entry.booking.counterparty }
+  }
+}
+
+/** A property manager settles once a year. One that pays every month is forwarding rent. */
+const classifyForwardedRent = (payerEntries: Entry[]): void => {
+  const credits = payerEntries.filter((entry) => shows(entry, 'manager') && shows(entry, 'in') && !isPrivate(entry.verdict.nature)
+    && !showsAny(entry, [...REFUND_SIGNS, 'association', 'credit']) && entry.verdict.nature !== 'settlement' && !entry.chosen.category)
+  const months = new Set(credits.map(({ date }) => date.month))
+  if (mostly([...months], (month) => months.has(month - 1) || months.has(month + 1))) {
+    for (const entry of credits.filter((credit) => !shows(credit, 'rent'))) {
+      entry.verdict = { nature: 'rent', weight: CONVINCING, reason: 'payee', evidence: entry.booking.counterparty }
     }
   }
 }
 
-/** Weighs each booking's signs. An owner who calls something rent, a fee or a loan lets it be detected as that. */
+/** `payerEntries` must be sorted by date. */
+const markRecurringEntries = (payerEntries: Entry[]): void => {
+  const latestByKey = new Map<number | Profile, Entry>()
+  for (const entry of payerEntries) {
+    for (const key of [entry.booking.amountCents, entry.profile]) {
+      const previous = latestByKey.get(key)
+      if (previous && Math.abs(entry.date.day - previous.date.day - DAYS_PER_MONTH) < DAYS_PER_MONTH / 2) {
+        previous.isRecurring = true
+        entry.isRecurring = true
+      }
+      latestByKey.set(key, entry)
+    }
+  }
+}
+
+/** A refund does not recur monthly. A recurring credit from a supplier or a trade is rent for the unit that it names, else private income. */
+const classifyRecurringCredit = (entry: Entry): void => {
+  if (entry.isRecurring && entry.verdict.nature === 'cost' && shows(entry, 'in') && !showsAny(entry, [...REFUND_SIGNS, 'utilities', 'statement'])) {
+    const isRent = showsAny(entry, ['dwelling', 'parking']) || (entry.place !== null && !showsAny(entry, ['supplier', 'insurer', 'repair']))
+    if (isRent || shows(entry, 'supplier')) {
+      entry.verdict = { nature: isRent ? 'rent' : 'income', weight: HINT, reason: isRent ? 'payee' : 'income', evidence: entry.booking.counterparty }
+    }
+  }
+}
+
+/** Classifies each booking by its signs, then by its payer's other bookings. An owner's choice of rent, fee or loan overrides the signs. */
 export const classifyBookings = (books: Books, all: Evidence[], locations: Locations): Entry[] => {
   const choiceFor = choiceReader(books)
   const likenessOf = likenessReader()
@@ -100,8 +139,13 @@ export const classifyBookings = (books: Books, all: Evidence[], locations: Locat
     const verdict: Verdict = chosenNature
       ? { nature: chosenNature, weight: 100, reason: 'chosen', evidence: null }
       : verdictsAt(place)(profile)
-    return { booking, index, account, profile, payer, references, cents, date, place, placedBy, verdict, likeness, chosen }
+    return { booking, index, account, profile, payer, references, cents, date, place, placedBy, verdict, isRecurring: false, likeness, chosen }
   })
-  followPayers(entries)
+  for (const payerEntries of groupBy(entries, (entry) => (shows(entry, 'nameless') ? null : entry.payer)).values()) {
+    classifyForwardedRent(payerEntries)
+    propagatePayerNature(payerEntries)
+    markRecurringEntries(payerEntries)
+    payerEntries.forEach(classifyRecurringCredit)
+  }
   return entries
 }

@@ -1,15 +1,17 @@
 import type { ContractType } from '@mietfluss/types'
 import type { Books, SavedContract } from '../books'
 import type { Entry } from '../categorising/classifyBookings'
+import { HINT } from '../categorising/clues'
 import { commonest, concatenated, countOf, distinct, isSome, lastOf, mostly, type Some } from '../collections'
 import { isPerson, type Party, readParty } from '../evidence/parties'
 import type { Unit } from '../evidence/units'
 import type { Place } from '../properties/places'
 import type { OwnerContext } from '../properties/ownerContext'
 import { type Claim, claimSeries } from './claims'
-import { type Doubt, doubtAbout, isWorded, sharesOwnRent } from './doubts'
+import { type Doubt, findDoubt, isWorded, sharesOwnRent } from './doubts'
 import { idFrom } from './ids'
 import { joinSeries } from './joinSeries'
+import { createOccupancyResolver } from './occupancy'
 import { intervalOf, periodsOf } from './periods'
 import { closeness } from './separate'
 import { commonUnit, entriesOf, type Series } from './series'
@@ -37,6 +39,8 @@ export interface Detected {
   dismissed: Set<Entry>
   /** The bookings of series that pay for the owner's own home. */
   atHome: Set<Entry>
+  /** The bookings of income series that state a purpose other than letting while no unit lacks a tenant. They are left for review. */
+  unrelated: Set<Entry>
 }
 
 /** 28 to 35 days, with room for weekends, holidays and February. */
@@ -55,6 +59,7 @@ const isContract = (series: Some<Series>): boolean => {
   const interval = intervalOf(periodsOf(concatenated(series.map(({ payments }) => payments)))) ?? Infinity
   const entries = entriesOf(series).sort((a, b) => a.date.day - b.date.day)
   const isHinted = mostly(entries, ({ verdict, cents }) => verdict.weight > 0 && cents === usualCents)
+    || (entries.every(({ verdict }) => verdict.nature === 'rent') && entries.some(({ verdict }) => verdict.weight >= HINT))
   const recurs = isWorded(series) ? interval <= (type === 'lease' ? 3 : 12) : isHinted && interval <= 3
   return recurs || comesMonthly(entries)
 }
@@ -98,21 +103,27 @@ const suggestionId = (series: Some<Series>, taken: Set<string>): string => {
 
 /** Joins series into contracts, lets the saved ones take theirs, and keeps of the rest what is worth suggesting. */
 export const detectContracts = (books: Books, all: Series[], ownerContext: OwnerContext): Detected => {
-  const { claims, unclaimed } = claimSeries(books, joinSeries(all, ownerContext), ownerContext)
+  const joinedSeries = joinSeries(all, ownerContext)
+  const resolveOccupancy = createOccupancyResolver(books.properties, joinedSeries)
+  const { claims, unclaimed } = claimSeries(books, joinedSeries, ownerContext)
   const agreements = claims.map((claim) => agreementOf(claim.contract.id, claim.contract.type, claim.series, claim))
-  const [dismissed, atHome] = [new Set<Entry>(), new Set<Entry>()]
+  const [dismissed, atHome, unrelated] = [new Set<Entry>(), new Set<Entry>(), new Set<Entry>()]
   const isDismissed = dismissalTest(books)
   const takenIds = new Set([...books.contracts, ...books.dismissals].map(({ id }) => id))
 
   for (const series of unclaimed.filter(isSome).filter(isContract)) {
     const agreement = agreementOf(suggestionId(series, takenIds), series[0].type, series)
+    const occupancy = resolveOccupancy(series)
+    const doubt = findDoubt(series, agreement.place, occupancy, ownerContext)
     if (ownerContext.useOf(agreement.place) === 'home' || sharesOwnRent(series, ownerContext)) {
       entriesOf(series).forEach((entry) => atHome.add(entry))
     } else if (isDismissed(series)) {
       entriesOf(series).forEach((entry) => dismissed.add(entry))
+    } else if (agreement.type === 'lease' && !agreement.place && doubt?.leansPrivate && occupancy !== 'vacancy') {
+      entriesOf(series).forEach((entry) => unrelated.add(entry))
     } else {
-      agreements.push({ ...agreement, doubt: doubtAbout(series, agreement.place, ownerContext) })
+      agreements.push({ ...agreement, doubt })
     }
   }
-  return { agreements, dismissed, atHome }
+  return { agreements, dismissed, atHome, unrelated }
 }

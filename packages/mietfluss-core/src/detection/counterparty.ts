@@ -1,6 +1,7 @@
 import { type Entry, shows } from '../categorising/classifyBookings'
 import { bestOf, lastOf, type Some } from '../collections'
-import { isFirstName, isPerson, NAMED, naming } from '../evidence/parties'
+import { isFirstName } from '../evidence/firstNames'
+import { isPerson, NAMED, naming } from '../evidence/parties'
 import { fold, inTitleCase, rankSpelling, type Word, wordsOf } from '../evidence/words'
 import type { Agreement } from './agreements'
 import type { Series } from './series'

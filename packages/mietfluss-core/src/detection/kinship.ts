@@ -6,7 +6,7 @@ import { sameUnit, unitsDiffer } from '../evidence/units'
 import { namesOnePart } from '../loans/printedParts'
 import { unitsMatching } from '../properties/dwellings'
 import type { OwnerContext } from '../properties/ownerContext'
-import { closeness } from './separate'
+import { closeness, MAX_PARKING_CENTS } from './separate'
 import { often, type Series, sharedPeriods } from './series'
 
 /** A kinship of this weight joins two series whatever else they resemble. */
@@ -31,6 +31,9 @@ const inOneFlat = (a: Series, b: Series, { unitsOf, onlyPlace }: OwnerContext): 
     return false
   }
   const listed = place.properties.flatMap(unitsOf)
+  if (listed.some(({ parking }) => parking) && [a, b].some(({ usualCents, unit }) => !unit && usualCents * 2 <= MAX_PARKING_CENTS)) {
+    return false
+  }
   if (a.place && b.place && countOf(listed, ({ parking }) => !parking) === 1) {
     return true
   }

@@ -2,7 +2,7 @@ import { HINT } from '../categorising/clues'
 import { type Entry, shows, showsAny } from '../categorising/classifyBookings'
 import { bestOf, memoised, weightOf } from '../collections'
 import type { ContractRole } from '../derived'
-import { NAMED, naming, sameName } from '../evidence/parties'
+import { isPerson, NAMED, naming, sameName } from '../evidence/parties'
 import { sameUnit, unitsDiffer } from '../evidence/units'
 import type { OwnerContext } from '../properties/ownerContext'
 import { totalOf } from '../terms'
@@ -28,7 +28,8 @@ export const hasName = ({ people, series }: Agreement, { profile }: Entry): bool
 export const isNamedIn = ({ type, people, series }: Agreement, entry: Entry): boolean => {
   const names = type === 'lease' ? namesIn(entry) : []
   return names.length > 0 && (people.some((party) => naming(names, party) >= NAMED.bySurname)
-    || series.some((one) => one.payer === entry.payer && one.names.length > 0 && one.names.every((name) => names.includes(name))))
+    || series.some((one) => one.payer === entry.payer && one.names.length > 0 && one.names.every((name) => names.includes(name)))
+    || (shows(entry, 'letting') && series.some((one) => !isPerson(one.party) && one.names.some((name) => names.includes(name)))))
 }
 
 const isAtOtherAddress = ({ place, saved }: Agreement, entry: Entry, { useOf }: OwnerContext): boolean =>
@@ -39,10 +40,11 @@ const isBill = (entry: Entry): boolean =>
 
 /** A stranger's booking must say by itself what it is, and for whom or what. */
 const speaksOf = (agreement: Agreement, entry: Entry, byReference: boolean): boolean => {
-  const { type, place } = agreement
+  const { type, place, saved } = agreement
   const { nature, weight } = entry.verdict
   if (type === 'lease') {
-    return (isBill(entry) || ((nature === 'rent' || nature === 'settlement') && weight >= HINT)) && isNamedIn(agreement, entry)
+    const isExactRent = saved !== null && entry.booking.amountCents === dueIn(saved, entry.date.month)
+    return (isBill(entry) || isExactRent || ((nature === 'rent' || nature === 'settlement') && weight >= HINT)) && isNamedIn(agreement, entry)
   }
   return nature === NATURE_OF[type] && (byReference || (place !== null && place === entry.place && isExtra(entry, type)))
 }

@@ -1,7 +1,7 @@
 import type { ContractType } from '@mietfluss/types'
 import { type Entry, shows, showsAny } from '../categorising/classifyBookings'
 import { commonest, countOf, groupBy, indexBy, lastOf, mostly, type Some } from '../collections'
-import { isFirstName } from '../evidence/parties'
+import { isFirstName } from '../evidence/firstNames'
 import { namesOnePart } from '../loans/printedParts'
 import { sumOf } from '../money'
 import { paymentsOf } from './periods'
@@ -114,10 +114,13 @@ const separateByAmount = (entries: Group, type: ContractType): Group[] => {
 }
 
 /** Interest and repayment, or base rent and prepayment, may be booked apart. */
-const isBookedInParts = (entries: Group, type: ContractType): boolean =>
-  type === 'loan'
-    ? mostly(entries, (entry) => namesOnePart(entry) !== null) && new Set(entries.map(namesOnePart)).size > 1
-    : type === 'lease' && entries.some((entry) => shows(entry, 'utilities') && !shows(entry, 'rent'))
+const isBookedInParts = (entries: Group, type: ContractType): boolean => {
+  if (type !== 'loan') {
+    return type === 'lease' && entries.some((entry) => shows(entry, 'utilities') && !shows(entry, 'rent'))
+  }
+  const shareLoanNumber = entries[0].references.some((reference) => entries.every(({ references }) => references.includes(reference)))
+  return new Set(entries.map(namesOnePart)).size > 1 && (shareLoanNumber || mostly(entries, (entry) => namesOnePart(entry) !== null))
+}
 
 /** Divides one payer's regular bookings into those of each contract. */
 export const separate = (entries: Group, type: ContractType): Group[] => {

@@ -8,7 +8,7 @@ import { type Unit, UNIT_FIELDS } from '../evidence/units'
 import { sumOf } from '../money'
 import type { Place } from '../properties/places'
 import { type Payment, paymentsOf, periodsOf } from './periods'
-import { isExtra, NATURE_OF, runsForward } from './roles'
+import { isExtra, isUnrelatedPayment, NATURE_OF, runsForward } from './roles'
 import { isParking, namesIn, separate } from './separate'
 
 /** One counterparty's regular payments for one thing. */
@@ -68,25 +68,23 @@ const seriesOf = (entries: Some<Entry>, type: ContractType, payersPlace: Place |
 }
 
 /** Money that comes in may be rent unless it says otherwise. So is "Nebenkosten" that comes in month after month. */
-const regularOnes = (ofPayer: Entry[], type: ContractType): Entry[] => {
-  const forward = ofPayer.filter((entry) => runsForward(entry, type))
-  const prepayments = type === 'lease' ? forward.filter((entry) => shows(entry, 'utilities') && !shows(entry, 'statement') && !shows(entry, 'backPayment')) : []
-  const paid = new Set(prepayments.map(({ cents, date }) => `${cents} ${date.month}`))
-  const monthly = new Set(prepayments.filter(({ cents, date }) => paid.has(`${cents} ${date.month - 1}`) || paid.has(`${cents} ${date.month + 1}`)))
-  return forward.filter((entry) => {
-    const { nature } = entry.verdict
-    if (monthly.has(entry) && !isPrivate(nature)) {
-      return true
-    }
-    return (nature === NATURE_OF[type] || (nature === 'unknown' && type === 'lease' && !shows(entry, 'nameless'))) && !isExtra(entry, type)
-  })
+const isRegularPayment = (entry: Entry, type: ContractType): boolean => {
+  const { nature } = entry.verdict
+  if (!runsForward(entry, type) || isPrivate(nature)) {
+    return false
+  }
+  if (type === 'lease' && entry.isRecurring && shows(entry, 'utilities') && !showsAny(entry, ['statement', 'backPayment'])) {
+    return true
+  }
+  return (nature === NATURE_OF[type] || (nature === 'unknown' && type === 'lease' && !shows(entry, 'nameless'))) && !isExtra(entry, type)
 }
 
 /** A series may be a single booking: that can still be a contract's second payer, or its newest. */
 export const buildSeries = (entries: Entry[]): Series[] =>
   [...groupBy(entries, (entry) => (entry.account && !isForeign(entry) && entry.cents > 0 ? entry.payer : null)).values()].flatMap((ofPayer) =>
     ContractType.options.flatMap((type) => {
-      const regular = regularOnes(ofPayer, type)
+      const candidates = ofPayer.filter((entry) => isRegularPayment(entry, type))
+      const regular = mostly(candidates, ({ verdict }) => verdict.nature === 'rent') ? candidates.filter((entry) => !isUnrelatedPayment(entry)) : candidates
       if (!isSome(regular)) {
         return []
       }

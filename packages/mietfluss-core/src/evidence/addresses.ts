@@ -33,7 +33,12 @@ const OPENERS = new Set(listed(STREET_OPENERS))
 const LINKS = new Set(listed(STREET_LINKS))
 const TERMS = wholeWordsOf(TEXT_WORDS)
 const NOT_A_SQUARE = /(stell|park|liege|arbeits|kita|garagen)pl$/
-const HOUSE_NUMBER = /[.,]? ?(?:nr\.? ?)?([1-9]\d{0,2})(?: ?([a-h])(?![\p{L}.]|\/o))?(?: ?[-+] ?([1-9]\d{0,2})(?![\d.]))?(?!\d|[.,]\d|\. ?(?:og|stock|etage|quartal|vj))/iuy
+/** What makes the number before it a quantity, an amount or an ordinal. */
+const QUANTITY_SUFFIX = String.raw`\d|[.,]\d|,-| ?€|\. ?(?:og|stock|etage|quartal|vj|halbjahr)| ?(?:monate|wochen|raten|qm|personen)\b`
+const HOUSE_NUMBER = new RegExp(
+  String.raw`[.,]? ?(?:nr\.? ?)?([1-9]\d{0,2})(?: ?([a-h])(?![\p{L}.]|/o))?(?: ?[-+] ?([1-9]\d{0,2})(?![\d.]))?(?!${QUANTITY_SUFFIX})`,
+  'iuy',
+)
 
 const houseNumberAfter = (text: string, word: Word): { number: HouseNumber, end: number } | null => {
   HOUSE_NUMBER.lastIndex = endOf(word)

@@ -1,8 +1,8 @@
 import { countOf } from '../collections'
 import type { TextTopic } from '../vocabulary'
-import { NAME_WORDS } from '../vocabulary/firstNames'
 import { NAME_FILLERS, PARTY_WORDS } from '../vocabulary/parties'
 import { type StreetMention, streetsIn } from './addresses'
+import { isFirstName } from './firstNames'
 import { lexiconOf } from './lexicon'
 import { outsideStreets, topicsIn } from './wording'
 import { isLetters, listed, type Word, wordsOf } from './words'
@@ -23,7 +23,9 @@ export interface Party {
 
 const partyTopicsIn = lexiconOf(PARTY_WORDS)
 const FILLERS = new Set(listed(NAME_FILLERS))
-const FIRST_NAMES = new Set(listed(NAME_WORDS.firstName))
+const TITLES = new Set(['ing', 'mag', 'dr', 'di', 'dipl'])
+/** Followed by a street, these name an owners' association: "EG Uferweg 18". */
+const ASSOCIATION_PREFIXES = new Set(listed('eg, gem, gemeinschaft, eigentümer'))
 /** These are surnames too. */
 const PERSONAL_TOPICS = new Set<PartyTopic>(['trade', 'shop', 'supplier'])
 /** A firm is often named after what it bills for. */
@@ -32,8 +34,6 @@ const NAMED_AFTER: Partial<Record<TextTopic, PartyTopic>> = {
 }
 const MIN_LETTERS_OF_TRADE = 8
 const MIN_LETTERS_OF_CUT_WORD = 4
-
-export const isFirstName = (word: string): boolean => FIRST_NAMES.has(word)
 
 const topicsOf = (words: Word[], isPlainName: boolean): Party['topics'] => {
   const { topics } = partyTopicsIn(words)
@@ -54,8 +54,13 @@ export const readParty = (name: string): Party => {
   const numbers = streets.flatMap(({ number }) => (number ? [`${number.from}${number.letter}`] : []))
   const others = words.filter((word) => !isFirstName(word))
   const hasBothNames = others.length > 0 && others.length < words.length
+  const hasTitle = words.length === 2 && TITLES.has(letters[0] ?? '')
+  const topics = topicsOf(outsideStreets(all, streets), hasTitle || (hasBothNames && others.length === 1))
+  if (ASSOCIATION_PREFIXES.has(letters[0] ?? '') && streets.some(({ looks }) => looks === 'street')) {
+    topics.set('association', name)
+  }
   return {
-    topics: topicsOf(outsideStreets(all, streets), hasBothNames && others.length === 1),
+    topics,
     words,
     initials: letters.filter((word) => word.length === 1),
     surnames: hasBothNames ? others : name.includes(',') ? words.slice(0, 1) : words.slice(-1),
@@ -66,6 +71,9 @@ export const readParty = (name: string): Party => {
 
 /** Nothing says that it is a firm or an office. */
 export const isPerson = (party: Party): boolean => party.words.length > 0 && [...party.topics.keys()].every((topic) => PERSONAL_TOPICS.has(topic))
+
+/** The name has neither a known first name nor an initial. */
+export const isTradeName = ({ words, initials }: Party): boolean => words.length > 0 && initials.length === 0 && !words.some(isFirstName)
 
 /** Whether all of one name is in the other: "M. Held" and the cut "Held Mirj" are in "Mirjam und Tom Held". */
 const isPartOf = (part: Party, whole: Party): boolean => {

@@ -1,5 +1,6 @@
 import { OFTEN_MISSPELT, TEXT_WORDS, type TextTopic } from '../vocabulary'
 import { type StreetMention, streetsIn } from './addresses'
+import { isFirstName } from './firstNames'
 import { type Found, lexiconOf } from './lexicon'
 import { type Unit, unitIn } from './units'
 import { isLetters, isNumber, isOneSlipFrom, listed, type Word, wordsOf } from './words'
@@ -37,7 +38,7 @@ export const outsideStreets = (words: Word[], streets: StreetMention[]): Word[] 
 
 const topicsDespiteSlips = (words: Word[]): Found<TextTopic> => {
   const found = topicsIn(words)
-  const meant = new Map(found.others.flatMap((word) =>
+  const meant = new Map(found.others.filter(({ folded }) => !isFirstName(folded)).flatMap((word) =>
     MISSPELT.filter((right) => isOneSlipFrom(word.folded, right)).map((folded) => [word, { ...word, folded }])))
   return meant.size > 0 ? topicsIn(words.map((word) => meant.get(word) ?? word)) : found
 }

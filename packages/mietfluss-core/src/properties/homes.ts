@@ -62,7 +62,10 @@ export const findHomes = (books: Books, entries: Entry[], leases: Series[], isLe
   // An owner may pay the rent of a child's flat too, so only one home with electricity rules out another.
   const livesElsewhere = books.homes.length > 0 || sureHomes.some((place) => anyAt(place, isHouseholdElectricity))
   const homeIsKnown = livesElsewhere || sureHomes.length > 0 || ownRentCents !== null
-  const letsElsewhere = leases.length > 0 && books.properties.every(addressOf) && (books.properties.length > 0 || places.some((place) => scoreOf(place) < 0))
+  // Each property without an address could be at any address that is not entered, until a let one accounts for it.
+  const letPlaces = places.filter((place) => scoreOf(place) < 0)
+  const areAllLocated = countOf(books.properties, (property) => !addressOf(property)) <= countOf(letPlaces, ({ properties }) => properties.length === 0)
+  const letsElsewhere = leases.length > 0 && areAllLocated && (books.properties.length > 0 || letPlaces.length > 0)
   const likeliest = sole(bestOf(places.filter((place) => scoreOf(place) < SURELY_HOME), scoreOf))
 
   const useOf = memoised((place: Place | null): PlaceUse | null => {

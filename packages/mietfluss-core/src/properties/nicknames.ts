@@ -30,6 +30,8 @@ export const nicknameReader = (properties: OwnedProperty[]): ((profile: Profile)
 
   return memoised((profile) => {
     const words = isCardPayment(profile) ? [] : profile.wording.words.filter((word) => !profile.party.words.includes(word))
-    return { byName: find(byName, words), byTown: find(byTown, profile.signs.has('municipality') ? [...words, ...profile.party.words] : words) }
+    // A tax office is named after the town or district that it is responsible for.
+    const allWords = profile.signs.has('municipality') ? [...words, ...profile.party.words] : words
+    return { byName: find(byName, allWords), byTown: find(byTown, allWords) }
   })
 }

@@ -21,6 +21,8 @@ export interface OwnerContext extends Homes {
   isPersonal: (account: BankAccount | null) => boolean
   /** Each flat that the owner has listed has a tenant who names its address. */
   isFullyLet: boolean
+  /** A loan's bookings name an address, so another loan without one is less likely a mortgage. */
+  hasLoanWithAddress: boolean
   /** The address of all that is let, if there is just one. */
   onlyPlace: Place | null
   /** Whether the owner has listed this unit, or a tenant names it. */
@@ -62,6 +64,7 @@ export const inferOwnerContext = (books: Books, entries: Entry[], series: Series
     isPersonal: memoised((account) =>
       account !== null && !isLetting(account) && countOf(byAccount.get(account) ?? [], isPrivateLife) >= MIN_BOOKINGS),
     isFullyLet: live.length > 0 && live.every(isFull),
+    hasLoanWithAddress: series.some(({ type, place }) => type === 'loan' && place !== null),
     onlyPlace: live.length > 1 ? null : sole(letPlaces),
     isLetUnit: memoised((unit) => letUnits.some((other) => sameUnit(other.unit, unit))),
     calledBy: nicknameReader(books.properties),

@@ -8,7 +8,7 @@ export const STREET_ENDINGS = [
 ] as const
 
 /** Words that begin a street's name: "Am Kanal 7". */
-export const STREET_OPENERS = 'am, im, an, auf, in, zum, zur, beim, hinter, hinterm, unter, unterm, vor'
+export const STREET_OPENERS = 'am, im, an, auf, in, zum, zur, beim, hinter, hinterm, unter, unterm, vor, vorm, aufm, achter, achtern, op, ob'
 
 /** Words between such an opener and the name: "An der Alten Mühle 3". */
 export const STREET_LINKS = 'der, den, dem, alte, alten, alter, neue, neuen, neuer, große, großen, kleine, kleinen, obere, oberen, untere, unteren, hohen, lange, langen, sankt'
@@ -22,11 +22,11 @@ export const FILLER_WORDS = {
     *nummer, *zeichen, beleg*, referenz*, ref, programm, position, datum, uhr, fällig*, *beitrag, betrag, zahlung*, überweisung*,
     dauerauftrag*, lastschrift*, gutschrift*, sepa, iban, bic, eur, euro, ust, mwst, netto, brutto, km, neu, neue, links, rechts, mitte,
     oben, unten, hinten, vorne, danke, sorry, gruß, grüße, lg, vg, mfg, bitte, folgt, kommt, spät, verspätet, for, the, and, from, with,
-    part, month*, payment, thanks, cold, echtzeit*, online, tan, securego, pushtan, chiptan, kred, kreditor, debitor, ma, mitarbeiter*,
-    to, freigabe, basislastschrift, folgelastschrift, betreute*, anwesen, auftraggeber*, empfänger*, verwendungszweck*, zahlungsreferenz*,
+    part, month*, payment, thanks, cold, echtzeit*, online, tan, securego, pushtan, chiptan, kred, kreditor, debitor, ma, mitarbeiter*, to,
+    freigabe, basislastschrift, folgelastschrift, betreute*, anwesen, auftraggeber*, empfänger*, verwendungszweck*, zahlungsreferenz*,
     zahlungsgrund, einreicher, gläubiger*, mandat*, id, auftrag, schreiben, vereinbart, besprochen, wie, anbei, hallo, liebe, lieber,
     frohe*, entschuldigung, vergessen, leider, nochmal, erneut, sgb, alg, bg, bürgergeld, grundsicherung*, bescheid*, direktzahlung*,
-    vermieter*`,
+    vermieter*, miele`,
   month: `
     januar, jänner, january, jan, jän, februar, feber, february, feb, febr, märz, march, mär, mrz, april, apr, mai, may, juni, june, jun, juli,
     july, jul, august, aug, september, sept, sep, oktober, october, okt, oct, november, nov, dezember, december, dez, dec`,

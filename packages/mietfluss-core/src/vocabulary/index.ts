@@ -9,4 +9,5 @@ export const TEXT_WORDS = { ...LETTING_WORDS, ...LOAN_WORDS, ...COST_WORDS, ...P
 export type TextTopic = keyof typeof TEXT_WORDS
 
 /** Words that decide much, and so are recognised with one letter wrong, missing, added or swapped. */
-export const OFTEN_MISSPELT = 'kaution, mietkaution, nebenkosten, betriebskosten, abrechnung, nachzahlung, hausgeld, grundsteuer, darlehen, wohnung, stellplatz'
+export const OFTEN_MISSPELT = `
+  miete, kaution, mietkaution, nebenkosten, betriebskosten, abrechnung, nachzahlung, hausgeld, grundsteuer, darlehen, wohnung, stellplatz`

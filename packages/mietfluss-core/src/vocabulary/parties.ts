@@ -2,14 +2,15 @@
 export const PARTY_WORDS = {
   firm: `
     gmbh, ggmbh, mbh, gesmbh, ag, kg, kgaa, ohg, og, ug, se, eg, gbr, e k, e u, e v, ev, vvag, aör, partg*, co, inh, fa, firma,
-    *gesellschaft, *genossenschaft, *verein, *verband, *stiftung, *betrieb, *betriebe, *service, *dienst, *dienste, *technik, *werk,
-    *werke, *handel, *kasse, *zentrum, *studio, praxis, kanzlei, klinik*, universität*, söhne, ltd, limited, inc, llc, plc, bv, sarl,
-    vertrieb*, *büro, *agentur, *institut, *amt, betreuer*, betreuung*, erwachsenenvertret*, rechtsanw*, nachlass*, caritas*, diakoni*,
-    awo, lebenshilfe*`,
+    *gesellschaft, *genossenschaft, *verein, *verband, *stiftung, *betrieb, *betriebe, *service, *dienst, *dienste, *technik, *werk, *werke,
+    *handel, *kasse, *zentrum, *studio, praxis, kanzlei, klinik*, universität*, söhne, ltd, limited, inc, llc, plc, bv, sarl, vertrieb*,
+    *büro, *agentur, *institut, *amt, betreuer*, betreuung*, erwachsenenvertret*, rechtsanw*, nachlass*, caritas*, diakoni*, awo,
+    lebenshilfe*, egen, gen, kdör, gmb, *kammer, *schule, *hochschule, *redaktion, *gruppe, *logistik, *hotel, *schaft, *verwaltung,
+    *anstalt`,
   bank: `
-    *bank, *banken, bankhaus, *sparkasse*, spk, ksk, ssk, haspa, naspa, sparda*, raiffeisen*, raiba, voba, vr, psd, ing, diba, dkb, dsl,
-    bawag*, unicredit, helaba, lbbw, nord lb, bayernlb, comdirect, rlb, bks, btv, *kreditinstitut*, *kreditanstalt*, *darlehenskasse*,
-    *landesbank*, *kreditbank*, oberbank, erste`,
+    *bank, *banken, bankhaus, *sparkasse*, spk, ksk, ssk, haspa, naspa, sparda*, raiffeisen*, raiba, voba, vr, psd, diba, dkb, dsl, bawag*,
+    unicredit, helaba, lbbw, nord lb, bayernlb, comdirect, rlb, bks, btv, *kreditinstitut*, *kreditanstalt*, *darlehenskasse*, *landesbank*,
+    *kreditbank*, oberbank, erste, ing deutschland, hvb, olb, apobank, sparkassen*, ing`,
   mortgageLender: `
     *hypothek*, hyp, *hyp, hypo, *bodenkredit*, *pfandbrief*, *baufinanz*, *wohnbaubank*, kfw, kreditanstalt für wiederaufbau,
     *förderbank*, *aufbaubank*, *investitionsbank*, nrw bank, l bank, wibank, nbank, bayernlabo, *realkredit*, *baukredit*, *wohnkredit*,
@@ -23,7 +24,8 @@ export const PARTY_WORDS = {
     raten*, *konsum*, car, auto, motor*, finance, *kredit, *credit, *kreditkarte*, cards, santander*`,
   association: `
     weg, gdwe, gde, wohnungseigent*, *eigentümergem*, eigentümer gem*, eigentümerg, eigentumsgem*, eigent gem*, etg, miteigentümer*,
-    gemeinschaft der wohnungs*, gem d wohnungs*, hausgemeinschaft*, hausgeldkonto, wohnanlage*, wohnungseigentum, wohnpark*`,
+    gemeinschaft der wohnungs*, gem d wohnungs*, hausgemeinschaft*, hausgeldkonto, wohnanlage*, wohnungseigentum, wohnpark*,
+    garagengemeinschaft*, hauskonto, hausinhabung*, teileigentümer*`,
   manager: `
     *verwaltung*, *verwalter*, hausverw*, immobilienverw*, verw, hv, immobilien*, immo, *treuhand*, *treuhänd*, realitäten*,
     liegenschaft*, grundbesitz, wohnbau*, wohnungsbau*, property management, realkanzlei*, realbüro*, realverw*, anderkonto, wohnungsges*`,
@@ -33,16 +35,24 @@ export const PARTY_WORDS = {
   welfare: `
     jobcenter*, job center, bundesagentur*, agentur für arbeit, arbeitsagentur, sozialamt*, sozialhilfe*, sozialreferat*, sozialbehörde*,
     soziales, grundsicherung*, wohngeldstelle*, wohngeldbehörde*, wohnbeihilfe*, kommunales center*, soziale dienste, sozialleistung*,
-    sozialagentur*, asyl*, ausländeramt*, jugendamt*, eingliederungshilfe*, landschaftsverband*, mindestsicherung*`,
+    sozialagentur*, asyl*, ausländeramt*, jugendamt*, eingliederungshilfe*, landschaftsverband*, mindestsicherung*, soz, sozialverw*,
+    sozialhilfeverb*, sozialkasse*, sozialzentrum*, wohnungsamt*, wohnungshilfe*, flüchtling*, migration*, bundesagentur für arbeit,
+    jobagentur*, kreisagentur*`,
   municipality: `
     stadt, stadtkasse*, *stadtkasse, stadtverwaltung*, stadtgemeinde*, stadtamt*, stadtsteuer*, stadtkämmerei*, *hauptstadt, hansestadt,
     kreisstadt, universitätsstadt, gemeinde, *gemeinde, gemeindekasse*, *gemeindekasse, gemeindeverwaltung*, gemeindeamt*,
     verwaltungsgemeinschaft*, amt, amtskasse*, magistrat*, steueramt*, steuerkasse*, kämmerei, landkreis*, kreis, kreiskasse*, kreisverwaltung*,
     landratsamt*, bezirksamt*, bezirkshauptmann*, *hauptkasse*, finanzamt*, finanzkasse*`,
+  /** Collects property tax only in the city states, and says so. */
+  taxOffice: 'finanzamt*, finanzkasse*',
   incomePayer: `
     familienkasse*, rentenvers*, renten service, rentenservice, pensionskasse*, pensionsvers*, versorgungswerk*, versorgungskasse*,
     versorgungsanstalt*, zusatzversorg*, vbl, pva, svs, bvaeb, ams, knappschaft*, besoldung*, bezügestelle*, landesamt für finanzen,
-    pflegekasse*, *krankenkasse*, gesundheitskasse*, aok, barmer, dak, ikk, bkk, techniker, berufsgenossenschaft*, elterngeldstelle*`,
+    pflegekasse*, *krankenkasse*, gesundheitskasse*, aok, barmer, dak, ikk, bkk, techniker, berufsgenossenschaft*, elterngeldstelle*,
+    *unterstützungskasse*, *pensionskasse*, *pensionsfonds*, *versorgungskasse*, *versorgungswerk*, *ärzteversorg*, *alterskasse*,
+    *rentenkasse*, *unfallkasse*, künstlersozial*, svlfg, drv, lbv, ögk, beihilfestelle*, vg wort, gema, gvl, kassenärztl*,
+    kassenzahnärztl*, verrechnungsstelle*, airbnb*, stripe, sumup, etsy, patreon, *windpark*, *solarpark*, agrargenossenschaft*,
+    jagdgenossenschaft*, molkerei*`,
   buildingService: `
     *schornsteinf*, *kaminkehr*, *kaminfeg*, *rauchfangk*, *wasserverb*, *wasserwerk*, *wasserbetr*, *wasserversorg*, *wasser, *abwasser*,
     *entwässerung*, *zweckverband*, deichverband*, *abfall*, *entsorgung*, *stadtreinigung*, müllabfuhr*, bsr, awb, awm, remondis, veolia, alba,
@@ -55,20 +65,23 @@ export const PARTY_WORDS = {
     immobilienscout*, immoscout*, immowelt, *zähl, *mess`,
   supplier: `
     stadtwerk*, gemeindewerk*, *energie*, energy, *strom, *gas, gasag, *wärme, *versorgung, *brennstoff*, *heizöl*, mineralöl*, e on, eon,
-    enbw, rwe, ewe, vattenfall, mainova, entega, enercity, envia*, eprimo, yello, lichtblick, tibber, swm, mvv, evn, verbund, kelag, tiwag, vkw`,
+    enbw, rwe, ewe, vattenfall, mainova, entega, enercity, envia*, eprimo, yello, lichtblick, tibber, swm, mvv, evn, verbund, kelag, tiwag,
+    vkw, netz, netze, *netz, netzgesellschaft*, netzbetrieb*, raiffeisen waren*, raiffeisen lagerhaus*, raiffeisen energie*`,
   insurer: `
-    *versicherung*, *versich*, vers, assekuranz*, insurance, allianz, axa, ergo, huk*, debeka, devk, generali, gothaer, hdi, lvm, provinzial*,
-    r v, signal iduna, vgh, vhv, württembergische, zurich, barmenia, continentale, alte leipziger, helvetia, uniqa, wiener städtische, grawe`,
+    *versicherung*, *versich*, vers, assekuranz*, insurance, allianz, axa, ergo, huk*, debeka, devk, generali, gothaer, hdi, lvm,
+    provinzial*, r v, signal iduna, vgh, vhv, württembergische, zurich, barmenia, continentale, alte leipziger, helvetia, uniqa,
+    wiener städtische, grawe, arag, concordia, nürnberger, wgv, sparkassen versicherung*, ösa, bgv, roland rechtsschutz*`,
   trade: `
-    *sanitär*, *heizung*, *haustechnik*, gebäudetechnik*, wärmetechnik*, shk, *installat*, *klempner*, *spengler*, *flaschner*,
-    *blechner*, elektro*, *elektrik*, maler*, *malerei*, anstreich*, lackierer*, stuckat*, gipser*, verputz*, dachdeck*, *bedachung*,
-    dachbau*, dachtechnik*, zimmerei*, holzbau*, tischler*, schreiner*, glaser*, schlosser*, metallbau*, fenster*, rollladen*, rolladen*,
-    torbau*, zaunbau*, fliesen*, parkett*, bodenleger*, bodenbel*, fußboden*, raumausstatt*, estrich*, trockenbau*, gerüstbau*,
-    bauunternehm*, baugeschäft*, baumeister*, bauservice*, bau, maurer*, hafner*, ofenbau*, rohrreinig*, rohrfrei*, kanalservice*,
-    kanalreinig*, abfluss*, schlüsseldienst*, aufsperr*, sicherheitstechnik*, brandschutz*, *sanierung*, *trocknung*, handwerk*,
-    meisterbetrieb*, küchenstudio*, hausgeräte*, plumb*, sonnenschutz*, sonnenschutztechnik*, jalousie*, türen*, kältetechnik*,
-    klimatechnik*, badstudio*, bäder, tiefbau*, hochbau*, innenausbau*, montage*, entrümpel*, containerdienst*, pflaster*, steinmetz*,
-    abdichtung*`,
+    *sanitär*, *heizung*, *haustechnik*, gebäudetechnik*, wärmetechnik*, shk, *installat*, *klempner*, *spengler*, *flaschner*, *blechner*,
+    elektro*, *elektrik*, maler*, *malerei*, anstreich*, lackierer*, stuckat*, gipser*, verputz*, dachdeck*, *bedachung*, dachbau*,
+    dachtechnik*, zimmerei*, holzbau*, tischler*, schreiner*, glaser*, schlosser*, metallbau*, fenster*, rollladen*, rolladen*, torbau*,
+    zaunbau*, fliesen*, parkett*, bodenleger*, bodenbel*, fußboden*, raumausstatt*, estrich*, trockenbau*, gerüstbau*, bauunternehm*,
+    baugeschäft*, baumeister*, bauservice*, bau, maurer*, hafner*, ofenbau*, rohrreinig*, rohrfrei*, kanalservice*, kanalreinig*, abfluss*,
+    schlüsseldienst*, aufsperr*, sicherheitstechnik*, brandschutz*, *sanierung*, *trocknung*, handwerk*, meisterbetrieb*, küchenstudio*,
+    hausgeräte*, plumb*, sonnenschutz*, sonnenschutztechnik*, jalousie*, türen*, kältetechnik*, klimatechnik*, badstudio*, bäder, tiefbau*,
+    hochbau*, innenausbau*, montage*, entrümpel*, containerdienst*, pflaster*, steinmetz*, abdichtung*, *dachdeck*, *zimmerei*, zimmerer*,
+    *tischlerei*, *schreinerei*, *glaserei*, *schlosserei*, *malerbetrieb*, *malermeister*, *fensterbau*, *elektrotechnik*, heizungsbau*,
+    *hausgerät*, *fliesenleger*`,
   upkeepFirm: 'gartenbau*, gartenpfl*, gartenservice*, galabau*, landschaftsbau*, baumpfl*, baumdienst*, schädlingsbek*, kammerjäger*',
   diyStore: 'obi, bauhaus, hornbach, toom, hagebau*, hellweg, *baumarkt*, baustoff*, baywa, lagerhaus, raab karcher, farben*, eisenwaren*',
   broker: `
@@ -77,7 +90,9 @@ export const PARTY_WORDS = {
   conveyancer: `
     notar, notarin, notare, notariat*, *justizkasse*, gerichtskasse*, grundbuchamt*, engel völkers, remax, mcmakler, immobilienmakler*,
     makler, maklerbüro*`,
-  club: 'e v, ev, *verein, *club, *stiftung, *gewerkschaft*, *partei, kirche*, pfarr*',
+  club: `
+    e v, ev, *verein, *club, *stiftung, *gewerkschaft*, *partei, kirche*, pfarr*, tus, tsg, vfl, vfb, djk, mtv, fc, spvgg,
+    *kirchengemeinde*, *feuerwehr*, *orchester*, *chor`,
   shop: `
     aldi*, lidl*, rewe, edeka*, penny, netto, norma, kaufland*, globus, tegut, famila, marktkauf, alnatura, denns, billa, spar, interspar,
     eurospar, mpreis, dm, rossmann, bipa, budni*, *drogerie*, *supermarkt*, getränke*, *bäckerei*, backstube*, konditorei*, metzgerei*,

@@ -1,0 +1,69 @@
+import { BIRKEN, file, LINDEN, monthly, privateLife, property } from './scene'
+
+/** Files a monthly series next to a tenant and a mortgage that both name the property. */
+const fileSeries = (euros: number | number[], counterparty: string | null, remittance: string, units = ['EG']) => {
+  const { filings: [filing], suggestions } = file([
+    ...monthly(euros, counterparty, remittance),
+    ...monthly(950, 'Jonas Albers', 'Miete Lindenstr. 12 EG'),
+    ...monthly(-800, 'Musterbank', 'Darlehen 600123 Lindenstr. 12'),
+    ...privateLife(),
+  ], { properties: [{ ...LINDEN, units }] })
+  return { category: filing!.category, type: suggestions.find(({ id }) => id === filing!.contractId)?.type }
+}
+
+test.each([
+  [437.8, 'Finanzamt', 'FB 46118', 'other'],
+  [88, 'Elbe Netz GmbH', 'Gutschrift Abschlag Lindenstr. 12', 'other'],
+  [150, 'Heinz Bruns', 'Pacht Weide', 'other'],
+  [400, 'Lukas Held', 'Miete und Essen', 'other'],
+  [300, 'Kai Brink', 'Rate wie vereinbart', 'unassigned'],
+  [90, 'Anna Reh', 'Oboe Paul', 'unassigned'],
+  [[4100, 4180, 4050, 4120], 'Seelotsen Nord', 'April', 'unassigned'],
+  [-712, 'Finanzamt', 'StNr 461189 E', 'other'],
+  [-610, 'Sparkasse Nord', 'Darlehen 6123456 Praxis', 'other'],
+  [-990, 'Sparkasse Nord', 'Baudarlehen 6123456 privat', 'other'],
+])('%j a month with %s for "%s" is no contract', (euros, counterparty, remittance, category) => {
+  expect(fileSeries(euros, counterparty, remittance)).toEqual({ category, type: undefined })
+})
+
+test.each([
+  [780, 'Kontor Mietverwaltung', 'Weiterleitung Lindenstr. 12', 'lease'],
+  [780, 'Kontor Hausverwaltung', 'Abrechnung Lindenstr. 12', 'lease'],
+  [780, 'Elektro Funke GmbH', 'Dauerrechnung Laden', 'lease'],
+  [640, 'Kai Ott', 'Wohnung inkl. Küche', 'lease'],
+  [640, 'Kai Ott', 'Miehte', 'lease'],
+  [-612, 'Förderbank Nord', 'Vertrag 81005 Lindenstr. 12', 'loan'],
+  [-700, 'ING', 'Rate 123456 Lindenstr. 12', 'loan'],
+  [-700, null, 'Einzug Rate Lindenstr. 12', 'loan'],
+  [-300, 'EG Lindenstraße 12', 'Top 4', 'maintenance_fee'],
+])('%d a month with %s for "%s" is a %s', (euros, counterparty, remittance, type) => {
+  expect(fileSeries(euros, counterparty, remittance, ['EG', 'OG']).type).toBe(type)
+})
+
+test.each([
+  ['Alpen Versicherung', 'Eigenheim Polizze Lindenstr. 12'],
+  ['Stadtkasse', 'Abgabenkonto 4418 Grundsteuer'],
+  ['Kontor Immobilien', 'Verwaltung Lindenstr. 12'],
+  ['Jonas Albers', 'Mülltonnen rausstellen'],
+])('a monthly payment to %s for "%s" is an operating cost', (counterparty, remittance) => {
+  expect(fileSeries(-50, counterparty, remittance)).toEqual({ category: 'operating_cost', type: undefined })
+})
+
+test('a loan for an unknown purpose is not counted while another loan names the property', () => {
+  expect(fileSeries(-412, 'Sparkasse Nord', 'Darlehen 6123456 Abfüllautomat')).toEqual({ category: 'unassigned', type: 'loan' })
+})
+
+test('two monthly bookings with one loan number are one loan if one of them is the interest', () => {
+  const bookings = [...monthly(-200, 'Musterbank', 'Zinsen Darlehen 600123'), ...monthly(-300, 'Musterbank', 'Einzug Darlehen 600123')]
+  expect(file(bookings).amounts).toEqual([500])
+})
+
+test('a count of months after a street is no house number', () => {
+  expect(file(monthly([135, 0, 0, 135], 'Kai Ott', 'Garage Lindenstr. 3 Monate'), { properties: [LINDEN, BIRKEN] }).suggestions).toMatchObject([{ propertyId: 'linden' }])
+})
+
+test('the owner\'s home is recognised when the only property has no address', () => {
+  const ownTax = monthly(-90, 'Stadtkasse', 'Grundsteuer Amselhalde 2')
+  const bookings = [...ownTax, ...monthly(-80, 'Elbenergie', 'Abschlag Amselhalde 2'), ...monthly(950, 'Jonas Albers', 'Miete Lindenstr. 12'), ...privateLife()]
+  expect(file(bookings, { properties: [property('flat', null)] }).filings[0]!.category).toBe('other')
+})
