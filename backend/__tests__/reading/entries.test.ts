@@ -42,6 +42,10 @@ describe('the text', () => {
     ['<br> and padding', '  Miete<br>Dezember<BR/>WE 2   ', 'Miete Dezember WE 2'],
     ['comdirect\'s spaces', 'Zirkelschmiedshof 10 Whg. 3 Nebenko sten Vorauszahlung Ref. GMVHMHJWLBZKTWVL/86878', 'Zirkelschmiedshof 10 Whg. 3 Nebenkosten Vorauszahlung'],
     ['a plus that is no tag', 'MIETE+NK 12/26 KALT+WARM', 'MIETE+NK 12/26 KALT+WARM'],
+    ['a cut after 140 characters', [`${'x'.repeat(135)} Haus`, 'geld'], `${'x'.repeat(135)} Hausgeld`],
+    ['a tagged IBAN with a space in it', 'Miete EREF: 7 IBAN: DE021203 00000000202051', 'Miete'],
+    ['a tagged IBAN that fills its line', ['BIC:BYLADEM1001', `IBAN:${TENANT_IBAN}`, 'MIETE MAI'], 'MIETE MAI'],
+    ['a reference of several words after the purpose', 'Miete EREF: RE 2026 17 MREF: M-2', 'Miete'],
     ['a purpose without its tag', 'EREF+4711 Miete Dezember', 'Miete Dezember'],
     ['an IBAN that the payer typed', `Kaution bitte auf IBAN: ${TENANT_IBAN}`, `Kaution bitte auf IBAN: ${TENANT_IBAN}`],
   ])('%s', (_name, written, remittance) => {
@@ -60,6 +64,10 @@ describe('the text', () => {
   test('structured objects are read, and the additional information is then the kind', () => {
     expect(bookingOf({ remittanceInformationStructuredArray: [{ reference: 'Miete' }, 'Mai'], additionalInformation: 'DAUERAUFTRAG' }))
       .toMatchObject({ remittance: 'Miete Mai', bookingKind: 'DAUERAUFTRAG' })
+  })
+
+  test.each(['remittanceInformationStructured', 'additionalInformation'])('falls back to %s if it holds only references', (field) => {
+    expect(bookingOf({ remittanceInformationUnstructured: 'EREF+E-1', [field]: 'Miete Mai' })).toMatchObject({ remittance: 'Miete Mai', endToEndId: 'E-1' })
   })
 
   test.each(readdirSync('test/data/ledgers'))('no tag, label or padding is left in %s', (name) => {
@@ -83,6 +91,7 @@ describe('the counterparty of a debit', () => {
     ['the same without IBANs', { creditorName: 'Mira Rößner' }, 'Mira Rößner', null],
     ['a payee beside this account\'s IBAN', { creditorName: 'Stadtkasse', creditorAccount: own }, 'Stadtkasse', null],
     ['name and IBAN in different roles', { debtorName: 'Stadtkasse', creditorAccount: tenant }, 'Stadtkasse', TENANT_IBAN],
+    ['a placeholder as the name', { creditorName: 'NOTPROVIDED' }, null, null],
     ['an address padded into the name', { creditorName: `${'Malte Uphues'.padEnd(70)}Roggenbrede 2` }, 'Malte Uphues', null],
   ])('%s', (_name, fields, counterparty, counterpartyIban) => {
     expect(bookingOf(fields, '-10')).toMatchObject({ counterparty, counterpartyIban })
@@ -97,8 +106,30 @@ test('entries without a day, an amount or the account\'s currency are counted; p
   expect(readJsonEntries(entries, ACCOUNT)).toMatchObject({ unreadable: 4, bookings: [{ bookingDate: '2026-12-02', amountCents: 0 }] })
 })
 
+test('bookingDateTime takes precedence over valueDate', () => {
+  expect(bookingOf({ bookingDate: undefined, bookingDateTime: '2026-11-30T09:00:00Z', valueDate: '2026-12-01' }).bookingDate).toBe('2026-11-30')
+})
+
+describe('a batch entry', () => {
+  const entryDetails = [
+    { transactionAmount: { currency: 'EUR', amount: '950.00' }, debtorName: 'Jonas Albers' },
+    { transactionAmount: { currency: 'EUR', amount: '610.00' }, debtorName: 'Petra Lindner' },
+  ]
+
+  test('is split into its entryDetails if they add up', () => {
+    expect(readJsonEntries([entry({ entryDetails }, '1560.00')], ACCOUNT)).toMatchObject({
+      bookings: [{ amountCents: 95_000, counterparty: 'Jonas Albers' }, { amountCents: 61_000, counterparty: 'Petra Lindner' }],
+      unreadable: 0,
+    })
+  })
+
+  test('stays one booking if they do not add up', () => {
+    expect(readJsonEntries([entry({ entryDetails }, '1555.00')], ACCOUNT).bookings).toMatchObject([{ amountCents: 155_500, counterparty: null }])
+  })
+})
+
 test('a field of any shape costs no booking', () => {
-  const fields = ['transactionId', 'debtorName', 'debtorAccount', 'creditor', 'mandateId', 'additionalInformation', 'bankTransactionCode']
+  const fields = ['transactionId', 'debtorName', 'debtorAccount', 'creditor', 'mandateId', 'additionalInformation', 'bankTransactionCode', 'entryDetails']
     .concat(['Unstructured', 'UnstructuredArray', 'Structured', 'StructuredArray'].map((kind) => `remittanceInformation${kind}`))
   fc.assert(fc.property(fc.dictionary(fc.constantFrom(...fields), fc.jsonValue()), (odd) => {
     expect(bookingOf(odd)).toMatchObject({ amountCents: 95_000, remittance: expect.any(String) })

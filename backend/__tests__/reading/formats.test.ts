@@ -88,6 +88,24 @@ describe('MT940', () => {
     ])
   })
 
+  test.each([
+    ['a space before the transaction type', ':61:2602280228D12,35 NRTIKREF+//17'],
+    ['no transaction type', ':61:2602280228D12,35//17'],
+    ['30 February as the booking date', ':61:2602300230D12,35NMSC'],
+  ])('reads field 61 with %s', async (_name, field) => {
+    expect(await bookingsIn(mt940(field, 'D260301EUR12,35'))).toMatchObject([{ bookingDate: '2026-02-28', amountCents: -1235 }])
+  })
+
+  test('reads SWIFT code words in field 86', async () => {
+    const fields = `:61:260102C5,NTRF\n:86:/EREF/E-1/IBAN/${TENANT_IBAN}/NAME/Jonas Al\nbers/REMI/Miete 01/26`
+    expect(await bookingsIn(mt940(fields, 'C260102EUR5,')))
+      .toMatchObject([{ counterparty: 'Jonas Albers', counterpartyIban: TENANT_IBAN, remittance: 'Miete 01/26', endToEndId: 'E-1' }])
+  })
+
+  test('drops the code 999 before unstructured text', async () => {
+    expect(await bookingsIn(mt940(':61:260102C5,NTRF\n:86:999Miete Januar', 'C260102EUR5,'))).toMatchObject([{ remittance: 'Miete Januar' }])
+  })
+
   test('leaves out an appended preview of pending entries', async () => {
     const preview = ':20:STARTDISP\n:25:37040044/532013000\n:28C:0\n:34F:EURD0,\n:13D:2601031200+0100\n:61:260103D9,NTRF\n:86:Karte\n:90D:1EUR9,\n-\n'
     expect(await bookingsIn(mt940(':61:260102C5,NTRF', 'C260102EUR5,') + preview)).toHaveLength(1)

@@ -48,7 +48,7 @@ const reportOf = (report: unknown, ntries: ReadNtry[]): CamtReport => {
   }
 }
 
-/** The reports of a camt.052 document or the statements of a camt.053, of any version; null for other XML. */
+/** The reports of a camt.052 document or the statements of a camt.053, of version 2 or later; null for other XML. */
 export const readCamtReports = (xml: string): CamtReport[] | null => {
   const reports: CamtReport[] = []
   const ntries: ReadNtry[] = []

@@ -1,5 +1,5 @@
-import { sumOf } from '@mietfluss/core/money'
 import { readAmount, signedBy } from '../entries/amount'
+import { type Payment, splitBatch } from '../entries/batch'
 import type { Side } from '../entries/counterparty'
 import { readDay } from '../entries/day'
 import type { Entry } from '../entries/toBooking'
@@ -33,11 +33,12 @@ const creditorIdOf = (details: unknown): string | undefined =>
     .map((other) => textAt(other, 'Id'))
     .find((id) => /^[A-Z]{2}\d{2}/.test(id ?? ''))
 
-const purposeOf = (details: unknown): string[] | undefined => [
+/** The lines of each text that the payment has, best first. */
+const readTexts = (details: unknown): string[][] => [
   listAt(details, 'RmtInf', 'Ustrd'),
   listAt(details, 'RmtInf', 'Strd').flatMap((part) => [valueAt(part, 'CdtrRefInf', 'Ref'), ...listAt(part, 'AddtlRmtInf')]),
   listAt(details, 'AddtlTxInf'),
-].map((lines) => lines.flatMap((line) => textAt(line) ?? [])).find((lines) => lines.length > 0)
+].map((lines) => lines.flatMap((line) => textAt(line) ?? [])).filter((lines) => lines.length > 0)
 
 const codeOf = (element: unknown): string | undefined => {
   const domain = valueAt(element, 'BkTxCd', 'Domn')
@@ -46,19 +47,12 @@ const codeOf = (element: unknown): string | undefined => {
     : textAt(element, 'BkTxCd', 'Prtry', 'Cd')
 }
 
-/** A batch counts as its payments if their amounts add up to it. Otherwise it stays whole, and names no one payment's party. */
-const paymentsOf = (ntry: unknown, amountCents: number): { details: unknown, amountCents: number }[] => {
-  const all = listAt(ntry, 'NtryDtls').flatMap((group) => listAt(group, 'TxDtls'))
-  if (all.length < 2) {
-    return [{ details: all[0], amountCents }]
-  }
-  const payments = all.flatMap((details) => {
-    const figure = figureAt(details, 'Amt') ?? figureAt(details, 'AmtDtls', 'TxAmt', 'Amt') ?? figureAt(details, 'AmtDtls', 'InstdAmt', 'Amt')
-    const cents = centsOf(figure, textAt(details, 'CdtDbtInd') ?? textAt(ntry, 'CdtDbtInd'))
-    return cents === null ? [] : [{ details, amountCents: cents }]
+const readPayments = (ntry: unknown, totalCents: number): Payment[] => {
+  const items = listAt(ntry, 'NtryDtls').flatMap((group) => listAt(group, 'TxDtls'))
+  return splitBatch(items, totalCents, (item) => {
+    const figure = figureAt(item, 'Amt') ?? figureAt(item, 'AmtDtls', 'TxAmt', 'Amt') ?? figureAt(item, 'AmtDtls', 'InstdAmt', 'Amt')
+    return centsOf(figure, textAt(item, 'CdtDbtInd') ?? textAt(ntry, 'CdtDbtInd'))
   })
-  const addsUp = payments.length === all.length && sumOf(payments, (payment) => payment.amountCents) === amountCents
-  return addsUp ? payments : [{ details: undefined, amountCents }]
 }
 
 export interface EntryFault {
@@ -77,8 +71,8 @@ export const readCamtEntry = (ntry: unknown): Entry[] | EntryFault => {
     return { field: 'day', value: dateAt(ntry, 'BookgDt') ?? '' }
   }
   const note = textAt(ntry, 'AddtlNtryInf')
-  return paymentsOf(ntry, totalCents).map(({ details, amountCents }, _index, payments) => {
-    const purpose = purposeOf(details)
+  return readPayments(ntry, totalCents).map(({ details, amountCents }, _index, payments) => {
+    const [purpose, fallbackLines] = readTexts(details)
     return {
       bankId: (payments.length === 1 ? textAt(ntry, 'AcctSvcrRef') : undefined) ?? textAt(details, 'Refs', 'AcctSvcrRef'),
       bookingDate,
@@ -86,6 +80,7 @@ export const readCamtEntry = (ntry: unknown): Entry[] | EntryFault => {
       debtor: sideOf(details, 'Dbtr'),
       creditor: sideOf(details, 'Cdtr'),
       lines: purpose ?? [note ?? ''],
+      fallbackLines,
       mandateId: textAt(details, 'Refs', 'MndtId'),
       creditorId: creditorIdOf(details),
       endToEndId: textAt(details, 'Refs', 'EndToEndId'),

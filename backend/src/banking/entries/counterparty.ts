@@ -1,4 +1,4 @@
-import { plainWords, tidy } from './words'
+import { isPlaceholder, plainWords, tidy } from './words'
 
 /** One side of a booking, as the bank wrote it. */
 export interface Side {
@@ -30,8 +30,10 @@ export const readIban = (written: string | undefined): string | null => {
   return /^[A-Z]{2}\d{2}[A-Z\d]{11,30}$/.test(iban) ? iban : null
 }
 
-export const readName = (written: string | undefined): string | null =>
-  (written && tidy(NAME_BEFORE_ADDRESS.exec(written)?.[0] ?? written).slice(0, MAX_NAME_LENGTH)) || null
+export const readName = (written: string | undefined): string | null => {
+  const name = written && tidy(NAME_BEFORE_ADDRESS.exec(written)?.[0] ?? written).slice(0, MAX_NAME_LENGTH)
+  return name && !isPlaceholder(name) ? name : null
+}
 
 const partyOf = (side: Side | undefined): Party =>
   side ? { name: readName(side.name), iban: readIban(side.iban), ultimate: readName(side.ultimate) } : NOBODY

@@ -21,3 +21,7 @@ export const readDay = (written: string | undefined): string | null => {
 }
 
 export const fullYear = (year: number): number => (year >= 100 ? year : year + (year > 70 ? 1900 : 2000))
+
+/** Returns the year in which `month` is nearest to `referenceDay`, for booking dates that come without a year. */
+export const getNearestYear = (referenceDay: string, month: number): number =>
+  Number(referenceDay.slice(0, 4)) + Math.round((Number(referenceDay.slice(5, 7)) - month) / 12)

@@ -1,5 +1,7 @@
+import { countOf } from '@mietfluss/core/collections'
 import type { ReadAccount, ReadBooking } from '../ReadBooking'
 import { readAmount, signedBy } from './amount'
+import { splitBatch } from './batch'
 import type { Side } from './counterparty'
 import { readDay } from './day'
 import { type Entry, toBooking } from './toBooking'
@@ -14,6 +16,7 @@ export interface ReadEntries {
 }
 
 const MULTI_CURRENCY = 'XXX'
+const DATE_FIELDS = ['bookingDate', 'bookingDateTime', 'valueDate', 'valueDateTime']
 
 /** An amount in another currency than the account's is not what the account was charged. */
 export const isInCurrency = (written: string | undefined, currency: string): boolean =>
@@ -40,26 +43,40 @@ const sideOf = (entry: unknown, role: 'debtor' | 'creditor', ultimate: string): 
 
 const isPending = (entry: unknown): boolean => /^(?:PDNG|pending)$/i.test(textAt(entry, 'status') ?? textAt(entry, 'bookingStatus') ?? '')
 
-const readEntry = (entry: unknown, currency: string): Entry | null => {
-  const bookingDate = readDay(textAt(entry, 'bookingDate')) ?? readDay(textAt(entry, 'valueDate'))
-  const cents = readAmount(valueAt(entry, 'transactionAmount', 'amount'))
-  if (!bookingDate || cents === null || !isInCurrency(textAt(entry, 'transactionAmount', 'currency'), currency)) {
-    return null
+const readBookingDate = (entry: unknown): string | null => {
+  for (const field of DATE_FIELDS) {
+    const day = readDay(textAt(entry, field))
+    if (day) {
+      return day
+    }
   }
-  const purpose = fullerOf(entry, 'remittanceInformationUnstructured') ?? fullerOf(entry, 'remittanceInformationStructured')
+  return null
+}
+
+const readSignedCents = (entry: unknown, currency: string): number | null => {
+  const cents = readAmount(valueAt(entry, 'transactionAmount', 'amount'))
+  const isReadable = cents !== null && isInCurrency(textAt(entry, 'transactionAmount', 'currency'), currency)
+  return isReadable ? signedBy(cents, textAt(entry, 'creditDebitIndicator')) : null
+}
+
+const readPayment = (entry: unknown, bookingDate: string, amountCents: number): Entry => {
+  const unstructured = fullerOf(entry, 'remittanceInformationUnstructured')
+  const structured = fullerOf(entry, 'remittanceInformationStructured')
+  const fallbackLines = structured ?? linesAt(entry, 'additionalInformation')
   return {
     bankId: textAt(entry, 'transactionId'),
     bookingDate,
-    amountCents: signedBy(cents, textAt(entry, 'creditDebitIndicator')),
+    amountCents,
     debtor: sideOf(entry, 'debtor', 'ultimateDebtor'),
     creditor: sideOf(entry, 'creditor', 'ultimateCreditor'),
-    lines: purpose ?? linesAt(entry, 'additionalInformation'),
+    lines: unstructured ?? fallbackLines,
+    fallbackLines,
     mandateId: textAt(entry, 'mandateId'),
     creditorId: textAt(entry, 'creditorId'),
     endToEndId: textAt(entry, 'endToEndId'),
     purposeCode: textAt(entry, 'purposeCode'),
     kinds: [
-      purpose ? textAt(entry, 'additionalInformation') : undefined,
+      unstructured || structured ? textAt(entry, 'additionalInformation') : undefined,
       textAt(entry, 'transactionType'),
       textAt(entry, 'proprietaryBankTransactionCode'),
       textAt(entry, 'bankTransactionCode'),
@@ -67,9 +84,20 @@ const readEntry = (entry: unknown, currency: string): Entry | null => {
   }
 }
 
+/** Returns the entry's payments: several for a batch with `entryDetails`, and none if the date or amount is unreadable. */
+const readEntry = (entry: unknown, currency: string): Entry[] => {
+  const bookingDate = readBookingDate(entry)
+  const totalCents = readSignedCents(entry, currency)
+  if (!bookingDate || totalCents === null) {
+    return []
+  }
+  return splitBatch(listAt(entry, 'entryDetails'), totalCents, (item) => readSignedCents(item, currency))
+    .map(({ details, amountCents }) => readPayment(details ? Object.assign({}, entry, details) : entry, bookingDate, amountCents))
+}
+
 /** Reads the `booked` list of an XS2A report. No entry, whatever its shape, stops the others. */
 export const readJsonEntries = (entries: unknown[], account: EntriesAccount): ReadEntries => {
-  const booked = entries.filter((entry) => !isPending(entry))
-  const bookings = booked.flatMap((entry) => readEntry(entry, account.currency) ?? []).map((entry) => toBooking(entry, account))
-  return { bookings, unreadable: booked.length - bookings.length }
+  const bookingsByEntry = entries.filter((entry) => !isPending(entry))
+    .map((entry) => readEntry(entry, account.currency).map((payment) => toBooking(payment, account)))
+  return { bookings: bookingsByEntry.flat(), unreadable: countOf(bookingsByEntry, (bookings) => bookings.length === 0) }
 }

@@ -1,6 +1,6 @@
 import { type References, splitTags } from './sepaTags'
 import { tidy } from './words'
-import { closeSeams, joinLines } from './wrappedLines'
+import { joinLines, removeWrapSpaces } from './wrappedLines'
 
 export interface RepairedText {
   remittance: string
@@ -13,9 +13,11 @@ export interface RepairedText {
 export const MAX_TEXT_LENGTH = 4000
 
 const LINE_BREAK = /\r\n|[\r\n]|<br ?\/?>/i
-const COMMERZBANK_LABEL = 'End-to-End-Ref.:'
-const COMMERZBANK_KIND = /\s(SEPA-(?:BASIS|FIRMEN)LASTSCHRIFT(?: \p{Ll}+)?|Dauerauftrag)\s*$/u
+const COMMERZBANK_LABEL = 'End-to-End-Ref'
+const COMMERZBANK_KIND = /\s(SEPA-(?:BASIS|FIRMEN)LASTSCHRIFT(?: \p{Ll}+)?|\p{L}+lastschrift SEPA-\p{Lu}+-LASTSCHRIFT(?: \d)?|Dauerauftrag)\s*$/u
 const COMDIRECT_REFERENCE = /(?:^| )Ref\. [A-Z\d]{12,}\/\d+\s*$/
+/** Postbank's older exports label the references with plain words. */
+const POSTBANK_REFERENCES = /^Referenz (.{1,40}?) (?:Verwendungszweck|Mandat (\S+) Einreicher-ID (\S+)) /
 
 /** Commerzbank puts the counterparty on the first line, cut at 35 characters. */
 const isNameLine = (line: string, name: string | null): boolean => line.trim() === name?.slice(0, 35).trim()
@@ -27,7 +29,8 @@ export const repairText = (written: string[], counterparty: string | null): Repa
   const kind = labelled ? COMMERZBANK_KIND.exec(whole) : null
   const lines = whole.slice(0, kind?.index).split(LINE_BREAK)
   const nameLine = lines.length > 1 && isNameLine(lines[0] ?? '', counterparty) ? lines.shift() : undefined
-  const { text, references } = splitTags(nameLine && !labelled ? `${nameLine} ${joinLines(lines)}` : joinLines(lines))
+  const joined = joinLines(lines).replace(POSTBANK_REFERENCES, 'EREF+$1 MREF+$2 CRED+$3 SVWZ+')
+  const { text, references } = splitTags(nameLine && !labelled ? `${nameLine} ${joined}` : joined)
   const reference = COMDIRECT_REFERENCE.exec(text)
-  return { remittance: reference ? closeSeams(text.slice(0, reference.index)) : tidy(text), references, kind: kind?.[1] }
+  return { remittance: reference ? removeWrapSpaces(text.slice(0, reference.index)) : tidy(text), references, kind: kind?.[1] }
 }

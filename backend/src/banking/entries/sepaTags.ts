@@ -1,3 +1,5 @@
+import { findIban } from './findIban'
+
 export type References = Partial<Record<'endToEndId' | 'mandateId' | 'creditorId' | 'purposeCode' | 'ultimateParty' | 'iban', string>>
 
 interface Tag {
@@ -24,11 +26,13 @@ const CODES: Record<string, Tag> = {
 /** Followed by a colon. */
 const LABELS: Record<string, Tag> = {
   'End-to-End-Ref.': { holds: 'endToEndId' },
+  'End-to-End-Referenz': { holds: 'endToEndId' },
   Mandatsref: { holds: 'mandateId' },
   'Mandatsref.': { holds: 'mandateId' },
   Mandatsreferenz: { holds: 'mandateId', common: true },
   'Gläubiger-ID': { holds: 'creditorId' },
   'Glaeubiger-ID': { holds: 'creditorId' },
+  'ID des Auftraggebers': { holds: 'creditorId' },
   Kundenreferenz: { common: true },
   mandatereference: { holds: 'mandateId' },
   creditorid: { holds: 'creditorId' },
@@ -38,9 +42,18 @@ const LABELS: Record<string, Tag> = {
 const TAGS = { ...CODES, ...LABELS }
 const anyOf = (tags: Record<string, Tag>): string => Object.keys(tags).join('|').replaceAll('.', '\\.')
 const ANY_TAG = new RegExp(`((?:${anyOf(CODES)})[+:]|(?:${anyOf(LABELS)}):)`)
+/** SEPA's 35 characters, and a space from a line wrap. */
+const MAX_REFERENCE_LENGTH = 36
 const REFERENCE = /^(?:nicht angegeben|not provided|\S*)/i
 
-/** Takes the known tags and their values out of a text. A reference is one word, unless the purpose has a tag of its own further on. */
+/** The length of the reference at the start of `value`. An IBAN can contain spaces, and the next line can follow it without one. */
+const getReferenceLength = (value: string, holds: Tag['holds']): number => {
+  const iban = holds === 'iban' && findIban(value)
+  const ibanMatch = iban && value.replaceAll(' ', '').startsWith(iban) ? new RegExp(`^(?: *\\S){${iban.length}}`).exec(value) : null
+  return (ibanMatch ?? REFERENCE.exec(value))?.[0].length ?? 0
+}
+
+/** Takes the known tags and their values out of a text. A reference is one word, unless the purpose is known to be elsewhere. */
 export const splitTags = (tagged: string): { text: string, references: References } => {
   const [lead = '', ...pieces] = tagged.split(ANY_TAG)
   const found = pieces.flatMap((mark, index) => (index % 2 ? [] : [{ ...TAGS[mark.slice(0, -1)], value: pieces[index + 1]?.trim() ?? '' }]))
@@ -48,12 +61,13 @@ export const splitTags = (tagged: string): { text: string, references: Reference
   if (found.length === 1 && found[0]?.common) {
     return { text: tagged, references }
   }
-  const purposeAt = found.findIndex(({ holds }) => holds === 'text')
-  const kept = found.map(({ holds, value }, index) => {
+  const purposeIndex = found.findIndex(({ holds }) => holds === 'text')
+  const kept = found.map(({ holds, common, value }, index) => {
     if (holds === 'text') {
       return value
     }
-    const end = index < purposeAt || holds === 'ultimateParty' ? value.length : value.length - value.replace(REFERENCE, '').length
+    const isBetweenTags = lead.trim() !== '' && !common && index < found.length - 1 && value.length <= MAX_REFERENCE_LENGTH
+    const end = index < purposeIndex || isBetweenTags || holds === 'ultimateParty' ? value.length : getReferenceLength(value, holds)
     if (holds) {
       references[holds] ||= value.slice(0, end).replace(/,$/, '')
     }

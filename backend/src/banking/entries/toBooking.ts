@@ -1,7 +1,7 @@
 import type { ReadBooking } from '../ReadBooking'
 import { chooseCounterparty, type OwnAccount, readIban, type Side } from './counterparty'
 import { repairText } from './repairText'
-import { tidy } from './words'
+import { isPlaceholder, tidy } from './words'
 
 /** A booked entry in any format, with its day and amount read and all else as the bank wrote it. */
 export interface Entry {
@@ -11,6 +11,8 @@ export interface Entry {
   debtor?: Side
   creditor?: Side
   lines: string[]
+  /** The next-best text, used if `lines` hold only references. */
+  fallbackLines?: string[]
   mandateId?: string
   creditorId?: string
   endToEndId?: string
@@ -23,12 +25,12 @@ export interface Entry {
 export const OPTIONAL_FACTS = ['mandateId', 'creditorId', 'endToEndId', 'purposeCode', 'ultimateParty', 'bookingKind'] as const
 
 const MAX_REFERENCE_LENGTH = 256
-/** Banks' words for "none", and what Excel leaves of a long number. */
-const NO_REFERENCE = /^(?:NOT ?PROVIDED|NONREF|NICHT ANGEGEBEN|NULL|N\/A|-+|\d[.,]\d+E\+\d+)$/i
+/** Excel rounds a long numeric reference to scientific notation. */
+const ROUNDED_NUMBER = /^\d[.,]\d+E\+\d+$/i
 
 const referenceIn = (written: string | null | undefined): string | undefined => {
   const reference = written && tidy(written).slice(0, MAX_REFERENCE_LENGTH)
-  return reference && !NO_REFERENCE.test(reference) ? reference : undefined
+  return reference && !isPlaceholder(reference) && !ROUNDED_NUMBER.test(reference) ? reference : undefined
 }
 
 /** The step that all formats share, so that a booking reads the same whichever way it came. */
@@ -43,7 +45,7 @@ export const toBooking = (entry: Entry, account: OwnAccount): ReadBooking => {
     amountCents: entry.amountCents,
     counterparty: party.name ?? party.ultimate,
     counterpartyIban: party.iban ?? (ibanInText === account.iban ? null : ibanInText),
-    remittance,
+    remittance: remittance || repairText(entry.fallbackLines ?? [], party.name).remittance,
   }
   const optional = {
     mandateId: referenceIn(entry.mandateId) ?? referenceIn(references.mandateId),

@@ -4,3 +4,10 @@ export const tidy = (text: string): string => text.replace(/[\s\p{Cc}]{2,}|[^\S 
 /** The words of a text, spelt so that "Rößner", "ROESSNER" and "Rossner" agree. */
 export const plainWords = (text: string): string[] =>
   text.toLowerCase().normalize('NFD').replace(/\p{M}|(?<=[aou])e/gu, '').replaceAll('ß', 'ss').match(/[\p{L}\d]+/gu) ?? []
+
+/** True for the values that banks put in a mandatory field that has no content. */
+export const isPlaceholder = (text: string): boolean => /^(?:NOT ?PROVIDED|NONREF|NICHT ANGEGEBEN|NULL|N\/A|-+)$/i.test(text)
+
+/** Returns the value after the first occurrence of each of `labels` in `tokens`, the result of splitting a text at captured labels. */
+export const getLabelledValues = (tokens: string[], ...labels: string[]): string[] =>
+  labels.filter((label) => tokens.includes(label)).map((label) => tokens[tokens.indexOf(label) + 1] ?? '')

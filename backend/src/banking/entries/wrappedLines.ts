@@ -3,6 +3,8 @@ import { tidy } from './words'
 /** The line widths of MT940 and of SEPA. */
 const NARROW = 27
 const WIDE = 35
+/** The maximum length of one unstructured remittance element, in camt and XS2A. */
+const ELEMENT_WIDTH = 140
 const NUMBER_WIDTH = 2
 
 const isFull = (length: number): boolean => length === NARROW || length === WIDE
@@ -40,7 +42,7 @@ export const joinLines = (given: string[]): string => {
   const unnumbered = withoutNumbers(given)
   const lines = unnumbered ?? given
   // Some banks count a line's number into its width.
-  const widths = [WIDE, NARROW].flatMap((width) => (unnumbered ? [width, width - NUMBER_WIDTH] : width))
+  const widths = [ELEMENT_WIDTH, WIDE, NARROW].flatMap((width) => (unnumbered ? [width, width - NUMBER_WIDTH] : width))
   const width = widths.find((candidate) => lines.some(({ length }) => length === candidate)) ?? WIDE
   let joined = ''
   let lostSpaces = 0
@@ -54,20 +56,20 @@ export const joinLines = (given: string[]): string => {
   return joined
 }
 
-/** Mends a text in which the bank put a space after every 35 characters. It stops where such a space is missing. */
-export const closeSeams = (spaced: string): string => {
-  let mended = ''
-  let rest = spaced.trim()
-  while (rest.length > WIDE) {
-    const line = rest.slice(0, WIDE)
-    rest = rest.slice(WIDE)
+/** Removes the spaces that a bank inserted at fixed `widths`. Stops at the first wrap position that has no space. */
+export const removeWrapSpaces = (text: string, widths = { first: WIDE, rest: WIDE }): string => {
+  let result = ''
+  let rest = text.trim()
+  for (let width = widths.first; rest.length > width; width = widths.rest) {
+    const line = rest.slice(0, width)
+    rest = rest.slice(width)
     if (!line.endsWith(' ') && !rest.startsWith(' ')) {
-      return tidy(mended + line + rest)
+      return tidy(result + line + rest)
     }
     if (rest.startsWith(' ') && !BETWEEN_WORDS.test(seamOf(line, rest.slice(1)))) {
       rest = rest.slice(1)
     }
-    mended += line
+    result += line
   }
-  return tidy(mended + rest)
+  return tidy(result + rest)
 }

@@ -3,6 +3,7 @@ import { refuse } from '../Refusal'
 import { readCurrency } from './currency'
 import { signOf, splitFigure } from './figures'
 import type { Column, Header } from './header'
+import { hasAmountsInCents } from './layouts'
 import { cellOf, cleanCell, type Row } from './rows'
 import type { Table } from './tables'
 
@@ -15,20 +16,23 @@ const directionIndexOf = ({ header, headerRow, rows }: Table): number | undefine
   const holdsMarks = (index: number): boolean => rows.some((row) => signAt(row, index) === -1)
     && mostly(rows, (row) => signAt(row, index) !== null)
     && rows.some(({ cells }) => cleanCell(cells[index]))
-  return header.direction?.[0]?.index ?? [...headerRow.cells.keys()].find(holdsMarks)
+  // 1822direkt's amount column is named "Soll/Haben".
+  const direction = header.direction?.find(({ index }) => index !== header.amount?.[0]?.index)
+  return direction?.index ?? [...headerRow.cells.keys()].find(holdsMarks)
 }
 
 /** Reads a row's signed amount from one column, from one with a mark of direction, or from a debit and a credit column. */
 export const amountReader = (table: Table, readFigure: (cell: string) => number[]): ((row: Row) => number) => {
   const { amount, debit, credit, fee, startDay } = table.header
   const directionIndex = directionIndexOf(table)
+  const divisor = hasAmountsInCents(table.headerRow.cells, table.rows.map((row) => cellOf(row, amount))) ? 100 : 1
   const centsIn = (row: Row, columns: Column[] | undefined): number | undefined => {
     const cell = cellOf(row, columns)
     if (!cell) {
       return undefined
     }
     const [cents = refuse('unreadable_amount', row.line, cell), other] = readFigure(cell)
-    return other === undefined ? cents : refuse('ambiguous_amount', row.line, cell)
+    return other === undefined ? cents / divisor : refuse('ambiguous_amount', row.line, cell)
   }
   // Debits come with a minus at some banks and without at others. One that differs from the rest is a reversal.
   const debits = table.rows.map((row) => cellOf(row, debit)).filter((cell) => /[1-9]/.test(cell))

@@ -1,6 +1,23 @@
+/** Returns every pair of one of `firstWords` and one of `secondWords`, in both orders. */
+const combineWords = (firstWords: string[], secondWords: string[]): string[] =>
+  secondWords.flatMap((second) => firstWords.flatMap((first) => [`${first} ${second}`, `${second} ${first}`]))
+
+const GERMAN_PAYERS = ['Zahlungspflichtiger', 'Auftraggeber', 'Absender', 'Zahler', 'Sender']
+const GERMAN_PAYEES = ['Zahlungsempfänger', 'Empfänger', 'Begünstigter']
+const ENGLISH_PAYERS = ['Payer', 'Debtor', 'Originator']
+const ENGLISH_PAYEES = ['Payee', 'Recipient', 'Beneficiary', 'Creditor']
+const PAYERS = [...GERMAN_PAYERS, ...ENGLISH_PAYERS]
+const PAYEES = [...GERMAN_PAYEES, ...ENGLISH_PAYEES]
+/** "Empfänger/Zahlungspflichtiger" must rank above "Auftraggeber/Zahlungsempfänger", which is the owner in older Volksbank exports. */
+const PARTIES = [
+  ...combineWords(GERMAN_PAYEES, GERMAN_PAYERS), ...combineWords(ENGLISH_PAYEES, [...ENGLISH_PAYERS, 'Sender']),
+  'Zahlungsbeteiligter', 'Partner', 'Zahlungspartner', 'Geschäftspartner', 'Transaktionspartner', 'Gegenpartei', 'Gegenseite', 'Other Party',
+]
+const ACCOUNTS = ['IBAN', 'IBAN/Kto.Nr.', 'Konto', 'Kontonummer', 'Account', 'Account Number']
+
 /**
- * What banks call their columns, best name first. Case, punctuation, the spelling of umlauts, a trailing number
- * ("Verwendungszweck 2") and a trailing currency ("Betrag in EUR") do not matter.
+ * What banks call their columns, best name first. Case, punctuation, the spelling of umlauts, gender suffixes, articles,
+ * "oder", a trailing number ("Verwendungszweck 2") and a trailing currency ("Betrag in EUR") do not matter.
  */
 export const COLUMN_NAMES = {
   day: [
@@ -20,6 +37,7 @@ export const COLUMN_NAMES = {
   amount: [
     'Betrag', 'Umsatz', 'Buchungsbetrag', 'Umsatzbetrag', 'Zahlungsbetrag', 'Transaktionsbetrag', 'Betrag in Kontowährung', 'Amount',
     'Transaction Amount', 'Payment Amount', 'Total Amount (incl. VAT)', 'Total Amount', 'Net Amount', 'Netto', 'Net', 'Value', 'Summe',
+    'Bedrag', 'Soll/Haben',
   ],
   debit: [
     'Soll', 'Sollbetrag', 'Betrag Soll', 'Umsatz Soll', 'Belastung', 'Belastungen', 'Ausgang', 'Ausgänge', 'Ausgabe', 'Ausgaben',
@@ -36,54 +54,33 @@ export const COLUMN_NAMES = {
     'Dr/Cr', 'Cr/Dr', 'Credit Debit Indicator', 'Debit Credit Indicator', 'CdtDbtInd', 'Richtung', 'Direction',
   ],
   fee: ['Fee', 'Gebühr'],
-  currency: ['Währung', 'Kontowährung', 'Zahlungswährung', 'Whg', 'WKZ', 'Currency', 'Account Currency', 'Payment Currency', 'Ccy'],
+  currency: ['Währung', 'Kontowährung', 'Buchungswährung', 'Zahlungswährung', 'Whg', 'WKZ', 'Currency', 'Account Currency', 'Payment Currency', 'Ccy'],
   balance: [
     'Saldo nach Buchung', 'Saldo', 'Kontostand', 'Kontosaldo', 'Kontostand nach Buchung', 'Balance', 'Running Balance', 'Account Balance',
   ],
-  status: ['Status', 'Buchungsstatus', 'Umsatzstatus', 'State', 'Transaction Status', 'Info'],
+  status: ['Status', 'Buchungsstatus', 'Umsatzstatus', 'State', 'Transaction Status', 'Booking Status', 'Info'],
 
-  party: [
-    'Begünstigter/Zahlungspflichtiger', 'Name Zahlungsbeteiligter', 'Zahlungsbeteiligter', 'Auftraggeber/Empfänger',
-    'Empfänger/Auftraggeber', 'Auftraggeber/Begünstigter', 'Begünstigter/Auftraggeber', 'Empfänger/Zahlungspflichtiger',
-    'Zahlungspflichtiger/Empfänger', 'Sender/Empfänger', 'Empfänger/Sender', 'Absender/Empfänger', 'Empfänger/Absender',
-    'Begünstigter/Absender', 'Empfänger/Auftraggeber Name', 'Zahlungsempfänger/Auftraggeber', 'Auftraggeber/Zahlungsempfänger',
-    'Partnername', 'Partner', 'Zahlungspartner', 'Geschäftspartner', 'Transaktionspartner', 'Gegenpartei', 'Gegenseite',
-    'Name Gegenkonto', 'Gegenkonto Name', 'Gegenkonto Inhaber', 'Counterparty Name', 'Payee/Payer', 'Payer/Payee',
-    'Beneficiary/Originator', 'Sender/Recipient', 'Sender or Recipient', 'Name', 'Counterparty', 'Other Party',
-  ],
-  payer: [
-    'Zahlungspflichtige*r', 'Auftraggeber', 'Auftraggeber*in', 'Auftraggebername', 'Name Auftraggeber', 'Absender', 'Zahler', 'Sender',
-    'Sender Name', 'Payer', 'Payer Name', 'Debtor', 'Debtor Name', 'Originator',
-  ],
-  payee: [
-    'Zahlungsempfänger*in', 'Zahlungsempfänger', 'Empfänger', 'Empfänger*in', 'Empfängername', 'Name Empfänger', 'Begünstigter', 'Payee',
-    'Payee Name', 'Recipient', 'Recipient Name', 'Beneficiary', 'Beneficiary Name', 'Creditor', 'Creditor Name', 'Händler', 'Merchant',
-  ],
-  ultimateParty: ['Abweichender Empfänger', 'Abweichender Auftraggeber'],
-  partyIban: [
-    'IBAN Zahlungsbeteiligter', 'Partner IBAN', 'IBAN Partner', 'IBAN Zahlungspartner', 'IBAN Gegenkonto', 'Gegenkonto IBAN',
-    'Gegen-IBAN', 'IBAN Gegenseite', 'IBAN Gegenpartei', 'Gegenkonto', 'Empfänger/Auftraggeber IBAN', 'IBAN Auftraggeber/Empfänger',
-    'Counterparty IBAN', 'Counterparty Account', 'Counterparty Account Number', 'Counterparty',
-  ],
-  payerIban: ['Auftraggeberkonto', 'Auftraggeber IBAN', 'IBAN Auftraggeber', 'Sender IBAN', 'Payer IBAN', 'Debtor IBAN'],
-  payeeIban: [
-    'Empfängerkonto', 'Empfänger IBAN', 'IBAN Empfänger', 'Zahlungsempfänger IBAN', 'Payee IBAN', 'Payee Account Number',
-    'Recipient IBAN', 'Beneficiary IBAN', 'Creditor IBAN',
-  ],
+  party: [...PARTIES, ...combineWords([...PARTIES, 'Gegenkonto', 'Counterparty'], ['Name']), 'Gegenkonto Inhaber', 'Name', 'Naam', 'Counterparty'],
+  payer: [...PAYERS, ...combineWords(PAYERS, ['Name'])],
+  payee: [...PAYEES, ...combineWords(PAYEES, ['Name']), 'Händler', 'Merchant'],
+  ultimateParty: ['Abweichender Empfänger', 'Abweichender Auftraggeber', 'Abweichender Zahlungsempfänger'],
+  partyIban: [...combineWords([...PARTIES, 'Gegenkonto', 'Counterparty'], ACCOUNTS), 'Gegen-IBAN', 'Gegenkonto', 'Tegenrekening', 'Counterparty'],
+  payerIban: combineWords(PAYERS, ACCOUNTS),
+  payeeIban: combineWords(PAYEES, ACCOUNTS),
   /** The owner's at some banks and the other party's at others. */
   eitherIban: [
     'IBAN', 'Kontonummer/IBAN', 'IBAN/Kontonummer', 'IBAN/Konto-Nr.', 'Konto/IBAN', 'Kontonummer', 'Konto-Nr.', 'Konto', 'Account Number',
-    'Account',
+    'Account', 'Rekening',
   ],
 
   purpose: [
     'Verwendungszweck', 'Verwendungszweckzeile', 'Vorgang/Verwendungszweck', 'VWZ', 'Zweck', 'Zahlungsgrund', 'Zahlungszweck',
     'Zahlungsreferenz', 'Betreff', 'Mitteilung', 'Mitteilungen', 'Payment Reference', 'Payment Details', 'Remittance Information',
-    'Remittance', 'Purpose', 'Payment Purpose', 'Memo', 'Message', 'Reference', 'Referenz',
+    'Remittance', 'Purpose', 'Payment Purpose', 'Reason', 'Memo', 'Message', 'Reference', 'Referenz',
   ],
   description: [
     'Beschreibung', 'Umsatztext', 'Buchungs-Details', 'Buchungs-Info', 'Buchungsinformation', 'Umsatzdetails', 'Text', 'Description',
-    'Transaction Description', 'Transaction Details', 'Details', 'Narrative',
+    'Transaction Description', 'Transaction Details', 'Details', 'Narrative', 'Transaktionsbeschreibung', 'Umsatzbeschreibung', 'Omschrijving',
   ],
   /** The kind of booking where there is a purpose beside it, and else the whole text. */
   bookingText: ['Buchungstext', 'Transaktions-Text', 'Booking Text', 'Posting Text'],
@@ -94,12 +91,13 @@ export const COLUMN_NAMES = {
   mandateId: ['Mandatsreferenz', 'Mandats ID', 'Mandatsnummer', 'Mandate Reference', 'Mandate ID'],
   creditorId: ['Gläubiger-ID', 'Gläubiger-Identifikationsnummer', 'Creditor ID'],
   endToEndId: [
-    'Kundenreferenz (End-to-End)', 'End-to-End-Referenz', 'End-to-End-ID', 'End-to-End Reference', 'Kundenreferenz', 'Customer Reference',
+    'Kundenreferenz (End-to-End)', 'End-to-End-Referenz', 'End-to-End-ID', 'End-to-End-Identifikation', 'End-to-End Reference',
+    'Kundenreferenz', 'Customer Reference',
   ],
 
   ownIban: [
     'IBAN Auftragskonto', 'Auftragskonto', 'IBAN Kontoinhaber', 'Eigene IBAN', 'Eigenes Konto', 'Inhaberkonto', 'Konto-IBAN',
-    'Wallet-IBAN', 'Own IBAN', 'Account IBAN',
+    'IBAN Auftraggeberkonto', 'Wallet-IBAN', 'Own IBAN', 'Account IBAN',
   ],
   accountName: ['Bezeichnung Auftragskonto', 'Eigener Kontoname', 'Kontoname', 'Kontobezeichnung', 'Own Account Name', 'Account Name'],
   bankName: ['Bankname Auftragskonto'],

@@ -1,5 +1,6 @@
 const CODES = new Set(Intl.supportedValuesOf('currency'))
-const SYMBOLS = new Map([['€', 'EUR'], ['EURO', 'EUR'], ['£', 'GBP'], ['$', 'USD']])
+/** `¤` is the euro sign of ISO-8859-15, which cannot be distinguished from Latin-1. */
+const SYMBOLS = new Map([['€', 'EUR'], ['¤', 'EUR'], ['EURO', 'EUR'], ['£', 'GBP'], ['$', 'USD']])
 
 /** The ISO code for a code or a symbol. */
 export const readCurrency = (written: string | undefined): string | undefined => {

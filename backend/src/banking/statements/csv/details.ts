@@ -4,7 +4,7 @@ import { MAX_TEXT_LENGTH } from '../../entries/repairText'
 import type { Entry } from '../../entries/toBooking'
 import { joinLines } from '../../entries/wrappedLines'
 import type { Column, Header } from './header'
-import { partyInText } from './partyInText'
+import { parsePartyInText, type TextFields } from './partyInText'
 import { cellOf, cleanCell, type Row } from './rows'
 import type { Table } from './tables'
 
@@ -16,7 +16,7 @@ const CARD_ISSUER = 'ISSUER'
 
 /** Decides whose a column called "IBAN" or "Kontonummer" is. */
 export const settleIbanColumns = ({ header, rows }: Table): Header => {
-  const { eitherIban: either, ownIban, partyIban = [], day = [], party, payee } = header
+  const { eitherIban: either, ownIban, partyIban = [], day = header.valueDay ?? [], party, payee } = header
   const valuesIn = (columns: Column[] | undefined): string[] => distinct(rows.map((row) => cellOf(row, columns)))
   if (!either?.[0]) {
     return header
@@ -52,7 +52,8 @@ const partyIn = (row: BookedRow, header: Header, account: OwnAccount): Side => {
     creditor: { name: nameIn(row, header.payee), iban: cellOf(row, header.payeeIban) },
   }, account)
   return {
-    name: nameIn(row, header.party) ?? sided.name ?? undefined,
+    // A lower-ranked party column is no fallback: it holds the owner's name or an IBAN.
+    name: nameIn(row, header.party?.filter(({ rank }) => rank === header.party?.[0]?.rank)) ?? sided.name ?? undefined,
     iban: header.partyIban?.map((column) => cellOf(row, [column])).find(readIban) ?? sided.iban ?? undefined,
     ultimate: nameIn(row, header.ultimateParty),
   }
@@ -72,15 +73,15 @@ const wordingIn = (row: Row, header: Header): { written: string, kind?: string }
 export const entryOf = (row: BookedRow, header: Header, account: OwnAccount): Entry => {
   const { written, kind } = wordingIn(row, header)
   const column = partyIn(row, header, account)
-  const { text, name, iban = column.iban } = hasPartyColumn(header) ? { ...column, text: written } : partyInText(written)
+  const fields: TextFields = hasPartyColumn(header) ? { ...column, text: written } : parsePartyInText(written)
   return {
     bookingDate: row.bookingDate,
     amountCents: row.amountCents,
-    lines: [text],
-    mandateId: cellOf(row, header.mandateId),
-    creditorId: cellOf(row, header.creditorId),
-    endToEndId: cellOf(row, header.endToEndId),
+    lines: [fields.text],
+    mandateId: cellOf(row, header.mandateId) || fields.mandateId,
+    creditorId: cellOf(row, header.creditorId) || fields.creditorId,
+    endToEndId: cellOf(row, header.endToEndId) || fields.endToEndId,
     kinds: [cellOf(row, header.kind), kind],
-    ...counterpartySide(row.amountCents, { name, iban, ultimate: column.ultimate }),
+    ...counterpartySide(row.amountCents, { name: fields.name, iban: fields.iban ?? column.iban, ultimate: column.ultimate }),
   }
 }

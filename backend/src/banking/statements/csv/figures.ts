@@ -2,11 +2,11 @@ import { distinct, sole } from '@mietfluss/core/collections'
 import { centsOfFigure, type DecimalMark, readAmount } from '../../entries/amount'
 import { readCurrency } from './currency'
 
-const DEBIT = /^(?:s|d|dr|db|dbit|soll|debit|belastung|ausgang|ausgabe|out|af|-)$/i
-const CREDIT = /^(?:h|c|cr|crdt|haben|credit|gutschrift|eingang|einnahme|in|bij|\+)$/i
+const DEBIT = /^(?:s|d|dr|db|dbit|soll|debit|belastung|ausgang|ausgabe|expense|withdrawal|out|af|-)$/i
+const CREDIT = /^(?:h|c|cr|crdt|haben|credit|gutschrift|eingang|einnahme|income|deposit|in|bij|\+)$/i
 /** The digits of a cell, and what stands around them: signs, brackets, a currency, S or H. */
 const CELL = /^(\D*?)([.,]?\d(?:[\d.,'’\s]*\d)?)(?:[.,][-–]{1,2})?(\D*)$/
-const SCIENTIFIC = /^[+-]?\d(?:[.,](\d+))?e[+-]\d\d?$/i
+const SCIENTIFIC = /^[+-]?\d(?:[.,]\d+)?e[+-]\d\d?$/i
 const MAX_LENGTH = 40
 
 /** -1 or 1 for a mark of direction, and null for anything else. */
@@ -36,11 +36,8 @@ const ownMark = (cell: string): DecimalMark | undefined => {
   return earlier || digits.length !== 3 ? last as DecimalMark | undefined : undefined
 }
 
-/** A spreadsheet's scientific format rounds to two places, so `4.86E+03` is no longer the amount. */
-const readScientific = (cell: string): number | null => {
-  const [figure, places] = SCIENTIFIC.exec(cell) ?? []
-  return figure && places?.length !== 2 ? readAmount(Number(figure.replace(',', '.'))) : null
-}
+/** A spreadsheet's scientific format rounds every mantissa to two decimals, so `4.86E+03` is no longer the amount. */
+const hasExactMantissas = (cells: string[]): boolean => cells.some((cell) => SCIENTIFIC.test(cell) && !/[.,]\d\de/i.test(cell))
 
 /**
  * Gives the cents that a cell of this file can mean: none if it is unreadable, two if it is ambiguous. The file's other
@@ -49,10 +46,11 @@ const readScientific = (cell: string): number | null => {
 export const figureReader = (cells: string[], isGerman: boolean): ((cell: string) => number[]) => {
   const shown = distinct(cells.map(ownMark))
   const allWhole = shown.length === 0 && (isGerman || cells.some((cell) => !/[.,]\d/.test(cell)))
+  const allowsScientific = hasExactMantissas(cells)
   return (cell) => {
     const figure = splitFigure(cell)
     if (!figure) {
-      return distinct([readScientific(cell)])
+      return allowsScientific && SCIENTIFIC.test(cell) ? distinct([readAmount(Number(cell.replace(',', '.')))]) : []
     }
     const unusedMark = figure.digits.includes(',') ? '.' : ','
     const mark = ownMark(cell) ?? (allWhole ? unusedMark : sole(shown))

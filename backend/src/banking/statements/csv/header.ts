@@ -1,4 +1,4 @@
-import { groupBy } from '@mietfluss/core/collections'
+import { distinct, groupBy } from '@mietfluss/core/collections'
 import { plainWords } from '../../entries/words'
 import { COLUMN_NAMES, type Role } from './columnNames'
 import { readCurrency } from './currency'
@@ -17,10 +17,19 @@ export type Header = Partial<Record<Role, Column[]>>
 const MAX_NAME_LENGTH = 60
 const TRAILING_CURRENCY = /^(.+?)(?:[\s_]in)?[\s_([]*((?<!\p{L})(?:euro|[a-z]{3})|[€£$])[)\]]?$/iu
 
-const keyOf = (name: string): string => plainWords(name).join('').replace(/\d+$/, '')
+const GENDER_SUFFIX = /(?<=er)(?:[*:/_]in|\(in\))(?!\p{L})/giu
+const GENITIVE_SUFFIX = /(?<=\bdes \p{L}+)s\b/iu
+const STOP_WORDS = new Set(['der', 'des', 'oder', 'bzw', 'or', 'of'])
+
+const toLookupKey = (name: string): string =>
+  plainWords(name.replace(GENDER_SUFFIX, '').replace(GENITIVE_SUFFIX, '')).filter((word) => !STOP_WORDS.has(word)).join('').replace(/\d+$/, '')
+
+/** An editor that opened the file in the wrong encoding saves each umlaut as U+FFFD, which `toLookupKey` drops. */
+const getLookupKeys = (name: string): string[] => distinct([name, name.replace(/[äöü]/g, '\uFFFD')]).map(toLookupKey)
 
 const MEANINGS = groupBy(
-  Object.entries(COLUMN_NAMES).flatMap(([role, names]) => names.map((name, rank) => ({ key: keyOf(name), role: role as Role, rank }))),
+  Object.entries(COLUMN_NAMES)
+    .flatMap(([role, names]) => names.flatMap((name, rank) => getLookupKeys(name).map((key) => ({ key, role: role as Role, rank })))),
   ({ key }) => key,
 )
 
@@ -28,8 +37,8 @@ const columnsOf = (cell: string, index: number): (Column & { role: Role })[] => 
   const name = cell.trim().slice(0, MAX_NAME_LENGTH)
   const [, stem = '', unit] = TRAILING_CURRENCY.exec(name) ?? []
   const currency = readCurrency(unit)
-  const withCurrency = currency ? MEANINGS.get(keyOf(stem)) ?? MEANINGS.get(keyOf(`${stem} in`)) : undefined
-  return (withCurrency ?? MEANINGS.get(keyOf(name)) ?? []).map(({ role, rank }) => ({ role, rank, index, currency: withCurrency && currency }))
+  const withCurrency = currency ? MEANINGS.get(toLookupKey(stem)) ?? MEANINGS.get(toLookupKey(`${stem} in`)) : undefined
+  return (withCurrency ?? MEANINGS.get(toLookupKey(name)) ?? []).map(({ role, rank }) => ({ role, rank, index, currency: withCurrency && currency }))
 }
 
 /** Of "Betrag" and "Betrag in EUR", the first is the foreign amount. */

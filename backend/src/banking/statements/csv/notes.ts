@@ -1,5 +1,5 @@
 import { readName } from '../../entries/counterparty'
-import { findIban } from '../findIban'
+import { findIban } from '../../entries/findIban'
 import type { Row } from './rows'
 import { filledCells } from './tables'
 

@@ -1,7 +1,8 @@
 import { distinct, groupBy, memoised } from '@mietfluss/core/collections'
 import { readName } from '../../entries/counterparty'
+import { getNearestYear } from '../../entries/day'
+import { findIban } from '../../entries/findIban'
 import type { StatementPart } from '../../ReadBooking'
-import { findIban } from '../findIban'
 import { refuse } from '../Refusal'
 import { amountReader, currencyOf } from './amounts'
 import type { Role } from './columnNames'
@@ -10,7 +11,7 @@ import { type BookedRow, entryOf, ownerNameIn, settleIbanColumns } from './detai
 import { figureReader } from './figures'
 import type { Header } from './header'
 import { type Notes, readNotes } from './notes'
-import { cellOf, splitRows } from './rows'
+import { cellOf, type Row, splitRows } from './rows'
 import { dayCellOf, findTables, type Table } from './tables'
 
 export interface CsvSetting {
@@ -26,6 +27,8 @@ interface Spelling {
   readFigure: (cell: string) => number[]
 }
 
+const DATE_WITHOUT_YEAR = /^(\d\d)\.(\d\d)\.?$/
+
 const spellingOf = (tables: Table[], today: string): Spelling => {
   const cellsIn = (...roles: Role[]): string[] =>
     roles.flatMap((role) => tables.flatMap(({ header, rows }) => (header[role] ? rows.map((row) => cellOf(row, header[role])) : []))).filter(Boolean)
@@ -37,10 +40,18 @@ const spellingOf = (tables: Table[], today: string): Spelling => {
   }
 }
 
+/** Older Sparkasse exports omit the year of the booking date, which then follows from the value date. */
+const getBookingDateCell = (row: Row, header: Header, readDay: Spelling['readDay']): string => {
+  const cell = dayCellOf(row, header)
+  const [, day, month] = DATE_WITHOUT_YEAR.exec(cell) ?? []
+  const [valueDate] = month ? readDay(cellOf(row, header.valueDay)) : []
+  return valueDate ? `${day}.${month}.${getNearestYear(valueDate, Number(month))}` : cell
+}
+
 const readRows = (table: Table, { readDay, readFigure }: Spelling): BookedRow[] => {
   const amountOf = amountReader(table, readFigure)
   return table.rows.map((row) => {
-    const cell = dayCellOf(row, table.header)
+    const cell = getBookingDateCell(row, table.header, readDay)
     const [bookingDate = refuse('unreadable_day', row.line, cell), other] = readDay(cell)
     return other ? refuse('ambiguous_day', row.line, cell) : { line: row.line, cells: row.cells, bookingDate, amountCents: amountOf(row) }
   })

@@ -1,6 +1,7 @@
 import Papa from 'papaparse'
 import { refuse } from '../Refusal'
 import { type Column, hasAmount, hasDay, readHeader } from './header'
+import { findImplicitHeader } from './layouts'
 
 export interface Row {
   /** Where it starts, as an editor counts. */
@@ -35,23 +36,38 @@ const splitLine = (line: string, delimiter: string): string[] => Papa.parse<stri
 const unwrapped = (cells: string[], delimiter: string): string[] =>
   cells.length === 1 && cells[0]?.includes(delimiter) && !cells[0].includes('\n') ? splitLine(cells[0], delimiter) : cells
 
-/** Title rows mislead a count of separators, so the separator is the one that brings out the header. */
-const findDelimiter = (text: string): string => {
-  const [best] = DELIMITERS
-    .flatMap((delimiter) => text.slice(0, HEAD_LENGTH).split('\n').flatMap((line, index) => {
-      const header = readHeader(line.includes(delimiter) ? unwrapped(splitLine(line, delimiter), delimiter) : [])
-      return { delimiter, header, line: index + 1, names: Object.keys(header).length, complete: hasDay(header) && hasAmount(header) }
-    }))
-    .filter(({ complete, names }) => complete || names >= NAMES_OF_A_HEADER)
-    .sort((a, b) => Number(b.complete) - Number(a.complete) || b.names - a.names)
-  const { delimiter, header, line, complete } = best ?? refuse('unknown_format')
-  return complete ? delimiter : refuse(hasDay(header) ? 'no_amount_column' : 'no_day_column', line)
+interface Dialect {
+  delimiter: string
+  /** The column names of a known layout that has no header row. */
+  implicitHeader?: string[]
 }
 
-/** The rows that are not blank. */
+/** Title rows distort delimiter counts, so the delimiter is the one that yields a header or a row of a known headerless layout. */
+const detectDialect = (text: string): Dialect => {
+  const lines = text.slice(0, HEAD_LENGTH).split('\n')
+  const candidates = DELIMITERS
+    .flatMap((delimiter) => lines.map((line, index) => {
+      const cells = line.includes(delimiter) ? unwrapped(splitLine(line, delimiter), delimiter) : []
+      const header = readHeader(cells)
+      return { delimiter, cells, header, line: index + 1, roleCount: Object.keys(header).length }
+    }))
+    .sort((a, b) => b.roleCount - a.roleCount)
+  const complete = candidates.find(({ header }) => hasDay(header) && hasAmount(header))
+  if (complete) {
+    return { delimiter: complete.delimiter }
+  }
+  const incomplete = candidates.find(({ roleCount }) => roleCount >= NAMES_OF_A_HEADER)
+  if (incomplete) {
+    refuse(hasDay(incomplete.header) ? 'no_amount_column' : 'no_day_column', incomplete.line)
+  }
+  const { delimiter, cells } = candidates.find((candidate) => findImplicitHeader(candidate.cells)) ?? refuse('unknown_format')
+  return { delimiter, implicitHeader: findImplicitHeader(cells) }
+}
+
+/** The rows that are not blank. A headerless layout gets its header as the first row. */
 export const splitRows = (text: string, maxRows: number): Row[] => {
-  const rows: Row[] = []
-  const delimiter = findDelimiter(text)
+  const { delimiter, implicitHeader } = detectDialect(text)
+  const rows: Row[] = implicitHeader ? [{ line: 1, cells: implicitHeader }] : []
   let line = 1
   Papa.parse<string[]>(text, {
     delimiter,

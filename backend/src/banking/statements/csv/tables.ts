@@ -14,7 +14,8 @@ export interface Table {
 }
 
 const NOT_BOOKED = new RegExp(`^(?:umsatz )?(?:${[
-  'vorgemerkt', 'vormerkung', 'offen', 'ausstehend', 'reserviert', 'geplant', 'in bearbeitung', '(?:noch )?nicht gebucht', 'abgelehnt', 'storniert',
+  'vorgemerkt(?:er umsatz|e buchung)?', 'vormerk(?:ung|buchung|posten)', 'autorisiert', 'authori[sz]ed',
+  'offen', 'ausstehend', 'reserviert', 'geplant', 'in bearbeitung', '(?:noch )?nicht gebucht', 'abgelehnt', 'storniert',
   'fehlgeschlagen', 'rückgängig gemacht', 'pending', 'pdng', 'processing', 'scheduled', 'declined', 'rejected', 'reverted', 'failed', 'cancell?ed',
 ].join('|')})$`, 'i')
 const PENDING_TITLE = /^(?:vorgemerkte (?:umsätze|buchungen)|umsätze in den nächsten \d+ tagen|pending transactions):?$/i
@@ -23,6 +24,7 @@ const TOTAL = /^(?:\p{L}*summen?|gesamt(?:ergebnis)?|(?:sub|umsatz|grand )?total
 /** A day, a separator and more figures in one cell: a booking that was not split. */
 const WHOLE_ROW = /\d[./-]\d\d?[./-]\d{2,4}"?[;,\t|]\S.*\d/
 const FIGURE = /^\D{0,5}\d[\d.,'\s]*\D{0,5}$/
+const ZERO = /^0(?:[.,]0+)?$/
 const MAX_NOTES = 100
 const MAX_LABEL_LENGTH = 500
 
@@ -39,9 +41,17 @@ const isDatedTotal = (row: Row): boolean => {
   return words.length === 1 && cleanCell(words[0]).replace(BALANCE, '').length <= 1
 }
 
+const isNotBooked = (row: Row, header: Header): boolean => {
+  const hasPendingStatus = [header.status, header.day, header.valueDay].some((columns) => NOT_BOOKED.test(cellOf(row, columns)))
+  const isUndatedNotice = !dayCellOf(row, header) && ZERO.test(cellOf(row, header.amount))
+  // Sparda banks flag an unexecuted order with an asterisk in an unnamed column after the currency.
+  const isFlagged = row.cells.at(-1) === '*' && header.currency?.[0]?.index === row.cells.length - 2
+  return hasPendingStatus || isUndatedNotice || isFlagged
+}
+
 /** In doubt a row is a booking, so that a damaged one is refused rather than passed over. */
 const kindOf = (row: Row, header: Header): 'booking' | 'pending' | 'note' => {
-  if ([header.status, header.day, header.valueDay].some((columns) => NOT_BOOKED.test(cellOf(row, columns)))) {
+  if (isNotBooked(row, header)) {
     return 'pending'
   }
   const day = dayCellOf(row, header)
@@ -87,16 +97,21 @@ const headerIn = (row: Row, current: Table | undefined): Header | null => {
   return hasDay(header) && hasAmount(header) ? header : null
 }
 
-/** Sorting a sheet can move bookings above the header. */
-const isBookingAbove = (row: Row, header: Header): boolean =>
-  looksLikeDay(cellOf(row, header.day)) && hasFigure(row, header) && kindOf(row, header) === 'booking'
+/** True for the header of a metadata table, such as "from; to; account; balance", whose values resemble a booking. */
+const isLabelRow = (row: Row | undefined, { day, amount, debit }: Header): boolean =>
+  row !== undefined && [day, amount ?? debit].every((columns) => /^\D+$/.test(cellOf(row, columns)))
 
-const tableOf = (header: Header, headerRow: Row, above: Row[]): Table => ({
-  header,
-  headerRow,
-  rows: above.filter((row) => isBookingAbove(row, header)),
-  notes: above.filter((row) => !isBookingAbove(row, header)).slice(0, MAX_NOTES),
-})
+/** Sorting a spreadsheet can move bookings above the header, so `rowsAbove` are split into bookings and notes. */
+const createTable = (header: Header, headerRow: Row, rowsAbove: Row[]): Table => {
+  const isBooking = (row: Row, index: number): boolean =>
+    looksLikeDay(cellOf(row, header.day)) && hasFigure(row, header) && kindOf(row, header) === 'booking' && !isLabelRow(rowsAbove[index - 1], header)
+  return {
+    header,
+    headerRow,
+    rows: rowsAbove.filter(isBooking),
+    notes: rowsAbove.filter((row, index) => !isBooking(row, index)).slice(0, MAX_NOTES),
+  }
+}
 
 /** A file can hold several tables: one for each account, one of pending entries, or exports pasted below each other. */
 export const findTables = (rows: Row[], endsInLineBreak: boolean): Table[] => {
@@ -109,7 +124,7 @@ export const findTables = (rows: Row[], endsInLineBreak: boolean): Table[] => {
     const kind = table && !header ? kindOf(row, table.header) : 'note'
     if (header) {
       allPending = notes.slice(-1).some((title) => PENDING_TITLE.test(filledCells(title).join()))
-      tables.push(tableOf(header, row, notes.splice(0)))
+      tables.push(createTable(header, row, notes.splice(0)))
     } else if (kind === 'booking' && !allPending) {
       table?.rows.push(row)
     } else if (kind === 'note') {

@@ -1,31 +1,35 @@
 import { daysInMonth, monthOf } from '@mietfluss/core/calendar'
 import { readAmount } from '../../entries/amount'
 import { counterpartySide } from '../../entries/counterparty'
-import { dayFrom, fullYear } from '../../entries/day'
+import { dayFrom, fullYear, getNearestYear } from '../../entries/day'
 import { MAX_TEXT_LENGTH } from '../../entries/repairText'
 import type { Entry } from '../../entries/toBooking'
+import { getLabelledValues } from '../../entries/words'
 import { refuse } from '../Refusal'
 import type { Field } from './fields'
 
-const STATEMENT_LINE = /^(\d{6})(?:(\d\d)(\d\d)| {4})?(R?[CD])[A-Z]?([\d,.]+)(?:[A-Z]|$)/
-const STRUCTURED = /^(\d{3})?([?~>@])\d\d/
+const STATEMENT_LINE = /^(\d{6})(?:(\d\d)(\d\d)| {4})?(R?[CD])[A-Z]?([\d,.]+) *(?:[A-Z]|\/\/|$)/
+const NUMBERED_SUBFIELDS = /^(?:\d{3})?([?~>@])\d\d/
+const SWIFT_CODE_WORD = /\/(NAME|IBAN|BIC|REMI|EREF|MARF|CSID|TRTP|BENM|ORDP|ADDR|ISDT|PREF|RTRN|PURP)\//
+/** The German transaction code that announces unstructured text. */
+const UNSTRUCTURED_CODE = /^999(?!\d)/
 const LINE_WIDTH = 65
 
-/** `YYMMDD`. Banks that count thirty days to every month write 30 February. */
-export const readShortDay = (digits: string): string | null => {
-  const [year, month, day] = [fullYear(Number(digits.slice(0, 2))), Number(digits.slice(2, 4)), Number(digits.slice(4))]
-  const first = dayFrom(year, month, 1)
-  return first && dayFrom(year, month, day <= 30 ? Math.min(day, daysInMonth(monthOf(first))) : day)
+/** Like `dayFrom`, but maps 29 and 30 February to the month's last day, for banks that use a 30/360 calendar. */
+const createClampedDay = (year: number, month: number, day: number): string | null => {
+  const firstDay = dayFrom(year, month, 1)
+  return firstDay && dayFrom(year, month, day <= 30 ? Math.min(day, daysInMonth(monthOf(firstDay))) : day)
 }
 
-/** The booking day comes without a year, which is the one that puts it nearest to the value day. */
-const dayNear = (valueDigits: string, month: number, day: number): string | null =>
-  dayFrom(fullYear(Number(valueDigits.slice(0, 2))) + Math.round((Number(valueDigits.slice(2, 4)) - month) / 12), month, day)
+/** Parses `YYMMDD`. */
+export const readShortDay = (digits: string): string | null =>
+  createClampedDay(fullYear(Number(digits.slice(0, 2))), Number(digits.slice(2, 4)), Number(digits.slice(4)))
 
-/** Field 61. `RC`, the reversal of a credit, is a debit. */
+/** Field 61. The booking date is optional and has no year. `RC`, the reversal of a credit, is a debit. */
 export const readStatementLine = ({ line, lines: [text = ''] }: Field): Entry => {
   const [, valueDigits = '', month, day, mark, figure] = STATEMENT_LINE.exec(text) ?? refuse('broken_row', line)
-  const bookingDate = Number(month) ? dayNear(valueDigits, Number(month), Number(day)) : readShortDay(valueDigits)
+  const valueDate = readShortDay(valueDigits)
+  const bookingDate = valueDate && Number(month) ? createClampedDay(getNearestYear(valueDate, Number(month)), Number(month), Number(day)) : valueDate
   const cents = readAmount(figure) ?? refuse('unreadable_amount', line, figure)
   return {
     bookingDate: bookingDate ?? refuse('unreadable_day', line, /^\d+/.exec(text)?.[0]),
@@ -36,22 +40,45 @@ export const readStatementLine = ({ line, lines: [text = ''] }: Field): Entry =>
   }
 }
 
-/** Adds field 86: German banks' numbered subfields, or else free text. */
-export const withDetails = (entry: Entry, { lines }: Field): Entry => {
-  const joined = lines.join('')
-  const [, code, separator] = STRUCTURED.exec(joined) ?? []
-  if (!separator) {
-    const text = lines.map((line) => (line.length === LINE_WIDTH ? line : `${line} `)).join('')
-    return { ...entry, lines: [(entry.lines.join(' ') + text).slice(0, MAX_TEXT_LENGTH)] }
-  }
-  const pieces = joined.split(new RegExp(`[${separator}](?=\\d\\d)`)).slice(1)
-  const subfields = (numbers: RegExp): string[] => pieces.filter((piece) => numbers.test(piece)).map((piece) => piece.slice(2))
+/** German and Austrian banks: `166?00type?20purpose?31IBAN?32name`. */
+const addNumberedSubfields = (entry: Entry, text: string, separator: string): Entry => {
+  const [transactionCode, ...subfields] = text.split(new RegExp(`[${separator}](?=\\d\\d)`))
+  const getValues = (numbers: RegExp): string[] => subfields.filter((subfield) => numbers.test(subfield)).map((subfield) => subfield.slice(2))
   return {
     bankId: entry.bankId,
     bookingDate: entry.bookingDate,
     amountCents: entry.amountCents,
-    lines: subfields(/^(?:2\d|6[0-5])/),
-    kinds: [...subfields(/^00/), code],
-    ...counterpartySide(entry.amountCents, { name: subfields(/^3[23]/).join(''), iban: subfields(/^3[18]/).at(-1) }),
+    lines: getValues(/^(?:2\d|6[0-5])/),
+    kinds: [...getValues(/^00/), transactionCode],
+    ...counterpartySide(entry.amountCents, { name: getValues(/^3[23]/).join(''), iban: getValues(/^3[18]/).at(-1) }),
   }
+}
+
+/** bunq and other Dutch banks: `/IBAN/…/NAME/…/REMI/…`. */
+const addCodeWords = (entry: Entry, text: string): Entry => {
+  const tokens = text.split(SWIFT_CODE_WORD)
+  const getValue = (codeWord: string): string | undefined => getLabelledValues(tokens, codeWord)[0]
+  return {
+    ...entry,
+    lines: getLabelledValues(tokens, 'REMI'),
+    endToEndId: getValue('EREF'),
+    mandateId: getValue('MARF'),
+    creditorId: getValue('CSID'),
+    kinds: [getValue('TRTP')],
+    ...counterpartySide(entry.amountCents, { name: getValue('NAME'), iban: getValue('IBAN') }),
+  }
+}
+
+/** Adds field 86 to `entry`: numbered subfields, SWIFT code words, or free text, which a repeated field continues. */
+export const addDetails = (entry: Entry, { lines }: Field): Entry => {
+  const joined = lines.join('')
+  const separator = NUMBERED_SUBFIELDS.exec(joined)?.[1]
+  if (separator) {
+    return addNumberedSubfields(entry, joined, separator)
+  }
+  if (joined.startsWith('/') && joined.includes('/NAME/')) {
+    return addCodeWords(entry, joined)
+  }
+  const text = lines.map((line) => (line.length === LINE_WIDTH ? line : `${line} `)).join('').replace(UNSTRUCTURED_CODE, '')
+  return { ...entry, lines: [(entry.lines.join(' ') + text).slice(0, MAX_TEXT_LENGTH)] }
 }

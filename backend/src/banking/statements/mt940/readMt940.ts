@@ -1,9 +1,9 @@
 import { readAmount } from '../../entries/amount'
 import type { Balance, StatementPart } from '../../ReadBooking'
-import { findIban } from '../findIban'
+import { findIban } from '../../entries/findIban'
 import { refuse } from '../Refusal'
 import { type Field, splitFields } from './fields'
-import { readShortDay, readStatementLine, withDetails } from './readBookingFields'
+import { addDetails, readShortDay, readStatementLine } from './readBookingFields'
 
 const BALANCE = /^([CD])(\d{6})([A-Z]{3})?([\d,.]+)/
 
@@ -45,7 +45,7 @@ export const readMt940 = (text: string): StatementPart[] => {
       const { entries } = open ?? refuse('cut_off', field.line)
       entries.push(readStatementLine(field))
     } else if (field.tag === '86') {
-      open?.entries.push(...open.entries.splice(-1).map((entry) => withDetails(entry, field)))
+      open?.entries.push(...open.entries.splice(-1).map((entry) => addDetails(entry, field)))
     } else if (field.tag === '62') {
       statements.push(closeStatement(open ?? refuse('cut_off', field.line), field))
       open = null

@@ -1,0 +1,51 @@
+import { readCurrency } from './currency'
+import { looksLikeDay } from './days'
+import { splitFigure } from './figures'
+
+type CellType = 'empty' | 'account' | 'date' | 'amount' | 'currency' | 'text'
+
+/** Exports without a header row. `signature` matches a row's cell types, joined by spaces and without trailing empty cells. */
+const HEADERLESS_LAYOUTS = {
+  targobank: {
+    signature: /^date text (?:amount empty|empty amount) empty empty account$/,
+    columnNames: ['Buchungstag', 'Umsatztext', 'Soll', 'Haben', '', '', 'Eigene IBAN'],
+  },
+  raiffeisenAustria: {
+    signature: /^date text date amount currency(?: date)?$/,
+    columnNames: ['Buchungstag', 'Umsatztext', 'Valuta', 'Betrag', 'Währung', ''],
+  },
+  bawag: {
+    signature: /^account text date date amount currency$/,
+    columnNames: ['Eigene IBAN', 'Umsatztext', 'Buchungstag', 'Valuta', 'Betrag', 'Währung'],
+  },
+}
+
+const KONTIST_HEADER = 'booking_date,valuta_date,amount,name,purpose,end_to_end_id,booking_status'
+const ACCOUNT = /^'?(?:[A-Z]{2})?\d{9,}'?$/
+
+const getCellType = (cell: string): CellType => {
+  if (!cell) {
+    return 'empty'
+  }
+  if (ACCOUNT.test(cell)) {
+    return 'account'
+  }
+  if (looksLikeDay(cell)) {
+    return 'date'
+  }
+  if (splitFigure(cell)) {
+    return 'amount'
+  }
+  return readCurrency(cell) ? 'currency' : 'text'
+}
+
+/** Returns the column names of the headerless layout that `cells` is a data row of, if any. */
+export const findImplicitHeader = (cells: string[]): string[] | undefined => {
+  const types = cells.map((cell) => getCellType(cell.trim()))
+  const rowSignature = types.slice(0, types.findLastIndex((type) => type !== 'empty') + 1).join(' ')
+  return Object.values(HEADERLESS_LAYOUTS).find(({ signature }) => signature.test(rowSignature))?.columnNames
+}
+
+/** Kontist exports integer cents in a column named "amount", so only its complete header identifies the unit. */
+export const hasAmountsInCents = (columnNames: string[], amountCells: string[]): boolean =>
+  columnNames.map((name) => name.trim().toLowerCase()).join().includes(KONTIST_HEADER) && amountCells.every((cell) => /^-?\d+$/.test(cell))
