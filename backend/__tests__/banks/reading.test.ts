@@ -130,6 +130,13 @@ describe('a report', () => {
     expect((await readReport(bank)).bookings[0].counterparty).toBe('Jörg Weiß')
   })
 
+  test('in camt is decoded as its XML declaration says', async () => {
+    const xml = `<?xml version='1.0' encoding='ISO-8859-1'?><Document><BkToCstmrAcctRpt><Rpt><Ntry><Amt>1.00</Amt><CdtDbtInd>CRDT</CdtDbtInd>
+      <BookgDt><Dt>2026-12-01</Dt></BookgDt><AddtlNtryInf>Miete März</AddtlNtryInf></Ntry></Rpt></BkToCstmrAcctRpt></Document>`
+    const bank = await scriptedBank({ [REPORT]: { headers: { 'content-type': 'application/xml' }, body: Buffer.from(xml, 'latin1') } })
+    expect((await readReport(bank)).bookings).toMatchObject([{ remittance: 'Miete März' }])
+  })
+
   test('is asked for a second time after a server fault, if a read is left', async () => {
     const script = { [REPORT]: [{ status: 502 }, report([FIRST])] }
     expect(idsIn(await readReport(await scriptedBank(script)))).toEqual(idsOf(FIRST))

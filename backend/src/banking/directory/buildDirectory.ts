@@ -1,5 +1,5 @@
-import { isUtf8 } from 'node:buffer'
 import Papa from 'papaparse'
+import { decodeFile } from '../decodeFile'
 import { BANKING_GROUPS } from './bankingGroups'
 import type { DirectoryFile } from './DirectoryFile'
 
@@ -29,7 +29,7 @@ const groupOf = ({ bic, name, blz }: BankCode): string | null =>
 
 /** Makes the operator's directory from the Bundesbank's Bankleitzahlendatei, as TXT or CSV. */
 export const buildDirectory = (file: Buffer): DirectoryFile => {
-  const codes = readBankCodes(file.toString(isUtf8(file) ? 'utf8' : 'latin1').trimStart())
+  const codes = readBankCodes(decodeFile(file) ?? '')
   if (codes.length === 0) {
     throw new Error('The file holds no bank code. Use the Bundesbank\'s Bankleitzahlendatei, as TXT or CSV and not zipped.')
   }

@@ -1,8 +1,7 @@
 import type { StatementImport } from '@mietfluss/types'
-import chardet from 'chardet'
-import iconv from 'iconv-lite'
 import { readCamtReports } from '../camt/readCamt'
 import { BrokenXmlError } from '../camt/walkXml'
+import { decodeFile } from '../decodeFile'
 import type { Statement, StatementPart } from '../ReadBooking'
 import { type CsvSetting, readCsv } from './csv/readCsv'
 import { joinParts } from './joinParts'
@@ -64,8 +63,7 @@ const readDocument = (bytes: Buffer, file: StatementFile): Document => {
   if (isA('pdf', bytes) || isA('oldExcel', bytes)) {
     refuse(isA('pdf', bytes) ? 'file_is_pdf' : 'file_is_spreadsheet')
   }
-  const encoding = chardet.detect(bytes)
-  const text = encoding && iconv.encodingExists(encoding) ? iconv.decode(bytes, encoding).normalize() : refuse('unknown_format')
+  const text = decodeFile(bytes) ?? refuse('unknown_format')
   const firstMark = /\S/.exec(text)?.[0] ?? refuse('file_empty')
   if (firstMark === '<') {
     return { format: 'camt', parts: readCamt(text) }

@@ -1,20 +1,24 @@
-import iconv from 'iconv-lite'
+import { decodeBuffer } from 'encoding-sniffer'
 
 export interface Body {
   bytes: Uint8Array
   contentType: string
 }
 
-export const textOf = ({ bytes, contentType }: Body): string => {
-  const declared = /^<\?xml[^>]+encoding="([\w-]+)/.exec(iconv.decode(bytes.subarray(0, 100), 'latin1'))?.[1]
-  const charset = /charset="?([\w-]+)/i.exec(contentType)?.[1] ?? declared
-  return iconv.decode(bytes, charset && iconv.encodingExists(charset) ? charset : 'utf8')
-}
+/** Covers an XML declaration. Sniffing further would reach text that a payer wrote. */
+const SNIFFED_BYTES = 64
+
+/** Decodes by the byte order mark, the Content-Type's charset or the XML declaration, and else as UTF-8. */
+export const decodeBody = ({ bytes, contentType }: Body): string => decodeBuffer(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength), {
+  transportLayerEncodingLabel: /charset="?([\w-]+)/i.exec(contentType)?.[1],
+  defaultEncoding: 'utf-8',
+  maxBytes: SNIFFED_BYTES,
+})
 
 /** Undefined if the body is not JSON. */
 export const jsonOf = (body: Body): unknown => {
   try {
-    return body.contentType.includes('xml') ? undefined : JSON.parse(textOf(body))
+    return body.contentType.includes('xml') ? undefined : JSON.parse(decodeBody(body))
   } catch {
     return undefined
   }

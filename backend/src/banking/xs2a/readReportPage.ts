@@ -3,7 +3,7 @@ import { BrokenXmlError } from '../camt/walkXml'
 import { type EntriesAccount, type ReadEntries, readJsonEntries } from '../entries/readJsonEntries'
 import { listAt, valueAt } from '../entries/tree'
 import { balanceIn } from './balance'
-import { type Body, jsonOf, textOf } from './body'
+import { type Body, decodeBody, jsonOf } from './body'
 import { hrefIn } from './links'
 
 export interface UnreadPage extends Body {
@@ -17,7 +17,7 @@ export interface ReportPage extends ReadEntries {
 
 const readCamtPage = (page: UnreadPage): ReportPage | null => {
   try {
-    return { ...readCamtEntries(textOf(page), page.account), balanceCents: null }
+    return { ...readCamtEntries(decodeBody(page), page.account), balanceCents: null }
   } catch (error) {
     if (error instanceof BrokenXmlError) {
       return null
