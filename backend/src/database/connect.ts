@@ -16,6 +16,8 @@ export const connectDatabase = async ({ databaseUri, databaseName }: Pick<Settin
     // Mongoose's buffer times out after 10 s, and an election can take longer. Unbuffered, the driver waits for the new primary.
     bufferCommands: false,
     serverSelectionTimeoutMS: 20_000,
+    // The driver takes a refused connection for overload. These retries last until it has noticed that the primary is gone.
+    maxAdaptiveRetries: 5,
     // Their sum bounds how long an operation stays blocked on a primary that no longer responds.
     heartbeatFrequencyMS: 5000,
     connectTimeoutMS: 10_000,

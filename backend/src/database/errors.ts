@@ -10,9 +10,17 @@ const FAILOVER_CODE_NAMES = new Set([
   'ShutdownInProgress',
 ])
 
+/** `bulkWrite` wraps every error of the driver in a `MongoBulkWriteError`. */
+const unwrapError = (error: unknown): unknown =>
+  (error instanceof mongo.MongoBulkWriteError && error.errorResponse instanceof mongo.MongoError ? error.errorResponse : error)
+
+/** True if `error` means that the primary was lost during the operation. */
+export const isFailoverError = (error: unknown): boolean =>
+  unwrapError(error) instanceof mongo.MongoNetworkError
+  || (error instanceof mongo.MongoServerError && FAILOVER_CODE_NAMES.has(error.codeName ?? ''))
+
 /** True if `error` means that no primary was reachable, so the same operation can succeed later. */
 export const isDatabaseUnavailable = (error: unknown): boolean =>
-  error instanceof mongo.MongoNetworkError
-  || error instanceof mongo.MongoServerSelectionError
+  isFailoverError(error)
+  || unwrapError(error) instanceof mongo.MongoServerSelectionError
   || error instanceof mongoose.Error.MongooseServerSelectionError
-  || (error instanceof mongo.MongoServerError && FAILOVER_CODE_NAMES.has(error.codeName ?? ''))
