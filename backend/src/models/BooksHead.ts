@@ -1,6 +1,14 @@
 import type { PrintedParts, Rent } from '@mietfluss/core'
 import { type Owned, ownedModel, PlainData, required } from './owned'
 
+export interface AccountStatistics {
+  accountId: string
+  transactionCount: number
+  categorisedCount: number
+  /** The saved and the suggested contracts that its bookings are linked to. */
+  contractIds: string[]
+}
+
 /** What the last derive step found about the books as a whole. */
 export interface BooksSummary {
   derivedOn: string
@@ -9,13 +17,16 @@ export interface BooksSummary {
   sample: boolean
   printedParts: PrintedParts[]
   credits: Rent['credits']
+  accounts: AccountStatistics[]
 }
 
 /** One per owner. Every change writes it first, which makes changes to the same books wait for each other. */
 export interface BooksHeadRow extends Owned {
-  /** New with each change. */
-  revision: string
+  /** New with each transaction: writing it acquires the lock. */
+  lockId: string
+  /** New with each derive step. */
+  revision?: string
   summary?: BooksSummary
 }
 
-export const BooksHead = ownedModel<BooksHeadRow>('BooksHead', { revision: required(String), summary: PlainData }, [[{}, { unique: true }]])
+export const BooksHead = ownedModel<BooksHeadRow>('BooksHead', { lockId: required(String), revision: String, summary: PlainData }, [[{}, { unique: true }]])

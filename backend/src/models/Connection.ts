@@ -1,4 +1,5 @@
 import type { BankProblem, Findings, SyncStep } from '@mietfluss/types'
+import type { AccountRead } from '../services/connections/readBank'
 import { nullable, type Owned, ownedModel, PlainData, required } from './owned'
 
 /** The right to use a consent, which one process holds at a time. */
@@ -61,8 +62,23 @@ export const Connection = ownedModel<ConnectionRow>('Connection', {
 // For the jobs that look across owners.
 Connection.schema.index({ 'lease.until': 1 }, { sparse: true }).index({ problem: 1 })
 
-/** A long first read, until it is in the books. A bank may never give it again. */
-export const KeptRead = ownedModel<Owned & { connectionId: string, packed: string }>('KeptRead', {
+/** One block of a first read, stored until the read is merged into the books. A bank may return that history only once. */
+export interface KeptReadRow extends Owned {
+  connectionId: string
+  /** Shared by the blocks of one read, as is `header`. */
+  readId: string
+  header: Omit<AccountRead, 'bookings'>
+  blockIndex: number
+  itemCount: number
+  /** The bytes of a `PackedBlock` of bookings, in Base64. */
+  packed: string
+}
+
+export const KeptRead = ownedModel<KeptReadRow>('KeptRead', {
   connectionId: required(String),
+  readId: required(String),
+  header: PlainData,
+  blockIndex: required(Number),
+  itemCount: required(Number),
   packed: required(String),
 })

@@ -21,6 +21,11 @@ export interface TransactionRow extends Owned, StoredBooking {
   searchText: string
 }
 
+/** Reduces a `TransactionRow` to its `StoredBooking`. */
+export const BOOKING_PROJECTION = { userId: 0, filing: 0, filingDigest: 0, searchText: 0 } as const
+
+export const HAS_CHOICE = { choice: { $exists: true } }
+
 export const Transaction = ownedModel<TransactionRow>('Transaction', {
   accountId: nullable(String),
   providerTxId: required(String),
@@ -41,4 +46,4 @@ export const Transaction = ownedModel<TransactionRow>('Transaction', {
   filing: PlainData,
   filingDigest: String,
   searchText: String,
-}, [[{ bookingDate: 1, _id: 1 }], [{ 'filing.likeness': 1 }]])
+}, [[{ bookingDate: 1, _id: 1 }], [{ 'filing.likeness': 1 }], [{}, { name: 'withChoice', partialFilterExpression: HAS_CHOICE }]])

@@ -1,13 +1,12 @@
-import { type IndexDefinition, type IndexOptions, model, type Model, Schema, type SchemaDefinition, Types } from 'mongoose'
+import { type IndexDefinition, type IndexOptions, model, type Model, Schema, type SchemaDefinition } from 'mongoose'
+
+export { newId } from '../utils/newId'
 
 /** A row of one owner's data. */
 export interface Owned {
   _id: string
   userId: string
 }
-
-/** Ids are strings that sort by age. */
-export const newId = (): string => new Types.ObjectId().toHexString()
 
 export const required = <Type>(type: Type) => ({ type, required: true }) as const
 export const nullable = <Type>(type: Type) => ({ type, default: null }) as const

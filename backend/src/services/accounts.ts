@@ -20,10 +20,8 @@ export const assignAccount = (owner: Owner, id: string, propertyId: string | nul
 export const dropAccounts = async (books: OpenBooks, ids: string[]): Promise<void> => {
   await books.accounts.remove({ _id: { $in: ids } })
   await books.imports.remove({ accountIds: { $nin: await books.accounts.distinct('_id', {}) } })
-  for (const { _id, accountId } of books.bookings.all()) {
-    if (accountId && ids.includes(accountId)) {
-      books.bookings.remove(_id)
-    }
+  for (const bookingId of await books.bookings.listIds({ accountId: { $in: ids } })) {
+    books.bookings.remove(bookingId)
   }
 }
 

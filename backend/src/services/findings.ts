@@ -1,3 +1,4 @@
+import { sumOf } from '@mietfluss/core/money'
 import type { ContractType, Findings } from '@mietfluss/types'
 import type { Owner } from '../database/Owner'
 
@@ -5,12 +6,11 @@ export const NO_FINDINGS: Findings = { accounts: 0, transactions: 0, categorised
 
 /** What the stored books hold for some accounts. Contracts count whether saved or only suggested. */
 export const findingsOf = async (owner: Owner, accountIds: string[]): Promise<Findings> => {
-  const accountId = { $in: accountIds }
-  const [transactions, categorised, contractIds] = await Promise.all([
-    owner.transactions.count({ accountId }),
-    owner.transactions.count({ accountId, 'filing.category': { $ne: 'unassigned' } }),
-    owner.transactions.distinct('filing.contractId', { accountId }),
-  ])
+  const head = await owner.head.findOne({}, { projection: { 'summary.accounts': 1 } })
+  const statistics = head?.summary?.accounts.filter(({ accountId }) => accountIds.includes(accountId)) ?? []
+  const transactions = sumOf(statistics, ({ transactionCount }) => transactionCount)
+  const categorised = sumOf(statistics, ({ categorisedCount }) => categorisedCount)
+  const contractIds = statistics.flatMap((account) => account.contractIds)
   const count = async (type: ContractType): Promise<number> =>
     await owner.contracts.count({ _id: { $in: contractIds }, type })
     + await owner.suggestions.count({ key: { $in: contractIds }, 'value.type': type })

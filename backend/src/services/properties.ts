@@ -47,7 +47,7 @@ export const deleteProperty = (owner: Owner, id: string): Promise<void> =>
 
     const unassigned = <Chosen extends { propertyId?: string | null }>(chosen: Chosen): Chosen =>
       (chosen.propertyId === id ? { ...chosen, propertyId: null } : chosen)
-    for (const booking of books.bookings.all()) {
+    for await (const booking of books.bookings.streamWithChoice()) {
       const { choice } = booking
       if (choice && [choice, ...choice.shares ?? []].some(({ propertyId }) => propertyId === id)) {
         books.bookings.put({ ...booking, choice: { ...unassigned(choice), ...choice.shares && { shares: choice.shares.map(unassigned) } } })

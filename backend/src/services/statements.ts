@@ -1,7 +1,6 @@
 import { subtle } from 'node:crypto'
 import { mergeRanges } from '@mietfluss/core/calendar'
 import { sumOf } from '@mietfluss/core/money'
-import type { Statement } from '../banking/ReadBooking'
 import type { StatementFile } from '../banking/statements/readStatementFile'
 import type { Refusal } from '../banking/statements/Refusal'
 import type { Owner } from '../database/Owner'
@@ -9,6 +8,8 @@ import { refusalText } from '../lang/statements'
 import type { StatementImportRow } from '../models/StatementImport'
 import { ApiError } from '../utils/ApiError'
 import { digestOf } from '../utils/digest'
+import { countItems } from '../utils/packedList'
+import type { PackedStatement } from '../workers/readPackedStatements'
 import { changeBooks, type OpenBooks } from './books/changeBooks'
 import { lockBooks } from './books/lockBooks'
 import { MAX_BOOKINGS } from './books/storeDerived'
@@ -30,7 +31,7 @@ export const refusedFile = (refusal: Refusal): ApiError => {
   return new ApiError(400, refusal.code, text, { [refusal.code === 'iban_required' ? 'iban' : 'file']: text })
 }
 
-const storeStatement = async (books: OpenBooks, source: string, statement: Statement): Promise<StoredStatement> => {
+const storeStatement = async (books: OpenBooks, source: string, statement: PackedStatement): Promise<StoredStatement> => {
   const { bookings, covers, balanceCents } = statement
   const account = await openAccount(books, { ...statement, sample: false })
   const isLatestWord = !account.connectionId && lastCoveredDay(covers) >= lastCoveredDay(account.coverage)
@@ -57,7 +58,7 @@ const repeatImport = async (books: Owner, again: NewImport): Promise<StatementIm
 
 const readAndStore = async (owner: Owner, file: Pick<StatementFile, 'bytes' | 'iban' | 'currency'>, row: NewImport): Promise<StatementImportRow> => {
   const { workers, clock } = owner.context
-  const read = await workers.run('readStatementFile', { ...file, today: clock.today(), maxBookings: MAX_BOOKINGS })
+  const read = await workers.run('readPackedStatements', { ...file, today: clock.today(), maxBookings: MAX_BOOKINGS })
   if ('refusal' in read) {
     throw refusedFile(read.refusal)
   }
@@ -74,7 +75,7 @@ const readAndStore = async (owner: Owner, file: Pick<StatementFile, 'bytes' | 'i
       format: read.format,
       accountIds: stored.map(({ accountId }) => accountId),
       added,
-      known: sumOf(read.statements, ({ bookings }) => bookings.length) - added,
+      known: sumOf(read.statements, ({ bookings }) => countItems(bookings)) - added,
       knownIds: stored.flatMap(({ knownIds }) => knownIds),
       from: covered[0]?.from ?? to,
       to,

@@ -1,13 +1,11 @@
 import { mergeRanges } from '@mietfluss/core/calendar'
 import { distinct } from '@mietfluss/core/collections'
 import type { DayRange } from '@mietfluss/types'
-import { type Pairing, withinReach } from '../banking/pairing/pairBookings'
 import type { ReadAccount, Reading } from '../banking/ReadBooking'
 import type { AccountRow } from '../models/Account'
-import { newId } from '../models/owned'
-import type { StoredBooking } from '../models/Transaction'
 import { dropAccounts } from './accounts'
 import type { OpenBooks } from './books/changeBooks'
+import type { WithPackedBookings } from './books/mergeReading'
 
 export interface Stored {
   added: number
@@ -27,37 +25,19 @@ export const openAccount = async (books: OpenBooks, account: ReadAccount & Pick<
     })
 }
 
-const addCoverage = async (books: OpenBooks, accountId: string, source: string, { covers }: Reading): Promise<void> => {
+const addCoverage = async (books: OpenBooks, accountId: string, source: string, covers: DayRange[]): Promise<void> => {
   const { coverage } = await books.accounts.get({ _id: accountId })
   const own = mergeRanges([...coverage.filter((range) => range.source === source), ...covers]).map((range) => ({ ...range, source }))
   await books.accounts.updateMany({ _id: accountId }, { $set: { coverage: [...coverage.filter((range) => range.source !== source), ...own] } })
 }
 
 /** Stores what a connection or a file (the `source`) says of an account. A known booking keeps its id and the owner's choices. */
-export const storeBookings = async (books: OpenBooks, accountId: string, source: string, reading: Reading): Promise<Stored> => {
-  const onAccount = books.bookings.all().filter((booking) => booking.accountId === accountId)
-  const stored = withinReach(onAccount, reading)
-  const { known, added }: Pairing = stored.length > 0
-    ? await books.context.workers.run('pairBookings', { stored, reading })
-    : { known: [], added: reading.bookings }
-
-  const takenIds = new Set(onAccount.map(({ providerTxId }) => providerTxId))
-  const takeId = (bankId: string | null | undefined): string | null => (bankId && !takenIds.has(bankId) && takenIds.add(bankId) ? bankId : null)
-  const knownIds: string[] = []
-  for (const { index, changes } of known) {
-    const booking = stored[index] as StoredBooking
-    const sources = reading.kind === 'import' || booking.sources.includes(source) ? booking.sources : [...booking.sources, source]
-    if (sources !== booking.sources || Object.keys(changes).length > 0) {
-      books.bookings.put({ ...booking, ...changes, sources, providerTxId: takeId(changes.bankId) ?? booking.providerTxId })
-    }
-    knownIds.push(booking._id)
-  }
-  for (const booking of added) {
-    const _id = newId()
-    books.bookings.put({ _id, accountId, providerTxId: takeId(booking.bankId) ?? _id, sources: [source], ...booking })
-  }
-  await addCoverage(books, accountId, source, reading)
-  return { added: added.length, knownIds }
+export const storeBookings = async (books: OpenBooks, accountId: string, source: string, reading: WithPackedBookings<Reading>): Promise<Stored> => {
+  const draft = await books.bookings.pack()
+  const { changed, addedCount, knownIds } = await books.context.workers.run('mergeReading', { draft, accountId, source, reading })
+  books.bookings.putPacked(changed)
+  await addCoverage(books, accountId, source, reading.covers)
+  return { added: addedCount, knownIds }
 }
 
 /** Removes what only this source supplied: bookings, covered days, and unconnected accounts. Answers the number of bookings. */
@@ -65,7 +45,7 @@ export const withdrawSource = async (books: OpenBooks, source: string): Promise<
   const otherImports = await books.imports.find({ source: { $ne: source }, known: { $gt: 0 } })
   const heirs = new Map(otherImports.flatMap((other) => other.knownIds.map((id) => [id, other.source] as const)))
   let removed = 0
-  for (const booking of books.bookings.all().filter(({ sources }) => sources.includes(source))) {
+  for await (const booking of books.bookings.stream({ sources: source })) {
     const sources = distinct([...booking.sources, heirs.get(booking._id)]).filter((other) => other !== source)
     if (sources.length > 0) {
       books.bookings.put({ ...booking, sources })
@@ -74,9 +54,8 @@ export const withdrawSource = async (books: OpenBooks, source: string): Promise<
       removed += 1
     }
   }
-  const inUse = new Set(books.bookings.all().map(({ accountId }) => accountId))
   for (const { _id, connectionId, coverage } of await books.accounts.find({ 'coverage.source': source })) {
-    if (connectionId || inUse.has(_id)) {
+    if (connectionId || (await books.bookings.listIds({ accountId: _id })).length > 0) {
       const left = coverage.filter((range) => range.source !== source)
       const gaveBalance = lastCoveredDay(left) < lastCoveredDay(coverage)
       await books.accounts.updateMany({ _id }, { $set: { coverage: left, ...gaveBalance && !connectionId && { balanceCents: null } } })

@@ -3,6 +3,12 @@ import type * as tasks from './tasks'
 
 type Tasks = typeof tasks
 
+/**
+ * V8 scales the heap's growth between collections with its limit: without one, a thread holds up to four times its live data.
+ * The limit is about twice what the largest accepted file and MAX_BOOKINGS bookings need.
+ */
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 512 }
+
 /** Runs the functions of `tasks.ts`, which take and give plain data, off the thread that answers requests. */
 export interface Workers {
   run: <Name extends keyof Tasks>(name: Name, input: Parameters<Tasks[Name]>[0]) => Promise<Awaited<ReturnType<Tasks[Name]>>>
@@ -10,6 +16,6 @@ export interface Workers {
 }
 
 export const createWorkerPool = (tasksFile: URL, threads: number): Workers => {
-  const pool = new Piscina({ filename: tasksFile.href, minThreads: threads, maxThreads: threads })
+  const pool = new Piscina({ filename: tasksFile.href, minThreads: threads, maxThreads: threads, resourceLimits: RESOURCE_LIMITS })
   return { run: (name, input) => pool.run(input, { name }), close: () => pool.close() }
 }

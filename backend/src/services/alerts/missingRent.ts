@@ -34,18 +34,19 @@ const factsOf = async (books: LockedBooks, period: RentPeriod): Promise<MissingR
   return { type: 'missing_rent', contractId, tenant, property: property?.name ?? null, month, dueDate, expectedCents, openCents: arrearsCents }
 }
 
-/** Brings the missing-rent alerts in line with newly derived periods. It must run before those replace the stored ones. */
-export const alertMissingRent = async (books: LockedBooks, periods: RentPeriod[]): Promise<void> => {
-  const unalerted = new Map(periods.map((period) => [period.id, period]))
+/** Brings the missing-rent alerts in line with the newly derived `periodsInArrears`. It must run before the stored periods are replaced. */
+export const alertMissingRent = async (books: LockedBooks, periodsInArrears: RentPeriod[]): Promise<void> => {
+  const unalerted = new Map(periodsInArrears.map((period) => [period.id, period]))
+  const contractIds = new Set(await books.contracts.distinct('_id'))
   for (const { _id, refId, facts, settled } of await books.alerts.find({ 'facts.type': 'missing_rent' })) {
     const { contractId, openCents } = facts as MissingRentFacts
     const period = unalerted.get(refId)
     unalerted.delete(refId)
-    if (!period && !await books.contracts.count({ _id: contractId })) {
+    if (!contractIds.has(contractId)) {
       await books.alerts.remove({ _id })
-    } else if (period?.arrearsCents && (settled || period.arrearsCents !== openCents)) {
+    } else if (period && (settled || period.arrearsCents !== openCents)) {
       await books.alerts.updateMany({ _id }, { $set: { settled: false, facts: await factsOf(books, period) } })
-    } else if (!period?.arrearsCents && !settled) {
+    } else if (!period && !settled) {
       await books.alerts.updateMany({ _id }, { $set: { settled: true } })
     }
   }

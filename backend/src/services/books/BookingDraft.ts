@@ -1,45 +1,61 @@
-import type { StoredBooking } from '../../models/Transaction'
+import type { QueryFilter } from 'mongoose'
+import type { Scoped } from '../../database/scoped'
+import { BOOKING_PROJECTION, HAS_CHOICE, type StoredBooking, type TransactionRow } from '../../models/Transaction'
+import { type PackedList, packListAsync } from '../../utils/packedList'
+import type { PackedDraft } from './packedDraft'
 
-/** A stored booking, with the digest of the filing that is stored beside it. */
-export interface KeptBooking {
-  booking: StoredBooking
-  filingDigest: string
-}
+type Filter = QueryFilter<TransactionRow>
 
-export type KeptBookings = ReadonlyMap<string, KeptBooking>
-
-/** An owner's bookings while they are being changed. Bookings are values: put a changed copy, and never alter one. */
+/**
+ * The pending changes to an owner's bookings, which the derive step writes. Bookings are immutable: `put` a changed copy.
+ * The read methods query the database, then apply `put` and `remove`, but not `putPacked`. Their filters match the stored version.
+ */
 export class BookingDraft {
-  private readonly current = new Map<string, StoredBooking>()
+  private readonly packedChanges: PackedList<StoredBooking> = []
+  private readonly changes = new Map<string, StoredBooking>()
+  private readonly removedIds = new Set<string>()
 
-  constructor(readonly stored: KeptBookings) {
-    for (const [id, { booking }] of stored) {
-      this.current.set(id, booking)
+  constructor(private readonly transactions: Scoped<TransactionRow>, private readonly stored: PackedList<StoredBooking>) {}
+
+  async* stream(filter: Filter): AsyncGenerator<StoredBooking> {
+    for await (const booking of this.transactions.stream(filter, { projection: BOOKING_PROJECTION })) {
+      if (!this.removedIds.has(booking._id)) {
+        yield this.changes.get(booking._id) ?? booking
+      }
     }
   }
 
-  all(): StoredBooking[] {
-    return [...this.current.values()]
+  /** Uses a partial index, so its cost does not depend on the total number of bookings. */
+  streamWithChoice(): AsyncGenerator<StoredBooking> {
+    return this.stream(HAS_CHOICE)
   }
 
-  get(id: string): StoredBooking | undefined {
-    return this.current.get(id)
+  async listIds(filter: Filter): Promise<string[]> {
+    return (await this.transactions.distinct('_id', filter)).filter((id) => !this.removedIds.has(id))
+  }
+
+  async get(id: string): Promise<StoredBooking | null> {
+    return this.removedIds.has(id) ? null : this.changes.get(id) ?? this.transactions.findOne({ _id: id }, { projection: BOOKING_PROJECTION })
   }
 
   put(booking: StoredBooking): void {
-    this.current.set(booking._id, booking)
+    this.changes.set(booking._id, booking)
+  }
+
+  /** For the output of a worker thread. A version given to `put` takes precedence. */
+  putPacked(bookings: PackedList<StoredBooking>): void {
+    this.packedChanges.push(...bookings)
   }
 
   remove(id: string): void {
-    this.current.delete(id)
+    this.removedIds.add(id)
   }
 
-  /** New, or put since it was loaded. */
-  isChanged(booking: StoredBooking): boolean {
-    return this.stored.get(booking._id)?.booking !== booking
-  }
-
-  removed(): StoredBooking[] {
-    return [...this.stored.values()].map(({ booking }) => booking).filter(({ _id }) => !this.current.has(_id))
+  async pack(): Promise<PackedDraft> {
+    return {
+      stored: this.stored,
+      changed: [...this.packedChanges, ...await packListAsync([...this.changes.values()])],
+      removedIds: [...this.removedIds],
+    }
   }
 }

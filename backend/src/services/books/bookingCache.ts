@@ -1,33 +1,67 @@
 import { LRUCache } from 'lru-cache'
-import type { Owner } from '../../database/Owner'
-import type { KeptBooking, KeptBookings } from './BookingDraft'
+import { BOOKING_PROJECTION, type StoredBooking, type TransactionRow } from '../../models/Transaction'
+import { BLOCK_SIZE, countItems, packBlock, type PackedList } from '../../utils/packedList'
+import type { LockedBooks } from './lockBooks'
 
-interface Entry {
-  revision: string
-  bookings: KeptBookings
+const MAX_CACHE_BYTES = 32 * 1024 * 1024
+const ENTRY_OVERHEAD_BYTES = 1024
+/** Above this many list items per booking, a snapshot is discarded, and the next change loads a compact one. */
+const MAX_ITEMS_PER_BOOKING = 1.5
+
+export type FilingDigest = [bookingId: string, digest: string]
+
+/** An owner's stored bookings at one revision. A change appends to the lists, so the last item for an id is the current one. */
+export interface BookingSnapshot {
+  bookings: PackedList<StoredBooking>
+  filingDigests: PackedList<FilingDigest>
+  /** The digest of the derive step's other inputs. Unknown for a snapshot that was loaded from the database. */
+  inputDigest?: string
 }
 
-/** Spares a run of corrections from loading all bookings each time. An entry counts only at the revision that it was made for. */
-const cache = new LRUCache<string, Entry>({
-  maxSize: 100_000,
-  sizeCalculation: ({ bookings }) => Math.max(bookings.size, 100),
+const getByteSize = ({ bookings, filingDigests }: BookingSnapshot): number =>
+  [...bookings, ...filingDigests].reduce((size, { bytes }) => size + bytes.buffer.byteLength, ENTRY_OVERHEAD_BYTES)
+
+/** Keyed by user id. An entry is valid only while its revision is the stored one. */
+const cache = new LRUCache<string, { revision: string, snapshot: BookingSnapshot }>({
+  maxSize: MAX_CACHE_BYTES,
+  sizeCalculation: ({ snapshot }) => getByteSize(snapshot),
   ttl: 10 * 60_000,
   ttlAutopurge: true,
 })
 
-export const loadBookings = async (owner: Owner, revision: string | undefined): Promise<KeptBookings> => {
-  const entry = cache.get(owner.userId)
-  if (entry && entry.revision === revision) {
-    return entry.bookings
+const querySnapshot = async ({ transactions }: LockedBooks): Promise<BookingSnapshot> => {
+  const snapshot: BookingSnapshot = { bookings: [], filingDigests: [] }
+  const appendRows = (rows: TransactionRow[]): void => {
+    snapshot.bookings.push(packBlock(rows.map(({ filingDigest, ...booking }) => booking)))
+    snapshot.filingDigests.push(packBlock(rows.map(({ _id, filingDigest }): FilingDigest => [_id, filingDigest])))
   }
-  const rows = await owner.transactions.find({}, { sort: { bookingDate: 1, _id: 1 }, projection: { userId: 0, filing: 0, searchText: 0 } })
-  return new Map(rows.map((row): [string, KeptBooking] => [row._id, { booking: row, filingDigest: row.filingDigest }]))
+  const { filingDigest, ...projection } = BOOKING_PROJECTION
+  const pendingRows: TransactionRow[] = []
+  for await (const row of transactions.stream({}, { sort: { bookingDate: 1, _id: 1 }, projection })) {
+    pendingRows.push(row)
+    if (pendingRows.length === BLOCK_SIZE) {
+      appendRows(pendingRows.splice(0))
+    }
+  }
+  if (pendingRows.length > 0) {
+    appendRows(pendingRows)
+  }
+  return snapshot
 }
 
-export const keepBookings = (userId: string, revision: string, bookings: KeptBookings): void => {
-  cache.set(userId, { revision, bookings })
+export const loadSnapshot = async (books: LockedBooks): Promise<BookingSnapshot> => {
+  const entry = cache.get(books.userId)
+  return entry && entry.revision === books.revision ? entry.snapshot : querySnapshot(books)
 }
 
-export const forgetBookings = (userId: string): void => {
+export const evictSnapshot = (userId: string): void => {
   cache.delete(userId)
+}
+
+export const cacheSnapshot = (userId: string, revision: string, snapshot: BookingSnapshot, bookingCount: number): void => {
+  if (Math.max(countItems(snapshot.bookings), countItems(snapshot.filingDigests)) > bookingCount * MAX_ITEMS_PER_BOOKING) {
+    evictSnapshot(userId)
+  } else {
+    cache.set(userId, { revision, snapshot })
+  }
 }

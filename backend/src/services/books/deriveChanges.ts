@@ -1,63 +1,104 @@
 import { type Books, derive, type Filing } from '@mietfluss/core'
 import { groupBy } from '@mietfluss/core/collections'
-import type { BooksSummary } from '../../models/BooksHead'
-import type { StoredBooking } from '../../models/Transaction'
+import type { AccountStatistics, BooksSummary } from '../../models/BooksHead'
+import type { DerivedRow } from '../../models/derived'
+import type { StoredBooking, TransactionRow } from '../../models/Transaction'
 import { digestOf } from '../../utils/digest'
+import { packBlock, type PackedList, packList, splitIntoBlocks, unpackList } from '../../utils/packedList'
+import { buildSearchBlocks } from '../search/searchBlocks'
 import { searchTextOf } from '../search/searchText'
+import type { FilingDigest } from './bookingCache'
+import { type PackedDraft, unpackDraft } from './packedDraft'
+
+type DerivedCollection = 'suggestions' | 'proposals' | 'rentPeriods' | 'monthTotals'
+
+export type RowDigest = Pick<DerivedRow<unknown>, '_id' | 'digest'>
 
 export interface DeriveRequest {
   books: Omit<Books, 'bookings'>
-  bookings: StoredBooking[]
-  /** For each booking the digest of its stored filing, or null where its row must be written anyway. */
-  filingDigests: (string | null)[]
+  draft: PackedDraft
+  filingDigests: PackedList<FilingDigest>
+  /** The digests of the rows that each derived collection holds. */
+  rowDigests: Record<DerivedCollection, RowDigest[]>
+  maxBookings: number
 }
 
-/** The derived fields of the row of the booking at `index`. */
-export interface Refiled {
-  index: number
+export interface RowChanges<Value> {
+  added: PackedList<{ key: string, digest: string, value: Value }>
+  removedIds: string[]
+}
+
+interface FiledBooking {
+  booking: StoredBooking
   filing: Filing
   filingDigest: string
-  searchText: string
 }
 
-export interface Keyed<Value> {
-  key: string
-  digest: string
-  value: Value
+const diffRows = <Value>(storedRows: RowDigest[], valuesByKey: Map<string, Value>): RowChanges<Value> => {
+  const rows = [...valuesByKey].map(([key, value]) => ({ key, digest: digestOf(value), value }))
+  const previousDigests = new Set(storedRows.map(({ digest }) => digest))
+  const currentDigests = new Set(rows.map(({ digest }) => digest))
+  return {
+    added: packList(rows.filter(({ digest }) => !previousDigests.has(digest))),
+    removedIds: storedRows.filter(({ digest }) => !currentDigests.has(digest)).map(({ _id }) => _id),
+  }
 }
 
-const keyed = <Value>(key: string, value: Value): Keyed<Value> => ({ key, digest: digestOf(value), value })
-const byId = <Value extends { id: string }>(values: Value[]): Keyed<Value>[] => values.map((value) => keyed(value.id, value))
+const indexById = <Value extends { id: string }>(values: Value[]): Map<string, Value> => new Map(values.map((value) => [value.id, value]))
 
-/** Runs in a worker thread, and gives back only the filings that differ from the stored ones. */
-export const deriveChanges = ({ books, bookings, filingDigests }: DeriveRequest) => {
+const toRow = ({ booking, filing, filingDigest }: FiledBooking): Omit<TransactionRow, 'userId'> => {
+  const parts = filing.parts.map(({ propertyId = filing.propertyId, ...part }) => ({ propertyId, ...part }))
+  return { filing: { ...filing, parts }, filingDigest, searchText: searchTextOf(booking), ...booking }
+}
+
+/** Builds the rows one block at a time, so that they never exist all at once. */
+const packRows = (filedBookings: FiledBooking[]): PackedList<Omit<TransactionRow, 'userId'>> =>
+  splitIntoBlocks(filedBookings).map((block) => packBlock(block.map(toRow)))
+
+const computeAccountStatistics = (filedBookings: FiledBooking[]): AccountStatistics[] =>
+  [...groupBy(filedBookings, ({ booking }) => booking.accountId)].map(([accountId, group]) => ({
+    accountId,
+    transactionCount: group.length,
+    categorisedCount: group.filter(({ filing }) => filing.category !== 'unassigned').length,
+    contractIds: [...groupBy(group, ({ filing }) => filing.contractId).keys()],
+  }))
+
+/** Runs in a worker thread. Returns what differs from the stored data, or null if there are more than `maxBookings` bookings. */
+export const deriveChanges = ({ books, draft, filingDigests, rowDigests, maxBookings }: DeriveRequest) => {
+  const unpackedDraft = unpackDraft(draft)
+  const { bookings, changedIds } = unpackedDraft
+  if (bookings.length > maxBookings) {
+    return null
+  }
   const { filings, suggestions, proposals, printedParts, rent, totals } = derive({
     ...books,
     bookings: bookings.map((booking) => ({ id: booking._id, ...booking })),
   })
 
-  const refiled = bookings.flatMap((booking, index): Refiled[] => {
-    const filing = filings[index]
-    const filingDigest = digestOf(filing)
-    if (!filing || filingDigest === filingDigests[index]) {
-      return []
-    }
-    const parts = filing.parts.map(({ propertyId = filing.propertyId, ...part }) => ({ propertyId, ...part }))
-    return [{ index, filing: { ...filing, parts }, filingDigest, searchText: searchTextOf(booking) }]
-  })
+  const storedDigests = new Map(unpackList(filingDigests))
+  const filedBookings = filings.map((filing, index): FiledBooking => ({ booking: bookings[index] as StoredBooking, filing, filingDigest: digestOf(filing) }))
+  const outdated = filedBookings.filter(({ booking, filingDigest }) => changedIds.has(booking._id) || storedDigests.get(booking._id) !== filingDigest)
   const summary: Omit<BooksSummary, 'sample'> = {
     derivedOn: books.today,
     toReviewCount: filings.filter(({ toReview }) => toReview).length,
     otherCurrencies: [...new Set(books.accounts.map(({ currency }) => currency))].filter((currency) => currency !== 'EUR'),
     printedParts,
     credits: rent.credits,
+    accounts: computeAccountStatistics(filedBookings),
   }
   return {
-    refiled,
+    bookingCount: bookings.length,
+    addedRows: packRows(outdated.filter(({ booking }) => !storedDigests.has(booking._id))),
+    replacedRows: packRows(outdated.filter(({ booking }) => storedDigests.has(booking._id))),
+    filingDigests: packList(outdated.map(({ booking, filingDigest }): FilingDigest => [booking._id, filingDigest])),
+    searchBlocks: buildSearchBlocks(unpackedDraft),
     summary,
-    suggestions: byId(suggestions),
-    proposals: byId(proposals),
-    rentPeriods: byId(rent.periods),
-    monthTotals: [...groupBy(totals, ({ month }) => month)].map(([month, rows]) => keyed(month, rows)),
+    periodsInArrears: rent.periods.filter(({ arrearsCents }) => arrearsCents > 0),
+    suggestions: diffRows(rowDigests.suggestions, indexById(suggestions)),
+    proposals: diffRows(rowDigests.proposals, indexById(proposals)),
+    rentPeriods: diffRows(rowDigests.rentPeriods, indexById(rent.periods)),
+    monthTotals: diffRows(rowDigests.monthTotals, groupBy(totals, ({ month }) => month)),
   }
 }
+
+export type DerivedChanges = NonNullable<ReturnType<typeof deriveChanges>>

@@ -6,8 +6,8 @@ import { unauthorised } from '../../utils/ApiError'
 
 export interface LockedBooks extends Owner {
   user: UserRow
-  /** The revision that the books had, and the one that they will have. */
-  revisions: { before: string | undefined, after: string }
+  /** Identifies the last derive step. */
+  revision: string | undefined
   /** For what must happen only once the change is stored, such as sending mail. */
   afterCommit: (work: () => unknown) => void
 }
@@ -32,14 +32,13 @@ const inTurn = <Result>(userId: string, work: () => Promise<Result>): Promise<Re
 export const lockBooks = async <Result>({ context, userId }: Owner, work: (books: LockedBooks) => Promise<Result>): Promise<Result> => {
   const { result, followUps } = await inTurn(userId, () => mongoose.connection.transaction(async (session) => {
     const owner = ownerOf(context, userId, session)
-    const after = newId()
-    const head = await owner.head.updateOne({ _id: userId }, { $set: { revision: after } }, { upsert: true, returnDocument: 'before' })
+    const head = await owner.head.updateOne({ _id: userId }, { $set: { lockId: newId() } }, { upsert: true, returnDocument: 'before' })
     const user = await User.findById(userId, null, { session }).lean()
     if (!user) {
       throw unauthorised()
     }
     const followUps: (() => unknown)[] = []
-    const result = await work({ ...owner, user, revisions: { before: head?.revision, after }, afterCommit: (next) => followUps.push(next) })
+    const result = await work({ ...owner, user, revision: head?.revision, afterCommit: (next) => followUps.push(next) })
     return { result, followUps }
   }, { readConcern: 'snapshot' }))
 

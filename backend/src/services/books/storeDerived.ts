@@ -1,64 +1,84 @@
 import type { Scoped } from '../../database/scoped'
 import { tooManyBookings } from '../../lang/errors'
 import type { DerivedRow } from '../../models/derived'
-import type { StoredBooking, TransactionRow } from '../../models/Transaction'
 import { ApiError } from '../../utils/ApiError'
+import { digestOf } from '../../utils/digest'
+import { newId } from '../../utils/newId'
+import { unpackBlock } from '../../utils/packedList'
 import { alertMissingRent } from '../alerts/missingRent'
-import { updateSearchBlocks } from '../search/searchBlocks'
-import type { KeptBookings } from './BookingDraft'
-import type { OpenBooks } from './changeBooks'
-import type { Keyed, Refiled } from './deriveChanges'
+import { writeSearchBlocks } from '../search/searchBlocks'
+import { type BookingSnapshot, cacheSnapshot, evictSnapshot } from './bookingCache'
+import type { DerivedChanges, DeriveRequest, RowChanges, RowDigest } from './deriveChanges'
 import { loadBooks } from './loadBooks'
+import type { LockedBooks } from './lockBooks'
+import type { PackedDraft } from './packedDraft'
 
 export const MAX_BOOKINGS = 100_000
 
-/** Makes a derived collection hold exactly these rows, writing only the difference. */
-const mirror = async <Value>(collection: Scoped<DerivedRow<Value>>, rows: Keyed<Value>[]): Promise<void> => {
-  const stored = await collection.find({}, { projection: { digest: 1 } })
-  const [had, has] = [new Set(stored.map(({ digest }) => digest)), new Set(rows.map(({ digest }) => digest))]
-  await collection.writeAll({
-    removedIds: stored.filter(({ digest }) => !has.has(digest)).map(({ _id }) => _id),
-    added: rows.filter(({ digest }) => !had.has(digest)),
-  })
-}
-
-const writeTransactions = async ({ transactions, bookings: draft }: OpenBooks, bookings: StoredBooking[], refiled: Refiled[]): Promise<KeptBookings> => {
-  const kept = new Map(draft.stored)
-  const removedIds = draft.removed().map(({ _id }) => _id)
-  removedIds.forEach((id) => kept.delete(id))
-  const added: Omit<TransactionRow, 'userId'>[] = []
-  const replaced: typeof added = []
-  for (const { index, filing, filingDigest, searchText } of refiled) {
-    const booking = bookings[index] as StoredBooking
-    const rows = kept.has(booking._id) ? replaced : added
-    rows.push({ ...booking, filing, filingDigest, searchText })
-    kept.set(booking._id, { booking, filingDigest })
+const loadRowDigests = async (books: LockedBooks): Promise<DeriveRequest['rowDigests']> => {
+  const loadDigests = <Value>(collection: Scoped<DerivedRow<Value>>): Promise<RowDigest[]> => collection.find({}, { projection: { digest: 1 } })
+  return {
+    suggestions: await loadDigests(books.suggestions),
+    proposals: await loadDigests(books.proposals),
+    rentPeriods: await loadDigests(books.rentPeriods),
+    monthTotals: await loadDigests(books.monthTotals),
   }
-  await transactions.writeAll({ added, replaced, removedIds })
-  return kept
 }
 
-/** The derive step: hands the books to the core, and writes what has changed. Answers the bookings as they are now stored. */
-export const storeDerived = async (books: OpenBooks): Promise<KeptBookings> => {
-  const draft = books.bookings
-  const bookings = draft.all()
-  if (bookings.length > MAX_BOOKINGS) {
+const writeRows = async <Value>(collection: Scoped<DerivedRow<Value>>, { added, removedIds }: RowChanges<Value>): Promise<void> => {
+  await collection.writeAll({ removedIds })
+  for (const block of added) {
+    await collection.writeAll({ added: unpackBlock(block) })
+  }
+}
+
+const writeTransactions = async ({ transactions }: LockedBooks, { addedRows, replacedRows }: DerivedChanges, removedIds: string[]): Promise<void> => {
+  await transactions.writeAll({ removedIds })
+  for (const block of replacedRows) {
+    await transactions.writeAll({ replaced: unpackBlock(block) })
+  }
+  for (const block of addedRows) {
+    await transactions.writeAll({ added: unpackBlock(block) })
+  }
+}
+
+/**
+ * The derive step: runs the core on `draft` in a worker thread, writes what has changed, and updates the booking cache.
+ * The core is a pure function, so the step is skipped if its input equals that of `snapshot`.
+ */
+export const storeDerived = async (books: LockedBooks, snapshot: BookingSnapshot, draft: PackedDraft): Promise<void> => {
+  const accounts = await books.accounts.find({}, { sort: { _id: 1 } })
+  const input = await loadBooks(books, accounts)
+  const inputDigest = digestOf(input)
+  if (inputDigest === snapshot.inputDigest && draft.changed.length === 0 && draft.removedIds.length === 0) {
+    return
+  }
+  const changes = await books.context.workers.run('deriveChanges', {
+    books: input,
+    draft,
+    filingDigests: snapshot.filingDigests,
+    rowDigests: await loadRowDigests(books),
+    maxBookings: MAX_BOOKINGS,
+  })
+  if (!changes) {
     throw new ApiError(400, 'too_many_bookings', tooManyBookings(MAX_BOOKINGS))
   }
-  const accounts = await books.accounts.find({}, { sort: { _id: 1 } })
-  const derived = await books.context.workers.run('deriveChanges', {
-    books: await loadBooks(books, accounts),
-    bookings,
-    filingDigests: bookings.map((booking) => (draft.isChanged(booking) ? null : draft.stored.get(booking._id)?.filingDigest ?? null)),
-  })
 
-  const kept = await writeTransactions(books, bookings, derived.refiled)
-  await updateSearchBlocks(books, new Map(derived.refiled.map(({ index, searchText }) => [bookings[index], searchText])))
-  await mirror(books.suggestions, derived.suggestions)
-  await mirror(books.proposals, derived.proposals)
-  await alertMissingRent(books, derived.rentPeriods.map(({ value }) => value))
-  await mirror(books.rentPeriods, derived.rentPeriods)
-  await mirror(books.monthTotals, derived.monthTotals)
-  await books.head.updateMany({}, { $set: { summary: { ...derived.summary, sample: accounts.some(({ sample }) => sample) } } })
-  return kept
+  await writeTransactions(books, changes, draft.removedIds)
+  await writeSearchBlocks(books, changes.searchBlocks)
+  await writeRows(books.suggestions, changes.suggestions)
+  await writeRows(books.proposals, changes.proposals)
+  await alertMissingRent(books, changes.periodsInArrears)
+  await writeRows(books.rentPeriods, changes.rentPeriods)
+  await writeRows(books.monthTotals, changes.monthTotals)
+  const revision = newId()
+  await books.head.updateMany({}, { $set: { revision, summary: { ...changes.summary, sample: accounts.some(({ sample }) => sample) } } })
+
+  if (draft.removedIds.length > 0) {
+    evictSnapshot(books.userId)
+  } else {
+    // If the commit fails, the stored revision never matches this entry.
+    const nextSnapshot = { bookings: [...draft.stored, ...draft.changed], filingDigests: [...snapshot.filingDigests, ...changes.filingDigests], inputDigest }
+    cacheSnapshot(books.userId, revision, nextSnapshot, changes.bookingCount)
+  }
 }

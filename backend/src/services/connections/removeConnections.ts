@@ -40,9 +40,13 @@ const dropChoices = async (books: OpenBooks, accountIds: string[]): Promise<void
 
 /** A sample's property stays if the owner has since put something of their own on it. */
 const dropSampleProperties = async (books: OpenBooks): Promise<void> => {
-  const chosen = new Set(books.bookings.all().flatMap(({ choice }) => [choice, ...choice?.shares ?? []]).map((choice) => choice?.propertyId))
+  const chosenPropertyIds = new Set<string | null | undefined>()
+  for await (const { choice } of books.bookings.streamWithChoice()) {
+    chosenPropertyIds.add(choice?.propertyId)
+    choice?.shares?.forEach(({ propertyId }) => chosenPropertyIds.add(propertyId))
+  }
   for (const propertyId of idsOf(await books.properties.find({ sample: true }))) {
-    if (chosen.has(propertyId) || await books.contracts.count({ propertyId }) || await books.accounts.count({ propertyId })) {
+    if (chosenPropertyIds.has(propertyId) || await books.contracts.count({ propertyId }) || await books.accounts.count({ propertyId })) {
       await books.properties.updateMany({ _id: propertyId }, { $set: { sample: false } })
     } else {
       await books.rules.updateMany({ 'choice.propertyId': propertyId }, { $unset: { 'choice.propertyId': true } })

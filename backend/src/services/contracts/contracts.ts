@@ -73,7 +73,7 @@ export const changeContract = (owner: Owner, id: string, change: ContractChange)
 export const relink = async (books: OpenBooks, from: string, to?: string): Promise<void> => {
   await books.rules.updateMany({ 'choice.contractId': from }, to ? { $set: { 'choice.contractId': to } } : { $unset: { 'choice.contractId': true } })
   await books.rules.remove({ choice: {} })
-  for (const booking of books.bookings.all()) {
+  for await (const booking of books.bookings.streamWithChoice()) {
     if (booking.choice?.contractId === from) {
       const { contractId, ...rest } = booking.choice
       const choice = to ? { ...rest, contractId: to } : rest

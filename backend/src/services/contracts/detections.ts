@@ -26,8 +26,9 @@ export const getSuggestion = async (owner: Owner, id: string): Promise<Suggestio
 
 /** Whether all of these bookings come from a sample bank. */
 export const areSample = async (books: OpenBooks, bookingIds: string[]): Promise<boolean> => {
-  const sampleIds = new Set<unknown>((await books.accounts.find({ sample: true })).map(({ _id }) => _id))
-  return bookingIds.length > 0 && bookingIds.every((id) => sampleIds.has(books.bookings.get(id)?.accountId))
+  const sampleAccountIds = await books.accounts.distinct('_id', { sample: true })
+  return bookingIds.length > 0 && sampleAccountIds.length > 0
+    && await books.transactions.count({ _id: { $in: bookingIds }, accountId: { $in: sampleAccountIds } }) === new Set(bookingIds).size
 }
 
 const accept = async (books: OpenBooks, id: string, change: ContractChange): Promise<ContractRow> => {

@@ -26,7 +26,8 @@ const foreignAccountIds = async (owner: Owner): Promise<(string | null)[]> =>
 
 const requireLinkable = async (books: OpenBooks, transactionIds: string[]): Promise<void> => {
   const foreign = await foreignAccountIds(books)
-  for (const booking of transactionIds.map((id) => books.bookings.get(id))) {
+  for (const id of transactionIds) {
+    const booking = await books.bookings.get(id)
     if (!booking) {
       throw notFound()
     }

@@ -1,29 +1,33 @@
 import { monthOf } from '@mietfluss/core/calendar'
-import { groupBy } from '@mietfluss/core/collections'
+import { distinct, groupBy } from '@mietfluss/core/collections'
 import type { Owner } from '../../database/Owner'
-import type { StoredBooking } from '../../models/Transaction'
-import type { OpenBooks } from '../books/changeBooks'
+import type { NewRow } from '../../database/scoped'
+import type { SearchBlockRow } from '../../models/SearchBlock'
+import { splitIntoBlocks } from '../../utils/packedList'
+import type { UnpackedDraft } from '../books/packedDraft'
 import { searchTextOf } from './searchText'
 
-/** Keeps a block far below the size that MongoDB allows a document. */
-const BOOKINGS_PER_BLOCK = 1000
+/** `rows` replace all stored blocks of `months`. */
+export interface SearchBlockChanges {
+  months: string[]
+  rows: NewRow<SearchBlockRow>[]
+}
 
-/** Rewrites the blocks of each month in which a booking came, went or changed. `known` are texts that are made already. */
-export const updateSearchBlocks = async ({ bookings, searchBlocks }: OpenBooks, known: Map<StoredBooking | undefined, string>): Promise<void> => {
-  const all = bookings.all()
-  const changed = all.filter((booking) => bookings.isChanged(booking))
-  const formerly = changed.flatMap(({ _id }) => bookings.stored.get(_id)?.booking ?? [])
-  const months = new Set([...changed, ...formerly, ...bookings.removed()].map(({ bookingDate }) => monthOf(bookingDate)))
-  if (months.size === 0) {
-    return
+/** Builds the blocks of each month in which a booking was added, changed or removed. */
+export const buildSearchBlocks = ({ bookings, changedIds, obsoleteBookings }: UnpackedDraft): SearchBlockChanges => {
+  const changedBookings = bookings.filter(({ _id }) => changedIds.has(_id))
+  const months = distinct([...changedBookings, ...obsoleteBookings].map(({ bookingDate }) => monthOf(bookingDate)))
+  const bookingsByMonth = groupBy(bookings, ({ bookingDate }) => monthOf(bookingDate))
+  const rows = months.flatMap((month) =>
+    splitIntoBlocks(bookingsByMonth.get(month) ?? []).map((block) => ({ month, searchText: block.map(searchTextOf).join('\n') })))
+  return { months, rows }
+}
+
+export const writeSearchBlocks = async ({ searchBlocks }: Owner, { months, rows }: SearchBlockChanges): Promise<void> => {
+  if (months.length > 0) {
+    await searchBlocks.remove({ month: { $in: months } })
+    await searchBlocks.writeAll({ added: rows })
   }
-  const byMonth = groupBy(all, ({ bookingDate }) => monthOf(bookingDate))
-  const added = [...months].flatMap((month) => {
-    const texts = (byMonth.get(month) ?? []).map((booking) => known.get(booking) ?? searchTextOf(booking))
-    return Array.from({ length: Math.ceil(texts.length / BOOKINGS_PER_BLOCK) }, () => ({ month, searchText: texts.splice(0, BOOKINGS_PER_BLOCK).join('\n') }))
-  })
-  await searchBlocks.remove({ month: { $in: [...months] } })
-  await searchBlocks.writeAll({ added })
 }
 
 /** The months, oldest first, in which a booking may match all the patterns. */

@@ -13,8 +13,8 @@ import { makeRule } from './rules'
 
 const FACTS = ['bookingDate', 'amountCents', 'counterparty', 'remittance'] as const
 
-const bookingIn = (books: OpenBooks, id: string): StoredBooking => {
-  const booking = books.bookings.get(id)
+const getBooking = async (books: OpenBooks, id: string): Promise<StoredBooking> => {
+  const booking = await books.bookings.get(id)
   if (!booking) {
     throw notFound()
   }
@@ -54,13 +54,13 @@ const putChanged = async (books: OpenBooks, booking: StoredBooking, change: Tran
 
 export const changeTransaction = (owner: Owner, id: string, change: TransactionChange): Promise<void> =>
   changeBooks(owner, async (books) => {
-    await putChanged(books, bookingIn(books, id), change)
+    await putChanged(books, await getBooking(books, id), change)
     const { reset, contractId, category = 'rent' } = change
     if (reset || contractId !== undefined || category !== 'rent') {
       await unlinkFromRent(books, [id])
     }
     if (change.applyToSimilar) {
-      await makeRule(books, bookingIn(books, id))
+      await makeRule(books, await getBooking(books, id))
     }
   })
 
@@ -76,7 +76,7 @@ export const enterTransaction = (owner: Owner, entry: ManualEntry): Promise<stri
 
 export const deleteEntry = (owner: Owner, id: string): Promise<void> =>
   changeBooks(owner, async (books) => {
-    if (bookingIn(books, id).accountId) {
+    if ((await getBooking(books, id)).accountId) {
       throw new ApiError(400, 'bank_booking', onlyOwnEntries)
     }
     books.bookings.remove(id)

@@ -1,6 +1,6 @@
 import { collectionsOf, type Owner } from '../../database/Owner'
 import { User } from '../../models/User'
-import { forgetBookings } from '../books/bookingCache'
+import { evictSnapshot } from '../books/bookingCache'
 import { lockBooks } from '../books/lockBooks'
 import { revokeAllConsents } from '../connections/revocations'
 
@@ -20,5 +20,5 @@ export const deleteUser = async (owner: Owner): Promise<void> => {
   // Sign-ins and codes are written without the lock, so one may have come in meanwhile.
   await removeRows(owner)
   await owner.context.agenda.cancel({ data: { userId: owner.userId } })
-  forgetBookings(owner.userId)
+  evictSnapshot(owner.userId)
 }
