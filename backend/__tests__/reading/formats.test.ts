@@ -102,6 +102,10 @@ describe('MT940', () => {
       .toMatchObject([{ counterparty: 'Jonas Albers', counterpartyIban: TENANT_IBAN, remittance: 'Miete 01/26', endToEndId: 'E-1' }])
   })
 
+  test('reads subfields after a leading space', async () => {
+    expect(await bookingsIn(mt940(':61:260102C5,NTRF\n:86: 166?20Miete', 'C260102EUR5,'))).toMatchObject([{ remittance: 'Miete' }])
+  })
+
   test('drops the code 999 before unstructured text', async () => {
     expect(await bookingsIn(mt940(':61:260102C5,NTRF\n:86:999Miete Januar', 'C260102EUR5,'))).toMatchObject([{ remittance: 'Miete Januar' }])
   })

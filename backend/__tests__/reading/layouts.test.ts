@@ -1,6 +1,7 @@
 import { describe, expect, test } from '@jest/globals'
 import iconv from 'iconv-lite'
 import { bookingsIn, OWN_IBAN, refusalOf, statementsIn, TENANT_IBAN } from './files'
+import { HEADERLESS_FILES } from './headerlessFiles'
 
 const joinRows = (...rows: string[]) => `${rows.join('\r\n')}\r\n`
 
@@ -9,35 +10,31 @@ const TAX = { bookingDate: '2026-11-16', amountCents: -5840, counterparty: 'Stad
 const REFERENCES = { endToEndId: 'E-1', mandateId: 'M-2', creditorId: 'DE98ZZZ09999999999' }
 
 describe('a layout without a header row', () => {
-  const TARGOBANK_ROWS = [
-    `02.11.2026;Gutschrift   Jonas Albers   ${TENANT_IBAN}   Miete November;;1450,00;;;'${OWN_IBAN}'`,
-    `16.11.2026;Lastschrift   Stadtkasse   Grundsteuer   E-1   DE98ZZZ09999999999   M-2;-58,40;;;;'${OWN_IBAN}'`,
-  ]
-
   test('Targobank is read with its own IBAN', async () => {
-    expect(await statementsIn(joinRows(...TARGOBANK_ROWS), { iban: undefined }))
+    expect(await statementsIn(HEADERLESS_FILES.targobank, { iban: undefined }))
       .toMatchObject([{ iban: OWN_IBAN, bookings: [RENT, { ...TAX, ...REFERENCES }] }])
   })
 
   test('Raiffeisen Austria is read with its labelled text', async () => {
-    const file = joinRows(
-      `02.11.2026;"Auftraggeber: Jonas Albers Zahlungsreferenz: Miete November IBAN Auftraggeber: ${TENANT_IBAN} BIC Auftraggeber: BYLADEM1001";03.11.2026;1450,00;EUR;02.11.2026 08:00:01:123`,
-      '16.11.2026;"Zahlungsempfänger: Stadtkasse Verwendungszweck: Grundsteuer Mandat: M-2";17.11.2026;-58,40;EUR;16.11.2026 04:10:00:000',
-    )
-    expect(await bookingsIn(file)).toMatchObject([RENT, { ...TAX, mandateId: 'M-2' }])
+    expect(await bookingsIn(HEADERLESS_FILES.raiffeisen)).toMatchObject([RENT, { ...TAX, mandateId: 'M-2' }])
+  })
+
+  test('Raiffeisen Austria is read with a balance column', async () => {
+    expect(await statementsIn(joinRows('16.11.2026;Grundsteuer;-58,40;EUR;1391,60;EUR;16.11.2026 04:10:00:000')))
+      .toMatchObject([{ balanceCents: 139_160, bookings: [{ amountCents: -5840 }] }])
   })
 
   test('BAWAG and easybank are read with the counterparty after the sequence number', async () => {
-    const file = joinRows(`AT611904300234573201;Miete November      VD/000000041 BYLADEM1001 ${TENANT_IBAN} Jonas Albers;02.11.2026;03.11.2026;+1.450,00;EUR`)
-    expect(await statementsIn(file)).toMatchObject([{ iban: 'AT611904300234573201', bookings: [{ ...RENT, remittance: 'Miete November Jonas Albers' }] }])
+    expect(await statementsIn(HEADERLESS_FILES.bawag))
+      .toMatchObject([{ iban: 'AT611904300234573201', bookings: [{ ...RENT, remittance: 'Miete November Jonas Albers' }] }])
   })
 
   test('is detected under a title and with another delimiter', async () => {
-    expect(await bookingsIn(joinRows('Mietkonto', '', ...TARGOBANK_ROWS).replaceAll(';', '\t'))).toMatchObject([RENT, TAX])
+    expect(await bookingsIn(joinRows('Mietkonto', '', HEADERLESS_FILES.targobank).replaceAll(';', '\t'))).toMatchObject([RENT, TAX])
   })
 
   test('reports an invalid first row as line 1', async () => {
-    expect(await refusalOf(joinRows(...TARGOBANK_ROWS).replace('1450,00', '14S0,00'))).toMatchObject({ code: 'unreadable_amount', line: 1 })
+    expect(await refusalOf(HEADERLESS_FILES.targobank.replace('1450,00', '14S0,00'))).toMatchObject({ code: 'unreadable_amount', line: 1 })
   })
 
   test('is refused if it is unknown, since either number could be the amount', async () => {
@@ -155,4 +152,52 @@ test.each([
 test('scientific notation is read if the mantissas were not rounded to a fixed length', async () => {
   const file = joinRows('Date,Amount', '2026-11-02,1.45E+03', '2026-11-16,-1.2845E+02')
   expect(await bookingsIn(file)).toMatchObject([{ amountCents: 145_000 }, { amountCents: -12_845 }])
+})
+
+test.each([
+  ['a direction column', joinRows('Date,Amount,Type', '2026-11-16,-1.2845E+02,DEBIT')],
+  ['a debit column', joinRows('Date,Debit,Credit', '2026-11-16,-1.2845E+02,')],
+])('a negative amount in scientific notation is not negated again by %s', async (_name, file) => {
+  expect(await bookingsIn(file)).toMatchObject([{ amountCents: -12_845 }])
+})
+
+test.each(['Betrag (in EUR)', 'Wert'])('the column "%s" holds the amount', async (amountColumn) => {
+  expect(await bookingsIn(joinRows(`Datum;Name;Zweck;${amountColumn}`, '16.11.2026;Stadtkasse;Grundsteuer;-58,40'))).toMatchObject([TAX])
+})
+
+test('text in a column with an unknown name is kept', async () => {
+  const file = joinRows('Datum;BIC;Erläuterung;Betrag', '16.11.2026;BYLADEM1001;Grundsteuer 4. Quartal;-58,40')
+  expect(await bookingsIn(file)).toMatchObject([{ remittance: 'Grundsteuer 4. Quartal' }])
+})
+
+test('the parts of a text are joined by their numbers, whatever the column order', async () => {
+  const file = joinRows('Datum;Weitere Verwendungszwecke;Verwendungszweck 2;Verwendungszweck;Betrag', '02.11.2026;WE 2;November;Miete;950')
+  expect(await bookingsIn(file)).toMatchObject([{ remittance: 'Miete November WE 2' }])
+})
+
+test('a row with a pending flag is skipped', async () => {
+  const file = joinRows('Datum;Betrag;Vormerkbuchung', '16.11.2026;-58,40;Nein', '20.11.2026;-17,40;Ja')
+  expect(await bookingsIn(file)).toMatchObject([{ amountCents: -5840 }])
+})
+
+test('the period in the title determines the order of day and month', async () => {
+  expect(await bookingsIn(joinRows('11/01/2026 - 11/30/2026', 'Date;Amount', '11/02/2026;950'))).toMatchObject([{ bookingDate: '2026-11-02' }])
+})
+
+test('no-break spaces in a text do not hide the counterparty', async () => {
+  const file = joinRows('Date,Description,Amount', '2026-11-02,Payment\u00A0from\u00A0Jonas Albers,950')
+  expect(await bookingsIn(file)).toMatchObject([{ counterparty: 'Jonas Albers' }])
+})
+
+describe('a dated row without a counterparty', () => {
+  const createFile = (text: string) =>
+    joinRows('Datum;Name;Zweck;Betrag;Eigene Notiz', '16.11.2026;Stadtkasse;Grundsteuer;-58,40;', `30.11.2026;;${text};-100,00;geprüft`)
+
+  test.each(['Endsaldo', 'Saldovortrag', 'Kontostand am 30.11.2026', 'Balance brought forward'])('is a balance if its text is "%s"', async (text) => {
+    expect(await bookingsIn(createFile(text))).toMatchObject([TAX])
+  })
+
+  test('is a booking if it settles interest and fees', async () => {
+    expect(await bookingsIn(createFile('Abschlusssaldo per 30.11.2026'))).toMatchObject([TAX, { amountCents: -10_000 }])
+  })
 })

@@ -8,6 +8,7 @@ import iconv from 'iconv-lite'
 import Papa from 'papaparse'
 import { refusalText } from '../../src/lang/statements'
 import { bookingsIn, brief, expectedIn, mismatches, read, sample, SAMPLES, statementsIn } from './files'
+import { HEADERLESS_FILES } from './headerlessFiles'
 
 const PUBLIC = '../shared/statements/public'
 const readable = Object.entries(expectedIn(SAMPLES).files).filter(([, { refused }]) => !refused)
@@ -76,12 +77,12 @@ test('a damaged file is read into well-formed bookings or refused in plain words
     fc.uint8Array({ maxLength: 8 }),
   )
   const damage = fc.record({ at: fc.noBias(fc.nat(1_000_000)), cut: fc.constantFrom(0, 0, 1, 1, 2, 9, 200, 100_000), piece })
-  const names = Object.keys(expectedIn(SAMPLES).files)
+  const names = Object.keys({ ...expectedIn(SAMPLES).files, ...HEADERLESS_FILES })
   await fc.assert(fc.asyncProperty(fc.constantFrom(...names), fc.array(damage, { minLength: 1, maxLength: 3 }), async (name, damages) => {
     const bytes = damages.reduce((whole, { at, cut, piece }) => {
       const start = at % (whole.length + 1)
       return Buffer.concat([whole.subarray(0, start), piece, whole.subarray(start + cut)])
-    }, sample(name))
+    }, Buffer.from(HEADERLESS_FILES[name] ?? sample(name)))
     const { refusal, statements = [] } = await read(bytes)
     const days = statements.flatMap(({ bookings, covers }) => [...bookings.map(({ bookingDate }) => bookingDate), ...covers.flatMap(Object.values)])
     expect(JSON.stringify(refusal ? refusalText(refusal) : '')).not.toMatch(/undefined|NaN/)

@@ -1,7 +1,7 @@
 import { mostly } from '@mietfluss/core/collections'
 import { refuse } from '../Refusal'
 import { readCurrency } from './currency'
-import { signOf, splitFigure } from './figures'
+import { isNegativeFigure, signOf, splitFigure } from './figures'
 import type { Column, Header } from './header'
 import { hasAmountsInCents } from './layouts'
 import { cellOf, cleanCell, type Row } from './rows'
@@ -9,16 +9,14 @@ import type { Table } from './tables'
 
 /** Unsigned amounts have their marks in some column, which may have no name or one such as "Type". */
 const directionIndexOf = ({ header, headerRow, rows }: Table): number | undefined => {
-  if (!header.amount || rows.some((row) => splitFigure(cellOf(row, header.amount))?.negative)) {
+  if (!header.amount || rows.some((row) => isNegativeFigure(cellOf(row, header.amount)))) {
     return undefined
   }
   const signAt = ({ cells }: Row, index: number): number | null => signOf(cells[index]?.trim() ?? '')
   const holdsMarks = (index: number): boolean => rows.some((row) => signAt(row, index) === -1)
     && mostly(rows, (row) => signAt(row, index) !== null)
     && rows.some(({ cells }) => cleanCell(cells[index]))
-  // 1822direkt's amount column is named "Soll/Haben".
-  const direction = header.direction?.find(({ index }) => index !== header.amount?.[0]?.index)
-  return direction?.index ?? [...headerRow.cells.keys()].find(holdsMarks)
+  return header.direction?.[0]?.index ?? [...headerRow.cells.keys()].find(holdsMarks)
 }
 
 /** Reads a row's signed amount from one column, from one with a mark of direction, or from a debit and a credit column. */
@@ -36,7 +34,7 @@ export const amountReader = (table: Table, readFigure: (cell: string) => number[
   }
   // Debits come with a minus at some banks and without at others. One that differs from the rest is a reversal.
   const debits = table.rows.map((row) => cellOf(row, debit)).filter((cell) => /[1-9]/.test(cell))
-  const debitSign = mostly(debits, (cell) => splitFigure(cell)?.negative === true) ? 1 : -1
+  const debitSign = mostly(debits, isNegativeFigure) ? 1 : -1
 
   return (row) => {
     // Deutsche Bank's "Betrag" can be the amount before charges, so these two come first.

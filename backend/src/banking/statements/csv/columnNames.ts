@@ -37,8 +37,10 @@ export const COLUMN_NAMES = {
   amount: [
     'Betrag', 'Umsatz', 'Buchungsbetrag', 'Umsatzbetrag', 'Zahlungsbetrag', 'Transaktionsbetrag', 'Betrag in Kontowährung', 'Amount',
     'Transaction Amount', 'Payment Amount', 'Total Amount (incl. VAT)', 'Total Amount', 'Net Amount', 'Netto', 'Net', 'Value', 'Summe',
-    'Bedrag', 'Soll/Haben',
+    'Bedrag',
   ],
+  /** The amount in a table that has no other amount column. Elsewhere these name the direction and the value date. */
+  fallbackAmount: ['Soll/Haben', 'Wert'],
   debit: [
     'Soll', 'Sollbetrag', 'Betrag Soll', 'Umsatz Soll', 'Belastung', 'Belastungen', 'Ausgang', 'Ausgänge', 'Ausgabe', 'Ausgaben',
     'Auszahlung', 'Abbuchung', 'Abgang', 'Zahlungsausgang', 'Geldausgang', 'Ausgehender Betrag', 'Lastschrift', 'Debit', 'Debits',
@@ -59,6 +61,7 @@ export const COLUMN_NAMES = {
     'Saldo nach Buchung', 'Saldo', 'Kontostand', 'Kontosaldo', 'Kontostand nach Buchung', 'Balance', 'Running Balance', 'Account Balance',
   ],
   status: ['Status', 'Buchungsstatus', 'Umsatzstatus', 'State', 'Transaction Status', 'Booking Status', 'Info'],
+  pendingFlag: ['Vormerkbuchung', 'Vorgemerkt', 'Pending'],
 
   party: [...PARTIES, ...combineWords([...PARTIES, 'Gegenkonto', 'Counterparty'], ['Name']), 'Gegenkonto Inhaber', 'Name', 'Naam', 'Counterparty'],
   payer: [...PAYERS, ...combineWords(PAYERS, ['Name'])],
@@ -70,7 +73,7 @@ export const COLUMN_NAMES = {
   /** The owner's at some banks and the other party's at others. */
   eitherIban: [
     'IBAN', 'Kontonummer/IBAN', 'IBAN/Kontonummer', 'IBAN/Konto-Nr.', 'Konto/IBAN', 'Kontonummer', 'Konto-Nr.', 'Konto', 'Account Number',
-    'Account', 'Rekening',
+    'IBAN/Account Number', 'Account', 'Rekening',
   ],
 
   purpose: [
@@ -78,6 +81,7 @@ export const COLUMN_NAMES = {
     'Zahlungsreferenz', 'Betreff', 'Mitteilung', 'Mitteilungen', 'Payment Reference', 'Payment Details', 'Remittance Information',
     'Remittance', 'Purpose', 'Payment Purpose', 'Reason', 'Memo', 'Message', 'Reference', 'Referenz',
   ],
+  purposeContinuation: ['Weitere Verwendungszwecke'],
   description: [
     'Beschreibung', 'Umsatztext', 'Buchungs-Details', 'Buchungs-Info', 'Buchungsinformation', 'Umsatzdetails', 'Text', 'Description',
     'Transaction Description', 'Transaction Details', 'Details', 'Narrative', 'Transaktionsbeschreibung', 'Umsatzbeschreibung', 'Omschrijving',

@@ -47,6 +47,8 @@ export interface DayEvidence {
   /** Of the bookings, in the file's order. */
   bookingDays: string[]
   valueDays: string[]
+  /** The dates in title and footer rows. */
+  noteDays: string[]
   /** How many different amounts the bookings have. */
   amounts: number
   today: string
@@ -58,7 +60,7 @@ const isSorted = (days: string[]): boolean => {
 }
 
 /** The ways to read `03/04/2026` that the file as a whole leaves open. Each test narrows them down, unless it would leave none. */
-const possibleOrders = ({ bookingDays, valueDays, amounts, today }: DayEvidence): Order[] => {
+const possibleOrders = ({ bookingDays, valueDays, noteDays, amounts, today }: DayEvidence): Order[] => {
   const cells = distinct(bookingDays)
   const daysIn = memoised((order: Order) => cells.flatMap((cell) => readIn(order, cell) ?? []))
   const readable = memoised((order: Order) => distinct([...cells, ...valueDays]).filter((cell) => readIn(order, cell)).length)
@@ -66,6 +68,7 @@ const possibleOrders = ({ bookingDays, valueDays, amounts, today }: DayEvidence)
   const tests: ((order: Order) => boolean)[] = [
     (order) => readable(order) === Math.max(readable('dayFirst'), readable('monthFirst')),
     (order) => daysIn(order).every((day) => day <= addDays(today, 7)),
+    (order) => noteDays.every((cell) => readIn(order, cell)),
     (order) => cells.length >= 6 && isSorted(daysIn(order)),
     // Many different payments do not all fall on the same day of each month.
     (order) => isBusy && distinct(daysIn(order).map((day) => day.slice(8))).length > 1,

@@ -1,9 +1,9 @@
-import { commonest, distinct } from '@mietfluss/core/collections'
+import { bestOf, commonest, countOf, distinct } from '@mietfluss/core/collections'
 import { chooseCounterparty, counterpartySide, type OwnAccount, readIban, type Side } from '../../entries/counterparty'
 import { MAX_TEXT_LENGTH } from '../../entries/repairText'
 import type { Entry } from '../../entries/toBooking'
 import { joinLines } from '../../entries/wrappedLines'
-import type { Column, Header } from './header'
+import { type Column, getKnownIndexes, type Header } from './header'
 import { parsePartyInText, type TextFields } from './partyInText'
 import { cellOf, cleanCell, type Row } from './rows'
 import type { Table } from './tables'
@@ -13,6 +13,7 @@ export interface BookedRow extends Row, Pick<Entry, 'bookingDate' | 'amountCents
 
 /** What DKB and others put in the owner's place on a card payment. */
 const CARD_ISSUER = 'ISSUER'
+const SAMPLE_ROW_COUNT = 100
 
 /** Decides whose a column called "IBAN" or "Kontonummer" is. */
 export const settleIbanColumns = ({ header, rows }: Table): Header => {
@@ -27,6 +28,18 @@ export const settleIbanColumns = ({ header, rows }: Table): Header => {
   const hasSeveralParties = (names ? valuesIn(names) : distinct(valuesIn(header.amount).map((cell) => cell.includes('-')))).length > 1
   const isOwn = !ownIban && !values.includes('') && (comesFirst || valuesIn(partyIban).some(readIban) || (values.length === 1 && hasSeveralParties))
   return isOwn ? { ...header, ownIban: either } : { ...header, partyIban: [...partyIban, ...either] }
+}
+
+/** If no column name denotes the text, the unknown column with the most multi-word cells is used, so that the text is not lost. */
+export const addFallbackTextColumn = (header: Header, { headerRow, rows }: Table): Header => {
+  if (header.purpose ?? header.description ?? header.bookingText) {
+    return header
+  }
+  const knownIndexes = new Set(getKnownIndexes(header))
+  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT)
+  const unknownIndexes = [...headerRow.cells.keys()].filter((index) => !knownIndexes.has(index))
+  const [textIndex] = bestOf(unknownIndexes, (index) => countOf(sampleRows, ({ cells }) => /\p{L}{3} \S/u.test(cells[index] ?? '')))
+  return textIndex === undefined ? header : { ...header, description: [{ index: textIndex, rank: 0, partNumber: 0 }] }
 }
 
 /** The best-named text that the row has, in the lines that numbered columns cut it into. */
@@ -77,7 +90,7 @@ export const entryOf = (row: BookedRow, header: Header, account: OwnAccount): En
   return {
     bookingDate: row.bookingDate,
     amountCents: row.amountCents,
-    lines: [fields.text],
+    lines: [fields.text, ...linesOf(row, header.purposeContinuation)],
     mandateId: cellOf(row, header.mandateId) || fields.mandateId,
     creditorId: cellOf(row, header.creditorId) || fields.creditorId,
     endToEndId: cellOf(row, header.endToEndId) || fields.endToEndId,

@@ -27,6 +27,8 @@ export const splitFigure = (cell: string): Figure | null => {
   return digits && isClear ? { digits: digits.replace(/[’\s]/g, '\''), negative: signs[0] === -1, currency: currencies[0] } : null
 }
 
+export const isNegativeFigure = (cell: string): boolean => (SCIENTIFIC.test(cell) ? cell.startsWith('-') : splitFigure(cell)?.negative === true)
+
 /** The decimal mark that a figure shows by itself. `1.450` and `12` show none. */
 const ownMark = (cell: string): DecimalMark | undefined => {
   const [, earlier, last, digits = ''] = /(?:([.,])\d{3})?([.,])(\d+)\D*$/.exec(cell.slice(0, MAX_LENGTH)) ?? []

@@ -14,6 +14,10 @@ const HEADERLESS_LAYOUTS = {
     signature: /^date text date amount currency(?: date)?$/,
     columnNames: ['Buchungstag', 'Umsatztext', 'Valuta', 'Betrag', 'Währung', ''],
   },
+  raiffeisenAustriaWithBalance: {
+    signature: /^date text amount currency amount currency date$/,
+    columnNames: ['Buchungstag', 'Umsatztext', 'Betrag', 'Währung', 'Saldo', '', ''],
+  },
   bawag: {
     signature: /^account text date date amount currency$/,
     columnNames: ['Eigene IBAN', 'Umsatztext', 'Buchungstag', 'Valuta', 'Betrag', 'Währung'],

@@ -19,6 +19,8 @@ export interface Notes {
 const DAY = /\b(?:\d\d?[./]\d\d?[./](?:\d{4}|\d\d)|\d{4}-\d\d-\d\d)\b/g
 const LABEL = /^(?:iban|konto|kontonummer|account|account number)\b|:$/i
 
+export const findDates = (cells: string[]): string[] => cells.join(' ').match(DAY)?.slice(0, 3) ?? []
+
 export const readNotes = (rows: Row[], readDay: (cell: string) => string[]): Notes => {
   const notes = rows.map(filledCells)
   const labelled = (label: RegExp): string[] => notes.find(([first = '']) => label.test(first)) ?? []
@@ -26,7 +28,7 @@ export const readNotes = (rows: Row[], readDay: (cell: string) => string[]): Not
     const [, value, more] = labelled(label)
     return more ? null : readName(value)
   }
-  const daysIn = (cells: string[]): string[] => cells.join(' ').match(DAY)?.slice(0, 3).flatMap((cell) => readDay(cell).slice(0, 1)) ?? []
+  const daysIn = (cells: string[]): string[] => findDates(cells).flatMap((cell) => readDay(cell).slice(0, 1))
 
   const [beforeIban = '', ...rest] = notes.find((cells) => cells.some(findIban)) ?? []
   const section = readName(/^Umsätze (\D+)$/i.exec(labelled(/^Umsätze /i)[0] ?? '')?.[1])

@@ -7,10 +7,10 @@ import { refuse } from '../Refusal'
 import { amountReader, currencyOf } from './amounts'
 import type { Role } from './columnNames'
 import { dayReader } from './days'
-import { type BookedRow, entryOf, ownerNameIn, settleIbanColumns } from './details'
+import { addFallbackTextColumn, type BookedRow, entryOf, ownerNameIn, settleIbanColumns } from './details'
 import { figureReader } from './figures'
 import type { Header } from './header'
-import { type Notes, readNotes } from './notes'
+import { findDates, type Notes, readNotes } from './notes'
 import { cellOf, type Row, splitRows } from './rows'
 import { dayCellOf, findTables, type Table } from './tables'
 
@@ -27,15 +27,17 @@ interface Spelling {
   readFigure: (cell: string) => number[]
 }
 
+const NO_BREAK_SPACE = '\u00A0'
 const DATE_WITHOUT_YEAR = /^(\d\d)\.(\d\d)\.?$/
 
 const spellingOf = (tables: Table[], today: string): Spelling => {
   const cellsIn = (...roles: Role[]): string[] =>
     roles.flatMap((role) => tables.flatMap(({ header, rows }) => (header[role] ? rows.map((row) => cellOf(row, header[role])) : []))).filter(Boolean)
   const [bookingDays, valueDays, amounts] = [cellsIn('day'), cellsIn('valueDay'), cellsIn('amount', 'debit', 'credit')]
+  const noteDays = tables.flatMap(({ notes }) => notes.flatMap(({ cells }) => findDates(cells)))
   const hasGermanDays = /^\d\d?\./.test(bookingDays[0] ?? valueDays[0] ?? '')
   return {
-    readDay: dayReader({ bookingDays, valueDays, amounts: distinct(amounts).length, today }),
+    readDay: dayReader({ bookingDays, valueDays, noteDays, amounts: distinct(amounts).length, today }),
     readFigure: figureReader([...amounts, ...cellsIn('balance')], hasGermanDays),
   }
 }
@@ -69,7 +71,7 @@ const lastBalance = (rows: BookedRow[], header: Header, { readFigure }: Spelling
 
 /** One part for each account and currency in the table. */
 const partsOf = (table: Table, notes: Notes, spelling: Spelling, currency: string): StatementPart[] => {
-  const header = settleIbanColumns(table)
+  const header = addFallbackTextColumn(settleIbanColumns(table), table)
   const accountIn = memoised((cell: string) => findIban(cell) ?? cell)
   const named = distinct(table.rows.map((row) => accountIn(cellOf(row, header.ownIban)) || null))
   const accountOf = (row: BookedRow): string => (named.length > 1 ? accountIn(cellOf(row, header.ownIban)) : named[0] ?? '')
@@ -95,7 +97,7 @@ const partsOf = (table: Table, notes: Notes, spelling: Spelling, currency: strin
 
 /** Reads a bank's CSV export, or what a spreadsheet has made of one. Columns are found by their names. */
 export const readCsv = (text: string, { today, currency, maxBookings }: CsvSetting): StatementPart[] => {
-  const tables = findTables(splitRows(text, 2 * maxBookings), text.endsWith('\n'))
+  const tables = findTables(splitRows(text.replaceAll(NO_BREAK_SPACE, ' '), 2 * maxBookings), text.endsWith('\n'))
   const spelling = spellingOf(tables, today)
   let account: Pick<Notes, 'iban' | 'section'> = { iban: null, section: null }
   return tables.flatMap((table) => {

@@ -1,7 +1,7 @@
 import { commonest } from '@mietfluss/core/collections'
 import { refuse } from '../Refusal'
 import { looksLikeDay } from './days'
-import { hasAmount, hasDay, type Header, readHeader } from './header'
+import { getKnownIndexes, hasAmount, hasDay, type Header, readHeader } from './header'
 import { cellOf, cleanCell, type Row } from './rows'
 
 export interface Table {
@@ -19,12 +19,15 @@ const NOT_BOOKED = new RegExp(`^(?:umsatz )?(?:${[
   'fehlgeschlagen', 'rückgängig gemacht', 'pending', 'pdng', 'processing', 'scheduled', 'declined', 'rejected', 'reverted', 'failed', 'cancell?ed',
 ].join('|')})$`, 'i')
 const PENDING_TITLE = /^(?:vorgemerkte (?:umsätze|buchungen)|umsätze in den nächsten \d+ tagen|pending transactions):?$/i
-const BALANCE = /^(?:(?:alter|neuer|letzter|aktueller|opening|closing|starting|ending) )?(?:\p{L}*saldo|kontostand|balance)\b/iu
+const BALANCE = /^(?:(?:alter|neuer|letzter|aktueller|opening|closing|starting|ending) )?(?:\p{L}*saldo(?:vortrag)?|kontostand|balance)\b/iu
+/** A whole cell such as "Saldovortrag" or "Kontostand am 30.11.2026". An "Abschlusssaldo" is a booking of interest and fees. */
+const BALANCE_LABEL = new RegExp(`(?!abschluss)${BALANCE.source}(?: (?:brought|carried) forward|(?: (?:am|vom|per|zum|on|as of))? [\\d./-]+|.)?$`, 'iu')
 const TOTAL = /^(?:\p{L}*summen?|gesamt(?:ergebnis)?|(?:sub|umsatz|grand )?totals?)\b/iu
 /** A day, a separator and more figures in one cell: a booking that was not split. */
 const WHOLE_ROW = /\d[./-]\d\d?[./-]\d{2,4}"?[;,\t|]\S.*\d/
 const FIGURE = /^\D{0,5}\d[\d.,'\s]*\D{0,5}$/
 const ZERO = /^0(?:[.,]0+)?$/
+const TRUE_VALUE = /^(?:ja?|y(?:es)?|true|wahr|x|1)$/i
 const MAX_NOTES = 100
 const MAX_LABEL_LENGTH = 500
 
@@ -35,18 +38,18 @@ export const dayCellOf = (row: Row, header: Header): string => cellOf(row, heade
 const hasFigure = (row: Row, { amount, debit, credit }: Header): boolean =>
   [amount, debit, credit].some((columns) => FIGURE.test(cellOf(row, columns)))
 
-/** A dated balance has nothing but its label to say; a booking whose text begins with "Saldo" says more. */
-const isDatedTotal = (row: Row): boolean => {
-  const words = row.cells.filter((cell) => /\p{L}{4}/u.test(cell))
-  return words.length === 1 && cleanCell(words[0]).replace(BALANCE, '').length <= 1
+/** A balance row has no text but its label. Text in an unknown column, such as the owner's remark, does not count. */
+const isDatedBalance = ({ cells }: Row, header: Header): boolean => {
+  const labelIndex = cells.findIndex((cell) => BALANCE_LABEL.test(cell.trim()))
+  return labelIndex >= 0 && !getKnownIndexes(header).some((index) => index !== labelIndex && /\p{L}{4}/u.test(cells[index] ?? ''))
 }
 
 const isNotBooked = (row: Row, header: Header): boolean => {
   const hasPendingStatus = [header.status, header.day, header.valueDay].some((columns) => NOT_BOOKED.test(cellOf(row, columns)))
   const isUndatedNotice = !dayCellOf(row, header) && ZERO.test(cellOf(row, header.amount))
   // Sparda banks flag an unexecuted order with an asterisk in an unnamed column after the currency.
-  const isFlagged = row.cells.at(-1) === '*' && header.currency?.[0]?.index === row.cells.length - 2
-  return hasPendingStatus || isUndatedNotice || isFlagged
+  const hasAsterisk = row.cells.at(-1) === '*' && header.currency?.[0]?.index === row.cells.length - 2
+  return hasPendingStatus || isUndatedNotice || hasAsterisk || TRUE_VALUE.test(cellOf(row, header.pendingFlag))
 }
 
 /** In doubt a row is a booking, so that a damaged one is refused rather than passed over. */
@@ -56,7 +59,7 @@ const kindOf = (row: Row, header: Header): 'booking' | 'pending' | 'note' => {
   }
   const day = dayCellOf(row, header)
   if (looksLikeDay(day)) {
-    return isDatedTotal(row) ? 'note' : 'booking'
+    return isDatedBalance(row, header) ? 'note' : 'booking'
   }
   const filled = filledCells(row)
   const [label = ''] = filled

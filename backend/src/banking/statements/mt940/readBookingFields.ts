@@ -71,7 +71,7 @@ const addCodeWords = (entry: Entry, text: string): Entry => {
 
 /** Adds field 86 to `entry`: numbered subfields, SWIFT code words, or free text, which a repeated field continues. */
 export const addDetails = (entry: Entry, { lines }: Field): Entry => {
-  const joined = lines.join('')
+  const joined = lines.join('').trimStart()
   const separator = NUMBERED_SUBFIELDS.exec(joined)?.[1]
   if (separator) {
     return addNumberedSubfields(entry, joined, separator)
