@@ -1,4 +1,5 @@
-import { onlineManager, useMutation } from '@tanstack/react-query'
+import { hashKey, onlineManager, useMutation } from '@tanstack/react-query'
+import { useRef } from 'react'
 import { type FieldValues, get, type Path, type UseFormReturn } from 'react-hook-form'
 import { t } from '@/lang/i18n'
 import { ApiError, messageOf } from '@/services/ApiError'
@@ -73,12 +74,20 @@ export const useWrite = <Input = void, Answer = unknown, Values extends FieldVal
     },
   })
 
-  // A busy button takes no taps, but the return key could still send a form twice.
-  const alreadySent = isPending && form !== undefined
+  // A ref, because `isPending` changes only with the next render, and the second tap of a double tap can arrive earlier.
+  const pendingInputHash = useRef<string | null>(null)
 
-  return {
-    run: async (input) => (alreadySent || blockedOffline() ? undefined : mutateAsync(input).catch(() => undefined)),
-    busy: isPending,
-    input: isPending ? variables : undefined,
+  const run = async (input: Input): Promise<Answer | undefined> => {
+    const inputHash = hashKey([input])
+    const isDuplicate = form ? pendingInputHash.current !== null : pendingInputHash.current === inputHash
+    if (isDuplicate || blockedOffline()) {
+      return undefined
+    }
+    pendingInputHash.current = inputHash
+    const response = await mutateAsync(input).catch(() => undefined)
+    pendingInputHash.current = null
+    return response
   }
+
+  return { run, busy: isPending, input: isPending ? variables : undefined }
 }
