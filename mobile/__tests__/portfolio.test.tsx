@@ -1,4 +1,5 @@
-import { fireEvent, screen, within } from '@testing-library/react-native'
+import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { page, refusal } from './support/fakeApi'
 import { account, connection, lease, suggestion } from './support/landlord'
 import { booking, books, cashFlowFrom, december, hardware, instalment } from './support/money'
@@ -15,6 +16,17 @@ it('starts a new owner with zero totals and two ways to begin', async () => {
   expect(screen.getByRole('button', { name: 'Connect a bank' })).toBeOnTheScreen()
   await press('Add a property')
   expect(app.currentRoute()?.name).toBe('PropertyForm')
+})
+
+it.each([
+  [120, 'November 2026'],
+  [-120, 'January 2027'],
+  [20, 'December 2026'],
+])('after a horizontal swipe of %d dp, the month is %s', async (translationX, expectedMonth) => {
+  await renderApp('Portfolio', { answers: books })
+  act(() => fireGestureHandler(getByGestureTestId('month-swipe'), [{ translationX }]))
+  await settle()
+  expect(screen.getByRole('combobox', { name: 'Month' })).toHaveAccessibilityValue({ text: expectedMonth })
 })
 
 it('asks only for a property once a bank is connected, and shows what the bank brought', async () => {
@@ -36,7 +48,7 @@ it.each([
 ])('opens the transactions behind %s', async (name, filters) => {
   const app = await renderApp('Portfolio', { answers: books })
   await press(name)
-  expect(app.callsTo('listTransactions')[0]?.query).toEqual({ ...filters, limit: 500 })
+  expect(app.callsTo('listTransactions').at(-1)?.query).toEqual({ ...filters, limit: 500 })
 })
 
 it('counts only the matching part of a split booking in a figure\'s list', async () => {

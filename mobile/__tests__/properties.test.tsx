@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { page, refusal } from './support/fakeApi'
 import { house, lease } from './support/landlord'
 import { books } from './support/money'
@@ -24,7 +24,7 @@ describe('Property Detail', () => {
       answers: { ...books, listContracts: page([former, lease, elsewhere]) },
     })
     await press('Transactions', 'tab')
-    expect(app.callsTo('listTransactions')[0]?.query.propertyId).toBe('house')
+    expect(app.callsTo('listTransactions').at(-1)?.query.propertyId).toBe('house')
     await press('Contracts', 'tab')
     expect(screen.getAllByText(/Leases|Ended|Oltmann|Tannhoff|Wendeling/).map(({ props }) => props.children))
       .toEqual(['Leases', 'Mira Oltmann', 'Ended', 'Emil Tannhoff'])
@@ -60,6 +60,14 @@ describe('Property Form', () => {
       units: ['Attic'],
     }])
     expect(app.currentRoute()?.name).toBe('Portfolio')
+  })
+
+  it('submits once when Save is pressed twice before the next render', async () => {
+    const app = await renderApp('PropertyForm', { answers: { ...books, createProperty: house } })
+    await type('Name', 'Flat A')
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }))
+    await press('Save')
+    expect(app.callsTo('createProperty')).toHaveLength(1)
   })
 
   it('sends an edited unit label as a rename', async () => {

@@ -6,6 +6,7 @@ import { useFreshProfile } from '@/hooks/useOwner'
 import { usePushDelivery } from '@/hooks/usePush'
 import { useRead } from '@/hooks/useRead'
 import { useRefreshAfterSync } from '@/hooks/useSync'
+import { useTransactions } from '@/hooks/useTransactions'
 
 /** What goes on behind and above every screen of a signed-in owner. */
 export const WhileSignedIn = (): ReactNode => {
@@ -14,6 +15,8 @@ export const WhileSignedIn = (): ReactNode => {
   useFreshProfile()
   useRefreshAfterSync()
   usePushDelivery()
+  // Keeps the unfiltered list in the offline cache even if the Transactions tab is never opened.
+  useTransactions({})
 
   return (
     <>

@@ -1,7 +1,7 @@
 import type { Totals } from '@mietfluss/types'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { HeroAmount, MonthPicker, Text, Touchable } from '@/components'
+import { HeroAmount, MonthPicker, MonthSwipeArea, Text, Touchable } from '@/components'
 import { HeroBones, HeroTiles } from '@/components/cash-flow/HeroTiles'
 import { formatMoney } from '@/lang/format'
 import { t } from '@/lang/i18n'
@@ -19,7 +19,7 @@ export const PortfolioHero = ({ month, totals, onMonth }: PortfolioHeroProps): R
   const navigation = useNavigation()
   const open = (flow?: Flow): void => navigation.navigate('TransactionList', { month, propertyId: 'any', flow })
   return (
-    <>
+    <MonthSwipeArea month={month} onChange={onMonth}>
       <View style={layout.spread}>
         <Text color="onAppBarMuted">{t('portfolio.netCashFlow')}</Text>
         <MonthPicker month={month} onChange={onMonth} />
@@ -37,7 +37,7 @@ export const PortfolioHero = ({ month, totals, onMonth }: PortfolioHeroProps): R
           <HeroTiles totals={totals} labelOf={(flow) => t(`portfolio.${flow}`)} onPress={open} />
         </>
       ) : <HeroBones />}
-    </>
+    </MonthSwipeArea>
   )
 }
 

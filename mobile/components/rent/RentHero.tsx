@@ -1,7 +1,7 @@
 import type { RentSummary } from '@mietfluss/types'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Bone, HeroAmount, MonthPicker, ProgressBar, Text } from '@/components'
+import { Bone, HeroAmount, MonthPicker, MonthSwipeArea, ProgressBar, Text } from '@/components'
 import { formatMoney } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { layout, space } from '@/theme'
@@ -17,7 +17,7 @@ interface RentHeroProps {
 export const RentHero = ({ month, onMonth, summary }: RentHeroProps): ReactNode => {
   const collection = summary && collectionOf(summary)
   return (
-    <View style={styles.hero}>
+    <MonthSwipeArea month={month} onChange={onMonth} style={styles.hero}>
       <View style={layout.spread}>
         <Text color="onAppBarMuted">{t('rent.collected')}</Text>
         <MonthPicker month={month} onChange={onMonth} />
@@ -31,7 +31,7 @@ export const RentHero = ({ month, onMonth, summary }: RentHeroProps): ReactNode 
         <Text variant="bodySmall" color="onAppBarMuted">{collection?.paid}</Text>
         <Text variant="bodySmall" color="onAppBarMuted" tabular>{collection?.open}</Text>
       </View>
-    </View>
+    </MonthSwipeArea>
   )
 }
 
