@@ -92,6 +92,11 @@ describe('the Rent Board', () => {
     await press('Review detections')
     expect(app.currentRoute()?.name).toBe('Detections')
   })
+
+  it('counts only the detected leases that run in the selected month', async () => {
+    await open([partial], [], { answers: { listDetections: page([suggestion('running'), suggestion('ended', { endDate: '2026-08-31' })]) } })
+    expect(screen.getByText('1 detected lease is not on this board yet.')).toBeOnTheScreen()
+  })
 })
 
 describe('linking a transaction', () => {

@@ -1,7 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react'
 import { AccessibilityInfo, Animated, type DimensionValue, Platform, StyleSheet, View } from 'react-native'
 import { t } from '@/lang/i18n'
-import { type ColorName, layout, radius, space, useTheme } from '@/theme'
+import { type ColorName, layout, radius, size, space, useTheme } from '@/theme'
 import { Card } from './Card'
 
 /** Holds `Bone`s in the shape of what is loading. It pulses unless motion is reduced. */
@@ -50,6 +50,12 @@ export const CardsSkeleton = ({ count = 3, body }: CardsSkeletonProps): ReactNod
       </Card>
     ))}
   </Skeleton>
+)
+
+const FORM_SKELETON_FIELD_COUNT = 6
+
+export const FormSkeleton = (): ReactNode => (
+  <Skeleton>{Array.from({ length: FORM_SKELETON_FIELD_COUNT }, (_, index) => <Bone key={index} height={size.control} />)}</Skeleton>
 )
 
 const styles = StyleSheet.create({

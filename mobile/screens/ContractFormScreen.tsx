@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { Bone, Layout, Loaded, Skeleton } from '@/components'
+import { FormSkeleton, Layout, Loaded } from '@/components'
 import { ContractEditor } from '@/components/contracts/ContractEditor'
 import { ContractGone } from '@/components/contracts/ContractGone'
 import { useProperties } from '@/hooks/useBooks'
@@ -7,7 +7,6 @@ import { useContractSource } from '@/hooks/useContractSource'
 import { useRead } from '@/hooks/useRead'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/routes'
-import { size } from '@/theme'
 
 export const ContractFormScreen = ({ route: { params = {} } }: ScreenProps<'ContractForm'>): ReactNode => {
   const kind = (params.detectionId && 'suggested') || (params.id && 'saved') || 'new'
@@ -17,9 +16,7 @@ export const ContractFormScreen = ({ route: { params = {} } }: ScreenProps<'Cont
 
   return needed.every(({ data }) => data) ? <ContractEditor title={title} source={source.data ?? undefined} given={params} /> : (
     <Layout title={title} leading="close" plain>
-      <Loaded queries={needed} skeleton={<Skeleton>{[0, 1, 2, 3, 4, 5].map((field) => <Bone key={field} height={size.control} />)}</Skeleton>}>
-        {() => <ContractGone />}
-      </Loaded>
+      <Loaded queries={needed} skeleton={<FormSkeleton />}>{() => <ContractGone />}</Loaded>
     </Layout>
   )
 }

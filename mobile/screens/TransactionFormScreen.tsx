@@ -1,12 +1,13 @@
 import { sole } from '@mietfluss/core/collections'
 import type { Transaction } from '@mietfluss/types'
 import type { ReactNode } from 'react'
-import { Button, Layout, Text } from '@/components'
+import { Button, FormSkeleton, Layout, Loaded, Text } from '@/components'
 import { EntryFields } from '@/components/transactions/EntryFields'
 import { WithTransaction } from '@/components/transactions/WithTransaction'
 import { useAskFirst } from '@/hooks/useAskFirst'
 import { useProperties } from '@/hooks/useBooks'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { useRead } from '@/hooks/useRead'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useToday } from '@/hooks/useToday'
 import { useWrite } from '@/hooks/useWrite'
@@ -20,7 +21,7 @@ interface NewEntryProps {
   propertyId?: string
 }
 
-const NewEntry = ({ propertyId }: NewEntryProps): ReactNode => {
+const NewEntryForm = ({ propertyId }: NewEntryProps): ReactNode => {
   const navigation = useNavigation()
   const { data: properties = [] } = useProperties()
   const form = useSchemaForm(EntryValues, blankEntry(useToday(), propertyId ?? sole(properties.map(({ id }) => id))))
@@ -39,6 +40,19 @@ const NewEntry = ({ propertyId }: NewEntryProps): ReactNode => {
     >
       <Text muted>{t('transactions.entry.intro')}</Text>
       <EntryFields form={form} divided={false} />
+    </Layout>
+  )
+}
+
+/** Mounts the form only after its default values, the server date and the properties, have loaded. */
+const NewEntry = ({ propertyId }: NewEntryProps): ReactNode => {
+  const queries = [useRead('serverInfo'), useProperties()]
+  if (queries.every(({ data }) => data)) {
+    return <NewEntryForm propertyId={propertyId} />
+  }
+  return (
+    <Layout plain leading="close" title={t('transactions.entry.addTitle')}>
+      <Loaded queries={queries} skeleton={<FormSkeleton />}>{() => null}</Loaded>
     </Layout>
   )
 }

@@ -1,7 +1,7 @@
 import { ForgotPassword, PasswordReset, type Session } from '@mietfluss/types'
 import { type ReactNode, useState } from 'react'
 import type { z } from 'zod'
-import { Button, Layout, Text } from '@/components'
+import { Button, IconTile, Intro, Layout, Text } from '@/components'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
@@ -22,7 +22,7 @@ const AddressStep = ({ title, email, onSent }: AddressStepProps): ReactNode => {
   const submit = form.handleSubmit(send.run)
   return (
     <Layout title={title} plain footer={<Button label={t('auth.code.send')} busy={send.busy} onPress={submit} />}>
-      <Text variant="bodyLarge" muted>{t('auth.forgot.intro')}</Text>
+      <Intro headline={t('auth.forgot.headline')} text={t('auth.forgot.intro')}><IconTile icon="lock-reset" size={72} round /></Intro>
       <EmailField control={form.control} name="email" readOnly={Boolean(email)} enterKeyHint="send" onSubmitEditing={submit} />
     </Layout>
   )

@@ -21,7 +21,7 @@ export const MoreLeases = ({ month, empty, onThisMonth }: MoreLeasesProps): Reac
   const thisMonth = monthOf(useToday())
   const leases = useContracts().data?.filter(({ type }) => type === 'lease') ?? []
   const noBank = useAccounts().data?.length === 0
-  const count = useDetections().data?.filter(({ type }) => type === 'lease').length ?? 0
+  const count = useDetections().data?.filter((detection) => detection.type === 'lease' && runsIn(detection, month)).length ?? 0
   const review = { label: t('rent.review'), onPress: () => navigation.navigate('Detections') }
   const add = <Button mode="tonal" icon="plus" label={t('rent.addLease')} onPress={() => navigation.navigate('ContractForm', { type: 'lease' })} />
 

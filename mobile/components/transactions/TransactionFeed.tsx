@@ -52,7 +52,7 @@ const OlderRows = ({ pages: { isFetchNextPageError, isFetching, fetchNextPage } 
       <Text muted align="center">{t('transactions.more.failed')}</Text>
       <Button compact mode="tonal" label={t('common.retry')} onPress={fetchNextPage} />
     </>
-  ) : <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />
+  ) : <ActivityIndicator color={colors.primary} aria-label={t('transactions.more.loading')} />
 }
 
 /** Transactions by day, which load on as the list is scrolled. It belongs in a `Layout` that does not scroll. */

@@ -29,7 +29,11 @@ export const transactions: typeof en.transactions = {
     reviewedTitle: 'Alles geprüft',
     reviewedMessage: 'Kein Umsatz wartet auf eine Kategorie oder Immobilie.',
   },
-  more: { failed: 'Ältere Umsätze konnten nicht geladen werden.', offline: 'Ältere Umsätze werden geladen, sobald Sie wieder online sind.' },
+  more: {
+    loading: 'Ältere Umsätze werden geladen',
+    failed: 'Ältere Umsätze konnten nicht geladen werden.',
+    offline: 'Ältere Umsätze werden geladen, sobald Sie wieder online sind.',
+  },
   detail: {
     title: 'Umsatz',
     byHand: 'Von Hand erfasst',

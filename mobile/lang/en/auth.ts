@@ -20,6 +20,7 @@ export const auth = {
   code: { label: 'Six-digit code', send: 'Send code', resend: 'Send a new code', resent: 'A new code is on its way.' },
   forgot: {
     title: 'Forgot password?',
+    headline: 'Get a code by e-mail',
     intro: 'We will send you a code with which you can choose a new password.',
     sent: 'If there is an account for %{email}, a code is on its way. Please check your spam folder too.',
   },

@@ -27,7 +27,11 @@ export const transactions = {
     reviewedTitle: 'All reviewed',
     reviewedMessage: 'No transaction is waiting for a category or a property.',
   },
-  more: { failed: 'Older transactions could not be loaded.', offline: 'Older transactions will load when you are back online.' },
+  more: {
+    loading: 'Loading older transactions',
+    failed: 'Older transactions could not be loaded.',
+    offline: 'Older transactions will load when you are back online.',
+  },
   detail: {
     title: 'Transaction',
     byHand: 'Entered by hand',
