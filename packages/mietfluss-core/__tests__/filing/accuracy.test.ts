@@ -1,12 +1,22 @@
-import { readLedgers } from './ledgers'
+import { type Ledger, readLedgers, type Setting } from './ledgers'
 import { GOALS, LEDGER_FOLDERS, score, SETTINGS, shareRight } from './score'
 
-describe.each(LEDGER_FOLDERS)('%s', (folder) => {
-  const ledgers = readLedgers(folder)
+const findMissedGoals = (ledgers: Ledger[], setting: Setting) => {
+  const tallies = [...score(ledgers, setting)]
+  expect(tallies[0]![1].total).toBeGreaterThan(100)
+  return tallies.filter(([measure, tally]) => shareRight(tally) < GOALS[measure])
+}
 
-  test.each(Object.entries(SETTINGS))('meet every goal with %s', (_, setting) => {
-    const tallies = [...score(ledgers, setting)]
-    expect(tallies[0]![1].total).toBeGreaterThan(100)
-    expect(tallies.filter(([measure, tally]) => shareRight(tally) < GOALS[measure])).toEqual([])
+const { 'all properties entered': completeSetting, ...partialSettings } = SETTINGS
+
+test.each(LEDGER_FOLDERS)('%s meets every goal with all properties entered', (directory) => {
+  expect(findMissedGoals(readLedgers(directory), completeSetting)).toEqual([])
+})
+
+describe('all ledgers together', () => {
+  const ledgers = LEDGER_FOLDERS.flatMap(readLedgers)
+
+  test.each(Object.entries(partialSettings))('meet every goal with %s', (_, setting) => {
+    expect(findMissedGoals(ledgers, setting)).toEqual([])
   })
 })

@@ -149,7 +149,7 @@ describe('a booking\'s property', () => {
   test.each([
     ['LINDENSTRASSE 12', 'linden'], ['Linden-Str.12', 'linden'], ['Lindenstr. 10-14', 'linden'], ['Lindenstr.', 'linden'], ['Linden 12', 'linden'],
     ['Birkenw. 3', 'birken'], ['OBJEKTBIRKENWEG 3', 'birken'], ['Lin denstr. 12', 'linden'], ['Lindenstraße 1', 'linden'],
-    ['Lidnenstr. 12', 'linden'], ['Lindenstr. 40', null], ['', null],
+    ['Lidnenstr. 12', 'linden'], ['Lindens tr. 12', 'linden'], ['Lindenstr. 40', null], ['', null],
   ])('for "Grundsteuer %s" is %s', (address, propertyId) => {
     expect(file([tax(`Grundsteuer ${address}`)], { properties: [LINDEN, BIRKEN] }).filings[0]).toMatchObject({ propertyId, toReview: !propertyId })
   })
@@ -177,6 +177,10 @@ describe('a booking\'s property', () => {
   test('follows the district in a tax office\'s name', () => {
     const properties = [LINDEN, { ...BIRKEN, name: 'Wohnung Zehlendorf' }]
     expect(file([tax('Grundsteuer', 'Finanzamt Steglitz-Zehlendorf')], { properties }).filings[0]!.propertyId).toBe('birken')
+  })
+
+  test('follows an association that is named after the neighbouring house number', () => {
+    expect(file([tax('Hausgeld', 'WEG Lindenstr. 10-')], { properties: [LINDEN, BIRKEN] }).filings[0]!.propertyId).toBe('linden')
   })
 
   test('takes a supplier\'s refund along', () => {

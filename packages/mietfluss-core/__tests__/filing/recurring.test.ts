@@ -1,4 +1,4 @@
-import { BIRKEN, file, LINDEN, monthly, privateLife, property } from './scene'
+import { BIRKEN, contract, file, ibanOf, LINDEN, monthly, privateLife, property } from './scene'
 
 /** Files a monthly series next to a tenant and a mortgage that both name the property. */
 const fileSeries = (euros: number | number[], counterparty: string | null, remittance: string, units = ['EG']) => {
@@ -19,7 +19,9 @@ test.each([
   [300, 'Kai Brink', 'Rate wie vereinbart', 'unassigned'],
   [90, 'Anna Reh', 'Oboe Paul', 'unassigned'],
   [[4100, 4180, 4050, 4120], 'Seelotsen Nord', 'April', 'unassigned'],
+  [-14, null, 'Zinsen', 'other'],
   [-712, 'Finanzamt', 'StNr 461189 E', 'other'],
+  [-1104, 'SVS Landesstelle', 'Einzug OG/000695901 Vorschreibung', 'other'],
   [-610, 'Sparkasse Nord', 'Darlehen 6123456 Praxis', 'other'],
   [-990, 'Sparkasse Nord', 'Baudarlehen 6123456 privat', 'other'],
 ])('%j a month with %s for "%s" is no contract', (euros, counterparty, remittance, category) => {
@@ -31,10 +33,14 @@ test.each([
   [780, 'Kontor Hausverwaltung', 'Abrechnung Lindenstr. 12', 'lease'],
   [780, 'Elektro Funke GmbH', 'Dauerrechnung Laden', 'lease'],
   [640, 'Kai Ott', 'Wohnung inkl. Küche', 'lease'],
+  [640, 'Kai Wiese', 'Miete Wiese', 'lease'],
   [640, 'Kai Ott', 'Miehte', 'lease'],
   [-612, 'Förderbank Nord', 'Vertrag 81005 Lindenstr. 12', 'loan'],
   [-700, 'ING', 'Rate 123456 Lindenstr. 12', 'loan'],
   [-700, null, 'Einzug Rate Lindenstr. 12', 'loan'],
+  [-700, 'Ärztebank eG', 'Vertrag 4771 Kapitalanlage', 'loan'],
+  [-212, 'Skyline GmbH', 'Service charge Lindenstr. 12 apt 5', 'maintenance_fee'],
+  [-300, 'WEG Lindenstr. 12', 'Hausgeld inkl. Darlehensrate', 'maintenance_fee'],
   [-300, 'EG Lindenstraße 12', 'Top 4', 'maintenance_fee'],
 ])('%d a month with %s for "%s" is a %s', (euros, counterparty, remittance, type) => {
   expect(fileSeries(euros, counterparty, remittance, ['EG', 'OG']).type).toBe(type)
@@ -44,13 +50,14 @@ test.each([
   ['Alpen Versicherung', 'Eigenheim Polizze Lindenstr. 12'],
   ['Stadtkasse', 'Abgabenkonto 4418 Grundsteuer'],
   ['Kontor Immobilien', 'Verwaltung Lindenstr. 12'],
+  ['Kontor Immobilien', 'Gebühr Lindenstr. 12'],
   ['Jonas Albers', 'Mülltonnen rausstellen'],
 ])('a monthly payment to %s for "%s" is an operating cost', (counterparty, remittance) => {
-  expect(fileSeries(-50, counterparty, remittance)).toEqual({ category: 'operating_cost', type: undefined })
+  expect(fileSeries(-35, counterparty, remittance)).toEqual({ category: 'operating_cost', type: undefined })
 })
 
-test('a loan for an unknown purpose is not counted while another loan names the property', () => {
-  expect(fileSeries(-412, 'Sparkasse Nord', 'Darlehen 6123456 Abfüllautomat')).toEqual({ category: 'unassigned', type: 'loan' })
+test('a loan for an unknown purpose is not counted while its lender\'s other loan names the property', () => {
+  expect(fileSeries(-412, 'Musterbank', 'Darlehen 6123456 Abfüllautomat')).toEqual({ category: 'unassigned', type: 'loan' })
 })
 
 test('two monthly bookings with one loan number are one loan if one of them is the interest', () => {
@@ -66,4 +73,44 @@ test('the owner\'s home is recognised when the only property has no address', ()
   const ownTax = monthly(-90, 'Stadtkasse', 'Grundsteuer Amselhalde 2')
   const bookings = [...ownTax, ...monthly(-80, 'Elbenergie', 'Abschlag Amselhalde 2'), ...monthly(950, 'Jonas Albers', 'Miete Lindenstr. 12'), ...privateLife()]
   expect(file(bookings, { properties: [property('flat', null)] }).filings[0]!.category).toBe('other')
+})
+
+test('a rented room at the workplace does not make the owner\'s house a let property', () => {
+  const bookings = [
+    ...monthly(-1265, 'Musterbank', 'Hausfinanzierung Amselhalde 2'),
+    ...monthly(-80, 'Elbenergie', 'Abschlag Amselhalde 2'),
+    ...monthly(-340, 'Erich Voll', 'Miete Zimmer'),
+    ...monthly(950, 'Jonas Albers', 'Miete Lindenstr. 12'),
+    ...privateLife(),
+  ]
+  expect(file(bookings, { properties: [LINDEN] }).amounts).toEqual([950])
+})
+
+test('a joint account continues the lease of two separate payers', () => {
+  const bookings = [
+    ...monthly([900, 900, 900], 'Jonas Albers', 'Miete Lindenstr. 12'),
+    ...monthly([650, 650, 650], 'Eva Brandt', 'Miete Lindenstr. 12'),
+    ...monthly([1550, 1550, 1550], 'J. Albers & E. Brandt-Albers', 'Miete Lindenstr. 12', { from: '2026-10' }),
+  ]
+  expect(file(bookings, { properties: [{ ...LINDEN, units: ['WE 5'] }] }).suggestions).toMatchObject([{ amountCents: 155000, endDate: null }])
+})
+
+test.each(['2026-07-01', '2026-12-01'])('a lease saved from %s does not claim a neighbour with the same surname and rent', (startDate) => {
+  const bookings = [...monthly([950, 950, 950, 950, 950], 'Jonas Albers', 'Miete'), ...monthly(950, 'Katrin Albers', 'Miete')]
+  const { filings } = file(bookings, { contracts: [contract({ startDate, counterpartyIban: ibanOf('Jonas Albers') })] })
+  expect(filings.at(-1)!.contractId).toMatch(/^suggestion/)
+})
+
+test('two payments in one calendar month are no contract', () => {
+  expect(file([...monthly([600], 'Jonas Albers', ''), ...monthly([600], 'Jonas Albers', '', { day: 30 })]).suggestions).toEqual([])
+})
+
+test('a zero-padded unit number selects the property that has the number in its name', () => {
+  const properties = [2, 7].map((number) => property(`flat ${number}`, 'Lindenstraße 12', { name: `Linden Nr. ${number}` }))
+  expect(file(monthly(-250, 'WEG Lindenstr. 12', 'Hausgeld VE 0007'), { properties }).suggestions).toMatchObject([{ propertyId: 'flat 7' }])
+})
+
+test('house numbers with letters belong to the address without a letter', () => {
+  const bookings = ['10a', '10b', '10'].flatMap((number, index) => monthly(700 + index, ['Kai Ott', 'Eva Brandt', 'Mia Falk'][index]!, `Miete Deichweg ${number}`))
+  expect(file(bookings).suggestions.map(({ address }) => address)).toEqual(Array(3).fill('Deichweg 10'))
 })

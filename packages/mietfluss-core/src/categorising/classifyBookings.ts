@@ -6,7 +6,7 @@ import type { Locations, Place } from '../properties/places'
 import { CODE_WORDS } from '../vocabulary/codes'
 import { PARTY_WORDS } from '../vocabulary/parties'
 import { type Chosen, choiceReader } from './choices'
-import { type Clue, CONVINCING, HINT, isPrivate, LETTING_CLUES, type Nature, PRIVATE_CLUES } from './clues'
+import { type Clue, CONVINCING, HINT, isPrivate, LETTING_CLUES, type Nature, PRIVATE_CLUES, SMALL_AMOUNT_CENTS } from './clues'
 import { likenessReader } from './likeness'
 
 /** What a booking is, going by its own signs. */
@@ -48,11 +48,11 @@ const CHOSEN_NATURES: Partial<Record<Category, Nature>> = { rent: 'rent', mainte
 const sourceOf = (sign: Sign): CategoryReason => (sign in PARTY_WORDS ? 'payee' : sign in CODE_WORDS ? 'purpose_code' : 'keyword')
 
 /** The heaviest clue decides. */
-const verdictOn = (signs: Profile['signs']): Verdict => {
+const findVerdict = (signs: Profile['signs'], isSmallAmount: boolean): Verdict => {
   let verdict = NO_VERDICT
   for (const [sign, evidence] of signs) {
     for (const { nature, weight, signs: needed } of CLUES_BY_FIRST_SIGN.get(sign) ?? []) {
-      if (weight > verdict.weight && needed.every((other) => signs.has(other))) {
+      if (weight > verdict.weight && needed.every((other) => (other === 'smallAmount' ? isSmallAmount : signs.has(other)))) {
         verdict = { nature, weight, reason: isPrivate(nature) ? nature : sourceOf(sign), evidence }
       }
     }
@@ -118,7 +118,7 @@ const markRecurringEntries = (payerEntries: Entry[]): void => {
 const classifyRecurringCredit = (entry: Entry): void => {
   if (entry.isRecurring && entry.verdict.nature === 'cost' && shows(entry, 'in') && !showsAny(entry, [...REFUND_SIGNS, 'utilities', 'statement'])) {
     const isRent = showsAny(entry, ['dwelling', 'parking']) || (entry.place !== null && !showsAny(entry, ['supplier', 'insurer', 'repair']))
-    if (isRent || shows(entry, 'supplier')) {
+    if (isRent || !entry.place || shows(entry, 'supplier')) {
       entry.verdict = { nature: isRent ? 'rent' : 'income', weight: HINT, reason: isRent ? 'payee' : 'income', evidence: entry.booking.counterparty }
     }
   }
@@ -128,7 +128,8 @@ const classifyRecurringCredit = (entry: Entry): void => {
 export const classifyBookings = (books: Books, all: Evidence[], locations: Locations): Entry[] => {
   const choiceFor = choiceReader(books)
   const likenessOf = likenessReader()
-  const verdictsAt = memoised((place: Place | null) => memoised((profile: Profile) => verdictOn(place ? signsAt(place, profile) : profile.signs)))
+  const getVerdict = memoised((isSmallAmount: boolean) => memoised((place: Place | null) =>
+    memoised((profile: Profile) => findVerdict(place ? signsAt(place, profile) : profile.signs, isSmallAmount))))
 
   const entries = all.map((evidence): Entry => {
     const { booking, index, account, profile, payer, references, cents, date } = evidence
@@ -138,7 +139,7 @@ export const classifyBookings = (books: Books, all: Evidence[], locations: Locat
     const chosenNature = chosen.category && CHOSEN_NATURES[chosen.category.value]
     const verdict: Verdict = chosenNature
       ? { nature: chosenNature, weight: 100, reason: 'chosen', evidence: null }
-      : verdictsAt(place)(profile)
+      : getVerdict(cents < SMALL_AMOUNT_CENTS)(place)(profile)
     return { booking, index, account, profile, payer, references, cents, date, place, placedBy, verdict, isRecurring: false, likeness, chosen }
   })
   for (const payerEntries of groupBy(entries, (entry) => (shows(entry, 'nameless') ? null : entry.payer)).values()) {

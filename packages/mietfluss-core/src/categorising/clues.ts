@@ -7,16 +7,19 @@ export type Clue = [weight: number, ...signs: Sign[]]
 export const CONVINCING = 40
 /** A series with a clue of this weight needs no question whether it is letting. */
 export const HINT = 30
+/** A booking below this has the sign `smallAmount`: too little for a flat's maintenance fee or a mortgage's interest. */
+export const SMALL_AMOUNT_CENTS = 5000
 
 export const LETTING_CLUES = {
   rent: [
     [94, 'rent', 'cashDeposit', 'in'],
+    [81, 'rent', 'firm', 'in', 'atProperty'],
     [76, 'rent', 'in', 'atProperty'],
     [65, 'fee', 'welfare', 'in'], // Here "Wohngeld" is housing benefit.
     [65, 'fee', 'municipality', 'in'],
     [64, 'rent', 'out', 'refund'],
     [64, 'rent', 'out', 'returned'],
-    [62, 'rent', 'dwelling', 'support', 'in'],
+    [63, 'rent', 'dwelling', 'in'],
     [60, 'rent', 'in'],
     [60, 'drawing', 'manager', 'in'], // A manager who collects the rent passes it on.
     [59, 'fee', 'person', 'in'],
@@ -24,6 +27,7 @@ export const LETTING_CLUES = {
     [54, 'dwelling', 'atProperty', 'in'],
     [52, 'interest', 'person', 'in'], // In Austria and Bavaria, "Zins" is rent.
     [50, 'utilities', 'prepayment', 'in'],
+    [49, 'earnings', 'dwelling', 'person', 'in'],
     [46, 'parking', 'consumerGoods', 'in'],
     [46, 'dwelling', 'consumerGoods', 'in'],
     [42, 'utilities', 'month', 'in'],
@@ -51,7 +55,9 @@ export const LETTING_CLUES = {
     [96, 'loan', 'atProperty', 'out'],
     [95, 'consumerCredit', 'atProperty', 'out'],
     [95, 'consumerCredit', 'repair', 'atAddress', 'out'],
+    [94, 'mortgage', 'letting', 'out'],
     [92, 'loan', 'owner', 'out'],
+    [92, 'interest', 'owner', 'atProperty', 'out'],
     [92, 'instalment', 'owner', 'atProperty', 'out'],
     [92, 'principal', 'owner', 'out'],
     [92, 'specialRepayment', 'owner', 'out'],
@@ -59,12 +65,17 @@ export const LETTING_CLUES = {
     [84, 'loan', 'interest', 'out'],
     [84, 'principal', 'interest', 'out'],
     [70, 'loan', 'out'],
+    [70, 'interest', 'bank', 'atAddress', 'out'],
+    [67, 'bank', 'letting', 'out'],
+    [67, 'mortgageLender', 'letting', 'out'],
+    [67, 'principal', 'letting', 'out'],
     [60, 'loanCode', 'out'],
     [58, 'principal', 'out'],
     [58, 'interest', 'atAddress', 'out'],
     [58, 'interest', 'buildingSociety', 'out'],
     [56, 'mortgageLender', 'atAddress', 'out'],
     [56, 'mortgageLender', 'instalment', 'out'],
+    [56, 'instalment', 'buildingSociety', 'atAddress', 'out'],
     [56, 'instalment', 'bank', 'atAddress', 'out'],
     [56, 'instalment', 'nameless', 'atAddress', 'out'],
     [52, 'interest', 'out'],
@@ -76,6 +87,9 @@ export const LETTING_CLUES = {
     [35, 'instalment', 'nameless', 'out'],
   ],
   fee: [
+    [97, 'fee', 'association', 'out'], // It may include an instalment of the association's own loan.
+    [97, 'charge', 'association', 'out'],
+    [82, 'reserve', 'manager', 'out'],
     [82, 'levy', 'out'],
     [82, 'fee', 'association'],
     [82, 'fee', 'manager', 'out'],
@@ -91,15 +105,20 @@ export const LETTING_CLUES = {
     [58, 'fee', 'in'],
     [55, 'association', 'in'],
     [52, 'ownersCommunity', 'atAddress', 'out'],
+    [52, 'ownersCommunity', 'dwelling', 'out'],
+    [52, 'ownersCommunity', 'prepayment', 'out'],
     [52, 'charge', 'dwelling', 'out'],
     [52, 'prepayment', 'dwelling', 'firm', 'out'],
     [52, 'charge', 'atAddress', 'out'],
+    [50, 'manager', 'year', 'in'],
+    [50, 'utilities', 'dwelling', 'atAddress', 'firm', 'out'],
     [49, 'manager', 'atAddress', 'out'],
     [35, 'manager', 'dwelling', 'out'],
   ],
   cost: [
     [100, 'insurer', 'ownHome', 'atProperty', 'out'], // Austrian insurers call any house's policy "Eigenheim".
     [81, 'landlordCost', 'manager', 'out'],
+    [80, 'buildingCost', 'insurer', 'atProperty', 'out'],
     [78, 'landlordCost', 'out'],
     [78, 'commonElectricity', 'supply', 'out'],
     [76, 'propertyTax', 'out'],
@@ -125,6 +144,7 @@ export const LETTING_CLUES = {
     [53, 'supply', 'atAddress', 'out'],
     [53, 'trade', 'invoice', 'in'],
     [53, 'supply', 'prepayment', 'out'],
+    [50, 'manager', 'atAddress', 'smallAmount', 'out'],
     [48, 'trade', 'atAddress', 'out'],
     [47, 'atProperty', 'out'],
     [46, 'buildingService', 'in'],
@@ -172,6 +192,7 @@ export const PRIVATE_CLUES = {
     [81, 'bankCharge', 'bank', 'out'],
     [56, 'interest', 'chargeCode'],
     [55, 'bankCharge'],
+    [53, 'interest', 'smallAmount', 'out'],
     [53, 'debitInterest', 'nameless'],
     [50, 'interest', 'in'],
     [45, 'chargeCode', 'out'],

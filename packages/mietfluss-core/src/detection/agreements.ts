@@ -49,7 +49,8 @@ const SIMILAR_AMOUNT = 0.95
 
 const comesMonthly = (entries: Entry[]): boolean => {
   const steps = countOf([...entries.entries()], ([index, { date, cents }]) => entries.slice(Math.max(0, index - 3), index).some((before) =>
-    date.day - before.date.day >= MONTH_APART.from && date.day - before.date.day <= MONTH_APART.to && closeness(cents, before.cents) >= SIMILAR_AMOUNT))
+    date.month !== before.date.month && date.day - before.date.day >= MONTH_APART.from && date.day - before.date.day <= MONTH_APART.to
+    && closeness(cents, before.cents) >= SIMILAR_AMOUNT))
   return steps > 0 && steps * 4 >= entries.length
 }
 

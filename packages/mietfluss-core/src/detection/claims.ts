@@ -46,8 +46,11 @@ const fit = ({ contract, party, unit }: Claim, series: Series, { useOf }: OwnerC
   const byIban = series.entries.some(({ profile }) => profile.iban && profile.iban === contract.counterpartyIban)
     && !(often(series, 'welfare') && series.names.length > 0 && amount < 1)
   const byName = sameName(party, series.party) || (party.words.length === 1 && naming(series.party.words, party) > 0)
-  const byText = isLease && naming([...series.names, ...series.party.words], party) >= (naming(series.names, party) > 0 || amount === 1 ? NAMED.bySurname : NAMED.inFull)
-  const named = byIban || byName || byText
+  const nameMatch = isLease ? naming([...series.names, ...series.party.words], party) : 0
+  const byText = nameMatch >= (naming(series.names, party) > 0 ? NAMED.bySurname : NAMED.inFull)
+  // A relative who pays the exact rent ranks last, so it is claimed only if the tenant's own series leaves the rent open.
+  const bySurnameOnly = !byIban && !byName && !byText && nameMatch >= NAMED.bySurname && amount === 1
+  const named = byIban || byName || byText || bySurnameOnly
   const atProperty = series.place?.properties.some(({ id }) => id === contract.propertyId) ?? false
   const weight = weightOf([
     [4, named],
@@ -62,7 +65,7 @@ const fit = ({ contract, party, unit }: Claim, series: Series, { useOf }: OwnerC
     [-4, amount < 0.5 && (!isLease || series.parking || series.usualCents > dueIn(contract, series.last))],
     [-4, isElsewhere(series.place, contract) || useOf(series.place) === 'home'],
   ])
-  return { named, weight }
+  return { named, weight: bySurnameOnly ? Math.min(weight, MIN_FIT) : weight }
 }
 
 /**

@@ -1,5 +1,5 @@
 import { CONVINCING } from '../categorising/clues'
-import { shows, showsAny } from '../categorising/classifyBookings'
+import { type Entry, shows, showsAny } from '../categorising/classifyBookings'
 import { countOf, distinct, type Some } from '../collections'
 import { isFirstName } from '../evidence/firstNames'
 import { isPerson, isTradeName } from '../evidence/parties'
@@ -22,16 +22,21 @@ const SIGNS_OF_MORTGAGE: Sign[] = ['mortgage', 'mortgageLender', 'buildingSociet
 const SMALL_INSTALMENT_CENTS = 35_000
 /** A word of this length is more likely a compound noun than a name. */
 const MIN_COMPOUND_LENGTH = 12
+/** In a loan's text, a shorter unknown word is probably an abbreviation. */
+const MIN_PURPOSE_LENGTH = 7
 
 export const isWorded = (series: Series[]): boolean => {
   const entries = entriesOf(series)
   return countOf(entries, ({ verdict }) => verdict.weight >= CONVINCING) * 4 >= entries.length
 }
 
+const namesProperty = (entry: Entry, { calledBy }: OwnerContext): boolean =>
+  shows(entry, 'letting') || calledBy(entry.profile).byName !== null || calledBy(entry.profile).byTown !== null
+
 /** Every text of the series has an unknown word of at least `minLength` letters that is not a person, a street or a property. */
-const statesUnknownPurpose = ({ names, entries }: Series, minLength: number, { calledBy }: OwnerContext): boolean =>
-  names.some(({ length }) => length >= minLength) && !names.some(isFirstName) && !entries.some(({ profile }) =>
-    profile.wording.streets.some(({ looks }) => looks === 'street') || calledBy(profile).byName || calledBy(profile).byTown)
+const statesUnknownPurpose = ({ names, entries }: { names: string[], entries: Entry[] }, minLength: number, ownerContext: OwnerContext): boolean =>
+  names.some(({ length }) => length >= minLength) && !names.some(isFirstName)
+  && !entries.some((entry) => entry.profile.wording.streets.some(({ looks }) => looks === 'street') || namesProperty(entry, ownerContext))
 
 /** For an income series without a word of letting. A person's unknown word may be a surname, so it counts only for a small amount. */
 const isUnlikeRent = (series: Series, ownerContext: OwnerContext): boolean => {
@@ -45,13 +50,17 @@ const isUnlikeRent = (series: Series, ownerContext: OwnerContext): boolean => {
     || (isTradeName(party) && statesUnknownPurpose(series, MIN_COMPOUND_LENGTH, ownerContext))
 }
 
-/** A partner's half of the rent that the owner pays. */
-export const sharesOwnRent = ([only, second]: Some<Series>, { ownRentCents }: OwnerContext): boolean =>
-  only.type === 'lease' && !second && !only.place && !only.unit && (often(only, 'share') || often(only, 'relative'))
-  && closeness(only.usualCents * 2, ownRentCents ?? 0) >= 0.9
+/** A partner's or subtenant's contribution to the rent that the owner pays. */
+export const sharesOwnRent = ([only, second]: Some<Series>, { ownRentCents, isFullyLet }: OwnerContext): boolean => {
+  if (only.type !== 'lease' || second || only.place || only.unit || ownRentCents === null) {
+    return false
+  }
+  const isPartnersHalf = (often(only, 'share') || often(only, 'relative')) && closeness(only.usualCents * 2, ownRentCents) >= 0.9
+  return often(only, 'sublet') || isPartnersHalf || (isFullyLet && only.usualCents * 2 === ownRentCents)
+}
 
 export const findDoubt = (series: Some<Series>, place: Place | null, occupancy: Occupancy, ownerContext: OwnerContext): Doubt | null => {
-  const { useOf, isLetting, isPersonal, mayPayForHome, hasLoanWithAddress } = ownerContext
+  const { useOf, isLetting, isPersonal, mayPayForHome, locatedLoans } = ownerContext
   const [{ type, usualCents }] = series
   const [use, entries] = [useOf(place), entriesOf(series)]
   if (use === 'probably home' || use === 'probably let') {
@@ -62,18 +71,20 @@ export const findDoubt = (series: Some<Series>, place: Place | null, occupancy: 
   }
   const [{ account }] = series[0].entries
   const amidPrivateLife = isPersonal(account)
-  if (type !== 'lease' && amidPrivateLife && mayPayForHome(account) && !entries.some((entry) => shows(entry, 'letting'))) {
+  if (type !== 'lease' && amidPrivateLife && mayPayForHome(series[0]) && !entries.some((entry) => namesProperty(entry, ownerContext))) {
     return { question: 'is_it_letting', leansPrivate: true }
   }
   if (type === 'loan' && amidPrivateLife && !entries.some((entry) => showsAny(entry, SIGNS_OF_MORTGAGE))) {
     const printsParts = entries.some((entry) => shows(entry, 'interest') && shows(entry, 'principal'))
-    const financesSomethingElse = hasLoanWithAddress && statesUnknownPurpose(series[0], MIN_COMPOUND_LENGTH, ownerContext)
+    const mortgage = locatedLoans.get(series[0].payer)
+    const names = series[0].names.filter((name) => mortgage && !mortgage.names.includes(name))
+    const financesSomethingElse = statesUnknownPurpose({ names, entries }, MIN_PURPOSE_LENGTH, ownerContext)
     return { question: 'is_it_letting', leansPrivate: financesSomethingElse || (usualCents < SMALL_INSTALMENT_CENTS && !printsParts) }
   }
   if (hasRentHint(series) || isWorded(series)) {
     return null
   }
   const leansPrivate = type === 'lease' && (amidPrivateLife || occupancy !== 'vacancy')
-    && series.every((one) => isUnlikeRent(one, ownerContext) || (occupancy === 'full' && one.names.length > 0))
+    && series.every((one) => isUnlikeRent(one, ownerContext) || (occupancy === 'full' && (one.names.length > 0 || !isPerson(one.party) || often(one, 'share'))))
   return { question: 'is_it_letting', leansPrivate }
 }

@@ -5,6 +5,7 @@ import { type Entry, shows } from '../categorising/classifyBookings'
 import { countOf, lastOf } from '../collections'
 import { NAMED, naming, sameName } from '../evidence/parties'
 import { sameUnit, unitKey, unitsDiffer } from '../evidence/units'
+import { sumOf } from '../money'
 import { unitsMatching } from '../properties/dwellings'
 import type { OwnerContext } from '../properties/ownerContext'
 import type { Agreement } from './agreements'
@@ -15,6 +16,9 @@ import type { Series } from './series'
 
 /** `silent` is a lease whose rent has stopped with nothing to say why: a tenant in arrears looks just like one who has left. */
 export type ResolveStatus = (agreement: Agreement, intervalMonths: number) => 'running' | 'silent' | 'ended'
+
+/** A refund below this share of the rent is the deposit's interest. */
+const MIN_REFUND_SHARE = 0.2
 
 /** The last month whose payment the account's data should show by now. */
 const reachOf = ({ series }: Agreement, today: string): number => {
@@ -32,7 +36,8 @@ export const createStatusResolver = (books: Books, entries: Entry[], all: Series
 
   const gotDepositBack = ({ series, people, last }: Agreement): boolean =>
     refundsTo([...series.map(({ payer }) => payer), ...people.flatMap(({ words }) => words), ...series.flatMap(({ names }) => names)]).some((refund) =>
-      refund.date.month >= last && (series.some((one) => one.payer === refund.payer || naming([...one.names, ...one.party.words], refund.profile.party) === NAMED.inFull)
+      refund.date.month >= last && series.some(({ usualCents }) => refund.cents >= usualCents * MIN_REFUND_SHARE)
+      && (series.some((one) => one.payer === refund.payer || naming([...one.names, ...one.party.words], refund.profile.party) === NAMED.inFull)
         || people.some((party) => sameName(party, refund.profile.party))))
 
   const hasSuccessor = (lease: Agreement): boolean => {
@@ -46,11 +51,12 @@ export const createStatusResolver = (books: Books, entries: Entry[], all: Series
     const housesWithUnit = countOf(books.properties, (property) =>
       property.units.length === 0 || unitsMatching(unitsOf(property), lease.unit, lease.parking).length > 0)
     const rent = lease.series.reduce((most, { entries: paid }) => Math.max(most, lastOf(paid).cents), 0)
+    const totalRent = sumOf(lease.series, ({ totals }) => totals.get(lease.last) ?? 0)
     return neighbours.some((other) => {
       const sameHouse = lease.place !== null && other.place === lease.place
       const sameFlat = (isOnlyUnit && sameHouse) || (unitIsUnique && sameUnit(other.unit, lease.unit) && (sameHouse || housesWithUnit < 2))
       // Whoever carries on with the very same rent may just be paying for the tenant.
-      const carriesOn = other.entries[0].cents === rent && other.first <= lease.last + 1
+      const carriesOn = [rent, totalRent].includes(other.entries[0].cents) && other.first <= lease.last + 1
       return sameFlat && !carriesOn && other.first >= lease.last && other.last > lease.last && other.usualCents * 2 > rent
     })
   }

@@ -1,7 +1,7 @@
 import { bestOf, groupBy, isSome, lastOf, type Some } from '../collections'
 import { unitKey } from '../evidence/units'
 import type { OwnerContext } from '../properties/ownerContext'
-import { CERTAIN, contradict, kinship } from './kinship'
+import { areIncompatible, CERTAIN, kinship } from './kinship'
 import { finderOf } from './lookUp'
 import { often, type Series } from './series'
 
@@ -18,7 +18,7 @@ const keysOf = (series: Series): unknown[] => [
   series.unit && `${series.place?.label} ${unitKey(series.unit)}`,
   series.entries[0].cents,
   lastOf(series.entries).cents,
-  series.type !== 'lease' || often(series, 'share') ? series.type : null,
+  series.type !== 'lease' || often(series, 'share') || often(series, 'room') ? series.type : null,
   ...series.party.words,
   ...series.names,
   ...series.references,
@@ -30,7 +30,7 @@ export const joinSeries = (all: Series[], ownerContext: OwnerContext): Some<Seri
   const groups = new Map<Series, Some<Series>>(all.map((series) => [series, [series]]))
   const join = ({ series, other }: Tie): void => {
     const [ours = [], theirs] = [groups.get(series), groups.get(other)]
-    if (theirs && ours !== theirs && !ours.some((one) => theirs.some((another) => contradict(one, another)))) {
+    if (theirs && ours !== theirs && !ours.some((one) => theirs.some((another) => areIncompatible(one, another, ownerContext)))) {
       theirs.push(...ours)
       ours.forEach((one) => groups.set(one, theirs))
     }

@@ -1,7 +1,9 @@
 import { CONVINCING } from '../categorising/clues'
 import { showsAny } from '../categorising/classifyBookings'
 import { countOf, type Ground, lastOf } from '../collections'
-import { isPerson, NAMED, naming, shareSurname } from '../evidence/parties'
+import { isFirstName } from '../evidence/firstNames'
+import { isPerson, NAMED, naming, sameName, shareSurname } from '../evidence/parties'
+import type { Sign } from '../evidence/readEvidence'
 import { sameUnit, unitsDiffer } from '../evidence/units'
 import { namesOnePart } from '../loans/printedParts'
 import { unitsMatching } from '../properties/dwellings'
@@ -14,15 +16,27 @@ export const CERTAIN = 10
 
 /** Less than this is hardly a flat's whole rent. */
 const SMALL_RENT_CENTS = 35_000
+/** The minimum ratio between a rent and its successor, or between two flatmates' shares. */
+const SIMILAR_RENT = 0.8
 
 export const placesDiffer = <Place>(a: Place | null, b: Place | null): boolean => a !== null && b !== null && a !== b
 
-export const contradict = (a: Series, b: Series): boolean => placesDiffer(a.place, b.place) || unitsDiffer(a.unit, b.unit)
+/** The owner's listed units decide. Without any, numbered rooms in the texts do. */
+const isLetByRoom = (a: Series, b: Series, { listUnitsAt }: OwnerContext): boolean => {
+  const listed = listUnitsAt(a.place ?? b.place)
+  return listed.length > 0 ? listed.some(({ room }) => room) : [a, b].some(({ unit }) => unit?.room)
+}
+
+export const areIncompatible = (a: Series, b: Series, ownerContext: OwnerContext): boolean =>
+  placesDiffer(a.place, b.place) || unitsDiffer(a.unit?.room && !isLetByRoom(a, b, ownerContext) ? { ...a.unit, room: undefined } : a.unit, b.unit)
 
 const follows = (later: Series, earlier: Series, months: number): boolean =>
   later.first > earlier.first && later.first >= earlier.last && later.first - earlier.last <= months
 
-const handsOverAmount = (later: Series, earlier: Series): number => closeness(later.entries[0].cents, lastOf(earlier.entries).cents)
+const handsOverAmount = (later: Series, earlier: Series): number => Math.max(
+  closeness(later.entries[0].cents, lastOf(earlier.entries).cents),
+  closeness(later.totals.get(later.first) ?? 0, earlier.totals.get(earlier.last) ?? 0),
+)
 
 /** Whether two tenants' payments are for one flat, going by the units that they name and those that the owner has listed. */
 const inOneFlat = (a: Series, b: Series, { unitsOf, onlyPlace }: OwnerContext): boolean => {
@@ -52,44 +66,76 @@ const oneClient = (a: Series, b: Series): boolean => {
 const isSupplement = (series: Series): boolean =>
   (often(series, 'utilities') && !often(series, 'rent')) || countOf([...series.totals.values()], (cents) => cents === series.usualCents) < 2
 
-const leaseKinship = (a: Series, b: Series, ownerContext: OwnerContext): number => {
+/** Two series of one payer: a change of text, or one rent in several transfers. */
+const scoreSamePayer = (a: Series, b: Series, { listUnitsAt }: OwnerContext): number => {
+  const continues = sharedPeriods(a, b) < 2 && (isPerson(a.party) || oneClient(a, b) || (a.usualCents === b.usualCents && !often(a, 'welfare')))
+  const paysRiseSeparately = a.first > b.first && a.entries[0].profile === b.entries[0].profile && !listUnitsAt(b.place).some(({ parking }) => parking)
+  const isOneHousehold = often(a, 'welfare') && a.references.length > 0 && a.references.join() === b.references.join()
+    && a.names.some((name) => b.names.includes(name)) && a.names.every((name) => b.names.includes(name) || isFirstName(name))
+  return continues || isOneHousehold || (isPerson(a.party) && (isSupplement(a) || paysRiseSeparately)) ? 8 + closeness(a.usualCents, b.usualCents) : 0
+}
+
+/** How fully the text of either series names the payer of the other. */
+const scoreNaming = (a: Series, b: Series): number =>
+  Math.max(isPerson(b.party) ? naming(a.names, b.party) : 0, isPerson(a.party) ? naming(b.names, a.party) : 0)
+
+const countSharedNames = (a: Series, b: Series): number => countOf(a.names, (name) => b.names.includes(name))
+const countShowing = (pair: Series[], sign: Sign): number => countOf(pair, (series) => often(series, sign))
+const hasAnyClue = ({ entries }: Series): boolean => entries.some(({ verdict }) => verdict.weight > 0)
+const getMaxWeight = (grounds: Ground[]): number => Math.max(...grounds.map(([weight, holds]) => (holds ? weight : 0)))
+
+/** One payer replaces another, permanently or for some months. */
+const scorePayerChange = (a: Series, b: Series): number => {
+  const [earlier, later] = a.first <= b.first ? [a, b] : [b, a]
+  const amountCloseness = follows(later, earlier, 2) ? handsOverAmount(later, earlier) : 0
+  const alternate = a.usualCents === b.usualCents && sharedPeriods(a, b) === 0
+  const paysSameRent = amountCloseness === 1 || (alternate && a.first < b.last && b.first < a.last)
+  const isConsecutive = follows(later, earlier, 1)
+  const samePlace = a.place !== null && a.place === b.place
+  const named = scoreNaming(a, b)
+  const shareName = a.party.words.some((word) => b.party.words.includes(word))
+  return getMaxWeight([
+    [5 + named, paysSameRent && named >= NAMED.bySurname],
+    [6, paysSameRent && shareName],
+    [6, amountCloseness > 0 && (sameName(a.party, b.party) || named === NAMED.inFull)],
+    [6, isConsecutive && samePlace && shareSurname(a.party, b.party)],
+    [6, alternate && a.references.some((reference) => reference.length > 5 && b.references.includes(reference))],
+    [3, paysSameRent && named > 0 && [a, b].every(hasAnyClue)],
+    [3, isConsecutive && samePlace && amountCloseness > SIMILAR_RENT && (named > 0 || (shareName && isPerson(a.party)))],
+  ])
+}
+
+/** Two payers who pay parts of one rent at the same time. */
+const scoreCoPayers = (a: Series, b: Series, ownerContext: OwnerContext): number => {
   const shared = sharedPeriods(a, b)
-  if (a.payer === b.payer) {
-    const continues = shared < 2 && (isPerson(a.party) || oneClient(a, b) || (a.usualCents === b.usualCents && !often(a, 'welfare')))
-    return continues || (isPerson(a.party) && isSupplement(a)) ? 8 + closeness(a.usualCents, b.usualCents) : 0
-  }
   // One month in common may be a change of tenant.
   const together = lastOf(a.entries).account === lastOf(b.entries).account
     && (shared > 1 || (shared === 1 && (a.totals.size === 1 ? a.last < b.last : b.totals.size === 1 && b.last < a.last)))
-  const takesOver = [[a, b], [b, a]].some(([later = a, earlier = b]) => follows(later, earlier, 2) && handsOverAmount(later, earlier) === 1)
   const equal = a.usualCents === b.usualCents
-  const standsIn = takesOver || (equal && shared === 0 && a.first < b.last && b.first < a.last)
-  const worded = [a, b].every(({ entries }) => entries.some(({ verdict }) => verdict.weight > 0))
-  const sharers = Number(often(a, 'share')) + Number(often(b, 'share'))
-  const offices = Number(often(a, 'welfare')) + Number(often(b, 'welfare'))
-  const named = Math.max(isPerson(b.party) ? naming(a.names, b.party) : 0, isPerson(a.party) ? naming(b.names, a.party) : 0)
-  const namedByBoth = countOf(a.names, (name) => b.names.includes(name))
-  const related = shareSurname(a.party, b.party)
-  const listed = (a.place ?? b.place ?? ownerContext.onlyPlace)?.properties.flatMap(ownerContext.unitsOf) ?? []
-  const letByRoom = [a, b, ...listed].some(({ unit }) => unit?.room)
+  const samePlace = a.place !== null && a.place === b.place
+  const worded = [a, b].every(hasAnyClue)
+  const [sharerCount, officeCount] = [countShowing([a, b], 'share'), countShowing([a, b], 'welfare')]
+  const [named, sharedNameCount] = [scoreNaming(a, b), countSharedNames(a, b)]
+  const mayShareFlat = !isLetByRoom(a, b, ownerContext)
+  const looksLikeParts = !a.parking && !ownerContext.hasFlatPerPayer && (equal || Math.min(a.usualCents, b.usualCents) < SMALL_RENT_CENTS)
+  const isOnlyFlat = countOf(ownerContext.listUnitsAt(null), ({ parking }) => !parking) === 1
+  const namesRoomOrShare = ({ entries }: Series): boolean => entries.some((entry) => showsAny(entry, ['room', 'share']))
   const isFlatmate = (series: Series): boolean =>
-    series.entries.some((entry) => showsAny(entry, ['room', 'share'])) || (ownerContext.isFullyLet && !series.place && !series.unit && worded)
+    namesRoomOrShare(series) || ((ownerContext.isFullyLet || isOnlyFlat) && !series.place && !series.unit && worded)
+  const areFlatmates = (sharerCount > 0 || (isOnlyFlat && countShowing([a, b], 'room') > 0)) && officeCount === 0
+    && closeness(a.usualCents, b.usualCents) > SIMILAR_RENT && [a, b].every(isFlatmate)
 
-  const grounds: Ground[] = [
-    [CERTAIN, !letByRoom && together && inOneFlat(a, b, ownerContext)],
-    [CERTAIN, !letByRoom && shared > 0 && sharers === 2 && a.place !== null && a.place === b.place && !offices],
-    [5 + named, named >= NAMED.bySurname && (together || standsIn || offices > 0 || (worded && shared > 0))],
-    [6, standsIn && (related || a.party.words.some((word) => isPerson(a.party) && b.party.words.includes(word)))],
-    [6, equal && shared === 0 && a.references.some((reference) => reference.length > 5 && b.references.includes(reference))],
-    [6, offices === 2 && namedByBoth > 0],
-    [5, related && together && (named > 0 || namedByBoth > 0 || equal || sharers > 0 || Math.min(a.usualCents, b.usualCents) < SMALL_RENT_CENTS)],
-    [4, !letByRoom && together && sharers > 0 && (equal || sameUnit(a.unit, b.unit))],
-    [3, worded && named > 0 && (together || standsIn)],
-    [2, !letByRoom && together && shared > 1 && sharers === 2],
-    [2, !letByRoom && together && sharers > 0 && !offices && closeness(a.usualCents, b.usualCents) > 0.8 && [a, b].every(isFlatmate)],
-    [1, together && shared > 1 && sharers > 0 && (offices > 0 ? a.names.length + b.names.length === 0 : !letByRoom && a.place !== null && a.place === b.place)],
-  ]
-  return Math.max(...grounds.map(([weight, holds]) => (holds ? weight : 0)))
+  return getMaxWeight([
+    [CERTAIN, mayShareFlat && together && inOneFlat(a, b, ownerContext)],
+    [CERTAIN, mayShareFlat && shared > 0 && sharerCount === 2 && samePlace && officeCount === 0],
+    [5 + named, named >= NAMED.bySurname && (together || officeCount > 0 || (worded && shared > 0))],
+    [6, officeCount === 2 && sharedNameCount > 0],
+    [5, together && shareSurname(a.party, b.party) && (named > 0 || sharedNameCount > 0 || sharerCount > 0 || looksLikeParts)],
+    [4, mayShareFlat && together && sharerCount > 0 && (equal || sameUnit(a.unit, b.unit))],
+    [3, together && worded && named > 0],
+    [2, mayShareFlat && together && ((shared > 1 && sharerCount === 2) || areFlatmates)],
+    [1, together && shared > 1 && sharerCount > 0 && (officeCount > 0 ? a.names.length + b.names.length === 0 : mayShareFlat && samePlace)],
+  ])
 }
 
 /** A loan or fee carries on under a new name or IBAN when the manager changes, or the bank merges. */
@@ -102,6 +148,9 @@ const successorKinship = (later: Series, earlier: Series): number => {
   if (later.type === 'loan' && part && otherPart && part !== otherPart && (sameReference || (samePayer && !otherReference))) {
     return 5
   }
+  if (later.type === 'maintenance_fee' && samePayer && often(later, 'reserve') && !often(earlier, 'reserve') && later.usualCents < earlier.usualCents) {
+    return 5
+  }
   const amount = handsOverAmount(later, earlier)
   const continues = later.type === 'loan'
     ? sameReference || amount === 1 || (samePayer && !otherReference)
@@ -112,8 +161,11 @@ const successorKinship = (later: Series, earlier: Series): number => {
 /** How strongly the bookings say that two series are one contract; 0 for not at all. */
 export const kinship = (a: Series, b: Series, ownerContext: OwnerContext): number => {
   const onlyOneIsParking = a.parking !== b.parking && (a.payer !== b.payer || closeness(a.usualCents, b.usualCents) < 0.7)
-  if (a === b || a.type !== b.type || onlyOneIsParking || contradict(a, b)) {
+  if (a === b || a.type !== b.type || onlyOneIsParking || areIncompatible(a, b, ownerContext)) {
     return 0
   }
-  return a.type === 'lease' ? leaseKinship(a, b, ownerContext) : successorKinship(a, b)
+  if (a.type !== 'lease') {
+    return successorKinship(a, b)
+  }
+  return a.payer === b.payer ? scoreSamePayer(a, b, ownerContext) : Math.max(scorePayerChange(a, b), scoreCoPayers(a, b, ownerContext))
 }

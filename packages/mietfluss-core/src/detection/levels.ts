@@ -56,13 +56,13 @@ const levelsIn = (paid: Paid[]): Level[] => {
 }
 
 const payerCount = ({ entries }: Paid): number => distinct(entries.map(({ payer }) => payer)).length
-const isRemarked = ({ entries }: Paid): boolean => entries.some((entry) => showsAny(entry, ['irregular', 'statement']) && !shows(entry, 'rise'))
+const isRemarked = ({ entries }: Paid): boolean => entries.some((entry) => showsAny(entry, ['irregular', 'statement', 'instalment']) && !shows(entry, 'rise'))
 
 /** A new amount seen only once counts if it is the latest, and looks like a rise and not like a slip. */
 const isFreshChange = (latest: Paid, before: Level, type: ContractType): boolean =>
   countOf(latest.entries, (entry) => !shows(entry, 'rise')) <= lastOf(before.paid).entries.length && (type === 'lease'
     ? latest.cents > before.cents && latest.cents <= before.cents * MAX_RENT_RISE && !isRemarked(latest) && latest.period === lastOf(before.paid).period + 1
-    : closeness(latest.cents, before.cents) > 0.5 && latest.entries.length === lastOf(before.paid).entries.length)
+    : closeness(latest.cents, before.cents) > (type === 'loan' ? 0.5 : 0.7) && latest.entries.length === lastOf(before.paid).entries.length)
 
 /** Short payments, arrears paid off in instalments, and a flatmate who has stopped paying are no new rent. */
 const isDetour = (level: Level, before: Level | undefined, after: Level | undefined): boolean => {

@@ -60,6 +60,7 @@ const MARKS: Mark[] = [
   { of: () => (entry) => entry.profile.wording.unit?.room, separates: 'side by side' },
   { of: () => (entry) => entry.profile.wording.unit?.side, separates: 'side by side' },
   { of: () => (entry) => entry.profile.wording.unit?.parking, separates: 'side by side' },
+  { of: () => (entry) => shows(entry, 'commercialUnit'), separates: 'side by side', appliesTo: (entry, type) => !servesMany(entry, type) },
   { of: sideRent, separates: 'side by side', appliesTo: (entry, type) => !servesMany(entry, type) },
   { of: () => (entry) => entry.profile.principal.key || null, separates: 'side by side' },
   { of: () => childNamedIn, separates: 'side by side' },

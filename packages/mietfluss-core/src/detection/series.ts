@@ -90,5 +90,5 @@ export const buildSeries = (entries: Entry[]): Series[] =>
       }
       // A tenant's deposit, or an association's statement, may name the address that their regular payments leave out.
       const place = showsAny(regular[0], ['person', 'association']) && type !== 'loan' ? sole(ofPayer.map((entry) => entry.place)) : null
-      return separate(regular, type).map((group, _, { length }) => seriesOf(group, type, length === 1 ? place : null))
+      return separate(regular, type).map((group, _, { length }) => seriesOf(group, type, length === 1 || (length === 2 && mostly(group, isParking)) ? place : null))
     }))

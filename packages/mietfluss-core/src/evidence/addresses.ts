@@ -64,6 +64,9 @@ const firstWordOf = (text: string, words: Word[], last: number): number => {
   return linked < first && !TERMS.has(before(first)) ? first - 1 : first
 }
 
+/** A folded word with its street ending abbreviated, as in `StreetMention.street`. */
+export const toStreetKey = (word: string): string => word.replace(ENDING, (_, stem: string, ending: string) => stem + SHORT_ENDINGS.get(ending))
+
 const mentionAt = (text: string, words: Word[], word: Word, index: number): StreetMention => {
   const isTerm = TERMS.has(word.folded)
   const next = words[index + 1]
@@ -81,7 +84,7 @@ const mentionAt = (text: string, words: Word[], word: Word, index: number): Stre
     number: house?.number ?? null,
     looks: isTerm || NOT_A_SQUARE.test(street) ? 'term' : looksLikeStreet ? 'street' : 'name',
     abbreviated,
-    mayBeCut: house !== null && /^(?: \d|$)/.test(text.slice(house.end)),
+    mayBeCut: house !== null && /^(?: \d|-?$)/.test(text.slice(house.end)),
     previous: words[index - 1]?.folded ?? '',
     spelled: text.slice(held[0]?.at, house?.end ?? endOf(lastWord)),
     words: held,

@@ -33,7 +33,7 @@ interface Match<Topic> {
   end: number
 }
 
-const MIN_LETTERS_TO_SPAN = 8
+const MIN_LETTERS_TO_SPAN = 7
 
 const treeOf = <Topic extends string>(vocabulary: Vocabulary<Topic>, wanted: (term: Term<Topic>) => boolean): Letter<Topic> => {
   const root: Letter<Topic> = { next: new Map(), terms: [] }

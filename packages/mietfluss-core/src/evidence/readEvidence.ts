@@ -1,18 +1,19 @@
 import type { BankAccount, Booking, BookingFacts, Books } from '../books'
 import { dayNumber, dayOfMonth, monthNumber } from '../calendar'
-import { distinct, memoised, unions } from '../collections'
+import { distinct, indexBy, memoised, unions } from '../collections'
 import type { TextTopic } from '../vocabulary'
 import { CODE_WORDS } from '../vocabulary/codes'
+import { isFirstName } from './firstNames'
 import { lexiconOf } from './lexicon'
 import { referencesIn } from './numbers'
-import { isPerson, type Party, type PartyTopic, readParty, sameName, shareSurname } from './parties'
+import { isPerson, isTradeName, type Party, type PartyTopic, readParty, sameName, shareSurname } from './parties'
 import { gistOf, readWording, type Wording } from './wording'
-import { wordsOf } from './words'
+import { fold, wordsOf } from './words'
 
 /** Anything that can be true of a booking and bear on what it is. */
 export type Sign
   = | TextTopic | PartyTopic | keyof typeof CODE_WORDS | 'year'
-    | 'in' | 'out' | 'person' | 'nameless' | 'owner' | 'relative' | 'ownAccount' | 'atAddress' | 'atProperty'
+    | 'in' | 'out' | 'person' | 'nameless' | 'owner' | 'relative' | 'ownAccount' | 'atAddress' | 'atProperty' | 'smallAmount'
 
 /** What bookings share that differ only in dates, amounts and numbers. */
 export interface Profile {
@@ -43,6 +44,7 @@ export interface Evidence {
 }
 
 const NO_REFERENCES: string[] = []
+const MIN_PARTIES_OF_COMMON_WORD = 5
 const codesIn = lexiconOf(CODE_WORDS)
 
 export const isCardPayment = ({ signs }: Profile): boolean => signs.has('card') || signs.has('cardCode')
@@ -100,6 +102,34 @@ const markOwner = (books: Books, profiles: Profile[]): void => {
   }
 }
 
+const getPersonalSurnames = (party: Party): string[] => (isPerson(party) && !isTradeName(party) && party.surnames.length === 1 ? party.surnames : [])
+
+/** Removes the signs raised by a word that is the payer's or the owner's surname, or a property's town: Mr Wiese's rent is not for a meadow. */
+const removeProperNounSigns = (books: Books, profiles: Profile[]): void => {
+  const properNouns = new Set([
+    ...books.accounts.map(({ ownerName }) => readParty(ownerName ?? '')).flatMap(getPersonalSurnames),
+    ...books.properties.flatMap(({ city }) => readParty(city ?? '').words),
+  ])
+  for (const { signs, wording, party } of profiles) {
+    const surnames = getPersonalSurnames(party)
+    const nouns = wording.words.filter((word) => properNouns.has(word) || surnames.includes(word))
+    for (const [topic, spelled] of nouns.length > 0 ? wording.topics : []) {
+      if (nouns.includes(fold(spelled))) {
+        signs.delete(topic)
+      }
+    }
+  }
+}
+
+/** Removes from each profile's names the words that many unrelated parties use, such as a bank's boilerplate or a street. */
+const removeCommonWords = (profiles: Profile[]): void => {
+  const profilesByName = indexBy(profiles, ({ names, party }) => names.filter((name) => !isFirstName(name) && !party.words.includes(name)))
+  const isCommon = memoised((name: string) => distinct((profilesByName.get(name) ?? []).map(({ party }) => party.key)).length >= MIN_PARTIES_OF_COMMON_WORD)
+  for (const profile of profiles) {
+    profile.names = profile.names.filter((name) => !isCommon(name))
+  }
+}
+
 /** One name with two IBANs is one payer, and so are two names with one IBAN, unless it is a card processor's. */
 const payersOf = (profiles: Profile[]): ((profile: Profile) => string) => {
   const payers = unions<string>()
@@ -138,6 +168,8 @@ export const readEvidence = (books: Books): Evidence[] => {
 
   const profiles = distinct(all.map(({ profile }) => profile))
   markOwner(books, profiles)
+  removeProperNounSigns(books, profiles)
+  removeCommonWords(profiles)
   const payerOf = payersOf(profiles)
   for (const evidence of all) {
     // A booking that names nobody is the account's own bank's.

@@ -16,7 +16,9 @@ const NUMBER = new RegExp(String.raw`\b(?:we|ve|se|whg|wohng|wohnung|wohneinheit
 /** Austria writes house, staircase and door as "7/2/14". */
 const DOOR = /(?:stra(?:ße|sse)|str\.?|gasse|g\.|weg|platz|allee|ring|zeile|gürtel|kai) ?\d{1,3}[a-h]?(?:-\d+)?(?:\/\d\d?)?\/0*([1-9]\d?)\b/i
 const ROOM = new RegExp(String.raw`\b(?:zimmer|zi|room)${NUMBERED}`)
-const PARKING = new RegExp(String.raw`(?:garage|stellplatz|stellpl|stpl|parkplatz|carport|\b(?:tg|sp|apl))${NUMBERED}`)
+const PARKING = new RegExp(
+  String.raw`(?:garage|stellplatz|stellpl|stpl|(?:park|garagen|tg )platz|carport|duplex(?:parker)?|parking(?: spot| space)?|\b(?:tg|sp|apl))${NUMBERED}`,
+)
 const UPPER_FLOOR = /\b([1-9]) (?:og|obergeschoss|stock|etage)\b/
 const FLOORS = Object.entries({
   ground: /\b(?:eg|erdgeschoss|erdgeschosswohnung|parterre|hochparterre|ground floor)\b/,

@@ -7,12 +7,20 @@ export interface ListedUnit {
   label: string
   unit: Unit | null
   parking: boolean
+  /** A single room of a flat. */
+  room: boolean
 }
 
-export const unitOfLabel = (label: string): Unit | null => unitIn(/^(nr\.? ?)?\d+$/i.test(label) ? `WE ${label}` : label)
+/** Matches "Zimmer 2" and "Balkonzimmer", but not "3-Zimmer-Wohnung". */
+const ROOM_LABEL = /(?<!\d[ -]?)(?:zimmer|\broom|\bzi)\b/i
+
+export const unitOfLabel = (label: string): Unit | null => unitIn(label) ?? unitIn(label.replace(/(?:^|\bnr\.? ?)(?=\d+$)/i, 'WE '))
 
 export const listedUnitsOf = ({ units }: OwnedProperty): ListedUnit[] =>
-  units.map((label) => ({ label, unit: unitOfLabel(label), parking: readWording(label).topics.has('parking') }))
+  units.map((label) => {
+    const { topics } = readWording(label)
+    return { label, unit: unitOfLabel(label), parking: topics.has('parking'), room: ROOM_LABEL.test(label) }
+  })
 
 export const unitsMatching = (listed: ListedUnit[], unit: Unit | null, parking: boolean): ListedUnit[] =>
   listed.filter((other) => other.parking === parking && sameUnit(other.unit, unit))

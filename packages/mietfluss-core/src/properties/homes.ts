@@ -1,9 +1,13 @@
-import type { BankAccount, Books } from '../books'
+import type { BankAccount, Books, OwnedProperty } from '../books'
 import { type Entry, shows, showsAny } from '../categorising/classifyBookings'
-import { bestOf, commonest, countOf, groupBy, memoised, mostly, sole, weightOf } from '../collections'
+import { bestOf, commonest, countOf, groupBy, indexBy, memoised, mostly, sole, weightOf } from '../collections'
+import { hasRentHint } from '../detection/occupancy'
+import { mostAtOnce } from '../detection/periods'
 import { MAX_PARKING_CENTS } from '../detection/separate'
 import type { Series } from '../detection/series'
 import type { Sign } from '../evidence/readEvidence'
+import { sumOf } from '../money'
+import { listedUnitsOf } from './dwellings'
 import { addressOf, type Place } from './places'
 
 /** Where the bookings only lean one way, the owner is asked. */
@@ -15,8 +19,8 @@ export interface Homes {
   ownRentCents: number | null
   /** Whether a bill that only owners get, and that names no address, could be for the owner's home. */
   couldBeHomes: (entry: Entry) => boolean
-  /** Whether a loan or fee is on the private account of an owner who keeps letting apart, and pays no rent. */
-  mayPayForHome: (account: BankAccount | null) => boolean
+  /** Whether a loan or fee without an address is more likely for the owner's home than for a let property. */
+  mayPayForHome: (series: Series) => boolean
   /** Whether a bill is the owner's own, in a house that they both let and live in. */
   isOwnFlats: (entry: Entry) => boolean
 }
@@ -48,8 +52,19 @@ const homeliness = (entries: Entry[], hasTenant: boolean, isLetting: (account: B
   [-9, entries.some((entry) => entry.verdict.nature === 'rent' && shows(entry, 'in'))],
 ])
 
+/** Whether every flat's tenant names an entered property, or fits into a listed unit that no other tenant occupies. */
+const doTenantsFitProperties = (properties: OwnedProperty[], leases: Series[]): boolean => {
+  const flatLeases = leases.filter((lease) => !lease.parking && hasRentHint([lease]))
+  const leasesByProperty = indexBy(flatLeases, ({ place }) => place?.properties ?? [])
+  const freeUnitCount = sumOf(properties, (property) =>
+    Math.max(0, countOf(listedUnitsOf(property), ({ parking }) => !parking) - mostAtOnce(leasesByProperty.get(property) ?? [])))
+  return flatLeases.length > 0 && flatLeases.every(({ place }) => !place || place.properties.length > 0)
+    && mostAtOnce(flatLeases.filter(({ place }) => !place)) <= freeUnitCount
+}
+
 /** Tells the owner's home from what they let. They live somewhere: until that is found, an address without rent is likely to be it. */
-export const findHomes = (books: Books, entries: Entry[], leases: Series[], isLetting: (account: BankAccount | null) => boolean): Homes => {
+export const findHomes = (books: Books, entries: Entry[], series: Series[], isLetting: (account: BankAccount | null) => boolean): Homes => {
+  const leases = series.filter(({ type }) => type === 'lease')
   const byPlace = groupBy(entries, ({ place }) => place)
   const anyAt = (place: Place, holds: (entry: Entry) => boolean): boolean => byPlace.get(place)?.some(holds) ?? false
   const rented = new Set(leases.map(({ place }) => place))
@@ -66,6 +81,8 @@ export const findHomes = (books: Books, entries: Entry[], leases: Series[], isLe
   const letPlaces = places.filter((place) => scoreOf(place) < 0)
   const areAllLocated = countOf(books.properties, (property) => !addressOf(property)) <= countOf(letPlaces, ({ properties }) => properties.length === 0)
   const letsElsewhere = leases.length > 0 && areAllLocated && (books.properties.length > 0 || letPlaces.length > 0)
+  const hasUnlocatedTenant = leases.some((lease) => !lease.place && !lease.parking && hasRentHint([lease]))
+  const areAllTenantsAtProperties = letsElsewhere && doTenantsFitProperties(books.properties, leases)
   const likeliest = sole(bestOf(places.filter((place) => scoreOf(place) < SURELY_HOME), scoreOf))
 
   const useOf = memoised((place: Place | null): PlaceUse | null => {
@@ -82,10 +99,17 @@ export const findHomes = (books: Books, entries: Entry[], leases: Series[], isLe
     if (!anyAt(place, isOwnersBill)) {
       return score > 0 ? 'home' : 'probably home'
     }
-    if ((likeliest && likeliest !== place) || (score < LIVED_IN ? homeIsKnown || !letsElsewhere : livesElsewhere)) {
+    const isOtherHomeLikelier = (likeliest !== null && likeliest !== place) || (score < LIVED_IN ? homeIsKnown : livesElsewhere)
+    if (areAllTenantsAtProperties) {
+      return score > 0 && !(livesElsewhere && score < LIVED_IN) ? 'home' : 'probably home'
+    }
+    if (letsElsewhere && !hasUnlocatedTenant && !livesElsewhere && likeliest === place) {
+      return 'home'
+    }
+    if (isOtherHomeLikelier || (score < LIVED_IN && !letsElsewhere)) {
       return 'probably let'
     }
-    return likeliest && (score >= LIVED_IN || !rented.has(null)) ? 'home' : 'probably home'
+    return likeliest && score >= LIVED_IN ? 'home' : 'probably home'
   })
 
   const livesAt = memoised((place: Place) => place.calledHome || anyAt(place, (entry) =>
@@ -101,6 +125,18 @@ export const findHomes = (books: Books, entries: Entry[], leases: Series[], isLe
   const allLetAreTaxed = areAllSeen && allLet.every(isTaxed)
   const allLetAreFlats = areAllSeen && allLet.every((place) => anyAt(place, ({ verdict }) => verdict.nature === 'fee'))
 
+  const locatedByType = groupBy(series, ({ type, place }) => place && type)
+  /** Every let address has its loan or fee already and the home has none. A smaller loan could still be a second mortgage. */
+  const isSurplus = ({ type, usualCents, parking }: Series): boolean => {
+    const located = locatedByType.get(type) ?? []
+    const coveredPlaces = new Set(located.map(({ place }) => place))
+    const exceedsNeed = type === 'loan'
+      ? located.every((loan) => loan.usualCents < usualCents)
+      : !parking && mostAtOnce(located) >= countOf(books.properties.flatMap(listedUnitsOf), (unit) => !unit.parking)
+    return areAllTenantsAtProperties && exceedsNeed && allLet.length >= books.properties.length
+      && allLet.every((place) => coveredPlaces.has(place)) && !homes.some((place) => coveredPlaces.has(place))
+  }
+
   return {
     useOf,
     ownRentCents,
@@ -110,7 +146,7 @@ export const findHomes = (books: Books, entries: Entry[], leases: Series[], isLe
       }
       return ownsHome || (mayOwnHome && (keepsLettingApart || allLetAreFlats))
     },
-    mayPayForHome: (account) => mayOwnHome && keepsLettingApart && !isLetting(account),
+    mayPayForHome: (candidate) => mayOwnHome && !isLetting(candidate.entries[0].account) && (keepsLettingApart || isSurplus(candidate)),
     isOwnFlats: (entry) => entry.place !== null && isHouseholdElectricity(entry) && !entry.profile.wording.unit && !shows(entry, 'buildingCost') && livesAt(entry.place),
   }
 }

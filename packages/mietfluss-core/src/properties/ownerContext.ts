@@ -2,6 +2,7 @@ import type { BankAccount, Books, OwnedProperty } from '../books'
 import { HINT, isPrivate, type Nature } from '../categorising/clues'
 import { type Entry, showsAny } from '../categorising/classifyBookings'
 import { countOf, distinct, groupBy, indexBy, memoised, sole } from '../collections'
+import { hasRentHint } from '../detection/occupancy'
 import { mostAtOnce } from '../detection/periods'
 import type { Series } from '../detection/series'
 import type { Profile } from '../evidence/readEvidence'
@@ -21,12 +22,16 @@ export interface OwnerContext extends Homes {
   isPersonal: (account: BankAccount | null) => boolean
   /** Each flat that the owner has listed has a tenant who names its address. */
   isFullyLet: boolean
-  /** A loan's bookings name an address, so another loan without one is less likely a mortgage. */
-  hasLoanWithAddress: boolean
+  /** By payer, a loan whose bookings name an address. That lender's loans without one are less likely mortgages. */
+  locatedLoans: Map<string, Series>
   /** The address of all that is let, if there is just one. */
   onlyPlace: Place | null
   /** Whether the owner has listed this unit, or a tenant names it. */
   isLetUnit: (unit: Unit | null) => boolean
+  /** The listed flats suffice for every payer of rent to have their own. */
+  hasFlatPerPayer: boolean
+  /** The listed units at an address. For null, those of the only property. */
+  listUnitsAt: (place: Place | null) => ListedUnit[]
   calledBy: (profile: Profile) => Called
   unitsOf: (property: OwnedProperty) => ListedUnit[]
 }
@@ -49,7 +54,7 @@ export const inferOwnerContext = (books: Books, entries: Entry[], series: Series
   const byAccount = groupBy(entries, ({ account }) => account)
   const isLetting = memoised((account: BankAccount | null) => account !== null && isUsedForLetting(account, byAccount.get(account) ?? []))
   const leases = series.filter(({ type, totals }) => type === 'lease' && totals.size > 1)
-  const homes = findHomes(books, entries, leases, isLetting)
+  const homes = findHomes(books, entries, series.filter(({ totals }) => totals.size > 1), isLetting)
 
   const unitsOf = memoised(listedUnitsOf)
   const live = books.properties.filter(({ deleted }) => !deleted)
@@ -58,15 +63,18 @@ export const inferOwnerContext = (books: Books, entries: Entry[], series: Series
     property.units.length > 0 && mostAtOnce(tenantsOf.get(property) ?? []) >= countOf(unitsOf(property), ({ parking }) => !parking)
   const letUnits = [...live.flatMap(unitsOf), ...leases].filter(({ unit }) => unit)
   const letPlaces = distinct(entries.map(({ place }) => place)).filter((place) => homes.useOf(place)?.endsWith('let'))
+  const flatCount = countOf(live.flatMap(unitsOf), ({ parking }) => !parking)
   return {
     ...homes,
     isLetting,
     isPersonal: memoised((account) =>
       account !== null && !isLetting(account) && countOf(byAccount.get(account) ?? [], isPrivateLife) >= MIN_BOOKINGS),
     isFullyLet: live.length > 0 && live.every(isFull),
-    hasLoanWithAddress: series.some(({ type, place }) => type === 'loan' && place !== null),
+    locatedLoans: new Map(series.filter(({ type, place }) => type === 'loan' && place).map((loan) => [loan.payer, loan])),
     onlyPlace: live.length > 1 ? null : sole(letPlaces),
     isLetUnit: memoised((unit) => letUnits.some((other) => sameUnit(other.unit, unit))),
+    hasFlatPerPayer: mostAtOnce(leases.filter((lease) => !lease.parking && hasRentHint([lease]))) <= flatCount && flatCount > 1,
+    listUnitsAt: memoised((place) => (place?.properties ?? (live.length === 1 && letPlaces.length < 2 ? live : [])).flatMap(unitsOf)),
     calledBy: nicknameReader(books.properties),
     unitsOf,
   }

@@ -1,8 +1,8 @@
 import type { Books, OwnedProperty } from '../books'
 import { addTo, distinct, groupBy, memoised, sole, type Some } from '../collections'
-import { type HouseNumber, overlap, presentable, type StreetMention, typedStreet } from '../evidence/addresses'
+import { type HouseNumber, overlap, presentable, type StreetMention, toStreetKey, typedStreet } from '../evidence/addresses'
 import { type Evidence, isCardPayment, type Profile, type Sign } from '../evidence/readEvidence'
-import { isOneSlipFrom, rankSpelling } from '../evidence/words'
+import { fold, isOneSlipFrom, rankSpelling } from '../evidence/words'
 
 /** An address that the owner has entered, or that bookings name. */
 export interface Place {
@@ -29,6 +29,7 @@ type Streets = Record<'byName' | 'byBeginning' | 'byNumber', Map<string | number
 /** So many letters of a street's name do not occur by chance. */
 const TELLING_LETTERS = 7
 const MIN_LETTERS_OF_NAME = 5
+const MAX_NUMBER_DISTANCE_IN_COMPLEX = 6
 const NAMED_AFTER_HOUSE: Sign[] = ['association', 'manager', 'fee', 'charge']
 const SURE_ENDING = /.{5}(str|weg|allee)$/
 const ENDINGS_LEFT_OUT = ['', 'str', 'weg', 'g', 'allee', 'pl']
@@ -40,12 +41,12 @@ const placeOn = (places: Place[], number: HouseNumber | null): Place | null => {
 }
 
 /** The keys under which a mention may be listed: people leave the ending out, and banks cut and glue words. */
-const spellingsOf = ({ street, number, looks, previous }: StreetMention): string[] => {
+const spellingsOf = ({ street, number, looks, previous, words }: StreetMention): string[] => {
   const unglued = looks === 'street' ? Array.from({ length: street.length - TELLING_LETTERS - 3 }, (_, cut) => street.slice(cut + 4)) : []
   if (number) {
     return looks === 'term' ? [street] : [previous + street, ...ENDINGS_LEFT_OUT.map((ending) => street + ending), ...unglued]
   }
-  return looks === 'street' || street.length >= TELLING_LETTERS ? [previous + street, street, ...unglued] : []
+  return looks === 'street' || words.length > 1 || street.length >= TELLING_LETTERS ? [previous + street, street, ...unglued] : []
 }
 
 /** A street that is cut, abbreviated or misspelt is known by its beginning, with the very house number or a full stop. */
@@ -107,20 +108,36 @@ const rankMention = ({ spelled, words }: StreetMention): number => 6 * words.len
 const lookUpCut = ({ byName }: Streets, { street, number, mayBeCut }: StreetMention): Place | null =>
   mayBeCut && number ? sole((byName.get(street) ?? []).filter((place) => String(place.number?.from).startsWith(String(number.from)))) : null
 
+/** An owners' association is often named after another house number of its complex than the owner's. */
+const lookUpComplex = ({ byName }: Streets, { street, number }: StreetMention): Place | null =>
+  sole((byName.get(street) ?? []).filter((place) =>
+    place.properties.length > 0 && Math.abs((place.number?.from ?? Infinity) - (number?.from ?? 0)) <= MAX_NUMBER_DISTANCE_IN_COMPLEX))
+
+/** Finds a street whose name a line break has split anywhere: "Ufers tr.". */
+const lookUpSplit = ({ byName }: Streets, words: string[]): Place[] =>
+  distinct(words.slice(1).map((word, index) => sole(byName.get(toStreetKey(fold(words[index] + word))) ?? [])))
+
 /** A word with a number is an address if it looks like one, or if two counterparties write it. The fullest spellings are entered first. */
 const discoverStreets = (streets: Streets, profiles: Profile[]): void => {
   const named = profiles.flatMap((profile) =>
-    mentionsOf(profile).filter(({ number, looks }) => number && looks !== 'term').map((mention) => ({ mention, party: profile.party.key })))
+    mentionsOf(profile).filter(({ number, looks }) => number && looks !== 'term').map((mention) => ({ mention, profile })))
+  // A word that mostly stands without this number is a label or a bank's boilerplate, not a street's name.
+  const usesByWord = groupBy(profiles.flatMap(mentionsOf), ({ street }) => street)
   const addresses = [...groupBy(named, ({ mention: { street, number } }) => `${street} ${number?.from}${number?.letter} ${number?.to}`).values()]
     .map((same) => ({
       mention: same.map(({ mention }) => mention).reduce((best, other) => (rankMention(other) > rankMention(best) ? other : best)),
       looksRight: same.some(({ mention }) => mention.looks === 'street'),
-      isShared: same.some(({ party }) => party !== same[0].party),
+      isName: same.length * 2 >= (usesByWord.get(same[0].mention.street)?.length ?? 0),
+      isShared: same.some(({ profile }) => profile.party.key !== same[0].profile.party.key),
+      isAssociationName: same.every(({ mention, profile }) => !profile.wording.streets.includes(mention)),
     }))
-    .filter(({ mention, looksRight, isShared }) => looksRight || (isShared && mention.street.length >= MIN_LETTERS_OF_NAME))
+    .filter(({ mention, looksRight, isShared, isName }) => looksRight || (isShared && isName && mention.street.length >= MIN_LETTERS_OF_NAME))
   const fullness = ({ street, number }: StreetMention): number => (number?.from === number?.to ? `${street}${number?.from}`.length : 0)
-  for (const { mention, isShared } of addresses.sort((a, b) => fullness(b.mention) - fullness(a.mention))) {
-    if (!lookUp(streets, mention) && (isShared || !lookUpCut(streets, mention))) {
+  // "10" is entered before "10a" and "10b", which then count as parts of it.
+  const countLetters = ({ number }: StreetMention): number => number?.letter.length ?? 0
+  addresses.sort((a, b) => fullness(b.mention) - fullness(a.mention) || countLetters(a.mention) - countLetters(b.mention))
+  for (const { mention, isShared, isAssociationName } of addresses) {
+    if (!lookUp(streets, mention) && (isShared || !lookUpCut(streets, mention)) && !(isAssociationName && lookUpComplex(streets, mention))) {
       enter(streets, mention)
     }
   }
@@ -160,7 +177,9 @@ export const resolveAddresses = (books: Books, all: Evidence[]): Locations => {
   const streets = enteredStreets(books)
   discoverStreets(streets, distinct(all.map(({ profile }) => profile)))
   const namedBy = memoised((profile: Profile): Location | null => {
-    const places = distinct(mentionsOf(profile).map((mention) => lookUp(streets, mention) ?? lookUpCut(streets, mention)))
+    const mentions = mentionsOf(profile)
+    const mentioned = distinct(mentions.map((mention) => lookUp(streets, mention) ?? lookUpCut(streets, mention) ?? lookUpComplex(streets, mention)))
+    const places = mentioned.length === 0 && mentions.length > 0 ? lookUpSplit(streets, profile.wording.words) : mentioned
     const place = sole(places) ?? sole(places.filter(({ properties }) => properties.length > 0))
     return place && { place, reference: null }
   })

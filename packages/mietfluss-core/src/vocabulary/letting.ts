@@ -9,10 +9,11 @@ export const LETTING_WORDS = {
     kduh, kosten der unterkunft, kosten d unterkunft, kosten für unterkunft, unterkunftskosten, bedarfe für unterkunft,
     unterkunft und heizung, rent, rents, rental, lease, kira, kirasi, affitto, alquiler, loyer, czynsz, chirie, huur, kirija, unterkunft,
     unterbringung*, hauszins, wohnzins, bestandzins, bestandszins, quartiergeld, wohnungsgeld, garagengeld, garagenzins, stellplatzgeb*,
-    nettokalt, bruttokalt, bruttowarm, housing, garagenmiete, zimmermiete, ladenmiete, restmiete, teilmiete, dauernutzung*,
-    nutzungsvertrag*, eigentümerauszahl*, auszahlung eigentümer, eigentümerabrechn*, eigentümerausschütt*, hauseigentümerabr*, mte, najem,
-    najemne, wynajem, stanarina, najam, lakber, orenda, arenda, aluguel, enoikio, hyra, husleje, standortmiete, *flächenmiete,
-    gestattungsentgelt*, gestattungsvertrag*, werbefläche*, antennenstandort*, mobilfunkstandort*, mitee, asylblg`,
+    bruttokalt, bruttowarm, housing, garagenmiete, zimmermiete, ladenmiete, restmiete, teilmiete, dauernutzung*, nutzungsvertrag*,
+    eigentümerauszahl*, auszahlung eigentümer, eigentümerabrechn*, eigentümerausschütt*, hauseigentümerabr*, mte, najem, najemne, wynajem,
+    stanarina, najam, lakber, orenda, arenda, aluguel, enoikio, hyra, husleje, standortmiete, *flächenmiete, gestattungsentgelt*,
+    gestattungsvertrag*, werbefläche*, antennenstandort*, mobilfunkstandort*, mitee, asylblg, lfu, nettokalt*, mieternummer, mieter nr,
+    mietbeihilfe*, wohnbeihilfe*, mietzuschuss*`,
   /** Rent, where a prepayment stands beside it. */
   baseRent: 'km, gm, nkm, hmz, kalt, cold',
   dwelling: `
@@ -23,8 +24,9 @@ export const LETTING_WORDS = {
     praxisräume, lagerraum, lagerhalle, lagerfläche*, halle, atelier, flat, room, unit, premises, stg, ve, ladenmiete, ground floor, warm,
     kalt, wohnen, se nr, zi, einlieger*, elw, häuschen, häusl, häusle, bungalow, remise, scheune, werkstatträume, gastwirtschaft, lokal,
     logement, woning, kamer, mieszkanie, daire, keller, kellerraum*, lager, *räume, hobbyraum*, abstellraum*, unterrichtsraum*, büroraum*,
-    gewerberaum*, kundenbüro*`,
+    gewerberaum*, kundenbüro*, *haushälfte, doppelhaus, monteurhaus, floor`,
   room: 'zimmer, zimmermiete, zimmergeld, room, zi',
+  commercialUnit: 'laden, ladenlokal*, ladenmiete, lokal, geschäftslokal*, gewerbe*, büro*, praxis*, werkstatt*, halle, atelier, kiosk',
   parking: `
     garage, garagen, *garage, garagenmiete, tg, stellplatz*, *stellplatz, stellpl, stpl, stellplätze, parkplatz*, carport*, abstellplatz*,
     duplexparker, parkbox, parking, sp, apl, tgs, tg platz, garag, garasch*, garaasch*, einstellplatz*, unterstellplatz*, gar, box,
@@ -33,7 +35,7 @@ export const LETTING_WORDS = {
   utilities: `
     *nebenkost*, nebenk, nk, nka, nkv, nkvz, *betriebskost*, betriebsk, betr kosten, bk, bka, bkv, bkvz, beko, *heizkost*, heizk, hk, hka,
     hkv, hkvz, hzk, umlage, umlagen*, utilities, utility, bills, service charge*, ancillary cost*, charges, servicekosten, spese, nebenko,
-    nebenkst, betriebsko`,
+    nebenkst, betriebsko, betr k`,
   prepayment: `*vorauszahl*, vorausz, vz, nkv, nkvz, bkv, bkvz, hkv, hkvz, *akonto*, *aconto*, *vorschuss*, *vorschüsse, *pauschale,
     *abschlag*, advance, prepayment`,
   statement: `
@@ -45,6 +47,7 @@ export const LETTING_WORDS = {
   share: `
     anteil*, *anteil, mietanteil*, hälfte, *hälfte, halbe, halber, drittel, wg, wohngemeinschaft, mitbewohner*, mein teil, meine hälfte,
     share, half, my part, flatshare, flatmate`,
+  sublet: 'untermiete*, untermietzins*, zwischenmiete*, sublet*',
   /** A payment that says nothing of the agreed amount. */
   irregular: `
     rest, restbetrag, restzahl*, restmiete, mietrest*, teilzahlung, teilbetrag, teilmiete, anzahlung, *rückstand*, *rückstände, mietschuld*,
@@ -69,9 +72,11 @@ export const LETTING_WORDS = {
     rental apartment, buy to let, tenancy, herrichtung*, wiederherrichtung*, vor einzug, nach auszug, mietsache*, mietstreit*, mietrecht*`,
   fee: `
     *hausgeld*, hausg, hg, hgv, *wohngeld*, wirtschaftsplan*, *erhaltungsrückl*, instandhaltungsrückl*, instandsetzungsrückl*,
-    reparaturrückl*, reparaturfonds, rep fonds, wohnbeitrag*, eigentümerbeitrag*, weg beitrag, weg vorschuss, house money,
-    maintenance fee*, hoa, condo fee*, wp, bewirtschaftungskost*, bewirtschaftungsvor*, lastenbeitrag*, hsg, hausgeldvz, wohnlast*,
-    hauslast*`,
+    reparaturrückl*, reparaturfonds, rep fonds, wohnbeitrag*, eigentümerbeitrag*, weg beitrag, weg vorschuss, house money, maintenance fee*,
+    hoa, condo fee*, wp, bewirtschaftungskost*, bewirtschaftungsvor*, lastenbeitrag*, hsg, hausgeldvz, wohnlast*, hauslast*,
+    owners association*, homeowners*, association fee*, building fee*, strata, community fee*, reserve fund*, sinking fund*,
+    lasten und kosten`,
+  reserve: '*rücklage*, reparaturfonds, rep fonds, reserve fund*',
   levy: `
     sonderumlage*, *sonderumlage, sonderuml, sondervorschreib*, sanierungsumlage*, liquiditätsumlage*, einmalvorschreib*, special levy,
     su, beschluss*`,

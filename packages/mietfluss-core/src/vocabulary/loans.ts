@@ -40,7 +40,7 @@ export const LOAN_WORDS = {
     geschäftskredit*, solarkredit*, *wagenkredit*, *wagenfinanz*, motorradfinanz*, bootskredit*, bootsfinanz*, bootsdarl*,
     instrumentenkredit*, instrumentendarl*, maschinenfinanz*, maschinenkredit*, maschinendarl*, gerätefinanz*, agrarkredit*, agrardarl*,
     betriebskredit*, betriebsdarl*, gewerbekredit*, unternehmerkredit*, geschäftsdarl*, praxisübern*, praxisgründ*, meisterbafög,
-    aufstiegsbafög`,
+    aufstiegsbafög, erp kredit, schnellkredit*`,
   /** The purpose of a business loan. A tenant's payment may name the same things. */
   business: `
     praxis*, kanzlei*, ordination*, betrieb, firma, geschäft, werkstatt*, stall, *stall, stallbau*, landwirtschaft*, pv, photovoltaik*,

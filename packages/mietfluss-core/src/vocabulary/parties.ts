@@ -6,7 +6,7 @@ export const PARTY_WORDS = {
     *handel, *kasse, *zentrum, *studio, praxis, kanzlei, klinik*, universität*, söhne, ltd, limited, inc, llc, plc, bv, sarl, vertrieb*,
     *büro, *agentur, *institut, *amt, betreuer*, betreuung*, erwachsenenvertret*, rechtsanw*, nachlass*, caritas*, diakoni*, awo,
     lebenshilfe*, egen, gen, kdör, gmb, *kammer, *schule, *hochschule, *redaktion, *gruppe, *logistik, *hotel, *schaft, *verwaltung,
-    *anstalt`,
+    *anstalt, bundes*, landes*, dienstleist*`,
   bank: `
     *bank, *banken, bankhaus, *sparkasse*, spk, ksk, ssk, haspa, naspa, sparda*, raiffeisen*, raiba, voba, vr, psd, diba, dkb, dsl, bawag*,
     unicredit, helaba, lbbw, nord lb, bayernlb, comdirect, rlb, bks, btv, *kreditinstitut*, *kreditanstalt*, *darlehenskasse*, *landesbank*,
@@ -23,12 +23,14 @@ export const PARTY_WORDS = {
     bundesverwaltungsamt, autokredit*, autofinanz*, *ratenkredit*, *konsumkredit*, *teilzahlungsbank*, kfz*, financial services, mobility,
     raten*, *konsum*, car, auto, motor*, finance, *kredit, *credit, *kreditkarte*, cards, santander*`,
   association: `
-    weg, gdwe, gde, wohnungseigent*, *eigentümergem*, eigentümer gem*, eigentümerg, eigentumsgem*, eigent gem*, etg, miteigentümer*,
+    weg, gdwe, wohnungseigent*, *eigentümergem*, eigentümer gem*, eigentümerg, eigentumsgem*, eigent gem*, etg, miteigentümer*,
     gemeinschaft der wohnungs*, gem d wohnungs*, hausgemeinschaft*, hausgeldkonto, wohnanlage*, wohnungseigentum, wohnpark*,
     garagengemeinschaft*, hauskonto, hausinhabung*, teileigentümer*`,
   manager: `
-    *verwaltung*, *verwalter*, hausverw*, immobilienverw*, verw, hv, immobilien*, immo, *treuhand*, *treuhänd*, realitäten*,
-    liegenschaft*, grundbesitz, wohnbau*, wohnungsbau*, property management, realkanzlei*, realbüro*, realverw*, anderkonto, wohnungsges*`,
+    *verwaltung*, *verwalter*, hausverw*, immobilienverw*, verw, hv, immobilien*, immo, *treuhand*, *treuhänd*, realitäten*, liegenschaft*,
+    grundbesitz, wohnbau*, wohnungsbau*, property management, realkanzlei*, realbüro*, realverw*, anderkonto, wohnungsges*, residential,
+    properties, estates, *hausverwalt*, *immobilien, immobilienkanzlei*, residential management, block management, hausmanagement*,
+    wohnungsmanagement*`,
   housingCompany: `
     *baugenossenschaft*, wohnungsgenossenschaft*, wohngenossenschaft*, bauverein*, wiener wohnen, vonovia, deutsche wohnen, leg wohnen,
     saga, degewo, gewobag, howoge, gewoba, gewofag, vivawest, sozialbau, studierendenwerk*, studentenwerk*, wohnheim*`,
@@ -41,10 +43,10 @@ export const PARTY_WORDS = {
   municipality: `
     stadt, stadtkasse*, *stadtkasse, stadtverwaltung*, stadtgemeinde*, stadtamt*, stadtsteuer*, stadtkämmerei*, *hauptstadt, hansestadt,
     kreisstadt, universitätsstadt, gemeinde, *gemeinde, gemeindekasse*, *gemeindekasse, gemeindeverwaltung*, gemeindeamt*,
-    verwaltungsgemeinschaft*, amt, amtskasse*, magistrat*, steueramt*, steuerkasse*, kämmerei, landkreis*, kreis, kreiskasse*, kreisverwaltung*,
-    landratsamt*, bezirksamt*, bezirkshauptmann*, *hauptkasse*, finanzamt*, finanzkasse*`,
+    verwaltungsgemeinschaft*, amt, amtskasse*, magistrat*, steueramt*, steuerkasse*, kämmerei, landkreis*, kreis, kreiskasse*,
+    kreisverwaltung*, landratsamt*, bezirksamt*, bezirkshauptmann*, *hauptkasse*, finanzamt*, finanzkasse*, finanzverwaltung*`,
   /** Collects property tax only in the city states, and says so. */
-  taxOffice: 'finanzamt*, finanzkasse*',
+  taxOffice: 'finanzamt*, finanzkasse*, finanzverwaltung*',
   incomePayer: `
     familienkasse*, rentenvers*, renten service, rentenservice, pensionskasse*, pensionsvers*, versorgungswerk*, versorgungskasse*,
     versorgungsanstalt*, zusatzversorg*, vbl, pva, svs, bvaeb, ams, knappschaft*, besoldung*, bezügestelle*, landesamt für finanzen,
@@ -55,8 +57,9 @@ export const PARTY_WORDS = {
     jagdgenossenschaft*, molkerei*`,
   buildingService: `
     *schornsteinf*, *kaminkehr*, *kaminfeg*, *rauchfangk*, *wasserverb*, *wasserwerk*, *wasserbetr*, *wasserversorg*, *wasser, *abwasser*,
-    *entwässerung*, *zweckverband*, deichverband*, *abfall*, *entsorgung*, *stadtreinigung*, müllabfuhr*, bsr, awb, awm, remondis, veolia, alba,
-    prezero, winterdienst*, *brandkasse*, *brandvers*, *feuerkasse*, feuersozietät*, *gebäudevers*, *aufzug*, *aufzüge*, otis, kone`,
+    *entwässerung*, *zweckverband*, deichverband*, *abfall*, *entsorgung*, *stadtreinigung*, müllabfuhr*, bsr, awb, awm, remondis, veolia,
+    alba, prezero, winterdienst*, *brandkasse*, *brandvers*, *feuerkasse*, feuersozietät*, *gebäudevers*, *aufzug*, *aufzüge*, otis, kone,
+    *sielverband*, *deichverband*, *beschaffungsverband*, *bodenverband*, *unterhaltungsverband*, reinhalt*, *wassergenossenschaft*`,
   landlordService: `
     techem, ista, brunata*, minol, kalo, kalorimeta, metrona, thermomess, *messdienst*, *wärmemess*, *wärmedienst*, *hausmeister*,
     hauswart*, hausbetreu*, hausservice*, objektservice*, objektbetreu*, gebäudeservice*, gebäudedienst*, gebäudereinig*, facility*,
@@ -86,13 +89,13 @@ export const PARTY_WORDS = {
   diyStore: 'obi, bauhaus, hornbach, toom, hagebau*, hellweg, *baumarkt*, baustoff*, baywa, lagerhaus, raab karcher, farben*, eisenwaren*',
   broker: `
     trade republic, scalable*, flatex*, smartbroker, finanzen net zero, dws, deka*, union investment, fondsdepot*, ebase, fnz, bitpanda,
-    coinbase, weltsparen, raisin`,
+    coinbase, weltsparen, raisin, vermögensverwalt*`,
   conveyancer: `
     notar, notarin, notare, notariat*, *justizkasse*, gerichtskasse*, grundbuchamt*, engel völkers, remax, mcmakler, immobilienmakler*,
     makler, maklerbüro*`,
   club: `
     e v, ev, *verein, *club, *stiftung, *gewerkschaft*, *partei, kirche*, pfarr*, tus, tsg, vfl, vfb, djk, mtv, fc, spvgg,
-    *kirchengemeinde*, *feuerwehr*, *orchester*, *chor`,
+    *kirchengemeinde*, *feuerwehr*, *orchester*, *chor, kirchenverwaltung*, friedhofsverwaltung*`,
   shop: `
     aldi*, lidl*, rewe, edeka*, penny, netto, norma, kaufland*, globus, tegut, famila, marktkauf, alnatura, denns, billa, spar, interspar,
     eurospar, mpreis, dm, rossmann, bipa, budni*, *drogerie*, *supermarkt*, getränke*, *bäckerei*, backstube*, konditorei*, metzgerei*,

@@ -11,16 +11,17 @@ export const PRIVATE_WORDS = {
     hinterblieb*, witwengeld*, waisengeld*, altersversorg*, altersgeld*, betriebliche altersv*, *zulage, trennungsgeld*, wehrsold*,
     ehrensold*, vorruhestand*, altersteilzeit*, betreuungsgeld*, kinderzuschlag*, blindengeld*, verletztengeld*, ausgedinge*, altenteil*,
     milchgeld*, traubengeld*, agrarförder*, flächenprämie*, marktprämie*, erzeugungsanlage*, kwk, vollzeitpflege*, pflegekind*,
-    tagespflege*, erziehungsbeitrag*, salär, salaris, salaire, loon, pensioen, ahv`,
+    tagespflege*, erziehungsbeitrag*, salär, salaris, salaire, loon, pensioen, ahv, fk, monatsentgelt*, nettoentgelt*, nettobezug,
+    dienstwagen*, homeoffice*`,
   /** Words for pay that a firm's rent can hold too. */
   earnings: `
     honorar*, *honorar, provision*, *vergütung, bonus, prämie, lektorat*, beratung*, dozent*, lehrauftrag*, gage, royalt*, lizenz*,
     consulting, freelance, retainer, expenses, entgelt, bezug, pension`,
   transfer: `
     umbuchung*, übertrag, *übertrag, eigenübertr*, eigenerlag, kontoausgleich, *entnahme*, privateinlage*, tagesgeld*, festgeld*, sparen,
-    *sparen, sparplan*, *sparplan, sparrate*, *sparrate, sparbeitr*, *sparbeitrag, sparbuch*, sparkonto*, sparvertrag*, ansparung*,
-    depot*, wertpapier*, etf, fonds*, vermögenswirks*, vwl, riester*, rürup*, altersvorsorge*, notgroschen, savings, top up, own account,
-    einlage, *einlage, einlagen`,
+    *sparen, sparplan*, *sparplan, sparrate*, *sparrate, sparbeitr*, *sparbeitrag, sparbuch*, sparkonto*, sparvertrag*, ansparung*, depot*,
+    wertpapier*, etf, fonds*, vermögenswirks*, vwl, riester*, rürup*, altersvorsorge*, notgroschen, savings, top up, own account, einlage,
+    *einlage, einlagen, tilgungsersatz*, tilgungsträger*, ratenspar*`,
   /** Earnings passed on to the owner or a co-owner. */
   drawing: '*ausschüttung*, *überschuss*, gewinnanteil*, erbanteil*, erbteil*, miterbe*, auskehrung*',
   savingsContract: 'bausparvertr*, bausparkonto*, bausparer',
@@ -28,9 +29,9 @@ export const PRIVATE_WORDS = {
     entgeltabr*, entgeltabschl*, entgeltinfo*, kontoführung*, kontoentgelt*, kontogebühr*, kontopreis*, kontopaket*, grundpreis konto,
     buchungsposten*, buchungsentgelt*, kartengebühr*, kartenentgelt*, kartenpreis*, jahresentgelt*, bankgebühr*, bankspesen, abschluss,
     kontoabschluss*, rechnungsabschluss*, quartalsabschluss*, dispo, dispozins*, dispokredit*, dispositions*, dispositionskredit*,
-    überziehung*, überziehungszins*, überziehungskredit*, kontokorrentzins*, kontokorrentkredit*, habenzins*, guthabenzins*, sparzins*,
-    zinsgutschr*, zinsertr*, kapitalertrag*, kest, verwahrentgelt*, entgelt rücklastschrift, rücklastschriftgeb*, rücklastschriftentg*,
-    auslandseinsatz*, overdraft*, account fee*, membership fee*`,
+    überziehungszins*, überziehungskredit*, kontokorrentzins*, kontokorrentkredit*, habenzins*, guthabenzins*, sparzins*, zinsgutschr*,
+    zinsertr*, kapitalertrag*, kest, verwahrentgelt*, entgelt rücklastschrift, rücklastschriftgeb*, rücklastschriftentg*, auslandseinsatz*,
+    overdraft*, account fee*, membership fee*, *überziehung*`,
   purchase: `
     kaufpreis*, *kaufpreis, kaufvertr*, grunderwerb*, grest, notar, notarin, notare, notariat*, notarkost*, notargeb*, notarrechn*,
     grundbuch*, grundschuldbest*, auflassung*, eintragungsgeb*, makler*, *courtage*, käuferprovision*, verkaufserlös*, vorfälligkeit*,
@@ -55,7 +56,9 @@ export const PRIVATE_WORDS = {
     schulgeld*, essensgeld*, semesterbeitr*, studiengeb*, income tax, health insurance, car insurance, kv, pkv, bu, krankenzusatz*,
     sonderklasse, ganztag*, mittagsbetreuung*, elternverein*, hausrat*, haushaltsvers*, rundfunk*, orf beitrag, steuerberat*, steuererklär*,
     lohnsteuerhilfe*, abgabenkonto*, privat rechtsschutz, privatrechtsschutz*, verkehrsrechtsschutz*, haushaltsscheck*, nießbrauch*,
-    leibrente*`,
+    leibrente*, beitragsvorschreib*, pflichtbeitr*, kammerumlage*, kammerbeitr*, grundumlage*, tourismusabgabe*, tourismusbeitr*,
+    kurabgabe*, kurtaxe*, restschuldvers*, restkreditvers*, ratenschutz*, ablebensvers*, kapital lv, kapitalleben*, kapitalvers*, friedhof*,
+    grabpflege*`,
   hire: `
     mietwagen*, mietauto*, automiete, autovermiet*, fahrzeugmiete, miete fahrzeug*, leihwagen*, carsharing, *radmiete, miete fahrrad,
     bootsmiete, skimiete, saalmiete, instrumentenmiete, klaviermiete, geige, klavier, cello, router*, receiver*, laptop*, *schließfach*,

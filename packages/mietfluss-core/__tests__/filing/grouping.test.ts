@@ -1,0 +1,56 @@
+import { booking, file, LINDEN, monthly, privateLife } from './scene'
+
+const detectAmounts = (units: readonly string[], ...series: (readonly [number | number[], string, string])[]) =>
+  file([...series.flatMap((payments) => monthly(...payments)), ...privateLife()], { properties: [{ ...LINDEN, units: [...units] }] }).amounts
+
+test.each([
+  ['a shop and a flat of one tenant', ['Laden', 'OG'], [640, 'Ali Kaya', 'Miete Wohnung'], [780, 'Ali Kaya', 'Miete Laden']],
+  ['namesakes who each have a listed flat', ['EG', 'OG'], [600, 'Kai Müller', 'Miete'], [600, 'Anna Müller', 'Miete']],
+  ['namesakes with a garage each', [], [50, 'Kai Müller', 'Garage'], [50, 'Anna Müller', 'Garage']],
+  ['flatmates whose rooms are listed', ['Zimmer A', 'Zimmer B'], [400, 'Kai Ott', 'Miete WG'], [420, 'Eva Brandt', 'Miete WG']],
+] as const)('%s are two contracts', (_, units, first, second) => {
+  expect(detectAmounts(units, first, second)).toEqual([first[0], second[0]])
+})
+
+test.each([
+  ['numbered rooms of the only listed flat', [400, 'Kai Ott', 'Miete Zimmer 1'], [420, 'Eva Brandt', 'Miete Zimmer 2']],
+  ['benefits for two members of a household', [300, 'Jobcenter', 'Miete Ott Kai BG 1234567'], [300, 'Jobcenter', 'Miete Ott Eva BG 1234567']],
+  ['a fee and its reserve', [-260, 'WEG Lindenstr. 12', 'Hausgeld'], [-60, 'WEG Lindenstr. 12', 'Erhaltungsrücklage']],
+] as const)('%s are one contract', (_, first, second) => {
+  expect(detectAmounts(['WE 1'], first, second)).toEqual([Math.abs(first[0] + second[0])])
+})
+
+test('a rent rise paid by a second standing order belongs to the lease', () => {
+  expect(detectAmounts(['WE 1'], [800, 'Kai Ott', 'Miete'], [[0, 0, 0, 30, 30, 30], 'Kai Ott', 'Miete'])).toEqual([830])
+})
+
+test.each([
+  ['the child whom a parent named', 'Gerd Kranz', 'Miete Paula Lindenstr. 12', 'Paula Wolter'],
+  ['the tenant under a new surname', 'Carolin Duf', 'Miete Lindenstr. 12', 'Carolin Maier'],
+])('%s continues the lease at a higher rent', (_, earlierPayer, earlierText, laterPayer) => {
+  expect(detectAmounts(['WE 1'], [[600, 600, 600], earlierPayer, earlierText], [[0, 0, 0, 650, 650, 650], laterPayer, 'Miete Lindenstr. 12'])).toEqual([650])
+})
+
+test('a bank\'s boilerplate does not join the clients of two offices', () => {
+  const payments = [['Jobcenter', 'Haddou'], ['Sozialamt', 'Qualmann'], ['Kai Ott', ''], ['Eva Brandt', ''], ['Mia Falk', '']]
+  const series = payments.map(([payer, client], index) => [500 + index * 100, payer!, `Zahlungseingang Miete ${client}`] as const)
+  expect(detectAmounts([], ...series)).toEqual([500, 600, 700, 800, 900])
+})
+
+test('paying out a deposit\'s interest does not end the lease', () => {
+  const bookings = [...monthly([800, 800, 800], 'Kai Ott', 'Miete'), booking('2026-11-12', -20, 'Kai Ott', 'Kautionszinsen')]
+  expect(file(bookings).suggestions).toMatchObject([{ endDate: null }])
+})
+
+test.each([
+  ['fee', 'Hausgeld', 'Hausverwaltung Ost'],
+  ['mortgage', 'Baufinanzierung', 'Musterbank'],
+])('a larger second %s without an address is not counted for the only flat', (_, keyword, payee) => {
+  const bookings = [
+    ...monthly(-900, payee, `${keyword} 600777`),
+    ...monthly(-400, 'Kontor AG', `${keyword} Lindenstr. 12`),
+    ...monthly(800, 'Kai Ott', 'Miete Lindenstr. 12'),
+    ...privateLife(),
+  ]
+  expect(file(bookings, { properties: [{ ...LINDEN, units: ['WE 1'] }] }).filings[0]).toMatchObject({ category: 'unassigned', propertyId: null, toReview: true })
+})
