@@ -59,3 +59,11 @@ export const downloadFile = async (page: Page, buttonName: TextMatcher) => {
 }
 
 export const readLocalStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage))
+
+/** Switches the system theme, and waits until the app bar has re-rendered in another colour. */
+export const setDarkTheme = async (page: Page) => {
+  const appBar = page.getByRole('banner')
+  const lightColor = await appBar.evaluate((element) => getComputedStyle(element).backgroundColor)
+  await page.emulateMedia({ colorScheme: 'dark' })
+  await expect(appBar).not.toHaveCSS('background-color', lightColor)
+}

@@ -11,36 +11,37 @@ export const TODAY = '2026-12-02'
 export const SIGNED_OUT = { storageState: { cookies: [], origins: [] } }
 
 interface TestFixtures {
+  /** The worker's stand-in, with its clock reset to `TODAY` and no fault active. */
+  standIn: StandIn
   owner: Owner
   /** Allows console errors that match `pattern`. Any other console error or uncaught exception fails the test. */
   allowConsoleError: (pattern: RegExp) => void
   /** Sets the clock of backend and bank. That expires the access token, so 401 responses are allowed from then on. */
   setClock: (date: string, time?: string) => Promise<void>
-  resetStandIn: void
 }
 
 interface WorkerFixtures {
-  standIn: StandIn
+  workerStandIn: StandIn
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   // The clock and the fault mode are global to a stand-in, so each worker starts its own.
   // eslint-disable-next-line no-empty-pattern -- Playwright parses this pattern for the fixture's dependencies.
-  standIn: [async ({}, use) => {
+  workerStandIn: [async ({}, use) => {
     const standIn = await launchStandIn()
     await use(standIn)
     await standIn.stop()
   }, { scope: 'worker', timeout: 300_000 }],
 
-  resetStandIn: [async ({ standIn }, use) => {
-    await standIn.setClock(TODAY)
-    await use()
-    await Promise.all([standIn.setFault('api', 'none'), standIn.setFault('bank', 'none')])
-  }, { auto: true }],
+  standIn: async ({ workerStandIn }, use) => {
+    await workerStandIn.setClock(TODAY)
+    await use(workerStandIn)
+    await Promise.all([workerStandIn.setFault('api', 'none'), workerStandIn.setFault('bank', 'none')])
+  },
 
   baseURL: ({ standIn }, use) => use(`${standIn.url}/app/`),
   owner: async ({ standIn }, use) => use(await createOwner(standIn)),
-  storageState: ({ owner }, use) => use(owner.storageState),
+  storageState: async ({ owner }, use) => use(await owner.buildStorageState()),
 
   allowConsoleError: [async ({ context }, use) => {
     const allowedPatterns: RegExp[] = []

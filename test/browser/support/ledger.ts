@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs'
-import { createOwner, type Owner } from './owner'
+import { createOwner, type Owner, type OwnerProfile } from './owner'
 import type { StandIn } from './standIn'
 
 /** Creates the owner of `test/data/ledgers/<ledgerName>.json` with its properties and bank, and sets the clock to its last date. */
-export const createLedgerOwner = async (standIn: StandIn, ledgerName: string, profile: Record<string, string> = {}) => {
+export const createLedgerOwner = async (standIn: StandIn, ledgerName: string, profile: OwnerProfile = {}) => {
   const ledger = JSON.parse(readFileSync(`test/data/ledgers/${ledgerName}.json`, 'utf8'))
   await standIn.setClock(ledger.today)
   const owner = await createOwner(standIn, { name: ledger.accounts[0].ownerName, ...profile })

@@ -13,7 +13,7 @@ export const launchStandIn = async () => {
   const port = await getPort({ host: '127.0.0.1', port: portNumbers(firstPort, firstPort + 100) })
   const url = `http://127.0.0.1:${port}`
   const child = spawn(process.execPath, ['scripts/run.js', 'dev/stand-in/main.ts'], {
-    env: { ...process.env, PORT: String(port), MIETFLUSS_WORKER_THREADS: '1', MIETFLUSS_LOG_LEVEL: 'silent' },
+    env: { ...process.env, PORT: String(port), MIETFLUSS_WORKER_THREADS: '1', MIETFLUSS_LOG_LEVEL: 'error' },
     stdio: ['ignore', 'pipe', 'inherit'],
   })
   const exited = once(child, 'exit')
@@ -21,6 +21,8 @@ export const launchStandIn = async () => {
     child.stdout.on('data', (output) => String(output).includes(url) && resolve(url))
     exited.then(([exitCode]) => reject(new Error(`The stand-in exited with code ${exitCode} before listening on port ${port}.`)), reject)
   })
+  // The backend's error log explains a test that fails on a 500 response.
+  child.stdout.pipe(process.stdout)
 
   const api = apiClient(url)
   return {
