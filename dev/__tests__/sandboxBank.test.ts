@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { expect, test } from '@jest/globals'
 import { createXs2aProvider } from '@mietfluss/backend/banking/xs2a/createXs2aProvider'
+import { unpackList } from '@mietfluss/backend/utils/packedList'
 import { addDays } from '@mietfluss/core/calendar'
 import { isValidIBAN } from 'ibantools'
 import { playStory } from '../sandbox-bank/samples/payments'
@@ -33,7 +34,7 @@ test('a consent, its tokens and the sample\'s story outlast a restart on another
   const { url, ref } = await provider.startConsent('foerdewik', RETURN_URL, { ip: '127.0.0.1' })
   await fetch(url, { redirect: 'manual' })
   const access = { ref, ownerIp: null, keep: async () => {}, mayRead: async () => false }
-  const readBookings = async () => (await provider.fetchTransactions((await provider.fetchAccounts(access))[0], '2020-01-01', access)).bookings
+  const readBookings = async () => unpackList((await provider.fetchTransactions((await provider.fetchAccounts(access))[0], '2020-01-01', access)).bookings)
   const before = await readBookings()
 
   instant = new Date('2027-02-09T11:00:00Z')

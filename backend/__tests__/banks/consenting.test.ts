@@ -4,7 +4,7 @@ import { makeTestCertificates, TEST_LICENCE } from '@mietfluss/dev/sandbox-bank/
 import { isKeyPair } from '../../src/banking/xs2a/certificates'
 import { createXs2aProvider } from '../../src/banking/xs2a/createXs2aProvider'
 import { bankAccount, browse, entry } from '../support/banks'
-import { accessTo, NOW, OWNER_IP, refusal, RETURN_URL, scriptedBank } from './scriptedBank'
+import { accessTo, NOW, OWNER_IP, refusal, RETURN_URL, scriptedBank, unpackReport } from './scriptedBank'
 
 const certificates = makeTestCertificates()
 const { ca, qwac, qseal } = certificates
@@ -53,7 +53,7 @@ describe('against the sandbox bank', () => {
     expect(validUntil).toBe('2027-06-07')
     const [account] = await provider.fetchAccounts(access)
     expect(account).toMatchObject({ name: 'Girokonto', ownerName: 'Mira Held', balanceCents: 250000 })
-    const { bookings } = await provider.fetchTransactions(account, '2020-01-01', access)
+    const { bookings } = unpackReport(await provider.fetchTransactions(account, '2020-01-01', access))
     expect(bookings).toMatchObject(BOOKED.map(({ bookingDate }) =>
       ({ bookingDate, amountCents: 95000, counterparty: 'Albers & <Söhne>', remittance: 'Miete' })))
     await provider.revoke(access)

@@ -1,6 +1,6 @@
 import { describe, expect, test } from '@jest/globals'
 import { entry, OWN_IBAN } from '../support/banks'
-import { OWNER_IP, refusal, report, scriptedBank } from './scriptedBank'
+import { OWNER_IP, refusal, report, scriptedBank, unpackReport } from './scriptedBank'
 
 const ACCOUNTS = 'GET /v1/accounts'
 const BALANCES = 'GET /v1/accounts/a1/balances'
@@ -10,7 +10,8 @@ const [FIRST, SECOND, THIRD] = ['2026-10-01', '2026-11-02', '2026-12-01'].map((d
 
 const listing = (resourceId = 'a1') => ({ body: { accounts: [{ resourceId, iban: OWN_IBAN, currency: 'EUR' }] } })
 const balance = (balanceType, amount, more = {}) => ({ balanceType, balanceAmount: { currency: 'EUR', amount }, ...more })
-const readReport = async (bank, since = '2026-09-11', access = {}) => bank.provider.fetchTransactions(ACCOUNT, since, await bank.access(access))
+const readReport = async (bank, since = '2026-09-11', access = {}) =>
+  unpackReport(await bank.provider.fetchTransactions(ACCOUNT, since, await bank.access(access)))
 const idsIn = ({ bookings }) => bookings.map(({ bankId }) => bankId)
 const idsOf = (...entries) => entries.map(({ transactionId }) => transactionId)
 

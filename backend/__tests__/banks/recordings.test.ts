@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs'
 import { describe, expect, test } from '@jest/globals'
 import { sumOf } from '@mietfluss/core/money'
 import { BANKING_GROUPS } from '../../src/banking/directory/bankingGroups'
-import { accessTo, scriptedBank } from './scriptedBank'
+import { accessTo, scriptedBank, unpackReport } from './scriptedBank'
 
 const FOLDER = '../shared/psd2/recorded'
 const describeIfPresent = existsSync(FOLDER) ? describe : describe.skip
@@ -23,7 +23,7 @@ const readAll = async (name, id, { balances = 'balances.json', transactions = 't
   const access = await bank.access()
   const accounts = await bank.provider.fetchAccounts(access)
   const account = accounts.find((listed) => listed.id === id)
-  return { accounts, account, ...transactions && await bank.provider.fetchTransactions(account, '2017-01-01', access) }
+  return { accounts, account, ...transactions && unpackReport(await bank.provider.fetchTransactions(account, '2017-01-01', access)) }
 }
 
 describeIfPresent(`banks' recorded answers (skipped without ${FOLDER}, which is not ours to ship)`, () => {

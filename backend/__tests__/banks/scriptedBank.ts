@@ -3,6 +3,7 @@ import { createServer } from 'node:http'
 import { text } from 'node:stream/consumers'
 import { afterEach } from '@jest/globals'
 import { createXs2aProvider } from '../../src/banking/xs2a/createXs2aProvider'
+import { unpackList } from '../../src/utils/packedList'
 
 export const NOW = new Date('2026-12-09T11:00:00Z')
 export const RETURN_URL = 'http://127.0.0.1:9/consent/return'
@@ -65,3 +66,5 @@ export const scriptedBank = async (given, { profile = (_baseUrl) => ({}), limits
     sent: (line) => requests.filter((request) => request.line === line),
   }
 }
+
+export const unpackReport = (bankReport) => ({ ...bankReport, bookings: unpackList(bankReport.bookings) })

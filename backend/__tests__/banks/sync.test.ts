@@ -3,6 +3,7 @@ import { BankError } from '../../src/banking/BankProvider'
 import { MAX_BOOKINGS } from '../../src/services/books/storeDerived'
 import { resumeSyncs, startOwnersDay } from '../../src/services/connections/dailyRound'
 import { syncStaleConnections } from '../../src/services/connections/sync'
+import { packList, unpackList } from '../../src/utils/packedList'
 import { bankAccount, banking, entry, OWN_IBAN, SECOND_IBAN } from '../support/banks'
 import { everythingStored } from '../support/everythingStored'
 import { testServer } from '../support/testServer'
@@ -129,7 +130,7 @@ describe('what a sync stores', () => {
   })
 
   test('more bookings than the books hold are refused, with a problem that says so', async () => {
-    interceptReports((fetch) => fetch().then((read) => ({ ...read, bookings: Array(MAX_BOOKINGS + 1).fill(read.bookings[0]) })))
+    interceptReports((fetch) => fetch().then((read) => ({ ...read, bookings: packList(Array(MAX_BOOKINGS + 1).fill(unpackList(read.bookings)[0])) })))
     const { owner, problem } = await connected()
     expect([problem.code, await owner.rows.transactions.count(), await owner.rows.keptReads.count()]).toEqual(['too_many_bookings', 0, 0])
   })

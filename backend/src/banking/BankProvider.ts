@@ -1,6 +1,6 @@
 import type { Bank, BankProblem, ConsentError, Language } from '@mietfluss/types'
-import type { ReadEntries } from './entries/readJsonEntries'
-import type { ReadAccount } from './ReadBooking'
+import type { PackedList } from '../utils/packedList'
+import type { ReadAccount, ReadBooking } from './ReadBooking'
 
 /** Every bank answers this far back without a fresh login. */
 export const SURE_HISTORY_DAYS = 89
@@ -43,7 +43,15 @@ export interface ListedAccount extends ReadAccount {
 /** What tells one bank's accounts apart from consent to consent. */
 export const accountKey = ({ iban, name, currency }: Pick<ReadAccount, 'iban' | 'name' | 'currency'>): string => `${iban ?? name}|${currency}`
 
-export interface BankReport extends ReadEntries {
+export interface PackedEntries {
+  bookings: PackedList<ReadBooking>
+  /** The distinct booking dates of `bookings`. */
+  bookingDates: string[]
+  /** The number of entries that could not be read. */
+  unreadable: number
+}
+
+export interface BankReport extends PackedEntries {
   /** The day that the bank was finally asked for. It may have answered less without saying so. */
   since: string
   /** The booked balance, where the report carries one. */

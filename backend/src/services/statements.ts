@@ -58,7 +58,7 @@ const repeatImport = async (books: Owner, again: NewImport): Promise<StatementIm
 
 const readAndStore = async (owner: Owner, file: Pick<StatementFile, 'bytes' | 'iban' | 'currency'>, row: NewImport): Promise<StatementImportRow> => {
   const { workers, clock } = owner.context
-  const read = await workers.run('readPackedStatements', { ...file, today: clock.today(), maxBookings: MAX_BOOKINGS })
+  const read = await workers.run('readPackedStatements', { ...file, today: clock.today(), maxBookings: MAX_BOOKINGS }, { transferredBytes: file.bytes })
   if ('refusal' in read) {
     throw refusedFile(read.refusal)
   }

@@ -22,8 +22,11 @@ export type PackedList<Item> = PackedBlock<Item>[]
 export const splitIntoBlocks = <Item>(items: Item[]): Item[][] =>
   Array.from({ length: Math.ceil(items.length / BLOCK_SIZE) }, (_, index) => items.slice(index * BLOCK_SIZE, (index + 1) * BLOCK_SIZE))
 
-export const packBlock = <Item>(items: Item[]): PackedBlock<Item> =>
-  ({ bytes: deflateRawSync(serialize(items), { level: constants.Z_BEST_SPEED }), itemCount: items.length })
+export const packBlock = <Item>(items: Item[]): PackedBlock<Item> => {
+  const compressed = deflateRawSync(serialize(items), { level: constants.Z_BEST_SPEED })
+  // Copied, because `compressed` may be a view of a larger buffer.
+  return { bytes: new Uint8Array(compressed), itemCount: items.length }
+}
 
 export const unpackBlock = <Item>({ bytes }: PackedBlock<Item>): Item[] => deserialize(inflateRawSync(bytes)) as Item[]
 

@@ -1,3 +1,6 @@
+import { distinct } from '@mietfluss/core/collections'
+import { packList } from '../../utils/packedList'
+import type { PackedEntries } from '../BankProvider'
 import { readCamtEntries } from '../camt/readCamt'
 import { BrokenXmlError } from '../camt/walkXml'
 import { type EntriesAccount, type ReadEntries, readJsonEntries } from '../entries/readJsonEntries'
@@ -10,14 +13,17 @@ export interface UnreadPage extends Body {
   account: EntriesAccount
 }
 
-export interface ReportPage extends ReadEntries {
+export interface ReportPage extends PackedEntries {
   balanceCents: number | null
   nextHref?: string
 }
 
+const packEntries = ({ bookings, unreadable }: ReadEntries): PackedEntries =>
+  ({ bookings: packList(bookings), bookingDates: distinct(bookings.map(({ bookingDate }) => bookingDate)), unreadable })
+
 const readCamtPage = (page: UnreadPage): ReportPage | null => {
   try {
-    return { ...readCamtEntries(decodeBody(page), page.account), balanceCents: null }
+    return { ...packEntries(readCamtEntries(decodeBody(page), page.account)), balanceCents: null }
   } catch (error) {
     if (error instanceof BrokenXmlError) {
       return null
@@ -39,7 +45,7 @@ export const readReportPage = (page: UnreadPage): ReportPage | null => {
     return null
   }
   return {
-    ...readJsonEntries(entries, page.account),
+    ...packEntries(readJsonEntries(entries, page.account)),
     balanceCents: balanceIn(json, page.account.currency),
     nextHref: hrefIn(report, 'next') ?? hrefIn(json, 'next') ?? download,
   }

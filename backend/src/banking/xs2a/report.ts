@@ -1,4 +1,6 @@
+import { distinct } from '@mietfluss/core/collections'
 import { digestOf } from '../../utils/digest'
+import { countItems, type PackedList, packList, unpackBlock, unpackList } from '../../utils/packedList'
 import { asBankError, BankError, type BankReport, type ListedAccount } from '../BankProvider'
 import type { ReadBooking } from '../ReadBooking'
 import { accountPath } from './accounts'
@@ -9,7 +11,7 @@ import type { Session } from './Session'
 
 const MAX_PAGES = 5000
 const MAX_BOOKINGS = 200_000
-const EMPTY_PAGE: ReportPage = { bookings: [], unreadable: 0, balanceCents: null }
+const EMPTY_PAGE: ReportPage = { bookings: [], bookingDates: [], unreadable: 0, balanceCents: null }
 
 const fetchPage = async (session: Session, account: ListedAccount, url: string): Promise<ReportPage> => {
   const accept = session.profile.reports === 'camt' ? 'application/xml' : 'application/json'
@@ -22,30 +24,35 @@ const fetchPage = async (session: Session, account: ListedAccount, url: string):
 }
 
 /** Pages overlap where a bank pages by date, or books something meanwhile. Without an id, an equal booking may be a twin, and stays. */
-const withoutOverlap = (bookings: ReadBooking[], pageBefore: ReadBooking[]): ReadBooking[] => {
-  const seen = new Set(pageBefore.filter(({ bankId }) => bankId).map((booking) => JSON.stringify(booking)))
-  return seen.size === 0 ? bookings : bookings.filter((booking) => !seen.has(JSON.stringify(booking)))
+const removeOverlap = (page: ReportPage, previousPage: ReportPage): PackedList<ReadBooking> => {
+  const previousBookings = new Set(unpackList(previousPage.bookings).filter(({ bankId }) => bankId).map((booking) => JSON.stringify(booking)))
+  return previousBookings.size === 0
+    ? page.bookings
+    : packList(unpackList(page.bookings).filter((booking) => !previousBookings.has(JSON.stringify(booking))))
 }
+
+const digestPage = ({ bookings }: ReportPage): string => digestOf(bookings.map((block) => digestOf(unpackBlock(block))))
 
 /** Reads all pages of an account's report. A link or a page that comes a second time ends it. */
 export const readReport = async (session: Session, account: ListedAccount, since: string): Promise<BankReport> => {
   let url = apiUrl(session.profile, `${accountPath(account)}/transactions?bookingStatus=booked&dateFrom=${since}`)
   let page = await fetchPage(session, account, url)
   const parts = [page.bookings]
-  const report = { since, unreadable: page.unreadable, balanceCents: page.balanceCents }
+  const report = { since, bookingDates: page.bookingDates, unreadable: page.unreadable, balanceCents: page.balanceCents }
   const seen = new Set<string>()
   try {
     while (page.nextHref) {
-      seen.add(url).add(digestOf(page.bookings))
+      seen.add(url).add(digestPage(page))
       url = apiUrl(session.profile, page.nextHref, url)
-      if (parts.length >= MAX_PAGES || parts.reduce((count, part) => count + part.length, 0) >= MAX_BOOKINGS) {
+      if (parts.length >= MAX_PAGES || countItems(parts.flat()) >= MAX_BOOKINGS) {
         throw new BankError('unreadable', 'The bank\'s report does not end')
       }
       const next = seen.has(url) ? null : await fetchPage(session, account, url)
-      if (!next || (next.bookings.length > 0 && seen.has(digestOf(next.bookings)))) {
+      if (!next || (next.bookings.length > 0 && seen.has(digestPage(next)))) {
         break
       }
-      parts.push(withoutOverlap(next.bookings, page.bookings))
+      parts.push(removeOverlap(next, page))
+      report.bookingDates = distinct([...report.bookingDates, ...next.bookingDates])
       report.unreadable += next.unreadable
       page = next
     }

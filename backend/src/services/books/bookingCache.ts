@@ -4,7 +4,8 @@ import { BLOCK_SIZE, countItems, packBlock, type PackedList } from '../../utils/
 import type { LockedBooks } from './lockBooks'
 
 const MAX_CACHE_BYTES = 32 * 1024 * 1024
-const ENTRY_OVERHEAD_BYTES = 1024
+/** The approximate size of the objects around an entry or a block. */
+const OVERHEAD_BYTES = 512
 /** Above this many list items per booking, a snapshot is discarded, and the next change loads a compact one. */
 const MAX_ITEMS_PER_BOOKING = 1.5
 
@@ -19,7 +20,7 @@ export interface BookingSnapshot {
 }
 
 const getByteSize = ({ bookings, filingDigests }: BookingSnapshot): number =>
-  [...bookings, ...filingDigests].reduce((size, { bytes }) => size + bytes.buffer.byteLength, ENTRY_OVERHEAD_BYTES)
+  [...bookings, ...filingDigests].reduce((size, { bytes }) => size + bytes.byteLength + OVERHEAD_BYTES, OVERHEAD_BYTES)
 
 /** Keyed by user id. An entry is valid only while its revision is the stored one. */
 const cache = new LRUCache<string, { revision: string, snapshot: BookingSnapshot }>({

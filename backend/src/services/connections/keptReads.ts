@@ -1,8 +1,6 @@
 import { groupBy } from '@mietfluss/core/collections'
-import type { ReadBooking } from '../../banking/ReadBooking'
 import type { Owner } from '../../database/Owner'
 import { newId } from '../../utils/newId'
-import { packListAsync, unpackBlock } from '../../utils/packedList'
 import { lockBooks } from '../books/lockBooks'
 import type { AccountRead } from './readBank'
 
@@ -10,7 +8,7 @@ import type { AccountRead } from './readBank'
 export const keepRead = (owner: Owner, connectionId: string, { bookings, ...header }: AccountRead): Promise<void> =>
   owner.context.background.run('keeping a first read', async () => {
     const readId = newId()
-    const rows = (await packListAsync(bookings)).map(({ bytes, itemCount }, blockIndex) =>
+    const rows = bookings.map(({ bytes, itemCount }, blockIndex) =>
       ({ connectionId, readId, header, blockIndex, itemCount, packed: Buffer.from(bytes).toString('base64') }))
     await lockBooks(owner, async (books) => {
       if (await books.connections.count({ _id: connectionId })) {
@@ -23,6 +21,6 @@ export const loadKeptReads = async (owner: Owner, connectionId: string): Promise
   const rows = await owner.keptReads.find({ connectionId }, { sort: { readId: 1, blockIndex: 1 } })
   return [...groupBy(rows, ({ readId }) => readId).values()].map((readRows) => ({
     ...readRows[0].header,
-    bookings: readRows.flatMap(({ packed, itemCount }) => unpackBlock<ReadBooking>({ bytes: Buffer.from(packed, 'base64'), itemCount })),
+    bookings: readRows.map(({ packed, itemCount }) => ({ bytes: Buffer.from(packed, 'base64'), itemCount })),
   }))
 }

@@ -3,10 +3,10 @@ import type { BankProblem, DayRange } from '@mietfluss/types'
 import {
   accountKey, asBankError, type BankAccess, BankError, type BankReport, type ListedAccount, SURE_HISTORY_DAYS,
 } from '../../banking/BankProvider'
-import type { ReadEntries } from '../../banking/entries/readJsonEntries'
 import type { ReadAccount } from '../../banking/ReadBooking'
 import type { Owner } from '../../database/Owner'
 import type { ConnectionRow } from '../../models/Connection'
+import { countItems } from '../../utils/packedList'
 import { keepRead, loadKeptReads } from './keptReads'
 import { stillLeased } from './lease'
 
@@ -14,7 +14,7 @@ const LONG_HISTORY_DAYS = 3650
 /** A booking can turn up under a date this long before it first shows. */
 const BACKDATING_DAYS = 14
 
-export interface AccountRead extends ReadEntries {
+export interface AccountRead extends Pick<BankReport, 'bookings' | 'unreadable'> {
   account: ReadAccount
   /** Empty unless the report came whole. */
   covers: DayRange[]
@@ -30,8 +30,8 @@ export interface BankRead {
 }
 
 /** Past the sure 89 days a bank may leave out older bookings unasked, so a report counts only from its first one. */
-const coverageOf = ({ since, bookings }: BankReport, today: string): DayRange => {
-  const first = bookings.reduce((day, { bookingDate }) => (bookingDate < day ? bookingDate : day), addDays(today, -SURE_HISTORY_DAYS))
+const coverageOf = ({ since, bookingDates }: BankReport, today: string): DayRange => {
+  const first = bookingDates.reduce((day, bookingDate) => (bookingDate < day ? bookingDate : day), addDays(today, -SURE_HISTORY_DAYS))
   return { from: first > since ? first : since, to: today }
 }
 
@@ -92,12 +92,12 @@ export const readBank = async (owner: Owner, connection: ConnectionRow, access: 
     const failure = report instanceof BankError ? report : report.failure
     // Part of a report is worth storing only where the bank may never send it again.
     const read = toRead(account, (lastSyncAt && failure) ?? report, today)
-    count += read.bookings.length
+    count += countItems(read.bookings)
     if (!await owner.connections.updateMany(stillLeased(connection), { $max: { 'findings.transactions': count } })) {
       break
     }
     const keptWhole = reads.some((kept) => !kept.problem && accountKey(kept.account) === accountKey(account))
-    if (!lastSyncAt && !keptWhole && read.bookings.length > 0) {
+    if (!lastSyncAt && !keptWhole && countItems(read.bookings) > 0) {
       await keepRead(owner, connection._id, read)
     }
     reads.push(read)

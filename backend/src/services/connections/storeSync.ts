@@ -3,7 +3,7 @@ import { startOfDay } from '@mietfluss/core/calendar'
 import { type BankError, UNATTENDED_READS_A_DAY } from '../../banking/BankProvider'
 import type { Owner } from '../../database/Owner'
 import type { ConnectionRow } from '../../models/Connection'
-import { packListAsync } from '../../utils/packedList'
+import { countItems } from '../../utils/packedList'
 import { raiseAlert, settleAlerts } from '../alerts/raiseAlert'
 import { changeBooks, type OpenBooks } from '../books/changeBooks'
 import { type LockedBooks, lockBooks } from '../books/lockBooks'
@@ -20,7 +20,7 @@ const storeAccount = async (books: OpenBooks, connection: ConnectionRow, read: A
   const { account, bookings, covers, problem } = read
   const { bankName, sample, historyRead } = connection
   const stored = await openAccount(books, { ...account, bankName, sample })
-  await storeBookings(books, stored._id, syncSource(stored._id), { kind: 'sync', bookings: await packListAsync(bookings), covers })
+  await storeBookings(books, stored._id, syncSource(stored._id), { kind: 'sync', bookings, covers })
   await books.accounts.updateMany({ _id: stored._id }, {
     $set: {
       connectionId: historyRead.includes(stored._id) ? stored.connectionId ?? connection._id : connection._id,
@@ -33,7 +33,7 @@ const storeAccount = async (books: OpenBooks, connection: ConnectionRow, read: A
     },
   })
   // A bank may answer with nothing while it is still gathering the history.
-  if (!problem && bookings.length > 0) {
+  if (!problem && countItems(bookings) > 0) {
     await books.connections.updateMany({ _id: connection._id }, { $addToSet: { historyRead: stored._id } })
   }
   return stored._id
