@@ -230,6 +230,8 @@ test.each([
   [93.6, 'Riesling Rg 418', 'other', null],
   [150, 'Waschmaschine', 'unassigned', null],
   [437.5, 'sorry, mehr am Freitag', 'rent', 'regular'],
+  [384, 'Juni gemindert Wasserschaden', 'rent', 'regular'],
+  [-139.08, 'Gutschrift BK 2025 Mieter-Nr. 4', 'utilities', 'extra'],
   [12, 'Pizza', 'other', null],
   [-89, 'Erstattung Reparatur Wasserhahn', 'operating_cost', null],
 ])('a tenant\'s %d for "%s" is %s, with the role %s', (euros, text, category, role) => {

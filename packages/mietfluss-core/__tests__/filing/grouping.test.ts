@@ -37,6 +37,17 @@ test('a bank\'s boilerplate does not join the clients of two offices', () => {
   expect(detectAmounts([], ...series)).toEqual([500, 600, 700, 800, 900])
 })
 
+test('a relative\'s one-off payment of arrears belongs to the running lease', () => {
+  const bookings = [...monthly([430, 430, 430], 'Kai Ott', 'Miete Whg 8'), booking('2026-11-17', 860, 'Silke Ott', 'Kai Ott Whg 8 Oktober November')]
+  expect(file(bookings).suggestions).toMatchObject([{ endDate: null, transactionIds: bookings.map(({ id }) => id) }])
+})
+
+test('a returned maintenance fee is not the tenant\'s rent', () => {
+  const returnedFee = booking('2026-09-09', 227, 'Kontor Wohnbau', 'Rückleitung WE 1 Lindenstr. 12')
+  const bookings = [returnedFee, ...monthly(-227, 'Kontor Wohnbau', 'BK Lindenstr. 12'), ...monthly(800, 'Kai Ott', 'Miete Lindenstr. 12')]
+  expect(file(bookings, { properties: [{ ...LINDEN, units: ['WE 1'] }] }).of(returnedFee)).toMatchObject({ category: 'maintenance_fee', role: 'return' })
+})
+
 test('paying out a deposit\'s interest does not end the lease', () => {
   const bookings = [...monthly([800, 800, 800], 'Kai Ott', 'Miete'), booking('2026-11-12', -20, 'Kai Ott', 'Kautionszinsen')]
   expect(file(bookings).suggestions).toMatchObject([{ endDate: null }])

@@ -19,6 +19,7 @@ test.each([
   [300, 'Kai Brink', 'Rate wie vereinbart', 'unassigned'],
   [90, 'Anna Reh', 'Oboe Paul', 'unassigned'],
   [[4100, 4180, 4050, 4120], 'Seelotsen Nord', 'April', 'unassigned'],
+  [590, 'Bundeskasse Trier BVA', 'Trennungsgeld Unterkunft', 'other'],
   [-14, null, 'Zinsen', 'other'],
   [-712, 'Finanzamt', 'StNr 461189 E', 'other'],
   [-1104, 'SVS Landesstelle', 'Einzug OG/000695901 Vorschreibung', 'other'],

@@ -39,6 +39,7 @@ export const LETTING_CLUES = {
     [30, 'dwelling', 'in'],
     [30, 'parking', 'in'],
     [30, 'letting', 'in'],
+    [30, 'irregular', 'month', 'person', 'in'],
     [15, 'month', 'person', 'in'],
   ],
   settlement: [

@@ -1,5 +1,6 @@
 import { type Entry, shows } from '../categorising/classifyBookings'
 import { bestOf, lastOf, type Some } from '../collections'
+import { toStreetKey } from '../evidence/addresses'
 import { isFirstName } from '../evidence/firstNames'
 import { isPerson, NAMED, naming } from '../evidence/parties'
 import { fold, inTitleCase, rankSpelling, type Word, wordsOf } from '../evidence/words'
@@ -14,7 +15,7 @@ const spell = (words: Word[]): string | null => inTitleCase(words.map(({ spelled
 /** Whom an office or a parent pays for, as in "KdU Wollschon" or "Miete für Tim". */
 const findBeneficiary = ({ names, party }: Series, entry: Entry): string | null => {
   const { booking, profile: { wording, principal } } = entry
-  const named = wording.names.filter(({ folded }) => names.includes(folded))
+  const named = wording.names.filter(({ folded }) => names.includes(folded) && toStreetKey(folded) !== entry.place?.street)
   if (booking.ultimateParty && isPerson(principal)) {
     return booking.ultimateParty
   }

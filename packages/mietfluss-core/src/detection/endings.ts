@@ -3,7 +3,7 @@ import { dayOfMonth, monthNumber } from '../calendar'
 import { CONVINCING } from '../categorising/clues'
 import { type Entry, shows } from '../categorising/classifyBookings'
 import { countOf, lastOf } from '../collections'
-import { NAMED, naming, sameName } from '../evidence/parties'
+import { NAMED, naming, sameName, shareSurname } from '../evidence/parties'
 import { sameUnit, unitKey, unitsDiffer } from '../evidence/units'
 import { sumOf } from '../money'
 import { unitsMatching } from '../properties/dwellings'
@@ -12,7 +12,7 @@ import type { Agreement } from './agreements'
 import { placesDiffer } from './kinship'
 import { finderOf } from './lookUp'
 import { namesIn } from './separate'
-import type { Series } from './series'
+import { often, type Series } from './series'
 
 /** `silent` is a lease whose rent has stopped with nothing to say why: a tenant in arrears looks just like one who has left. */
 export type ResolveStatus = (agreement: Agreement, intervalMonths: number) => 'running' | 'silent' | 'ended'
@@ -57,7 +57,9 @@ export const createStatusResolver = (books: Books, entries: Entry[], all: Series
       const sameFlat = (isOnlyUnit && sameHouse) || (unitIsUnique && sameUnit(other.unit, lease.unit) && (sameHouse || housesWithUnit < 2))
       // Whoever carries on with the very same rent may just be paying for the tenant.
       const carriesOn = [rent, totalRent].includes(other.entries[0].cents) && other.first <= lease.last + 1
-      return sameFlat && !carriesOn && other.first >= lease.last && other.last > lease.last && other.usualCents * 2 > rent
+      const isRelated = lease.people.some((tenant) => shareSurname(tenant, other.party) || naming(other.names, tenant) > 0)
+      return sameFlat && !carriesOn && !isRelated && !often(other, 'irregular')
+        && other.first >= lease.last && other.last > lease.last && other.usualCents * 2 > rent
     })
   }
 

@@ -98,6 +98,7 @@ const scorePayerChange = (a: Series, b: Series): number => {
     [5 + named, paysSameRent && named >= NAMED.bySurname],
     [6, paysSameRent && shareName],
     [6, amountCloseness > 0 && (sameName(a.party, b.party) || named === NAMED.inFull)],
+    [6, named === NAMED.inFull && later.totals.size === 1],
     [6, isConsecutive && samePlace && shareSurname(a.party, b.party)],
     [6, alternate && a.references.some((reference) => reference.length > 5 && b.references.includes(reference))],
     [3, paysSameRent && named > 0 && [a, b].every(hasAnyClue)],

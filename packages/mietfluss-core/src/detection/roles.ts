@@ -23,7 +23,7 @@ const isOneOffForPreviousYear = (entry: Entry): boolean =>
 const isSettlement = (entry: Entry): boolean => {
   const isForwardedRent = entry.verdict.nature === 'rent' && shows(entry, 'manager') && !shows(entry, 'year')
   if (shows(entry, 'rent') || isForwardedRent) {
-    return shows(entry, 'out') && shows(entry, 'utilities') && shows(entry, 'statement')
+    return shows(entry, 'out') && shows(entry, 'utilities') && showsAny(entry, ['statement', 'credit'])
   }
   // Prepayments and arrears name a month, recur, or come in round sums.
   const isYearly = shows(entry, 'year') || (entry.cents % 50 !== 0 && !shows(entry, 'month') && !entry.isRecurring)

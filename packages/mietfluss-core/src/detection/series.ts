@@ -8,7 +8,7 @@ import { type Unit, UNIT_FIELDS } from '../evidence/units'
 import { sumOf } from '../money'
 import type { Place } from '../properties/places'
 import { type Payment, paymentsOf, periodsOf } from './periods'
-import { isExtra, isUnrelatedPayment, NATURE_OF, runsForward } from './roles'
+import { isExtra, isReturned, isUnrelatedPayment, NATURE_OF, runsForward } from './roles'
 import { isParking, namesIn, separate } from './separate'
 
 /** One counterparty's regular payments for one thing. */
@@ -70,7 +70,8 @@ const seriesOf = (entries: Some<Entry>, type: ContractType, payersPlace: Place |
 /** Money that comes in may be rent unless it says otherwise. So is "Nebenkosten" that comes in month after month. */
 const isRegularPayment = (entry: Entry, type: ContractType): boolean => {
   const { nature } = entry.verdict
-  if (!runsForward(entry, type) || isPrivate(nature)) {
+  const isOwnersReturnedDebit = type === 'lease' && isReturned(entry) && !showsAny(entry, ['person', 'rent'])
+  if (!runsForward(entry, type) || isPrivate(nature) || isOwnersReturnedDebit) {
     return false
   }
   if (type === 'lease' && entry.isRecurring && shows(entry, 'utilities') && !showsAny(entry, ['statement', 'backPayment'])) {

@@ -56,6 +56,9 @@ export const readParty = (name: string): Party => {
   const hasBothNames = others.length > 0 && others.length < words.length
   const hasTitle = words.length === 2 && TITLES.has(letters[0] ?? '')
   const topics = topicsOf(outsideStreets(all, streets), hasTitle || (hasBothNames && others.length === 1))
+  if (topics.size > 0 && others.length > 2 && !hasBothNames && !topics.has('firm')) {
+    topics.set('firm', name)
+  }
   if (ASSOCIATION_PREFIXES.has(letters[0] ?? '') && streets.some(({ looks }) => looks === 'street')) {
     topics.set('association', name)
   }

@@ -99,17 +99,17 @@ export const findHomes = (books: Books, entries: Entry[], series: Series[], isLe
     if (!anyAt(place, isOwnersBill)) {
       return score > 0 ? 'home' : 'probably home'
     }
-    const isOtherHomeLikelier = (likeliest !== null && likeliest !== place) || (score < LIVED_IN ? homeIsKnown : livesElsewhere)
     if (areAllTenantsAtProperties) {
       return score > 0 && !(livesElsewhere && score < LIVED_IN) ? 'home' : 'probably home'
     }
-    if (letsElsewhere && !hasUnlocatedTenant && !livesElsewhere && likeliest === place) {
-      return 'home'
+    if (place !== likeliest) {
+      return likeliest || homeIsKnown || !letsElsewhere ? 'probably let' : 'probably home'
     }
-    if (isOtherHomeLikelier || (score < LIVED_IN && !letsElsewhere)) {
+    // Rent that the owner pays does not rule out the likeliest address: it may be for a workshop or a child's flat.
+    if (livesElsewhere || (score < LIVED_IN && !letsElsewhere)) {
       return 'probably let'
     }
-    return likeliest && score >= LIVED_IN ? 'home' : 'probably home'
+    return score >= LIVED_IN || !hasUnlocatedTenant ? 'home' : 'probably home'
   })
 
   const livesAt = memoised((place: Place) => place.calledHome || anyAt(place, (entry) =>

@@ -12,7 +12,7 @@ export const COST_WORDS = {
     hausflur*, ablesung*, gerätemiete zähler, heizkostenabrechnung erstell*, mietvertragsgeb*, mietvertragserr*, wohnungsübergabe*,
     wohnungsabnahme*, räumung, räumungsklage*, flur putzen, flurreinig*, treppe putzen, kehrwoche*, hausordnung, tonnenservice*,
     tonnendienst*, unterhaltsreinig*, gebäudereinig*, objektbetreu*, objektpflege*, verwaltungsgeb*, verwaltungskost*, verwaltungspausch*,
-    verwaltungsentgelt*, management fee*, rechtsschutz vermieter*, hug, verwaltung sondereigentum*, mietinkasso*`,
+    verwaltungsentgelt*, management fee*, rechtsschutz vermieter*, hug, verwaltung sondereigentum*, mietinkasso*, grundbes haftpfl*`,
   buildingCost: `
     *grundsteuer*, grundst, grundsteu*, grdst, grst, grundbesitzabg*, grundbes abg*, grundabgabe*, grundstücksabg*, grundstücksgeb*, gba,
     gemeindeabgabe*, hausabgabe*, hausbesitzabg*, kommunalabg*, abgaben, abgabenbescheid*, benutzungsgeb*, erbbauzins*, erbpacht*,
@@ -25,7 +25,7 @@ export const COST_WORDS = {
     feuervers*, brandvers*, elementar*, leitungswasser*, sturmschaden*, rauchmelder*, rauchwarnmeld*, rwm, feuerlöscher*, energieausweis*,
     aufzug*, property tax, land tax, building insurance, buildings insurance, chimney*, waste collection, ground rent, eigenheimvers*,
     gewässer*, kabelanschl*, kabelgeb*, tankmiete, tonnenmiete, eigenheimbündel*, eigenheimschutz*, eigenheimpol*, bündelvers*, hausvers*,
-    erbbaurecht*, erbbau, behältermiete`,
+    erbbaurecht*, erbbau, behältermiete, sturmvers*, gebäudebrand*, *kläranlage*`,
   propertyTax: '*grundsteuer*, grundst, grundsteu*, grdst, grst, grundbesitzabg*, grundbes abg*, grundabgabe*, grundstücksabg*, gba, property tax',
   supply: `
     strom, *strom, stromabschl*, stromrechn*, stromkost*, stromliefer*, gas, erdgas*, gasabschl*, gasliefer*, flüssiggas*, *wärme,

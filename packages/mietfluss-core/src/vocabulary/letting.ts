@@ -13,7 +13,7 @@ export const LETTING_WORDS = {
     eigentümerauszahl*, auszahlung eigentümer, eigentümerabrechn*, eigentümerausschütt*, hauseigentümerabr*, mte, najem, najemne, wynajem,
     stanarina, najam, lakber, orenda, arenda, aluguel, enoikio, hyra, husleje, standortmiete, *flächenmiete, gestattungsentgelt*,
     gestattungsvertrag*, werbefläche*, antennenstandort*, mobilfunkstandort*, mitee, asylblg, lfu, nettokalt*, mieternummer, mieter nr,
-    mietbeihilfe*, wohnbeihilfe*, mietzuschuss*`,
+    mietbeihilfe*, wohnbeihilfe*, mietzuschuss*, anmietung*, alberlet`,
   /** Rent, where a prepayment stands beside it. */
   baseRent: 'km, gm, nkm, hmz, kalt, cold',
   dwelling: `
@@ -24,7 +24,7 @@ export const LETTING_WORDS = {
     praxisräume, lagerraum, lagerhalle, lagerfläche*, halle, atelier, flat, room, unit, premises, stg, ve, ladenmiete, ground floor, warm,
     kalt, wohnen, se nr, zi, einlieger*, elw, häuschen, häusl, häusle, bungalow, remise, scheune, werkstatträume, gastwirtschaft, lokal,
     logement, woning, kamer, mieszkanie, daire, keller, kellerraum*, lager, *räume, hobbyraum*, abstellraum*, unterrichtsraum*, büroraum*,
-    gewerberaum*, kundenbüro*, *haushälfte, doppelhaus, monteurhaus, floor`,
+    gewerberaum*, kundenbüro*, *haushälfte, doppelhaus, monteurhaus, floor, *whg, *bude, ap`,
   room: 'zimmer, zimmermiete, zimmergeld, room, zi',
   commercialUnit: 'laden, ladenlokal*, ladenmiete, lokal, geschäftslokal*, gewerbe*, büro*, praxis*, werkstatt*, halle, atelier, kiosk',
   parking: `
@@ -41,7 +41,7 @@ export const LETTING_WORDS = {
   statement: `
     *abrechnung*, *abrechn, *abrech, abr, abrg, *kostenabr, jahresabr, nka, bka, hka, *guthaben*, abrechnungsspitze, nachschuss*,
     nachverrechnung*, statement, settlement, reconciliation, ergebnis, *geldabr, guth, abrechnungsergebnis*, decompte, afrekening,
-    conguaglio, rozliczenie, endabr`,
+    conguaglio, rozliczenie, endabr, fehlbetrag*, wirtschaftsjahr*, unterdeckung*, überdeckung*`,
   credit: '*guthaben*, gutschrift*, guth',
   backPayment: '*nachzahl*, nachz, nz, *nachforder*, back payment, balance, nachzlg, nachzhlg, nachtrag*, *kostennachz, nachford',
   share: `

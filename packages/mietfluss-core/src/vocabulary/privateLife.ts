@@ -16,7 +16,7 @@ export const PRIVATE_WORDS = {
   /** Words for pay that a firm's rent can hold too. */
   earnings: `
     honorar*, *honorar, provision*, *vergütung, bonus, prämie, lektorat*, beratung*, dozent*, lehrauftrag*, gage, royalt*, lizenz*,
-    consulting, freelance, retainer, expenses, entgelt, bezug, pension`,
+    consulting, freelance, retainer, expenses, entgelt, bezug, pension, *stunden, *stunde`,
   transfer: `
     umbuchung*, übertrag, *übertrag, eigenübertr*, eigenerlag, kontoausgleich, *entnahme*, privateinlage*, tagesgeld*, festgeld*, sparen,
     *sparen, sparplan*, *sparplan, sparrate*, *sparrate, sparbeitr*, *sparbeitrag, sparbuch*, sparkonto*, sparvertrag*, ansparung*, depot*,
