@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test'
+import { clickButton } from './actions'
 import type { Owner } from './owner'
 import { waitForPendingRequests } from './requests'
 
@@ -37,7 +38,7 @@ const selectTab = (index: number) => (page: Page) => page.getByRole('tab').nth(i
 
 const skipSteps = (stepCount: number) => async (page: Page) => {
   for (let step = 1; step <= stepCount; step += 1) {
-    await page.getByRole('button', { name: /^(Skip|Später)$/ }).click()
+    await clickButton(page, /^(Skip|Später)$/)
     await expect(page.getByRole('heading').first()).toContainText(` ${step + 1} `)
   }
 }
@@ -55,6 +56,7 @@ export const SCREENS: ScreenCase[] = [
   { screen: 'Rent', path: 'rent' },
   { screen: 'Transactions', path: 'transactions' },
   { screen: 'Accounts', path: 'accounts' },
+  { screen: 'Accounts', variant: 'menu', path: 'accounts', prepare: (page) => clickButton(page, /^(More actions|Weitere Aktionen)/) },
   { screen: 'ConnectBank', path: 'connect-bank' },
   { screen: 'ConsentReturn', path: 'consent?code=unused', abortedPath: '/connections/finish' },
   { screen: 'FirstSync', path: ({ connectionId }) => `first-sync/${connectionId}` },
@@ -65,7 +67,7 @@ export const SCREENS: ScreenCase[] = [
   { screen: 'PropertyForm', path: ({ propertyId }) => `property-form?id=${propertyId}` },
   { screen: 'TransactionList', path: ({ month, propertyId }) => `transaction-list?month=${month}&propertyId=${propertyId}` },
   { screen: 'TransactionDetail', path: ({ transactionId }) => `transactions/${transactionId}` },
-  { screen: 'TransactionForm', path: 'transaction-form' },
+  { screen: 'TransactionForm', variant: 'validation errors', path: 'transaction-form', prepare: (page) => clickButton(page, /^(Save|Speichern)$/) },
   { screen: 'DivideTransaction', path: ({ transactionId }) => `transactions/${transactionId}/divide` },
   { screen: 'Rules', path: 'rules' },
   { screen: 'Detections', path: 'detections' },
@@ -77,6 +79,7 @@ export const SCREENS: ScreenCase[] = [
   { screen: 'Notifications', path: 'notifications' },
   { screen: 'ConfirmEmail', path: 'confirm-email' },
   { screen: 'Settings', path: 'settings' },
+  { screen: 'Settings', variant: 'dialog', path: 'settings', prepare: (page) => clickButton(page, /^(Delete my account|Konto und Daten löschen)/) },
   { screen: 'ChangePassword', path: 'change-password' },
 ]
 
