@@ -144,6 +144,14 @@ test('on SIGTERM it finishes the request under way', async () => {
   expect([response.resume().statusCode, (await server.ended).code]).toEqual([200, 0])
 })
 
+test('an uncaught exception ends the server without logging its message', async () => {
+  const preload = 'process.on("SIGHUP", () => Promise.reject(new Error("Jonas Albers")))'
+  const server = await serve([], { NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(preload)}` })
+  const { code, output } = await server.stop('SIGHUP')
+  expect([code, output]).toEqual([1, expect.stringContaining('uncaught exception')])
+  expect(output).not.toContain('Jonas Albers')
+})
+
 test('data survives a kill, and moves to another folder by a backup of the running server', async () => {
   const [here, there] = [{ MIETFLUSS_DATA_DIR: newFolder() }, { MIETFLUSS_DATA_DIR: newFolder() }]
   const file = join(newFolder(), 'backup.gz')

@@ -2,6 +2,7 @@ import { openBackend } from '../backend'
 import type { Settings } from '../config/settings'
 import { startEmbeddedMongo } from '../database/embedded/startEmbeddedMongo'
 import { listen } from '../utils/listen'
+import { exitOnUncaughtException } from '../utils/logger'
 import { createWorkerPool } from '../workers/pool'
 
 /** Work that takes longer is cut off. It is one database transaction, so nothing is left half done. */
@@ -23,6 +24,7 @@ export const serve = async (settings: Settings, tasksFile: URL, open: OpenBacken
   try {
     const workers = createWorkerPool(tasksFile, settings.workerThreads)
     const backend = await open({ ...settings, databaseUri: mongo?.uri ?? settings.databaseUri }, { workers })
+    exitOnUncaughtException(backend.context.logger)
     const server = await listen(backend.app, settings).catch((error: NodeJS.ErrnoException) => {
       throw error.code === 'EADDRINUSE' ? new Error(`Port ${settings.port} is in use. Set PORT to another.`) : error
     })

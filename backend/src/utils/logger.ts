@@ -12,3 +12,11 @@ export const traceOf = (error: unknown): Record<string, unknown> => {
   const { name, code, stack = '' } = Object(error) as Partial<NodeJS.ErrnoException>
   return { error: name, code, at: stack.match(/(?<=^ {4}at ).*:\d+:\d+\)?$/gm) }
 }
+
+/** Replaces Node's default handler, which prints the error's message and properties. Unhandled rejections end here too. */
+export const exitOnUncaughtException = (logger: Logger): void => {
+  process.on('uncaughtException', (error) => {
+    logger.error('uncaught exception', traceOf(error))
+    process.exit(1)
+  })
+}
