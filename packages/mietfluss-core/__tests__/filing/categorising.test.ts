@@ -13,6 +13,7 @@ describe('a single booking on a private account', () => {
     [620, 'Ing. Kajetan Huber', 'Zins Jänner', 'rent'],
     [60, 'Bodo Nowitz', 'Garage 5 Motorrad', 'rent'],
     [-180, 'Sparkle UG', 'End of tenancy clean', 'operating_cost'],
+    [-300, 'Saaleck WEG-Service GmbH', 'Hausgeld', 'maintenance_fee'],
     [-300, 'Kontor GmbH', 'Hausgeld', 'maintenance_fee'],
     [-340, 'Realkanzlei Novak', 'Monatsvorschreibung Lindenstr. 12/4', 'maintenance_fee'],
     [-80, 'Kontor GmbH', 'Nebenkosten', 'operating_cost'],

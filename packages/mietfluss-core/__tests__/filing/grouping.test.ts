@@ -1,4 +1,4 @@
-import { booking, file, LINDEN, monthly, privateLife } from './scene'
+import { booking, contract, file, LINDEN, monthly, privateLife } from './scene'
 
 const detectAmounts = (units: readonly string[], ...series: (readonly [number | number[], string, string])[]) =>
   file([...series.flatMap((payments) => monthly(...payments)), ...privateLife()], { properties: [{ ...LINDEN, units: [...units] }] }).amounts
@@ -46,6 +46,21 @@ test('a returned maintenance fee is not the tenant\'s rent', () => {
   const returnedFee = booking('2026-09-09', 227, 'Kontor Wohnbau', 'Rückleitung WE 1 Lindenstr. 12')
   const bookings = [returnedFee, ...monthly(-227, 'Kontor Wohnbau', 'BK Lindenstr. 12'), ...monthly(800, 'Kai Ott', 'Miete Lindenstr. 12')]
   expect(file(bookings, { properties: [{ ...LINDEN, units: ['WE 1'] }] }).of(returnedFee)).toMatchObject({ category: 'maintenance_fee', role: 'return' })
+})
+
+test('two payers whom a joint account names are one lease', () => {
+  const refund = [[0, -119.74], 'Kai Ott und Eva Brandt', 'Guthaben Nebenkosten'] as const
+  expect(detectAmounts([], [560, 'Kai Ott', 'Miete'], [420, 'Eva Brandt', 'Miete'], refund)).toEqual([980])
+})
+
+test('a share joins the payer who signs with the first name', () => {
+  expect(detectAmounts([], [560, 'Kai Ott', 'Miete Kai'], [320, 'Eva Brandt', 'Miete Anteil'], [700, 'Mia Falk', 'Miete'])).toEqual([700, 880])
+})
+
+test.each([[[390]], [[190, 200]]])('a saved lease claims the payers of %j that complete its rent', (amounts) => {
+  const coPayments = amounts.flatMap((euros, index) => monthly(euros, ['Eva Brandt', 'Kai Ott'][index]!, 'Miete'))
+  const { amounts: suggestedAmounts } = file([...monthly(560, 'Jonas Albers', 'Miete'), ...coPayments, ...monthly(700, 'Mia Falk', 'Miete')], { contracts: [contract({})] })
+  expect(suggestedAmounts).toEqual([700])
 })
 
 test('paying out a deposit\'s interest does not end the lease', () => {

@@ -35,6 +35,7 @@ test.each([
   [780, 'Elektro Funke GmbH', 'Dauerrechnung Laden', 'lease'],
   [640, 'Kai Ott', 'Wohnung inkl. Küche', 'lease'],
   [640, 'Kai Wiese', 'Miete Wiese', 'lease'],
+  [385, 'Kai Ott', 'Ott Dach', 'lease'],
   [640, 'Kai Ott', 'Miehte', 'lease'],
   [-612, 'Förderbank Nord', 'Vertrag 81005 Lindenstr. 12', 'loan'],
   [-700, 'ING', 'Rate 123456 Lindenstr. 12', 'loan'],

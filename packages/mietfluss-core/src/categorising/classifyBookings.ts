@@ -1,6 +1,7 @@
 import type { Category, CategoryReason } from '@mietfluss/types'
 import type { Books } from '../books'
 import { commonest, groupBy, memoised, mostly } from '../collections'
+import { isTradeName } from '../evidence/parties'
 import type { Evidence, Profile, Sign } from '../evidence/readEvidence'
 import type { Locations, Place } from '../properties/places'
 import { CODE_WORDS } from '../vocabulary/codes'
@@ -114,13 +115,19 @@ const markRecurringEntries = (payerEntries: Entry[]): void => {
   }
 }
 
-/** A refund does not recur monthly. A recurring credit from a supplier or a trade is rent for the unit that it names, else private income. */
+/** A refund does not recur monthly. Such a credit is rent if it names a unit or an address; else a firm's is private income. */
 const classifyRecurringCredit = (entry: Entry): void => {
-  if (entry.isRecurring && entry.verdict.nature === 'cost' && shows(entry, 'in') && !showsAny(entry, [...REFUND_SIGNS, 'utilities', 'statement'])) {
-    const isRent = showsAny(entry, ['dwelling', 'parking']) || (entry.place !== null && !showsAny(entry, ['supplier', 'insurer', 'repair']))
-    if (isRent || !entry.place || shows(entry, 'supplier')) {
-      entry.verdict = { nature: isRent ? 'rent' : 'income', weight: HINT, reason: isRent ? 'payee' : 'income', evidence: entry.booking.counterparty }
-    }
+  if (!entry.isRecurring || entry.verdict.nature !== 'cost' || showsAny(entry, [...REFUND_SIGNS, 'out', 'utilities', 'statement'])) {
+    return
+  }
+  const evidence = entry.booking.counterparty
+  const isFromIndividual = shows(entry, 'person') && !isTradeName(entry.profile.party)
+  if (showsAny(entry, ['dwelling', 'parking']) || (entry.place && !showsAny(entry, ['supplier', 'insurer', 'repair']))) {
+    entry.verdict = { nature: 'rent', weight: HINT, reason: 'payee', evidence }
+  } else if (isFromIndividual) {
+    entry.verdict = NO_VERDICT
+  } else if (!entry.place || shows(entry, 'supplier')) {
+    entry.verdict = { nature: 'income', weight: HINT, reason: 'income', evidence }
   }
 }
 

@@ -1,6 +1,6 @@
 import type { Books, SavedContract } from '../books'
 import { monthFromNumber, monthNumber } from '../calendar'
-import { commonest, countOf, mostly, type Some, weightOf } from '../collections'
+import { commonest, countOf, distinct, groupBy, mostly, sole, type Some, weightOf } from '../collections'
 import { NAMED, naming, type Party, readParty, sameName } from '../evidence/parties'
 import { sameUnit, type Unit, unitsDiffer } from '../evidence/units'
 import { sumOf } from '../money'
@@ -68,9 +68,27 @@ const fit = ({ contract, party, unit }: Claim, series: Series, { useOf }: OwnerC
   return { named, weight: bySurnameOnly ? Math.min(weight, MIN_FIT) : weight }
 }
 
+/** The one or two series that pay exactly what a lease's claimed series leave open in most periods. None if that is ambiguous. */
+const findCoPayers = (claim: Claim, candidatesByAmount: Map<number, Series[]>): Series[] => {
+  const { contract, series: claimed } = claim
+  const periods = distinct(claimed.flatMap(({ totals }) => [...totals.keys()])).filter((period) => runsIn(contract, period))
+  const getOpenCents = (period: number, payers: Series[]): number => dueIn(contract, period) - sumOf(payers, ({ totals }) => totals.get(period) ?? 0)
+  const openCents = commonest(periods, (period) => getOpenCents(period, claimed)) ?? 0
+  if (openCents <= 0) {
+    return []
+  }
+  const findByAmount = (cents: number): Series[] => (candidatesByAmount.get(cents) ?? []).filter(({ place }) => !isElsewhere(place, contract))
+  const pairs = [...candidatesByAmount.keys()].filter((cents) => cents * 2 <= openCents)
+    .map((cents) => distinct([...findByAmount(cents), ...findByAmount(openCents - cents)]))
+  const completesRent = (payers: Series[]): boolean => mostly(periods, (period) => getOpenCents(period, [...claimed, ...payers]) === 0)
+  return sole(findByAmount(openCents).map((series) => [series]).filter(completesRent))
+    ?? sole(pairs.filter((pair) => pair.length === 2 && completesRent(pair)))
+    ?? []
+}
+
 /**
  * Gives saved contracts their series: first those that they were accepted from, then those that fit by IBAN, name, text and amount,
- * best fit first, and last those that detection has joined to any of these.
+ * best fit first, then those that detection has joined to any of these, and last those that complete a lease's rent.
  */
 export const claimSeries = (books: Books, joined: Some<Series>[], ownerContext: OwnerContext): { claims: Claim[], unclaimed: Series[][] } => {
   const claims = books.contracts.map((contract): Claim =>
@@ -108,6 +126,11 @@ export const claimSeries = (books: Books, joined: Some<Series>[], ownerContext: 
         take(claim, series)
       }
     }
+  }
+
+  const candidatesByAmount = groupBy(joined.flat(), (series) => (series.type === 'lease' && !taken.has(series) && series.totals.size > 1 ? series.usualCents : null))
+  for (const claim of claims.filter(({ contract }) => contract.type === 'lease')) {
+    findCoPayers(claim, candidatesByAmount).filter((series) => !taken.has(series)).forEach((series) => take(claim, series))
   }
   return { claims, unclaimed: joined.map((together) => together.filter((series) => !taken.has(series))) }
 }

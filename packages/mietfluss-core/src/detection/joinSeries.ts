@@ -26,7 +26,8 @@ const keysOf = (series: Series): unknown[] => [
 
 /** Gathers the series of each contract, surest ties first. One that fits several unrelated others equally well joins none. */
 export const joinSeries = (all: Series[], ownerContext: OwnerContext): Some<Series>[] => {
-  const resembling = finderOf(all, keysOf)
+  const getKeys = (series: Series): unknown[] => [...keysOf(series), ...ownerContext.findJointNames(series.party)]
+  const resembling = finderOf(all, getKeys)
   const groups = new Map<Series, Some<Series>>(all.map((series) => [series, [series]]))
   const join = ({ series, other }: Tie): void => {
     const [ours = [], theirs] = [groups.get(series), groups.get(other)]
@@ -36,7 +37,7 @@ export const joinSeries = (all: Series[], ownerContext: OwnerContext): Some<Seri
     }
   }
 
-  const ties = all.map((series) => resembling([series.type, ...keysOf(series)]).map((other) => ({ series, other, weight: kinship(series, other, ownerContext) })))
+  const ties = all.map((series) => resembling([series.type, ...getKeys(series)]).map((other) => ({ series, other, weight: kinship(series, other, ownerContext) })))
   ties.flat().filter(({ weight }) => weight >= CERTAIN).forEach(join)
   for (const closest of ties.map((own) => bestOf(own, ({ weight }) => weight)).filter(isSome).sort(([a], [b]) => b.weight - a.weight)) {
     const [{ other: first }] = closest

@@ -84,6 +84,10 @@ const countShowing = (pair: Series[], sign: Sign): number => countOf(pair, (seri
 const hasAnyClue = ({ entries }: Series): boolean => entries.some(({ verdict }) => verdict.weight > 0)
 const getMaxWeight = (grounds: Ground[]): number => Math.max(...grounds.map(([weight, holds]) => (holds ? weight : 0)))
 
+/** "Miete Tom" from Tom Berg distinguishes his part from someone else's. */
+const signsWithFirstName = ({ entries, party }: Series): boolean =>
+  naming(lastOf(entries).profile.wording.words, party) === NAMED.byFirstName && isPerson(party)
+
 /** One payer replaces another, permanently or for some months. */
 const scorePayerChange = (a: Series, b: Series): number => {
   const [earlier, later] = a.first <= b.first ? [a, b] : [b, a]
@@ -130,11 +134,13 @@ const scoreCoPayers = (a: Series, b: Series, ownerContext: OwnerContext): number
     [CERTAIN, mayShareFlat && together && inOneFlat(a, b, ownerContext)],
     [CERTAIN, mayShareFlat && shared > 0 && sharerCount === 2 && samePlace && officeCount === 0],
     [5 + named, named >= NAMED.bySurname && (together || officeCount > 0 || (worded && shared > 0))],
+    [7, together && ownerContext.findJointNames(a.party).some((joint) => ownerContext.findJointNames(b.party).includes(joint))],
     [6, officeCount === 2 && sharedNameCount > 0],
     [5, together && shareSurname(a.party, b.party) && (named > 0 || sharedNameCount > 0 || sharerCount > 0 || looksLikeParts)],
     [4, mayShareFlat && together && sharerCount > 0 && (equal || sameUnit(a.unit, b.unit))],
     [3, together && worded && named > 0],
     [2, mayShareFlat && together && ((shared > 1 && sharerCount === 2) || areFlatmates)],
+    [2, mayShareFlat && together && sharerCount > 0 && [a, b].every((series) => often(series, 'share') || signsWithFirstName(series))],
     [1, together && shared > 1 && sharerCount > 0 && (officeCount > 0 ? a.names.length + b.names.length === 0 : mayShareFlat && samePlace)],
   ])
 }

@@ -70,7 +70,8 @@ export const toStreetKey = (word: string): string => word.replace(ENDING, (_, st
 const mentionAt = (text: string, words: Word[], word: Word, index: number): StreetMention => {
   const isTerm = TERMS.has(word.folded)
   const next = words[index + 1]
-  const apart = next && !isTerm && next.folded !== 'stiege' ? SHORT_ENDINGS.get(next.folded) : undefined
+  const nextIsAcronym = next?.spelled === 'WEG' && /\p{Ll}/u.test(word.spelled)
+  const apart = next && !isTerm && !nextIsAcronym && next.folded !== 'stiege' ? SHORT_ENDINGS.get(next.folded) : undefined
   const [, stem = word.folded, ending = ''] = apart ? [] : ENDING.exec(word.folded) ?? []
   const street = stem + (apart ?? SHORT_ENDINGS.get(ending) ?? '')
   const lastWord = apart && next ? next : word

@@ -5,6 +5,7 @@ import { countOf, distinct, groupBy, indexBy, memoised, sole } from '../collecti
 import { hasRentHint } from '../detection/occupancy'
 import { mostAtOnce } from '../detection/periods'
 import type { Series } from '../detection/series'
+import { isPerson, NAMED, naming, type Party } from '../evidence/parties'
 import type { Profile } from '../evidence/readEvidence'
 import { sameUnit, type Unit } from '../evidence/units'
 import { fold } from '../evidence/words'
@@ -32,6 +33,8 @@ export interface OwnerContext extends Homes {
   hasFlatPerPayer: boolean
   /** The listed units at an address. For null, those of the only property. */
   listUnitsAt: (place: Place | null) => ListedUnit[]
+  /** The counterparties, such as joint accounts, whose name contains this party's full name and more. */
+  findJointNames: (party: Party) => Party[]
   calledBy: (profile: Profile) => Called
   unitsOf: (property: OwnedProperty) => ListedUnit[]
 }
@@ -63,6 +66,7 @@ export const inferOwnerContext = (books: Books, entries: Entry[], series: Series
     property.units.length > 0 && mostAtOnce(tenantsOf.get(property) ?? []) >= countOf(unitsOf(property), ({ parking }) => !parking)
   const letUnits = [...live.flatMap(unitsOf), ...leases].filter(({ unit }) => unit)
   const letPlaces = distinct(entries.map(({ place }) => place)).filter((place) => homes.useOf(place)?.endsWith('let'))
+  const jointNames = indexBy(distinct(entries.map(({ profile }) => profile.party)), (party) => (isPerson(party) && party.words.length > 2 ? party.words : []))
   const flatCount = countOf(live.flatMap(unitsOf), ({ parking }) => !parking)
   return {
     ...homes,
@@ -75,6 +79,8 @@ export const inferOwnerContext = (books: Books, entries: Entry[], series: Series
     isLetUnit: memoised((unit) => letUnits.some((other) => sameUnit(other.unit, unit))),
     hasFlatPerPayer: mostAtOnce(leases.filter((lease) => !lease.parking && hasRentHint([lease]))) <= flatCount && flatCount > 1,
     listUnitsAt: memoised((place) => (place?.properties ?? (live.length === 1 && letPlaces.length < 2 ? live : [])).flatMap(unitsOf)),
+    findJointNames: memoised((party) =>
+      (jointNames.get(party.surnames[0] ?? '') ?? []).filter(({ key, words }) => key !== party.key && naming(words, party) === NAMED.inFull)),
     calledBy: nicknameReader(books.properties),
     unitsOf,
   }

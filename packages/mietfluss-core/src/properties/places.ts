@@ -119,19 +119,20 @@ const lookUpSplit = ({ byName }: Streets, words: string[]): Place[] =>
 
 /** A word with a number is an address if it looks like one, or if two counterparties write it. The fullest spellings are entered first. */
 const discoverStreets = (streets: Streets, profiles: Profile[]): void => {
-  const named = profiles.flatMap((profile) =>
-    mentionsOf(profile).filter(({ number, looks }) => number && looks !== 'term').map((mention) => ({ mention, profile })))
-  // A word that mostly stands without this number is a label or a bank's boilerplate, not a street's name.
-  const usesByWord = groupBy(profiles.flatMap(mentionsOf), ({ street }) => street)
-  const addresses = [...groupBy(named, ({ mention: { street, number } }) => `${street} ${number?.from}${number?.letter} ${number?.to}`).values()]
-    .map((same) => ({
-      mention: same.map(({ mention }) => mention).reduce((best, other) => (rankMention(other) > rankMention(best) ? other : best)),
-      looksRight: same.some(({ mention }) => mention.looks === 'street'),
-      isName: same.length * 2 >= (usesByWord.get(same[0].mention.street)?.length ?? 0),
-      isShared: same.some(({ profile }) => profile.party.key !== same[0].profile.party.key),
-      isAssociationName: same.every(({ mention, profile }) => !profile.wording.streets.includes(mention)),
-    }))
-    .filter(({ mention, looksRight, isShared, isName }) => looksRight || (isShared && isName && mention.street.length >= MIN_LETTERS_OF_NAME))
+  const uses = profiles.flatMap((profile) => mentionsOf(profile).map((mention) => ({ mention, profile })))
+  const countParties = (group: typeof uses = []): number => distinct(group.map(({ profile }) => profile.party.key)).length
+  const usesByWord = groupBy(uses, ({ mention }) => mention.street)
+  const countPartiesUsing = memoised((word: string) => countParties(usesByWord.get(word)))
+  const usesByAddress = groupBy(uses, ({ mention: { street, number, looks } }) =>
+    (number && looks !== 'term' ? `${street} ${number.from}${number.letter} ${number.to}` : null))
+  const addresses = [...usesByAddress.values()].flatMap((group) => {
+    const mention = group.map((use) => use.mention).reduce((best, other) => (rankMention(other) > rankMention(best) ? other : best))
+    const partyCount = countParties(group)
+    // A word that most parties write without this number is a label or a bank's boilerplate.
+    const isStreetName = partyCount > 1 && mention.street.length >= MIN_LETTERS_OF_NAME && partyCount * 2 >= countPartiesUsing(mention.street)
+    const isAssociationName = group.every((use) => !use.profile.wording.streets.includes(use.mention))
+    return isStreetName || group.some((use) => use.mention.looks === 'street') ? [{ mention, isShared: partyCount > 1, isAssociationName }] : []
+  })
   const fullness = ({ street, number }: StreetMention): number => (number?.from === number?.to ? `${street}${number?.from}`.length : 0)
   // "10" is entered before "10a" and "10b", which then count as parts of it.
   const countLetters = ({ number }: StreetMention): number => number?.letter.length ?? 0
@@ -142,7 +143,7 @@ const discoverStreets = (streets: Streets, profiles: Profile[]): void => {
     }
   }
   // A bill for a street that nobody gives a number for is still not for the houses that are known.
-  for (const mention of profiles.filter(({ signs }) => signs.has('out')).flatMap(mentionsOf)) {
+  for (const { mention } of uses.filter(({ profile }) => profile.signs.has('out'))) {
     if (mention.looks === 'street' && SURE_ENDING.test(mention.street) && !streets.byName.has(mention.street) && !lookUp(streets, mention)) {
       enter(streets, mention)
     }

@@ -36,7 +36,8 @@ export const LETTING_WORDS = {
     *nebenkost*, nebenk, nk, nka, nkv, nkvz, *betriebskost*, betriebsk, betr kosten, bk, bka, bkv, bkvz, beko, *heizkost*, heizk, hk, hka,
     hkv, hkvz, hzk, umlage, umlagen*, utilities, utility, bills, service charge*, ancillary cost*, charges, servicekosten, spese, nebenko,
     nebenkst, betriebsko, betr k`,
-  prepayment: `*vorauszahl*, vorausz, vz, nkv, nkvz, bkv, bkvz, hkv, hkvz, *akonto*, *aconto*, *vorschuss*, *vorschüsse, *pauschale,
+  prepayment: `
+    *vorauszahl*, *vorauszahlung*, vorausz, vz, nkv, nkvz, bkv, bkvz, hkv, hkvz, *akonto*, *aconto*, *vorschuss*, *vorschüsse, *pauschale,
     *abschlag*, advance, prepayment`,
   statement: `
     *abrechnung*, *abrechn, *abrech, abr, abrg, *kostenabr, jahresabr, nka, bka, hka, *guthaben*, abrechnungsspitze, nachschuss*,

@@ -55,10 +55,9 @@ export const PRIVATE_WORDS = {
     berufsunfähig*, reisevers*, sterbegeld*, sozialvers*, kita*, kindergarten*, kinderkrippe*, hort, hortbeitrag*, elternbeitrag*,
     schulgeld*, essensgeld*, semesterbeitr*, studiengeb*, income tax, health insurance, car insurance, kv, pkv, bu, krankenzusatz*,
     sonderklasse, ganztag*, mittagsbetreuung*, elternverein*, hausrat*, haushaltsvers*, rundfunk*, orf beitrag, steuerberat*, steuererklär*,
-    lohnsteuerhilfe*, abgabenkonto*, privat rechtsschutz, privatrechtsschutz*, verkehrsrechtsschutz*, haushaltsscheck*, nießbrauch*,
-    leibrente*, beitragsvorschreib*, pflichtbeitr*, kammerumlage*, kammerbeitr*, grundumlage*, tourismusabgabe*, tourismusbeitr*,
-    kurabgabe*, kurtaxe*, restschuldvers*, restkreditvers*, ratenschutz*, ablebensvers*, kapital lv, kapitalleben*, kapitalvers*, friedhof*,
-    grabpflege*`,
+    lohnsteuerhilfe*, privat rechtsschutz, privatrechtsschutz*, verkehrsrechtsschutz*, haushaltsscheck*, nießbrauch*, leibrente*,
+    beitragsvorschreib*, pflichtbeitr*, kammerumlage*, kammerbeitr*, grundumlage*, tourismusabgabe*, tourismusbeitr*, kurabgabe*, kurtaxe*,
+    restschuldvers*, restkreditvers*, ratenschutz*, ablebensvers*, kapital lv, kapitalleben*, kapitalvers*, friedhof*, grabpflege*`,
   hire: `
     mietwagen*, mietauto*, automiete, autovermiet*, fahrzeugmiete, miete fahrzeug*, leihwagen*, carsharing, *radmiete, miete fahrrad,
     bootsmiete, skimiete, saalmiete, instrumentenmiete, klaviermiete, geige, klavier, cello, router*, receiver*, laptop*, *schließfach*,
