@@ -1,8 +1,9 @@
+import { unpaidPeriod } from '@mietfluss/core/rent/period'
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { page, refusal } from './support/fakeApi'
 import { account, connection, lease, suggestion } from './support/landlord'
-import { booking, books, cashFlowFrom, december, hardware, instalment } from './support/money'
+import { booking, books, cashFlowFrom, december, hardware, instalment, loan } from './support/money'
 import { press, renderApp, settle } from './support/renderApp'
 
 const pressIn = async (group: string, name: RegExp) => {
@@ -93,6 +94,19 @@ it('says what the figures leave out', async () => {
   }
   await press('Renew in Accounts')
   expect(app.currentRoute()?.name).toBe('Accounts')
+})
+
+it('explains rent that was booked in another month', async () => {
+  const payments = [{ bookingDate: '2026-11-30', amountCents: 80_000 }, { bookingDate: '2026-12-02', amountCents: 15_000 }]
+  const getRentBoard = { ...books.getRentBoard, items: [{ ...unpaidPeriod(lease, '2026-12'), payments }] }
+  await renderApp('Portfolio', { answers: { ...books, getRentBoard } })
+  expect(screen.getByText(/^€800.00 of this month’s rent arrived in another month/)).toBeOnTheScreen()
+})
+
+it('links to the form of a loan without an interest and principal split', async () => {
+  const app = await renderApp('Portfolio', { answers: { ...books, listContracts: page([loan, { ...loan, id: 'unsplit', split: null }]) } })
+  await press(/^1 loan is not split yet/)
+  expect(app.currentRoute()).toMatchObject({ name: 'ContractForm', params: { id: 'unsplit' } })
 })
 
 it('shows no figure that it could not load, and tries again', async () => {

@@ -32,6 +32,13 @@ describe('Property Detail', () => {
     expect(app.currentRoute()).toMatchObject({ name: 'ContractForm', params: { id: 'lease' } })
   })
 
+  it('sorts leases in unit order, with leases without a unit last', async () => {
+    const leases = [null, 'Attic', 'Ground floor'].map((unit, index) => ({ ...lease, id: `lease-${index}`, counterparty: `Tenant ${index}`, unit }))
+    await renderApp('PropertyDetail', { params: { id: 'house' }, answers: { ...books, listContracts: page(leases) } })
+    await press('Contracts', 'tab')
+    expect(screen.getAllByText(/^Tenant/).map(({ props }) => props.children)).toEqual(['Tenant 2', 'Tenant 1', 'Tenant 0'])
+  })
+
   it('says so when the property has been deleted', async () => {
     await renderApp('PropertyDetail', { params: { id: 'sold' }, answers: books })
     expect(screen.getByText('This property is gone')).toBeOnTheScreen()

@@ -26,11 +26,19 @@ const changes = (app) => app.callsTo('changeRentPeriod').map(({ body }) => body)
 describe('the Rent Board', () => {
   it('shows what has come of what is due, in any month', async () => {
     const app = await open([partial, paid])
-    for (const text of ['€1,450.00', '76% · 1 of 2 leases paid', '€450.00 open', '€500.00 of €950.00', '8 Dec · “Miete Teil 1”', 'The old house, Attic · due 3 Dec']) {
+    for (const text of ['€1,450.00', '76% · 1 of 2 leases paid', '€450.00 open', '€500.00 of €950.00', '8 Dec · “Miete Teil 1”']) {
       expect(screen.getByText(text)).toBeOnTheScreen()
     }
     await press('Previous month')
     expect(app.callsTo('getRentBoard').at(-1)?.query.month).toBe('2026-11')
+  })
+
+  it.each([
+    { properties: [house], expectedText: 'Attic · due 3 Dec' },
+    { properties: [house, { ...house, id: 'second' }], expectedText: 'The old house, Attic · due 3 Dec' },
+  ])('names the property only if there are several: $expectedText', async ({ properties, expectedText }) => {
+    await open([partial, paid], [], { answers: { listProperties: page(properties) } })
+    expect(screen.getByText(expectedText)).toBeOnTheScreen()
   })
 
   it('never reads 100% while a cent is open', () => {

@@ -17,7 +17,7 @@ const ifListed = (id: string | undefined, items: { id: string }[] = []): string 
 export const useTransactionFilters = (): FilterState => {
   const [chosen, setChosen] = useState<TransactionFilters>({})
   const [clearings, setClearings] = useState(0)
-  const propertyId = ifListed(chosen.propertyId, [{ id: 'none' }, ...useProperties().data ?? []])
+  const propertyId = ifListed(chosen.propertyId, [{ id: 'any' }, { id: 'none' }, ...useProperties().data ?? []])
   const accountId = ifListed(chosen.accountId, useAccounts().data)
   const change = useCallback((changed: TransactionFilters) => setChosen((before) => ({ ...before, ...changed })), [])
 

@@ -5,7 +5,7 @@ import { EmptyPortfolio } from '@/components/portfolio/EmptyPortfolio'
 import { PortfolioHero } from '@/components/portfolio/PortfolioHero'
 import { PortfolioNotices } from '@/components/portfolio/PortfolioNotices'
 import { PortfolioOverview } from '@/components/portfolio/PortfolioOverview'
-import { useAccounts, useContracts, useProperties } from '@/hooks/useBooks'
+import { useAccounts, useContracts, useProperties, useRentBoard } from '@/hooks/useBooks'
 import { useTwelveMonths } from '@/hooks/useCashFlow'
 import { useToday } from '@/hooks/useToday'
 import { formatMonth } from '@/lang/format'
@@ -15,6 +15,7 @@ export const PortfolioScreen = (): ReactNode => {
   const today = useToday()
   const [month = monthOf(today), setMonth] = useState<string>()
   const { query, totals } = useTwelveMonths(month)
+  const { data: board } = useRentBoard(month)
 
   return (
     <Layout
@@ -36,6 +37,7 @@ export const PortfolioScreen = (): ReactNode => {
                 totals={totals}
                 properties={properties}
                 contracts={contracts}
+                board={board}
                 hasBank={accounts.length > 0}
                 onMonth={setMonth}
               />

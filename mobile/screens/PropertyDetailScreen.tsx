@@ -35,7 +35,7 @@ export const PropertyDetailScreen = ({ route, navigation }: ScreenProps<'Propert
           refreshable
         >
           {tab === 'cashFlow' && <PropertyCashFlow propertyId={id} month={month} onMonth={(picked) => navigation.setParams({ month: picked })} />}
-          {tab === 'contracts' && <PropertyContracts propertyId={id} />}
+          {tab === 'contracts' && <PropertyContracts property={property} />}
           {tab === 'transactions' && <PropertyTransactions propertyId={id} />}
         </Layout>
       )}

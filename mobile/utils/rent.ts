@@ -1,3 +1,4 @@
+import { monthOf } from '@mietfluss/core/calendar'
 import { groupBy } from '@mietfluss/core/collections'
 import { parseTypedAmount, sumOf } from '@mietfluss/core/money'
 import type { LeaseAccount, Property, RentCandidate, RentPayment, RentPeriod, RentSummary } from '@mietfluss/types'
@@ -7,6 +8,16 @@ import { t } from '@/lang/i18n'
 /** `Ahornsteig 12, ground floor` */
 export const placeOf = ({ propertyId, unit }: Pick<RentPeriod, 'propertyId' | 'unit'>, properties: Property[] = []): string =>
   [properties.find(({ id }) => id === propertyId)?.name, unit].filter(Boolean).join(', ')
+
+/** Omits the property name when it would repeat on every card: several leases, and only one property. */
+export const formatBoardLocation = (period: RentPeriod, periodCount: number, properties: Property[] = []): string =>
+  (periodCount > 1 && properties.length === 1 ? period.unit ?? '' : placeOf(period, properties))
+
+/** Sums the payments whose booking date lies outside the month that they pay. Cash flow counts them by booking date. */
+export const sumPaymentsFromOtherMonths = (periods: RentPeriod[]): number => sumOf(
+  periods.flatMap(({ month, payments }) => payments.filter(({ bookingDate }) => monthOf(bookingDate) !== month)),
+  ({ amountCents }) => amountCents,
+)
 
 export const needsAttention = ({ status }: RentPeriod): boolean => status === 'overdue' || status === 'partial'
 

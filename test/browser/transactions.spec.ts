@@ -42,6 +42,11 @@ test('the search and a filter narrow the list together', async ({ page }) => {
   await expect(getTransactionRows(page)).toHaveText([/−€118\.50/])
 })
 
+test('the filter "All properties" hides transactions without a property', async ({ page }) => {
+  await selectOption(page, 'Property', 'All properties')
+  await expect(getTransactionRows(page)).toHaveText([/Flat A/, /Flat A/])
+})
+
 test('a rule applies to transactions of later syncs', async ({ page, owner }) => {
   await createRule(page)
   await setBankEntries(owner, [...RENT_ENTRIES, ...BILLS, buildDebitEntry(PAYEE, TODAY, '-12.90', 'Wie besprochen')])

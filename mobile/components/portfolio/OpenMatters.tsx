@@ -8,13 +8,14 @@ interface OpenMattersProps {
   earlierRents: number
   toReview: number
   unplacedContracts: number
+  unsplitLoanIds: string[]
   onRent: () => void
 }
 
 /** What waits for the owner, whichever month it is from. */
-export const OpenMatters = ({ earlierRents, toReview, unplacedContracts, onRent }: OpenMattersProps): ReactNode => {
+export const OpenMatters = ({ earlierRents, toReview, unplacedContracts, unsplitLoanIds, onRent }: OpenMattersProps): ReactNode => {
   const navigation = useNavigation()
-  return earlierRents + toReview + unplacedContracts > 0 && (
+  return earlierRents + toReview + unplacedContracts + unsplitLoanIds.length > 0 && (
     <RowCard>
       {earlierRents > 0 && (
         <Row
@@ -31,6 +32,15 @@ export const OpenMatters = ({ earlierRents, toReview, unplacedContracts, onRent 
           title={t('portfolio.unplaced.title', { count: unplacedContracts })}
           detail={t('portfolio.unplaced.detail')}
           onPress={() => navigation.navigate('Detections')}
+        />
+      )}
+      {unsplitLoanIds.length > 0 && (
+        <Row
+          icon="percent"
+          tone="warning"
+          title={t('portfolio.unsplit.title', { count: unsplitLoanIds.length })}
+          detail={t('portfolio.unsplit.detail')}
+          onPress={() => navigation.navigate('ContractForm', { id: unsplitLoanIds[0] })}
         />
       )}
       {toReview > 0 && (

@@ -9,6 +9,17 @@ import { layout, radius, size, space } from '@/theme'
 import { placeLine, rentHeadline } from '@/utils/propertyWords'
 import { FLOWS } from '@/utils/slices'
 
+/** The width in dp of everything beside the name: gutters, padding, icon, rent chip and chevron. */
+const WIDTH_BESIDE_NAME = 240
+const NAME_CHARACTER_WIDTH = 9
+const MIN_INLINE_CHIP_WIDTH = 300
+
+/** The screen width at which the rent chip fits beside `name` without breaking a word. */
+const getInlineChipWidth = (name: string): number => {
+  const longestWordLength = Math.max(...name.split(/[\s-]/).map((word) => word.length))
+  return Math.max(MIN_INLINE_CHIP_WIDTH, WIDTH_BESIDE_NAME + longestWordLength * NAME_CHARACTER_WIDTH)
+}
+
 interface PropertyCardProps {
   property: Property
   month: string
@@ -21,7 +32,7 @@ interface PropertyCardProps {
 export const PropertyCard = ({ property, month, totals, rent, onRent }: PropertyCardProps): ReactNode => {
   const navigation = useNavigation()
   const cramped = useCramped(350)
-  const stacked = useCramped(300)
+  const stacked = useCramped(getInlineChipWidth(property.name))
   const { id, name, units } = property
   const place = placeLine(property)
   const headline = rent && rentHeadline(rent)

@@ -1,4 +1,4 @@
-import { type Contract, ContractType } from '@mietfluss/types'
+import { type Contract, ContractType, type Property } from '@mietfluss/types'
 import { Fragment, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Amount, Button, EmptyState, IconTile, Link, Loaded, RowCard, SectionTitle, Text, Touchable } from '@/components'
@@ -13,6 +13,12 @@ import { contractIcons, layout, space } from '@/theme'
 import { intervalName } from '@/utils/intervals'
 
 const SECTIONS = [...ContractType.options, 'ended'] as const
+
+/** Sorts in the order of the property's `units`. Contracts without a unit come last, by counterparty. */
+const sortByUnit = (contracts: Contract[], units: string[]): Contract[] => {
+  const getUnitIndex = ({ unit }: Contract): number => (unit === null ? units.length : units.indexOf(unit))
+  return [...contracts].sort((a, b) => getUnitIndex(a) - getUnitIndex(b) || a.counterparty.localeCompare(b.counterparty))
+}
 
 interface ContractCardProps {
   contract: Contract
@@ -53,10 +59,10 @@ const ContractCard = ({ contract }: ContractCardProps): ReactNode => {
 }
 
 interface PropertyContractsProps {
-  propertyId: string
+  property: Property
 }
 
-export const PropertyContracts = ({ propertyId }: PropertyContractsProps): ReactNode => {
+export const PropertyContracts = ({ property: { id: propertyId, units } }: PropertyContractsProps): ReactNode => {
   const navigation = useNavigation()
   const isOwn = (contract: Contract): boolean => contract.propertyId === propertyId
   const add = (
@@ -79,7 +85,7 @@ export const PropertyContracts = ({ propertyId }: PropertyContractsProps): React
               return listed.length > 0 && (
                 <Fragment key={section}>
                   <SectionTitle title={t(`properties.contracts.${section}`)} />
-                  {listed.map((contract) => <ContractCard key={contract.id} contract={contract} />)}
+                  {sortByUnit(listed, units).map((contract) => <ContractCard key={contract.id} contract={contract} />)}
                 </Fragment>
               )
             })}

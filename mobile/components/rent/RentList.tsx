@@ -8,7 +8,7 @@ import { formatMonth } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
 import { layout, space } from '@/theme'
-import { arrearsByLease, inArrears, placeOf } from '@/utils/rent'
+import { arrearsByLease, formatBoardLocation, inArrears } from '@/utils/rent'
 import { PeriodCard } from './PeriodCard'
 
 interface RentListProps {
@@ -39,7 +39,7 @@ export const RentList = ({ board: { items, earlierOpen }, month }: RentListProps
       {earlierOpen.length > 0 && <SectionTitle title={formatMonth(month)} />}
       <Unfolding items={items}>
         {(shown) => shown.map((period) => (
-          <PeriodCard key={period.id} period={period} title={period.tenant} place={placeOf(period, properties)}>
+          <PeriodCard key={period.id} period={period} title={period.tenant} place={formatBoardLocation(period, items.length, properties)}>
             <View style={[layout.spread, styles.links]}>
               <Link icon="book-open-outline" label={t('rent.account.title')} onPress={() => openAccount(period.contractId)} />
               {inArrears(period) && (

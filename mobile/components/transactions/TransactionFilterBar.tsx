@@ -42,7 +42,7 @@ interface TransactionFilterBarProps {
 export const TransactionFilterBar = ({ filters, onChange }: TransactionFilterBarProps): ReactNode => {
   const navigation = useNavigation()
   const today = useToday()
-  const propertyOptions = usePropertyOptions()
+  const propertyOptions = usePropertyOptions().map(({ value, label }) => ({ value: value ?? 'none', label }))
   const { data: accounts = [] } = useAccounts()
   const toReviewCount = useCashFlow(monthOf(today)).data?.toReviewCount ?? 0
 
@@ -58,8 +58,8 @@ export const TransactionFilterBar = ({ filters, onChange }: TransactionFilterBar
       />
       <Filter
         label={t('common.property')}
-        all={t('properties.all')}
-        options={propertyOptions.map(({ value, label }) => ({ value: value ?? 'none', label }))}
+        all={t('transactions.filter.allTransactions')}
+        options={[{ value: 'any', label: t('properties.all') }, ...propertyOptions]}
         value={filters.propertyId}
         onChange={(propertyId) => onChange({ propertyId })}
       />

@@ -22,7 +22,7 @@ export const auth: typeof en.auth = {
   code: { label: 'Sechsstelliger Code', send: 'Code senden', resend: 'Neuen Code senden', resent: 'Ein neuer Code ist unterwegs.' },
   forgot: {
     title: 'Passwort vergessen?',
-    headline: 'Code per E-Mail erhalten',
+    headline: 'Code per E\u2011Mail erhalten',
     intro: 'Wir senden Ihnen einen Code, mit dem Sie ein neues Passwort wählen können.',
     sent: 'Wenn es zu %{email} ein Konto gibt, ist ein Code unterwegs. Bitte sehen Sie auch im Spam-Ordner nach.',
   },

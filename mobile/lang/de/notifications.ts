@@ -43,7 +43,7 @@ export const notifications: typeof en.notifications = {
   },
   confirmEmail: {
     title: 'E-Mail bestätigen',
-    headline: 'Mitteilungen per E-Mail',
+    headline: 'Mitteilungen per E\u2011Mail',
     intro: 'Mitteilungen nennen Mieter und Beträge. Darum prüfen wir zuerst, dass %{email} Ihnen gehört.',
     sentHeadline: 'Sie haben Post',
     sent: 'Wir haben einen Code an %{email} gesendet. Bitte sehen Sie auch im Spam-Ordner nach.',

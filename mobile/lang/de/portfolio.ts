@@ -27,6 +27,7 @@ export const portfolio: typeof en.portfolio = {
   rent: {
     title: 'Mieten',
     collected: '%{paid} von %{expected}',
+    otherMonth: '%{amount} der Mieten dieses Monats kamen in einem anderen Monat und zählen dort zum Cashflow.',
     ofProperty: 'Mieten für %{name}: %{status}',
     overdue: '%{count} überfällig',
     partial: '%{count} teilweise',
@@ -46,6 +47,10 @@ export const portfolio: typeof en.portfolio = {
   unplaced: {
     title: { one: '1 Vertrag ohne Immobilie', other: '%{count} Verträge ohne Immobilie' },
     detail: 'Ordnen Sie eine zu, damit die Zahlungen zählen',
+  },
+  unsplit: {
+    title: { one: '1 Darlehen ist noch nicht aufgeteilt', other: '%{count} Darlehen sind noch nicht aufgeteilt' },
+    detail: 'Tragen Sie Zinsen und Tilgung ein',
   },
   notAssigned: {
     title: 'Keiner Immobilie zugeordnet',

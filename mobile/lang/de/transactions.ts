@@ -12,6 +12,7 @@ export const transactions: typeof en.transactions = {
     category: 'Kategorie',
     account: 'Konto',
     toReview: 'Zu prüfen',
+    allTransactions: 'Alle Umsätze',
     allMonths: 'Alle Monate',
     allCategories: 'Alle Kategorien',
     allAccounts: 'Alle Konten',

@@ -25,6 +25,7 @@ export const portfolio = {
   rent: {
     title: 'Rent',
     collected: '%{paid} of %{expected}',
+    otherMonth: '%{amount} of this month’s rent arrived in another month, and counts in the cash flow there.',
     ofProperty: 'Rent for %{name}: %{status}',
     overdue: '%{count} overdue',
     partial: '%{count} partial',
@@ -44,6 +45,10 @@ export const portfolio = {
   unplaced: {
     title: { one: '1 contract without a property', other: '%{count} contracts without a property' },
     detail: 'Choose one, so that the payments count',
+  },
+  unsplit: {
+    title: { one: '1 loan is not split yet', other: '%{count} loans are not split yet' },
+    detail: 'Enter interest and principal',
   },
   notAssigned: {
     title: 'Not assigned to a property',

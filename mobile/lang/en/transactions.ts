@@ -10,6 +10,7 @@ export const transactions = {
     category: 'Category',
     account: 'Account',
     toReview: 'To review',
+    allTransactions: 'All transactions',
     allMonths: 'All months',
     allCategories: 'All categories',
     allAccounts: 'All accounts',
