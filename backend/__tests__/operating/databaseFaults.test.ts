@@ -21,21 +21,23 @@ afterEach(() => jest.restoreAllMocks())
 describe('a lost database connection', () => {
   test('does not fail the update of a single row', async () => {
     const { owner, flat } = await letFlat(server)
-    proxy.dropNextCommand('Renamed flat')
+    proxy.dropCommands('Renamed flat')
     const matchedCount = await owner.rows.properties.updateMany({ _id: flat.id }, { $set: { name: 'Renamed flat' } })
     expect([proxy.hasDropped(), matchedCount]).toEqual([true, 1])
   })
 
-  test('during a transaction stores the change once', async () => {
-    const owner = await server.newOwner()
-    proxy.dropNextCommand('Flat B')
-    await owner.post('/properties', { name: 'Flat B' })
-    expect([proxy.hasDropped(), await owner.rows.properties.count()]).toEqual([true, 1])
+  test('during several transactions stores each change once', async () => {
+    const owners = [await server.newOwner(), await server.newOwner()]
+    const entry = { bookingDate: '2026-12-01', amountCents: -4200, counterparty: 'Caretaker', category: 'operating_cost' }
+    proxy.dropCommands(entry.counterparty, owners.length)
+    await Promise.all(owners.map((owner) => owner.post('/transactions', entry)))
+    const transactionCounts = await Promise.all(owners.map((owner) => owner.rows.transactions.count()))
+    expect([proxy.hasDropped(), transactionCounts]).toEqual([true, [1, 1]])
   })
 
   test('is answered with 503', async () => {
     const owner = await server.newOwner()
-    proxy.dropNextCommand('readAt')
+    proxy.dropCommands('readAt')
     expect(await owner.send('POST', '/alerts', { read: true })).toMatchObject({ status: 503, body: { error: { code: 'database_unreachable' } } })
   })
 

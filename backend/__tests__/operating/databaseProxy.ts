@@ -1,21 +1,30 @@
 import { once } from 'node:events'
-import { type AddressInfo, connect, createServer } from 'node:net'
+import { type AddressInfo, connect, createServer, type Socket } from 'node:net'
 import { pipeline } from 'node:stream'
 
-/** A TCP proxy on loopback in front of the test database, which can close a connection as a failover does. */
+/** A TCP proxy on loopback in front of the test database, which can close connections as a failover does. */
 export const startDatabaseProxy = async () => {
   const uri = new URL(process.env.TEST_DATABASE_URI)
   const databasePort = Number(uri.port)
-  let dropPattern: string | null = null
+  const blockedSockets: Socket[] = []
+  let dropPattern = ''
+  let remainingDropCount = 0
 
+  const blockSocket = (socket: Socket) => {
+    blockedSockets.push(socket)
+    remainingDropCount -= 1
+    if (remainingDropCount === 0) {
+      blockedSockets.splice(0).forEach((blockedSocket) => blockedSocket.destroy())
+    }
+  }
   const server = createServer({ noDelay: true }, (clientSocket) => {
     const forwardCommands = async function* (chunks: AsyncIterable<Buffer>) {
       for await (const chunk of chunks) {
-        if (dropPattern && chunk.includes(dropPattern)) {
-          dropPattern = null
-          throw new Error('Connection dropped by the test')
+        if (remainingDropCount > 0 && chunk.includes(dropPattern)) {
+          blockSocket(clientSocket)
+        } else {
+          yield chunk
         }
-        yield chunk
       }
     }
     const databaseSocket = connect({ host: '127.0.0.1', port: databasePort, noDelay: true })
@@ -26,10 +35,11 @@ export const startDatabaseProxy = async () => {
 
   return {
     uri: uri.href,
-    /** Closes the connection of the next command that contains `pattern`, without forwarding it. */
-    dropNextCommand: (pattern: string) => {
+    /** Discards the next `commandCount` commands that contain `pattern`, then closes all their connections at once. */
+    dropCommands: (pattern: string, commandCount = 1) => {
       dropPattern = pattern
+      remainingDropCount = commandCount
     },
-    hasDropped: () => dropPattern === null,
+    hasDropped: () => remainingDropCount === 0,
   }
 }

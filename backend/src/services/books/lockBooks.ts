@@ -1,5 +1,5 @@
-import mongoose from 'mongoose'
 import { type Owner, ownerOf } from '../../database/Owner'
+import { runTransaction } from '../../database/runTransaction'
 import { newId } from '../../models/owned'
 import { User, type UserRow } from '../../models/User'
 import { unauthorised } from '../../utils/ApiError'
@@ -30,7 +30,7 @@ const inTurn = <Result>(userId: string, work: () => Promise<Result>): Promise<Re
  * failover it is run again, so it must touch nothing but the database, one query at a time.
  */
 export const lockBooks = async <Result>({ context, userId }: Owner, work: (books: LockedBooks) => Promise<Result>): Promise<Result> => {
-  const { result, followUps } = await inTurn(userId, () => mongoose.connection.transaction(async (session) => {
+  const { result, followUps } = await inTurn(userId, () => runTransaction(async (session) => {
     const owner = ownerOf(context, userId, session)
     const head = await owner.head.updateOne({ _id: userId }, { $set: { lockId: newId() } }, { upsert: true, returnDocument: 'before' })
     const user = await User.findById(userId, null, { session }).lean()
@@ -40,7 +40,7 @@ export const lockBooks = async <Result>({ context, userId }: Owner, work: (books
     const followUps: (() => unknown)[] = []
     const result = await work({ ...owner, user, revision: head?.revision, afterCommit: (next) => followUps.push(next) })
     return { result, followUps }
-  }, { readConcern: 'snapshot' }))
+  }))
 
   for (const followUp of followUps) {
     await context.background.run('follow-up of a change', async () => followUp())
