@@ -1,6 +1,7 @@
 import type { Books } from './books'
-import { buildFilings } from './categorising/filing'
 import { classifyBookings } from './categorising/classifyBookings'
+import { buildFilings } from './categorising/filing'
+import { refineByPayer } from './categorising/refineByPayer'
 import type { Filed } from './derived'
 import { detectContracts } from './detection/agreements'
 import { createStatusResolver } from './detection/endings'
@@ -18,6 +19,7 @@ export const fileBookings = (books: Books): Filed => {
   const evidence = readEvidence(books)
   const locations = resolveAddresses(books, evidence)
   const entries = classifyBookings(books, evidence, locations)
+  refineByPayer(entries)
   const series = buildSeries(entries)
   const ownerContext = inferOwnerContext(books, entries, series)
   const detected = detectContracts(books, series, ownerContext)

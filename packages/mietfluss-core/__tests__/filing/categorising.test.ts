@@ -39,6 +39,7 @@ describe('a single booking on a private account', () => {
     [285, 'Hollie Brack', 'chalet rent, my share', 'household'],
     [-129, 'Musterbank AG', 'Finanzierung Küchenkauf', 'consumer_credit'],
     [185, 'Karl Bleher', 'Pacht Flurstück 1412', 'household'],
+    [-43, 'Amazon EU', '308-7418 NK796G7KKE5D', 'household'],
     [-88, 'Elbstrom GmbH', 'Abschlag Strom', 'household'],
     [-1100, OWNER, 'Entnahme Mietüberschuss', 'own_transfer'],
     [2400, 'Jonas Albers', 'Mietkaution Lindenstr. 12', 'deposit'],

@@ -232,6 +232,8 @@ test.each([
   [437.5, 'sorry, mehr am Freitag', 'rent', 'regular'],
   [384, 'Juni gemindert Wasserschaden', 'rent', 'regular'],
   [-139.08, 'Gutschrift BK 2025 Mieter-Nr. 4', 'utilities', 'extra'],
+  [400, 'Oktober Teil, Rest nach dem Urlaub', 'rent', 'regular'],
+  [-58.34, 'BK-Abrechnung 2025 Tür 1', 'utilities', 'extra'],
   [12, 'Pizza', 'other', null],
   [-89, 'Erstattung Reparatur Wasserhahn', 'operating_cost', null],
 ])('a tenant\'s %d for "%s" is %s, with the role %s', (euros, text, category, role) => {

@@ -14,6 +14,7 @@ test.each([
 
 test.each([
   ['numbered rooms of the only listed flat', [400, 'Kai Ott', 'Miete Zimmer 1'], [420, 'Eva Brandt', 'Miete Zimmer 2']],
+  ['named rooms of the only listed flat', [395, 'Kai Ott', 'Erkerzimmer'], [365, 'Eva Brandt', 'Studentenzimmer']],
   ['benefits for two members of a household', [300, 'Jobcenter', 'Miete Ott Kai BG 1234567'], [300, 'Jobcenter', 'Miete Ott Eva BG 1234567']],
   ['a fee and its reserve', [-260, 'WEG Lindenstr. 12', 'Hausgeld'], [-60, 'WEG Lindenstr. 12', 'Erhaltungsrücklage']],
 ] as const)('%s are one contract', (_, first, second) => {

@@ -35,6 +35,7 @@ test.each([
   [780, 'Elektro Funke GmbH', 'Dauerrechnung Laden', 'lease'],
   [640, 'Kai Ott', 'Wohnung inkl. Küche', 'lease'],
   [640, 'Kai Wiese', 'Miete Wiese', 'lease'],
+  [485, 'Kai Ott', 'Ott 1 re', 'lease'],
   [385, 'Kai Ott', 'Ott Dach', 'lease'],
   [640, 'Kai Ott', 'Miehte', 'lease'],
   [-612, 'Förderbank Nord', 'Vertrag 81005 Lindenstr. 12', 'loan'],
@@ -62,9 +63,9 @@ test('a loan for an unknown purpose is not counted while its lender\'s other loa
   expect(fileSeries(-412, 'Musterbank', 'Darlehen 6123456 Abfüllautomat')).toEqual({ category: 'unassigned', type: 'loan' })
 })
 
-test('two monthly bookings with one loan number are one loan if one of them is the interest', () => {
-  const bookings = [...monthly(-200, 'Musterbank', 'Zinsen Darlehen 600123'), ...monthly(-300, 'Musterbank', 'Einzug Darlehen 600123')]
-  expect(file(bookings).amounts).toEqual([500])
+test('two monthly bookings with one loan number are its interest and principal if one names its part', () => {
+  const bookings = [...monthly([-201, -200], 'Musterbank', 'Zinsen Darlehen 600123'), ...monthly([-299, -300], 'Musterbank', 'Einzug Darlehen 600123')]
+  expect(file(bookings).suggestions).toMatchObject([{ terms: [{ interestCents: 20000, principalCents: 30000 }] }])
 })
 
 test('a count of months after a street is no house number', () => {

@@ -28,6 +28,7 @@ export const LETTING_CLUES = {
     [52, 'interest', 'person', 'in'], // In Austria and Bavaria, "Zins" is rent.
     [50, 'utilities', 'prepayment', 'in'],
     [49, 'earnings', 'dwelling', 'person', 'in'],
+    [46, 'irregular', 'month', 'person', 'in'],
     [46, 'parking', 'consumerGoods', 'in'],
     [46, 'dwelling', 'consumerGoods', 'in'],
     [42, 'utilities', 'month', 'in'],
@@ -39,7 +40,7 @@ export const LETTING_CLUES = {
     [30, 'dwelling', 'in'],
     [30, 'parking', 'in'],
     [30, 'letting', 'in'],
-    [30, 'irregular', 'month', 'person', 'in'],
+    [30, 'rentCompound', 'in'],
     [15, 'month', 'person', 'in'],
   ],
   settlement: [

@@ -8,6 +8,7 @@ import { sameUnit, unitsDiffer } from '../evidence/units'
 import { namesOnePart } from '../loans/printedParts'
 import { unitsMatching } from '../properties/dwellings'
 import type { OwnerContext } from '../properties/ownerContext'
+import { hasRentHint } from './occupancy'
 import { closeness, MAX_PARKING_CENTS } from './separate'
 import { often, type Series, sharedPeriods } from './series'
 
@@ -122,12 +123,14 @@ const scoreCoPayers = (a: Series, b: Series, ownerContext: OwnerContext): number
   const [sharerCount, officeCount] = [countShowing([a, b], 'share'), countShowing([a, b], 'welfare')]
   const [named, sharedNameCount] = [scoreNaming(a, b), countSharedNames(a, b)]
   const mayShareFlat = !isLetByRoom(a, b, ownerContext)
-  const looksLikeParts = !a.parking && !ownerContext.hasFlatPerPayer && (equal || Math.min(a.usualCents, b.usualCents) < SMALL_RENT_CENTS)
+  const { surplusPayerCount } = ownerContext
+  const looksLikeParts = !a.parking && (surplusPayerCount === null || surplusPayerCount > 0 || ![a, b].every((series) => hasRentHint([series])))
+    && (equal || Math.min(a.usualCents, b.usualCents) < SMALL_RENT_CENTS)
   const isOnlyFlat = countOf(ownerContext.listUnitsAt(null), ({ parking }) => !parking) === 1
   const namesRoomOrShare = ({ entries }: Series): boolean => entries.some((entry) => showsAny(entry, ['room', 'share']))
   const isFlatmate = (series: Series): boolean =>
     namesRoomOrShare(series) || ((ownerContext.isFullyLet || isOnlyFlat) && !series.place && !series.unit && worded)
-  const areFlatmates = (sharerCount > 0 || (isOnlyFlat && countShowing([a, b], 'room') > 0)) && officeCount === 0
+  const areFlatmates = (sharerCount > 0 || ((surplusPayerCount ?? 0) > 0 && countShowing([a, b], 'room') > 0)) && officeCount === 0
     && closeness(a.usualCents, b.usualCents) > SIMILAR_RENT && [a, b].every(isFlatmate)
 
   return getMaxWeight([

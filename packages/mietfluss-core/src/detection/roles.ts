@@ -83,7 +83,7 @@ export const concerns = (entry: Entry, type: ContractType, hasUsualAmount: boole
       if (forward) {
         return (weight < CONVINCING && nature !== 'cost' && !isUnrelatedPayment(entry)) || isSettlement(entry) || shows(entry, 'utilities')
       }
-      return !shows(entry, 'repair') && (isSettlement(entry) || showsAny(entry, ['rent', 'refund']))
+      return (!shows(entry, 'repair') || shows(entry, 'utilities')) && (isSettlement(entry) || showsAny(entry, ['rent', 'refund']))
     case 'loan':
       return forward && shows(entry, 'specialRepayment') && nature !== 'consumer_credit'
     case 'maintenance_fee':

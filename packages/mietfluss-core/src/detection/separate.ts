@@ -119,8 +119,7 @@ const isBookedInParts = (entries: Group, type: ContractType): boolean => {
   if (type !== 'loan') {
     return type === 'lease' && entries.some((entry) => shows(entry, 'utilities') && !shows(entry, 'rent'))
   }
-  const shareLoanNumber = entries[0].references.some((reference) => entries.every(({ references }) => references.includes(reference)))
-  return new Set(entries.map(namesOnePart)).size > 1 && (shareLoanNumber || mostly(entries, (entry) => namesOnePart(entry) !== null))
+  return new Set(entries.map(namesOnePart)).size > 1 && mostly(entries, (entry) => namesOnePart(entry) !== null)
 }
 
 /** Divides one payer's regular bookings into those of each contract. */

@@ -21,9 +21,11 @@ const MISSPELT = listed(OFTEN_MISSPELT)
 
 /** Banks' texts are far shorter. What goes on beyond this is boilerplate. */
 const MAX_LETTERS_READ = 500
+/** Without a number after it, "re" means "rechts". */
+const INVOICE_NUMBER = /\bre[ .:-]*(?:nr|v|[\d#])/i
 const FRACTION = /(?<![\d/]|teil |rate |part )(?:1\/[234](?![\d/])|50 ?%|½)/i
 /** A date, a time, a sum or a number; or a code such as "5R1UC2" or "OG/000695901". */
-const FIGURE = /\b[A-Z]{2}\/\d{6,}|\d+(?:[A-Z]{1,4}\d+){2,}[A-Z]*|\d[\d.,:/-]+\d/g
+const FIGURE = /\b[A-Z]{2}\/\d{6,}|(?:\b[A-Z]{1,3})?\d+(?:[A-Z]{1,4}\d+){2,}[A-Z]*|\d[\d.,:/-]+\d/g
 const HOUSE_NUMBER_OR_YEAR = /^(?!(?:(?:0\d|1[0-2])[/-]|\d-)(?:2[3-9]|3\d)$)(?:\d{1,3}(?:-\d{1,3})?(?:\/\d{1,2}){0,3}|00\d\d|20\d\d(?:\/(?:20)?[2-9]\d)?)$/
 
 /** The text with "#" for each date, amount and reference, so that a standing order is read once and not every month. */
@@ -51,6 +53,9 @@ export const readWording = (gist: string): Wording => {
   const year = words.find((word) => isNumber(word) && word.folded.length === 4 && word.folded.startsWith('20'))
   if (year && !topics.has('month')) {
     topics.set('year', year.spelled)
+  }
+  if (topics.get('invoice')?.toLowerCase() === 're' && !INVOICE_NUMBER.test(gist)) {
+    topics.delete('invoice')
   }
   const baseRent = topics.get('baseRent')
   if (baseRent && topics.has('utilities') && !topics.has('rent')) {

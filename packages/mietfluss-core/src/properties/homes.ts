@@ -4,7 +4,7 @@ import { bestOf, commonest, countOf, groupBy, indexBy, memoised, mostly, sole, w
 import { hasRentHint } from '../detection/occupancy'
 import { mostAtOnce } from '../detection/periods'
 import { MAX_PARKING_CENTS } from '../detection/separate'
-import type { Series } from '../detection/series'
+import { often, type Series } from '../detection/series'
 import type { Sign } from '../evidence/readEvidence'
 import { sumOf } from '../money'
 import { listedUnitsOf } from './dwellings'
@@ -37,7 +37,8 @@ const isOwnersBill = (entry: Entry): boolean =>
 const isOwnRent = (entry: Entry): boolean => entry.verdict.nature === 'own_home' && shows(entry, 'rent') && entry.cents > MAX_PARKING_CENTS
 
 const isHouseholdElectricity = (entry: Entry): boolean =>
-  shows(entry, 'electricity') && !showsAny(entry, ONLY_WHEN_LET) && entry.cents >= HOUSEHOLD_ELECTRICITY_CENTS
+  (shows(entry, 'electricity') || (shows(entry, 'supplier') && shows(entry, 'household')))
+  && !showsAny(entry, ONLY_WHEN_LET) && entry.cents >= HOUSEHOLD_ELECTRICITY_CENTS
 
 /** Above zero speaks for the owner's home, below for a let property. */
 const homeliness = (entries: Entry[], hasTenant: boolean, isLetting: (account: BankAccount | null) => boolean): number => weightOf([
@@ -45,16 +46,20 @@ const homeliness = (entries: Entry[], hasTenant: boolean, isLetting: (account: B
   [12, entries.some((entry) => shows(entry, 'ownHome'))],
   [4, entries.some((entry) => showsAny(entry, ['residence', 'private']))],
   [2, entries.some(isHouseholdElectricity)],
-  [1, entries.some((entry) => showsAny(entry, ['supply', 'supplier']))],
+  [1, entries.some((entry) => showsAny(entry, ['supply', 'supplier']) || (shows(entry, 'prepayment') && entry.verdict.nature === 'unknown'))],
   [-3, hasTenant],
   [-4, entries.some((entry) => entry.verdict.nature === 'cost' && showsAny(entry, ONLY_WHEN_LET) && !shows(entry, 'insurer'))],
   [-6, mostly(entries, ({ account }) => isLetting(account))],
   [-9, entries.some((entry) => entry.verdict.nature === 'rent' && shows(entry, 'in'))],
 ])
 
+/** A flatmate without an address shares a flat that another series accounts for. */
+const occupiesFlat = (lease: Series): boolean =>
+  !lease.parking && hasRentHint([lease]) && (lease.place !== null || !(often(lease, 'room') || often(lease, 'share')))
+
 /** Whether every flat's tenant names an entered property, or fits into a listed unit that no other tenant occupies. */
 const doTenantsFitProperties = (properties: OwnedProperty[], leases: Series[]): boolean => {
-  const flatLeases = leases.filter((lease) => !lease.parking && hasRentHint([lease]))
+  const flatLeases = leases.filter(occupiesFlat)
   const leasesByProperty = indexBy(flatLeases, ({ place }) => place?.properties ?? [])
   const freeUnitCount = sumOf(properties, (property) =>
     Math.max(0, countOf(listedUnitsOf(property), ({ parking }) => !parking) - mostAtOnce(leasesByProperty.get(property) ?? [])))
@@ -81,7 +86,7 @@ export const findHomes = (books: Books, entries: Entry[], series: Series[], isLe
   const letPlaces = places.filter((place) => scoreOf(place) < 0)
   const areAllLocated = countOf(books.properties, (property) => !addressOf(property)) <= countOf(letPlaces, ({ properties }) => properties.length === 0)
   const letsElsewhere = leases.length > 0 && areAllLocated && (books.properties.length > 0 || letPlaces.length > 0)
-  const hasUnlocatedTenant = leases.some((lease) => !lease.place && !lease.parking && hasRentHint([lease]))
+  const hasUnlocatedTenant = leases.some((lease) => !lease.place && occupiesFlat(lease))
   const areAllTenantsAtProperties = letsElsewhere && doTenantsFitProperties(books.properties, leases)
   const likeliest = sole(bestOf(places.filter((place) => scoreOf(place) < SURELY_HOME), scoreOf))
 

@@ -29,8 +29,8 @@ export interface OwnerContext extends Homes {
   onlyPlace: Place | null
   /** Whether the owner has listed this unit, or a tenant names it. */
   isLetUnit: (unit: Unit | null) => boolean
-  /** The listed flats suffice for every payer of rent to have their own. */
-  hasFlatPerPayer: boolean
+  /** Concurrent payers of rent minus listed flats. Above zero, some must share a flat. Null if no flat is listed. */
+  surplusPayerCount: number | null
   /** The listed units at an address. For null, those of the only property. */
   listUnitsAt: (place: Place | null) => ListedUnit[]
   /** The counterparties, such as joint accounts, whose name contains this party's full name and more. */
@@ -77,7 +77,7 @@ export const inferOwnerContext = (books: Books, entries: Entry[], series: Series
     locatedLoans: new Map(series.filter(({ type, place }) => type === 'loan' && place).map((loan) => [loan.payer, loan])),
     onlyPlace: live.length > 1 ? null : sole(letPlaces),
     isLetUnit: memoised((unit) => letUnits.some((other) => sameUnit(other.unit, unit))),
-    hasFlatPerPayer: mostAtOnce(leases.filter((lease) => !lease.parking && hasRentHint([lease]))) <= flatCount && flatCount > 1,
+    surplusPayerCount: flatCount > 0 ? mostAtOnce(leases.filter((lease) => !lease.parking && hasRentHint([lease]))) - flatCount : null,
     listUnitsAt: memoised((place) => (place?.properties ?? (live.length === 1 && letPlaces.length < 2 ? live : [])).flatMap(unitsOf)),
     findJointNames: memoised((party) =>
       (jointNames.get(party.surnames[0] ?? '') ?? []).filter(({ key, words }) => key !== party.key && naming(words, party) === NAMED.inFull)),

@@ -129,7 +129,7 @@ const discoverStreets = (streets: Streets, profiles: Profile[]): void => {
     const mention = group.map((use) => use.mention).reduce((best, other) => (rankMention(other) > rankMention(best) ? other : best))
     const partyCount = countParties(group)
     // A word that most parties write without this number is a label or a bank's boilerplate.
-    const isStreetName = partyCount > 1 && mention.street.length >= MIN_LETTERS_OF_NAME && partyCount * 2 >= countPartiesUsing(mention.street)
+    const isStreetName = partyCount > (mention.street.length < MIN_LETTERS_OF_NAME ? 2 : 1) && partyCount * 2 >= countPartiesUsing(mention.street)
     const isAssociationName = group.every((use) => !use.profile.wording.streets.includes(use.mention))
     return isStreetName || group.some((use) => use.mention.looks === 'street') ? [{ mention, isShared: partyCount > 1, isAssociationName }] : []
   })

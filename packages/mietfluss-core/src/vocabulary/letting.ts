@@ -13,7 +13,9 @@ export const LETTING_WORDS = {
     eigentümerauszahl*, auszahlung eigentümer, eigentümerabrechn*, eigentümerausschütt*, hauseigentümerabr*, mte, najem, najemne, wynajem,
     stanarina, najam, lakber, orenda, arenda, aluguel, enoikio, hyra, husleje, standortmiete, *flächenmiete, gestattungsentgelt*,
     gestattungsvertrag*, werbefläche*, antennenstandort*, mobilfunkstandort*, mitee, asylblg, lfu, nettokalt*, mieternummer, mieter nr,
-    mietbeihilfe*, wohnbeihilfe*, mietzuschuss*, anmietung*, alberlet`,
+    mietbeihilfe*, wohnbeihilfe*, mietzuschuss*, anmietung*, alberlet, mietviertel, mietdrittel, miethälfte`,
+  /** Any other compound of it. Money out for one is usually a hire charge. */
+  rentCompound: 'miet*',
   /** Rent, where a prepayment stands beside it. */
   baseRent: 'km, gm, nkm, hmz, kalt, cold',
   dwelling: `
@@ -25,7 +27,7 @@ export const LETTING_WORDS = {
     kalt, wohnen, se nr, zi, einlieger*, elw, häuschen, häusl, häusle, bungalow, remise, scheune, werkstatträume, gastwirtschaft, lokal,
     logement, woning, kamer, mieszkanie, daire, keller, kellerraum*, lager, *räume, hobbyraum*, abstellraum*, unterrichtsraum*, büroraum*,
     gewerberaum*, kundenbüro*, *haushälfte, doppelhaus, monteurhaus, floor, *whg, *bude, ap`,
-  room: 'zimmer, zimmermiete, zimmergeld, room, zi',
+  room: 'zimmermiete, zimmergeld, room, zi, *zimmer',
   commercialUnit: 'laden, ladenlokal*, ladenmiete, lokal, geschäftslokal*, gewerbe*, büro*, praxis*, werkstatt*, halle, atelier, kiosk',
   parking: `
     garage, garagen, *garage, garagenmiete, tg, stellplatz*, *stellplatz, stellpl, stpl, stellplätze, parkplatz*, carport*, abstellplatz*,
@@ -47,7 +49,7 @@ export const LETTING_WORDS = {
   backPayment: '*nachzahl*, nachz, nz, *nachforder*, back payment, balance, nachzlg, nachzhlg, nachtrag*, *kostennachz, nachford',
   share: `
     anteil*, *anteil, mietanteil*, hälfte, *hälfte, halbe, halber, drittel, wg, wohngemeinschaft, mitbewohner*, mein teil, meine hälfte,
-    share, half, my part, flatshare, flatmate`,
+    share, half, my part, flatshare, flatmate, mietviertel, mietdrittel, miethälfte`,
   sublet: 'untermiete*, untermietzins*, zwischenmiete*, sublet*',
   /** A payment that says nothing of the agreed amount. */
   irregular: `

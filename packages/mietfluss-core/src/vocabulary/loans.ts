@@ -15,7 +15,7 @@ export const LOAN_WORDS = {
     renovierungskredit*, wohnungskauf*, hauskauf*, immobilienkauf*, wbf`,
   interest: `
     *zins, *zinsen, zinsanteil*, zinsbetrag, zinszahl*, zinsrate*, zinsleist*, zinsbelast*, kreditzins*, zi, zs, zns, sollz, interest,
-    sollzins, sollzinsen`,
+    sollzins, sollzinsen, zinsen*, zinsvorschr*, zinseinzug*, zinsforder*`,
   /** On an overdraft, unless a loan is named. */
   debitInterest: 'sollzins, sollzinsen',
   principal: `

@@ -1,0 +1,105 @@
+import { commonest, distinct, groupBy, mostly } from '../collections'
+import { isTradeName } from '../evidence/parties'
+import type { Profile, Sign } from '../evidence/readEvidence'
+import { namesOnePart } from '../loans/printedParts'
+import { type Entry, NO_VERDICT, shows, showsAny } from './classifyBookings'
+import { CONVINCING, HINT, isPrivate, type Nature, SMALL_AMOUNT_CENTS } from './clues'
+
+const DAYS_PER_MONTH = 30
+const REFUND_SIGNS: Sign[] = ['returned', 'returnCode', 'refund']
+
+/** Whether a booking is of the nature that most of its payer's are, though it does not say so. */
+const inheritsNature = (entry: Entry, usual: Nature, isOnlyPrivate: boolean): boolean => {
+  const { nature, weight } = entry.verdict
+  if (usual === 'cost') {
+    return (weight < CONVINCING || nature === 'settlement') && showsAny(entry, ['credit', 'refund', 'returned', 'invoice'])
+  }
+  if (usual === 'own_home' && !entry.place && showsAny(entry, ['utilities', 'statement', 'rent'])) {
+    return !isPrivate(nature) && !entry.chosen.category
+  }
+  return nature === 'unknown' && isOnlyPrivate && !entry.place && usual !== 'deposit'
+}
+
+/** Applies a payer's majority nature to its inconclusive bookings, such as a supplier's refund or an employer's transfer without text. */
+const propagatePayerNature = (payerEntries: Entry[]): void => {
+  const nature = commonest(payerEntries, ({ verdict }) => verdict.nature) ?? 'unknown'
+  const outliers = payerEntries.filter(({ verdict }) => verdict.nature !== nature)
+  const isOnlyPrivate = isPrivate(nature) && outliers.every(({ verdict }) => verdict.nature === 'unknown' || isPrivate(verdict.nature))
+  for (const entry of outliers.filter((outlier) => outliers.length * 2 < payerEntries.length && inheritsNature(outlier, nature, isOnlyPrivate))) {
+    entry.verdict = { nature, weight: HINT, reason: isPrivate(nature) ? nature : 'payee', evidence: entry.booking.counterparty }
+  }
+}
+
+/** A property manager settles once a year. One that pays every month is forwarding rent. */
+const classifyForwardedRent = (payerEntries: Entry[]): void => {
+  const credits = payerEntries.filter((entry) => shows(entry, 'manager') && shows(entry, 'in') && !isPrivate(entry.verdict.nature)
+    && !showsAny(entry, [...REFUND_SIGNS, 'association', 'credit']) && entry.verdict.nature !== 'settlement' && !entry.chosen.category)
+  const months = new Set(credits.map(({ date }) => date.month))
+  if (mostly([...months], (month) => months.has(month - 1) || months.has(month + 1))) {
+    for (const entry of credits.filter((credit) => !shows(credit, 'rent'))) {
+      entry.verdict = { nature: 'rent', weight: CONVINCING, reason: 'payee', evidence: entry.booking.counterparty }
+    }
+  }
+}
+
+/** `payerEntries` must be sorted by date. */
+const markRecurringEntries = (payerEntries: Entry[]): void => {
+  const latestByKey = new Map<number | Profile, Entry>()
+  for (const entry of payerEntries) {
+    for (const key of [entry.booking.amountCents, entry.profile]) {
+      const previous = latestByKey.get(key)
+      if (previous && Math.abs(entry.date.day - previous.date.day - DAYS_PER_MONTH) < DAYS_PER_MONTH / 2) {
+        previous.isRecurring = true
+        entry.isRecurring = true
+      }
+      latestByKey.set(key, entry)
+    }
+  }
+}
+
+/** A refund does not recur monthly. Such a credit is rent if it names a unit or an address; else a firm's is private income. */
+const classifyRecurringCredit = (entry: Entry): void => {
+  if (!entry.isRecurring || entry.verdict.nature !== 'cost' || showsAny(entry, [...REFUND_SIGNS, 'out', 'utilities', 'statement'])) {
+    return
+  }
+  const evidence = entry.booking.counterparty
+  const isFromIndividual = shows(entry, 'person') && !isTradeName(entry.profile.party)
+  if (showsAny(entry, ['dwelling', 'parking']) || (entry.place && !showsAny(entry, ['supplier', 'insurer', 'repair']))) {
+    entry.verdict = { nature: 'rent', weight: HINT, reason: 'payee', evidence }
+  } else if (isFromIndividual) {
+    entry.verdict = NO_VERDICT
+  } else if (!entry.place || shows(entry, 'supplier')) {
+    entry.verdict = { nature: 'income', weight: HINT, reason: 'income', evidence }
+  }
+}
+
+/** If a loan is regularly debited twice on one day and only one booking names its part, the other booking is the other part. */
+const inferUnnamedLoanParts = (payerEntries: Entry[]): void => {
+  const instalments = payerEntries.filter((entry) => entry.verdict.nature === 'loan' && entry.references.length > 0
+    && entry.cents >= SMALL_AMOUNT_CENTS && !showsAny(entry, ['specialRepayment', 'transfer', 'bankCharge', 'buildingSociety']))
+  for (const loanEntries of groupBy(instalments, ({ references }) => references.join()).values()) {
+    const pairs = [...groupBy(loanEntries, ({ date }) => date.day).values()].filter(({ length }) => length === 2)
+    // Interest falls with each repayment. Two constant amounts are two loans.
+    const amountsVary = distinct(pairs.flat().map(({ cents }) => cents)).length > 2
+    for (const pair of amountsVary ? pairs : []) {
+      const unnamed = pair.find((entry) => !showsAny(entry, ['interest', 'principal']))
+      const namedPart = pair.map(namesOnePart).find((part) => part !== null)
+      if (unnamed && namedPart) {
+        unnamed.profile.signs.set(namedPart === 'interest' ? 'principal' : 'interest', null)
+      }
+    }
+  }
+}
+
+/** Updates `entries` in place with what the other bookings of each payer show. */
+export const refineByPayer = (entries: Entry[]): void => {
+  for (const payerEntries of groupBy(entries, ({ payer }) => payer).values()) {
+    inferUnnamedLoanParts(payerEntries)
+    // Bookings without a name share a payer key, but are unrelated.
+    const namedEntries = payerEntries.filter((entry) => !shows(entry, 'nameless'))
+    classifyForwardedRent(namedEntries)
+    propagatePayerNature(namedEntries)
+    markRecurringEntries(namedEntries)
+    namedEntries.forEach(classifyRecurringCredit)
+  }
+}
