@@ -33,6 +33,12 @@ it('shows a connection with its account, and sets that account\'s property', asy
   expect(app.callsTo('changeAccount')[0]).toMatchObject({ params: { id: account.id }, body: { propertyId: house.id } })
 })
 
+it('shows the last sync time of an account that failed while its connection synced', async () => {
+  const problem = { code: 'account_blocked', message: 'The bank refused this account.' }
+  await open({}, { listAccounts: page([{ ...account, problem, lastSyncAt: new Date('2026-12-04T06:10:00').toISOString() }]) })
+  expect(screen.getByText('Last sync 4 Dec, 06:10')).toBeOnTheScreen()
+})
+
 it('says so when there is nothing to sync', async () => {
   await open({}, { syncConnection: connection })
   await press('Sync now')

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Button, Layout, Logo, Row, RowCard, RowSection, Text } from '@/components'
+import { isPushAvailable, PushChannelRow } from '@/components/notifications/ChannelRow'
 import { PermissionBanner } from '@/components/notifications/PermissionBanner'
 import { AppSettings } from '@/components/settings/AppSettings'
 import { Profile } from '@/components/settings/Profile'
 import { APP_VERSION } from '@/config/env'
 import { useDeletion, useExport } from '@/hooks/useOwner'
+import { usePushPermission } from '@/hooks/usePush'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/routes'
 import { signOut } from '@/services/signOut'
@@ -14,11 +16,13 @@ import { layout, space } from '@/theme'
 export const SettingsScreen = ({ navigation: { navigate } }: ScreenProps<'Settings'>): ReactNode => {
   const dataExport = useExport()
   const deletion = useDeletion()
+  const permission = usePushPermission()
   return (
     <Layout title={t('common.settings')}>
       <Profile />
       <PermissionBanner />
       <RowCard>
+        {isPushAvailable(permission) && <PushChannelRow title={t('common.notifications')} permission={permission} />}
         <Row icon="bell-outline" title={t('settings.alerts.title')} detail={t('settings.alerts.detail')} onPress={() => navigate('Notifications')} />
       </RowCard>
 

@@ -27,13 +27,16 @@ export const syncStateOf = ({ syncing, lastSyncAt }: Connection, today: string):
 export const dataReachOf = ({ dataFrom, dataUntil }: Account): string | undefined =>
   (dataFrom && dataUntil ? t('accounts.dataRange', { from: formatDay(dataFrom), until: formatDay(dataUntil) }) : undefined)
 
-/** Whatever keeps an account's figures from being whole. What its connection already says is not repeated. */
-export const accountRemarks = (account: Account, connection?: Connection): RemarkProps[] => {
-  const { problem, unreadableCount: count, gaps, currency } = account
+/** Lists the errors and data gaps of `account`, omitting those that `connection` already reports. */
+export const getAccountRemarks = (account: Account, today: string, connection?: Connection): RemarkProps[] => {
+  const { problem, unreadableCount: count, gaps, currency, lastSyncAt } = account
   const reach = (!connection || connection.status === 'expired') && dataReachOf(account)
   const remarks: RemarkProps[] = []
   if (problem && problem.code !== connection?.problem?.code) {
     remarks.push({ icon: 'alert-circle', tone: 'error', text: problem.message })
+    if (lastSyncAt) {
+      remarks.push({ icon: 'sync', text: t('accounts.lastSync', { time: formatInstant(lastSyncAt, today) }) })
+    }
   }
   if (count > 0) {
     remarks.push({ icon: 'alert-outline', tone: 'warning', text: t('accounts.unreadable', { count }) })

@@ -2,11 +2,12 @@ import type { Account, Connection } from '@mietfluss/types'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Amount, PropertyPill, Remark, Text } from '@/components'
+import { useToday } from '@/hooks/useToday'
 import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
 import { api } from '@/services/api'
 import { layout, space } from '@/theme'
-import { accountRemarks } from '@/utils/accounts'
+import { getAccountRemarks } from '@/utils/accounts'
 
 interface AccountLinesProps {
   account: Account
@@ -15,6 +16,7 @@ interface AccountLinesProps {
 
 export const AccountLines = ({ account, connection }: AccountLinesProps): ReactNode => {
   const { id, name, ibanMasked, balanceCents, currency } = account
+  const today = useToday()
   const assign = useWrite((body: Pick<Account, 'propertyId'>) => api.changeAccount({ params: { id }, body }), { success: t('common.saved') })
   return (
     <View style={styles.lines}>
@@ -30,7 +32,7 @@ export const AccountLines = ({ account, connection }: AccountLinesProps): ReactN
           onChange={(propertyId) => assign.run({ propertyId })}
         />
       </View>
-      {accountRemarks(account, connection).map((remark) => <Remark key={remark.text} {...remark} />)}
+      {getAccountRemarks(account, today, connection).map((remark) => <Remark key={remark.text} {...remark} />)}
     </View>
   )
 }

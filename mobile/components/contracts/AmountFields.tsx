@@ -49,7 +49,7 @@ export const AmountFields = ({ type, monthly, before }: AmountFieldsProps): Reac
         <>
           <FieldRow>
             <AmountField control={control} name="baseRentCents" label={t('contracts.baseRent')} />
-            <AmountField control={control} name="utilitiesCents" label={t('contracts.utilities')} />
+            <AmountField control={control} name="utilitiesCents" label={t('contracts.utilities')} hint={t('contracts.utilitiesHint')} />
           </FieldRow>
           <LeaseTotal before={before} />
         </>

@@ -1,14 +1,13 @@
 import { AlertType, RENEWAL_NOTICE_DAYS } from '@mietfluss/types'
 import type { ReactNode } from 'react'
-import { Chip, Row, RowSection, SwitchRow, Text } from '@/components'
-import { useCramped } from '@/hooks/useCramped'
+import { RowSection, SwitchRow } from '@/components'
 import { useUser } from '@/hooks/useDeviceState'
 import { changeUser } from '@/hooks/useOwner'
-import { askForPush, usePushPermission } from '@/hooks/usePush'
+import { usePushPermission } from '@/hooks/usePush'
 import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
-import type { IconName } from '@/theme'
+import { ChannelRow, isPushAvailable, PushChannelRow } from './ChannelRow'
 import { PermissionBanner } from './PermissionBanner'
 
 const TOGGLES = { missing_rent: 'notifyMissingRent', connection_renewal: 'notifyConnection', sync_error: 'notifySyncError' } as const
@@ -32,21 +31,6 @@ const AlertSwitch = ({ type }: AlertSwitchProps): ReactNode => {
   )
 }
 
-interface ChannelProps {
-  icon: IconName
-  title: string
-  detail: string
-  /** What the owner must do before it works. */
-  setUp: false | { label: string, onPress: () => unknown }
-}
-
-const Channel = ({ setUp, ...row }: ChannelProps): ReactNode => {
-  const cramped = useCramped()
-  return setUp
-    ? <Row {...row} chevron={cramped} onPress={setUp.onPress} right={!cramped && <Text variant="titleSmall" color="primary">{setUp.label}</Text>} />
-    : <Row {...row} right={<Chip tone="positive" icon="check-circle" label={t('notifications.channels.on')} />} />
-}
-
 export const AlertSettings = (): ReactNode => {
   const navigation = useNavigation()
   const { emailConfirmed } = useUser()
@@ -56,19 +40,12 @@ export const AlertSettings = (): ReactNode => {
       <RowSection title={t('notifications.notifyMe')}>{AlertType.options.map((type) => <AlertSwitch key={type} type={type} />)}</RowSection>
 
       <RowSection title={t('notifications.channels.title')}>
-        {(permission === 'granted' || permission === 'undecided') && (
-          <Channel
-            icon="bell-outline"
-            title={t('notifications.channels.device')}
-            detail={t(`notifications.channels.${permission}`)}
-            setUp={permission === 'undecided' && { label: t('notifications.channels.turnOn'), onPress: askForPush }}
-          />
-        )}
-        <Channel
+        {isPushAvailable(permission) && <PushChannelRow title={t('notifications.channels.device')} permission={permission} />}
+        <ChannelRow
           icon="email-outline"
           title={t('notifications.channels.email')}
           detail={t(emailConfirmed ? 'notifications.channels.confirmed' : 'notifications.channels.unconfirmed')}
-          setUp={!emailConfirmed && { label: t('notifications.channels.confirm'), onPress: () => navigation.navigate('ConfirmEmail') }}
+          setupAction={!emailConfirmed && { label: t('notifications.channels.confirm'), onPress: () => navigation.navigate('ConfirmEmail') }}
         />
       </RowSection>
       <PermissionBanner />

@@ -10,6 +10,7 @@ export const contracts: typeof en.contracts = {
   ibanHint: 'Hilft beim Zuordnen der Zahlungen. Auch der Name zählt.',
   baseRent: 'Kaltmiete',
   utilities: 'Nebenkosten',
+  utilitiesHint: 'Vorauszahlung',
   instalment: 'Rate',
   monthlyInstalment: 'Monatliche Rate',
   amount: 'Betrag',

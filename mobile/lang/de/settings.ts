@@ -2,7 +2,7 @@ import type * as en from '../en'
 
 export const settings: typeof en.settings = {
   profile: { title: 'Ihr Profil', memberSince: 'Dabei seit %{month}', name: 'Name (optional)' },
-  alerts: { title: 'Mitteilungen', detail: 'Fehlende Miete, Freigaben und Abruffehler' },
+  alerts: { title: 'Mitteilungsarten', detail: 'Fehlende Miete, Freigaben und Abruffehler' },
   books: 'Ihre Buchhaltung',
   report: { title: 'Jahresbericht', detail: 'Die Zahlen für Ihre Steuererklärung' },
   rules: { title: 'Regeln', detail: 'Ihre Korrekturen für ähnliche Umsätze' },

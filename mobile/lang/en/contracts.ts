@@ -8,6 +8,7 @@ export const contracts = {
   ibanHint: 'Helps to match payments. The name is used too.',
   baseRent: 'Base rent',
   utilities: 'Utilities',
+  utilitiesHint: 'Monthly prepayment',
   instalment: 'Instalment',
   monthlyInstalment: 'Monthly instalment',
   amount: 'Amount',
