@@ -1,11 +1,20 @@
 import mongoose, { type ClientSession, mongo } from 'mongoose'
+import pLimit from 'p-limit'
 import { isFailoverError } from './errors'
+
+// MongoDB aborts a transaction 60 s after its first operation. Too many at once slow each other down until all of them
+// are aborted, so each process queues them before that operation.
+export const MAX_CONCURRENT_TRANSACTIONS = 16
+export const LARGE_TRANSACTION_ROW_COUNT = 2000
+
+const limitTransactions = pLimit(MAX_CONCURRENT_TRANSACTIONS)
+const limitLargeTransactions = pLimit(1)
 
 /** Runs `work` as one transaction, and runs it again after a write conflict or a failover. */
 export const runTransaction = <Result>(work: (session: ClientSession) => Promise<Result>): Promise<Result> =>
   mongoose.connection.transaction(async (session) => {
     try {
-      return await work(session)
+      return await limitTransactions(() => work(session))
     } catch (error) {
       // The driver retries only errors with this label. When several connections fail at once, it labels only the first.
       if (error instanceof mongo.MongoError && isFailoverError(error)) {
@@ -14,3 +23,7 @@ export const runTransaction = <Result>(work: (session: ClientSession) => Promise
       throw error
     }
   }, { readConcern: 'snapshot' })
+
+/** Calls `startTransaction`, which writes up to `rowCount` rows. Large transactions run one at a time, and others do not wait for them. */
+export const queueIfLarge = <Result>(rowCount: number, startTransaction: () => Promise<Result>): Promise<Result> =>
+  (rowCount >= LARGE_TRANSACTION_ROW_COUNT ? limitLargeTransactions(startTransaction) : startTransaction())

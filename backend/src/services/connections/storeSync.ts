@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { startOfDay } from '@mietfluss/core/calendar'
+import { sumOf } from '@mietfluss/core/money'
 import { type BankError, UNATTENDED_READS_A_DAY } from '../../banking/BankProvider'
 import type { Owner } from '../../database/Owner'
+import { queueIfLarge } from '../../database/runTransaction'
 import type { ConnectionRow } from '../../models/Connection'
 import { countItems } from '../../utils/packedList'
 import { raiseAlert, settleAlerts } from '../alerts/raiseAlert'
@@ -92,7 +94,8 @@ export const storeSync = (owner: Owner, connection: ConnectionRow, read: BankRea
       await storeReads?.(books)
     }
   }
+  const bookingCount = sumOf(read.reads, ({ bookings }) => countItems(bookings))
   return read.reads.length > 0
-    ? changeBooks(owner, whileLeased((books) => storeAccounts(books, connection, read)))
+    ? queueIfLarge(bookingCount, () => changeBooks(owner, whileLeased((books) => storeAccounts(books, connection, read))))
     : lockBooks(owner, whileLeased())
 }

@@ -1,0 +1,33 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises'
+import { expect, test } from '@jest/globals'
+import { LARGE_TRANSACTION_ROW_COUNT, MAX_CONCURRENT_TRANSACTIONS, queueIfLarge, runTransaction } from '../../src/database/runTransaction'
+import { testServer } from '../support/testServer'
+
+testServer()
+
+/** Passes a task to `schedule` `taskCount` times at once, and returns how many of them ran at the same time. */
+const measurePeakConcurrency = async (taskCount, schedule) => {
+  let runningCount = 0
+  let peakCount = 0
+  const runTask = async () => {
+    runningCount += 1
+    peakCount = Math.max(peakCount, runningCount)
+    await yieldToEventLoop()
+    runningCount -= 1
+  }
+  await Promise.all(Array.from({ length: taskCount }, () => schedule(runTask)))
+  return peakCount
+}
+
+test('a process limits its concurrent transactions', async () => {
+  expect(await measurePeakConcurrency(2 * MAX_CONCURRENT_TRANSACTIONS, runTransaction)).toBe(MAX_CONCURRENT_TRANSACTIONS)
+})
+
+test('large transactions run one at a time', async () => {
+  expect(await measurePeakConcurrency(3, (task) => queueIfLarge(LARGE_TRANSACTION_ROW_COUNT, task))).toBe(1)
+})
+
+test('a small transaction completes while a large one is running', async () => {
+  const runSmallTransaction = () => queueIfLarge(LARGE_TRANSACTION_ROW_COUNT - 1, async () => 'completed')
+  expect(await queueIfLarge(LARGE_TRANSACTION_ROW_COUNT, runSmallTransaction)).toBe('completed')
+})
