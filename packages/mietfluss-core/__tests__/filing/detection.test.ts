@@ -174,6 +174,10 @@ describe('terms', () => {
     (amounts) => expect(termsOf(amounts)).toMatchObject([{ from: '2026-07', baseRentCents: 90000 }]),
   )
 
+  test('ignore a quarter paid at once', () => {
+    expect(termsOf([730, 2190])).toMatchObject([{ baseRentCents: 73000 }])
+  })
+
   test.each(['Miete 800,00 NK 150,00', 'Rent (800 cold + 150 utilities)', 'Miete inkl. 150 € NK', 'KM 800 BK 90 HK 60 Miete'])('take their parts from "%s"', (text) => {
     expect(termsOf([950, 950], text)).toEqual([{ from: '2026-07', baseRentCents: 80000, utilitiesCents: 15000 }])
   })

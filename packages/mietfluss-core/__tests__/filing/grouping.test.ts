@@ -1,4 +1,4 @@
-import { booking, contract, file, LINDEN, monthly, privateLife } from './scene'
+import { BIRKEN, booking, contract, file, LINDEN, monthly, privateLife } from './scene'
 
 const detectAmounts = (units: readonly string[], ...series: (readonly [number | number[], string, string])[]) =>
   file([...series.flatMap((payments) => monthly(...payments)), ...privateLife()], { properties: [{ ...LINDEN, units: [...units] }] }).amounts
@@ -62,6 +62,18 @@ test.each([[[390]], [[190, 200]]])('a saved lease claims the payers of %j that c
   const coPayments = amounts.flatMap((euros, index) => monthly(euros, ['Eva Brandt', 'Kai Ott'][index]!, 'Miete'))
   const { amounts: suggestedAmounts } = file([...monthly(560, 'Jonas Albers', 'Miete'), ...coPayments, ...monthly(700, 'Mia Falk', 'Miete')], { contracts: [contract({})] })
   expect(suggestedAmounts).toEqual([700])
+})
+
+test('a payer who names another property\'s unit is no flatmate', () => {
+  const bookings = [...monthly(590, 'Eva Brandt', 'Mietanteil Lindenstr. 12'), ...monthly(670, 'Kai Ott', 'Zimmer App. 208')]
+  expect(file(bookings, { properties: [{ ...LINDEN, units: ['Whg 2'] }, { ...BIRKEN, units: ['App. 208'] }] }).amounts).toEqual([590, 670])
+})
+
+test('a contract entered by hand takes its payer out of an accepted suggestion', () => {
+  const bookings = [...monthly(670, 'Kai Ott', 'Miete'), ...monthly(950, 'Jonas Albers', 'Miete')]
+  const enteredByHand = contract({ id: 'entered', counterparty: 'Kai Ott', terms: [{ from: '2026-01', baseRentCents: 67000 }] })
+  const { filings } = file(bookings, { contracts: [contract({ acceptedBookingIds: bookings.map(({ id }) => id) }), enteredByHand] })
+  expect(filings[0]!.contractId).toBe('entered')
 })
 
 test('paying out a deposit\'s interest does not end the lease', () => {

@@ -25,6 +25,7 @@ export const LETTING_CLUES = {
     [59, 'fee', 'person', 'in'],
     [56, 'rentCode', 'in'],
     [54, 'dwelling', 'atProperty', 'in'],
+    [53, 'returned', 'person', 'atProperty', 'out'],
     [52, 'interest', 'person', 'in'], // In Austria and Bavaria, "Zins" is rent.
     [50, 'utilities', 'prepayment', 'in'],
     [49, 'earnings', 'dwelling', 'person', 'in'],

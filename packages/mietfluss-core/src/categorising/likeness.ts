@@ -1,7 +1,7 @@
 import type { BookingFacts } from '../books'
 import { presentable } from '../evidence/addresses'
 import { digitsOf, OBJECT_NUMBER, spelledReferencesIn } from '../evidence/numbers'
-import { type Evidence, isCardPayment, type Profile, profileReader, type Sign } from '../evidence/readEvidence'
+import { type Evidence, type Profile, profileReader, type Sign } from '../evidence/readEvidence'
 import { REFERENCE_LABELS } from '../vocabulary/codes'
 
 interface Narrowing {
@@ -38,7 +38,7 @@ const flat = ({ signs, wording: { unit } }: Profile): Narrowing | null =>
 
 /** What tells a party's bookings apart. People word their transfers anew each month, so of theirs only the subject counts. */
 const narrowingsOf = (booking: BookingFacts, profile: Profile): Narrowing[] => {
-  if (isCardPayment(profile)) {
+  if (profile.isCardPayment) {
     return []
   }
   if (profile.signs.has('person') && profile.signs.has('in')) {
@@ -52,7 +52,7 @@ const narrowingsOf = (booking: BookingFacts, profile: Profile): Narrowing[] => {
 const likenessOf = (booking: BookingFacts, profile: Profile): string | null => {
   const { party, iban, wording } = profile
   // Shops share their card processor's IBAN. Where the bank names nobody, its text's first words stand in.
-  const who = (isCardPayment(profile) ? null : iban) ?? (party.key || wording.words.slice(0, 2).join(' '))
+  const who = (profile.isCardPayment ? null : iban) ?? (party.key || wording.words.slice(0, 2).join(' '))
   const keys = narrowingsOf(booking, profile).map(({ key }) => key)
   return who || keys.length > 0 ? `${booking.amountCents < 0 ? '-' : '+'}${who}|${keys.join('|')}` : null
 }
@@ -61,7 +61,7 @@ const likenessOf = (booking: BookingFacts, profile: Profile): string | null => {
 export const likenessReader = (): ((evidence: Evidence) => string | null) => {
   const latest = new Map<Profile, { numbers: string, likeness: string | null }>()
   return ({ booking, profile, references }) => {
-    const numbers = `${references.join()} ${booking.mandateId}`
+    const numbers = profile.isCardPayment ? '' : `${references.join()} ${booking.mandateId}`
     let known = latest.get(profile)
     if (known?.numbers !== numbers) {
       known = { numbers, likeness: likenessOf(booking, profile) }

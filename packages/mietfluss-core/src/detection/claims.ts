@@ -99,16 +99,20 @@ export const claimSeries = (books: Books, joined: Some<Series>[], ownerContext: 
     taken.set(series, claim)
   }
 
+  const resembling = finderOf(claims, ({ contract: { counterpartyIban, type, terms }, party }) =>
+    [counterpartyIban, ...party.words, ...terms.map((term) => totalOf(type, term))])
+  // If a suggestion mixed two payers, the owner corrects it by entering a separate contract for one of them.
+  const hasOwnContract = (series: Series, acceptedAs: Claim): boolean => series.usualCents !== dueIn(acceptedAs.contract, series.last)
+    && resembling(series.party.words).some(({ contract, party }) => contract.acceptedBookingIds.length === 0 && contract.type === series.type
+      && sameName(party, series.party) && mostly([...series.totals], ([period, cents]) => runsIn(contract, period) && dueIn(contract, period) === cents))
   const accepted = new Map(claims.flatMap((claim) => claim.contract.acceptedBookingIds.map((id) => [id, claim])))
   for (const series of joined.flat()) {
     const claim = commonest(series.entries, ({ booking }) => accepted.get(booking.id))
-    if (claim && (claim.contract.type === 'lease') === (series.type === 'lease')) {
+    if (claim && (claim.contract.type === 'lease') === (series.type === 'lease') && !hasOwnContract(series, claim)) {
       take(claim, series)
     }
   }
 
-  const resembling = finderOf(claims, ({ contract: { counterpartyIban, type, terms }, party }) =>
-    [counterpartyIban, ...party.words, ...terms.map((term) => totalOf(type, term))])
   const fits = joined.flat().filter((series) => !taken.has(series)).flatMap((series) =>
     resembling([series.usualCents, ...series.party.words, ...series.names, ...new Set(series.entries.map(({ profile }) => profile.iban))])
       .filter(({ contract }) => contract.type === series.type)

@@ -8,6 +8,7 @@ import { sameUnit, unitsDiffer } from '../evidence/units'
 import { namesOnePart } from '../loans/printedParts'
 import { unitsMatching } from '../properties/dwellings'
 import type { OwnerContext } from '../properties/ownerContext'
+import type { Place } from '../properties/places'
 import { hasRentHint } from './occupancy'
 import { closeness, MAX_PARKING_CENTS } from './separate'
 import { often, type Series, sharedPeriods } from './series'
@@ -28,8 +29,14 @@ const isLetByRoom = (a: Series, b: Series, { listUnitsAt }: OwnerContext): boole
   return listed.length > 0 ? listed.some(({ room }) => room) : [a, b].some(({ unit }) => unit?.room)
 }
 
+/** `series` has no address, and names a listed unit that the property at `place` does not have. */
+const namesUnitElsewhere = (series: Series, place: Place | null, { listedUnits, listUnitsAt }: OwnerContext): boolean =>
+  !series.place && series.unit !== null && place !== null && listUnitsAt(place).length > 0
+  && unitsMatching(listUnitsAt(place), series.unit, false).length === 0 && unitsMatching(listedUnits, series.unit, false).length > 0
+
 export const areIncompatible = (a: Series, b: Series, ownerContext: OwnerContext): boolean =>
-  placesDiffer(a.place, b.place) || unitsDiffer(a.unit?.room && !isLetByRoom(a, b, ownerContext) ? { ...a.unit, room: undefined } : a.unit, b.unit)
+  placesDiffer(a.place, b.place) || namesUnitElsewhere(a, b.place, ownerContext) || namesUnitElsewhere(b, a.place, ownerContext)
+  || unitsDiffer(a.unit?.room && !isLetByRoom(a, b, ownerContext) ? { ...a.unit, room: undefined } : a.unit, b.unit)
 
 const follows = (later: Series, earlier: Series, months: number): boolean =>
   later.first > earlier.first && later.first >= earlier.last && later.first - earlier.last <= months
@@ -124,8 +131,8 @@ const scoreCoPayers = (a: Series, b: Series, ownerContext: OwnerContext): number
   const [named, sharedNameCount] = [scoreNaming(a, b), countSharedNames(a, b)]
   const mayShareFlat = !isLetByRoom(a, b, ownerContext)
   const { surplusPayerCount } = ownerContext
-  const looksLikeParts = !a.parking && (surplusPayerCount === null || surplusPayerCount > 0 || ![a, b].every((series) => hasRentHint([series])))
-    && (equal || Math.min(a.usualCents, b.usualCents) < SMALL_RENT_CENTS)
+  const mayLackOwnFlat = surplusPayerCount === null || surplusPayerCount > 0 || ![a, b].every((series) => hasRentHint([series]))
+  const looksLikeParts = !a.parking && mayLackOwnFlat && (equal || Math.min(a.usualCents, b.usualCents) < SMALL_RENT_CENTS)
   const isOnlyFlat = countOf(ownerContext.listUnitsAt(null), ({ parking }) => !parking) === 1
   const namesRoomOrShare = ({ entries }: Series): boolean => entries.some((entry) => showsAny(entry, ['room', 'share']))
   const isFlatmate = (series: Series): boolean =>
@@ -143,7 +150,7 @@ const scoreCoPayers = (a: Series, b: Series, ownerContext: OwnerContext): number
     [4, mayShareFlat && together && sharerCount > 0 && (equal || sameUnit(a.unit, b.unit))],
     [3, together && worded && named > 0],
     [2, mayShareFlat && together && ((shared > 1 && sharerCount === 2) || areFlatmates)],
-    [2, mayShareFlat && together && sharerCount > 0 && [a, b].every((series) => often(series, 'share') || signsWithFirstName(series))],
+    [2, mayShareFlat && mayLackOwnFlat && together && sharerCount > 0 && [a, b].every((series) => often(series, 'share') || signsWithFirstName(series))],
     [1, together && shared > 1 && sharerCount > 0 && (officeCount > 0 ? a.names.length + b.names.length === 0 : mayShareFlat && samePlace)],
   ])
 }

@@ -79,7 +79,7 @@ const plainest = (paid: Paid[], type: ContractType): Paid[] => {
   const amounts = new Set(paid.flatMap(({ entries }) => entries.map(({ cents }) => cents)))
   const merits: ((one: Paid) => number)[] = [
     payerCount,
-    ({ cents }) => (amounts.has(cents / 2) ? 1 : 2),
+    ({ cents }) => (amounts.has(cents / 2) || amounts.has(cents / 3) ? 1 : 2),
     (one) => (isRemarked(one) ? 1 : 2),
     ({ entries }) => 1 / entries.length,
     ({ cents, period }) => (type === 'lease' && paid.length <= 4 ? cents : period),

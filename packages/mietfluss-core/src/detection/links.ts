@@ -2,7 +2,6 @@ import type { Category, CategoryReason, ContractType } from '@mietfluss/types'
 import { type Entry, isForeign, shows } from '../categorising/classifyBookings'
 import { groupBy, memoised } from '../collections'
 import type { ContractRole } from '../derived'
-import { isCardPayment } from '../evidence/readEvidence'
 import type { OwnerContext } from '../properties/ownerContext'
 import { totalOf } from '../terms'
 import type { Agreement, Detected } from './agreements'
@@ -98,7 +97,7 @@ export const linkBookings = (entries: Entry[], { agreements, dismissed, atHome }
   const agreementWith = agreementsById(agreements)
   for (const entry of entries.filter((other) => !isForeign(other))) {
     const inSeries = links[entry.index]
-    const isLoose = !inSeries && !isCardPayment(entry.profile) && !dismissed.has(entry) && !atHome.has(entry)
+    const isLoose = !inSeries && !entry.profile.isCardPayment && !dismissed.has(entry) && !atHome.has(entry)
     const found = isLoose ? contractFor(entry, entry.date.month) : undefined
     links[entry.index] = obeyOwner(entry, found ? linkOf(found.agreement, entry, found.role) : inSeries, agreementWith)
   }

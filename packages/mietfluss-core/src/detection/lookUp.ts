@@ -1,13 +1,19 @@
-import { distinct, indexBy } from '../collections'
+import { indexBy } from '../collections'
 
 /** A key that more than this many share singles out none of them. Ignoring it keeps the time linear. */
-const CROWD = 32
+const MAX_ITEMS_PER_KEY = 32
 
 /** Makes the function that finds the items with any of some keys. */
 export const finderOf = <Item>(items: Item[], keysOf: (item: Item) => unknown[]): ((keys: unknown[]) => Item[]) => {
   const index = indexBy(items, keysOf)
-  return (keys) => distinct(keys.flatMap((key) => {
-    const found = index.get(key) ?? []
-    return found.length > CROWD ? [] : found
-  }))
+  return (keys) => {
+    const matches = new Set<Item>()
+    for (const key of keys) {
+      const group = index.get(key)
+      if (group && group.length <= MAX_ITEMS_PER_KEY) {
+        group.forEach((item) => matches.add(item))
+      }
+    }
+    return [...matches]
+  }
 }

@@ -16,15 +16,19 @@ export interface Found<Topic> {
 
 interface Term<Topic> {
   topic: Topic
+  /** Only a to z. */
+  letters: string
   openStart: boolean
   openEnd: boolean
   /** Whether it may run over a space: a phrase, or a long word that someone has written apart. */
   spans: boolean
 }
 
-interface Letter<Topic> {
-  next: Map<number, Letter<Topic>>
-  terms: Term<Topic>[]
+/** Nodes are numbered, and the root is 0. */
+interface Trie<Topic> {
+  /** The child of a node at index `node * ALPHABET_SIZE + letter`; 0 for none. */
+  children: Uint32Array
+  termsByNode: (Term<Topic>[] | undefined)[]
 }
 
 interface Match<Topic> {
@@ -34,26 +38,35 @@ interface Match<Topic> {
 }
 
 const MIN_LETTERS_TO_SPAN = 7
+const ALPHABET_SIZE = 26
+const FIRST_LETTER_CODE = 'a'.charCodeAt(0)
 
-const treeOf = <Topic extends string>(vocabulary: Vocabulary<Topic>, wanted: (term: Term<Topic>) => boolean): Letter<Topic> => {
-  const root: Letter<Topic> = { next: new Map(), terms: [] }
-  for (const [topic, list] of Object.entries(vocabulary) as [Topic, string][]) {
-    for (const written of listed(list)) {
-      const letters = written.replace(/[* ]/g, '')
-      const spans = written.includes(' ') || letters.length >= MIN_LETTERS_TO_SPAN
-      const term = { topic, openStart: written.startsWith('*'), openEnd: written.endsWith('*'), spans }
-      if (wanted(term)) {
-        let node = root
-        for (const letter of letters) {
-          const next = node.next.get(letter.charCodeAt(0)) ?? { next: new Map(), terms: [] }
-          node.next.set(letter.charCodeAt(0), next)
-          node = next
-        }
-        node.terms.push(term)
-      }
+const parseTerms = <Topic extends string>(vocabulary: Vocabulary<Topic>): Term<Topic>[] =>
+  (Object.entries(vocabulary) as [Topic, string][]).flatMap(([topic, list]) => listed(list).map((notation) => {
+    const letters = notation.replace(/[* ]/g, '')
+    const spans = notation.includes(' ') || letters.length >= MIN_LETTERS_TO_SPAN
+    return { topic, letters, openStart: notation.startsWith('*'), openEnd: notation.endsWith('*'), spans }
+  }))
+
+const buildTrie = <Topic>(terms: Term<Topic>[]): Trie<Topic> => {
+  const maxNodeCount = terms.reduce((count, { letters }) => count + letters.length, 1)
+  const children = new Uint32Array(maxNodeCount * ALPHABET_SIZE)
+  const termsByNode: Trie<Topic>['termsByNode'] = [undefined]
+  for (const term of terms) {
+    let node = 0
+    for (const letter of term.letters) {
+      const index = node * ALPHABET_SIZE + letter.charCodeAt(0) - FIRST_LETTER_CODE
+      node = children[index] || termsByNode.push(undefined) - 1
+      children[index] = node
     }
+    termsByNode[node] = [...termsByNode[node] ?? [], term]
   }
-  return root
+  return { children: children.slice(0, termsByNode.length * ALPHABET_SIZE), termsByNode }
+}
+
+const getChild = <Topic>({ children }: Trie<Topic>, node: number, charCode: number): number => {
+  const letter = charCode - FIRST_LETTER_CODE
+  return letter >= 0 && letter < ALPHABET_SIZE ? children[node * ALPHABET_SIZE + letter] ?? 0 : 0
 }
 
 const liesInside = <Topic>(inner: Match<Topic>, outer: Match<Topic>): boolean =>
@@ -61,8 +74,9 @@ const liesInside = <Topic>(inner: Match<Topic>, outer: Match<Topic>): boolean =>
 
 /** Makes the function that finds a vocabulary's topics, in a time that does not grow with the vocabulary. */
 export const lexiconOf = <Topic extends string>(vocabulary: Vocabulary<Topic>): ((words: Word[]) => Found<Topic>) => {
-  const atWordStart = treeOf(vocabulary, () => true)
-  const insideWord = treeOf(vocabulary, (term) => term.openStart)
+  const terms = parseTerms(vocabulary)
+  const atWordStart = buildTrie(terms)
+  const insideWord = buildTrie(terms.filter(({ openStart }) => openStart))
 
   return (words) => {
     const wordAt: number[] = []
@@ -76,9 +90,14 @@ export const lexiconOf = <Topic extends string>(vocabulary: Vocabulary<Topic>): 
 
     const matches: Match<Topic>[] = []
     for (let start = 0; start < letters.length; start += 1) {
-      let node = (start > 0 && wordAt[start - 1] === wordAt[start] ? insideWord : atWordStart).next.get(letters.charCodeAt(start))
-      for (let end = start; node; end += 1, node = node.next.get(letters.charCodeAt(end))) {
-        for (const { topic, openEnd, spans } of node.terms) {
+      const trie = start > 0 && wordAt[start - 1] === wordAt[start] ? insideWord : atWordStart
+      let node = 0
+      for (let end = start; end < letters.length; end += 1) {
+        node = getChild(trie, node, letters.charCodeAt(end))
+        if (node === 0) {
+          break
+        }
+        for (const { topic, openEnd, spans } of trie.termsByNode[node] ?? []) {
           if ((openEnd || wordAt[end] !== wordAt[end + 1]) && (spans || wordAt[start] === wordAt[end])) {
             matches.push({ topic, start, end })
           }

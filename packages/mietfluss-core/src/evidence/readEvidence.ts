@@ -26,6 +26,7 @@ export interface Profile {
   /** The folded words of that party and of the text that may be names. */
   names: string[]
   iban: string | null
+  isCardPayment: boolean
 }
 
 /** A booking, read once. */
@@ -46,8 +47,6 @@ export interface Evidence {
 const NO_REFERENCES: string[] = []
 const MIN_PARTIES_OF_COMMON_WORD = 5
 const codesIn = lexiconOf(CODE_WORDS)
-
-export const isCardPayment = ({ signs }: Profile): boolean => signs.has('card') || signs.has('cardCode')
 
 /** Makes the function that reads what a booking says by itself. Bookings that say the same get the same object. */
 export const profileReader = (): ((booking: BookingFacts) => Profile) => {
@@ -70,7 +69,8 @@ export const profileReader = (): ((booking: BookingFacts) => Profile) => {
       if (principal.topics.has('association')) {
         signs.set('association', ultimateParty)
       }
-      profile = { signs, wording, party, principal, names: [...principal.words, ...wording.names.map(({ folded }) => folded)], iban }
+      const names = [...principal.words, ...wording.names.map(({ folded }) => folded)]
+      profile = { signs, wording, party, principal, names, iban, isCardPayment: signs.has('card') || signs.has('cardCode') }
       profiles.set(key, profile)
     }
     return profile
@@ -134,7 +134,7 @@ const removeCommonWords = (profiles: Profile[]): void => {
 const payersOf = (profiles: Profile[]): ((profile: Profile) => string) => {
   const payers = unions<string>()
   for (const profile of profiles) {
-    if (profile.iban && profile.party.key && !isCardPayment(profile) && !profile.signs.has('ownAccount')) {
+    if (profile.iban && profile.party.key && !profile.isCardPayment && !profile.signs.has('ownAccount')) {
       payers.join(profile.party.key, profile.iban)
     }
   }
@@ -160,7 +160,7 @@ export const readEvidence = (books: Books): Evidence[] => {
       account: accounts.get(booking.accountId ?? '') ?? null,
       profile,
       payer: '',
-      references: isCardPayment(profile) ? NO_REFERENCES : referencesIn(booking.remittance),
+      references: profile.isCardPayment ? NO_REFERENCES : referencesIn(booking.remittance),
       cents: Math.abs(booking.amountCents),
       date: dateOf(booking.bookingDate),
     }

@@ -12,7 +12,7 @@ export interface Unit {
 export const UNIT_FIELDS = ['number', 'floor', 'side', 'room', 'parking'] as const
 
 const NUMBERED = String.raw`(?: nr| no)? 0*([1-9]\d{0,2})\b(?! (?:og|stock|etage)\b(?<! \d+ \d+ \w+))`
-const NUMBER = new RegExp(String.raw`\b(?:we|ve|se|whg|wohng|wohnung|wohneinheit|einheit|etw|app?|apt|app?arte?ment|top|tur|unit|flat)${NUMBERED}`)
+const NUMBER = new RegExp(String.raw`\b(?:we|ve|se|whg|wohng|wohnung|wohneinheit|einheit|etw|app?|apt|app?arte?ment|studio|top|tur|unit|flat)${NUMBERED}`)
 /** Austria writes house, staircase and door as "7/2/14". */
 const DOOR = /(?:stra(?:ße|sse)|str\.?|gasse|g\.|weg|platz|allee|ring|zeile|gürtel|kai) ?\d{1,3}[a-h]?(?:-\d+)?(?:\/\d\d?)?\/0*([1-9]\d?)\b/i
 const ROOM = new RegExp(String.raw`\b(?:zimmer|zi|room)${NUMBERED}`)

@@ -13,7 +13,7 @@ const withoutAccents = (text: string): string => text.normalize('NFD').replace(/
 /** One spelling for all that banks make of a word: "Müller", "MUELLER" and "Muller" all give "muller". */
 export const fold = (text: string): string => {
   const lower = text.toLowerCase()
-  return (/[^ -~]/.test(lower) ? withoutAccents(lower) : lower).replace(/([aou])e+/g, '$1')
+  return /[^ -~]|[aou]e/.test(lower) ? withoutAccents(lower).replace(/([aou])e+/g, '$1') : lower
 }
 
 /** Two words that a line break has glued together, as in "GuthabenJahresabrechnung", part at the capital. */

@@ -1,6 +1,6 @@
 import type { OwnedProperty } from '../books'
 import { indexBy, memoised, sole } from '../collections'
-import { isCardPayment, type Profile } from '../evidence/readEvidence'
+import type { Profile } from '../evidence/readEvidence'
 import { readWording } from '../evidence/wording'
 
 /** The property that a booking calls by a word of its name, and the one whose town it names. */
@@ -29,7 +29,7 @@ export const nicknameReader = (properties: OwnedProperty[]): ((profile: Profile)
   const find = (index: typeof byName, words: string[]): OwnedProperty | null => sole(words.map((word) => sole(preferLive(index.get(word) ?? []))))
 
   return memoised((profile) => {
-    const words = isCardPayment(profile) ? [] : profile.wording.words.filter((word) => !profile.party.words.includes(word))
+    const words = profile.isCardPayment ? [] : profile.wording.words.filter((word) => !profile.party.words.includes(word))
     // A tax office is named after the town or district that it is responsible for.
     const allWords = profile.signs.has('municipality') ? [...words, ...profile.party.words] : words
     return { byName: find(byName, allWords), byTown: find(byTown, allWords) }

@@ -31,6 +31,8 @@ export interface OwnerContext extends Homes {
   isLetUnit: (unit: Unit | null) => boolean
   /** Concurrent payers of rent minus listed flats. Above zero, some must share a flat. Null if no flat is listed. */
   surplusPayerCount: number | null
+  /** The units of all properties. */
+  listedUnits: ListedUnit[]
   /** The listed units at an address. For null, those of the only property. */
   listUnitsAt: (place: Place | null) => ListedUnit[]
   /** The counterparties, such as joint accounts, whose name contains this party's full name and more. */
@@ -61,13 +63,14 @@ export const inferOwnerContext = (books: Books, entries: Entry[], series: Series
 
   const unitsOf = memoised(listedUnitsOf)
   const live = books.properties.filter(({ deleted }) => !deleted)
+  const listedUnits = live.flatMap(unitsOf)
   const tenantsOf = indexBy(leases, ({ place, parking }) => (place && !parking ? place.properties : []))
   const isFull = (property: OwnedProperty): boolean =>
     property.units.length > 0 && mostAtOnce(tenantsOf.get(property) ?? []) >= countOf(unitsOf(property), ({ parking }) => !parking)
-  const letUnits = [...live.flatMap(unitsOf), ...leases].filter(({ unit }) => unit)
+  const letUnits = [...listedUnits, ...leases].filter(({ unit }) => unit)
   const letPlaces = distinct(entries.map(({ place }) => place)).filter((place) => homes.useOf(place)?.endsWith('let'))
   const jointNames = indexBy(distinct(entries.map(({ profile }) => profile.party)), (party) => (isPerson(party) && party.words.length > 2 ? party.words : []))
-  const flatCount = countOf(live.flatMap(unitsOf), ({ parking }) => !parking)
+  const flatCount = countOf(listedUnits, ({ parking }) => !parking)
   return {
     ...homes,
     isLetting,
@@ -78,6 +81,7 @@ export const inferOwnerContext = (books: Books, entries: Entry[], series: Series
     onlyPlace: live.length > 1 ? null : sole(letPlaces),
     isLetUnit: memoised((unit) => letUnits.some((other) => sameUnit(other.unit, unit))),
     surplusPayerCount: flatCount > 0 ? mostAtOnce(leases.filter((lease) => !lease.parking && hasRentHint([lease]))) - flatCount : null,
+    listedUnits,
     listUnitsAt: memoised((place) => (place?.properties ?? (live.length === 1 && letPlaces.length < 2 ? live : [])).flatMap(unitsOf)),
     findJointNames: memoised((party) =>
       (jointNames.get(party.surnames[0] ?? '') ?? []).filter(({ key, words }) => key !== party.key && naming(words, party) === NAMED.inFull)),

@@ -1,7 +1,7 @@
 import type { Books, OwnedProperty } from '../books'
 import { addTo, distinct, groupBy, memoised, sole, type Some } from '../collections'
 import { type HouseNumber, overlap, presentable, type StreetMention, toStreetKey, typedStreet } from '../evidence/addresses'
-import { type Evidence, isCardPayment, type Profile, type Sign } from '../evidence/readEvidence'
+import type { Evidence, Profile, Sign } from '../evidence/readEvidence'
 import { fold, isOneSlipFrom, rankSpelling } from '../evidence/words'
 
 /** An address that the owner has entered, or that bookings name. */
@@ -98,7 +98,7 @@ const enteredStreets = ({ properties, homes }: Books): Streets => {
 const mentionsOf = (profile: Profile): StreetMention[] => {
   const { signs, wording, party, principal } = profile
   const inName = NAMED_AFTER_HOUSE.some((sign) => signs.has(sign)) ? [...principal.streets, ...party.streets] : []
-  return isCardPayment(profile) ? [] : [...wording.streets, ...inName]
+  return profile.isCardPayment ? [] : [...wording.streets, ...inName]
 }
 
 /** The mention with the most words becomes the label of an address; the spelling breaks ties. */

@@ -4,7 +4,8 @@ export const STREET_ENDINGS = [
   ['gässle'], ['gaßl'], ['gasserl'], ['pfad'], ['steig'], ['steige'], ['stieg'], ['stiege'], ['twiete'], ['kamp'], ['redder'], ['deich'], ['wall'], ['graben'],
   ['gürtel'], ['kai'], ['lände'], ['zeile'], ['promenade'], ['anger'], ['leite'], ['leiten'], ['halde'], ['höhe'], ['hang'], ['bogen'],
   ['winkel'], ['blick'], ['hof'], ['markt'], ['park'], ['garten'], ['feld'], ['wiese'], ['wiesen'], ['acker'], ['berg'], ['tal'], ['grund'],
-  ['brücke'], ['esch'], ['brink'], ['siedlung'], ['street'], ['road'], ['lane'], ['avenue'],
+  ['brücke'], ['esch'], ['brink'], ['siedlung'], ['koppel'], ['weide'], ['heide'], ['moor'], ['staden'], ['steg'], ['rain'], ['trift'],
+  ['street'], ['road'], ['lane'], ['avenue'],
 ] as const
 
 /** Words that begin a street's name: "Am Kanal 7". */

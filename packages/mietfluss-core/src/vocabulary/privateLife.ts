@@ -35,8 +35,8 @@ export const PRIVATE_WORDS = {
   purchase: `
     kaufpreis*, *kaufpreis, kaufvertr*, grunderwerb*, grest, notar, notarin, notare, notariat*, notarkost*, notargeb*, notarrechn*,
     grundbuch*, grundschuldbest*, auflassung*, eintragungsgeb*, makler*, *courtage*, käuferprovision*, verkaufserlös*, vorfälligkeit*,
-    purchase price, ablöse, *ablöse, abstandszahl*, verkäuferprovision*, verkaufsprovision*, wertgutachten*, wertermittl*,
-    löschungsbewill*, verwalterzustimm*, reservierungsgeb*, immoest, vertragserricht*`,
+    purchase price, ablöse, *ablöse, abstandszahl*, verkäuferprovision*, verkaufsprovision*, wertgutachten*, wertermittl*, löschungsbewill*,
+    verwalterzustimm*, reservierungsgeb*, immoest, vertragserricht*, ankauf*, vermittlungsprovision*, kaufnebenkost*, erwerbsnebenkost*`,
   ownHome: `
     eigenheim*, eigene wohnung, eigene whg, eigene etw, eigenes haus, eigennutz*, eigengenutz*, selbstgenutz*, selbst genutzt*,
     selbstbewohn*, selbst bewohnt*, privathaus*, privatwohnung*, wohnhaus privat, haus privat, unser haus, unsere wohnung, hauptwohnsitz*,
