@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { authenticateAsync } from 'expo-local-authentication'
-import { AppState } from 'react-native'
+import { AppState, Platform } from 'react-native'
 import { changeDeviceState } from '@/services/deviceState'
 import { saveFile } from '@/services/saveFile'
 import { refusal, serverInfo } from './support/fakeApi'
@@ -31,6 +31,13 @@ it('changes the language at once', async () => {
   await settle()
   expect(screen.getByText('Einstellungen')).toBeOnTheScreen()
   expect(app.callsTo('listAlerts').at(-1)?.headers['Accept-Language']).toBe('de')
+})
+
+it('mentions Sign in with Apple after account deletion, on iOS only', async () => {
+  await renderApp('Settings', { answers: { deleteUser: { ok: true } } })
+  await press(/Delete my account/)
+  await press('Delete everything')
+  expect(screen.queryAllByText(/If you signed in with Apple/)).toHaveLength(Platform.OS === 'ios' ? 1 : 0)
 })
 
 it('exports the data as a file', async () => {

@@ -1,5 +1,6 @@
 import type { Session, UserChange } from '@mietfluss/types'
 import { useQuery } from '@tanstack/react-query'
+import { Platform } from 'react-native'
 import { useConfirm } from '@/context/ConfirmContext'
 import { t } from '@/lang/i18n'
 import { api } from '@/services/api'
@@ -31,16 +32,20 @@ export const useExport = (): Write<void, void> => {
   return useWrite(async () => saveFile(`mietfluss-${today}.json`, await api.exportData()), { refresh: false })
 }
 
+/** The backend stores no Apple refresh token, so only the user can revoke a Sign in with Apple authorisation. */
+const getDeletionMessage = (): string =>
+  (Platform.OS === 'ios' ? `${t('settings.delete.done')}\n\n${t('settings.delete.appleHint')}` : t('settings.delete.done'))
+
 /** Asks before, and confirms afterwards, on the Welcome screen. */
 export const useDeletion = (): { start: () => Promise<void>, busy: boolean } => {
   const confirm = useConfirm()
   const deletion = useWrite(() => api.deleteUser(), {
     refresh: false,
     onDone: async () => {
-      // Worded while the owner's language is still known.
-      const farewell = { title: t('settings.delete.doneTitle'), message: t('settings.delete.done'), confirmLabel: t('common.close'), cancelLabel: null }
+      // Translated before `endSession` resets the language.
+      const confirmation = { title: t('settings.delete.doneTitle'), message: getDeletionMessage(), confirmLabel: t('common.close'), cancelLabel: null }
       await endSession()
-      void confirm(farewell)
+      void confirm(confirmation)
     },
   })
 

@@ -27,6 +27,7 @@ export const settings: typeof en.settings = {
     confirm: 'Alles löschen',
     doneTitle: 'Ihr Konto wurde gelöscht',
     done: 'Ihre Daten sind von unserem Server und von diesem Gerät entfernt. War eine Bank nicht erreichbar, versuchen wir den Widerruf noch bis zu 30 Tage lang.',
+    appleHint: 'Falls Sie sich mit Apple angemeldet haben, entfernen Sie Mietfluss auch in Ihrem Apple Account unter „Mit Apple anmelden“.',
   },
   signOut: 'Abmelden',
 }

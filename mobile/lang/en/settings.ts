@@ -25,6 +25,7 @@ export const settings = {
     confirm: 'Delete everything',
     doneTitle: 'Your account has been deleted',
     done: 'Your data is gone from our server and from this device. If a bank could not be reached, we keep trying to revoke its consent for up to 30 days.',
+    appleHint: 'If you signed in with Apple, also remove Mietfluss under “Sign in with Apple” in your Apple Account settings.',
   },
   signOut: 'Sign out',
 }
