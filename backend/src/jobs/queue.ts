@@ -11,8 +11,10 @@ export const LOCK_LIFETIME_MS = 20_000
 const LOCK_RENEWAL_INTERVAL_MS = 5000
 
 export const createAgenda = async (database: mongo.Db): Promise<Agenda> => {
-  // Agenda upserts recurring and unique jobs. Without unique indexes, two processes can both insert the same job.
   await database.collection(COLLECTION_NAME).createIndexes([
+    // With Agenda's own index, each poll scans all scheduled jobs for expired locks.
+    { key: { name: 1, lockedAt: 1, nextRunAt: 1 } },
+    // Agenda upserts recurring and unique jobs. Without unique indexes, two processes can both insert the same job.
     { key: { name: 1, type: 1 }, unique: true, partialFilterExpression: { type: 'single' } },
     { key: { 'data.userId': 1, name: 1 }, unique: true, partialFilterExpression: { 'data.userId': { $exists: true } } },
   ])
