@@ -53,7 +53,7 @@ export const openBackend = async (settings: Settings, parts: BackendParts): Prom
       ...settings.xs2a,
       now: clock.now,
       banks: () => [...settings.banks, ...moreBanks()],
-      readPage: (page) => workers.run('readReportPage', page, { transferredBytes: page.bytes }),
+      readPage: (page) => workers.run('readReportPage', page),
     }),
     cipher: createCipher(settings.encryptionKey),
     agenda: await createAgenda(database),

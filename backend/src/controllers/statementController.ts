@@ -17,7 +17,7 @@ export const upload: Controller<'importStatement'> = async ({ owner, request: { 
     throw statements.refusedFile({ code: 'file_required' })
   }
   const fileName = tidy(file.originalname).slice(0, MAX_FILE_NAME_LENGTH)
-  const row = await statements.importStatement(owner, { ...body, fileName, bytes: file.buffer })
+  const row = await statements.importStatement(owner, { ...body, fileName, gzipBytes: file.buffer, fingerprint: file.filename })
   return { ...presentImport(row), findings: await findingsOf(owner, row.accountIds) }
 }
 

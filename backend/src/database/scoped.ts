@@ -24,7 +24,7 @@ export interface Scoped<Row extends Owned> {
   writeAll: (rows: { added?: NewRow<Row>[], replaced?: Omit<Row, 'userId'>[], removedIds?: string[] }) => Promise<void>
 }
 
-const BATCH_SIZE = 2000
+const BATCH_SIZE = 1000
 
 export const scoped = <Row extends Owned>(model: Model<Row>, userId: string, session?: ClientSession): Scoped<Row> => {
   const own = (filter: QueryFilter<Row> = {}): QueryFilter<Row> => ({ ...filter, userId })
@@ -60,7 +60,7 @@ export const scoped = <Row extends Owned>(model: Model<Row>, userId: string, ses
     writeAll: async ({ added = [], replaced = [], removedIds = [] }) => {
       await inBatches(removedIds, (ids) => [{ deleteMany: { filter: { userId, _id: { $in: ids } } } }])
       await inBatches(replaced, (rows) => rows.map((row) => ({ replaceOne: { filter: { userId, _id: row._id }, replacement: { ...row, userId } } })))
-      await inBatches(added, (rows) => rows.map((row) => ({ insertOne: { document: { ...row, _id: row._id ?? newId(), userId } } })))
+      await inBatches(added, (rows) => rows.map((row) => ({ insertOne: { document: Object.assign({}, row, { _id: row._id ?? newId(), userId }) } })))
     },
   }
 }

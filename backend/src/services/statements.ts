@@ -1,15 +1,14 @@
-import { subtle } from 'node:crypto'
 import { mergeRanges } from '@mietfluss/core/calendar'
 import { sumOf } from '@mietfluss/core/money'
-import type { StatementFile } from '../banking/statements/readStatementFile'
 import type { Refusal } from '../banking/statements/Refusal'
 import type { Owner } from '../database/Owner'
+import { queueIfLarge } from '../database/runTransaction'
 import { refusalText } from '../lang/statements'
 import type { StatementImportRow } from '../models/StatementImport'
 import { ApiError } from '../utils/ApiError'
 import { digestOf } from '../utils/digest'
 import { countItems } from '../utils/packedList'
-import type { PackedStatement } from '../workers/readPackedStatements'
+import type { CompressedStatementFile, PackedStatement } from '../workers/readPackedStatements'
 import { changeBooks, type OpenBooks } from './books/changeBooks'
 import { lockBooks } from './books/lockBooks'
 import { MAX_BOOKINGS } from './books/storeDerived'
@@ -17,7 +16,9 @@ import { lastCoveredDay, openAccount, storeBookings, type Stored, withdrawSource
 
 export interface Upload {
   fileName: string
-  bytes: Buffer
+  gzipBytes: Buffer
+  /** The SHA-256 hash of the uncompressed file. */
+  fingerprint: string
   iban?: string
   accountId?: string
 }
@@ -29,6 +30,11 @@ type NewImport = Pick<StatementImportRow, 'source' | 'fileName' | 'createdAt'>
 export const refusedFile = (refusal: Refusal): ApiError => {
   const text = refusalText(refusal)
   return new ApiError(400, refusal.code, text, { [refusal.code === 'iban_required' ? 'iban' : 'file']: text })
+}
+
+/** A file within the size limit can still split into more cells than the heap of a worker thread holds. */
+const refuseIfOutOfMemory = (error: NodeJS.ErrnoException): never => {
+  throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? refusedFile({ code: 'too_many_rows' }) : error
 }
 
 const storeStatement = async (books: OpenBooks, source: string, statement: PackedStatement): Promise<StoredStatement> => {
@@ -56,15 +62,16 @@ const repeatImport = async (books: Owner, again: NewImport): Promise<StatementIm
   return books.imports.insert({ ...again, format, accountIds, knownIds, from, to, added: 0, known: added + known })
 }
 
-const readAndStore = async (owner: Owner, file: Pick<StatementFile, 'bytes' | 'iban' | 'currency'>, row: NewImport): Promise<StatementImportRow> => {
+const readAndStore = async (owner: Owner, file: Pick<CompressedStatementFile, 'gzipBytes' | 'iban' | 'currency'>, row: NewImport): Promise<StatementImportRow> => {
   const { workers, clock } = owner.context
-  const read = await workers.run('readPackedStatements', { ...file, today: clock.today(), maxBookings: MAX_BOOKINGS }, { transferredBytes: file.bytes })
+  const read = await workers.run('readPackedStatements', { ...file, today: clock.today(), maxBookings: MAX_BOOKINGS }).catch(refuseIfOutOfMemory)
   if ('refusal' in read) {
     throw refusedFile(read.refusal)
   }
   const covered = mergeRanges(read.statements.flatMap(({ covers }) => covers))
   const to = lastCoveredDay(covered)
-  return changeBooks(owner, async (books) => {
+  const bookingCount = sumOf(read.statements, ({ bookings }) => countItems(bookings))
+  return queueIfLarge(bookingCount, () => changeBooks(owner, async (books) => {
     const stored: StoredStatement[] = []
     for (const statement of read.statements) {
       stored.push(await storeStatement(books, row.source, statement))
@@ -75,22 +82,21 @@ const readAndStore = async (owner: Owner, file: Pick<StatementFile, 'bytes' | 'i
       format: read.format,
       accountIds: stored.map(({ accountId }) => accountId),
       added,
-      known: sumOf(read.statements, ({ bookings }) => countItems(bookings)) - added,
+      known: bookingCount - added,
       knownIds: stored.flatMap(({ knownIds }) => knownIds),
       from: covered[0]?.from ?? to,
       to,
     })
-  })
+  }))
 }
 
 /** Imports the whole file or, if any of it cannot be read, nothing. */
-export const importStatement = async (owner: Owner, { fileName, bytes, iban, accountId }: Upload): Promise<StatementImportRow> => {
+export const importStatement = async (owner: Owner, { fileName, gzipBytes, fingerprint, iban, accountId }: Upload): Promise<StatementImportRow> => {
   const account = accountId ? await owner.accounts.get({ _id: accountId }) : null
   const assumed = { iban: iban ?? account?.iban ?? undefined, currency: account?.currency ?? 'EUR' }
-  const fingerprint = Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex')
   const row = { source: digestOf([fingerprint, assumed]), fileName, createdAt: owner.context.clock.now() }
   const isRepeat = await owner.imports.count({ source: row.source }) > 0
-  return (isRepeat ? await lockBooks(owner, (books) => repeatImport(books, row)) : null) ?? readAndStore(owner, { bytes, ...assumed }, row)
+  return (isRepeat ? await lockBooks(owner, (books) => repeatImport(books, row)) : null) ?? readAndStore(owner, { gzipBytes, ...assumed }, row)
 }
 
 export const listImports = (owner: Owner): Promise<ImportSummary[]> =>

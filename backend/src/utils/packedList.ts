@@ -1,11 +1,10 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises'
-import { deserialize, serialize } from 'node:v8'
-import { constants, deflateRawSync, inflateRawSync } from 'node:zlib'
+import { brotliCompressSync, brotliDecompressSync, constants } from 'node:zlib'
 
 /** Small enough that packing or unpacking a block delays other requests by a few milliseconds only. */
 export const BLOCK_SIZE = 500
 
-/** Serialized and compressed items. */
+/** Items as compressed JSON, so they must be plain JSON data. */
 export interface PackedBlock<Item> {
   bytes: Uint8Array
   itemCount: number
@@ -14,7 +13,7 @@ export interface PackedBlock<Item> {
 }
 
 /**
- * The form in which the main thread holds long lists and exchanges them with worker threads. It needs about an eighth of
+ * The form in which the main thread holds long lists and exchanges them with worker threads. It needs a fraction of
  * the memory of the objects, lies outside the JavaScript heap, and is copied between threads without being traversed.
  */
 export type PackedList<Item> = PackedBlock<Item>[]
@@ -23,17 +22,17 @@ export const splitIntoBlocks = <Item>(items: Item[]): Item[][] =>
   Array.from({ length: Math.ceil(items.length / BLOCK_SIZE) }, (_, index) => items.slice(index * BLOCK_SIZE, (index + 1) * BLOCK_SIZE))
 
 export const packBlock = <Item>(items: Item[]): PackedBlock<Item> => {
-  const compressed = deflateRawSync(serialize(items), { level: constants.Z_BEST_SPEED })
+  const compressed = brotliCompressSync(JSON.stringify(items), { params: { [constants.BROTLI_PARAM_QUALITY]: constants.BROTLI_MIN_QUALITY } })
   // Copied, because `compressed` may be a view of a larger buffer.
   return { bytes: new Uint8Array(compressed), itemCount: items.length }
 }
 
-export const unpackBlock = <Item>({ bytes }: PackedBlock<Item>): Item[] => deserialize(inflateRawSync(bytes)) as Item[]
+export const unpackBlock = <Item>({ bytes }: PackedBlock<Item>): Item[] => JSON.parse(brotliDecompressSync(bytes).toString()) as Item[]
 
 /** Blocks the thread: use `packListAsync` on the main thread. */
 export const packList = <Item>(items: Item[]): PackedList<Item> => splitIntoBlocks(items).map(packBlock)
 
-/** Blocks the thread: use `unpackBlock` on the main thread. */
+/** Blocks the thread: use `consumeBlocks` on the main thread. */
 export const unpackList = <Item>(list: PackedList<Item>): Item[] => list.flatMap(unpackBlock)
 
 export const packListAsync = async <Item>(items: Item[]): Promise<PackedList<Item>> => {
@@ -43,6 +42,16 @@ export const packListAsync = async <Item>(items: Item[]): Promise<PackedList<Ite
     await yieldToEventLoop()
   }
   return list
+}
+
+/** Calls `consume` for one block at a time, and unpacks the next block while it waits for the previous call. */
+export const consumeBlocks = async <Item>(list: PackedList<Item>, consume: (items: Item[]) => Promise<void>): Promise<void> => {
+  let previousCall = Promise.resolve()
+  for (const block of list) {
+    const [items] = await Promise.all([yieldToEventLoop().then(() => unpackBlock(block)), previousCall])
+    previousCall = consume(items)
+  }
+  await previousCall
 }
 
 export const countItems = (list: PackedList<unknown>): number => list.reduce((count, { itemCount }) => count + itemCount, 0)

@@ -1,5 +1,5 @@
 import type { Xs2aProfile } from '../directory/Profile'
-import type { Body } from './body'
+import type { CompressedBody } from './body'
 import type { ReportPage, UnreadPage } from './readReportPage'
 
 export interface Tokens {
@@ -33,7 +33,7 @@ export interface Consent {
 export interface Reply {
   status: number
   headers: Record<string, unknown>
-  content: Body
+  content: CompressedBody
   /** Undefined for a report, and for what is not JSON. */
   json: unknown
 }

@@ -5,6 +5,10 @@ export interface Body {
   contentType: string
 }
 
+export interface CompressedBody extends Omit<Body, 'bytes'> {
+  gzipBytes: Uint8Array
+}
+
 /** Covers an XML declaration. Sniffing further would reach text that a payer wrote. */
 const SNIFFED_BYTES = 64
 

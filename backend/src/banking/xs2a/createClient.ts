@@ -1,7 +1,9 @@
 import { Agent } from 'node:https'
+import type { Readable } from 'node:stream'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { createSecureContext } from 'node:tls'
 import axios, { type AxiosError } from 'axios'
+import { compressStream, decompressBytes } from '../../utils/compression'
 import { BankError } from '../BankProvider'
 import { jsonOf } from './body'
 import { createSigner, type KeyPair, organisationOf } from './certificates'
@@ -38,7 +40,7 @@ export const createClient = ({ now, qwac, qseal, ca, limits, readPage = async (p
     httpsAgent: new Agent({ secureContext: createSecureContext({ ...qwac, ca }), keepAlive: true, timeout: 5000 }),
     proxy: false,
     maxRedirects: 0,
-    responseType: 'arraybuffer',
+    responseType: 'stream',
     validateStatus: null,
   })
 
@@ -49,7 +51,7 @@ export const createClient = ({ now, qwac, qseal, ca, limits, readPage = async (p
     readPage,
     sign: createSigner(qseal),
     send: async ({ method, url, headers, body, report }) => {
-      const response = await http.request<Buffer>({
+      const response = await http.request<Readable>({
         method,
         url,
         headers,
@@ -57,9 +59,11 @@ export const createClient = ({ now, qwac, qseal, ca, limits, readPage = async (p
         signal: AbortSignal.timeout(report ? reportMs : callMs),
         maxContentLength: report ? reportBytes : callBytes,
       }).catch(failWithoutAnswer)
-      const content = { bytes: response.data, contentType: String(response.headers['content-type']) }
+      const gzipBytes = await compressStream(response.data).catch(failWithoutAnswer)
+      const contentType = String(response.headers['content-type'])
       const failed = response.status >= 300
-      const reply: Reply = { status: response.status, headers: response.headers, content, json: report && !failed ? undefined : jsonOf(content) }
+      const json = report && !failed ? undefined : jsonOf({ bytes: decompressBytes(gzipBytes), contentType })
+      const reply: Reply = { status: response.status, headers: response.headers, content: { gzipBytes, contentType }, json }
       if (failed) {
         throw refusalOf(reply, now())
       }

@@ -1,4 +1,5 @@
 import { distinct } from '@mietfluss/core/collections'
+import { decompressBytes } from '../../utils/compression'
 import { packList } from '../../utils/packedList'
 import type { PackedEntries } from '../BankProvider'
 import { readCamtEntries } from '../camt/readCamt'
@@ -6,10 +7,10 @@ import { BrokenXmlError } from '../camt/walkXml'
 import { type EntriesAccount, type ReadEntries, readJsonEntries } from '../entries/readJsonEntries'
 import { listAt, valueAt } from '../entries/tree'
 import { balanceIn } from './balance'
-import { type Body, decodeBody, jsonOf } from './body'
+import { type Body, type CompressedBody, decodeBody, jsonOf } from './body'
 import { hrefIn } from './links'
 
-export interface UnreadPage extends Body {
+export interface UnreadPage extends CompressedBody {
   account: EntriesAccount
 }
 
@@ -21,9 +22,9 @@ export interface ReportPage extends PackedEntries {
 const packEntries = ({ bookings, unreadable }: ReadEntries): PackedEntries =>
   ({ bookings: packList(bookings), bookingDates: distinct(bookings.map(({ bookingDate }) => bookingDate)), unreadable })
 
-const readCamtPage = (page: UnreadPage): ReportPage | null => {
+const readCamtPage = (body: Body, account: EntriesAccount): ReportPage | null => {
   try {
-    return { ...packEntries(readCamtEntries(decodeBody(page), page.account)), balanceCents: null }
+    return { ...packEntries(readCamtEntries(decodeBody(body), account)), balanceCents: null }
   } catch (error) {
     if (error instanceof BrokenXmlError) {
       return null
@@ -33,10 +34,11 @@ const readCamtPage = (page: UnreadPage): ReportPage | null => {
 }
 
 /** Null if the answer is no report, which must not pass for an empty one: that would show rent as missing. */
-export const readReportPage = (page: UnreadPage): ReportPage | null => {
-  const json = jsonOf(page)
+export const readReportPage = ({ gzipBytes, contentType, account }: UnreadPage): ReportPage | null => {
+  const body = { bytes: decompressBytes(gzipBytes), contentType }
+  const json = jsonOf(body)
   if (json === undefined) {
-    return readCamtPage(page)
+    return readCamtPage(body, account)
   }
   const report = valueAt(json, 'transactions')
   const entries = listAt(report, 'booked')
@@ -45,8 +47,8 @@ export const readReportPage = (page: UnreadPage): ReportPage | null => {
     return null
   }
   return {
-    ...packEntries(readJsonEntries(entries, page.account)),
-    balanceCents: balanceIn(json, page.account.currency),
+    ...packEntries(readJsonEntries(entries, account)),
+    balanceCents: balanceIn(json, account.currency),
     nextHref: hrefIn(report, 'next') ?? hrefIn(json, 'next') ?? download,
   }
 }

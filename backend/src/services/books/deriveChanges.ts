@@ -1,5 +1,5 @@
 import { type Books, derive, type Filing } from '@mietfluss/core'
-import { groupBy } from '@mietfluss/core/collections'
+import { groupBy, memoised } from '@mietfluss/core/collections'
 import type { AccountStatistics, BooksSummary } from '../../models/BooksHead'
 import type { DerivedRow } from '../../models/derived'
 import type { StoredBooking, TransactionRow } from '../../models/Transaction'
@@ -8,6 +8,7 @@ import { packBlock, type PackedList, packList, splitIntoBlocks, unpackList } fro
 import { buildSearchBlocks } from '../search/searchBlocks'
 import { searchTextOf } from '../search/searchText'
 import type { FilingDigest } from './bookingCache'
+import { groupMonthTotals } from './monthTotals'
 import { type PackedDraft, unpackDraft } from './packedDraft'
 
 type DerivedCollection = 'suggestions' | 'proposals' | 'rentPeriods' | 'monthTotals'
@@ -46,14 +47,14 @@ const diffRows = <Value>(storedRows: RowDigest[], valuesByKey: Map<string, Value
 
 const indexById = <Value extends { id: string }>(values: Value[]): Map<string, Value> => new Map(values.map((value) => [value.id, value]))
 
-const toRow = ({ booking, filing, filingDigest }: FiledBooking): Omit<TransactionRow, 'userId'> => {
+const toRow = ({ booking, filing, filingDigest }: FiledBooking, searchText: string): Omit<TransactionRow, 'userId'> => {
   const parts = filing.parts.map(({ propertyId = filing.propertyId, ...part }) => ({ propertyId, ...part }))
-  return { filing: { ...filing, parts }, filingDigest, searchText: searchTextOf(booking), ...booking }
+  return { filing: { ...filing, parts }, filingDigest, searchText, ...booking }
 }
 
 /** Builds the rows one block at a time, so that they never exist all at once. */
-const packRows = (filedBookings: FiledBooking[]): PackedList<Omit<TransactionRow, 'userId'>> =>
-  splitIntoBlocks(filedBookings).map((block) => packBlock(block.map(toRow)))
+const packRows = (filedBookings: FiledBooking[], getSearchText: typeof searchTextOf): PackedList<Omit<TransactionRow, 'userId'>> =>
+  splitIntoBlocks(filedBookings).map((block) => packBlock(block.map((filed) => toRow(filed, getSearchText(filed.booking)))))
 
 const computeAccountStatistics = (filedBookings: FiledBooking[]): AccountStatistics[] =>
   [...groupBy(filedBookings, ({ booking }) => booking.accountId)].map(([accountId, group]) => ({
@@ -78,6 +79,7 @@ export const deriveChanges = ({ books, draft, filingDigests, rowDigests, maxBook
   const storedDigests = new Map(unpackList(filingDigests))
   const filedBookings = filings.map((filing, index): FiledBooking => ({ booking: bookings[index] as StoredBooking, filing, filingDigest: digestOf(filing) }))
   const outdated = filedBookings.filter(({ booking, filingDigest }) => changedIds.has(booking._id) || storedDigests.get(booking._id) !== filingDigest)
+  const getSearchText = memoised(searchTextOf)
   const summary: Omit<BooksSummary, 'sample'> = {
     derivedOn: books.today,
     toReviewCount: filings.filter(({ toReview }) => toReview).length,
@@ -88,16 +90,16 @@ export const deriveChanges = ({ books, draft, filingDigests, rowDigests, maxBook
   }
   return {
     bookingCount: bookings.length,
-    addedRows: packRows(outdated.filter(({ booking }) => !storedDigests.has(booking._id))),
-    replacedRows: packRows(outdated.filter(({ booking }) => storedDigests.has(booking._id))),
+    addedRows: packRows(outdated.filter(({ booking }) => !storedDigests.has(booking._id)), getSearchText),
+    replacedRows: packRows(outdated.filter(({ booking }) => storedDigests.has(booking._id)), getSearchText),
     filingDigests: packList(outdated.map(({ booking, filingDigest }): FilingDigest => [booking._id, filingDigest])),
-    searchBlocks: buildSearchBlocks(unpackedDraft),
+    searchBlocks: buildSearchBlocks(unpackedDraft, getSearchText),
     summary,
     periodsInArrears: rent.periods.filter(({ arrearsCents }) => arrearsCents > 0),
     suggestions: diffRows(rowDigests.suggestions, indexById(suggestions)),
     proposals: diffRows(rowDigests.proposals, indexById(proposals)),
     rentPeriods: diffRows(rowDigests.rentPeriods, indexById(rent.periods)),
-    monthTotals: diffRows(rowDigests.monthTotals, groupBy(totals, ({ month }) => month)),
+    monthTotals: diffRows(rowDigests.monthTotals, groupMonthTotals(totals)),
   }
 }
 

@@ -4,7 +4,7 @@ import type { DerivedRow } from '../../models/derived'
 import { ApiError } from '../../utils/ApiError'
 import { digestOf } from '../../utils/digest'
 import { newId } from '../../utils/newId'
-import { unpackBlock } from '../../utils/packedList'
+import { consumeBlocks } from '../../utils/packedList'
 import { alertMissingRent } from '../alerts/missingRent'
 import { writeSearchBlocks } from '../search/searchBlocks'
 import { type BookingSnapshot, cacheSnapshot, evictSnapshot } from './bookingCache'
@@ -27,19 +27,13 @@ const loadRowDigests = async (books: LockedBooks): Promise<DeriveRequest['rowDig
 
 const writeRows = async <Value>(collection: Scoped<DerivedRow<Value>>, { added, removedIds }: RowChanges<Value>): Promise<void> => {
   await collection.writeAll({ removedIds })
-  for (const block of added) {
-    await collection.writeAll({ added: unpackBlock(block) })
-  }
+  await consumeBlocks(added, (rows) => collection.writeAll({ added: rows }))
 }
 
 const writeTransactions = async ({ transactions }: LockedBooks, { addedRows, replacedRows }: DerivedChanges, removedIds: string[]): Promise<void> => {
   await transactions.writeAll({ removedIds })
-  for (const block of replacedRows) {
-    await transactions.writeAll({ replaced: unpackBlock(block) })
-  }
-  for (const block of addedRows) {
-    await transactions.writeAll({ added: unpackBlock(block) })
-  }
+  await consumeBlocks(replacedRows, (replaced) => transactions.writeAll({ replaced }))
+  await consumeBlocks(addedRows, (added) => transactions.writeAll({ added }))
 }
 
 /**

@@ -3,9 +3,9 @@ import { distinct, groupBy } from '@mietfluss/core/collections'
 import type { Owner } from '../../database/Owner'
 import type { NewRow } from '../../database/scoped'
 import type { SearchBlockRow } from '../../models/SearchBlock'
+import type { StoredBooking } from '../../models/Transaction'
 import { splitIntoBlocks } from '../../utils/packedList'
 import type { UnpackedDraft } from '../books/packedDraft'
-import { searchTextOf } from './searchText'
 
 /** `rows` replace all stored blocks of `months`. */
 export interface SearchBlockChanges {
@@ -14,12 +14,13 @@ export interface SearchBlockChanges {
 }
 
 /** Builds the blocks of each month in which a booking was added, changed or removed. */
-export const buildSearchBlocks = ({ bookings, changedIds, obsoleteBookings }: UnpackedDraft): SearchBlockChanges => {
+export const buildSearchBlocks = (draft: UnpackedDraft, getSearchText: (booking: StoredBooking) => string): SearchBlockChanges => {
+  const { bookings, changedIds, obsoleteBookings } = draft
   const changedBookings = bookings.filter(({ _id }) => changedIds.has(_id))
   const months = distinct([...changedBookings, ...obsoleteBookings].map(({ bookingDate }) => monthOf(bookingDate)))
   const bookingsByMonth = groupBy(bookings, ({ bookingDate }) => monthOf(bookingDate))
   const rows = months.flatMap((month) =>
-    splitIntoBlocks(bookingsByMonth.get(month) ?? []).map((block) => ({ month, searchText: block.map(searchTextOf).join('\n') })))
+    splitIntoBlocks(bookingsByMonth.get(month) ?? []).map((block) => ({ month, searchText: block.map(getSearchText).join('\n') })))
   return { months, rows }
 }
 

@@ -1,0 +1,39 @@
+import { Readable } from 'node:stream'
+import { expect, jest, test } from '@jest/globals'
+import { compressStream, decompressBytes } from '../src/utils/compression'
+import { BLOCK_SIZE, consumeBlocks, countItems, packList, packListAsync, unpackList } from '../src/utils/packedList'
+
+const ITEM_COUNTS = [0, 1, BLOCK_SIZE, BLOCK_SIZE + 1]
+
+const buildItems = (itemCount) => Array.from({ length: itemCount }, (_, index) => ({ index, text: 'Müller 950 € \uD83C', iban: null }))
+
+test.each(ITEM_COUNTS)('packing preserves %i items and their order', (itemCount) => {
+  expect(unpackList(packList(buildItems(itemCount)))).toEqual(buildItems(itemCount))
+})
+
+test.each(ITEM_COUNTS)('a packed list counts its %i items', (itemCount) => {
+  expect(countItems(packList(buildItems(itemCount)))).toBe(itemCount)
+})
+
+test('packListAsync gives the result of packList', async () => {
+  const items = buildItems(BLOCK_SIZE + 1)
+  expect(await packListAsync(items)).toEqual(packList(items))
+})
+
+test('consumeBlocks passes all items in order', async () => {
+  const items = buildItems(2 * BLOCK_SIZE + 1)
+  const consumedItems = []
+  await consumeBlocks(packList(items), async (block) => void consumedItems.push(...block))
+  expect(consumedItems).toEqual(items)
+})
+
+test('consumeBlocks stops at the first failed call', async () => {
+  const consume = jest.fn(() => Promise.reject(new Error('write failed')))
+  await expect(consumeBlocks(packList(buildItems(2 * BLOCK_SIZE + 1)), consume)).rejects.toThrow('write failed')
+  expect(consume).toHaveBeenCalledTimes(1)
+})
+
+test.each([0, 1, 100_000])('a compressed stream of %i lines decompresses to its bytes', async (lineCount) => {
+  const text = 'Miete März\n'.repeat(lineCount)
+  expect(decompressBytes(await compressStream(Readable.from([Buffer.from(text)]))).toString()).toBe(text)
+})

@@ -1,0 +1,14 @@
+import type { Readable } from 'node:stream'
+import { buffer } from 'node:stream/consumers'
+import { pipeline } from 'node:stream/promises'
+import { constants, createGzip, gunzipSync } from 'node:zlib'
+
+/** Compresses a body of up to 4 GB as it arrives, so that the main thread never holds it uncompressed. */
+export const compressStream = (source: Readable): Promise<Buffer> =>
+  pipeline(source, createGzip({ level: constants.Z_BEST_SPEED }), (compressed) => buffer(compressed))
+
+/** Reverses `compressStream` with a single allocation: a gzip stream ends with its uncompressed size. */
+export const decompressBytes = (gzipBytes: Uint8Array): Buffer => {
+  const uncompressedSize = Buffer.from(gzipBytes.subarray(-4)).readUInt32LE()
+  return gunzipSync(gzipBytes, { chunkSize: uncompressedSize + constants.Z_MIN_CHUNK })
+}
