@@ -31,8 +31,8 @@ export interface Mongod {
 export const spawnMongod = ({ binary, port, dbPath, keyFile, logFile }: MongodOptions): Mongod => {
   const options = [
     '--bind_ip=127.0.0.1', `--port=${port}`, `--dbpath=${dbPath}`, `--replSet=${REPLICA_SET}`, `--keyFile=${keyFile}`,
-    // An upper bound, not an allocation. A transaction may fill 15% of it, and a first import is one transaction.
-    '--wiredTigerCacheSizeGB=1.5',
+    // An upper bound, not an allocation. A transaction may fill 15% of it, and an import of up to MAX_BOOKINGS is one transaction.
+    '--wiredTigerCacheSizeGB=4',
     '--oplogSize=128',
     // The log of slow queries would quote bookings and addresses.
     '--quiet', '--slowOpSampleRate=0',
