@@ -5,7 +5,7 @@ type Tasks = typeof tasks
 
 /**
  * V8 scales the heap's growth between collections with its limit: without one, a thread holds up to four times its live data.
- * The limit is about twice what the largest accepted file and MAX_BOOKINGS bookings need.
+ * The limit must suffice for a file of MAX_STATEMENT_BYTES and for deriving MAX_BOOKINGS bookings.
  */
 const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 24 }
 const IDLE_TIMEOUT_MS = 60_000
