@@ -226,6 +226,7 @@ test.each([
   [84.19, 'Elszámolás 2025', 'utilities', 'extra'],
   [241.07, 'NACHZ 25', 'utilities', 'extra'],
   [-47.6, 'Guthaben Nebenkosten 2025', 'utilities', 'extra'],
+  [-31.4, 'Überschuss Betriebskosten 2025', 'utilities', 'extra'],
   [226.81, 'Betriebskosten lt. Schreiben', 'utilities', 'extra'],
   [950, 'Miete Oktober, Kaution folgt', 'rent', 'regular'],
   [1900, 'Miete Oktober und Kaution', 'unassigned', null],

@@ -93,3 +93,29 @@ test.each([
   ]
   expect(file(bookings, { properties: [{ ...LINDEN, units: ['WE 1'] }] }).filings[0]).toMatchObject({ category: 'unassigned', propertyId: null, toReview: true })
 })
+
+describe('without listed units', () => {
+  const namesakes = [...monthly(600, 'Kai Müller', 'Miete'), ...monthly(600, 'Anna Müller', 'Miete')]
+  const createSettlement = (euros: number, payer: string) => booking('2026-09-14', euros, payer, 'Nachzahlung Nebenkosten 2025')
+
+  test('namesakes with separate settlements are two leases', () => {
+    expect(file([...namesakes, createSettlement(120.4, 'Kai Müller'), createSettlement(61.15, 'Anna Müller')]).amounts).toEqual([600, 600])
+  })
+
+  test('namesakes who halve a settlement are one lease', () => {
+    expect(file([...namesakes, createSettlement(61.16, 'Kai Müller'), createSettlement(61.15, 'Anna Müller')]).amounts).toEqual([1200])
+  })
+
+  test('a namesake who starts later is a second lease', () => {
+    expect(detectAmounts([], [600, 'Kai Müller', 'Miete'], [[0, 0, 0, 600, 600, 600], 'Anna Müller', 'Miete'])).toEqual([600, 600])
+  })
+
+  test('a partner who takes over half of the rent stays in the lease', () => {
+    expect(detectAmounts([], [[1200, 1200, 1200, 600, 600, 600], 'Kai Müller', 'Miete'], [[0, 0, 0, 600, 600, 600], 'Anna Müller', 'Miete'])).toEqual([1200])
+  })
+
+  test('rooms are separate leases if a deposit names a room number', () => {
+    const rents = [...monthly(400, 'Kai Ott', 'WG-Zimmer'), ...monthly(420, 'Eva Brandt', 'WG-Zimmer')]
+    expect(file([...rents, booking('2026-06-20', 800, 'Kai Ott', 'Kaution Zimmer 2')]).amounts).toEqual([400, 420])
+  })
+})

@@ -117,3 +117,11 @@ test('house numbers with letters belong to the address without a letter', () => 
   const bookings = ['10a', '10b', '10'].flatMap((number, index) => monthly(700 + index, ['Kai Ott', 'Eva Brandt', 'Mia Falk'][index]!, `Miete Deichweg ${number}`))
   expect(file(bookings).suggestions.map(({ address }) => address)).toEqual(Array(3).fill('Deichweg 10'))
 })
+
+test.each([
+  [60, 'Kai Ott', 'Scheunenplatz Wohnmobil', 'rent'],
+  [420, 'Nordlicht Stiftung', 'Stipendium Miete Ott', 'rent'],
+  [420, 'Nordlicht Stiftung', 'Stipendium', 'other'],
+])('a monthly %d from %s for "%s" has the category %s', (euros, payer, text, category) => {
+  expect(file([...monthly(euros, payer, text), ...privateLife()]).filings[0]).toMatchObject({ category })
+})

@@ -20,7 +20,7 @@ export const GOALS = {
 }
 export type Measure = keyof typeof GOALS
 
-export const LEDGER_FOLDERS = ['test/data/ledgers', ...readdirSync('test/data/more-ledgers').map((batch) => `test/data/more-ledgers/${batch}`)]
+export const LEDGER_DIRECTORIES = ['test/data/ledgers', ...readdirSync('test/data/more-ledgers').map((batch) => `test/data/more-ledgers/${batch}`)]
 
 export const SETTINGS = {
   'all properties entered': {},
@@ -181,4 +181,4 @@ export const score = (ledgers: Ledger[], setting: Setting): Map<Measure, Tally> 
   return tallies
 }
 
-export const shareRight = ({ total, misses }: Tally): number => (total === 0 ? 1 : 1 - misses.length / total)
+export const getAccuracy = ({ total, misses }: Tally): number => (total === 0 ? 1 : 1 - misses.length / total)

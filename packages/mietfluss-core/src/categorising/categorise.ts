@@ -20,7 +20,7 @@ const CATEGORY_OF: Record<keyof typeof LETTING_CLUES, Category> = {
 
 const doubtful = ({ place, verdict }: Entry): Categorised => ({ category: 'unassigned', reason: 'doubtful', evidence: place?.label ?? verdict.evidence })
 
-const byContract = ({ entry, agreement: { type }, role, reason }: Link, isInDoubt: boolean): Categorised => {
+const categoriseByContract = ({ entry, agreement: { type }, role, reason }: Link, isInDoubt: boolean): Categorised => {
   if (isInDoubt && !entry.chosen.contractId) {
     return doubtful(entry)
   }
@@ -38,7 +38,7 @@ const namesLetProperty = ({ profile, place }: Entry, { isLetUnit, calledBy }: Ow
 }
 
 /** A bill without an address, on an account that is also private: who gets such bills decides whose it is. */
-const unplacedCost = (entry: Entry, found: Categorised, { couldBeHomes, ownRentCents }: OwnerContext): Categorised => {
+const categoriseUnlocatedCost = (entry: Entry, found: Categorised, { couldBeHomes, ownRentCents }: OwnerContext): Categorised => {
   if (showsAny(entry, ['landlordCost', 'landlordService', 'letting'])) {
     return found
   }
@@ -60,7 +60,7 @@ const isHouseBill = (entry: Entry): boolean => {
   return nature === 'cost' || (nature === 'unknown' && shows(entry, 'out') && (showsAny(entry, ['invoice', 'firm']) || isTradeName(entry.profile.party)))
 }
 
-const byEvidence = (entry: Entry, ownerContext: OwnerContext): Categorised => {
+const categoriseByEvidence = (entry: Entry, ownerContext: OwnerContext): Categorised => {
   const { nature, weight, reason, evidence } = entry.verdict
   const use = ownerContext.useOf(entry.place)
   if (use !== 'home' && ownerContext.isLetting(entry.account) && isHouseBill(entry)) {
@@ -84,7 +84,7 @@ const byEvidence = (entry: Entry, ownerContext: OwnerContext): Categorised => {
     return doubtful(entry)
   }
   if (nature === 'cost') {
-    return isLet || use ? found : unplacedCost(entry, found, ownerContext)
+    return isLet || use ? found : categoriseUnlocatedCost(entry, found, ownerContext)
   }
   const isPartPayment = nature === 'rent' && !entry.isRecurring && ownerContext.isLetting(entry.account)
   return weight >= CONVINCING || isPartPayment ? found : doubtful(entry)
@@ -98,11 +98,11 @@ export const categorise = (entry: Entry, link: Link | undefined, { detected, own
     return { category: category.value, reason: entry.booking.accountId === null ? 'entered' : category.by, evidence: null }
   }
   if (link) {
-    return byContract(link, Boolean(link.agreement.doubt?.leansPrivate) && !assigner.ofAgreement(link.agreement).property)
+    return categoriseByContract(link, Boolean(link.agreement.doubt?.leansPrivate) && !assigner.ofAgreement(link.agreement).property)
   }
   if (atHome.has(entry)) {
     return { category: 'other', reason: 'own_home', evidence: entry.place?.label ?? null }
   }
-  const found = unrelated.has(entry) ? doubtful(entry) : byEvidence(entry, ownerContext)
+  const found = unrelated.has(entry) ? doubtful(entry) : categoriseByEvidence(entry, ownerContext)
   return dismissed.has(entry) && found.category === 'unassigned' ? { ...found, reason: 'dismissed', evidence: null } : found
 }

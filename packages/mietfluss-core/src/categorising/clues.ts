@@ -45,6 +45,7 @@ export const LETTING_CLUES = {
     [15, 'month', 'person', 'in'],
   ],
   settlement: [
+    [68, 'utilities', 'drawing', 'out'], // A surplus of prepayments goes to the tenant, not to an owner.
     [58, 'utilities', 'statement', 'in'],
     [58, 'utilities', 'backPayment', 'in'],
     [55, 'statement', 'atAddress', 'person', 'in'],

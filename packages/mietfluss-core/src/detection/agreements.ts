@@ -66,7 +66,7 @@ const isContract = (series: Some<Series>): boolean => {
 }
 
 /** Dismissal holds for the counterparty, but for those of its suggestions that were in the inbox already. */
-const dismissalTest = ({ dismissals }: Books): ((series: Some<Series>) => boolean) => {
+const createDismissalMatcher = ({ dismissals }: Books): ((series: Some<Series>) => boolean) => {
   const dismissedIds = new Set(dismissals.flatMap(({ bookingIds }) => bookingIds))
   const counterparties = dismissals.map(({ counterparty, counterpartyIban, sparedBookingIds }) =>
     ({ key: readParty(counterparty).key, counterpartyIban, spared: new Set(sparedBookingIds) }))
@@ -78,7 +78,7 @@ const dismissalTest = ({ dismissals }: Books): ((series: Some<Series>) => boolea
   }
 }
 
-const agreementOf = (id: string, type: ContractType, series: Series[], claim?: Claim): Agreement => ({
+const createAgreement = (id: string, type: ContractType, series: Series[], claim?: Claim): Agreement => ({
   id,
   type,
   saved: claim?.contract ?? null,
@@ -107,13 +107,13 @@ export const detectContracts = (books: Books, all: Series[], ownerContext: Owner
   const joinedSeries = joinSeries(all, ownerContext)
   const resolveOccupancy = createOccupancyResolver(books.properties, joinedSeries)
   const { claims, unclaimed } = claimSeries(books, joinedSeries, ownerContext)
-  const agreements = claims.map((claim) => agreementOf(claim.contract.id, claim.contract.type, claim.series, claim))
+  const agreements = claims.map((claim) => createAgreement(claim.contract.id, claim.contract.type, claim.series, claim))
   const [dismissed, atHome, unrelated] = [new Set<Entry>(), new Set<Entry>(), new Set<Entry>()]
-  const isDismissed = dismissalTest(books)
+  const isDismissed = createDismissalMatcher(books)
   const takenIds = new Set([...books.contracts, ...books.dismissals].map(({ id }) => id))
 
   for (const series of unclaimed.filter(isSome).filter(isContract)) {
-    const agreement = agreementOf(suggestionId(series, takenIds), series[0].type, series)
+    const agreement = createAgreement(suggestionId(series, takenIds), series[0].type, series)
     const occupancy = resolveOccupancy(series)
     const doubt = findDoubt(series, agreement.place, occupancy, ownerContext)
     if (ownerContext.useOf(agreement.place) === 'home' || sharesOwnRent(series, ownerContext)) {

@@ -1,14 +1,14 @@
 import type { Books, SavedContract } from '../books'
-import { monthFromNumber, monthNumber } from '../calendar'
-import { commonest, countOf, distinct, groupBy, mostly, sole, type Some, weightOf } from '../collections'
+import { commonest, countOf, mostly, type Some, weightOf } from '../collections'
 import { NAMED, naming, type Party, readParty, sameName } from '../evidence/parties'
 import { sameUnit, type Unit, unitsDiffer } from '../evidence/units'
 import { sumOf } from '../money'
 import { unitOfLabel } from '../properties/dwellings'
-import type { Place } from '../properties/places'
 import type { OwnerContext } from '../properties/ownerContext'
-import { termIn, totalOf } from '../terms'
+import { totalOf } from '../terms'
+import { createCoPayerFinder } from './coPayers'
 import { finderOf } from './lookUp'
+import { dueIn, isElsewhere, runsIn } from './savedContracts'
 import { closeness } from './separate'
 import { often, type Series } from './series'
 
@@ -22,14 +22,6 @@ export interface Claim {
 
 const MIN_FIT = 4
 
-export const dueIn = ({ type, terms }: SavedContract, period: number): number => totalOf(type, termIn(terms, monthFromNumber(period)))
-
-export const runsIn = ({ startDate, endDate }: SavedContract, first: number, last = first): boolean =>
-  last >= monthNumber(startDate) && (!endDate || first <= monthNumber(endDate))
-
-export const isElsewhere = (place: Place | null, { propertyId }: SavedContract): boolean =>
-  propertyId !== null && place !== null && place.properties.some(({ deleted }) => !deleted) && !place.properties.some(({ id }) => id === propertyId)
-
 /** Whether the contract is still short of its amount in the periods of a series: a second payer fits in, and a second loan does not. */
 const hasRoomFor = ({ contract, series: taken }: Claim, series: Series): boolean =>
   taken.length === 0 || (runsIn(contract, series.first, series.last) && mostly([...series.totals], ([period, cents]) => {
@@ -37,11 +29,15 @@ const hasRoomFor = ({ contract, series: taken }: Claim, series: Series): boolean
     return paid === 0 || paid + cents <= dueIn(contract, period) * 1.05
   }))
 
-/** How well a series fits what the owner has typed. */
-const fit = ({ contract, party, unit }: Claim, series: Series, { useOf }: OwnerContext): { named: boolean, weight: number } => {
-  const amount = Math.max(...[series.first, series.last].flatMap((period) =>
-    [series.usualCents, series.totals.get(period) ?? 0].map((cents) => closeness(cents, dueIn(contract, period)))))
+/** `usualCents` divided by the average number of months between payments. */
+const getMonthlyCents = ({ usualCents, first, last, totals }: Series): number =>
+  (totals.size > 1 ? usualCents / Math.round((last - first) / (totals.size - 1)) : usualCents)
+
+/** Scores how well `series` matches the saved contract. */
+const scoreMatch = ({ contract, party, unit }: Claim, series: Series, { useOf }: OwnerContext): { named: boolean, weight: number } => {
   const isLease = contract.type === 'lease'
+  const amount = Math.max(...[series.first, series.last].flatMap((period) =>
+    [series.usualCents, series.totals.get(period) ?? 0, isLease ? getMonthlyCents(series) : 0].map((cents) => closeness(cents, dueIn(contract, period)))))
   // An office pays for many, so its IBAN says nothing where its text names someone.
   const byIban = series.entries.some(({ profile }) => profile.iban && profile.iban === contract.counterpartyIban)
     && !(often(series, 'welfare') && series.names.length > 0 && amount < 1)
@@ -66,24 +62,6 @@ const fit = ({ contract, party, unit }: Claim, series: Series, { useOf }: OwnerC
     [-4, isElsewhere(series.place, contract) || useOf(series.place) === 'home'],
   ])
   return { named, weight: bySurnameOnly ? Math.min(weight, MIN_FIT) : weight }
-}
-
-/** The one or two series that pay exactly what a lease's claimed series leave open in most periods. None if that is ambiguous. */
-const findCoPayers = (claim: Claim, candidatesByAmount: Map<number, Series[]>): Series[] => {
-  const { contract, series: claimed } = claim
-  const periods = distinct(claimed.flatMap(({ totals }) => [...totals.keys()])).filter((period) => runsIn(contract, period))
-  const getOpenCents = (period: number, payers: Series[]): number => dueIn(contract, period) - sumOf(payers, ({ totals }) => totals.get(period) ?? 0)
-  const openCents = commonest(periods, (period) => getOpenCents(period, claimed)) ?? 0
-  if (openCents <= 0) {
-    return []
-  }
-  const findByAmount = (cents: number): Series[] => (candidatesByAmount.get(cents) ?? []).filter(({ place }) => !isElsewhere(place, contract))
-  const pairs = [...candidatesByAmount.keys()].filter((cents) => cents * 2 <= openCents)
-    .map((cents) => distinct([...findByAmount(cents), ...findByAmount(openCents - cents)]))
-  const completesRent = (payers: Series[]): boolean => mostly(periods, (period) => getOpenCents(period, [...claimed, ...payers]) === 0)
-  return sole(findByAmount(openCents).map((series) => [series]).filter(completesRent))
-    ?? sole(pairs.filter((pair) => pair.length === 2 && completesRent(pair)))
-    ?? []
 }
 
 /**
@@ -116,7 +94,7 @@ export const claimSeries = (books: Books, joined: Some<Series>[], ownerContext: 
   const fits = joined.flat().filter((series) => !taken.has(series)).flatMap((series) =>
     resembling([series.usualCents, ...series.party.words, ...series.names, ...new Set(series.entries.map(({ profile }) => profile.iban))])
       .filter(({ contract }) => contract.type === series.type)
-      .map((claim) => ({ claim, series, ...fit(claim, series, ownerContext) })))
+      .map((claim) => ({ claim, series, ...scoreMatch(claim, series, ownerContext) })))
   for (const { claim, series, named, weight } of fits.sort((a, b) => b.weight - a.weight || b.series.totals.size - a.series.totals.size)) {
     if (weight >= MIN_FIT && !taken.has(series) && (named ? hasRoomFor(claim, series) : claim.series.length === 0)) {
       take(claim, series)
@@ -132,9 +110,9 @@ export const claimSeries = (books: Books, joined: Some<Series>[], ownerContext: 
     }
   }
 
-  const candidatesByAmount = groupBy(joined.flat(), (series) => (series.type === 'lease' && !taken.has(series) && series.totals.size > 1 ? series.usualCents : null))
+  const findCoPayers = createCoPayerFinder(joined.flat().filter((series) => !taken.has(series)))
   for (const claim of claims.filter(({ contract }) => contract.type === 'lease')) {
-    findCoPayers(claim, candidatesByAmount).filter((series) => !taken.has(series)).forEach((series) => take(claim, series))
+    findCoPayers(claim.contract, claim.party, claim.series).filter((series) => !taken.has(series)).forEach((series) => take(claim, series))
   }
   return { claims, unclaimed: joined.map((together) => together.filter((series) => !taken.has(series))) }
 }

@@ -8,16 +8,17 @@ import type { ParsePrintedParts } from '../loans/printedParts'
 import type { Assigner } from '../properties/assignProperties'
 import { unitsMatching } from '../properties/dwellings'
 import type { OwnerContext } from '../properties/ownerContext'
+import { AHEAD_FROM_DAY } from '../rent/period'
 import { termIn } from '../terms'
 import type { Agreement, Detected } from './agreements'
-import { dueIn } from './claims'
+import { dueIn } from './savedContracts'
 import { counterpartyOf } from './counterparty'
 import type { ResolveStatus } from './endings'
 import { idFrom } from './ids'
 import { levelsOf } from './levels'
 import type { Link, Links } from './links'
-import { interestRateIn, loanPartsOf, termOf } from './observedTerms'
-import { AHEAD_FROM_DAY, intervalOf, periodsOf, usualDayOf } from './periods'
+import { parseInterestRate, sumLoanParts, buildTerm } from './observedTerms'
+import { intervalOf, periodsOf, usualDayOf } from './periods'
 
 /** What the earlier passes know. */
 export interface Knowledge {
@@ -54,9 +55,9 @@ const suggest = (agreement: Agreement, links: Link[], knowledge: Knowledge): Sug
   if (!isSome(entries) || !isSome(levels)) {
     return []
   }
-  const terms = levels.map((level) => termOf(level, type, parsePrintedParts))
+  const terms = levels.map((level) => buildTerm(level, type, parsePrintedParts))
   const intervalMonths = intervalOf(periodsOf(regular)) ?? 1
-  const standing = resolveStatus(agreement, intervalMonths)
+  const status = resolveStatus(agreement, intervalMonths)
   const { property, reason } = assigner.ofAgreement(agreement)
   const listed = property ? ownerContext.unitsOf(property) : []
   const unit = sole(unitsMatching(listed, agreement.unit, agreement.parking)) ?? sole(listed.filter(({ parking }) => parking === agreement.parking))
@@ -68,17 +69,17 @@ const suggest = (agreement: Agreement, links: Link[], knowledge: Knowledge): Sug
     unit: type === 'lease' ? unit?.label ?? null : null,
     terms,
     amountCents: lastOf(levels).cents,
-    interestRatePct: type === 'loan' ? interestRateIn(lastOf(entries), intervalMonths, parsePrintedParts) : null,
+    interestRatePct: type === 'loan' ? parseInterestRate(lastOf(entries), intervalMonths, parsePrintedParts) : null,
     split: terms.some(({ interestCents = null }) => interestCents !== null) ? 'printed' : null,
     intervalMonths: type === 'lease' ? 1 : intervalMonths,
     dueDay: dueDayOf(agreement, entries),
     graceDays: DEFAULT_GRACE_DAYS,
     startDate: dayIn(monthFromNumber(levels[0].from), 1),
-    endDate: standing === 'ended' ? lastDayOf(monthFromNumber(Math.max(agreement.last, levels[0].from))) : null,
+    endDate: status === 'ended' ? lastDayOf(monthFromNumber(Math.max(agreement.last, levels[0].from))) : null,
     transactionIds: links.map(({ entry }) => entry.booking.id),
     months: distinct(links.map(({ entry }) => entry.date.month)).map(monthFromNumber),
     address: place && place.properties.length === 0 && !property ? place.label : null,
-    question: (reason === 'contract' ? null : agreement.doubt?.question) ?? (standing === 'silent' ? 'ended_or_arrears' : null),
+    question: (reason === 'contract' ? null : agreement.doubt?.question) ?? (status === 'silent' ? 'ended_or_arrears' : null),
   }]
 }
 
@@ -95,7 +96,7 @@ const propose = (agreement: Agreement, contract: SavedContract, links: Link[], {
   const proposals: Proposal[] = []
   const level = levelsOf(links, type).findLast(({ paid }) => paid.length > 1)
   if (level && !endDate) {
-    const term = termOf(level, type, parsePrintedParts)
+    const term = buildTerm(level, type, parsePrintedParts)
     const previousCents = dueIn(contract, lastOf(level.paid).period)
     const isStill = !links.some(({ role, period, entry }) => role === 'regular' && period > lastOf(level.paid).period && entry.cents === previousCents)
     if (level.cents !== previousCents && isStill && terms.every(({ from }) => from < term.from)) {
@@ -113,9 +114,9 @@ const propose = (agreement: Agreement, contract: SavedContract, links: Link[], {
 }
 
 /** Only parts that add up to the saved instalment, so that the contract stays valid. */
-const latestPrinted = (contract: SavedContract, links: Link[], { parsePrintedParts }: Knowledge): PrintedParts[] =>
+const findLatestPrintedParts = (contract: SavedContract, links: Link[], { parsePrintedParts }: Knowledge): PrintedParts[] =>
   [...groupBy(links, ({ role, period }) => (role === 'regular' ? period : null))].slice(-3).flatMap(([period, paid]) => {
-    const parts = loanPartsOf({ entries: paid.map(({ entry }) => entry) }, parsePrintedParts)
+    const parts = sumLoanParts({ entries: paid.map(({ entry }) => entry) }, parsePrintedParts)
     return parts && parts.interestCents + parts.principalCents === dueIn(contract, period) ? [{ contractId: contract.id, ...parts }] : []
   }).slice(-1)
 
@@ -125,6 +126,6 @@ export const buildInbox = (knowledge: Knowledge): Omit<Filed, 'filings'> => {
   return {
     suggestions: all.flatMap(([agreement, links]) => (agreement.saved ? [] : suggest(agreement, links, knowledge))),
     proposals: all.flatMap(([agreement, links]) => (agreement.saved ? propose(agreement, agreement.saved, links, knowledge) : [])),
-    printedParts: all.flatMap(([{ saved }, links]) => (saved?.type === 'loan' ? latestPrinted(saved, links, knowledge) : [])),
+    printedParts: all.flatMap(([{ saved }, links]) => (saved?.type === 'loan' ? findLatestPrintedParts(saved, links, knowledge) : [])),
   }
 }

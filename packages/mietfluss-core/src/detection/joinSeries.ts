@@ -1,7 +1,7 @@
 import { bestOf, groupBy, isSome, lastOf, type Some } from '../collections'
 import { unitKey } from '../evidence/units'
 import type { OwnerContext } from '../properties/ownerContext'
-import { areIncompatible, CERTAIN, kinship } from './kinship'
+import { areIncompatible, CERTAIN, scoreAffinity } from './affinity'
 import { finderOf } from './lookUp'
 import { often, type Series } from './series'
 
@@ -10,7 +10,7 @@ interface Tie {
   other: Series
 }
 
-/** Loans, fees and shares of a rent are listed under their type too, since their kin need have nothing in common with them. */
+/** Loans, fees and shares of a rent are listed under their type too, since two series of one contract may share no other key. */
 const keysOf = (series: Series): unknown[] => [
   series.payer,
   series.place,
@@ -37,11 +37,11 @@ export const joinSeries = (all: Series[], ownerContext: OwnerContext): Some<Seri
     }
   }
 
-  const ties = all.map((series) => resembling([series.type, ...getKeys(series)]).map((other) => ({ series, other, weight: kinship(series, other, ownerContext) })))
+  const ties = all.map((series) => resembling([series.type, ...getKeys(series)]).map((other) => ({ series, other, weight: scoreAffinity(series, other, ownerContext) })))
   ties.flat().filter(({ weight }) => weight >= CERTAIN).forEach(join)
   for (const closest of ties.map((own) => bestOf(own, ({ weight }) => weight)).filter(isSome).sort(([a], [b]) => b.weight - a.weight)) {
     const [{ other: first }] = closest
-    if (closest.every(({ other }) => groups.get(other) === groups.get(first) || kinship(other, first, ownerContext) > 0)) {
+    if (closest.every(({ other }) => groups.get(other) === groups.get(first) || scoreAffinity(other, first, ownerContext) > 0)) {
       closest.forEach(join)
     }
   }

@@ -5,9 +5,9 @@ import type { ContractRole } from '../derived'
 import type { OwnerContext } from '../properties/ownerContext'
 import { totalOf } from '../terms'
 import type { Agreement, Detected } from './agreements'
-import { dueIn, runsIn } from './claims'
+import { dueIn, runsIn } from './savedContracts'
 import { idFrom } from './ids'
-import { contractFinder, hasIban, hasName, isNamedIn } from './looseBookings'
+import { createContractFinder, hasIban, hasName, isNamedIn } from './looseBookings'
 import type { Payment } from './periods'
 import { roleIn, runsForward } from './roles'
 import { entriesOf } from './series'
@@ -82,7 +82,7 @@ const obeyOwner = (entry: Entry, found: Link | undefined, agreementWith: (id: st
 /** Ties each booking to its contract: by its series, else by who and what it names, and in the end as the owner says. */
 export const linkBookings = (entries: Entry[], { agreements, dismissed, atHome }: Detected, ownerContext: OwnerContext): Links => {
   const links = new Array<Link | undefined>(entries.length)
-  const contractFor = contractFinder(agreements, ownerContext)
+  const contractFor = createContractFinder(agreements, ownerContext)
   const savedAmounts = new Set(agreements.flatMap(({ type, saved }) => saved?.terms.map((term) => totalOf(type, term)) ?? []))
   for (const agreement of agreements) {
     const { saved, series } = agreement

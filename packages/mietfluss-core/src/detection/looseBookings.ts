@@ -1,14 +1,14 @@
 import { HINT } from '../categorising/clues'
 import { type Entry, shows, showsAny } from '../categorising/classifyBookings'
-import { bestOf, memoised, weightOf } from '../collections'
+import { bestOf, countOf, memoised, weightOf } from '../collections'
 import type { ContractRole } from '../derived'
 import { isPerson, NAMED, naming, sameName } from '../evidence/parties'
 import { sameUnit, unitsDiffer } from '../evidence/units'
 import type { OwnerContext } from '../properties/ownerContext'
 import { totalOf } from '../terms'
 import type { Agreement } from './agreements'
-import { dueIn, isElsewhere, runsIn } from './claims'
-import { placesDiffer } from './kinship'
+import { dueIn, isElsewhere, runsIn } from './savedContracts'
+import { placesDiffer } from './affinity'
 import { finderOf } from './lookUp'
 import { concerns, isExtra, NATURE_OF, roleIn } from './roles'
 import { isParking, MAX_PARKING_CENTS, namesIn } from './separate'
@@ -63,11 +63,14 @@ const matchOf = (agreement: Agreement, entry: Entry, period: number, hasUsualAmo
   if (!byParty && !speaksOf(agreement, entry, byReference)) {
     return []
   }
+  // A guardian or an employer who pays for several tenants may give only a part of the name.
+  const sharedNameCount = countOf(namesIn(entry), (name) => series.some(({ payer, names }) => payer === entry.payer && names.includes(name)))
   const weight = weightOf([
     [5, true],
     [8, byReference],
     [6, named],
     [5, byParty],
+    [sharedNameCount, type === 'lease'],
     [5, saved ? runsIn(saved, period) : period >= first - 1 && period <= last + 2],
     [4, hasUsualAmount],
     [3, saved !== null && dueIn(saved, period) === entry.cents],
@@ -81,7 +84,7 @@ const matchOf = (agreement: Agreement, entry: Entry, period: number, hasUsualAmo
 }
 
 /** Makes the function that finds the contract of a booking outside any series: a return, a settlement, a one-off payer. A tie finds none. */
-export const contractFinder = (agreements: Agreement[], ownerContext: OwnerContext): ((entry: Entry, period: number) => Match | undefined) => {
+export const createContractFinder = (agreements: Agreement[], ownerContext: OwnerContext): ((entry: Entry, period: number) => Match | undefined) => {
   const resembling = finderOf(agreements, ({ saved, series, people, place }) =>
     [saved?.counterpartyIban, place, ...people.flatMap(({ words }) => words), ...series.flatMap((one) => [one.payer, ...one.references, ...one.names])])
   const amountsOf = memoised(({ type, saved, series }: Agreement) =>

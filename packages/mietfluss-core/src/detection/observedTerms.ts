@@ -38,7 +38,7 @@ const utilitiesOf = ({ entries, cents }: Paid): number =>
   sumOf(entries, (entry) => (shows(entry, 'utilities') && !shows(entry, 'rent') && entry.cents * 2 < cents ? entry.cents : utilitiesIn(entry)))
 
 /** The parts of one period's instalment, if its bookings give both. */
-export const loanPartsOf = ({ entries }: Pick<Paid, 'entries'>, parsePrintedParts: ParsePrintedParts): LoanParts | null => {
+export const sumLoanParts = ({ entries }: Pick<Paid, 'entries'>, parsePrintedParts: ParsePrintedParts): LoanParts | null => {
   const splits = entries.map((entry) => splitByText(entry, parsePrintedParts))
   return splits.some(({ reason }) => reason === 'unknown')
     ? null
@@ -46,7 +46,7 @@ export const loanPartsOf = ({ entries }: Pick<Paid, 'entries'>, parsePrintedPart
 }
 
 /** A level as a contract's term, with its parts as far as the texts give them. */
-export const termOf = ({ from: period, cents, paid }: Level, type: ContractType, parsePrintedParts: ParsePrintedParts): Term => {
+export const buildTerm = ({ from: period, cents, paid }: Level, type: ContractType, parsePrintedParts: ParsePrintedParts): Term => {
   const from = monthFromNumber(period)
   const recent = paid.slice(-PERIODS_READ)
   switch (type) {
@@ -55,7 +55,7 @@ export const termOf = ({ from: period, cents, paid }: Level, type: ContractType,
       return { from, baseRentCents: cents - (utilitiesCents ?? 0), utilitiesCents }
     }
     case 'loan': {
-      const parts = recent.map((one) => loanPartsOf(one, parsePrintedParts)).findLast((found) => found !== null)
+      const parts = recent.map((one) => sumLoanParts(one, parsePrintedParts)).findLast((found) => found !== null)
       return { from, installmentCents: cents, interestCents: null, principalCents: null, ...parts }
     }
     case 'maintenance_fee':
@@ -64,7 +64,7 @@ export const termOf = ({ from: period, cents, paid }: Level, type: ContractType,
 }
 
 /** The rate that a bank prints, or that follows from the interest and the balance that it prints. */
-export const interestRateIn = (entry: Entry, intervalMonths: number, parsePrintedParts: ParsePrintedParts): number | null => {
+export const parseInterestRate = (entry: Entry, intervalMonths: number, parsePrintedParts: ParsePrintedParts): number | null => {
   const { remittance } = entry.booking
   const [, labelled, trailing = labelled] = RATE.exec(remittance) ?? []
   const debt = figuresIn(remittance).find(({ before, hasCents }) => hasCents && /(?:saldo|restschuld|restkapital|balance)[\s:]*(?:eur ?)?$/i.test(before))

@@ -4,6 +4,7 @@ import { type Entry, shows } from '../categorising/classifyBookings'
 import { bestOf, commonest, distinct, groupBy, mostly, type Some } from '../collections'
 import { sumOf } from '../money'
 import { mentionsIn, monthsMeant } from '../rent/monthMentions'
+import { AHEAD_FROM_DAY } from '../rent/period'
 
 /** A regular payment, and the number of the month that it seems to be for. The Rent Board allocates rent exactly. */
 export interface Payment {
@@ -11,8 +12,6 @@ export interface Payment {
   period: number
 }
 
-/** From this day of a month on, rent may be for the next. */
-export const AHEAD_FROM_DAY = 20
 const DAYS_IN_CYCLE = 30
 const DAYS_OF_LEEWAY = 4
 const INTERVALS = [1, 3, 6, 12]

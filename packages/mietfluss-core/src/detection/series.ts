@@ -29,7 +29,14 @@ export interface Series {
   /** What its texts usually hold: other people's names, and references. */
   names: string[]
   references: string[]
+  /** The payer's utility settlements. */
+  settlements: Entry[]
 }
+
+/** What a payer's bookings outside the series, such as a deposit or a settlement, show about it. */
+type PayerFacts = Pick<Series, 'place' | 'unit' | 'settlements'>
+
+const NO_PAYER_FACTS: PayerFacts = { place: null, unit: null, settlements: [] }
 
 export const entriesOf = (series: Series[]): Entry[] => concatenated(series.map(({ entries }) => entries))
 
@@ -44,7 +51,18 @@ export const commonUnit = (units: (Unit | null)[]): Unit | null =>
 const usualTokens = (entries: Entry[], tokensOf: (entry: Entry) => string[]): string[] =>
   [...indexBy(entries, tokensOf)].filter(([, { length }]) => length * 2 > entries.length).map(([token]) => token)
 
-const seriesOf = (entries: Some<Entry>, type: ContractType, payersPlace: Place | null): Series => {
+const readPayerFacts = (payerEntries: Entry[], type: ContractType): PayerFacts => {
+  const oneOffs = type === 'lease' ? payerEntries.filter(({ isRecurring }) => !isRecurring) : []
+  const deposits = oneOffs.filter((entry) => shows(entry, 'deposit'))
+  const settlements = oneOffs.filter((entry) => !shows(entry, 'deposit') && isExtra(entry, type))
+  return {
+    place: sole(payerEntries.map(({ place }) => place)),
+    unit: commonUnit([...deposits, ...settlements].map(({ profile }) => profile.wording.unit)),
+    settlements,
+  }
+}
+
+const createSeries = (entries: Some<Entry>, type: ContractType, payerFacts: PayerFacts): Series => {
   const payments = paymentsOf(entries, type)
   const periods = periodsOf(payments)
   const totals = new Map([...groupBy(payments, ({ period }) => period)].map(([period, paid]) => [period, sumOf(paid, ({ entry }) => entry.cents)]))
@@ -59,11 +77,12 @@ const seriesOf = (entries: Some<Entry>, type: ContractType, payersPlace: Place |
     usualCents: commonest([...totals.values()], (cents) => cents) ?? 0,
     payer,
     party,
-    place: commonest(entries, ({ place }) => place) ?? payersPlace,
-    unit: commonUnit(entries.map(({ profile }) => profile.wording.unit)),
+    place: commonest(entries, ({ place }) => place) ?? payerFacts.place,
+    unit: commonUnit(entries.map(({ profile }) => profile.wording.unit)) ?? payerFacts.unit,
     parking: mostly(entries, isParking),
     names: usualTokens(entries, namesIn).filter((name) => !party.words.includes(name)),
     references: usualTokens(entries, ({ references }) => references),
+    settlements: payerFacts.settlements,
   }
 }
 
@@ -82,14 +101,18 @@ const isRegularPayment = (entry: Entry, type: ContractType): boolean => {
 
 /** A series may be a single booking: that can still be a contract's second payer, or its newest. */
 export const buildSeries = (entries: Entry[]): Series[] =>
-  [...groupBy(entries, (entry) => (entry.account && !isForeign(entry) && entry.cents > 0 ? entry.payer : null)).values()].flatMap((ofPayer) =>
+  [...groupBy(entries, (entry) => (entry.account && !isForeign(entry) && entry.cents > 0 ? entry.payer : null)).values()].flatMap((payerEntries) =>
     ContractType.options.flatMap((type) => {
-      const candidates = ofPayer.filter((entry) => isRegularPayment(entry, type))
+      const candidates = payerEntries.filter((entry) => isRegularPayment(entry, type))
       const regular = mostly(candidates, ({ verdict }) => verdict.nature === 'rent') ? candidates.filter((entry) => !isUnrelatedPayment(entry)) : candidates
       if (!isSome(regular)) {
         return []
       }
-      // A tenant's deposit, or an association's statement, may name the address that their regular payments leave out.
-      const place = showsAny(regular[0], ['person', 'association']) && type !== 'loan' ? sole(ofPayer.map((entry) => entry.place)) : null
-      return separate(regular, type).map((group, _, { length }) => seriesOf(group, type, length === 1 || (length === 2 && mostly(group, isParking)) ? place : null))
+      const facts = showsAny(regular[0], ['person', 'association']) && type !== 'loan' ? readPayerFacts(payerEntries, type) : NO_PAYER_FACTS
+      const groups = separate(regular, type)
+      if (groups.length === 1) {
+        return [createSeries(regular, type, facts)]
+      }
+      // A garage beside one flat is at that flat's address.
+      return groups.map((group) => createSeries(group, type, { ...NO_PAYER_FACTS, place: groups.length === 2 && mostly(group, isParking) ? facts.place : null }))
     }))

@@ -32,7 +32,7 @@ export interface Profile {
 /** A booking, read once. */
 export interface Evidence {
   booking: Booking
-  /** Its place in the books. */
+  /** Its index in `Books.bookings`. */
   index: number
   account: BankAccount | null
   profile: Profile

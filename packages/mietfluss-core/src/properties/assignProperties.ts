@@ -2,13 +2,13 @@ import type { PropertyReason } from '@mietfluss/types'
 import type { BankAccount, Books, OwnedProperty } from '../books'
 import { CONVINCING, isPrivate } from '../categorising/clues'
 import type { Entry } from '../categorising/classifyBookings'
-import { commonest, countOf, distinct, groupBy, memoised, sole } from '../collections'
+import { commonest, distinct, groupBy, memoised, sole } from '../collections'
 import type { Agreement } from '../detection/agreements'
 import { isWorded } from '../detection/doubts'
 import { mostAtOnce } from '../detection/periods'
 import { entriesOf } from '../detection/series'
 import { sameUnit, type Unit } from '../evidence/units'
-import { unitOfLabel } from './dwellings'
+import { countFlats, unitOfLabel } from './dwellings'
 import { preferLive } from './nicknames'
 import { addressOf, type Place } from './places'
 import type { OwnerContext } from './ownerContext'
@@ -58,7 +58,7 @@ export const createPropertyAssigner = (books: Books, entries: Entry[], agreement
   const couldAllBe = (property: OwnedProperty, scope: Entry[], contracts: Agreement[]): boolean => {
     const places = placesOf(scope)
     const others = places.filter((place) => !propertiesAt(place).includes(property))
-    const flats = countOf(unitsOf(property), ({ parking }) => !parking)
+    const flats = countFlats(unitsOf(property))
     const fitIn = (type: Agreement['type'], room: number): boolean => {
       const ofType = contracts.filter((other) => other.type === type && !other.parking && other.series.length > 0 && isWorded(other.series))
       return ofType.every((other) => other.place || givenTo(other).propertyId === property.id) || mostAtOnce(ofType) <= room

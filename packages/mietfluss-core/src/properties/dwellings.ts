@@ -1,4 +1,5 @@
 import type { OwnedProperty } from '../books'
+import { countOf } from '../collections'
 import { sameUnit, type Unit, unitIn } from '../evidence/units'
 import { readWording } from '../evidence/wording'
 
@@ -21,6 +22,8 @@ export const listedUnitsOf = ({ units }: OwnedProperty): ListedUnit[] =>
     const { topics } = readWording(label)
     return { label, unit: unitOfLabel(label), parking: topics.has('parking'), room: ROOM_LABEL.test(label) }
   })
+
+export const countFlats = (listed: ListedUnit[]): number => countOf(listed, ({ parking }) => !parking)
 
 export const unitsMatching = (listed: ListedUnit[], unit: Unit | null, parking: boolean): ListedUnit[] =>
   listed.filter((other) => other.parking === parking && sameUnit(other.unit, unit))

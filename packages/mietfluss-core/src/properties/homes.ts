@@ -7,7 +7,7 @@ import { MAX_PARKING_CENTS } from '../detection/separate'
 import { often, type Series } from '../detection/series'
 import type { Sign } from '../evidence/readEvidence'
 import { sumOf } from '../money'
-import { listedUnitsOf } from './dwellings'
+import { countFlats, listedUnitsOf } from './dwellings'
 import { addressOf, type Place } from './places'
 
 /** Where the bookings only lean one way, the owner is asked. */
@@ -41,7 +41,7 @@ const isHouseholdElectricity = (entry: Entry): boolean =>
   && !showsAny(entry, ONLY_WHEN_LET) && entry.cents >= HOUSEHOLD_ELECTRICITY_CENTS
 
 /** Above zero speaks for the owner's home, below for a let property. */
-const homeliness = (entries: Entry[], hasTenant: boolean, isLetting: (account: BankAccount | null) => boolean): number => weightOf([
+const scoreHomeEvidence = (entries: Entry[], hasTenant: boolean, isLetting: (account: BankAccount | null) => boolean): number => weightOf([
   [20, countOf(entries, isOwnRent) > 1],
   [12, entries.some((entry) => shows(entry, 'ownHome'))],
   [4, entries.some((entry) => showsAny(entry, ['residence', 'private']))],
@@ -62,7 +62,7 @@ const doTenantsFitProperties = (properties: OwnedProperty[], leases: Series[]): 
   const flatLeases = leases.filter(occupiesFlat)
   const leasesByProperty = indexBy(flatLeases, ({ place }) => place?.properties ?? [])
   const freeUnitCount = sumOf(properties, (property) =>
-    Math.max(0, countOf(listedUnitsOf(property), ({ parking }) => !parking) - mostAtOnce(leasesByProperty.get(property) ?? [])))
+    Math.max(0, countFlats(listedUnitsOf(property)) - mostAtOnce(leasesByProperty.get(property) ?? [])))
   return flatLeases.length > 0 && flatLeases.every(({ place }) => !place || place.properties.length > 0)
     && mostAtOnce(flatLeases.filter(({ place }) => !place)) <= freeUnitCount
 }
@@ -73,7 +73,7 @@ export const findHomes = (books: Books, entries: Entry[], series: Series[], isLe
   const byPlace = groupBy(entries, ({ place }) => place)
   const anyAt = (place: Place, holds: (entry: Entry) => boolean): boolean => byPlace.get(place)?.some(holds) ?? false
   const rented = new Set(leases.map(({ place }) => place))
-  const scoreOf = memoised((place: Place) => (place.properties.length > 0 ? -Infinity : homeliness(byPlace.get(place) ?? [], rented.has(place), isLetting)))
+  const scoreOf = memoised((place: Place) => (place.properties.length > 0 ? -Infinity : scoreHomeEvidence(byPlace.get(place) ?? [], rented.has(place), isLetting)))
   const places = [...byPlace.keys()]
   const ownRents = entries.filter(isOwnRent)
   const ownRentCents = ownRents.length > 1 ? commonest(ownRents, ({ cents }) => cents) : null
@@ -137,7 +137,7 @@ export const findHomes = (books: Books, entries: Entry[], series: Series[], isLe
     const coveredPlaces = new Set(located.map(({ place }) => place))
     const exceedsNeed = type === 'loan'
       ? located.every((loan) => loan.usualCents < usualCents)
-      : !parking && mostAtOnce(located) >= countOf(books.properties.flatMap(listedUnitsOf), (unit) => !unit.parking)
+      : !parking && mostAtOnce(located) >= countFlats(books.properties.flatMap(listedUnitsOf))
     return areAllTenantsAtProperties && exceedsNeed && allLet.length >= books.properties.length
       && allLet.every((place) => coveredPlaces.has(place)) && !homes.some((place) => coveredPlaces.has(place))
   }

@@ -10,7 +10,7 @@ import type { Profile } from '../evidence/readEvidence'
 import { sameUnit, type Unit } from '../evidence/units'
 import { fold } from '../evidence/words'
 import { LETTING_ACCOUNT_NAME } from '../vocabulary/codes'
-import { type ListedUnit, listedUnitsOf } from './dwellings'
+import { countFlats, type ListedUnit, listedUnitsOf } from './dwellings'
 import { findHomes, type Homes } from './homes'
 import { type Called, nicknameReader } from './nicknames'
 import type { Place } from './places'
@@ -66,11 +66,11 @@ export const inferOwnerContext = (books: Books, entries: Entry[], series: Series
   const listedUnits = live.flatMap(unitsOf)
   const tenantsOf = indexBy(leases, ({ place, parking }) => (place && !parking ? place.properties : []))
   const isFull = (property: OwnedProperty): boolean =>
-    property.units.length > 0 && mostAtOnce(tenantsOf.get(property) ?? []) >= countOf(unitsOf(property), ({ parking }) => !parking)
+    property.units.length > 0 && mostAtOnce(tenantsOf.get(property) ?? []) >= countFlats(unitsOf(property))
   const letUnits = [...listedUnits, ...leases].filter(({ unit }) => unit)
   const letPlaces = distinct(entries.map(({ place }) => place)).filter((place) => homes.useOf(place)?.endsWith('let'))
   const jointNames = indexBy(distinct(entries.map(({ profile }) => profile.party)), (party) => (isPerson(party) && party.words.length > 2 ? party.words : []))
-  const flatCount = countOf(listedUnits, ({ parking }) => !parking)
+  const flatCount = countFlats(listedUnits)
   return {
     ...homes,
     isLetting,

@@ -41,7 +41,7 @@ const placeOn = (places: Place[], number: HouseNumber | null): Place | null => {
 }
 
 /** The keys under which a mention may be listed: people leave the ending out, and banks cut and glue words. */
-const spellingsOf = ({ street, number, looks, previous, words }: StreetMention): string[] => {
+const listSpellings = ({ street, number, looks, previous, words }: StreetMention): string[] => {
   const unglued = looks === 'street' ? Array.from({ length: street.length - TELLING_LETTERS - 3 }, (_, cut) => street.slice(cut + 4)) : []
   if (number) {
     return looks === 'term' ? [street] : [previous + street, ...ENDINGS_LEFT_OUT.map((ending) => street + ending), ...unglued]
@@ -52,7 +52,7 @@ const spellingsOf = ({ street, number, looks, previous, words }: StreetMention):
 /** A street that is cut, abbreviated or misspelt is known by its beginning, with the very house number or a full stop. */
 const lookUp = ({ byName, byBeginning, byNumber }: Streets, mention: StreetMention): Place | null => {
   const { street, number, looks, abbreviated } = mention
-  const named = byName.get(spellingsOf(mention).find((spelling) => byName.has(spelling)) ?? '')
+  const named = byName.get(listSpellings(mention).find((spelling) => byName.has(spelling)) ?? '')
   if (named || looks === 'term') {
     return placeOn(named ?? [], number)
   }

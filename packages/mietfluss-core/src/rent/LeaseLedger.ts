@@ -2,7 +2,7 @@ import type { RentPayment, RentPeriod, RentStatus } from '@mietfluss/types'
 import type { SavedContract } from '../books'
 import { addMonths, monthOf, monthRange } from '../calendar'
 import { sumOf } from '../money'
-import { type CoverageIn, type DataLimits, dataLimits } from './bankData'
+import { type CoverageIn, type DataLimits, findDataLimits } from './bankData'
 import type { Payment } from './payments'
 import { runsIn, unpaidPeriod } from './period'
 import { getEarliestPaymentDay, type Prepayment } from './prepayment'
@@ -83,7 +83,7 @@ export class LeaseLedger {
     let due = this.byMonth.get(month)
     if (!due) {
       const period = unpaidPeriod(this.lease, month)
-      const limits = dataLimits(this.coverageIn(month), getEarliestPaymentDay(month, this.prepayment), period.deadline)
+      const limits = findDataLimits(this.coverageIn(month), getEarliestPaymentDay(month, this.prepayment), period.deadline)
       due = { period, manual: this.markedMonths.has(month), lackingCents: period.expectedCents, paidBy: new Map(), ...limits }
       this.byMonth.set(month, due)
     }

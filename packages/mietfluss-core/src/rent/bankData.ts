@@ -5,7 +5,7 @@ import type { Filing } from '../derived'
 import type { Payment } from './payments'
 import { getEarliestRentDay, rentDueIn } from './period'
 
-/** For a month of a lease: the covered days of each place where its rent may arrive. */
+/** For a month of a lease: the covered days of each account where its rent may arrive. */
 export type CoverageIn = (month: string) => DayRange[][]
 
 /** Where the bank data falls short of the days on which a month's rent may have come. Both are null if it does not. */
@@ -20,7 +20,7 @@ const DISUSED_AFTER_DAYS = 180
 const WHOLE_RENT_SHARE = 0.9
 
 /** The data must reach past `lastDay`, because the last day that a sync or statement covers may not have been over. */
-export const dataLimits = (coverages: DayRange[][], firstDay: string, lastDay: string): DataLimits => {
+export const findDataLimits = (coverages: DayRange[][], firstDay: string, lastDay: string): DataLimits => {
   const limits: DataLimits = { dataFrom: null, dataUntil: null }
   for (const coverage of coverages) {
     const range = coverage.findLast(({ from }) => from <= lastDay) ?? coverage[0]

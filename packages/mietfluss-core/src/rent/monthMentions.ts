@@ -76,7 +76,7 @@ export const mentionsIn = (remittance: string): Mention[] => {
   return mentions
 }
 
-/** The latest month with this place in the year that is not after `latest`. */
+/** The latest month with this `index` in the year that is not after `latest`. */
 const latestWithIndex = (index: number, latest: number): number => latest - ((latest - index) % 12)
 
 /** Places mentions in the calendar. Without a year, the first lies near or before the booking, and each other near the one before it. */

@@ -26,14 +26,15 @@ export const LETTING_WORDS = {
     praxisräume, lagerraum, lagerhalle, lagerfläche*, halle, atelier, flat, room, unit, premises, stg, ve, ladenmiete, ground floor, warm,
     kalt, wohnen, se nr, zi, einlieger*, elw, häuschen, häusl, häusle, bungalow, remise, scheune, werkstatträume, gastwirtschaft, lokal,
     logement, woning, kamer, mieszkanie, daire, keller, kellerraum*, lager, *räume, hobbyraum*, abstellraum*, unterrichtsraum*, büroraum*,
-    gewerberaum*, kundenbüro*, *haushälfte, doppelhaus, monteurhaus, floor, *whg, *bude, ap`,
+    gewerberaum*, kundenbüro*, *haushälfte, doppelhaus, monteurhaus, floor, *whg, *bude, ap, stadel, schuppen`,
   room: 'zimmermiete, zimmergeld, room, zi, *zimmer',
   commercialUnit: 'laden, ladenlokal*, ladenmiete, lokal, geschäftslokal*, gewerbe*, büro*, praxis*, werkstatt*, halle, atelier, kiosk',
   parking: `
     garage, garagen, *garage, garagenmiete, tg, stellplatz*, *stellplatz, stellpl, stpl, stellplätze, parkplatz*, carport*, abstellplatz*,
     duplexparker, parkbox, parking, sp, apl, tgs, tg platz, garag, garasch*, garaasch*, einstellplatz*, unterstellplatz*, gar, box,
     stellplatzgeb*, garagenbox*, *parkplatz*, *abstellplatz*, parkpl, parkfläche*, parkbucht*, doppelparker, tiefgar*, autoplatz*,
-    stellfläche*, wohnwagenplatz*, *garagenplatz*, unterstell*, winterlager*, winterquartier*`,
+    stellfläche*, wohnwagenplatz*, *garagenplatz*, unterstell*, winterlager*, winterquartier*, winterplatz*, scheunenplatz*, stadelplatz*,
+    hallenplatz*, hofplatz*, lagerplatz*, wohnmobilplatz*, motorradplatz*, unterstand*`,
   utilities: `
     *nebenkost*, nebenk, nk, nka, nkv, nkvz, *betriebskost*, betriebsk, betr kosten, bk, bka, bkv, bkvz, beko, *heizkost*, heizk, hk, hka,
     hkv, hkvz, hzk, umlage, umlagen*, utilities, utility, bills, service charge*, ancillary cost*, charges, servicekosten, spese, nebenko,

@@ -5,7 +5,7 @@ export const PRIVATE_WORDS = {
     ausbildungsverg*, pers nr, personalnr, personalnummer, pnr, tantieme*, abfindung*, weihnachtsgeld, urlaubsgeld, reisekosten*, spesen*,
     aufwandsentschäd*, sitzungsgeld*, übungsleiter*, minijob*, rente, *rente, renten*, pensions*, ruhegeld*, ruhegenuss*, versorgungsbez*,
     kindergeld*, familienbeihilfe*, kinderbetreuungsgeld*, elterngeld*, familiengeld*, mutterschaftsgeld*, pflegegeld*, krankengeld*,
-    arbeitslosengeld, beihilfe*, stipendi*, klimabonus, dividende*, ertragsgutschr*, *einspeis*, eeg, photovoltaik*, salary, salaries, wage,
+    arbeitslosengeld, beihilfe*, klimabonus, dividende*, ertragsgutschr*, *einspeis*, eeg, photovoltaik*, salary, salaries, wage,
     wages, payroll, payslip, dividend*, alterspension*, witwenpension*, firmenpension*, betriebspension*, alg i, arbeitslosengeld i, pv,
     pv anlage, solar*, notstandshilfe*, kurzarbeitergeld*, übergangsgeld*, unterhaltsvorschuss*, ehrenamt*, aushilfe, taggeld*,
     hinterblieb*, witwengeld*, waisengeld*, altersversorg*, altersgeld*, betriebliche altersv*, *zulage, trennungsgeld*, wehrsold*,
@@ -16,7 +16,7 @@ export const PRIVATE_WORDS = {
   /** Words for pay that a firm's rent can hold too. */
   earnings: `
     honorar*, *honorar, provision*, *vergütung, bonus, prämie, lektorat*, beratung*, dozent*, lehrauftrag*, gage, royalt*, lizenz*,
-    consulting, freelance, retainer, expenses, entgelt, bezug, pension, *stunden, *stunde`,
+    consulting, freelance, retainer, expenses, entgelt, bezug, pension, *stunden, *stunde, stipendi*, scholarship*`,
   transfer: `
     umbuchung*, übertrag, *übertrag, eigenübertr*, eigenerlag, kontoausgleich, *entnahme*, privateinlage*, tagesgeld*, festgeld*, sparen,
     *sparen, sparplan*, *sparplan, sparrate*, *sparrate, sparbeitr*, *sparbeitrag, sparbuch*, sparkonto*, sparvertrag*, ansparung*, depot*,

@@ -6,20 +6,22 @@ import { isPerson, NAMED, naming, sameName, shareSurname } from '../evidence/par
 import type { Sign } from '../evidence/readEvidence'
 import { sameUnit, unitsDiffer } from '../evidence/units'
 import { namesOnePart } from '../loans/printedParts'
-import { unitsMatching } from '../properties/dwellings'
+import { countFlats, unitsMatching } from '../properties/dwellings'
 import type { OwnerContext } from '../properties/ownerContext'
 import type { Place } from '../properties/places'
 import { hasRentHint } from './occupancy'
 import { closeness, MAX_PARKING_CENTS } from './separate'
 import { often, type Series, sharedPeriods } from './series'
 
-/** A kinship of this weight joins two series whatever else they resemble. */
+/** An affinity of this weight joins two series regardless of their other matches. */
 export const CERTAIN = 10
 
 /** Less than this is hardly a flat's whole rent. */
 const SMALL_RENT_CENTS = 35_000
 /** The minimum ratio between a rent and its successor, or between two flatmates' shares. */
 const SIMILAR_RENT = 0.8
+/** Settlements that are booked at most this many months apart are for the same year. */
+const SETTLEMENT_WINDOW_MONTHS = 3
 
 export const placesDiffer = <Place>(a: Place | null, b: Place | null): boolean => a !== null && b !== null && a !== b
 
@@ -41,13 +43,13 @@ export const areIncompatible = (a: Series, b: Series, ownerContext: OwnerContext
 const follows = (later: Series, earlier: Series, months: number): boolean =>
   later.first > earlier.first && later.first >= earlier.last && later.first - earlier.last <= months
 
-const handsOverAmount = (later: Series, earlier: Series): number => Math.max(
+const scoreAmountContinuity = (later: Series, earlier: Series): number => Math.max(
   closeness(later.entries[0].cents, lastOf(earlier.entries).cents),
   closeness(later.totals.get(later.first) ?? 0, earlier.totals.get(earlier.last) ?? 0),
 )
 
 /** Whether two tenants' payments are for one flat, going by the units that they name and those that the owner has listed. */
-const inOneFlat = (a: Series, b: Series, { unitsOf, onlyPlace }: OwnerContext): boolean => {
+const isSameFlat = (a: Series, b: Series, { unitsOf, onlyPlace }: OwnerContext): boolean => {
   const place = a.place ?? onlyPlace
   if (!place || place !== (b.place ?? onlyPlace) || a.parking) {
     return false
@@ -56,7 +58,7 @@ const inOneFlat = (a: Series, b: Series, { unitsOf, onlyPlace }: OwnerContext): 
   if (listed.some(({ parking }) => parking) && [a, b].some(({ usualCents, unit }) => !unit && usualCents * 2 <= MAX_PARKING_CENTS)) {
     return false
   }
-  if (a.place && b.place && countOf(listed, ({ parking }) => !parking) === 1) {
+  if (a.place && b.place && countFlats(listed) === 1) {
     return true
   }
   const isExact = ({ unit }: Series): boolean => Boolean(unit?.number ?? unit?.side ?? unit?.room) || unitsMatching(listed, unit, false).length === 1
@@ -64,7 +66,7 @@ const inOneFlat = (a: Series, b: Series, { unitsOf, onlyPlace }: OwnerContext): 
 }
 
 /** An office's two series are one tenant's if they agree on whom they are for. */
-const oneClient = (a: Series, b: Series): boolean => {
+const isSameClient = (a: Series, b: Series): boolean => {
   const agree = (one: string[], other: string[]): boolean => one.every((token) => other.includes(token)) || other.every((token) => one.includes(token))
   const identified = (a.names.length > 0 && b.names.length > 0) || (a.references.length > 0 && b.references.length > 0) || sameUnit(a.unit, b.unit)
   return agree(a.names, b.names) && (a.names.length > 0 || agree(a.references, b.references)) && (identified || a.usualCents === b.usualCents)
@@ -76,7 +78,7 @@ const isSupplement = (series: Series): boolean =>
 
 /** Two series of one payer: a change of text, or one rent in several transfers. */
 const scoreSamePayer = (a: Series, b: Series, { listUnitsAt }: OwnerContext): number => {
-  const continues = sharedPeriods(a, b) < 2 && (isPerson(a.party) || oneClient(a, b) || (a.usualCents === b.usualCents && !often(a, 'welfare')))
+  const continues = sharedPeriods(a, b) < 2 && (isPerson(a.party) || isSameClient(a, b) || (a.usualCents === b.usualCents && !often(a, 'welfare')))
   const paysRiseSeparately = a.first > b.first && a.entries[0].profile === b.entries[0].profile && !listUnitsAt(b.place).some(({ parking }) => parking)
   const isOneHousehold = often(a, 'welfare') && a.references.length > 0 && a.references.join() === b.references.join()
     && a.names.some((name) => b.names.includes(name)) && a.names.every((name) => b.names.includes(name) || isFirstName(name))
@@ -96,10 +98,21 @@ const getMaxWeight = (grounds: Ground[]): number => Math.max(...grounds.map(([we
 const signsWithFirstName = ({ entries, party }: Series): boolean =>
   naming(lastOf(entries).profile.wording.words, party) === NAMED.byFirstName && isPerson(party)
 
+/** A lease has one settlement a year. Halves of it differ by at most one cent. */
+const haveSeparateSettlements = (a: Series, b: Series): boolean =>
+  a.settlements.some((one) => b.settlements.some((other) =>
+    Math.abs(one.date.month - other.date.month) <= SETTLEMENT_WINDOW_MONTHS && Math.abs(one.cents - other.cents) > 1))
+
+/** A partner who starts to pay a part lowers the other part. A neighbour who moves in does not. */
+const startsIndependently = (later: Series, earlier: Series): boolean => {
+  const centsBefore = earlier.totals.get(later.first - 2)
+  return centsBefore !== undefined && centsBefore === earlier.totals.get(later.first + 1)
+}
+
 /** One payer replaces another, permanently or for some months. */
 const scorePayerChange = (a: Series, b: Series): number => {
   const [earlier, later] = a.first <= b.first ? [a, b] : [b, a]
-  const amountCloseness = follows(later, earlier, 2) ? handsOverAmount(later, earlier) : 0
+  const amountCloseness = follows(later, earlier, 2) ? scoreAmountContinuity(later, earlier) : 0
   const alternate = a.usualCents === b.usualCents && sharedPeriods(a, b) === 0
   const paysSameRent = amountCloseness === 1 || (alternate && a.first < b.last && b.first < a.last)
   const isConsecutive = follows(later, earlier, 1)
@@ -132,8 +145,9 @@ const scoreCoPayers = (a: Series, b: Series, ownerContext: OwnerContext): number
   const mayShareFlat = !isLetByRoom(a, b, ownerContext)
   const { surplusPayerCount } = ownerContext
   const mayLackOwnFlat = surplusPayerCount === null || surplusPayerCount > 0 || ![a, b].every((series) => hasRentHint([series]))
-  const looksLikeParts = !a.parking && mayLackOwnFlat && (equal || Math.min(a.usualCents, b.usualCents) < SMALL_RENT_CENTS)
-  const isOnlyFlat = countOf(ownerContext.listUnitsAt(null), ({ parking }) => !parking) === 1
+  const looksLikeHalves = equal && !haveSeparateSettlements(a, b) && !startsIndependently(a, b) && !startsIndependently(b, a)
+  const looksLikeParts = !a.parking && mayLackOwnFlat && (looksLikeHalves || (!equal && Math.min(a.usualCents, b.usualCents) < SMALL_RENT_CENTS))
+  const isOnlyFlat = countFlats(ownerContext.listUnitsAt(null)) === 1
   const namesRoomOrShare = ({ entries }: Series): boolean => entries.some((entry) => showsAny(entry, ['room', 'share']))
   const isFlatmate = (series: Series): boolean =>
     namesRoomOrShare(series) || ((ownerContext.isFullyLet || isOnlyFlat) && !series.place && !series.unit && worded)
@@ -141,7 +155,7 @@ const scoreCoPayers = (a: Series, b: Series, ownerContext: OwnerContext): number
     && closeness(a.usualCents, b.usualCents) > SIMILAR_RENT && [a, b].every(isFlatmate)
 
   return getMaxWeight([
-    [CERTAIN, mayShareFlat && together && inOneFlat(a, b, ownerContext)],
+    [CERTAIN, mayShareFlat && together && isSameFlat(a, b, ownerContext)],
     [CERTAIN, mayShareFlat && shared > 0 && sharerCount === 2 && samePlace && officeCount === 0],
     [5 + named, named >= NAMED.bySurname && (together || officeCount > 0 || (worded && shared > 0))],
     [7, together && ownerContext.findJointNames(a.party).some((joint) => ownerContext.findJointNames(b.party).includes(joint))],
@@ -156,7 +170,7 @@ const scoreCoPayers = (a: Series, b: Series, ownerContext: OwnerContext): number
 }
 
 /** A loan or fee carries on under a new name or IBAN when the manager changes, or the bank merges. */
-const successorKinship = (later: Series, earlier: Series): number => {
+const scoreSuccessor = (later: Series, earlier: Series): number => {
   const sameReference = later.references.length > 0 && later.references.every((reference) => earlier.references.includes(reference))
   const samePlace = later.place !== null && later.place === earlier.place
   const samePayer = later.payer === earlier.payer
@@ -168,7 +182,7 @@ const successorKinship = (later: Series, earlier: Series): number => {
   if (later.type === 'maintenance_fee' && samePayer && often(later, 'reserve') && !often(earlier, 'reserve') && later.usualCents < earlier.usualCents) {
     return 5
   }
-  const amount = handsOverAmount(later, earlier)
+  const amount = scoreAmountContinuity(later, earlier)
   const continues = later.type === 'loan'
     ? sameReference || amount === 1 || (samePayer && !otherReference)
     : samePlace || samePayer || (amount > 0.75 && later.entries[0].verdict.weight >= CONVINCING)
@@ -176,13 +190,13 @@ const successorKinship = (later: Series, earlier: Series): number => {
 }
 
 /** How strongly the bookings say that two series are one contract; 0 for not at all. */
-export const kinship = (a: Series, b: Series, ownerContext: OwnerContext): number => {
+export const scoreAffinity = (a: Series, b: Series, ownerContext: OwnerContext): number => {
   const onlyOneIsParking = a.parking !== b.parking && (a.payer !== b.payer || closeness(a.usualCents, b.usualCents) < 0.7)
   if (a === b || a.type !== b.type || onlyOneIsParking || areIncompatible(a, b, ownerContext)) {
     return 0
   }
   if (a.type !== 'lease') {
-    return successorKinship(a, b)
+    return scoreSuccessor(a, b)
   }
   return a.payer === b.payer ? scoreSamePayer(a, b, ownerContext) : Math.max(scorePayerChange(a, b), scoreCoPayers(a, b, ownerContext))
 }
