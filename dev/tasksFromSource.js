@@ -1,4 +1,6 @@
 // A worker thread does not inherit tsx's hooks, so it loads the backend's TypeScript by itself.
 import { tsImport } from 'tsx/esm/api'
 
-export const { deriveChanges, mergeReading, readPackedStatements, readReportPage, reportPdf } = await tsImport('../backend/src/workers/tasks.ts', import.meta.url)
+export const {
+  buildReport, buildReportCsv, buildReportPdf, deriveChanges, mergeReading, readPackedStatements, readReportPage,
+} = await tsImport('../backend/src/workers/tasks.ts', import.meta.url)

@@ -1,21 +1,18 @@
 import { Readable } from 'node:stream'
 import type { Endpoints } from '@mietfluss/types'
-import { type Edition, fileNameOf } from '../reports/content'
-import { reportCsv } from '../reports/reportCsv'
-import { getReport } from '../services/reports'
-import type { Call, Controller } from './Controller'
+import { loadReportRequest } from '../services/reports'
+import type { Call, Controller, Download } from './Controller'
 
-export const show: Controller<'getReport'> = ({ owner, params, query }) => getReport(owner, params.year, query.propertyId)
+export const getReport: Controller<'getReport'> = async ({ context, owner, params, query }) =>
+  context.workers.run('buildReport', await loadReportRequest(owner, params.year, query.propertyId))
 
-const editionFor = async (call: Call<Endpoints['getReport']>): Promise<Edition> =>
-  ({ report: await show(call), language: call.language, today: call.context.clock.today() })
-
-export const pdf: Controller<'getReportPdf'> = async (call) => {
-  const edition = await editionFor(call)
-  return { fileName: `${fileNameOf(edition)}.pdf`, content: Readable.from([await call.context.workers.run('reportPdf', edition)]) }
+const buildDownload = async (task: 'buildReportPdf' | 'buildReportCsv', call: Call<Endpoints['getReport']>): Promise<Download> => {
+  const { context, owner, params, query, language } = call
+  const request = await loadReportRequest(owner, params.year, query.propertyId)
+  const { fileName, content } = await context.workers.run(task, { ...request, language })
+  return { fileName, content: Readable.from([content]) }
 }
 
-export const csv: Controller<'getReportCsv'> = async (call) => {
-  const edition = await editionFor(call)
-  return { fileName: `${fileNameOf(edition)}.csv`, content: Readable.from([reportCsv(edition)]) }
-}
+export const downloadPdf: Controller<'getReportPdf'> = (call) => buildDownload('buildReportPdf', call)
+
+export const downloadCsv: Controller<'getReportCsv'> = (call) => buildDownload('buildReportCsv', call)

@@ -17,7 +17,7 @@ const asNumber = (cents: number): string => (cents / 100).toFixed(2).replace('.'
  * The bookings as one table, with the sums and notes below it, outside its amount column. In either language, separators,
  * numbers and dates are those of German Excel, which needs the byte order mark to read UTF-8.
  */
-export const reportCsv = (edition: Edition): string => {
+export const renderReportCsv = (edition: Edition): string => {
   const { report, language, today } = edition
   const texts = reportTexts[language]
   const { taxYear, property, section, group, date, counterparty, remittance, amount, marks } = texts.columns

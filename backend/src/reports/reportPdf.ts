@@ -145,7 +145,7 @@ const drawBookings = (sheet: Sheet, edition: Edition, { heading, lines, mixed }:
 }
 
 /** The figures and notes first, then what the ten-day rule moved, then each group's bookings. */
-export const reportPdf = (edition: Edition): Promise<Uint8Array> => {
+export const renderReportPdf = (edition: Edition): Promise<Uint8Array> => {
   const { report, language } = edition
   const texts = reportTexts[language]
   const title = [report.sample && noteTexts[language].remarks.sample, texts.title(report.year), scopeOf(edition)].filter(Boolean).join(' · ')

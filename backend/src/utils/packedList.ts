@@ -35,13 +35,17 @@ export const packList = <Item>(items: Item[]): PackedList<Item> => splitIntoBloc
 /** Blocks the thread: use `consumeBlocks` on the main thread. */
 export const unpackList = <Item>(list: PackedList<Item>): Item[] => list.flatMap(unpackBlock)
 
-export const packListAsync = async <Item>(items: Item[]): Promise<PackedList<Item>> => {
+export const packListAsync = async <Item>(items: Iterable<Item> | AsyncIterable<Item>): Promise<PackedList<Item>> => {
   const list: PackedList<Item> = []
-  for (const block of splitIntoBlocks(items)) {
-    list.push(packBlock(block))
-    await yieldToEventLoop()
+  const pendingItems: Item[] = []
+  for await (const item of items) {
+    pendingItems.push(item)
+    if (pendingItems.length === BLOCK_SIZE) {
+      list.push(packBlock(pendingItems.splice(0)))
+      await yieldToEventLoop()
+    }
   }
-  return list
+  return [...list, ...packList(pendingItems)]
 }
 
 /** Calls `consume` for one block at a time, and unpacks the next block while it waits for the previous call. */

@@ -1,0 +1,43 @@
+import type { ReportBooks } from '@mietfluss/core/report/ReportBooks'
+import { yearlyReport } from '@mietfluss/core/report/yearlyReport'
+import type { Language, YearlyReport } from '@mietfluss/types'
+import type { TransactionRow } from '../models/Transaction'
+import { type Edition, fileNameOf } from '../reports/content'
+import { renderReportCsv } from '../reports/reportCsv'
+import { type PackedList, unpackList } from '../utils/packedList'
+
+export interface ReportRequest {
+  books: Omit<ReportBooks, 'filed'>
+  transactions: PackedList<TransactionRow>
+  year: number
+  propertyId: string | null
+}
+
+interface ReportFileRequest extends ReportRequest {
+  language: Language
+}
+
+interface ReportFile {
+  fileName: string
+  content: Uint8Array | string
+}
+
+export const buildReport = ({ books, transactions, year, propertyId }: ReportRequest): YearlyReport => {
+  const filed = unpackList(transactions).map((row) => ({ booking: { id: row._id, ...row }, filing: row.filing }))
+  return yearlyReport({ ...books, filed }, year, propertyId)
+}
+
+const buildEdition = (request: ReportFileRequest): Edition =>
+  ({ report: buildReport(request), language: request.language, today: request.books.today })
+
+export const buildReportCsv = (request: ReportFileRequest): ReportFile => {
+  const edition = buildEdition(request)
+  return { fileName: `${fileNameOf(edition)}.csv`, content: renderReportCsv(edition) }
+}
+
+export const buildReportPdf = async (request: ReportFileRequest): Promise<ReportFile> => {
+  // PDFKit is imported on first use, because it is large and most threads never need it.
+  const { renderReportPdf } = await import('../reports/reportPdf')
+  const edition = buildEdition(request)
+  return { fileName: `${fileNameOf(edition)}.pdf`, content: await renderReportPdf(edition) }
+}
