@@ -42,7 +42,7 @@ export const toBankEntry = ({ amountCents, counterparty, counterpartyIban, remit
   }
 }
 
-const camt = (iban: string, bookings: BookingFacts[]): string => camtReport({ iban, currency: 'EUR' }, bookings.map(toBankEntry), new Date(0))
+const writeCamt = (iban: string, bookings: BookingFacts[]): string => camtReport({ iban, currency: 'EUR' }, bookings.map(toBankEntry), new Date(0))
 
 const mt940 = (iban: string, bookings: BookingFacts[]): string => {
   const mark = (cents: number): string => (cents < 0 ? 'D' : 'C')
@@ -64,4 +64,4 @@ const mt940 = (iban: string, bookings: BookingFacts[]): string => {
 }
 
 /** Writes one account's bookings as a bank would export them, for tests and benchmarks. */
-export const statementWriters = { csv, csvWithoutParty, camt, mt940 }
+export const statementWriters = { csv, csvWithoutParty, camt: writeCamt, mt940 }

@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, test } from '@jest/globals'
 import { APP_REDIRECT_URL } from '@mietfluss/types'
-import { bankAccount, banking, browse, entry, SECOND_IBAN } from '../support/banks'
+import { bankAccount, banking, followRedirects, entry, SECOND_IBAN } from '../support/banks'
 import { everythingStored } from '../support/everythingStored'
 import { testServer } from '../support/testServer'
 
@@ -37,7 +37,7 @@ describe('giving a consent', () => {
     const owner = await server.newOwner()
     const { id, providerRef } = await connect(owner, putBank(ACCOUNTS, { consentPage: true }))
     const { consentUrl } = await owner.post(`/connections/${id}/renew`, { redirectUrl: APP_REDIRECT_URL })
-    expect((await browse(consentUrl, { decision })).href).toBe(`${APP_REDIRECT_URL}?error=${error}`)
+    expect((await followRedirects(consentUrl, { decision })).href).toBe(`${APP_REDIRECT_URL}?error=${error}`)
     expect(await sync(owner, id)).toMatchObject({ status: 'active', providerRef })
   })
 
@@ -46,11 +46,11 @@ describe('giving a consent', () => {
     const bankId = putBank(ACCOUNTS)
     const late = (await start(owner, bankId)).body.consentUrl
     server.clock.set(new Date('2026-12-09T11:35:00Z'))
-    expect((await browse(late)).search).toBe('?error=timeout')
+    expect((await followRedirects(late)).search).toBe('?error=timeout')
 
     const { consentUrl } = (await start(owner, bankId)).body
     server.sandboxBank.setFault('unreachable')
-    expect((await browse(consentUrl)).search).toBe('?error=timeout')
+    expect((await followRedirects(consentUrl)).search).toBe('?error=timeout')
     expect(await start(owner, bankId)).toMatchObject({ status: 502, body: { error: { code: 'timeout' } } })
   })
 
@@ -58,7 +58,7 @@ describe('giving a consent', () => {
     const owner = await server.newOwner()
     const bankId = putBank(ACCOUNTS)
     const redirectUrl = `${server.url}/app/consent?from=onboarding`
-    const back = await browse((await start(owner, bankId, { redirectUrl })).body.consentUrl, { destination: redirectUrl })
+    const back = await followRedirects((await start(owner, bankId, { redirectUrl })).body.consentUrl, { destination: redirectUrl })
     expect([...back.searchParams.keys()]).toEqual(['from', 'code'])
     for (const foreign of ['https://other.example/', `${server.url}@other.example/`, `blob:${server.url}/x`, `${APP_REDIRECT_URL}.other`, 'consent']) {
       expect((await start(owner, bankId, { redirectUrl: foreign })).body.error.fields).toHaveProperty('redirectUrl')
@@ -103,8 +103,8 @@ describe('a consent\'s secrets', () => {
 
   test('the state works once, and is no code', async () => {
     const owner = await server.newOwner()
-    const callback = await browse((await start(owner, putBank(ACCOUNTS))).body.consentUrl, { destination: server.url })
-    await browse(callback.href)
+    const callback = await followRedirects((await start(owner, putBank(ACCOUNTS))).body.consentUrl, { destination: server.url })
+    await followRedirects(callback.href)
     expect((await fetch(callback, { redirect: 'manual' })).status).toBe(404)
     expect(await finishStatus(owner, callback.pathname.split('/').at(-1))).toBe(404)
   })

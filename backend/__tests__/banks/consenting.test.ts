@@ -3,7 +3,7 @@ import { startSandboxBank } from '@mietfluss/dev/sandbox-bank/startSandboxBank'
 import { makeTestCertificates, TEST_LICENCE } from '@mietfluss/dev/sandbox-bank/testCertificates'
 import { isKeyPair } from '../../src/banking/xs2a/certificates'
 import { createXs2aProvider } from '../../src/banking/xs2a/createXs2aProvider'
-import { bankAccount, browse, entry } from '../support/banks'
+import { bankAccount, followRedirects, entry } from '../support/banks'
 import { accessTo, NOW, OWNER_IP, refusal, RETURN_URL, scriptedBank, unpackReport } from './scriptedBank'
 
 const certificates = makeTestCertificates()
@@ -27,7 +27,7 @@ const consent = async (behaviour, { provider = providerWith(), decision = 'appro
   let step = await provider.startConsent(bankId, RETURN_URL, { ip: OWNER_IP, customerNumber })
   let access
   while (step.url) {
-    const back = await browse(step.url, { destination: RETURN_URL, decision, ca })
+    const back = await followRedirects(step.url, { destination: RETURN_URL, decision, ca })
     const error = back.searchParams.get('error') ?? (back.pathname.endsWith('/cancelled') ? 'cancelled' : undefined)
     access = accessTo(step.ref)
     step = await provider.finishConsent({ code: back.searchParams.get('code') ?? undefined, error }, access)

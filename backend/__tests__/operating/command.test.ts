@@ -8,7 +8,7 @@ import getPort from 'get-port'
 import { buildServer } from '../../../scripts/buildServer'
 import { findMongod } from '../../src/database/embedded/findMongod'
 import { apiClient } from '../support/apiClient'
-import { browse } from '../support/banks'
+import { followRedirects } from '../support/banks'
 import { tempFolders } from '../support/tempFolder'
 
 // The build lies inside the checkout, where it finds the libraries that are not bundled.
@@ -129,7 +129,7 @@ test('npm start -- --lan takes a consent at the address given, and stops when np
   const owner = await server.signedIn('/auth/signup')
   const { consentUrl } = await owner.post('/connections', { bankId: 'elsterfeld', redirectUrl: `${server.url}/app/consent` })
   expect(new URL(consentUrl).hostname).toBe(address)
-  expect((await browse(consentUrl, { destination: `${server.url}/app/consent` })).searchParams.has('code')).toBe(true)
+  expect((await followRedirects(consentUrl, { destination: `${server.url}/app/consent` })).searchParams.has('code')).toBe(true)
   expect((await owner.send('GET', '/dev/mail')).status).toBe(404)
   expect((await server.stop()).output).toContain('Stopping')
 })

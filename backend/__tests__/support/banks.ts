@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { APP_REDIRECT_URL } from '@mietfluss/types'
-import { browse } from './browse'
+import { followRedirects } from './followRedirects'
 
-export { browse }
+export { followRedirects }
 
 export const OWN_IBAN = 'DE89370400440532013000'
 export const SECOND_IBAN = 'DE02100100100006820101'
@@ -32,7 +32,7 @@ export const banking = (server) => {
     return (await owner.list('/connections')).find((connection) => connection.id === id)
   }
   const consentCode = async (owner, path, body = {}) =>
-    (await browse((await owner.post(path, { redirectUrl: APP_REDIRECT_URL, ...body })).consentUrl)).searchParams.get('code')
+    (await followRedirects((await owner.post(path, { redirectUrl: APP_REDIRECT_URL, ...body })).consentUrl)).searchParams.get('code')
   const finish = async (owner, code) => settled(owner, (await owner.post('/connections/finish', { code })).id)
 
   return {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { APP_REDIRECT_URL, type UserChange } from '@mietfluss/types'
 import { expect } from '@playwright/test'
 import { apiClient } from '../../../backend/__tests__/support/apiClient'
-import { browse } from '../../../backend/__tests__/support/banks'
+import { followRedirects } from '../../../backend/__tests__/support/banks'
 import type { StandIn } from './standIn'
 
 const SYNC_TIMEOUT_MS = 90_000
@@ -21,7 +21,7 @@ export const createOwner = async (standIn: StandIn, { email = `${randomUUID()}@e
 
   const connectBank = async (bankId: string = user.id) => {
     const { consentUrl } = await api.post('/connections', { bankId, redirectUrl: APP_REDIRECT_URL })
-    await api.post('/connections/finish', { code: (await browse(consentUrl)).searchParams.get('code') })
+    await api.post('/connections/finish', { code: (await followRedirects(consentUrl)).searchParams.get('code') })
     await expect.poll(() => api.list('/connections'), { timeout: SYNC_TIMEOUT_MS }).toMatchObject([{ status: 'active', syncing: false }])
   }
 

@@ -30,7 +30,7 @@ export interface BankRead {
 }
 
 /** Past the sure 89 days a bank may leave out older bookings unasked, so a report counts only from its first one. */
-const coverageOf = ({ since, bookingDates }: BankReport, today: string): DayRange => {
+const getCoverage = ({ since, bookingDates }: BankReport, today: string): DayRange => {
   const first = bookingDates.reduce((day, bookingDate) => (bookingDate < day ? bookingDate : day), addDays(today, -SURE_HISTORY_DAYS))
   return { from: first > since ? first : since, to: today }
 }
@@ -64,7 +64,7 @@ const toRead = ({ id, ...account }: ListedAccount, report: BankReport | BankErro
     account: { ...account, balanceCents: account.balanceCents ?? report.balanceCents },
     bookings: report.bookings,
     unreadable: report.unreadable,
-    covers: report.failure ? [] : [coverageOf(report, today)],
+    covers: report.failure ? [] : [getCoverage(report, today)],
     problem: report.failure?.problem ?? null,
   }
 }

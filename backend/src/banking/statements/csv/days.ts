@@ -60,7 +60,7 @@ const isSorted = (days: string[]): boolean => {
 }
 
 /** The ways to read `03/04/2026` that the file as a whole leaves open. Each test narrows them down, unless it would leave none. */
-const possibleOrders = ({ bookingDays, valueDays, noteDays, amounts, today }: DayEvidence): Order[] => {
+const listPossibleOrders = ({ bookingDays, valueDays, noteDays, amounts, today }: DayEvidence): Order[] => {
   const cells = distinct(bookingDays)
   const daysIn = memoised((order: Order) => cells.flatMap((cell) => readIn(order, cell) ?? []))
   const readable = memoised((order: Order) => distinct([...cells, ...valueDays]).filter((cell) => readIn(order, cell)).length)
@@ -78,6 +78,6 @@ const possibleOrders = ({ bookingDays, valueDays, noteDays, amounts, today }: Da
 
 /** Gives each day that a cell of this file can mean: none if it is unreadable, two if it is ambiguous. */
 export const dayReader = (evidence: DayEvidence): ((cell: string) => string[]) => {
-  const orders = possibleOrders(evidence)
+  const orders = listPossibleOrders(evidence)
   return memoised((cell: string) => distinct(orders.map((order) => readIn(order, cell))))
 }

@@ -28,14 +28,14 @@ export const readNotes = (rows: Row[], readDay: (cell: string) => string[]): Not
     const [, value, more] = labelled(label)
     return more ? null : readName(value)
   }
-  const daysIn = (cells: string[]): string[] => findDates(cells).flatMap((cell) => readDay(cell).slice(0, 1))
+  const readDays = (cells: string[]): string[] => findDates(cells).flatMap((cell) => readDay(cell).slice(0, 1))
 
   const [beforeIban = '', ...rest] = notes.find((cells) => cells.some(findIban)) ?? []
   const section = readName(/^Umsätze (\D+)$/i.exec(labelled(/^Umsätze /i)[0] ?? '')?.[1])
-  const [from, to] = notes.map(daysIn).find((days) => days.length === 2)
-    ?? [/^(?:von|from)\b/i, /^(?:bis|to)\b/i].map((label) => daysIn(labelled(label))[0])
+  const [from, to] = notes.map(readDays).find((days) => days.length === 2)
+    ?? [/^(?:von|from)\b/i, /^(?:bis|to)\b/i].map((label) => readDays(labelled(label))[0])
   // A period can run past the day of the export, and the bookings cannot.
-  const [exportedOn] = daysIn(notes.find((cells) => /erstellt am|kontostand vom/i.test(cells.join())) ?? [])
+  const [exportedOn] = readDays(notes.find((cells) => /erstellt am|kontostand vom/i.test(cells.join())) ?? [])
   return {
     iban: findIban([beforeIban, ...rest].join(';')),
     section,
@@ -43,7 +43,7 @@ export const readNotes = (rows: Row[], readDay: (cell: string) => string[]): Not
     ownerName: valueOf(/^(?:kunde|kontoinhaber|account holder):?$/i),
     bankName: valueOf(/^bank:?$/i),
     balance: labelled(/^(?:(?:neuer |aktueller )?kontostand|(?:end|schluss)?saldo|closing balance)/i).slice(1)
-      .find((cell) => /\d/.test(cell) && daysIn([cell]).length === 0),
+      .find((cell) => /\d/.test(cell) && readDays([cell]).length === 0),
     from,
     to: to && exportedOn && exportedOn < to ? exportedOn : to,
   }

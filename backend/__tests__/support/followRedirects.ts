@@ -9,7 +9,7 @@ interface BrowseOptions {
 }
 
 /** Follows redirects as a browser does, until one leads to `destination`. On a consent page it presses `decision`. */
-export const browse = async (start: string, { destination = APP_REDIRECT_URL, decision = 'approve', ca }: BrowseOptions = {}): Promise<URL> => {
+export const followRedirects = async (start: string, { destination = APP_REDIRECT_URL, decision = 'approve', ca }: BrowseOptions = {}): Promise<URL> => {
   const browser = axios.create({ maxRedirects: 0, validateStatus: null, proxy: false, httpsAgent: new Agent({ ca }) })
   let url = new URL(start)
   while (!url.href.startsWith(destination)) {
