@@ -119,3 +119,44 @@ describe('without listed units', () => {
     expect(file([...rents, booking('2026-06-20', 800, 'Kai Ott', 'Kaution Zimmer 2')]).amounts).toEqual([400, 420])
   })
 })
+
+describe('beside a flat-share', () => {
+  const units = ['Laden', 'EG', 'OG']
+  const flatmates = [[400, 'Kai Ott', 'Anteil Lindenstr. 12'], [370, 'Eva Brandt', 'WG Lindenstr. 12']] as const
+
+  test('a tenant who pays in two halves keeps a separate lease', () => {
+    const halves = [[500, 'Kaya GmbH', 'Miete 1. Hälfte Lindenstr. 12'], [500, 'Kaya GmbH', 'Miete zweite Hälfte Lindenstr. 12']] as const
+    expect(detectAmounts(units, ...flatmates, ...halves)).toEqual([770, 1000])
+  })
+
+  test('a neighbour at the same address keeps a separate lease', () => {
+    expect(detectAmounts(units, ...flatmates, [950, 'Ali Kaya', 'Miete Lindenstr. 12'])).toEqual([770, 950])
+  })
+})
+
+test('a flatmate joins a flat-share in which one payer replaced another', () => {
+  const successivePayers = [...monthly([500, 500, 500], 'Eva Brandt', 'Miete'), ...monthly([0, 0, 0, 500, 500, 500], 'Mia Falk', 'Top 1, vorher Eva')]
+  const flatmates = [...monthly(500, 'Kai Ott', 'Miete WG'), ...monthly(500, 'Tom Roth', 'Miete Top 1')]
+  expect(file([...successivePayers, ...flatmates]).amounts).toEqual([1500])
+})
+
+test('two concurrent fees stay apart after a common earlier payment', () => {
+  const payee = 'WEG Lindenstr. 12'
+  const fees = [...monthly(-220, payee, 'Hausgeld', { mandateId: 'A' }), ...monthly(-240, payee, 'Hausgeld', { mandateId: 'B' })]
+  expect(file([booking('2026-06-14', -900, payee, 'Zahlung'), ...fees]).amounts).toEqual([220, 240])
+})
+
+test('equal fees continue under a new manager who keeps the flat numbers', () => {
+  const bookings = ['0405', '0607'].flatMap((flatNumber) => [
+    ...monthly([-200, -200, -200], 'Hausverwaltung Ost', `Hausgeld 77/${flatNumber}`),
+    ...monthly([0, 0, 0, -200, -200, -200], 'Kontor Verwaltung', `Hausgeld Whg ${flatNumber}`),
+  ])
+  expect(file(bookings).amounts).toEqual([200, 200])
+})
+
+test('a guardian\'s settlement goes to the lease whose surname it gives', () => {
+  const settlement = booking('2026-09-14', -72.5, 'Betreuungsbüro Wend', 'Guthaben Nebenkosten Susemihl')
+  const rents = [...monthly(455, 'Betreuungsbüro Wend', 'Miete Egon Susemihl'), ...monthly(423, 'Betreuungsbüro Wend', 'Miete Anna Qualmann')]
+  const { of, filings } = file([...rents, settlement])
+  expect(of(settlement)).toMatchObject({ role: 'extra', contractId: filings[0]!.contractId })
+})

@@ -125,3 +125,16 @@ test.each([
 ])('a monthly %d from %s for "%s" has the category %s', (euros, payer, text, category) => {
   expect(file([...monthly(euros, payer, text), ...privateLife()]).filings[0]).toMatchObject({ category })
 })
+
+test('a keyword inside a street name without a house number is ignored', () => {
+  expect(file([...monthly(60, 'Kai Ott', 'Garage Ferienparkweg'), ...privateLife()]).amounts).toEqual([60])
+})
+
+test('lighting for common areas is an operating cost on a private account', () => {
+  expect(file([...monthly(-19, 'Funke AG', 'Flurbeleuchtung'), ...privateLife()]).filings[0]).toMatchObject({ category: 'operating_cost' })
+})
+
+test('a disputed direct debit returns the maintenance fee', () => {
+  const bookings = [...monthly([0, 210], 'Hausverwaltung Ost', 'Lastschriftwiderspruch Lindenstr. 12', { day: 8 }), ...monthly(-210, 'Hausverwaltung Ost', 'Hausgeld')]
+  expect(file(bookings).filings[0]).toMatchObject({ category: 'maintenance_fee', role: 'return' })
+})

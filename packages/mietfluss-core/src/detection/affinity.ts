@@ -98,6 +98,8 @@ const getMaxWeight = (grounds: Ground[]): number => Math.max(...grounds.map(([we
 const signsWithFirstName = ({ entries, party }: Series): boolean =>
   naming(lastOf(entries).profile.wording.words, party) === NAMED.byFirstName && isPerson(party)
 
+const namesRoomOrShare = ({ entries }: Series): boolean => entries.some((entry) => showsAny(entry, ['room', 'share']))
+
 /** A lease has one settlement a year. Halves of it differ by at most one cent. */
 const haveSeparateSettlements = (a: Series, b: Series): boolean =>
   a.settlements.some((one) => b.settlements.some((other) =>
@@ -131,28 +133,30 @@ const scorePayerChange = (a: Series, b: Series): number => {
   ])
 }
 
-/** Two payers who pay parts of one rent at the same time. */
+/** Scores whether `a` pays a part of the same rent as `b`. */
 const scoreCoPayers = (a: Series, b: Series, ownerContext: OwnerContext): number => {
   const shared = sharedPeriods(a, b)
   // One month in common may be a change of tenant.
   const together = lastOf(a.entries).account === lastOf(b.entries).account
     && (shared > 1 || (shared === 1 && (a.totals.size === 1 ? a.last < b.last : b.totals.size === 1 && b.last < a.last)))
   const equal = a.usualCents === b.usualCents
+  const hasSimilarAmount = closeness(a.usualCents, b.usualCents) > SIMILAR_RENT
   const samePlace = a.place !== null && a.place === b.place
   const worded = [a, b].every(hasAnyClue)
   const [sharerCount, officeCount] = [countShowing([a, b], 'share'), countShowing([a, b], 'welfare')]
   const [named, sharedNameCount] = [scoreNaming(a, b), countSharedNames(a, b)]
   const mayShareFlat = !isLetByRoom(a, b, ownerContext)
   const { surplusPayerCount } = ownerContext
-  const mayLackOwnFlat = surplusPayerCount === null || surplusPayerCount > 0 || ![a, b].every((series) => hasRentHint([series]))
+  const hasSurplusPayers = (surplusPayerCount ?? 0) > 0
+  const mayLackOwnFlat = surplusPayerCount === null || hasSurplusPayers || ![a, b].every((series) => hasRentHint([series]))
   const looksLikeHalves = equal && !haveSeparateSettlements(a, b) && !startsIndependently(a, b) && !startsIndependently(b, a)
   const looksLikeParts = !a.parking && mayLackOwnFlat && (looksLikeHalves || (!equal && Math.min(a.usualCents, b.usualCents) < SMALL_RENT_CENTS))
   const isOnlyFlat = countFlats(ownerContext.listUnitsAt(null)) === 1
-  const namesRoomOrShare = ({ entries }: Series): boolean => entries.some((entry) => showsAny(entry, ['room', 'share']))
   const isFlatmate = (series: Series): boolean =>
     namesRoomOrShare(series) || ((ownerContext.isFullyLet || isOnlyFlat) && !series.place && !series.unit && worded)
-  const areFlatmates = (sharerCount > 0 || ((surplusPayerCount ?? 0) > 0 && countShowing([a, b], 'room') > 0)) && officeCount === 0
-    && closeness(a.usualCents, b.usualCents) > SIMILAR_RENT && [a, b].every(isFlatmate)
+  const areFlatmates = (sharerCount > 0 || (hasSurplusPayers && countShowing([a, b], 'room') > 0)) && officeCount === 0
+    && hasSimilarAmount && [a, b].every(isFlatmate)
+  const mayBeFlatmate = sharerCount > 0 && (namesRoomOrShare(a) || (surplusPayerCount === null ? hasSimilarAmount : hasSurplusPayers))
 
   return getMaxWeight([
     [CERTAIN, mayShareFlat && together && isSameFlat(a, b, ownerContext)],
@@ -165,7 +169,8 @@ const scoreCoPayers = (a: Series, b: Series, ownerContext: OwnerContext): number
     [3, together && worded && named > 0],
     [2, mayShareFlat && together && ((shared > 1 && sharerCount === 2) || areFlatmates)],
     [2, mayShareFlat && mayLackOwnFlat && together && sharerCount > 0 && [a, b].every((series) => often(series, 'share') || signsWithFirstName(series))],
-    [1, together && shared > 1 && sharerCount > 0 && (officeCount > 0 ? a.names.length + b.names.length === 0 : mayShareFlat && samePlace)],
+    [1, together && shared > 1 && sharerCount > 0 && officeCount > 0 && a.names.length + b.names.length === 0],
+    [1, together && shared > 1 && officeCount === 0 && mayShareFlat && samePlace && mayBeFlatmate],
   ])
 }
 
@@ -186,7 +191,12 @@ const scoreSuccessor = (later: Series, earlier: Series): number => {
   const continues = later.type === 'loan'
     ? sameReference || amount === 1 || (samePayer && !otherReference)
     : samePlace || samePayer || (amount > 0.75 && later.entries[0].verdict.weight >= CONVINCING)
-  return continues && follows(later, earlier, 4) ? 1 + amount + Number(samePlace) + 2 * Number(sameReference || sameUnit(later.unit, earlier.unit)) : 0
+  if (!continues || !follows(later, earlier, 4)) {
+    return 0
+  }
+  // A new manager often keeps the flat's number as the suffix of its reference.
+  const sharesSuffix = later.references.some((one) => earlier.references.some((other) => one.endsWith(other) || other.endsWith(one)))
+  return 1 + amount + Number(samePlace) + (sameReference || sameUnit(later.unit, earlier.unit) ? 2 : Number(sharesSuffix))
 }
 
 /** How strongly the bookings say that two series are one contract; 0 for not at all. */

@@ -3,9 +3,9 @@ import { unitKey } from '../evidence/units'
 import type { OwnerContext } from '../properties/ownerContext'
 import { areIncompatible, CERTAIN, scoreAffinity } from './affinity'
 import { finderOf } from './lookUp'
-import { often, type Series } from './series'
+import { often, type Series, sharedPeriods } from './series'
 
-interface Tie {
+interface SeriesPair {
   series: Series
   other: Series
 }
@@ -24,25 +24,29 @@ const keysOf = (series: Series): unknown[] => [
   ...series.references,
 ]
 
-/** Gathers the series of each contract, surest ties first. One that fits several unrelated others equally well joins none. */
+/** Groups the series by contract, strongest match first. A series that matches several unrelated others equally well joins none. */
 export const joinSeries = (all: Series[], ownerContext: OwnerContext): Some<Series>[] => {
   const getKeys = (series: Series): unknown[] => [...keysOf(series), ...ownerContext.findJointNames(series.party)]
   const resembling = finderOf(all, getKeys)
   const groups = new Map<Series, Some<Series>>(all.map((series) => [series, [series]]))
-  const join = ({ series, other }: Tie): void => {
+  // Two concurrent loans or fees must not become one contract through a common predecessor.
+  const areInConflict = (a: Series, b: Series): boolean => areIncompatible(a, b, ownerContext)
+    || (a.type !== 'lease' && sharedPeriods(a, b) > 1 && scoreAffinity(a, b, ownerContext) + scoreAffinity(b, a, ownerContext) === 0)
+  const mergeGroups = ({ series, other }: SeriesPair): void => {
     const [ours = [], theirs] = [groups.get(series), groups.get(other)]
-    if (theirs && ours !== theirs && !ours.some((one) => theirs.some((another) => areIncompatible(one, another, ownerContext)))) {
+    if (theirs && ours !== theirs && !ours.some((one) => theirs.some((another) => areInConflict(one, another)))) {
       theirs.push(...ours)
       ours.forEach((one) => groups.set(one, theirs))
     }
   }
 
-  const ties = all.map((series) => resembling([series.type, ...getKeys(series)]).map((other) => ({ series, other, weight: scoreAffinity(series, other, ownerContext) })))
-  ties.flat().filter(({ weight }) => weight >= CERTAIN).forEach(join)
-  for (const closest of ties.map((own) => bestOf(own, ({ weight }) => weight)).filter(isSome).sort(([a], [b]) => b.weight - a.weight)) {
-    const [{ other: first }] = closest
-    if (closest.every(({ other }) => groups.get(other) === groups.get(first) || scoreAffinity(other, first, ownerContext) > 0)) {
-      closest.forEach(join)
+  const matches = all.map((series) => resembling([series.type, ...getKeys(series)]).map((other) => ({ series, other, weight: scoreAffinity(series, other, ownerContext) })))
+  matches.flat().filter(({ weight }) => weight >= CERTAIN).forEach(mergeGroups)
+  const isRelatedToGroup = (series: Series, group: Series[] = []): boolean =>
+    group.includes(series) || group.some((member) => scoreAffinity(member, series, ownerContext) > 0)
+  for (const closest of matches.map((own) => bestOf(own, ({ weight }) => weight)).filter(isSome).sort(([a], [b]) => b.weight - a.weight)) {
+    if (closest.every(({ other }) => isRelatedToGroup(closest[0].other, groups.get(other)))) {
+      closest.forEach(mergeGroups)
     }
   }
   return [...groupBy(all, (series) => groups.get(series)).values()]

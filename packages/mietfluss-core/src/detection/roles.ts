@@ -45,7 +45,8 @@ export const isExtra = (entry: Entry, type: ContractType): boolean => {
     case 'loan':
       return shows(entry, 'specialRepayment')
     case 'maintenance_fee':
-      return showsAny(entry, ['levy', 'statement', 'backPayment']) || (shows(entry, 'repair') && !showsAny(entry, ['fee', 'charge', 'utilities']))
+      return showsAny(entry, ['levy', 'statement', 'backPayment'])
+        || (shows(entry, 'repair') && !showsAny(entry, ['fee', 'charge']) && !(shows(entry, 'utilities') && entry.isRecurring))
   }
 }
 

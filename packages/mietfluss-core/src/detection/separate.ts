@@ -114,10 +114,10 @@ const separateByAmount = (entries: Group, type: ContractType): Group[] => {
   return lanes
 }
 
-/** Interest and repayment, or base rent and prepayment, may be booked apart. */
+/** Interest and repayment, base rent and prepayment, or the halves of a rent may be booked separately. */
 const isBookedInParts = (entries: Group, type: ContractType): boolean => {
   if (type !== 'loan') {
-    return type === 'lease' && entries.some((entry) => shows(entry, 'utilities') && !shows(entry, 'rent'))
+    return type === 'lease' && entries.some((entry) => shows(entry, 'halfMonth') || (shows(entry, 'utilities') && !shows(entry, 'rent')))
   }
   return new Set(entries.map(namesOnePart)).size > 1 && mostly(entries, (entry) => namesOnePart(entry) !== null)
 }

@@ -10,7 +10,7 @@ export interface Figure {
 }
 
 const LONG_NUMBER = /\d[\d./-]{2,40}\d(?!\d|,\d)/g
-const DAY = String.raw`\d\d?[./]\d\d?[./]?(?:(?:20)?\d\d)?`
+const DAY = String.raw`\d\d?[./](?:20\d\d|\d\d?(?:[./](?:(?:20)?\d\d)?)?)`
 const MONTH = String.raw`(?:0?[1-9]|1[0-2])[./-]?20\d\d`
 const DATE = new RegExp(String.raw`^(?:${DAY}(?:-${DAY})?|(?:\d\d?-)?${MONTH}|20\d\d[./-]?[01]\d(?:[./-]?[0-3]\d)?|20\d\d(?:[/-](?:20)?\d\d)?|[01]\d[23]\d)$`)
 const MIN_DIGITS = 4

@@ -23,6 +23,8 @@ const MISSPELT = listed(OFTEN_MISSPELT)
 const MAX_LETTERS_READ = 500
 /** Without a number after it, "re" means "rechts". */
 const INVOICE_NUMBER = /\bre[ .:-]*(?:nr|v|[\d#])/i
+const COMPOUND_STREET = /\p{L}{5}(?:weg|allee|gasse)$/iu
+const ORDINAL_HALF = /\b(?:[12]\.|erste|zweite|first|second) ?(?:h(?:ä|ae|a)lfte|half)/i
 const FRACTION = /(?<![\d/]|teil |rate |part )(?:1\/[234](?![\d/])|50 ?%|½)/i
 /** A date, a time, a sum or a number; or a code such as "5R1UC2" or "OG/000695901". */
 const FIGURE = /\b[A-Z]{2}\/\d{6,}|(?:\b[A-Z]{1,3})?\d+(?:[A-Z]{1,4}\d+){2,}[A-Z]*|\d[\d.,:/-]+\d/g
@@ -32,9 +34,12 @@ const HOUSE_NUMBER_OR_YEAR = /^(?!(?:(?:0\d|1[0-2])[/-]|\d-)(?:2[3-9]|3\d)$)(?:\
 export const gistOf = (text: string): string =>
   text.slice(0, MAX_LETTERS_READ).replace(FIGURE, (figure) => (HOUSE_NUMBER_OR_YEAR.test(figure) ? figure : '#'))
 
+const isCertainStreet = ({ looks, number, street, spelled }: StreetMention): boolean =>
+  looks === 'street' && (number !== null || street.endsWith('str') || COMPOUND_STREET.test(spelled))
+
 /** A street's name is no evidence: "Wasserturmstraße" is not about water. */
 export const outsideStreets = (words: Word[], streets: StreetMention[]): Word[] => {
-  const named = streets.filter(({ looks, number, street }) => looks === 'street' && (number || street.endsWith('str'))).flatMap((street) => street.words)
+  const named = streets.filter(isCertainStreet).flatMap((street) => street.words)
   return words.filter((word) => !named.includes(word))
 }
 
@@ -64,6 +69,10 @@ export const readWording = (gist: string): Wording => {
   const [fraction] = FRACTION.exec(gist) ?? []
   if (fraction && !topics.has('irregular')) {
     topics.set('share', fraction)
+  }
+  if (topics.has('share') && ORDINAL_HALF.test(gist)) {
+    topics.set('halfMonth', topics.get('share') ?? '')
+    topics.delete('share')
   }
   return {
     topics,

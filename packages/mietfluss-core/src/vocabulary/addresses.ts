@@ -27,7 +27,7 @@ export const FILLER_WORDS = {
     freigabe, basislastschrift, folgelastschrift, betreute*, anwesen, auftraggeber*, empfänger*, verwendungszweck*, zahlungsreferenz*,
     zahlungsgrund, einreicher, gläubiger*, mandat*, id, auftrag, schreiben, vereinbart, besprochen, wie, anbei, hallo, liebe, lieber,
     frohe*, entschuldigung, vergessen, leider, nochmal, erneut, sgb, alg, bg, bürgergeld, grundsicherung*, bescheid*, direktzahlung*,
-    vermieter*, miele`,
+    vermieter*, miele, erste, erster, zweite, zweiter, first, second`,
   month: `
     januar, jänner, january, jan, jän, februar, feber, february, feb, febr, märz, march, mär, mrz, april, apr, mai, may, juni, june, jun, juli,
     july, jul, august, aug, september, sept, sep, oktober, october, okt, oct, november, nov, dezember, december, dez, dec`,

@@ -1,7 +1,10 @@
+const COMMON_ELECTRICITY = `
+  allgemeinstrom*, allg strom, strom allg*, hausstrom*, gemeinschaftsstrom*, treppenhausstrom*, treppenlicht*, hauslicht*, hoflicht*,
+  flurlicht*, hofbeleucht*, hausbeleucht*, flurbeleucht*, treppenbeleucht*, garagenbeleucht*`
+
 /** What the bills for a building say, from those that only landlords get to those that every household does. */
 export const COST_WORDS = {
   landlordCost: `
-    allgemeinstrom*, allg strom, strom allg*, hausstrom*, gemeinschaftsstrom*, treppenhausstrom*, treppenlicht*, hauslicht*, stiegenhaus*,
     treppenhausreinig*, treppenreinig*, hausreinig*, stiegenreinig*, hausmeister*, hauswart*, hausbesorg*, hausbetreuung*, sev, se verwalt*,
     sondereigentumsverw*, mietverwalt*, mietenverwalt*, verwaltergeb*, verwalterhonorar*, verwaltervergüt*, verwalterentgelt*,
     verwaltungshonorar*, verwaltungsvergüt*, messdienst*, wärmemess*, ablesedienst*, abrechnungsservice*, abrechnungsdienst*,
@@ -12,7 +15,8 @@ export const COST_WORDS = {
     hausflur*, ablesung*, gerätemiete zähler, heizkostenabrechnung erstell*, mietvertragsgeb*, mietvertragserr*, wohnungsübergabe*,
     wohnungsabnahme*, räumung, räumungsklage*, flur putzen, flurreinig*, treppe putzen, kehrwoche*, hausordnung, tonnenservice*,
     tonnendienst*, unterhaltsreinig*, gebäudereinig*, objektbetreu*, objektpflege*, verwaltungsgeb*, verwaltungskost*, verwaltungspausch*,
-    verwaltungsentgelt*, management fee*, rechtsschutz vermieter*, hug, verwaltung sondereigentum*, mietinkasso*, grundbes haftpfl*`,
+    verwaltungsentgelt*, management fee*, rechtsschutz vermieter*, hug, verwaltung sondereigentum*, mietinkasso*, grundbes haftpfl*,
+    stiegenhaus*, ${COMMON_ELECTRICITY}`,
   buildingCost: `
     *grundsteuer*, grundst, grundsteu*, grdst, grst, grundbesitzabg*, grundbes abg*, grundabgabe*, grundstücksabg*, grundstücksgeb*, gba,
     gemeindeabgabe*, hausabgabe*, hausbesitzabg*, kommunalabg*, abgaben, abgabenbescheid*, benutzungsgeb*, erbbauzins*, erbpacht*,
@@ -32,9 +36,7 @@ export const COST_WORDS = {
     fernwärme*, heizöl*, *pellets, brennholz, energie, teilbetrag, electricity, heating, ökostrom, naturstrom, heizungsstrom*,
     betriebsstrom*, hel, hackschnitzel*, nahwärme*`,
   electricity: 'strom, ökostrom, naturstrom, stromabschl*, stromrechn*, stromkost*, stromliefer*, electricity, haushaltsstrom*',
-  commonElectricity: `
-    allgemeinstrom*, allg strom, strom allg*, hausstrom*, gemeinschaftsstrom*, treppenhausstrom*, allg, allgemein, treppenhaus,
-    treppenlicht*, hauslicht*, heizungsstrom*, betriebsstrom*`,
+  commonElectricity: `allg, allgemein, treppenhaus, heizungsstrom*, betriebsstrom*, ${COMMON_ELECTRICITY}`,
   repair: `
     *reparatur*, rep, repar*, *instandsetz*, instandhaltung, instandhaltungsarb*, *renovier*, *sanierung*, *modernisierung, *erneuer*,
     *austausch*, *tausch, *montage*, einbau*, notdienst*, *störung*, defekt*, undicht*, rohrbruch*, *verstopf*, rohrreinig*, wasserschaden*,
@@ -49,7 +51,7 @@ export const COST_WORDS = {
     bauunterhalt*, *dichtung*, glasbruch*, wespen*, taubenabwehr*, graffiti*, gaube*, balkon*, treppe*, geländer*, *ventil*, *pumpe,
     lüfter*, herd, backofen*, kochfeld*, spülmaschine*, geschirrspüler*, kühlschrank*, bautenschutz*, schlüssel, *schlüssel, schadenersatz*,
     schadensersatz*, schadenregul*, schadensregul*, *ausbesser*, ausgebessert, abgedichtet, gestrichen, ersetzt, gewechselt, instandgesetzt,
-    behoben, *ausbau, *umbau, anbau, scheibe, *scheibe`,
+    behoben, *ausbau, *umbau, anbau, scheibe, *scheibe, schwingtor*, rolltor*, kipptor*, federbruch*, lüftung*`,
   upkeep: `
     *wartung*, thermenservice, gartenpfl*, gartenarb*, grünpfl*, grünschnitt*, baumschnitt*, baumpfl*, baumfäll*, heckenschn*, hecke,
     rasen*, *rinnenreinig*, endreinig*, grundreinig*, fensterreinig*, tankreinig*, schädlings*, cleaning, gardening, servicing, reinigung,

@@ -50,7 +50,9 @@ export const LETTING_WORDS = {
   backPayment: '*nachzahl*, nachz, nz, *nachforder*, back payment, balance, nachzlg, nachzhlg, nachtrag*, *kostennachz, nachford',
   share: `
     anteil*, *anteil, mietanteil*, hälfte, *hälfte, halbe, halber, drittel, wg, wohngemeinschaft, mitbewohner*, mein teil, meine hälfte,
-    share, half, my part, flatshare, flatmate, mietviertel, mietdrittel, miethälfte`,
+    share, half, my part, flatshare, flatmate, mietviertel, mietdrittel, miethälfte, part of`,
+  /** One of a single payer's two transfers a month. `readWording` also raises it for "1. Hälfte". */
+  halfMonth: 'monatshälfte',
   sublet: 'untermiete*, untermietzins*, zwischenmiete*, sublet*',
   /** A payment that says nothing of the agreed amount. */
   irregular: `
@@ -64,7 +66,7 @@ export const LETTING_WORDS = {
     fehlüberw*, retour, refund*, overpa*, paid twice`,
   returned: `
     retoure, rücklastschrift, rücklastschr, rücklast, rückbelastung*, rückbuchung*, rückgabe*, rückleitung*, rückrechnung, rückläufer,
-    lastschriftrück*, wiedergutschrift, storno*, rls, mangels deckung, nicht eingelöst, widerspruch, return, returned, reversal, unpaid`,
+    lastschriftrück*, wiedergutschrift, storno*, rls, mangels deckung, nicht eingelöst, *widerspruch, return, returned, reversal, unpaid`,
   deposit: `
     *kaution*, kaut, mietsicherheit*, sicherheitsleistung*, genossenschaftsanteil*, schlüsselpfand, deposit, bond, kauzion*, kaudion*,
     caution, mietkaut*, deponat*, depozito, cauzione, kaucja, fianza, pfand, *pfand, sicherheit`,
@@ -79,7 +81,7 @@ export const LETTING_WORDS = {
     reparaturrückl*, reparaturfonds, rep fonds, wohnbeitrag*, eigentümerbeitrag*, weg beitrag, weg vorschuss, house money, maintenance fee*,
     hoa, condo fee*, wp, bewirtschaftungskost*, bewirtschaftungsvor*, lastenbeitrag*, hsg, hausgeldvz, wohnlast*, hauslast*,
     owners association*, homeowners*, association fee*, building fee*, strata, community fee*, reserve fund*, sinking fund*,
-    lasten und kosten`,
+    lasten und kosten, woge`,
   reserve: '*rücklage*, reparaturfonds, rep fonds, reserve fund*',
   levy: `
     sonderumlage*, *sonderumlage, sonderuml, sondervorschreib*, sanierungsumlage*, liquiditätsumlage*, einmalvorschreib*, special levy,

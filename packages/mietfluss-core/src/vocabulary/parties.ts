@@ -84,7 +84,7 @@ export const PARTY_WORDS = {
     hausgeräte*, plumb*, sonnenschutz*, sonnenschutztechnik*, jalousie*, türen*, kältetechnik*, klimatechnik*, badstudio*, bäder, tiefbau*,
     hochbau*, innenausbau*, montage*, entrümpel*, containerdienst*, pflaster*, steinmetz*, abdichtung*, *dachdeck*, *zimmerei*, zimmerer*,
     *tischlerei*, *schreinerei*, *glaserei*, *schlosserei*, *malerbetrieb*, *malermeister*, *fensterbau*, *elektrotechnik*, heizungsbau*,
-    *hausgerät*, *fliesenleger*, hls`,
+    *hausgerät*, *fliesenleger*, hls, tortechnik*, tüncher*, weißbinder*, lüftung*`,
   upkeepFirm: 'gartenbau*, gartenpfl*, gartenservice*, galabau*, landschaftsbau*, baumpfl*, baumdienst*, schädlingsbek*, kammerjäger*',
   diyStore: 'obi, bauhaus, hornbach, toom, hagebau*, hellweg, *baumarkt*, baustoff*, baywa, lagerhaus, raab karcher, farben*, eisenwaren*',
   broker: `
