@@ -121,7 +121,7 @@ describe('without listed units', () => {
 })
 
 describe('beside a flat-share', () => {
-  const units = ['Laden', 'EG', 'OG']
+  const units = ['EG', 'OG']
   const flatmates = [[400, 'Kai Ott', 'Anteil Lindenstr. 12'], [370, 'Eva Brandt', 'WG Lindenstr. 12']] as const
 
   test('a tenant who pays in two halves keeps a separate lease', () => {

@@ -156,7 +156,7 @@ const scoreCoPayers = (a: Series, b: Series, ownerContext: OwnerContext): number
     namesRoomOrShare(series) || ((ownerContext.isFullyLet || isOnlyFlat) && !series.place && !series.unit && worded)
   const areFlatmates = (sharerCount > 0 || (hasSurplusPayers && countShowing([a, b], 'room') > 0)) && officeCount === 0
     && hasSimilarAmount && [a, b].every(isFlatmate)
-  const mayBeFlatmate = sharerCount > 0 && (namesRoomOrShare(a) || (surplusPayerCount === null ? hasSimilarAmount : hasSurplusPayers))
+  const mayBeFlatmate = sharerCount > 0 && (namesRoomOrShare(a) || (mayLackOwnFlat && hasSimilarAmount))
 
   return getMaxWeight([
     [CERTAIN, mayShareFlat && together && isSameFlat(a, b, ownerContext)],
