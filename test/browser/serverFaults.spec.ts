@@ -64,8 +64,7 @@ for (const { mode, consoleError, toastText } of FAULTS) {
     test('a form keeps its input after a failed save', async ({ page, standIn }) => {
       await fillPropertyForm(page)
       await standIn.setFault('api', mode)
-      const [request] = await Promise.all([page.waitForRequest((sent) => sent.method() === 'POST'), clickButton(page, 'Save')])
-      await request.response()
+      await Promise.all([getAlert(page, toastText).waitFor(), clickButton(page, 'Save')])
 
       await standIn.setFault('api', 'none')
       await clickButton(page, 'Save')
