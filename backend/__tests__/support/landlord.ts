@@ -1,4 +1,4 @@
-import { newId } from '../../src/models/owned'
+import { createId } from '../../src/utils/createId'
 import { changeBooks } from '../../src/services/books/changeBooks'
 import { TODAY } from './testServer'
 
@@ -15,7 +15,7 @@ export const giveAccount = (owner, bookings, fields = {}) => changeBooks(owner.r
   const account = { iban: 'DE89370400440532013000', name: 'Girokonto', ownerName: 'Mira Held', currency: 'EUR', sample: false, unreadableCount: 0 }
   const { _id: accountId } = await books.accounts.insert({ ...account, coverage, ...fields })
   for (const booking of bookings) {
-    const _id = newId()
+    const _id = createId()
     books.bookings.put({ _id, accountId, providerTxId: _id, bankId: null, sources: ['test'], ...booking })
   }
   return accountId

@@ -1,6 +1,7 @@
 import type { ClientSession, Model, mongo, QueryFilter, QueryOptions, UpdateQuery } from 'mongoose'
-import { newId, type Owned } from '../models/owned'
+import type { Owned } from '../models/owned'
 import { notFound } from '../utils/ApiError'
+import { createId } from '../utils/createId'
 
 type Reading<Row> = Pick<QueryOptions<Row>, 'sort' | 'limit' | 'projection'>
 export type NewRow<Row> = Omit<Row, keyof Owned> & { _id?: string }
@@ -46,9 +47,9 @@ export const scoped = <Row extends Owned>(model: Model<Row>, userId: string, ses
     count: (filter) => model.countDocuments(own(filter), { session }).exec(),
     distinct: async (field, filter) =>
       (await model.distinct(field, own(filter), { session }) as unknown[]).filter((value) => typeof value === 'string'),
-    insert: async (row) => (await new model({ _id: newId(), ...row, userId }).save({ session })).toObject<Row>(),
+    insert: async (row) => (await new model({ _id: createId(), ...row, userId }).save({ session })).toObject<Row>(),
     updateOne: (filter, update, options) => {
-      const withId = options?.upsert && !('_id' in filter) ? { ...update, $setOnInsert: { _id: newId(), ...update.$setOnInsert } } : update
+      const withId = options?.upsert && !('_id' in filter) ? { ...update, $setOnInsert: { _id: createId(), ...update.$setOnInsert } } : update
       return model.findOneAndUpdate(own(filter), withId, { returnDocument: 'after', ...options, session }).lean<Row>().exec()
     },
     updateMany: async (filter, update) => {
@@ -60,7 +61,7 @@ export const scoped = <Row extends Owned>(model: Model<Row>, userId: string, ses
     writeAll: async ({ added = [], replaced = [], removedIds = [] }) => {
       await inBatches(removedIds, (ids) => [{ deleteMany: { filter: { userId, _id: { $in: ids } } } }])
       await inBatches(replaced, (rows) => rows.map((row) => ({ replaceOne: { filter: { userId, _id: row._id }, replacement: { ...row, userId } } })))
-      await inBatches(added, (rows) => rows.map((row) => ({ insertOne: { document: Object.assign({}, row, { _id: row._id ?? newId(), userId }) } })))
+      await inBatches(added, (rows) => rows.map((row) => ({ insertOne: { document: Object.assign({}, row, { _id: row._id ?? createId(), userId }) } })))
     },
   }
 }

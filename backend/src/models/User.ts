@@ -1,6 +1,7 @@
 import type { Language } from '@mietfluss/types'
 import { model, Schema } from 'mongoose'
-import { newId, nullable, required } from './owned'
+import { createId } from '../utils/createId'
+import { nullable, required } from './owned'
 
 export interface UserRow {
   _id: string
@@ -21,7 +22,7 @@ export interface UserRow {
 }
 
 const userSchema = new Schema<UserRow>({
-  _id: { type: String, default: newId },
+  _id: { type: String, default: createId },
   email: { ...required(String), unique: true },
   emailConfirmed: { type: Boolean, default: false },
   passwordHash: nullable(String),

@@ -1,7 +1,5 @@
 import { type IndexDefinition, type IndexOptions, model, type Model, Schema, type SchemaDefinition } from 'mongoose'
 
-export { newId } from '../utils/newId'
-
 /** A row of one owner's data. */
 export interface Owned {
   _id: string

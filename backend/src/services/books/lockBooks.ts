@@ -1,6 +1,6 @@
 import { type Owner, ownerOf } from '../../database/Owner'
 import { runTransaction } from '../../database/runTransaction'
-import { newId } from '../../models/owned'
+import { createId } from '../../utils/createId'
 import { User, type UserRow } from '../../models/User'
 import { unauthorised } from '../../utils/ApiError'
 
@@ -32,7 +32,7 @@ const inTurn = <Result>(userId: string, work: () => Promise<Result>): Promise<Re
 export const lockBooks = async <Result>({ context, userId }: Owner, work: (books: LockedBooks) => Promise<Result>): Promise<Result> => {
   const { result, followUps } = await inTurn(userId, () => runTransaction(async (session) => {
     const owner = ownerOf(context, userId, session)
-    const head = await owner.head.updateOne({ _id: userId }, { $set: { lockId: newId() } }, { upsert: true, returnDocument: 'before' })
+    const head = await owner.head.updateOne({ _id: userId }, { $set: { lockId: createId() } }, { upsert: true, returnDocument: 'before' })
     const user = await User.findById(userId, null, { session }).lean()
     if (!user) {
       throw unauthorised()

@@ -1,7 +1,7 @@
 import { pairBookings, type Pairing, withinReach } from '../../banking/pairing/pairBookings'
 import type { ReadBooking, Reading } from '../../banking/ReadBooking'
 import type { StoredBooking } from '../../models/Transaction'
-import { newId } from '../../utils/newId'
+import { createId } from '../../utils/createId'
 import { type PackedList, packList, unpackList } from '../../utils/packedList'
 import { type PackedDraft, unpackDraft } from './packedDraft'
 
@@ -49,7 +49,7 @@ export const mergeReading = ({ draft, accountId, source, reading: packedReading 
     knownIds.push(booking._id)
   }
   for (const booking of added) {
-    const _id = newId()
+    const _id = createId()
     changed.push({ _id, accountId, providerTxId: reserveProviderId(booking.bankId) ?? _id, sources: [source], ...booking })
   }
   return { changed: packList(changed), addedCount: added.length, knownIds }

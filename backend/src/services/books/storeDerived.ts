@@ -3,7 +3,7 @@ import { tooManyBookings } from '../../lang/errors'
 import type { DerivedRow } from '../../models/derived'
 import { ApiError } from '../../utils/ApiError'
 import { digestOf } from '../../utils/digest'
-import { newId } from '../../utils/newId'
+import { createId } from '../../utils/createId'
 import { consumeBlocks } from '../../utils/packedList'
 import { alertMissingRent } from '../alerts/missingRent'
 import { writeSearchBlocks } from '../search/searchBlocks'
@@ -65,7 +65,7 @@ export const storeDerived = async (books: LockedBooks, snapshot: BookingSnapshot
   await alertMissingRent(books, changes.periodsInArrears)
   await writeRows(books.rentPeriods, changes.rentPeriods)
   await writeRows(books.monthTotals, changes.monthTotals)
-  const revision = newId()
+  const revision = createId()
   await books.head.updateMany({}, { $set: { revision, summary: { ...changes.summary, sample: accounts.some(({ sample }) => sample) } } })
 
   if (draft.removedIds.length > 0) {

@@ -1,13 +1,13 @@
 import { groupBy } from '@mietfluss/core/collections'
 import type { Owner } from '../../database/Owner'
-import { newId } from '../../utils/newId'
+import { createId } from '../../utils/createId'
 import { lockBooks } from '../books/lockBooks'
 import type { AccountRead } from './readBank'
 
 /** Persists a first read that has bookings, so that it survives a crash or a failure before it is merged into the books. */
 export const keepRead = (owner: Owner, connectionId: string, { bookings, ...header }: AccountRead): Promise<void> =>
   owner.context.background.run('keeping a first read', async () => {
-    const readId = newId()
+    const readId = createId()
     const rows = bookings.map(({ bytes, itemCount }, blockIndex) =>
       ({ connectionId, readId, header, blockIndex, itemCount, packed: Buffer.from(bytes).toString('base64') }))
     await lockBooks(owner, async (books) => {

@@ -3,7 +3,7 @@ import { sumOf } from '@mietfluss/core/money'
 import type { ManualEntry, TransactionChange } from '@mietfluss/types'
 import type { Owner } from '../../database/Owner'
 import { onlyOwnEntries } from '../../lang/errors'
-import { newId } from '../../models/owned'
+import { createId } from '../../utils/createId'
 import type { StoredBooking } from '../../models/Transaction'
 import { ApiError, invalid, notFound } from '../../utils/ApiError'
 import { changeBooks, type OpenBooks } from '../books/changeBooks'
@@ -67,7 +67,7 @@ export const changeTransaction = (owner: Owner, id: string, change: TransactionC
 /** Answers the new transaction's id. */
 export const enterTransaction = (owner: Owner, entry: ManualEntry): Promise<string> =>
   changeBooks(owner, async (books) => {
-    const _id = newId()
+    const _id = createId()
     const { bookingDate, amountCents, counterparty } = entry
     const facts = { bookingDate, amountCents, counterparty, counterpartyIban: null, remittance: '' }
     await putChanged(books, { _id, accountId: null, providerTxId: _id, bankId: null, sources: [], ...facts }, entry)

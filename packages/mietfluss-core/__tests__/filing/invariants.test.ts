@@ -1,7 +1,7 @@
 import { Category, ContractInput } from '@mietfluss/types'
 import fc from 'fast-check'
 import { addDays, type Booking, type Books, fileBookings, sumOf } from '../../src'
-import { booksOf, readLedgers } from './ledgers'
+import { buildBooks, readLedgers } from './ledgers'
 import { BIRKEN, booksWith, contract, ibanOf, LINDEN, OWNER } from './scene'
 
 const SEEDED = { seed: 20261215, numRuns: 300 }
@@ -91,6 +91,6 @@ test('neither the order of the bookings nor their ids matter', () => {
 })
 
 test.each(readLedgers('test/data/ledgers'))('nor do they in $id', (ledger) => {
-  const books = booksOf(ledger)
+  const books = buildBooks(ledger)
   expect(reordered(books, fc.sample(shuffles(books), { ...SEEDED, numRuns: 1 })[0]!)).toEqual(outcome(books))
 })

@@ -56,7 +56,7 @@ export const readLedgers = (directory: string): Ledger[] =>
   })
 
 /** The books after the first sync. Bookings have the ledger's ids, and properties its keys. */
-export const booksOf = ({ today, accounts, truth }: Ledger, { properties, withoutUnits, withoutAddresses, days }: Setting = {}): Books => {
+export const buildBooks = ({ today, accounts, truth }: Ledger, { properties, withoutUnits, withoutAddresses, days }: Setting = {}): Books => {
   const firstDay = days ? addDays(today, -days) : '2000-01-01'
   const bookings = accounts.flatMap((account) =>
     readJsonEntries(account.booked, account).bookings.map(({ bankId, ...facts }): Booking => ({ ...facts, id: bankId ?? '', accountId: account.iban })))

@@ -16,7 +16,7 @@ const contracts = [
 ]
 const main = { ...accountWith('main', ['2025-01-01', '2027-12-31']), sample: false }
 const filed = (booking: Booking, fields: Partial<Filing> = {}) => ({ booking, filing: filingWith(booking, fields) })
-const booksOf = (all: ReportBooks['filed'], fields: Partial<ReportBooks> = {}): ReportBooks => ({
+const buildBooks = (all: ReportBooks['filed'], fields: Partial<ReportBooks> = {}): ReportBooks => ({
   today: '2027-06-01',
   accounts: [main, { ...main, id: 'francs', currency: 'CHF' }],
   properties: [{ id: 'flat', name: 'Flat' }, { id: 'house', name: 'House' }],
@@ -47,12 +47,12 @@ describe('the ten-day rule', () => {
     ['December\'s water collected on 5 January', paid('2027-01-05', -80, 'Abschlag 12/2026', { mandateId: 'M1' }), cost, 2026],
     ['December\'s repair collected on 5 January', paid('2027-01-05', -80, 'Dach 12/2026', { mandateId: 'M1' }), { ...cost, repair: true }, 2027],
   ])('counts %s', (_, booking, fields, taxYear) => {
-    const years = [2026, 2027].filter((year) => yearlyReport(booksOf([filed(booking, fields)]), year, null).surplusCents === booking.amountCents)
+    const years = [2026, 2027].filter((year) => yearlyReport(buildBooks([filed(booking, fields)]), year, null).surplusCents === booking.amountCents)
     expect(years).toEqual([taxYear])
   })
 
   it('moves only January\'s share of a payment for two months, and lists it', () => {
-    const books = booksOf([filed(paid('2026-12-28', 1900), {
+    const books = buildBooks([filed(paid('2026-12-28', 1900), {
       parts: [{ category: 'rent', amountCents: 160000 }, { category: 'utilities', amountCents: 30000 }],
       rentMonths: [{ month: '2026-12', amountCents: 95000 }, { month: '2027-01', amountCents: 95000 }],
     })])
@@ -63,7 +63,7 @@ describe('the ten-day rule', () => {
 })
 
 it('groups as Anlage V does, and keeps principal and unsplit instalments out of the result', () => {
-  const report = yearlyReport(booksOf([
+  const report = yearlyReport(buildBooks([
     filed(paid('2026-03-02', 950), { parts: [{ category: 'rent', amountCents: 80000 }, { category: 'utilities', amountCents: 15000 }] }),
     filed(paid('2026-03-03', -40), { category: 'utilities', role: 'extra' }),
     filed(paid('2026-03-04', -120), { ...cost, repair: true }),
@@ -92,12 +92,12 @@ it('says how much base rent may hide utilities', () => {
   const leases = [null, 0].map((utilitiesCents) =>
     leaseWith({ id: String(utilitiesCents), terms: [{ from: '2026-01', baseRentCents: 95000, utilitiesCents }] }))
   const rents = leases.map(({ id }, index) => filed(paid(`2026-03-0${index + 1}`, 950), { contractId: id }))
-  expect(yearlyReport(booksOf(rents, { contracts: leases }), 2026, null)).toMatchObject({ incomeCents: 190000, unsplitRentCents: 95000 })
+  expect(yearlyReport(buildBooks(rents, { contracts: leases }), 2026, null)).toMatchObject({ incomeCents: 190000, unsplitRentCents: 95000 })
 })
 
 it('names the past months that an account in use does not cover', () => {
   const accounts = [{ ...accountWith('main', ['2026-01-02', '2026-03-31'], ['2026-05-11', '2026-08-14']), sample: false }, { ...main, id: 'private' }]
-  const books = booksOf([filed(paid('2026-03-02', 950))], { accounts, today: '2026-08-17' })
+  const books = buildBooks([filed(paid('2026-03-02', 950))], { accounts, today: '2026-08-17' })
   expect(yearlyReport(books, 2026, null).monthsWithoutData).toEqual(['2026-04', '2026-05'])
 })
 
@@ -118,7 +118,7 @@ describe('any books', () => {
     contractId: fc.constantFrom(null, ...contracts.map(({ id }) => id)),
     month: fc.constantFrom(undefined, '2025-12', '2026-01', '2026-12', '2027-01'),
     splitKnown: fc.boolean(),
-  }), { maxLength: 25 }).map((rows) => booksOf(rows.map(({ day, accountId, sign, month, ...fields }, index) => {
+  }), { maxLength: 25 }).map((rows) => buildBooks(rows.map(({ day, accountId, sign, month, ...fields }, index) => {
     const parts = fields.parts.map((part) => ({ ...part, amountCents: sign * part.amountCents }))
     const amountCents = sumOf(parts, (part) => part.amountCents)
     const rentMonths = month && [{ month, amountCents: Math.trunc(amountCents / 3) }]

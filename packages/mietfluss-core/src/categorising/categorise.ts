@@ -91,7 +91,7 @@ const categoriseByEvidence = (entry: Entry, ownerContext: OwnerContext): Categor
 }
 
 /** The owner's choice, then the contract, then what the booking says, then `unassigned`. */
-export const categorise = (entry: Entry, link: Link | undefined, { detected, ownerContext, assigner }: Knowledge): Categorised => {
+export const categoriseEntry = (entry: Entry, link: Link | undefined, { detected, ownerContext, assigner }: Knowledge): Categorised => {
   const { dismissed, atHome, unrelated } = detected
   const { category } = entry.chosen
   if (category) {

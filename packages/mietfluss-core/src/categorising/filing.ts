@@ -8,7 +8,7 @@ import { type Split, splitByText, splitLoan } from '../loans/splitInstalment'
 import { sumOf } from '../money'
 import { type Assignment, NO_PROPERTY } from '../properties/assignProperties'
 import { leaseParts } from '../rent/leaseParts'
-import { categorise, type Categorised } from './categorise'
+import { categoriseEntry, type Categorised } from './categorise'
 import { type Entry, isForeign, shows, showsAny } from './classifyBookings'
 
 interface Findings extends Knowledge {
@@ -57,7 +57,7 @@ const loanParts = ({ booking }: Entry, { interestCents, principalCents, reason }
 }
 
 /** A category that the owner has chosen takes the whole amount, but for rent, which still holds its prepayment. */
-const divide = (entry: Entry, link: Link | undefined, category: Category, { contracts, loanSplits, parsePrintedParts }: Findings): Divided => {
+const splitIntoParts = (entry: Entry, link: Link | undefined, category: Category, { contracts, loanSplits, parsePrintedParts }: Findings): Divided => {
   const { amountCents, bookingDate } = entry.booking
   const lease = category === 'rent' && link?.agreement.type === 'lease' ? contracts.get(link.agreement.id) : undefined
   if (lease) {
@@ -91,9 +91,9 @@ const withShares = (filing: Filing, shares: Share[], { assigner }: Findings): Fi
 const fileEntry = (entry: Entry, findings: Findings): Filing => {
   const { chosen, booking } = entry
   const link = findings.links.ofEntry[entry.index]
-  const categorised = isForeign(entry) && !chosen.category ? IN_OTHER_CURRENCY : categorise(entry, link, findings)
+  const categorised = isForeign(entry) && !chosen.category ? IN_OTHER_CURRENCY : categoriseEntry(entry, link, findings)
   const { property, reason: propertyReason } = propertyOf(entry, link, categorised, findings)
-  const { category, parts, split } = divide(entry, link, categorised.category, findings)
+  const { category, parts, split } = splitIntoParts(entry, link, categorised.category, findings)
   const held = link?.role && findings.contracts.has(link.agreement.id) ? link : undefined
   const lacksProperty = isLetting(category) && !property && chosen.propertyId?.value !== null && !isForeign(entry)
   const lacksCategory = category === 'unassigned' && (property !== null || categorised.reason === 'doubtful')

@@ -23,7 +23,7 @@ const SIMILAR_RENT = 0.8
 /** Settlements that are booked at most this many months apart are for the same year. */
 const SETTLEMENT_WINDOW_MONTHS = 3
 
-export const placesDiffer = <Place>(a: Place | null, b: Place | null): boolean => a !== null && b !== null && a !== b
+export const areDifferentLocations = <Place>(a: Place | null, b: Place | null): boolean => a !== null && b !== null && a !== b
 
 /** The owner's listed units decide. Without any, numbered rooms in the texts do. */
 const isLetByRoom = (a: Series, b: Series, { listUnitsAt }: OwnerContext): boolean => {
@@ -37,10 +37,10 @@ const namesUnitElsewhere = (series: Series, place: Place | null, { listedUnits, 
   && unitsMatching(listUnitsAt(place), series.unit, false).length === 0 && unitsMatching(listedUnits, series.unit, false).length > 0
 
 export const areIncompatible = (a: Series, b: Series, ownerContext: OwnerContext): boolean =>
-  placesDiffer(a.place, b.place) || namesUnitElsewhere(a, b.place, ownerContext) || namesUnitElsewhere(b, a.place, ownerContext)
+  areDifferentLocations(a.place, b.place) || namesUnitElsewhere(a, b.place, ownerContext) || namesUnitElsewhere(b, a.place, ownerContext)
   || unitsDiffer(a.unit?.room && !isLetByRoom(a, b, ownerContext) ? { ...a.unit, room: undefined } : a.unit, b.unit)
 
-const follows = (later: Series, earlier: Series, months: number): boolean =>
+const startsSoonAfter = (later: Series, earlier: Series, months: number): boolean =>
   later.first > earlier.first && later.first >= earlier.last && later.first - earlier.last <= months
 
 const scoreAmountContinuity = (later: Series, earlier: Series): number => Math.max(
@@ -67,9 +67,9 @@ const isSameFlat = (a: Series, b: Series, { unitsOf, onlyPlace }: OwnerContext):
 
 /** An office's two series are one tenant's if they agree on whom they are for. */
 const isSameClient = (a: Series, b: Series): boolean => {
-  const agree = (one: string[], other: string[]): boolean => one.every((token) => other.includes(token)) || other.every((token) => one.includes(token))
+  const isSubsetEitherWay = (one: string[], other: string[]): boolean => one.every((token) => other.includes(token)) || other.every((token) => one.includes(token))
   const identified = (a.names.length > 0 && b.names.length > 0) || (a.references.length > 0 && b.references.length > 0) || sameUnit(a.unit, b.unit)
-  return agree(a.names, b.names) && (a.names.length > 0 || agree(a.references, b.references)) && (identified || a.usualCents === b.usualCents)
+  return isSubsetEitherWay(a.names, b.names) && (a.names.length > 0 || isSubsetEitherWay(a.references, b.references)) && (identified || a.usualCents === b.usualCents)
 }
 
 /** Prepayments sent apart, and odd sums, are no rent of their own. */
@@ -114,10 +114,10 @@ const startsIndependently = (later: Series, earlier: Series): boolean => {
 /** One payer replaces another, permanently or for some months. */
 const scorePayerChange = (a: Series, b: Series): number => {
   const [earlier, later] = a.first <= b.first ? [a, b] : [b, a]
-  const amountCloseness = follows(later, earlier, 2) ? scoreAmountContinuity(later, earlier) : 0
+  const amountCloseness = startsSoonAfter(later, earlier, 2) ? scoreAmountContinuity(later, earlier) : 0
   const alternate = a.usualCents === b.usualCents && sharedPeriods(a, b) === 0
   const paysSameRent = amountCloseness === 1 || (alternate && a.first < b.last && b.first < a.last)
-  const isConsecutive = follows(later, earlier, 1)
+  const isConsecutive = startsSoonAfter(later, earlier, 1)
   const samePlace = a.place !== null && a.place === b.place
   const named = scoreNaming(a, b)
   const shareName = a.party.words.some((word) => b.party.words.includes(word))
@@ -191,7 +191,7 @@ const scoreSuccessor = (later: Series, earlier: Series): number => {
   const continues = later.type === 'loan'
     ? sameReference || amount === 1 || (samePayer && !otherReference)
     : samePlace || samePayer || (amount > 0.75 && later.entries[0].verdict.weight >= CONVINCING)
-  if (!continues || !follows(later, earlier, 4)) {
+  if (!continues || !startsSoonAfter(later, earlier, 4)) {
     return 0
   }
   // A new manager often keeps the flat's number as the suffix of its reference.

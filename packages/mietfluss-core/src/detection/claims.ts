@@ -8,7 +8,7 @@ import type { OwnerContext } from '../properties/ownerContext'
 import { totalOf } from '../terms'
 import { createCoPayerFinder } from './coPayers'
 import { finderOf } from './lookUp'
-import { dueIn, isElsewhere, runsIn } from './savedContracts'
+import { getDueCents, isElsewhere, isActiveInPeriod } from './savedContracts'
 import { closeness } from './separate'
 import { often, type Series } from './series'
 
@@ -24,9 +24,9 @@ const MIN_FIT = 4
 
 /** Whether the contract is still short of its amount in the periods of a series: a second payer fits in, and a second loan does not. */
 const hasRoomFor = ({ contract, series: taken }: Claim, series: Series): boolean =>
-  taken.length === 0 || (runsIn(contract, series.first, series.last) && mostly([...series.totals], ([period, cents]) => {
+  taken.length === 0 || (isActiveInPeriod(contract, series.first, series.last) && mostly([...series.totals], ([period, cents]) => {
     const paid = sumOf(taken, ({ totals }) => totals.get(period) ?? 0)
-    return paid === 0 || paid + cents <= dueIn(contract, period) * 1.05
+    return paid === 0 || paid + cents <= getDueCents(contract, period) * 1.05
   }))
 
 /** `usualCents` divided by the average number of months between payments. */
@@ -37,7 +37,7 @@ const getMonthlyCents = ({ usualCents, first, last, totals }: Series): number =>
 const scoreMatch = ({ contract, party, unit }: Claim, series: Series, { useOf }: OwnerContext): { named: boolean, weight: number } => {
   const isLease = contract.type === 'lease'
   const amount = Math.max(...[series.first, series.last].flatMap((period) =>
-    [series.usualCents, series.totals.get(period) ?? 0, isLease ? getMonthlyCents(series) : 0].map((cents) => closeness(cents, dueIn(contract, period)))))
+    [series.usualCents, series.totals.get(period) ?? 0, isLease ? getMonthlyCents(series) : 0].map((cents) => closeness(cents, getDueCents(contract, period)))))
   // An office pays for many, so its IBAN says nothing where its text names someone.
   const byIban = series.entries.some(({ profile }) => profile.iban && profile.iban === contract.counterpartyIban)
     && !(often(series, 'welfare') && series.names.length > 0 && amount < 1)
@@ -57,8 +57,8 @@ const scoreMatch = ({ contract, party, unit }: Claim, series: Series, { useOf }:
     [named ? 2 : 0.5, atProperty],
     [named ? 2 : 0.5, sameUnit(unit, series.unit)],
     [-2, unitsDiffer(unit, series.unit)],
-    [-3, !runsIn(contract, series.first, series.last)],
-    [-4, amount < 0.5 && (!isLease || series.parking || series.usualCents > dueIn(contract, series.last))],
+    [-3, !isActiveInPeriod(contract, series.first, series.last)],
+    [-4, amount < 0.5 && (!isLease || series.parking || series.usualCents > getDueCents(contract, series.last))],
     [-4, isElsewhere(series.place, contract) || useOf(series.place) === 'home'],
   ])
   return { named, weight: bySurnameOnly ? Math.min(weight, MIN_FIT) : weight }
@@ -80,9 +80,9 @@ export const claimSeries = (books: Books, joined: Some<Series>[], ownerContext: 
   const resembling = finderOf(claims, ({ contract: { counterpartyIban, type, terms }, party }) =>
     [counterpartyIban, ...party.words, ...terms.map((term) => totalOf(type, term))])
   // If a suggestion mixed two payers, the owner corrects it by entering a separate contract for one of them.
-  const hasOwnContract = (series: Series, acceptedAs: Claim): boolean => series.usualCents !== dueIn(acceptedAs.contract, series.last)
+  const hasOwnContract = (series: Series, acceptedAs: Claim): boolean => series.usualCents !== getDueCents(acceptedAs.contract, series.last)
     && resembling(series.party.words).some(({ contract, party }) => contract.acceptedBookingIds.length === 0 && contract.type === series.type
-      && sameName(party, series.party) && mostly([...series.totals], ([period, cents]) => runsIn(contract, period) && dueIn(contract, period) === cents))
+      && sameName(party, series.party) && mostly([...series.totals], ([period, cents]) => isActiveInPeriod(contract, period) && getDueCents(contract, period) === cents))
   const accepted = new Map(claims.flatMap((claim) => claim.contract.acceptedBookingIds.map((id) => [id, claim])))
   for (const series of joined.flat()) {
     const claim = commonest(series.entries, ({ booking }) => accepted.get(booking.id))

@@ -3,7 +3,7 @@ import { distinct, groupBy, sole } from '../collections'
 import { type Party, shareSurname } from '../evidence/parties'
 import { sumOf } from '../money'
 import { finderOf } from './lookUp'
-import { dueIn, isElsewhere, runsIn } from './savedContracts'
+import { getDueCents, isElsewhere, isActiveInPeriod } from './savedContracts'
 import type { Series } from './series'
 
 type FindCoPayers = (lease: SavedContract, tenant: Party, claimed: Series[]) => Series[]
@@ -32,9 +32,9 @@ export const createCoPayerFinder = (unclaimed: Series[]): FindCoPayers => {
   return (lease, tenant, claimed) => {
     const isCandidate = ({ place, party, parking, totals }: Series): boolean =>
       !isElsewhere(place, lease) && ((totals.size > 1 && !parking) || shareSurname(tenant, party))
-    const periods = distinct(claimed.flatMap(({ totals }) => [...totals.keys()])).filter((period) => runsIn(lease, period))
+    const periods = distinct(claimed.flatMap(({ totals }) => [...totals.keys()])).filter((period) => isActiveInPeriod(lease, period))
     const matches = periods.flatMap((period) => {
-      const openCents = dueIn(lease, period) - sumOf(claimed, (series) => getPaidCents(series, period))
+      const openCents = getDueCents(lease, period) - sumOf(claimed, (series) => getPaidCents(series, period))
       const candidates = openCents > 0 ? findByPeriod([period]).filter(isCandidate) : []
       const combinations = listCombinations(candidates, period, openCents, MAX_CO_PAYER_COUNT)
       return sole(combinations) ?? sole(combinations.filter(({ length }) => length === 1)) ?? []

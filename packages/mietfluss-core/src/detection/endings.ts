@@ -9,7 +9,7 @@ import { sumOf } from '../money'
 import { unitsMatching } from '../properties/dwellings'
 import type { OwnerContext } from '../properties/ownerContext'
 import type { Agreement } from './agreements'
-import { placesDiffer } from './affinity'
+import { areDifferentLocations } from './affinity'
 import { finderOf } from './lookUp'
 import { namesIn } from './separate'
 import { often, type Series } from './series'
@@ -43,7 +43,7 @@ export const createStatusResolver = (books: Books, entries: Entry[], all: Series
   const hasSuccessor = (lease: Agreement): boolean => {
     const listed = lease.place?.properties.flatMap(unitsOf) ?? []
     const neighbours = leasesAt([lease.place, unitKey(lease.unit)]).filter((other) =>
-      !lease.series.includes(other) && other.parking === lease.parking && !placesDiffer(other.place, lease.place) && !unitsDiffer(other.unit, lease.unit))
+      !lease.series.includes(other) && other.parking === lease.parking && !areDifferentLocations(other.place, lease.place) && !unitsDiffer(other.unit, lease.unit))
     const alongside = neighbours.filter(({ first, last }) => first < lease.last && last > lease.first)
     const isOnlyUnit = listed.length > 0 ? countOf(listed, ({ parking }) => parking === lease.parking) === 1 : alongside.length === 0
     // A floor may have two flats, and another house a flat of the same number.

@@ -11,7 +11,7 @@ import type { OwnerContext } from '../properties/ownerContext'
 import { AHEAD_FROM_DAY } from '../rent/period'
 import { termIn } from '../terms'
 import type { Agreement, Detected } from './agreements'
-import { dueIn } from './savedContracts'
+import { getDueCents } from './savedContracts'
 import { counterpartyOf } from './counterparty'
 import type { ResolveStatus } from './endings'
 import { idFrom } from './ids'
@@ -90,14 +90,14 @@ const keepingUtilities = (term: Term, { utilitiesCents }: Term): Term =>
     : term
 
 /** An amount has lasted once it was paid twice. A tenant who ignores a rise that the owner has entered changes nothing. */
-const propose = (agreement: Agreement, contract: SavedContract, links: Link[], { parsePrintedParts, resolveStatus }: Knowledge): Proposal[] => {
+const buildProposals = (agreement: Agreement, contract: SavedContract, links: Link[], { parsePrintedParts, resolveStatus }: Knowledge): Proposal[] => {
   const { id: contractId, type, counterparty, terms, startDate, endDate } = contract
   const about = { contractId, contractType: type, counterparty }
   const proposals: Proposal[] = []
   const level = levelsOf(links, type).findLast(({ paid }) => paid.length > 1)
   if (level && !endDate) {
     const term = buildTerm(level, type, parsePrintedParts)
-    const previousCents = dueIn(contract, lastOf(level.paid).period)
+    const previousCents = getDueCents(contract, lastOf(level.paid).period)
     const isStill = !links.some(({ role, period, entry }) => role === 'regular' && period > lastOf(level.paid).period && entry.cents === previousCents)
     if (level.cents !== previousCents && isStill && terms.every(({ from }) => from < term.from)) {
       const id = idFrom('proposal', contractId, term.from, level.cents)
@@ -117,7 +117,7 @@ const propose = (agreement: Agreement, contract: SavedContract, links: Link[], {
 const findLatestPrintedParts = (contract: SavedContract, links: Link[], { parsePrintedParts }: Knowledge): PrintedParts[] =>
   [...groupBy(links, ({ role, period }) => (role === 'regular' ? period : null))].slice(-3).flatMap(([period, paid]) => {
     const parts = sumLoanParts({ entries: paid.map(({ entry }) => entry) }, parsePrintedParts)
-    return parts && parts.interestCents + parts.principalCents === dueIn(contract, period) ? [{ contractId: contract.id, ...parts }] : []
+    return parts && parts.interestCents + parts.principalCents === getDueCents(contract, period) ? [{ contractId: contract.id, ...parts }] : []
   }).slice(-1)
 
 /** Fills in a suggestion for each contract found, and proposes the changes that a saved one's bookings show. */
@@ -125,7 +125,7 @@ export const buildInbox = (knowledge: Knowledge): Omit<Filed, 'filings'> => {
   const all = [...knowledge.links.ofAgreement]
   return {
     suggestions: all.flatMap(([agreement, links]) => (agreement.saved ? [] : suggest(agreement, links, knowledge))),
-    proposals: all.flatMap(([agreement, links]) => (agreement.saved ? propose(agreement, agreement.saved, links, knowledge) : [])),
+    proposals: all.flatMap(([agreement, links]) => (agreement.saved ? buildProposals(agreement, agreement.saved, links, knowledge) : [])),
     printedParts: all.flatMap(([{ saved }, links]) => (saved?.type === 'loan' ? findLatestPrintedParts(saved, links, knowledge) : [])),
   }
 }

@@ -5,7 +5,7 @@ import type { ContractRole } from '../derived'
 import type { OwnerContext } from '../properties/ownerContext'
 import { totalOf } from '../terms'
 import type { Agreement, Detected } from './agreements'
-import { dueIn, runsIn } from './savedContracts'
+import { getDueCents, isActiveInPeriod } from './savedContracts'
 import { idFrom } from './ids'
 import { createContractFinder, hasIban, hasName, isNamedIn } from './looseBookings'
 import type { Payment } from './periods'
@@ -88,7 +88,7 @@ export const linkBookings = (entries: Entry[], { agreements, dismissed, atHome }
     const { saved, series } = agreement
     for (const { entry, period } of series.flatMap(({ payments }) => payments)) {
       // What looks like one series may be two of the owner's contracts with one party: one after the other, or side by side.
-      const strays = saved && (!runsIn(saved, period) || (savedAmounts.has(entry.cents) && entry.cents !== dueIn(saved, period)))
+      const strays = saved && (!isActiveInPeriod(saved, period) || (savedAmounts.has(entry.cents) && entry.cents !== getDueCents(saved, period)))
       const other = strays ? contractFor(entry, period)?.agreement : undefined
       links[entry.index] = linkOf(other?.saved ? other : agreement, entry, 'regular', period)
     }

@@ -7,8 +7,8 @@ import { sameUnit, unitsDiffer } from '../evidence/units'
 import type { OwnerContext } from '../properties/ownerContext'
 import { totalOf } from '../terms'
 import type { Agreement } from './agreements'
-import { dueIn, isElsewhere, runsIn } from './savedContracts'
-import { placesDiffer } from './affinity'
+import { getDueCents, isElsewhere, isActiveInPeriod } from './savedContracts'
+import { areDifferentLocations } from './affinity'
 import { finderOf } from './lookUp'
 import { concerns, isExtra, NATURE_OF, roleIn } from './roles'
 import { isParking, MAX_PARKING_CENTS, namesIn } from './separate'
@@ -33,7 +33,7 @@ export const isNamedIn = ({ type, people, series }: Agreement, entry: Entry): bo
 }
 
 const isAtOtherAddress = ({ place, saved }: Agreement, entry: Entry, { useOf }: OwnerContext): boolean =>
-  placesDiffer(place, entry.place) || (saved !== null && isElsewhere(entry.place, saved)) || (useOf(entry.place) === 'home' && place !== entry.place)
+  areDifferentLocations(place, entry.place) || (saved !== null && isElsewhere(entry.place, saved)) || (useOf(entry.place) === 'home' && place !== entry.place)
 
 const isBill = (entry: Entry): boolean =>
   shows(entry, 'out') && (entry.verdict.nature === 'cost' || (entry.verdict.nature === 'unknown' && showsAny(entry, ['dwelling', 'invoice'])))
@@ -43,7 +43,7 @@ const speaksOf = (agreement: Agreement, entry: Entry, byReference: boolean): boo
   const { type, place, saved } = agreement
   const { nature, weight } = entry.verdict
   if (type === 'lease') {
-    const isExactRent = saved !== null && entry.booking.amountCents === dueIn(saved, entry.date.month)
+    const isExactRent = saved !== null && entry.booking.amountCents === getDueCents(saved, entry.date.month)
     return (isBill(entry) || isExactRent || ((nature === 'rent' || nature === 'settlement') && weight >= HINT)) && isNamedIn(agreement, entry)
   }
   return nature === NATURE_OF[type] && (byReference || (place !== null && place === entry.place && isExtra(entry, type)))
@@ -71,9 +71,9 @@ const matchOf = (agreement: Agreement, entry: Entry, period: number, hasUsualAmo
     [6, named],
     [5, byParty],
     [sharedNameCount, type === 'lease'],
-    [5, saved ? runsIn(saved, period) : period >= first - 1 && period <= last + 2],
+    [5, saved ? isActiveInPeriod(saved, period) : period >= first - 1 && period <= last + 2],
     [4, hasUsualAmount],
-    [3, saved !== null && dueIn(saved, period) === entry.cents],
+    [3, saved !== null && getDueCents(saved, period) === entry.cents],
     [4, sameUnit(unit, entry.profile.wording.unit)],
     [-4, unitsDiffer(unit, entry.profile.wording.unit)],
     [2, place !== null && place === entry.place],

@@ -3,9 +3,9 @@ import { monthFromNumber, monthNumber } from '../calendar'
 import type { Place } from '../properties/places'
 import { termIn, totalOf } from '../terms'
 
-export const dueIn = ({ type, terms }: SavedContract, period: number): number => totalOf(type, termIn(terms, monthFromNumber(period)))
+export const getDueCents = ({ type, terms }: SavedContract, period: number): number => totalOf(type, termIn(terms, monthFromNumber(period)))
 
-export const runsIn = ({ startDate, endDate }: SavedContract, first: number, last = first): boolean =>
+export const isActiveInPeriod = ({ startDate, endDate }: SavedContract, first: number, last = first): boolean =>
   last >= monthNumber(startDate) && (!endDate || first <= monthNumber(endDate))
 
 export const isElsewhere = (place: Place | null, { propertyId }: SavedContract): boolean =>

@@ -1,4 +1,4 @@
 import { ObjectId } from 'bson'
 
 /** Ids are strings that sort by age. This module does not import Mongoose, so that worker threads can use it. */
-export const newId = (): string => new ObjectId().toHexString()
+export const createId = (): string => new ObjectId().toHexString()
