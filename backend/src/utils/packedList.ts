@@ -35,17 +35,27 @@ export const packList = <Item>(items: Item[]): PackedList<Item> => splitIntoBloc
 /** Blocks the thread: use `consumeBlocks` on the main thread. */
 export const unpackList = <Item>(list: PackedList<Item>): Item[] => list.flatMap(unpackBlock)
 
-export const packListAsync = async <Item>(items: Iterable<Item> | AsyncIterable<Item>): Promise<PackedList<Item>> => {
-  const list: PackedList<Item> = []
+/** `splitIntoBlocks` for the main thread: it yields to the event loop after each full block. */
+export const streamBlocks = async function* <Item>(items: Iterable<Item> | AsyncIterable<Item>): AsyncGenerator<Item[]> {
   const pendingItems: Item[] = []
   for await (const item of items) {
     pendingItems.push(item)
     if (pendingItems.length === BLOCK_SIZE) {
-      list.push(packBlock(pendingItems.splice(0)))
+      yield pendingItems.splice(0)
       await yieldToEventLoop()
     }
   }
-  return [...list, ...packList(pendingItems)]
+  if (pendingItems.length > 0) {
+    yield pendingItems
+  }
+}
+
+export const packListAsync = async <Item>(items: Iterable<Item> | AsyncIterable<Item>): Promise<PackedList<Item>> => {
+  const list: PackedList<Item> = []
+  for await (const block of streamBlocks(items)) {
+    list.push(packBlock(block))
+  }
+  return list
 }
 
 /** Calls `consume` for one block at a time, and unpacks the next block while it waits for the previous call. */

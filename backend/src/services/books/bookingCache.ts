@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache'
-import { BOOKING_PROJECTION, type StoredBooking, type TransactionRow } from '../../models/Transaction'
-import { BLOCK_SIZE, countItems, packBlock, type PackedList } from '../../utils/packedList'
+import { BOOKING_PROJECTION, type StoredBooking } from '../../models/Transaction'
+import { countItems, packBlock, type PackedList, streamBlocks } from '../../utils/packedList'
 import type { LockedBooks } from './lockBooks'
 
 const MAX_CACHE_BYTES = 32 * 1024 * 1024
@@ -32,20 +32,10 @@ const cache = new LRUCache<string, { revision: string, snapshot: BookingSnapshot
 
 const querySnapshot = async ({ transactions }: LockedBooks): Promise<BookingSnapshot> => {
   const snapshot: BookingSnapshot = { bookings: [], filingDigests: [] }
-  const appendRows = (rows: TransactionRow[]): void => {
+  const { filingDigest, ...projection } = BOOKING_PROJECTION
+  for await (const rows of streamBlocks(transactions.stream({}, { sort: { bookingDate: 1, _id: 1 }, projection }))) {
     snapshot.bookings.push(packBlock(rows.map(({ filingDigest, ...booking }) => booking)))
     snapshot.filingDigests.push(packBlock(rows.map(({ _id, filingDigest }): FilingDigest => [_id, filingDigest])))
-  }
-  const { filingDigest, ...projection } = BOOKING_PROJECTION
-  const pendingRows: TransactionRow[] = []
-  for await (const row of transactions.stream({}, { sort: { bookingDate: 1, _id: 1 }, projection })) {
-    pendingRows.push(row)
-    if (pendingRows.length === BLOCK_SIZE) {
-      appendRows(pendingRows.splice(0))
-    }
-  }
-  if (pendingRows.length > 0) {
-    appendRows(pendingRows)
   }
   return snapshot
 }

@@ -1,5 +1,5 @@
 import { type Books, derive, type Filing } from '@mietfluss/core'
-import { groupBy, memoised } from '@mietfluss/core/collections'
+import { distinct, groupBy, memoised } from '@mietfluss/core/collections'
 import type { AccountStatistics, BooksSummary } from '../../models/BooksHead'
 import type { DerivedRow } from '../../models/derived'
 import type { StoredBooking, TransactionRow } from '../../models/Transaction'
@@ -61,7 +61,7 @@ const computeAccountStatistics = (filedBookings: FiledBooking[]): AccountStatist
     accountId,
     transactionCount: group.length,
     categorisedCount: group.filter(({ filing }) => filing.category !== 'unassigned').length,
-    contractIds: [...groupBy(group, ({ filing }) => filing.contractId).keys()],
+    contractIds: distinct(group.map(({ filing }) => filing.contractId)),
   }))
 
 /** Runs in a worker thread. Returns what differs from the stored data, or null if there are more than `maxBookings` bookings. */
