@@ -1,4 +1,4 @@
-import { distinct } from '@mietfluss/core/collections'
+import { distinct, memoised } from '@mietfluss/core/collections'
 import { digestOf } from '../../utils/digest'
 import { countItems, type PackedList, packList, unpackBlock, unpackList } from '../../utils/packedList'
 import { asBankError, BankError, type BankReport, type ListedAccount } from '../BankProvider'
@@ -40,15 +40,16 @@ export const readReport = async (session: Session, account: ListedAccount, since
   const parts = [page.bookings]
   const report = { since, bookingDates: page.bookingDates, unreadable: page.unreadable, balanceCents: page.balanceCents }
   const seen = new Set<string>()
+  const getPageDigest = memoised(digestPage)
   try {
     while (page.nextHref) {
-      seen.add(url).add(digestPage(page))
+      seen.add(url).add(getPageDigest(page))
       url = apiUrl(session.profile, page.nextHref, url)
       if (parts.length >= MAX_PAGES || countItems(parts.flat()) >= MAX_BOOKINGS) {
         throw new BankError('unreadable', 'The bank\'s report does not end')
       }
       const next = seen.has(url) ? null : await fetchPage(session, account, url)
-      if (!next || (next.bookings.length > 0 && seen.has(digestPage(next)))) {
+      if (!next || (next.bookings.length > 0 && seen.has(getPageDigest(next)))) {
         break
       }
       parts.push(removeOverlap(next, page))
