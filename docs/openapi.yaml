@@ -34,6 +34,11 @@ components:
               type: object
               additionalProperties:
                 type: string
+            resourceId:
+              type: string
+              pattern: ^[\w-]{1,64}$
+              description: "With the code `idempotency_key_reused`: the id of the object that
+                the key has created."
           required:
             - code
             - message
@@ -3560,6 +3565,17 @@ paths:
         - properties
       security:
         - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^([!#-~]{1,255}|"[!#-~]{1,255}")$
+            description: Makes the request safe to repeat for seven days. Up to 255 visible
+              ASCII characters, such as a UUID, optionally in double quotes.
+          required: false
+          description: Makes the request safe to repeat for seven days. Up to 255 visible
+            ASCII characters, such as a UUID, optionally in double quotes.
+          name: Idempotency-Key
+          in: header
       requestBody:
         content:
           application/json:
@@ -3853,6 +3869,17 @@ paths:
         - transactions
       security:
         - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^([!#-~]{1,255}|"[!#-~]{1,255}")$
+            description: Makes the request safe to repeat for seven days. Up to 255 visible
+              ASCII characters, such as a UUID, optionally in double quotes.
+          required: false
+          description: Makes the request safe to repeat for seven days. Up to 255 visible
+            ASCII characters, such as a UUID, optionally in double quotes.
+          name: Idempotency-Key
+          in: header
       requestBody:
         content:
           application/json:
@@ -4176,6 +4203,16 @@ paths:
           required: true
           name: id
           in: path
+        - schema:
+            type: string
+            pattern: ^([!#-~]{1,255}|"[!#-~]{1,255}")$
+            description: Makes the request safe to repeat for seven days. Up to 255 visible
+              ASCII characters, such as a UUID, optionally in double quotes.
+          required: false
+          description: Makes the request safe to repeat for seven days. Up to 255 visible
+            ASCII characters, such as a UUID, optionally in double quotes.
+          name: Idempotency-Key
+          in: header
       requestBody:
         content:
           application/json:
@@ -4476,6 +4513,17 @@ paths:
         - contracts
       security:
         - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^([!#-~]{1,255}|"[!#-~]{1,255}")$
+            description: Makes the request safe to repeat for seven days. Up to 255 visible
+              ASCII characters, such as a UUID, optionally in double quotes.
+          required: false
+          description: Makes the request safe to repeat for seven days. Up to 255 visible
+            ASCII characters, such as a UUID, optionally in double quotes.
+          name: Idempotency-Key
+          in: header
       requestBody:
         content:
           application/json:

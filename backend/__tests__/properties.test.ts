@@ -16,6 +16,15 @@ test('a change touches only the fields given', async () => {
   expect(await owner.list('/properties')).toEqual([{ ...flat, city: 'Leipzig' }])
 })
 
+test('repeating a swap of two unit labels does not swap the leases back', async () => {
+  const { owner, flat } = await landlord(server)
+  await owner.post('/contracts', { type: 'lease', ...TENANT, baseRentCents: 1, dueDay: 1, startDate: '2026-01-01', propertyId: flat.id, unit: 'Right' })
+  const swap = { units: ['Right', 'Left'], renamedUnits: [{ from: 'Right', to: 'Left' }, { from: 'Left', to: 'Right' }] }
+  await owner.post(`/properties/${flat.id}`, swap)
+  await owner.post(`/properties/${flat.id}`, swap)
+  expect(await owner.list('/contracts')).toMatchObject([{ unit: 'Left' }])
+})
+
 test.each([
   ['renamed', { units: ['Left', 'Attic'], renamedUnits: [{ from: 'Right', to: 'Attic' }] }, 'Attic'],
   ['swapped with another', { units: ['Right', 'Left'], renamedUnits: [{ from: 'Right', to: 'Left' }, { from: 'Left', to: 'Right' }] }, 'Left'],

@@ -5,7 +5,10 @@ import { z } from 'zod'
 const json = (schema: z.ZodType) => ({ 'application/json': { schema } })
 const File = z.string().meta({ format: 'binary' })
 
-const operationOf = (name: string, { method, path, summary, open, params, query, body, upload, answer, download }: types.Endpoint): RouteConfig => ({
+const toRouteConfig = (
+  name: string,
+  { method, path, summary, open, params, query, body, upload, acceptsIdempotencyKey, answer, download }: types.Endpoint,
+): RouteConfig => ({
   method,
   path: path.replace(/:(\w+)/g, '{$1}'),
   operationId: name,
@@ -15,6 +18,7 @@ const operationOf = (name: string, { method, path, summary, open, params, query,
   request: {
     params,
     query,
+    headers: acceptsIdempotencyKey && types.IdempotencyHeaders,
     body: body && { content: upload ? { 'multipart/form-data': { schema: body.extend({ file: File }) } } : json(body) },
   },
   responses: {
@@ -30,7 +34,7 @@ export const openApiDocument = (version: string): object => {
       z.globalRegistry.add(schema, { id })
     }
   }
-  const operations = Object.entries(types.endpoints).map(([name, endpoint]) => ({ type: 'route' as const, route: operationOf(name, endpoint) }))
+  const operations = Object.entries(types.endpoints).map(([name, endpoint]) => ({ type: 'route' as const, route: toRouteConfig(name, endpoint) }))
   return new OpenApiGeneratorV31([
     { type: 'component', componentType: 'securitySchemes', name: 'accessToken', component: { type: 'http', scheme: 'bearer' } },
     ...operations,

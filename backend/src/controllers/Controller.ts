@@ -4,6 +4,7 @@ import type { Request } from 'express'
 import type { z } from 'zod'
 import type { Context } from '../Context'
 import type { Owner } from '../database/Owner'
+import type { Idempotency } from '../services/idempotency'
 
 type Parsed<Of, Part extends keyof Endpoint> = Of extends Record<Part, infer Schema extends z.ZodType> ? z.output<Schema> : undefined
 
@@ -15,6 +16,8 @@ export type Call<Of> = {
   params: Parsed<Of, 'params'>
   query: Parsed<Of, 'query'>
   body: Parsed<Of, 'body'>
+  /** Set if the endpoint accepts an idempotency key and the request has one. */
+  idempotency?: Idempotency
 } & (Of extends { open: true } ? unknown : { owner: Owner, sessionId: string })
 
 export interface Download {

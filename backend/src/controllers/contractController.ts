@@ -8,7 +8,8 @@ export const list: Controller<'listContracts'> = async ({ owner, query }) => {
   return pageFrom(rows.map(present), query)
 }
 
-export const create: Controller<'createContract'> = async ({ owner, body }) => presentContract(owner, await contracts.createContract(owner, body))
+export const create: Controller<'createContract'> = async ({ owner, body, idempotency }) =>
+  presentContract(owner, await contracts.createContract(owner, body, idempotency))
 
 export const change: Controller<'changeContract'> = async ({ owner, params, body }) =>
   presentContract(owner, await contracts.changeContract(owner, params.id, body))

@@ -12,8 +12,8 @@ export const list: Controller<'listDetections'> = async ({ owner, query }) => {
 export const assign: Controller<'changeDetection'> = async ({ owner, params, body }) =>
   presentSuggestion(owner, await detections.assignSuggestion(owner, params.id, body.propertyId))
 
-export const accept: Controller<'acceptDetection'> = async ({ owner, params, body }) =>
-  presentContract(owner, await detections.acceptSuggestion(owner, params.id, body))
+export const accept: Controller<'acceptDetection'> = async ({ owner, params, body, idempotency }) =>
+  presentContract(owner, await detections.acceptSuggestion(owner, params.id, body, idempotency))
 
 export const acceptAll: Controller<'acceptDetections'> = async ({ owner, body }) => {
   const contracts = await detections.acceptSuggestions(owner, body.ids)

@@ -39,7 +39,7 @@ const listOf = async function* <Row extends Owned>(rows: Scoped<Row>, present: (
 /** Left out: secrets, work in progress, and what only makes reading faster. The type of `listsOf` demands all others. */
 type Exported = Exclude<
   keyof ReturnType<typeof collectionsOf>,
-  'signIns' | 'mailCodes' | 'pendingConsents' | 'keptReads' | 'head' | 'monthTotals' | 'searchBlocks'
+  'signIns' | 'mailCodes' | 'pendingConsents' | 'keptReads' | 'idempotencyRecords' | 'head' | 'monthTotals' | 'searchBlocks'
 >
 
 const listsOf = async (owner: Owner, language: Language): Promise<Record<Exported, AsyncGenerator<string>>> => ({

@@ -11,7 +11,7 @@ const present = ({ _id, userId, name, street, postcode, city, units, createdAt }
 
 export const list: Controller<'listProperties'> = async ({ owner, query }) => pageFrom((await properties.listProperties(owner)).map(present), query)
 
-export const create: Controller<'createProperty'> = ({ owner, body }) => properties.createProperty(owner, body).then(present)
+export const create: Controller<'createProperty'> = ({ owner, body, idempotency }) => properties.createProperty(owner, body, idempotency).then(present)
 
 export const change: Controller<'changeProperty'> = ({ owner, params, body }) => properties.changeProperty(owner, params.id, body).then(present)
 

@@ -51,7 +51,8 @@ export const list: Controller<'listTransactions'> = async ({ owner, query }) => 
 
 export const get: Controller<'getTransaction'> = ({ owner, params }) => detailOf(owner, params.id)
 
-export const create: Controller<'createTransaction'> = async ({ owner, body }) => detailOf(owner, await enterTransaction(owner, body))
+export const create: Controller<'createTransaction'> = async ({ owner, body, idempotency }) =>
+  detailOf(owner, await enterTransaction(owner, body, idempotency))
 
 export const change: Controller<'changeTransaction'> = async ({ owner, params, body }) => {
   await changeTransaction(owner, params.id, body)

@@ -8,6 +8,7 @@ import { Dismissal, Home, RentChoice, Rule, SuggestionChoice } from '../models/c
 import { Connection, KeptRead } from '../models/Connection'
 import { Contract } from '../models/Contract'
 import { MonthTotals, Proposal, RentPeriod, Suggestion } from '../models/derived'
+import { IdempotencyRecord } from '../models/IdempotencyRecord'
 import type { Owned } from '../models/owned'
 import { PendingConsent } from '../models/PendingConsent'
 import { Property } from '../models/Property'
@@ -27,6 +28,7 @@ export const collectionsOf = (userId: string, session?: ClientSession) => {
     dismissals: own(Dismissal),
     head: own(BooksHead),
     homes: own(Home),
+    idempotencyRecords: own(IdempotencyRecord),
     mailCodes: own(MailCode),
     keptReads: own(KeptRead),
     imports: own(StatementImport),

@@ -25,6 +25,11 @@ export const requestTooLarge: Wording = {
   de: 'Die Anfrage ist zu groß.',
 }
 
+export const idempotencyKeyReused: Wording = {
+  en: 'This has already been saved with other details.',
+  de: 'Das wurde bereits mit anderen Angaben gespeichert.',
+}
+
 export const serverFault: Wording = {
   en: 'Something went wrong on our side. Please try again.',
   de: 'Bei uns ist etwas schiefgegangen. Bitte versuchen Sie es noch einmal.',

@@ -33,8 +33,8 @@ export const answerErrors = (logger: Logger): ErrorRequestHandler => (error: unk
     return
   }
   const language = languageOf(request)
-  const { status, code, wording, fields } = refusal ?? toServerError(error)
+  const { status, code, wording, fields, resourceId } = refusal ?? toServerError(error)
   const messages = fields && Object.fromEntries(Object.entries(fields).map(([field, text]) => [field, text[language]]))
   response.removeHeader('Content-Disposition')
-  response.status(status).type('json').json({ error: { code, message: wording[language], fields: messages } } satisfies ErrorAnswer)
+  response.status(status).type('json').json({ error: { code, message: wording[language], fields: messages, resourceId } } satisfies ErrorAnswer)
 }

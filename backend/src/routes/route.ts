@@ -6,6 +6,7 @@ import type { Call, Controller, Download } from '../controllers/Controller'
 import { ownerOf } from '../database/Owner'
 import { authenticate } from '../middlewares/authenticate'
 import { languageOf } from '../middlewares/language'
+import { readIdempotency } from '../middlewares/readIdempotency'
 import { validate } from '../middlewares/validate'
 import { notFound } from '../utils/ApiError'
 
@@ -28,13 +29,16 @@ export const route = <Name extends EndpointName>(name: Name, controller: Control
     if (params?.error) {
       throw notFound()
     }
+    const query = endpoint.query && validate(endpoint.query, withoutBlanks(request.query))
+    const body = endpoint.body && validate(endpoint.body, request.body ?? {})
     const answer = await controller({
       context,
       request,
       language: languageOf(request),
       params: params?.data,
-      query: endpoint.query && validate(endpoint.query, withoutBlanks(request.query)),
-      body: endpoint.body && validate(endpoint.body, request.body ?? {}),
+      query,
+      body,
+      idempotency: endpoint.acceptsIdempotencyKey && readIdempotency(request, { name, params: params?.data, body }),
       ...signedIn && { owner: ownerOf(context, signedIn.userId), sessionId: signedIn.sessionId },
     } as Call<Endpoints[Name]>)
 

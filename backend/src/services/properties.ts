@@ -1,7 +1,9 @@
+import { isDeepStrictEqual } from 'node:util'
 import type { PropertyChange, PropertyInput } from '@mietfluss/types'
 import type { Owner } from '../database/Owner'
 import type { PropertyRow } from '../models/Property'
 import { changeBooks, type OpenBooks } from './books/changeBooks'
+import { createOnce, type Idempotency } from './idempotency'
 import { requireRoom } from './references'
 
 export const listProperties = (owner: Owner): Promise<PropertyRow[]> => owner.properties.find({ deleted: false }, { sort: { _id: 1 } })
@@ -12,10 +14,17 @@ export const addProperty = async (books: OpenBooks, input: PropertyInput, sample
   return books.properties.insert({ name, street, postcode, city, units, sample, deleted: false, createdAt: books.context.clock.now() })
 }
 
-export const createProperty = (owner: Owner, input: PropertyInput): Promise<PropertyRow> => changeBooks(owner, (books) => addProperty(books, input))
+export const createProperty = async (owner: Owner, input: PropertyInput, idempotency?: Idempotency): Promise<PropertyRow> => {
+  const propertyId = await createOnce(owner, idempotency, (books) => addProperty(books, input))
+  return owner.properties.get({ _id: propertyId, deleted: false })
+}
 
 /** The leases of a renamed unit get its new label. Those of a removed unit keep their property and lose their unit. */
 const relabelLeases = async (books: OpenBooks, property: PropertyRow, { units = property.units, renamedUnits = [] }: PropertyChange): Promise<void> => {
+  // A repeated request finds `units` already stored. Applying `renamedUnits` again would undo a swap of two labels.
+  if (isDeepStrictEqual(units, property.units)) {
+    return
+  }
   for (const { _id, unit } of await books.contracts.find({ propertyId: property._id, unit: { $ne: null } })) {
     const newLabel = renamedUnits.find(({ from }) => from === unit)?.to ?? unit
     const newUnit = units.find((label) => label === newLabel) ?? null

@@ -4,7 +4,14 @@ import { inEachLanguage, type Wording } from '../lang/Wording'
 
 /** A refusal that the caller is told of, in their language. */
 export class ApiError extends Error {
-  constructor(readonly status: number, readonly code: string, readonly wording: Wording, readonly fields?: Record<string, Wording>) {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    readonly wording: Wording,
+    readonly fields?: Record<string, Wording>,
+    /** The id of the stored resource that the request conflicts with. */
+    readonly resourceId?: string,
+  ) {
     super(code)
   }
 }

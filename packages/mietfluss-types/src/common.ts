@@ -32,6 +32,14 @@ export type DayRange = z.infer<typeof DayRange>
 
 export const IdParams = z.object({ id: Id })
 
+export const IDEMPOTENCY_KEY_HEADER = 'Idempotency-Key'
+
+export const IdempotencyHeaders = z.object({
+  [IDEMPOTENCY_KEY_HEADER]: z.string().regex(/^([!#-~]{1,255}|"[!#-~]{1,255}")$/).optional().meta({
+    description: 'Makes the request safe to repeat for seven days. Up to 255 visible ASCII characters, such as a UUID, optionally in double quotes.',
+  }),
+})
+
 export const PageQuery = z.object({
   limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(50),
   cursor: z.string().regex(/^[\w-]{1,100}$/).optional(),
@@ -47,6 +55,11 @@ export interface Page<Item> {
 export const Done = z.object({ ok: z.literal(true) })
 
 export const ErrorAnswer = z.object({
-  error: z.object({ code: z.string(), message: z.string(), fields: z.record(z.string(), z.string()).optional() }),
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+    resourceId: Id.optional().meta({ description: 'With the code `idempotency_key_reused`: the id of the object that the key has created.' }),
+  }),
 })
 export type ErrorAnswer = z.infer<typeof ErrorAnswer>

@@ -27,6 +27,8 @@ export interface Endpoint {
   body?: z.ZodObject
   /** The body is multipart, with a `file` beside the fields of `body`. */
   upload?: true
+  /** Accepts the optional `Idempotency-Key` header. */
+  acceptsIdempotencyKey?: true
   /** The JSON answer. */
   answer?: z.ZodType
   /** The media type of an answer that is a file. */
@@ -34,6 +36,7 @@ export interface Endpoint {
 }
 
 const params = IdParams
+const acceptsIdempotencyKey = true
 
 /** The whole API. The backend's routes, the app's client and the OpenAPI file are all made from this table. */
 export const endpoints = {
@@ -76,7 +79,7 @@ export const endpoints = {
   undoImport: { method: 'delete', path: '/statements/:id', summary: 'Undoes an import', params, answer: ImportUndone },
 
   listProperties: { method: 'get', path: '/properties', summary: 'Lists properties', query: PageQuery, answer: pageOf(Property) },
-  createProperty: { method: 'post', path: '/properties', summary: 'Creates a property', body: PropertyInput, answer: Property },
+  createProperty: { method: 'post', path: '/properties', summary: 'Creates a property', acceptsIdempotencyKey, body: PropertyInput, answer: Property },
   changeProperty: { method: 'post', path: '/properties/:id', summary: 'Changes a property', params, body: PropertyChange, answer: Property },
   deleteProperty: { method: 'delete', path: '/properties/:id', summary: 'Deletes a property and unassigns what it had', params, answer: Done },
   answerAddress: { method: 'post', path: '/addresses', summary: 'Makes a found address a property or the owner\'s home', body: AddressAnswer, answer: AddressAnswered },
@@ -84,7 +87,9 @@ export const endpoints = {
   deleteHome: { method: 'delete', path: '/homes/:id', summary: 'Takes back "my own home"', params, answer: Done },
 
   listTransactions: { method: 'get', path: '/transactions', summary: 'Lists transactions, newest first', query: TransactionQuery, answer: pageOf(Transaction) },
-  createTransaction: { method: 'post', path: '/transactions', summary: 'Enters a payment by hand', body: ManualEntry, answer: TransactionDetail },
+  createTransaction: {
+    method: 'post', path: '/transactions', summary: 'Enters a payment by hand', acceptsIdempotencyKey, body: ManualEntry, answer: TransactionDetail,
+  },
   getTransaction: { method: 'get', path: '/transactions/:id', summary: 'One transaction', params, answer: TransactionDetail },
   changeTransaction: { method: 'post', path: '/transactions/:id', summary: 'Corrects or divides a transaction', params, body: TransactionChange, answer: TransactionDetail },
   deleteTransaction: { method: 'delete', path: '/transactions/:id', summary: 'Deletes an entry by hand', params, answer: Done },
@@ -94,7 +99,9 @@ export const endpoints = {
   listDetections: { method: 'get', path: '/detections', summary: 'Lists suggested or dismissed contracts', query: DetectionQuery, answer: pageOf(Detection) },
   acceptDetections: { method: 'post', path: '/detections', summary: 'Accepts several suggestions as they are', body: DetectionIds, answer: pageOf(Contract) },
   changeDetection: { method: 'post', path: '/detections/:id', summary: 'Assigns a suggestion to a property', params, body: DetectionChange, answer: Detection },
-  acceptDetection: { method: 'post', path: '/detections/:id/accept', summary: 'Accepts a suggestion', params, body: ContractChange, answer: Contract },
+  acceptDetection: {
+    method: 'post', path: '/detections/:id/accept', summary: 'Accepts a suggestion', acceptsIdempotencyKey, params, body: ContractChange, answer: Contract,
+  },
   dismissDetection: { method: 'post', path: '/detections/:id/dismiss', summary: 'Dismisses a suggestion', params, answer: Done },
   restoreDetection: { method: 'post', path: '/detections/:id/restore', summary: 'Undoes a dismissal', params, answer: Done },
   listProposals: { method: 'get', path: '/proposals', summary: 'Lists proposed changes to contracts', query: PageQuery, answer: pageOf(Proposal) },
@@ -102,7 +109,7 @@ export const endpoints = {
   dismissProposal: { method: 'post', path: '/proposals/:id/dismiss', summary: 'Declines a proposed change', params, answer: Done },
 
   listContracts: { method: 'get', path: '/contracts', summary: 'Lists active and ended contracts', query: ContractQuery, answer: pageOf(Contract) },
-  createContract: { method: 'post', path: '/contracts', summary: 'Creates a contract', body: ContractInput, answer: Contract },
+  createContract: { method: 'post', path: '/contracts', summary: 'Creates a contract', acceptsIdempotencyKey, body: ContractInput, answer: Contract },
   changeContract: { method: 'post', path: '/contracts/:id', summary: 'Changes or ends a contract', params, body: ContractChange, answer: Contract },
   deleteContract: { method: 'delete', path: '/contracts/:id', summary: 'Deletes a contract', params, answer: Done },
   getLeaseAccount: { method: 'get', path: '/contracts/:id/account', summary: 'A lease\'s dues and payments by month', params, answer: LeaseAccount },

@@ -6,6 +6,7 @@ import type { Owner } from '../../database/Owner'
 import type { ContractRow } from '../../models/Contract'
 import { invalid } from '../../utils/ApiError'
 import { changeBooks, type OpenBooks } from '../books/changeBooks'
+import { createOnce, type Idempotency } from '../idempotency'
 import { namedProperty, requireRoom } from '../references'
 
 export const listContracts = async (owner: Owner, propertyId?: string): Promise<ContractRow[]> => {
@@ -38,8 +39,8 @@ export const addContract = async (books: OpenBooks, draft: ContractDraft, change
   return books.contracts.insert({ ...contract, ...origin, enteredOn: books.context.clock.today(), declinedProposalIds: [] })
 }
 
-export const createContract = (owner: Owner, input: ContractInput): Promise<ContractRow> =>
-  changeBooks(owner, (books) => {
+export const createContract = async (owner: Owner, input: ContractInput, idempotency?: Idempotency): Promise<ContractRow> => {
+  const contractId = await createOnce(owner, idempotency, (books) => {
     const { type, counterparty, dueDay, startDate } = input
     const blank: ContractDraft = {
       type,
@@ -59,6 +60,8 @@ export const createContract = (owner: Owner, input: ContractInput): Promise<Cont
     }
     return addContract(books, blank, input, { acceptedBookingIds: [], sample: false })
   })
+  return owner.contracts.get({ _id: contractId })
+}
 
 export const updateContract = async (books: OpenBooks, stored: ContractRow, change: ContractChange): Promise<ContractRow> => {
   const contract = await checked(books, stored, change, (await loadPrintedParts(books)).get(stored._id))

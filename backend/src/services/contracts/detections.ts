@@ -4,6 +4,7 @@ import { type ContractChange, ContractType } from '@mietfluss/types'
 import type { Owner } from '../../database/Owner'
 import type { ContractRow } from '../../models/Contract'
 import { changeBooks, deriveIfStale, type OpenBooks } from '../books/changeBooks'
+import { createOnce, type Idempotency } from '../idempotency'
 import { namedProperty } from '../references'
 import { addContract, relink } from './contracts'
 
@@ -40,8 +41,10 @@ const accept = async (books: OpenBooks, id: string, change: ContractChange): Pro
   return contract
 }
 
-export const acceptSuggestion = (owner: Owner, id: string, change: ContractChange): Promise<ContractRow> =>
-  changeBooks(owner, (books) => accept(books, id, change))
+export const acceptSuggestion = async (owner: Owner, id: string, change: ContractChange, idempotency?: Idempotency): Promise<ContractRow> => {
+  const contractId = await createOnce(owner, idempotency, (books) => accept(books, id, change))
+  return owner.contracts.get({ _id: contractId })
+}
 
 export const acceptSuggestions = (owner: Owner, ids: string[]): Promise<ContractRow[]> =>
   changeBooks(owner, async (books) => {

@@ -7,6 +7,7 @@ import { createId } from '../../utils/createId'
 import type { StoredBooking } from '../../models/Transaction'
 import { ApiError, invalid, notFound } from '../../utils/ApiError'
 import { changeBooks, type OpenBooks } from '../books/changeBooks'
+import { createOnce, type Idempotency } from '../idempotency'
 import { namedProperty, requireContract } from '../references'
 import { unlinkFromRent } from '../rent/rentPeriods'
 import { makeRule } from './rules'
@@ -64,14 +65,14 @@ export const changeTransaction = (owner: Owner, id: string, change: TransactionC
     }
   })
 
-/** Answers the new transaction's id. */
-export const enterTransaction = (owner: Owner, entry: ManualEntry): Promise<string> =>
-  changeBooks(owner, async (books) => {
+/** Returns the new transaction's id. */
+export const enterTransaction = (owner: Owner, entry: ManualEntry, idempotency?: Idempotency): Promise<string> =>
+  createOnce(owner, idempotency, async (books) => {
     const _id = createId()
     const { bookingDate, amountCents, counterparty } = entry
     const facts = { bookingDate, amountCents, counterparty, counterpartyIban: null, remittance: '' }
     await putChanged(books, { _id, accountId: null, providerTxId: _id, bankId: null, sources: [], ...facts }, entry)
-    return _id
+    return { _id }
   })
 
 export const deleteEntry = (owner: Owner, id: string): Promise<void> =>
