@@ -1,7 +1,7 @@
 import chardet from 'chardet'
 import iconv from 'iconv-lite'
 
-const BLOCK_BYTES = 8 * 1024
+const BLOCK_BYTES = 2 * 1024
 
 /** chardet's docs advise sampling large inputs. Leading blocks of pure ASCII are skipped, since they fit every encoding. */
 const selectSample = (bytes: Buffer): Buffer => {

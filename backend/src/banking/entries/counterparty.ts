@@ -8,6 +8,13 @@ export interface Side {
   ultimate?: string
 }
 
+export interface Sides {
+  debtor?: Side
+  creditor?: Side
+  /** Replaces `debtor` and `creditor` in formats that name only the other party. */
+  counterparty?: Side
+}
+
 export interface OwnAccount {
   iban: string | null
   ownerName: string | null
@@ -23,11 +30,15 @@ const NOBODY: Party = { name: null, iban: null, ultimate: null }
 const MAX_NAME_LENGTH = 140
 /** DKB pads the name to 70 characters and goes on with the address. */
 const NAME_BEFORE_ADDRESS = /^(?=\S).{68} {2}(?=\S)/
+const IBAN = /^[A-Z]{2}\d{2}[A-Z\d]{11,30}$/
 
 /** Goes by shape alone: banks' test systems use IBANs with wrong check digits. */
 export const readIban = (written: string | undefined): string | null => {
-  const iban = written?.replace(/\s/g, '').toUpperCase() ?? ''
-  return /^[A-Z]{2}\d{2}[A-Z\d]{11,30}$/.test(iban) ? iban : null
+  if (!written || IBAN.test(written)) {
+    return written || null
+  }
+  const iban = written.replace(/\s/g, '').toUpperCase()
+  return IBAN.test(iban) ? iban : null
 }
 
 export const readName = (written: string | undefined): string | null => {
@@ -43,6 +54,9 @@ const namesOwner = ({ name }: Party, { ownerName }: OwnAccount): boolean => {
   if (!name || !ownerName) {
     return false
   }
+  if (name === ownerName) {
+    return true
+  }
   const [fewer = [], more = []] = [name, ownerName]
     .map((text) => plainWords(text).filter((word) => word.length > 2))
     .sort((a, b) => a.length - b.length)
@@ -56,8 +70,8 @@ const isSomeoneElse = (party: Party, account: OwnAccount): boolean =>
  * A credit's debtor, or a debit's creditor. Returns keep the roles of the original payment, and some banks mix the
  * roles up, so the other side stands in when that one is empty or this account.
  */
-export const chooseCounterparty = (amountCents: number, sides: { debtor?: Side, creditor?: Side }, account: OwnAccount): Party => {
-  const expected = partyOf(amountCents < 0 ? sides.creditor : sides.debtor)
+export const chooseCounterparty = (amountCents: number, sides: Sides, account: OwnAccount): Party => {
+  const expected = partyOf(sides.counterparty ?? (amountCents < 0 ? sides.creditor : sides.debtor))
   const other = partyOf(amountCents < 0 ? sides.debtor : sides.creditor)
   if (isSomeoneElse(other, account)) {
     if (!isSomeoneElse(expected, account)) {
@@ -73,7 +87,3 @@ export const chooseCounterparty = (amountCents: number, sides: { debtor?: Side, 
   // The owner's name without an IBAN stays: it marks a transfer to another account of theirs.
   return expected
 }
-
-/** For formats that name only the other party. */
-export const counterpartySide = (amountCents: number, side: Side): { debtor?: Side, creditor?: Side } =>
-  amountCents < 0 ? { creditor: side } : { debtor: side }

@@ -55,9 +55,15 @@ const getReferenceLength = (value: string, holds: Tag['holds']): number => {
 
 /** Takes the known tags and their values out of a text. A reference is one word, unless the purpose is known to be elsewhere. */
 export const splitTags = (tagged: string): { text: string, references: References } => {
-  const [lead = '', ...pieces] = tagged.split(ANY_TAG)
-  const found = pieces.flatMap((mark, index) => (index % 2 ? [] : [{ ...TAGS[mark.slice(0, -1)], value: pieces[index + 1]?.trim() ?? '' }]))
   const references: References = {}
+  if (!ANY_TAG.test(tagged)) {
+    return { text: tagged, references }
+  }
+  const [lead = '', ...pieces] = tagged.split(ANY_TAG)
+  const found = pieces.filter((_, index) => index % 2 === 0).map((mark, index) => {
+    const tag = TAGS[mark.slice(0, -1)]
+    return { holds: tag?.holds, common: tag?.common, value: pieces[2 * index + 1]?.trim() ?? '' }
+  })
   if (found.length === 1 && found[0]?.common) {
     return { text: tagged, references }
   }

@@ -1,15 +1,13 @@
 import type { ReadBooking } from '../ReadBooking'
-import { chooseCounterparty, type OwnAccount, readIban, type Side } from './counterparty'
+import { chooseCounterparty, type OwnAccount, readIban, type Sides } from './counterparty'
 import { repairText } from './repairText'
 import { isPlaceholder, tidy } from './words'
 
 /** A booked entry in any format, with its day and amount read and all else as the bank wrote it. */
-export interface Entry {
+export interface Entry extends Sides {
   bookingDate: string
   amountCents: number
   bankId?: string
-  debtor?: Side
-  creditor?: Side
   lines: string[]
   /** The next-best text, used if `lines` hold only references. */
   fallbackLines?: string[]
@@ -45,7 +43,7 @@ export const toBooking = (entry: Entry, account: OwnAccount): ReadBooking => {
     amountCents: entry.amountCents,
     counterparty: party.name ?? party.ultimate,
     counterpartyIban: party.iban ?? (ibanInText === account.iban ? null : ibanInText),
-    remittance: remittance || repairText(entry.fallbackLines ?? [], party.name).remittance,
+    remittance: !remittance && entry.fallbackLines ? repairText(entry.fallbackLines, party.name).remittance : remittance,
   }
   const optional = {
     mandateId: referenceIn(entry.mandateId) ?? referenceIn(references.mandateId),

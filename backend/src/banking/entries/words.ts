@@ -1,5 +1,7 @@
+const IRREGULAR_WHITESPACE = /[^\S ]|\p{Cc}| {2}/u
+
 /** Without padding, line breaks and control characters. */
-export const tidy = (text: string): string => text.replace(/[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu, ' ').trim()
+export const tidy = (text: string): string => (IRREGULAR_WHITESPACE.test(text) ? text.replace(/[\s\p{Cc}]+/gu, ' ') : text).trim()
 
 /** The words of a text, spelt so that "Rößner", "ROESSNER" and "Rossner" agree. */
 export const plainWords = (text: string): string[] =>

@@ -6,6 +6,9 @@ const WIDE = 35
 /** The maximum length of one unstructured remittance element, in camt and XS2A. */
 const ELEMENT_WIDTH = 140
 const NUMBER_WIDTH = 2
+const WIDTHS = [ELEMENT_WIDTH, WIDE, NARROW]
+/** Some banks count a line's number into its width. */
+const NUMBERED_WIDTHS = WIDTHS.flatMap((width) => [width, width - NUMBER_WIDTH])
 
 const isFull = (length: number): boolean => length === NARROW || length === WIDE
 
@@ -41,8 +44,7 @@ const withoutNumbers = (given: string[]): string[] | null => {
 export const joinLines = (given: string[]): string => {
   const unnumbered = withoutNumbers(given)
   const lines = unnumbered ?? given
-  // Some banks count a line's number into its width.
-  const widths = [ELEMENT_WIDTH, WIDE, NARROW].flatMap((width) => (unnumbered ? [width, width - NUMBER_WIDTH] : width))
+  const widths = unnumbered ? NUMBERED_WIDTHS : WIDTHS
   const width = widths.find((candidate) => lines.some(({ length }) => length === candidate)) ?? WIDE
   let joined = ''
   let lostSpaces = 0

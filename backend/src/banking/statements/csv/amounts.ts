@@ -1,9 +1,9 @@
-import { mostly } from '@mietfluss/core/collections'
+import { memoised, mostly } from '@mietfluss/core/collections'
 import { refuse } from '../Refusal'
 import { readCurrency } from './currency'
 import { isNegativeFigure, signOf, splitFigure } from './figures'
 import type { Column, Header } from './header'
-import { hasAmountsInCents } from './layouts'
+import { isKontistHeader } from './layouts'
 import { cellOf, cleanCell, type Row } from './rows'
 import type { Table } from './tables'
 
@@ -23,7 +23,7 @@ const directionIndexOf = ({ header, headerRow, rows }: Table): number | undefine
 export const amountReader = (table: Table, readFigure: (cell: string) => number[]): ((row: Row) => number) => {
   const { amount, debit, credit, fee, startDay } = table.header
   const directionIndex = directionIndexOf(table)
-  const divisor = hasAmountsInCents(table.headerRow.cells, table.rows.map((row) => cellOf(row, amount))) ? 100 : 1
+  const divisor = isKontistHeader(table.headerRow.cells) && table.rows.every((row) => /^-?\d+$/.test(cellOf(row, amount))) ? 100 : 1
   const centsIn = (row: Row, columns: Column[] | undefined): number | undefined => {
     const cell = cellOf(row, columns)
     if (!cell) {
@@ -33,12 +33,13 @@ export const amountReader = (table: Table, readFigure: (cell: string) => number[
     return other === undefined ? cents / divisor : refuse('ambiguous_amount', row.line, cell)
   }
   // Debits come with a minus at some banks and without at others. One that differs from the rest is a reversal.
-  const debits = table.rows.map((row) => cellOf(row, debit)).filter((cell) => /[1-9]/.test(cell))
+  const debits = debit ? table.rows.map((row) => cellOf(row, debit)).filter((cell) => /[1-9]/.test(cell)) : []
   const debitSign = mostly(debits, isNegativeFigure) ? 1 : -1
 
   return (row) => {
     // Deutsche Bank's "Betrag" can be the amount before charges, so these two come first.
-    const [paid, received] = debit && credit ? [centsIn(row, debit), centsIn(row, credit)] : []
+    const paid = credit && centsIn(row, debit)
+    const received = debit && centsIn(row, credit)
     if (paid !== undefined || received !== undefined) {
       return (received ?? 0) + debitSign * (paid ?? 0)
     }
@@ -49,11 +50,15 @@ export const amountReader = (table: Table, readFigure: (cell: string) => number[
 }
 
 /** By the amount's column name, else the currency column that follows it, else the amount's own symbol. */
-export const currencyOf = (row: Row, { amount = [], debit = [], credit = [], currency = [] }: Header): string | undefined => {
-  const columns = [...amount.slice(0, 1), ...debit, ...credit]
-  const [first] = columns
-  const cell = cellOf(row, currency.filter(({ index }) => index > (first?.index ?? 0))) || cellOf(row, currency)
-  return first?.currency
-    ?? (cell ? readCurrency(cell) ?? refuse('unreadable_currency', row.line, cell) : undefined)
-    ?? columns.map((column) => splitFigure(cellOf(row, [column]))?.currency).find(Boolean)
+export const createCurrencyReader = ({ amount = [], debit = [], credit = [], currency = [] }: Header): ((row: Row) => string | undefined) => {
+  const amountColumns = [...amount.slice(0, 1), ...debit, ...credit]
+  const [first] = amountColumns
+  const followingColumns = currency.filter(({ index }) => index > (first?.index ?? 0))
+  const getCurrency = memoised(readCurrency)
+  return (row) => {
+    const cell = cellOf(row, followingColumns) || cellOf(row, currency)
+    return first?.currency
+      ?? (cell ? getCurrency(cell) ?? refuse('unreadable_currency', row.line, cell) : undefined)
+      ?? amountColumns.map((column) => splitFigure(cellOf(row, [column]))?.currency).find(Boolean)
+  }
 }

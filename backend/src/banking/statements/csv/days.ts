@@ -12,6 +12,8 @@ const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/
 const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)$/
 const NAMED_MONTH = /^(?:(\d\d?)(?:st|nd|rd|th)?[-/.\s]*(\p{L}{3,9})|(\p{L}{3,9})\.?\s(\d\d?)(?:st|nd|rd|th)?)[-/.,\s]+(\d{4}|\d\d)$/u
 const DIGITS_ONLY = /^(?:\d{8}|([34]\d{4}|5[0-4]\d{3})(?:[.,]\d+)?)$/
+/** A date without this pattern reads the same in either `Order`. */
+const ORDER_DEPENDENT = /(?<!\d)\d\d?[-/] ?\d\d?[-/]/
 const SPREADSHEET_DAY_ZERO = '1899-12-30'
 const MAX_LENGTH = 60
 
@@ -19,6 +21,9 @@ const bare = (cell: string): string => cell.slice(0, MAX_LENGTH).toLowerCase().r
 
 /** By its shape, so that 31 February is a damaged booking and no remark. */
 export const looksLikeDay = (cell: string): boolean => {
+  if (YEAR_LAST.test(cell) || YEAR_FIRST.test(cell)) {
+    return true
+  }
   const text = bare(cell)
   return [YEAR_LAST, YEAR_FIRST, NAMED_MONTH, DIGITS_ONLY].some((shape) => shape.test(text))
 }
@@ -49,8 +54,7 @@ export interface DayEvidence {
   valueDays: string[]
   /** The dates in title and footer rows. */
   noteDays: string[]
-  /** How many different amounts the bookings have. */
-  amounts: number
+  amounts: string[]
   today: string
 }
 
@@ -62,12 +66,18 @@ const isSorted = (days: string[]): boolean => {
 /** The ways to read `03/04/2026` that the file as a whole leaves open. Each test narrows them down, unless it would leave none. */
 const listPossibleOrders = ({ bookingDays, valueDays, noteDays, amounts, today }: DayEvidence): Order[] => {
   const cells = distinct(bookingDays)
+  const allCells = distinct([...cells, ...valueDays])
+  if (![...allCells, ...noteDays].some((cell) => ORDER_DEPENDENT.test(cell))) {
+    return ['dayFirst']
+  }
   const daysIn = memoised((order: Order) => cells.flatMap((cell) => readIn(order, cell) ?? []))
-  const readable = memoised((order: Order) => distinct([...cells, ...valueDays]).filter((cell) => readIn(order, cell)).length)
-  const isBusy = cells.length >= 3 && amounts >= 2 * cells.length && amounts * 3 >= bookingDays.length * 2
+  const readable = memoised((order: Order) => allCells.filter((cell) => readIn(order, cell)).length)
+  const amountCount = distinct(amounts).length
+  const isBusy = cells.length >= 3 && amountCount >= 2 * cells.length && amountCount * 3 >= bookingDays.length * 2
+  const maxDay = addDays(today, 7)
   const tests: ((order: Order) => boolean)[] = [
     (order) => readable(order) === Math.max(readable('dayFirst'), readable('monthFirst')),
-    (order) => daysIn(order).every((day) => day <= addDays(today, 7)),
+    (order) => daysIn(order).every((day) => day <= maxDay),
     (order) => noteDays.every((cell) => readIn(order, cell)),
     (order) => cells.length >= 6 && isSorted(daysIn(order)),
     // Many different payments do not all fall on the same day of each month.

@@ -1,5 +1,5 @@
-import { bestOf, commonest, countOf, distinct } from '@mietfluss/core/collections'
-import { chooseCounterparty, counterpartySide, type OwnAccount, readIban, type Side } from '../../entries/counterparty'
+import { bestOf, commonest, countOf, distinct, memoised } from '@mietfluss/core/collections'
+import { chooseCounterparty, type OwnAccount, type Party, readIban } from '../../entries/counterparty'
 import { MAX_TEXT_LENGTH } from '../../entries/repairText'
 import type { Entry } from '../../entries/toBooking'
 import { joinLines } from '../../entries/wrappedLines'
@@ -43,58 +43,67 @@ export const addFallbackTextColumn = (header: Header, { headerRow, rows }: Table
 }
 
 /** The best-named text that the row has, in the lines that numbered columns cut it into. */
-const linesOf = ({ cells }: Row, columns: Column[] = []): string[] => {
+const getLines = ({ cells }: Row, columns: Column[]): string[] => {
   const filled = columns.filter(({ index }) => cleanCell(cells[index]))
   const best = filled.filter(({ rank }) => rank === filled[0]?.rank)
   return best.map(({ index }) => (best.length > 1 ? cells[index] ?? '' : cleanCell(cells[index])))
 }
 
-const nameIn = (row: Row, columns: Column[] | undefined): string | undefined => {
-  const lines = linesOf(row, columns)
-  const name = lines.length > 1 ? joinLines(lines) : lines[0]
-  return name === CARD_ISSUER ? undefined : name
+const getText = (row: Row, columns: Column[] | undefined): string =>
+  (columns && columns.length > 1 ? getLines(row, columns).join('\n') : cellOf(row, columns)).slice(0, MAX_TEXT_LENGTH)
+
+const joinNameLines = (lines: string[]): string | undefined => (lines.length > 1 ? joinLines(lines) : lines[0])
+
+const getName = (row: Row, columns: Column[] | undefined): string | undefined => {
+  const name = columns && columns.length > 1 ? joinNameLines(getLines(row, columns)) : cellOf(row, columns)
+  return name && name !== CARD_ISSUER ? name : undefined
 }
 
 /** Where both sides are named, the owner is whoever mostly stands on the account's side. */
-export const ownerNameIn = (rows: BookedRow[], { payer, payee }: Header): string | null =>
-  payer && payee ? commonest(rows, (row) => nameIn(row, payer) && nameIn(row, payee) && nameIn(row, row.amountCents < 0 ? payer : payee)) : null
+export const findOwnerName = (rows: BookedRow[], { payer, payee }: Header): string | null =>
+  payer && payee ? commonest(rows, (row) => getName(row, payer) && getName(row, payee) && getName(row, row.amountCents < 0 ? payer : payee)) : null
 
-const partyIn = (row: BookedRow, header: Header, account: OwnAccount): Side => {
-  const sided = chooseCounterparty(row.amountCents, {
-    debtor: { name: nameIn(row, header.payer), iban: cellOf(row, header.payerIban) },
-    creditor: { name: nameIn(row, header.payee), iban: cellOf(row, header.payeeIban) },
+/** The counterparty according to the columns that name the payer and the payee separately. */
+const choosePayerOrPayee = (row: BookedRow, { payer, payee, payerIban, payeeIban }: Header, account: OwnAccount): Party | undefined =>
+  (payer ?? payee ?? payerIban ?? payeeIban) && chooseCounterparty(row.amountCents, {
+    debtor: { name: getName(row, payer), iban: cellOf(row, payerIban) },
+    creditor: { name: getName(row, payee), iban: cellOf(row, payeeIban) },
   }, account)
-  return {
-    // A lower-ranked party column is no fallback: it holds the owner's name or an IBAN.
-    name: nameIn(row, header.party?.filter(({ rank }) => rank === header.party?.[0]?.rank)) ?? sided.name ?? undefined,
-    iban: header.partyIban?.map((column) => cellOf(row, [column])).find(readIban) ?? sided.iban ?? undefined,
-    ultimate: nameIn(row, header.ultimateParty),
-  }
-}
 
 const hasPartyColumn = ({ party, payer, payee }: Header): boolean => Boolean(party ?? payer ?? payee)
 
 /** All that the row says, once. "Buchungstext" is the kind of booking, unless it is all there is or has to hold the party. */
-const wordingIn = (row: Row, header: Header): { written: string, kind?: string } => {
-  const [purpose = '', description = '', bookingText = ''] = [header.purpose, header.description, header.bookingText]
-    .map((columns) => linesOf(row, columns).join('\n').slice(0, MAX_TEXT_LENGTH))
+const readTextAndKind = (row: Row, header: Header): { text: string, kind?: string } => {
+  const purpose = getText(row, header.purpose)
+  const description = getText(row, header.description)
+  const bookingText = getText(row, header.bookingText)
   const isKind = Boolean(purpose || description) && (hasPartyColumn(header) || !header.kind)
-  const around = isKind ? description : `${bookingText} ${description}`
-  return { written: (around.includes(purpose) ? around : `${around} ${purpose}`).trim(), kind: isKind ? bookingText : undefined }
+  const prefix = isKind ? description : `${bookingText} ${description}`
+  const text = prefix ? (prefix.includes(purpose) ? prefix : `${prefix} ${purpose}`) : purpose
+  return { text: text.trim(), kind: isKind ? bookingText : undefined }
 }
 
-export const entryOf = (row: BookedRow, header: Header, account: OwnAccount): Entry => {
-  const { written, kind } = wordingIn(row, header)
-  const column = partyIn(row, header, account)
-  const fields: TextFields = hasPartyColumn(header) ? { ...column, text: written } : parsePartyInText(written)
-  return {
-    bookingDate: row.bookingDate,
-    amountCents: row.amountCents,
-    lines: [fields.text, ...linesOf(row, header.purposeContinuation)],
-    mandateId: cellOf(row, header.mandateId) || fields.mandateId,
-    creditorId: cellOf(row, header.creditorId) || fields.creditorId,
-    endToEndId: cellOf(row, header.endToEndId) || fields.endToEndId,
-    kinds: [cellOf(row, header.kind), kind],
-    ...counterpartySide(row.amountCents, { name: fields.name, iban: fields.iban ?? column.iban, ultimate: column.ultimate }),
+export const createEntryReader = (header: Header, account: OwnAccount): ((row: BookedRow) => Entry) => {
+  // A lower-ranked party column is no fallback: it holds the owner's name or an IBAN.
+  const partyColumns = header.party?.filter(({ rank }) => rank === header.party?.[0]?.rank)
+  const isIban = memoised(readIban)
+  return (row) => {
+    const { text, kind } = readTextAndKind(row, header)
+    const party = choosePayerOrPayee(row, header, account)
+    const fields: TextFields = hasPartyColumn(header) ? { name: getName(row, partyColumns) ?? party?.name ?? undefined, text } : parsePartyInText(text)
+    return {
+      bookingDate: row.bookingDate,
+      amountCents: row.amountCents,
+      counterparty: {
+        name: fields.name,
+        iban: fields.iban ?? header.partyIban?.map(({ index }) => cleanCell(row.cells[index])).find(isIban) ?? party?.iban ?? undefined,
+        ultimate: getName(row, header.ultimateParty),
+      },
+      lines: header.purposeContinuation ? [fields.text, ...getLines(row, header.purposeContinuation)] : [fields.text],
+      mandateId: cellOf(row, header.mandateId) || fields.mandateId,
+      creditorId: cellOf(row, header.creditorId) || fields.creditorId,
+      endToEndId: cellOf(row, header.endToEndId) || fields.endToEndId,
+      kinds: [cellOf(row, header.kind), kind],
+    }
   }
 }

@@ -1,4 +1,4 @@
-import { distinct, sole } from '@mietfluss/core/collections'
+import { distinct, memoised, sole } from '@mietfluss/core/collections'
 import { centsOfFigure, type DecimalMark, readAmount } from '../../entries/amount'
 import { readCurrency } from './currency'
 
@@ -6,8 +6,11 @@ const DEBIT = /^(?:s|d|dr|db|dbit|soll|debit|belastung|ausgang|ausgabe|expense|w
 const CREDIT = /^(?:h|c|cr|crdt|haben|credit|gutschrift|eingang|einnahme|income|deposit|in|bij|\+)$/i
 /** The digits of a cell, and what stands around them: signs, brackets, a currency, S or H. */
 const CELL = /^(\D*?)([.,]?\d(?:[\d.,'’\s]*\d)?)(?:[.,][-–]{1,2})?(\D*)$/
+/** The usual case of `CELL`: at most a minus before the digits. */
+const PLAIN_NUMBER = /^-?\d(?:[\d.,]*\d)?$/
 const SCIENTIFIC = /^[+-]?\d(?:[.,]\d+)?e[+-]\d\d?$/i
 const MAX_LENGTH = 40
+const DECIMAL_MARKS: DecimalMark[] = ['.', ',']
 
 /** -1 or 1 for a mark of direction, and null for anything else. */
 export const signOf = (mark: string): number | null => (DEBIT.test(mark) ? -1 : CREDIT.test(mark) ? 1 : null)
@@ -19,7 +22,14 @@ interface Figure {
 }
 
 export const splitFigure = (cell: string): Figure | null => {
-  const [, before = '', digits, after = ''] = (cell.length <= MAX_LENGTH && CELL.exec(cell)) || []
+  if (cell.length > MAX_LENGTH) {
+    return null
+  }
+  if (PLAIN_NUMBER.test(cell)) {
+    const negative = cell.startsWith('-')
+    return { digits: negative ? cell.slice(1) : cell, negative }
+  }
+  const [, before = '', digits, after = ''] = CELL.exec(cell) ?? []
   const marks = `${before} ${after}`.replace(/\((.*)\)|[−–]/, '- $1').match(/\p{L}+|\S/gu) ?? []
   const signs = marks.flatMap((mark) => signOf(mark) ?? [])
   const currencies = marks.flatMap((mark) => readCurrency(mark) ?? [])
@@ -45,20 +55,20 @@ const hasExactMantissas = (cells: string[]): boolean => cells.some((cell) => SCI
  * Gives the cents that a cell of this file can mean: none if it is unreadable, two if it is ambiguous. The file's other
  * figures say what `1.450` is. Where none has decimals it is thousands, if the file is German or has plain whole numbers too.
  */
-export const figureReader = (cells: string[], isGerman: boolean): ((cell: string) => number[]) => {
-  const shown = distinct(cells.map(ownMark))
-  const allWhole = shown.length === 0 && (isGerman || cells.some((cell) => !/[.,]\d/.test(cell)))
+export const createFigureReader = (cells: string[], isGerman: boolean): ((cell: string) => number[]) => {
+  const shownMarks = DECIMAL_MARKS.filter((mark) => cells.some((cell) => ownMark(cell) === mark))
+  const allWhole = shownMarks.length === 0 && (isGerman || cells.some((cell) => !/[.,]\d/.test(cell)))
   const allowsScientific = hasExactMantissas(cells)
-  return (cell) => {
+  return memoised((cell) => {
     const figure = splitFigure(cell)
     if (!figure) {
       return allowsScientific && SCIENTIFIC.test(cell) ? distinct([readAmount(Number(cell.replace(',', '.')))]) : []
     }
     const unusedMark = figure.digits.includes(',') ? '.' : ','
-    const mark = ownMark(cell) ?? (allWhole ? unusedMark : sole(shown))
+    const mark = ownMark(cell) ?? (allWhole ? unusedMark : sole(shownMarks))
     const readings = mark
-      ? [centsOfFigure(figure.digits, mark)]
-      : (['.', ','] as const).map((either) => centsOfFigure(figure.digits.replace(',', '.'), either))
-    return distinct(readings).map((cents) => (figure.negative ? 0 - cents : cents))
-  }
+      ? [centsOfFigure(figure.digits, mark)].filter((cents) => cents !== null)
+      : distinct(DECIMAL_MARKS.map((either) => centsOfFigure(figure.digits.replace(',', '.'), either)))
+    return readings.map((cents) => (figure.negative ? 0 - cents : cents))
+  })
 }

@@ -17,6 +17,8 @@ export interface Column {
 export type Header = Partial<Record<Role, Column[]>>
 
 const MAX_NAME_LENGTH = 60
+/** No known name starts with a number or contains two. This rejects most data cells before the slow lookup. */
+const NAME_SHAPE = /^\D+\d*\D*$/
 const TRAILING_CURRENCY = /^(.+?)(?:[\s_([]+in)?[\s_([]*((?<!\p{L})(?:euro|[a-z]{3})|[€£$])[)\]]?$/iu
 
 const GENDER_SUFFIX = /(?<=er)(?:[*:/_]in|\(in\))(?!\p{L})/giu
@@ -37,6 +39,9 @@ const MEANINGS = groupBy(
 
 const findColumnRoles = (cell: string, index: number): (Column & { role: Role })[] => {
   const name = cell.trim().slice(0, MAX_NAME_LENGTH)
+  if (!NAME_SHAPE.test(name)) {
+    return []
+  }
   const [, stem = '', unit] = TRAILING_CURRENCY.exec(name) ?? []
   const currency = readCurrency(unit)
   const withCurrency = currency ? MEANINGS.get(toLookupKey(stem)) ?? MEANINGS.get(toLookupKey(`${stem} in`)) : undefined

@@ -51,5 +51,5 @@ export const findImplicitHeader = (cells: string[]): string[] | undefined => {
 }
 
 /** Kontist exports integer cents in a column named "amount", so only its complete header identifies the unit. */
-export const hasAmountsInCents = (columnNames: string[], amountCells: string[]): boolean =>
-  columnNames.map((name) => name.trim().toLowerCase()).join().includes(KONTIST_HEADER) && amountCells.every((cell) => /^-?\d+$/.test(cell))
+export const isKontistHeader = (columnNames: string[]): boolean =>
+  columnNames.map((name) => name.trim().toLowerCase()).join().includes(KONTIST_HEADER)

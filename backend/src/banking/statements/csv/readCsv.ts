@@ -1,14 +1,14 @@
-import { distinct, groupBy, memoised } from '@mietfluss/core/collections'
+import { concatenated, distinct, groupBy, memoised } from '@mietfluss/core/collections'
 import { readName } from '../../entries/counterparty'
 import { getNearestYear } from '../../entries/day'
 import { findIban } from '../../entries/findIban'
 import type { StatementPart } from '../../ReadBooking'
 import { refuse } from '../Refusal'
-import { amountReader, currencyOf } from './amounts'
+import { amountReader, createCurrencyReader } from './amounts'
 import type { Role } from './columnNames'
 import { dayReader } from './days'
-import { addFallbackTextColumn, type BookedRow, entryOf, ownerNameIn, settleIbanColumns } from './details'
-import { figureReader } from './figures'
+import { addFallbackTextColumn, type BookedRow, createEntryReader, findOwnerName, settleIbanColumns } from './details'
+import { createFigureReader } from './figures'
 import type { Header } from './header'
 import { findDates, type Notes, readNotes } from './notes'
 import { cellOf, type Row, splitRows } from './rows'
@@ -31,23 +31,24 @@ const NO_BREAK_SPACE = '\u00A0'
 const DATE_WITHOUT_YEAR = /^(\d\d)\.(\d\d)\.?$/
 
 const spellingOf = (tables: Table[], today: string): Spelling => {
-  const cellsIn = (...roles: Role[]): string[] =>
-    roles.flatMap((role) => tables.flatMap(({ header, rows }) => (header[role] ? rows.map((row) => cellOf(row, header[role])) : []))).filter(Boolean)
-  const [bookingDays, valueDays, amounts] = [cellsIn('day'), cellsIn('valueDay'), cellsIn('amount', 'debit', 'credit')]
+  const getCells = (...roles: Role[]): string[] => concatenated(
+    roles.flatMap((role) => tables.filter(({ header }) => header[role]).map(({ header, rows }) => rows.map((row) => cellOf(row, header[role])))),
+  ).filter(Boolean)
+  const [bookingDays, valueDays, amounts] = [getCells('day'), getCells('valueDay'), getCells('amount', 'debit', 'credit')]
   const noteDays = tables.flatMap(({ notes }) => notes.flatMap(({ cells }) => findDates(cells)))
   const hasGermanDays = /^\d\d?\./.test(bookingDays[0] ?? valueDays[0] ?? '')
   return {
-    readDay: dayReader({ bookingDays, valueDays, noteDays, amounts: distinct(amounts).length, today }),
-    readFigure: figureReader([...amounts, ...cellsIn('balance')], hasGermanDays),
+    readDay: dayReader({ bookingDays, valueDays, noteDays, amounts, today }),
+    readFigure: createFigureReader(distinct(amounts.concat(getCells('balance'))), hasGermanDays),
   }
 }
 
 /** Older Sparkasse exports omit the year of the booking date, which then follows from the value date. */
 const getBookingDateCell = (row: Row, header: Header, readDay: Spelling['readDay']): string => {
   const cell = dayCellOf(row, header)
-  const [, day, month] = DATE_WITHOUT_YEAR.exec(cell) ?? []
-  const [valueDate] = month ? readDay(cellOf(row, header.valueDay)) : []
-  return valueDate ? `${day}.${month}.${getNearestYear(valueDate, Number(month))}` : cell
+  const match = DATE_WITHOUT_YEAR.exec(cell)
+  const valueDate = match && readDay(cellOf(row, header.valueDay))[0]
+  return valueDate ? `${match[1]}.${match[2]}.${getNearestYear(valueDate, Number(match[2]))}` : cell
 }
 
 const readRows = (table: Table, { readDay, readFigure }: Spelling): BookedRow[] => {
@@ -75,22 +76,26 @@ const partsOf = (table: Table, notes: Notes, spelling: Spelling, currency: strin
   const accountIn = memoised((cell: string) => findIban(cell) ?? cell)
   const named = distinct(table.rows.map((row) => accountIn(cellOf(row, header.ownIban)) || null))
   const accountOf = (row: BookedRow): string => (named.length > 1 ? accountIn(cellOf(row, header.ownIban)) : named[0] ?? '')
-  const groups = [...groupBy(readRows(table, spelling), (row) => `${accountOf(row)} ${currencyOf(row, header) ?? currency}`).values()]
+  const readCurrency = createCurrencyReader(header)
+  const getCurrency = (row: Row): string => readCurrency(row) ?? currency
+  const groups = [...groupBy(readRows(table, spelling), accountOf).values()]
+    .flatMap((rows) => [...groupBy(rows, getCurrency).values()])
+    .sort(([a], [b]) => a.line - b.line)
   return groups.map((rows) => {
     const [first] = rows
-    const account = { iban: findIban(accountOf(first)) ?? notes.iban, ownerName: notes.ownerName ?? readName(ownerNameIn(rows, header) ?? '') }
+    const account = { iban: findIban(accountOf(first)) ?? notes.iban, ownerName: notes.ownerName ?? readName(findOwnerName(rows, header) ?? '') }
     const cents = lastBalance(rows, header, spelling) ?? (groups.length === 1 ? spelling.readFigure(notes.balance ?? '')[0] : undefined)
     const oldestFirst = first.bookingDate > (rows.at(-1) ?? first).bookingDate ? rows.toReversed() : rows
     return {
       ...account,
       accountNumber: accountOf(first) || (notes.section ?? ''),
-      currency: currencyOf(first, header) ?? currency,
+      currency: getCurrency(first),
       name: readName(cellOf(first, header.accountName)) ?? notes.name,
       bankName: readName(cellOf(first, header.bankName)) ?? notes.bankName,
       closing: cents === undefined ? undefined : { cents, day: null },
       from: notes.from ?? null,
       to: notes.to ?? null,
-      entries: oldestFirst.map((row) => entryOf(row, header, account)),
+      entries: oldestFirst.map(createEntryReader(header, account)),
     }
   })
 }

@@ -20,17 +20,18 @@ const TEXT_GUARD = /^="(.*)"$|^'(?=[-+=\d])/s
 const NOTHING = /^(?:n\/a|null|-{1,2})$/i
 
 export const cleanCell = (cell: string | undefined): string => {
-  const text = cell?.trim() ?? ''
-  if (text.startsWith('=') || text.startsWith('\'')) {
+  const text = cell ? cell.trim() : ''
+  const firstCharacter = text.charAt(0)
+  if (firstCharacter === '=' || firstCharacter === '\'') {
     return text.replace(TEXT_GUARD, '$1')
   }
-  return text.length <= 4 && NOTHING.test(text) ? '' : text
+  return text && text.length <= 4 && NOTHING.test(text) ? '' : text
 }
 
 /** The cell of the best column. */
 export const cellOf = ({ cells }: Row, columns: Column[] | undefined): string => (columns?.[0] ? cleanCell(cells[columns[0].index]) : '')
 
-const splitLine = (line: string, delimiter: string): string[] => Papa.parse<string[]>(line, { delimiter }).data[0] ?? []
+const splitLine = (line: string, delimiter: string): string[] => Papa.parse<string[]>(line, { delimiter, newline: '\n' }).data[0] ?? []
 
 /** A spreadsheet that expects another separator shows each row in one cell, and saves it in quotes. */
 const unwrapped = (cells: string[], delimiter: string): string[] =>

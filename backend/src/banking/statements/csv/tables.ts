@@ -22,6 +22,8 @@ const PENDING_TITLE = /^(?:vorgemerkte (?:umsätze|buchungen)|umsätze in den n�
 const BALANCE = /^(?:(?:alter|neuer|letzter|aktueller|opening|closing|starting|ending) )?(?:\p{L}*saldo(?:vortrag)?|kontostand|balance)\b/iu
 /** A whole cell such as "Saldovortrag" or "Kontostand am 30.11.2026". An "Abschlusssaldo" is a booking of interest and fees. */
 const BALANCE_LABEL = new RegExp(`(?!abschluss)${BALANCE.source}(?: (?:brought|carried) forward|(?: (?:am|vom|per|zum|on|as of))? [\\d./-]+|.)?$`, 'iu')
+/** A fast precondition of `BALANCE_LABEL`. */
+const BALANCE_KEYWORD = /saldo|kontostand|balance/i
 const TOTAL = /^(?:\p{L}*summen?|gesamt(?:ergebnis)?|(?:sub|umsatz|grand )?totals?)\b/iu
 /** A day, a separator and more figures in one cell: a booking that was not split. */
 const WHOLE_ROW = /\d[./-]\d\d?[./-]\d{2,4}"?[;,\t|]\S.*\d/
@@ -40,12 +42,12 @@ const hasFigure = (row: Row, { amount, debit, credit }: Header): boolean =>
 
 /** A balance row has no text but its label. Text in an unknown column, such as the owner's remark, does not count. */
 const isDatedBalance = ({ cells }: Row, header: Header): boolean => {
-  const labelIndex = cells.findIndex((cell) => BALANCE_LABEL.test(cell.trim()))
+  const labelIndex = cells.findIndex((cell) => cell && BALANCE_KEYWORD.test(cell) && BALANCE_LABEL.test(cell.trim()))
   return labelIndex >= 0 && !getKnownIndexes(header).some((index) => index !== labelIndex && /\p{L}{4}/u.test(cells[index] ?? ''))
 }
 
 const isNotBooked = (row: Row, header: Header): boolean => {
-  const hasPendingStatus = [header.status, header.day, header.valueDay].some((columns) => NOT_BOOKED.test(cellOf(row, columns)))
+  const hasPendingStatus = [header.status, header.day, header.valueDay].some((columns) => columns && NOT_BOOKED.test(cellOf(row, columns)))
   const isUndatedNotice = !dayCellOf(row, header) && ZERO.test(cellOf(row, header.amount))
   // Sparda banks flag an unexecuted order with an asterisk in an unnamed column after the currency.
   const hasAsterisk = row.cells.at(-1) === '*' && header.currency?.[0]?.index === row.cells.length - 2

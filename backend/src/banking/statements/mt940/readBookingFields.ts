@@ -1,6 +1,5 @@
 import { daysInMonth, monthOf } from '@mietfluss/core/calendar'
 import { readAmount } from '../../entries/amount'
-import { counterpartySide } from '../../entries/counterparty'
 import { dayFrom, fullYear, getNearestYear } from '../../entries/day'
 import { MAX_TEXT_LENGTH } from '../../entries/repairText'
 import type { Entry } from '../../entries/toBooking'
@@ -50,7 +49,7 @@ const addNumberedSubfields = (entry: Entry, text: string, separator: string): En
     amountCents: entry.amountCents,
     lines: getValues(/^(?:2\d|6[0-5])/),
     kinds: [...getValues(/^00/), transactionCode],
-    ...counterpartySide(entry.amountCents, { name: getValues(/^3[23]/).join(''), iban: getValues(/^3[18]/).at(-1) }),
+    counterparty: { name: getValues(/^3[23]/).join(''), iban: getValues(/^3[18]/).at(-1) },
   }
 }
 
@@ -65,7 +64,7 @@ const addCodeWords = (entry: Entry, text: string): Entry => {
     mandateId: getValue('MARF'),
     creditorId: getValue('CSID'),
     kinds: [getValue('TRTP')],
-    ...counterpartySide(entry.amountCents, { name: getValue('NAME'), iban: getValue('IBAN') }),
+    counterparty: { name: getValue('NAME'), iban: getValue('IBAN') },
   }
 }
 
