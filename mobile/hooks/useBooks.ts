@@ -1,5 +1,6 @@
 import type { Account, AlertInbox, Connection, Contract, Detection, Property, RentBoard } from '@mietfluss/types'
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { refreshQueries } from '@/services/queryClient'
 import { readAllPages, type ReadOptions, useList } from './useRead'
 
 const SYNC_POLL_MS = 700
@@ -22,11 +23,11 @@ export const useDetections = (status: 'suggested' | 'dismissed' = 'suggested'): 
 export const useRentBoard = (month: string, options?: ReadOptions<RentBoard>): UseQueryResult<RentBoard> =>
   useQuery({
     queryKey: ['getRentBoard', month],
-    queryFn: async ({ client, signal }) => {
+    queryFn: async ({ signal }) => {
       const board = await readAllPages<RentBoard>('getRentBoard', { query: { month } }, signal)
       // This read is what judges rent to be missing, so it may have raised an alert.
       if (board.items.some(({ arrearsCents }) => arrearsCents > 0)) {
-        void client.cancelQueries({ queryKey: ['listAlerts'] }).then(() => client.invalidateQueries({ queryKey: ['listAlerts'] }))
+        void refreshQueries(['listAlerts'])
       }
       return board
     },

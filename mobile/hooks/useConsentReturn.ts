@@ -20,7 +20,7 @@ export const useConsentReturn = ({ code, error }: ConsentOutcome): UseQueryResul
     queryKey: ['finishConsent', code],
     queryFn: code ? () => finishConsent(code) : skipToken,
     staleTime: 'static',
-    meta: { passing: true },
+    meta: { passing: true, isWrite: true },
   })
 
   const giveUp = useEffectEvent((consentError?: string) => {

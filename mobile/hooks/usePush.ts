@@ -5,7 +5,7 @@ import { deviceState } from '@/services/deviceState'
 import { announce } from '@/services/push/announce'
 import { pushGateway } from '@/services/push/gateway'
 import type { PushPermission } from '@/services/push/PushGateway'
-import { queryClient } from '@/services/queryClient'
+import { refreshQueries } from '@/services/queryClient'
 import { useAlerts } from './useBooks'
 import { useDeviceFact } from './useDeviceFact'
 import { changeUser } from './useOwner'
@@ -17,7 +17,7 @@ export const usePushPermission = (): PushPermission | undefined => useDeviceFact
 /** Asks the owner for the permission. */
 export const askForPush = async (): Promise<void> => {
   await pushGateway.register()
-  await queryClient.invalidateQueries({ queryKey: [PERMISSION] })
+  await refreshQueries([PERMISSION])
 }
 
 const startDelivery = async (): Promise<void> => {
@@ -47,7 +47,7 @@ export const usePushDelivery = (): void => {
   }, [granted, inbox])
 
   useEffect(() => pushGateway.onReceive((push, opened) => {
-    void (opened ? openAlert(navigation, push) : queryClient.invalidateQueries({ queryKey: ['listAlerts'] }))
+    void (opened ? openAlert(navigation, push) : refreshQueries(['listAlerts']))
   }), [navigation])
 
   useEffect(() => () => {

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
-import { type InfiniteData, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query'
+import { type InfiniteData, onlineManager, type Query, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query'
 import { type PersistQueryClientOptions, removeOldestQuery } from '@tanstack/react-query-persist-client'
 import { APP_VERSION } from '@/config/env'
 import { toast } from '@/utils/toast'
@@ -27,8 +27,22 @@ export const queryClient: QueryClient = new QueryClient({
   }),
 })
 
+/** `meta: { isWrite: true }` marks a query whose request must not be sent a second time while it is in flight. */
+const isReadWithoutData = ({ state, meta }: Query): boolean => state.data === undefined && !meta?.isWrite
+
+/**
+ * Invalidates the queries under `queryKey`. `invalidateQueries` alone lets a query's first fetch run on, although its response
+ * may predate the change. Both calls are made in one tick, so that the next render already sees the queries as fetching.
+ */
+export const refreshQueries = async (queryKey?: QueryKey): Promise<void> => {
+  await Promise.all([queryClient.cancelQueries({ queryKey, predicate: isReadWithoutData }), queryClient.invalidateQueries({ queryKey })])
+}
+
 /** Loads what is shown again, and the rest when it is next shown. Any change can move any figure, so there is no finer way. */
-export const refreshAll = (): Promise<void> => queryClient.invalidateQueries()
+export const refreshAll = (): Promise<void> => refreshQueries()
+
+/** Sends no request. Each query refetches at the next navigation or reconnect. */
+export const markAllStale = (): Promise<void> => queryClient.invalidateQueries({ refetchType: 'none' })
 
 const isPaged = (data: unknown): data is InfiniteData<unknown> => data instanceof Object && 'pageParams' in data
 
