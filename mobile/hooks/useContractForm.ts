@@ -8,6 +8,7 @@ import { changeOf, type ContractSource, ContractValues, followUp, initialValues,
 import { NEW_PROPERTY } from '@/utils/detections'
 import { toast } from '@/utils/toast'
 import { useAlertOffer } from './useAlertOffer'
+import { useIdempotentCreate } from './useIdempotentCreate'
 import { useLeaveGuard } from './useLeaveGuard'
 import { useSchemaForm } from './useSchemaForm'
 import { useToday } from './useToday'
@@ -27,13 +28,23 @@ export interface ContractForm {
   question?: { onAnswer: (from?: string) => unknown, onCancel: () => void }
 }
 
-const saveContract = async (source: ContractSource | undefined, body: ContractInput): Promise<Contract> => {
-  if (!isDetection(source)) {
-    return source ? api.changeContract({ params: { id: source.id }, body }) : api.createContract({ body })
-  }
-  const street = body.propertyId === NEW_PROPERTY && source.address
+const updateContract = (id: string, body: ContractInput): Promise<Contract> => api.changeContract({ params: { id }, body })
+
+/** Replaces the `NEW_PROPERTY` placeholder with the id of the property at the suggestion's address, which is created if it does not exist. */
+const resolveNewProperty = async (source: ContractSource | undefined, body: ContractInput): Promise<ContractInput> => {
+  const street = body.propertyId === NEW_PROPERTY && isDetection(source) && source.address
   const { propertyId } = street ? await api.answerAddress({ body: { street, use: 'property' } }) : body
-  return api.acceptDetection({ params: { id: source.id }, body: { ...body, propertyId } })
+  return { ...body, propertyId }
+}
+
+/** Returns the function that updates a saved contract, accepts a suggestion or, without `source`, creates a contract. */
+const useSaveContract = (source: ContractSource | undefined): ((body: ContractInput) => Promise<Contract>) => {
+  const createContract = useIdempotentCreate({
+    create: (body: ContractInput, idempotencyKey) =>
+      (source ? api.acceptDetection({ params: { id: source.id }, body, idempotencyKey }) : api.createContract({ body, idempotencyKey })),
+    update: updateContract,
+  })
+  return async (body) => (source && !isDetection(source) ? updateContract(source.id, body) : createContract(await resolveNewProperty(source, body)))
 }
 
 const fillIn = ({ setValue, formState, trigger }: ContractForm['form'], changes: Partial<ContractValues>): void => {
@@ -61,7 +72,7 @@ export const useContractForm = (source: ContractSource | undefined, given: Stack
     callback: ({ type, name, values: typed }) => type === 'change' && fillIn(form, followUp(name, typed, today)),
   }), [form, today])
 
-  const save = useWrite((body: ContractInput) => saveContract(source, body), {
+  const save = useWrite(useSaveContract(source), {
     form,
     success: t('contracts.saved'),
     onDone: ({ type }) => {

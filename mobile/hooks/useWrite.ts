@@ -2,8 +2,8 @@ import { hashKey, onlineManager, useMutation } from '@tanstack/react-query'
 import { useRef } from 'react'
 import { type FieldValues, get, type Path, type UseFormReturn } from 'react-hook-form'
 import { t } from '@/lang/i18n'
-import { ApiError, messageOf } from '@/services/ApiError'
-import { refreshAll } from '@/services/queryClient'
+import { ApiError, isNotFound, messageOf } from '@/services/ApiError'
+import { markAllStale, refreshAll } from '@/services/queryClient'
 import { toast } from '@/utils/toast'
 
 type Form<Values extends FieldValues> = Pick<UseFormReturn<Values>, 'getValues' | 'setError' | 'reset'>
@@ -45,8 +45,15 @@ const showInForm = <Values extends FieldValues>(error: ApiError, form?: Form<Val
   return messages.length === 0 ? error.message : messages.find((entry) => !hasField(entry))?.[1]
 }
 
-/** A write that has timed out may have gone through, and one that finds nothing came too late. */
-const outdatesScreens = (error: Error): boolean => error instanceof ApiError && (error.code === 'timeout' || error.status === 404)
+/** A 404 shows that the cache is outdated. After a timeout, a network error or a 5xx, the write may have been stored. */
+const invalidateAfterFailure = ({ code, status }: ApiError): void => {
+  if (code === 'timeout' || status === 404) {
+    void refreshAll()
+  } else if (status === null || status >= 500) {
+    // An immediate refetch would most likely fail too, and replace the write's toast with its own.
+    void markAllStale()
+  }
+}
 
 /** Every change goes through here: blocked while offline, its failure shown, and the screens refreshed after it. */
 export const useWrite = <Input = void, Answer = unknown, Values extends FieldValues = FieldValues>(
@@ -65,11 +72,15 @@ export const useWrite = <Input = void, Answer = unknown, Values extends FieldVal
     },
     onError: (error, input) => {
       const untold = error instanceof ApiError ? !onError?.(error, input) && showInForm(error, form) : messageOf(error)
-      if (untold) {
+      // An action on a list item, such as a dismissal, gets a 404 when it is repeated after a lost response.
+      const isObsoleteAction = refresh && !form && isNotFound(error)
+      if (untold && isObsoleteAction) {
+        toast.info(t('common.alreadyDone'))
+      } else if (untold) {
         toast.error(untold)
       }
-      if (refresh && outdatesScreens(error)) {
-        void refreshAll()
+      if (refresh && error instanceof ApiError) {
+        invalidateAfterFailure(error)
       }
     },
   })

@@ -6,6 +6,7 @@ import { EntryFields } from '@/components/transactions/EntryFields'
 import { WithTransaction } from '@/components/transactions/WithTransaction'
 import { useAskFirst } from '@/hooks/useAskFirst'
 import { useProperties } from '@/hooks/useBooks'
+import { useIdempotentCreate } from '@/hooks/useIdempotentCreate'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useRead } from '@/hooks/useRead'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
@@ -14,7 +15,7 @@ import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
 import { type ScreenProps, useNavigation } from '@/navigation/routes'
 import { api } from '@/services/api'
-import { blankEntry, entryChangeOf, EntryValues, newEntryOf, valuesOfEntry } from '@/utils/manualEntry'
+import { blankEntry, buildEntryUpdate, entryChangeOf, EntryValues, newEntryOf, valuesOfEntry } from '@/utils/manualEntry'
 import { isDivided } from '@/utils/shares'
 
 interface NewEntryProps {
@@ -26,10 +27,11 @@ const NewEntryForm = ({ propertyId }: NewEntryProps): ReactNode => {
   const { data: properties = [] } = useProperties()
   const form = useSchemaForm(EntryValues, blankEntry(useToday(), propertyId ?? sole(properties.map(({ id }) => id))))
   useLeaveGuard(form)
-  const save = useWrite(
-    (values: EntryValues) => api.createTransaction({ body: newEntryOf(values) }),
-    { form, success: t('common.saved'), onDone: () => navigation.goBack() },
-  )
+  const createEntry = useIdempotentCreate({
+    create: (values: EntryValues, idempotencyKey) => api.createTransaction({ body: newEntryOf(values), idempotencyKey }),
+    update: (id, values, earlierValues) => api.changeTransaction({ params: { id }, body: buildEntryUpdate(values, earlierValues) }),
+  })
+  const save = useWrite(createEntry, { form, success: t('common.saved'), onDone: () => navigation.goBack() })
 
   return (
     <Layout

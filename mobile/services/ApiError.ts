@@ -20,18 +20,24 @@ export class ApiError extends Error {
   readonly status: number | null
   readonly code: string
   readonly fields: Record<string, string>
+  /** The resource that the request's idempotency key has already created from another body. */
+  readonly resourceId: string | null
 
   constructor(failure: AxiosError) {
-    const { code, message, fields = {} } = failureOf(failure)
+    const { code, message, fields = {}, resourceId = null } = failureOf(failure)
     super(message)
     this.status = failure.response?.status ?? null
     this.code = code
     this.fields = fields
+    this.resourceId = resourceId
   }
 }
 
 /** What to tell the owner about any failure. */
 export const messageOf = (error: unknown): string => (error instanceof ApiError ? error.message : t('common.failure.unknown'))
+
+/** True for the API's own 404, and false for that of a proxy. */
+export const isNotFound = (error: unknown): boolean => error instanceof ApiError && error.code === 'not_found'
 
 export const hasStatus = (error: unknown, ...statuses: number[]): boolean =>
   error instanceof ApiError && statuses.some((status) => status === error.status)

@@ -1,7 +1,8 @@
-import { type Endpoint, type EndpointName, type Endpoints, endpoints } from '@mietfluss/types'
+import { Done, type Endpoint, type EndpointName, type Endpoints, endpoints, IDEMPOTENCY_KEY_HEADER } from '@mietfluss/types'
 import type { AxiosRequestConfig } from 'axios'
 import type { DocumentPickerAsset } from 'expo-document-picker'
 import type { z } from 'zod'
+import { isNotFound } from './ApiError'
 import { send, sendSignedIn } from './http'
 
 const FILE_TIMEOUT_MS = 300_000
@@ -22,6 +23,7 @@ export type RequestOf<Name extends EndpointName> = { signal?: AbortSignal }
   & (Endpoints[Name] extends { query: infer Schema } ? { query?: z.input<Schema> } : unknown)
   & (Endpoints[Name] extends { body: infer Schema } ? { body: z.input<Schema> } : unknown)
   & (Endpoints[Name] extends { upload: true } ? Upload : unknown)
+  & (Endpoints[Name] extends { acceptsIdempotencyKey: true } ? { idempotencyKey: string } : unknown)
 
 export type AnswerOf<Name extends EndpointName> = Endpoints[Name] extends { answer: infer Schema } ? z.output<Schema> : Download
 
@@ -35,6 +37,7 @@ export interface AnyRequest extends Partial<Upload> {
   params?: Record<string, unknown>
   query?: object
   body?: object
+  idempotencyKey?: string
   signal?: AbortSignal
 }
 
@@ -51,7 +54,16 @@ const multipart = ({ file, onProgress }: Upload, fields: object = {}): AxiosRequ
   }
 }
 
-export const call = async <Answer>(name: EndpointName, { params, query, body, signal, file, onProgress }: AnyRequest = {}): Promise<Answer> => {
+/** A delete that is repeated after a lost response gets a 404. The resource is gone either way, so that counts as success. */
+const recoverRepeatedDelete = ({ method, answer }: Endpoint, error: unknown): z.output<typeof Done> => {
+  if (method === 'delete' && answer === Done && isNotFound(error)) {
+    return { ok: true }
+  }
+  throw error
+}
+
+export const call = async <Answer>(name: EndpointName, request: AnyRequest = {}): Promise<Answer> => {
+  const { params, query, body, idempotencyKey, signal, file, onProgress } = request
   const { method, path, open, download }: Endpoint = endpoints[name]
   const answer = await (open ? send : sendSignedIn)({
     method,
@@ -59,9 +71,10 @@ export const call = async <Answer>(name: EndpointName, { params, query, body, si
     params: query,
     data: body,
     signal,
+    headers: { [IDEMPOTENCY_KEY_HEADER]: idempotencyKey },
     ...(file && multipart({ file, onProgress }, body)),
     ...(download && { responseType: 'arraybuffer', timeout: FILE_TIMEOUT_MS }),
-  })
+  }).catch((error: unknown) => recoverRepeatedDelete(endpoints[name], error))
   return (download ? { mimeType: download, bytes: answer } : answer) as Answer
 }
 

@@ -41,6 +41,13 @@ const signed = ({ flow, amountCents, remittance, ...entry }: EntryValues): Manua
 export const newEntryOf = (values: EntryValues): ManualEntry =>
   ({ ...signed(values), propertyId: values.propertyId ?? undefined, contractId: values.contractId ?? undefined })
 
+/** Overwrites an entry that was created from one of `earlierValues`. An empty property or contract is sent as null only if one of those had set it. */
+export const buildEntryUpdate = (values: EntryValues, earlierValues: EntryValues[]): ManualEntry => ({
+  ...newEntryOf(values),
+  ...(earlierValues.some(({ propertyId }) => propertyId) && { propertyId: values.propertyId }),
+  ...(earlierValues.some(({ contractId }) => contractId) && { contractId: values.contractId }),
+})
+
 /** Only what differs: sending a category or property would join a divided payment again. */
 export const entryChangeOf = (values: EntryValues, transaction: Transaction): Partial<ManualEntry> => {
   const before: Record<string, unknown> = signed(valuesOfEntry(transaction))

@@ -43,6 +43,7 @@ class Failure {
 
 export const refusal = (status: number, message = 'Refused.', fields?: Record<string, string>, code = 'refused') =>
   new Failure(status, { code, message, fields })
+export const keyReused = (resourceId: string) => new Failure(422, { code: 'idempotency_key_reused', message: 'Already saved.', resourceId })
 export const noAnswer = new Failure()
 export const page = <Item>(items: Item[]) => ({ items, nextCursor: null })
 

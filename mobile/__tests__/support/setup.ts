@@ -44,6 +44,7 @@ jest.mock('expo-background-task', () => ({
 jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null, DateTimePickerAndroid: { open: jest.fn() } }))
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }))
 jest.mock('expo-local-authentication', () => ({ SecurityLevel: { NONE: 0 }, getEnrolledLevelAsync: async () => 3, authenticateAsync: jest.fn() }))
+jest.mock('expo-crypto', () => ({ ...jest.requireActual('expo-crypto'), randomUUID: jest.requireActual('node:crypto').randomUUID }))
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => undefined, useFonts: () => [true, null] }))
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: (path: string) => `mietfluss://${path.replace(/^\//, '')}` }))
 jest.mock('@/services/saveFile', () => ({ saveFile: jest.fn(), wipeSavedFiles: jest.fn() }))

@@ -54,6 +54,10 @@ export const QuickSetup = ({ detections, onEmptied }: QuickSetupProps): ReactNod
   const addresses = addressesIn(clear)
   const acceptAll = useWrite(acceptClear, {
     onDone: (contracts) => {
+      if (contracts.length === 0) {
+        toast.info(t('common.alreadyDone'))
+        return
+      }
       toast.success(t('detections.all.done', { count: contracts.length }))
       if (contracts.some(({ type }) => type === 'lease')) {
         offerAlerts()

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { z } from 'zod'
 import { Button, FieldRow, type InputProps, Layout, Text, TextField } from '@/components'
 import { useAskFirst } from '@/hooks/useAskFirst'
+import { useIdempotentCreate } from '@/hooks/useIdempotentCreate'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useWrite } from '@/hooks/useWrite'
@@ -79,10 +80,14 @@ export const PropertyForm = ({ property }: PropertyFormProps): ReactNode => {
   const [savedLabels, setSavedLabels] = useState(property?.units ?? [])
   useLeaveGuard(form)
 
+  const createProperty = useIdempotentCreate({
+    create: (body: PropertyInput, idempotencyKey) => api.createProperty({ body, idempotencyKey }),
+    update: (id, body) => api.changeProperty({ params: { id }, body }),
+  })
   const save = useWrite(
     (body: PropertyInput) => (property
       ? api.changeProperty({ params: { id: property.id }, body: { ...body, renamedUnits: findRenamedUnits(savedLabels, body.units) } })
-      : api.createProperty({ body })),
+      : createProperty(body)),
     { form, success: t('common.saved'), onDone: () => navigation.goBack() },
   )
 

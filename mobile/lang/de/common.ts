@@ -41,6 +41,7 @@ export const common: typeof en.common = {
     title: 'Sie sind offline',
     message: 'Diese Daten sind noch nicht auf Ihrem Gerät. Sie werden geladen, sobald Sie wieder online sind.',
   },
+  alreadyDone: 'Das ist bereits erledigt oder nicht mehr aktuell.',
   failure: {
     title: 'Laden fehlgeschlagen',
     unreachable: 'Mietfluss ist nicht erreichbar. Bitte prüfen Sie Ihre Verbindung und versuchen Sie es erneut.',

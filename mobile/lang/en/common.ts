@@ -39,6 +39,7 @@ export const common = {
     title: 'You’re offline',
     message: 'This has not been saved on your device yet. It will load as soon as you are back online.',
   },
+  alreadyDone: 'That is already done, or no longer applies.',
   failure: {
     title: 'This could not be loaded',
     unreachable: 'Mietfluss cannot be reached. Check your connection and try again.',
