@@ -8,7 +8,7 @@ import { IconButton } from './IconButton'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
-export interface MenuAction {
+interface MenuAction {
   label: string
   icon: IconName
   destructive?: boolean

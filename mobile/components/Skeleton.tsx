@@ -5,7 +5,7 @@ import { type ColorName, layout, radius, size, space, useTheme } from '@/theme'
 import { Card } from './Card'
 
 /** Holds `Bone`s in the shape of what is loading. It pulses unless motion is reduced. */
-export const Skeleton = ({ children }: PropsWithChildren): ReactNode => {
+const Skeleton = ({ children }: PropsWithChildren): ReactNode => {
   const [opacity] = useState(() => new Animated.Value(1))
 
   useEffect(() => {

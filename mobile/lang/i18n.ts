@@ -9,7 +9,7 @@ type KeysOf<Texts> = {
   [Key in keyof Texts & string]: Texts[Key] extends string | { one: string, other: string } ? Key : `${Key}.${KeysOf<Texts[Key]>}`
 }[keyof Texts & string]
 
-export type TextKey = KeysOf<typeof en>
+type TextKey = KeysOf<typeof en>
 
 const i18n = new I18n({ de: { ...de }, en: { ...en } })
 // In one pass, so that a name or a booking's text is never itself searched for placeholders.

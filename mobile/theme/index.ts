@@ -8,7 +8,7 @@ export * from './measures'
 export * from './symbols'
 export { fontFamily, type TextVariant } from './typography'
 
-export interface Theme extends MD3Theme {
+interface Theme extends MD3Theme {
   colors: MD3Theme['colors'] & typeof lightColors
   categoryColors: Record<Category, string>
 }

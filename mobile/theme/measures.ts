@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native'
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 }
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 }
 export const radius = { control: 10, card: 16, pill: 999 }
 export const size = { appBar: 56, control: 54, search: 48, touch: 48, compact: 40, filter: 32, chip: 24, column: 480 }
 

@@ -9,7 +9,7 @@ const AXIS_CHARACTER_WIDTH = 8
 const STEPS_IN_CENTS = Array.from({ length: 13 }, (_, power) => [100, 200, 300, 500].map((cents) => cents * 10 ** power)).flat()
 
 /** The value between two grid lines, and how many such steps lie above and below zero. */
-export interface Scale {
+interface Scale {
   stepCents: number
   above: number
   below: number

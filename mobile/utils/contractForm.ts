@@ -53,7 +53,7 @@ export const withType = (values: ContractValues, type: ContractType, initial: Co
 }
 
 /** The terms with the typed amounts in them: from a month on or, without one, in place of the term in force alone. */
-export const termsOf = (values: ContractValues, today: string, from?: string): Term[] =>
+const termsOf = (values: ContractValues, today: string, from?: string): Term[] =>
   withTerm(values.history, termOf(values.type, from ?? termInForce(values, today)?.from ?? monthOf(values.startDate), values))
 
 /** After an edit of the history, the fields show the term that is in force now, unless that is still the one being typed over. */

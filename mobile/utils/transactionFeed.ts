@@ -7,7 +7,7 @@ import { t } from '@/lang/i18n'
 import type { TransactionFilters } from '@/navigation/routes'
 import { sliceName, sliceOfFilters } from './slices'
 
-export type PlacedPart = Part & { propertyId: string | null }
+type PlacedPart = Part & { propertyId: string | null }
 
 const PROPERTY_WORDS: Record<string, (id: string | null) => boolean> = { any: (id) => id !== null, none: (id) => id === null }
 

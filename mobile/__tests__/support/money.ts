@@ -4,7 +4,7 @@ import type { CashFlow, Contract, Property, RentBoard, TransactionDetail } from 
 import { type Answers, page } from './fakeApi'
 import { account, house, lease } from './landlord'
 
-export const flat: Property = { ...house, id: 'flat', name: 'Uferzeile 8', street: 'Uferzeile 8', postcode: '01099', city: 'Dresden', units: [] }
+const flat: Property = { ...house, id: 'flat', name: 'Uferzeile 8', street: 'Uferzeile 8', postcode: '01099', city: 'Dresden', units: [] }
 
 export const loan: Contract = {
   ...lease, id: 'loan', type: 'loan', propertyId: flat.id, unit: null, counterparty: 'Lindwerder Hypothek', amountCents: 100_000, split: 'stored',
@@ -39,7 +39,7 @@ export const booking = (id: string, amountCents: number, changes: Partial<Transa
 
 export const hardware = booking('Baumarkt', -6490, { bookingDate: '2026-12-10', category: 'unassigned', propertyId: null, toReview: true })
 export const water = booking('Wasserwerk', -14_861, { bookingDate: '2026-12-08' })
-export const rent = booking('Oltmann', 95_000, {
+const rent = booking('Oltmann', 95_000, {
   category: 'rent',
   contractId: lease.id,
   parts: [{ category: 'rent', amountCents: 80_000 }, { category: 'utilities', amountCents: 15_000 }],

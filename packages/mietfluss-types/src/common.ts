@@ -2,7 +2,7 @@ import { electronicFormatIBAN, isValidIBAN } from 'ibantools'
 import { z } from 'zod'
 import { broken } from './messages'
 
-export const MAX_AMOUNT_CENTS = 1_000_000_000
+const MAX_AMOUNT_CENTS = 1_000_000_000
 export const MAX_PAGE_SIZE = 500
 const MONTH = /^(19|20|21)\d\d-(0[1-9]|1[0-2])$/
 

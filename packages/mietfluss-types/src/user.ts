@@ -6,7 +6,7 @@ export const Email = z.string().trim().toLowerCase().max(254).check(z.email())
 export const NewPassword = z.string().min(10).max(200)
 const Password = z.string().min(1).max(200)
 const Token = z.string().min(1).max(8192)
-export const MailCode = z.string().max(20).overwrite((typed) => typed.replace(/[\s-]/g, '')).refine((code) => /^\d{6}$/.test(code), broken('code'))
+const MailCode = z.string().max(20).overwrite((typed) => typed.replace(/[\s-]/g, '')).refine((code) => /^\d{6}$/.test(code), broken('code'))
 
 export const User = z.object({
   id: Id,
