@@ -2,11 +2,25 @@ export type Some<Item> = [Item, ...Item[]]
 
 export const isSome = <Item>(items: Item[]): items is Some<Item> => items.length > 0
 export const lastOf = <Item>(items: Some<Item>): Item => items.at(-1) ?? items[0]
-export const distinct = <Item>(items: (Item | null | undefined)[]): Item[] =>
-  [...new Set(items)].filter((item) => item !== null && item !== undefined)
+export const isPresent = <Item>(item: Item | null | undefined): item is Item => item !== null && item !== undefined
 
-/** As `flat`, which is many times slower on long lists. */
-export const concatenated = <Item>(lists: Item[][]): Item[] => ([] as Item[]).concat(...lists)
+export const distinct = <Item>(items: (Item | null | undefined)[]): Item[] => {
+  const present = items.filter(isPresent)
+  return present.length > 1 ? [...new Set(present)] : present
+}
+
+export const haveSameItems = <Item>(a: Item[], b: Item[]): boolean => a === b || (a.length === b.length && a.every((item, index) => item === b[index]))
+
+/** As `Array.prototype.flatMap`, which is many times slower in V8. */
+export const flatMap = <Item, Result>(items: Item[], getResults: (item: Item) => Result[]): Result[] => {
+  const results: Result[] = []
+  for (const item of items) {
+    for (const result of getResults(item)) {
+      results.push(result)
+    }
+  }
+  return results
+}
 
 export const addTo = <Key, Item>(groups: Map<Key, Some<Item>>, key: Key, item: Item): void => {
   const group = groups.get(key)
@@ -22,7 +36,7 @@ export const groupBy = <Key, Item>(items: Item[], keyOf: (item: Item) => Key | n
   const groups = new Map<Key, Some<Item>>()
   for (const item of items) {
     const key = keyOf(item)
-    if (key !== null && key !== undefined) {
+    if (isPresent(key)) {
       addTo(groups, key, item)
     }
   }
@@ -34,7 +48,7 @@ export const indexBy = <Key, Item>(items: Item[], keysOf: (item: Item) => (Key |
   const index = new Map<Key, Some<Item>>()
   for (const item of items) {
     for (const key of keysOf(item)) {
-      if (key !== null && key !== undefined && index.get(key)?.at(-1) !== item) {
+      if (isPresent(key) && index.get(key)?.at(-1) !== item) {
         addTo(index, key, item)
       }
     }
@@ -43,34 +57,45 @@ export const indexBy = <Key, Item>(items: Item[], keysOf: (item: Item) => (Key |
 }
 
 export const countOf = <Item>(items: Item[], holds: (item: Item) => boolean): number =>
-  items.reduce((count, item) => count + Number(holds(item)), 0)
+  items.reduce((count, item) => (holds(item) ? count + 1 : count), 0)
 
 /** True of more than half. */
 export const mostly = <Item>(items: Item[], holds: (item: Item) => boolean): boolean => countOf(items, holds) * 2 > items.length
 
+/** The value, if all that have one agree on it. */
+export const sole = <Value>(values: (Value | null | undefined)[]): Value | null => {
+  const first = values.find(isPresent) ?? null
+  return values.every((value) => value === first || !isPresent(value)) ? first : null
+}
+
+/** Whether `getValue` returns at least two different values other than null and undefined. */
+export const hasSeveralValues = <Item>(items: Item[], getValue: (item: Item) => unknown): boolean => {
+  let first: unknown
+  return items.some((item) => {
+    const value = getValue(item)
+    first ??= value
+    return isPresent(value) && value !== first
+  })
+}
+
 /** The value that most items have; of equally common ones, the one seen last. */
 export const commonest = <Value, Item>(items: Item[], valueOf: (item: Item) => Value | null | undefined): Value | null => {
+  const values = items.map((item) => valueOf(item)).filter(isPresent)
+  let best: Value | null = values[0] ?? null
+  if (values.every((value) => value === best)) {
+    return best
+  }
   const counts = new Map<Value, number>()
-  let best: Value | null = null
   let bestCount = 0
-  for (const item of items) {
-    const value = valueOf(item)
-    if (value !== null && value !== undefined) {
-      const count = (counts.get(value) ?? 0) + 1
-      counts.set(value, count)
-      if (count >= bestCount) {
-        best = value
-        bestCount = count
-      }
+  for (const value of values) {
+    const count = (counts.get(value) ?? 0) + 1
+    counts.set(value, count)
+    if (count >= bestCount) {
+      best = value
+      bestCount = count
     }
   }
   return best
-}
-
-/** The value, if all that have one agree on it. */
-export const sole = <Value>(values: (Value | null | undefined)[]): Value | null => {
-  const [first = null, second] = distinct(values)
-  return second === undefined ? first : null
 }
 
 /** The items with the highest score, provided that it is above zero. */
@@ -80,10 +105,10 @@ export const bestOf = <Item>(items: Item[], scoreOf: (item: Item) => number): It
   return best > 0 ? items.filter((_, index) => scores[index] === best) : []
 }
 
-/** A reason for or against something, which counts if it holds. */
-export type Ground = [weight: number, holds: boolean]
+/** The weight of a reason for or against something, which counts only if `condition` is true. */
+export const weighIf = (weight: number, condition: boolean): number => (condition ? weight : 0)
 
-export const weightOf = (grounds: Ground[]): number => grounds.reduce((sum, [weight, holds]) => sum + (holds ? weight : 0), 0)
+export const sumWeights = (...weights: number[]): number => weights.reduce((sum, weight) => sum + weight, 0)
 
 export const memoised = <Key, Value>(compute: (key: Key) => Value): ((key: Key) => Value) => {
   const known = new Map<Key, Value>()

@@ -17,11 +17,12 @@ import { inferOwnerContext } from './properties/ownerContext'
 /** Gives each booking its category, parts, property and contract, and finds the contracts to suggest. See docs/categorising.md. */
 export const fileBookings = (books: Books): Filed => {
   const evidence = readEvidence(books)
-  const locations = resolveAddresses(books, evidence)
-  const entries = classifyBookings(books, evidence, locations)
-  refineByPayer(entries)
+  const { entries } = evidence
+  resolveAddresses(books, evidence)
+  classifyBookings(books, evidence)
+  refineByPayer(evidence)
   const series = buildSeries(entries)
-  const ownerContext = inferOwnerContext(books, entries, series)
+  const ownerContext = inferOwnerContext(books, evidence, series)
   const detected = detectContracts(books, series, ownerContext)
   const links = linkBookings(entries, detected, ownerContext)
   const knowledge = {

@@ -1,22 +1,25 @@
 import { Category, type Totals } from '@mietfluss/types'
 import type { Books } from '../books'
 import { monthOf } from '../calendar'
+import { memoised } from '../collections'
 import type { Filing, MonthTotals } from '../derived'
 
 const FIGURES = ['incomeCents', 'expensesCents', 'netCents', 'unsplitLoanCents', 'unsplitLoanIncomeCents', 'count'] as const
 const NOTHING = Object.fromEntries(Category.options.map((category) => [category, 0])) as Record<Category, number>
 
+const createTotals = (): Totals => ({
+  incomeCents: 0,
+  expensesCents: 0,
+  netCents: 0,
+  byCategory: { ...NOTHING },
+  incomeByCategory: { ...NOTHING },
+  unsplitLoanCents: 0,
+  unsplitLoanIncomeCents: 0,
+  count: 0,
+})
+
 export const addTotals = (all: Totals[]): Totals => {
-  const sum: Totals = {
-    incomeCents: 0,
-    expensesCents: 0,
-    netCents: 0,
-    byCategory: { ...NOTHING },
-    incomeByCategory: { ...NOTHING },
-    unsplitLoanCents: 0,
-    unsplitLoanIncomeCents: 0,
-    count: 0,
-  }
+  const sum = createTotals()
   for (const totals of all) {
     for (const figure of FIGURES) {
       sum[figure] += totals[figure]
@@ -45,13 +48,13 @@ const enter = (totals: Totals, category: Category, cents: number, splitKnown: bo
 /** The cash flow of each month and property, leaving out accounts in other currencies. */
 export const totalByMonth = (books: Pick<Books, 'accounts' | 'bookings'>, filings: Filing[]): MonthTotals[] => {
   const foreign = new Set<string | null>(books.accounts.filter(({ currency }) => currency !== 'EUR').map(({ id }) => id))
-  const months = new Map<string, Map<string | null, MonthTotals>>()
-  const totalsOf = (month: string, propertyId: string | null): MonthTotals => {
-    const properties = months.get(month) ?? new Map<string | null, MonthTotals>()
-    const totals = properties.get(propertyId) ?? { month, propertyId, ...addTotals([]) }
-    months.set(month, properties.set(propertyId, totals))
-    return totals
-  }
+  const rows: MonthTotals[] = []
+  const selectMonth = memoised((month: string) => memoised((propertyKey: string) => {
+    const row = { month, propertyId: propertyKey || null, ...createTotals() }
+    rows.push(row)
+    return row
+  }))
+  const selectDay = memoised((day: string) => selectMonth(monthOf(day)))
 
   books.bookings.forEach(({ accountId, bookingDate }, index) => {
     const filing = filings[index]
@@ -60,7 +63,7 @@ export const totalByMonth = (books: Pick<Books, 'accounts' | 'bookings'>, filing
     }
     const counted: Totals[] = []
     for (const { category, amountCents, propertyId = filing.propertyId } of filing.parts) {
-      const totals = totalsOf(monthOf(bookingDate), propertyId)
+      const totals = selectDay(bookingDate)(propertyId ?? '')
       enter(totals, category, amountCents, filing.splitKnown)
       if (!counted.includes(totals)) {
         counted.push(totals)
@@ -68,6 +71,5 @@ export const totalByMonth = (books: Pick<Books, 'accounts' | 'bookings'>, filing
       }
     }
   })
-  return [...months.values()].flatMap((properties) => [...properties.values()])
-    .sort((a, b) => a.month.localeCompare(b.month) || (a.propertyId ?? '').localeCompare(b.propertyId ?? ''))
+  return rows.sort((a, b) => a.month.localeCompare(b.month) || (a.propertyId ?? '').localeCompare(b.propertyId ?? ''))
 }

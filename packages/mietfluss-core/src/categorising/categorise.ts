@@ -5,7 +5,7 @@ import { isRentWithDeposit } from '../detection/roles'
 import { isTradeName } from '../evidence/parties'
 import type { OwnerContext } from '../properties/ownerContext'
 import { CONVINCING, isPrivate, type LETTING_CLUES } from './clues'
-import { type Entry, shows, showsAny } from './classifyBookings'
+import { type Entry, shows, showsAny } from '../entry'
 
 /** `interest` stands for any loan booking, until it is split. */
 export interface Categorised {
@@ -33,8 +33,12 @@ const categoriseByContract = ({ entry, agreement: { type }, role, reason }: Link
 
 /** Whether a booking without an address names a let unit, or calls a property by its name or as "the flat in" its town. */
 const namesLetProperty = ({ profile, place }: Entry, { isLetUnit, calledBy }: OwnerContext): boolean => {
+  if (place) {
+    return false
+  }
+  const { unit } = profile.wording
   const { byName, byTown } = calledBy(profile)
-  return !place && (isLetUnit(profile.wording.unit) || byName !== null || (byTown !== null && profile.signs.has('dwelling')))
+  return byName !== null || (byTown !== null && profile.signs.has('dwelling')) || (unit !== null && isLetUnit(unit))
 }
 
 /** A bill without an address, on an account that is also private: who gets such bills decides whose it is. */
@@ -48,7 +52,7 @@ const categoriseUnlocatedCost = (entry: Entry, found: Categorised, { couldBeHome
   if (shows(entry, 'utilities')) {
     return ownRentCents !== null && !shows(entry, 'statement') ? doubtful(entry) : found
   }
-  return showsAny(entry, ['repair', 'upkeep', 'trade', 'upkeepFirm', 'buildingCost']) ? doubtful(entry) : { ...found, category: 'other', reason: 'household' }
+  return showsAny(entry, ['repair', 'upkeep', 'trade', 'upkeepFirm', 'buildingCost']) ? doubtful(entry) : { category: 'other', reason: 'household', evidence: found.evidence }
 }
 
 /** On an account for letting, what is bought or billed is for the house. */
@@ -64,7 +68,8 @@ const categoriseByEvidence = (entry: Entry, ownerContext: OwnerContext): Categor
   const { nature, weight, reason, evidence } = entry.verdict
   const use = ownerContext.useOf(entry.place)
   if (use !== 'home' && ownerContext.isLetting(entry.account) && isHouseBill(entry)) {
-    return { category: 'operating_cost', ...nature === 'cost' && weight >= CONVINCING ? { reason, evidence } : { reason: 'letting_account', evidence: null } }
+    const category = 'operating_cost'
+    return nature === 'cost' && weight >= CONVINCING ? { category, reason, evidence } : { category, reason: 'letting_account', evidence: null }
   }
   if (isPrivate(nature)) {
     return isRentWithDeposit(entry) ? doubtful(entry) : { category: 'other', reason, evidence }
@@ -104,5 +109,5 @@ export const categoriseEntry = (entry: Entry, link: Link | undefined, { detected
     return { category: 'other', reason: 'own_home', evidence: entry.place?.label ?? null }
   }
   const found = unrelated.has(entry) ? doubtful(entry) : categoriseByEvidence(entry, ownerContext)
-  return dismissed.has(entry) && found.category === 'unassigned' ? { ...found, reason: 'dismissed', evidence: null } : found
+  return found.category === 'unassigned' && dismissed.has(entry) ? { category: 'unassigned', reason: 'dismissed', evidence: null } : found
 }

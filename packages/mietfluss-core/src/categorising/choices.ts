@@ -12,7 +12,7 @@ export type Chosen = { [Field in keyof Choice]?: Picked<Exclude<Choice[Field], u
   paysRent?: boolean
 }
 
-const NOTHING_CHOSEN: Chosen = { ruleId: null }
+export const NOTHING_CHOSEN: Chosen = { ruleId: null }
 
 const pick = <Value>(direct: Value | undefined, ruled: Value | undefined): Picked<Value> | undefined => {
   if (direct !== undefined) {
@@ -28,7 +28,8 @@ export const choiceReader = (books: Books): ((booking: Booking, likeness: string
 
   return ({ id, choice }, likeness) => {
     const rule = likeness !== null && rules.size > 0 ? rules.get(likeness) : undefined
-    const contractId = rentLinks.get(id) ?? choice?.contractId
+    const linkedLeaseId = rentLinks.size > 0 ? rentLinks.get(id) : undefined
+    const contractId = linkedLeaseId ?? choice?.contractId
     if (!choice && !rule && !contractId) {
       return NOTHING_CHOSEN
     }
@@ -36,8 +37,8 @@ export const choiceReader = (books: Books): ((booking: Booking, likeness: string
     const standing = contractId ? undefined : rule
     return {
       ruleId: rule?.id ?? null,
-      paysRent: rentLinks.has(id),
-      category: rentLinks.has(id) ? undefined : pick(choice?.category, standing?.category),
+      paysRent: linkedLeaseId !== undefined,
+      category: linkedLeaseId === undefined ? pick(choice?.category, standing?.category) : undefined,
       propertyId: pick(choice?.propertyId, standing?.propertyId),
       contractId: pick(contractId, rule?.contractId),
       repair: pick(choice?.repair, rule?.repair),

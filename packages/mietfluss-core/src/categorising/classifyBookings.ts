@@ -1,39 +1,14 @@
 import type { Category, CategoryReason } from '@mietfluss/types'
 import type { Books } from '../books'
-import { groupBy, memoised } from '../collections'
-import type { Evidence, Profile, Sign } from '../evidence/readEvidence'
-import type { Locations, Place } from '../properties/places'
+import { groupBy, type Some } from '../collections'
+import { type Entry, type Evidence, NO_VERDICT, type Verdict } from '../entry'
+import type { Profile, Sign } from '../evidence/profiles'
+import type { Place } from '../properties/places'
 import { CODE_WORDS } from '../vocabulary/codes'
 import { PARTY_WORDS } from '../vocabulary/parties'
-import { type Chosen, choiceReader } from './choices'
+import { choiceReader } from './choices'
 import { type Clue, isPrivate, LETTING_CLUES, type Nature, PRIVATE_CLUES, SMALL_AMOUNT_CENTS } from './clues'
-import { likenessReader } from './likeness'
-
-/** What a booking is, going by its own signs. */
-export interface Verdict {
-  nature: Nature
-  weight: number
-  reason: CategoryReason
-  evidence: string | null
-}
-
-/** A booking with all that is known of it before contracts are looked for. */
-export interface Entry extends Evidence {
-  place: Place | null
-  /** The reference that gave it its place. */
-  placedBy: string | null
-  verdict: Verdict
-  /** Its payer has the same signed amount or the same text about a month earlier or later. Set by `refineByPayer`. */
-  isRecurring: boolean
-  likeness: string | null
-  chosen: Chosen
-}
-
-export const shows = (entry: Evidence, sign: Sign): boolean => entry.profile.signs.has(sign)
-export const showsAny = (entry: Evidence, signs: Sign[]): boolean => signs.some((sign) => shows(entry, sign))
-export const isForeign = ({ account }: Evidence): boolean => account !== null && account.currency !== 'EUR'
-
-export const NO_VERDICT: Verdict = { nature: 'unknown', weight: 0, reason: 'no_evidence', evidence: null }
+import { assignLikeness } from './likeness'
 
 const CLUES_BY_FIRST_SIGN = groupBy(
   (Object.entries({ ...PRIVATE_CLUES, ...LETTING_CLUES }) as [Nature, Clue[]][])
@@ -46,39 +21,57 @@ const CHOSEN_NATURES: Partial<Record<Category, Nature>> = { rent: 'rent', mainte
 const sourceOf = (sign: Sign): CategoryReason => (sign in PARTY_WORDS ? 'payee' : sign in CODE_WORDS ? 'purpose_code' : 'keyword')
 
 /** The heaviest clue decides. */
-const findVerdict = (signs: Profile['signs'], isSmallAmount: boolean): Verdict => {
+const findVerdict = ({ signs }: Profile, place: Place | null, isSmallAmount: boolean): Verdict => {
+  const hasSign = (sign: Sign): boolean => {
+    switch (sign) {
+      case 'smallAmount':
+        return isSmallAmount
+      case 'atAddress':
+        return place !== null
+      case 'atProperty':
+        return place !== null && place.properties.length > 0
+      default:
+        return signs.has(sign)
+    }
+  }
   let verdict = NO_VERDICT
-  for (const [sign, evidence] of signs) {
-    for (const { nature, weight, signs: needed } of CLUES_BY_FIRST_SIGN.get(sign) ?? []) {
-      if (weight > verdict.weight && needed.every((other) => (other === 'smallAmount' ? isSmallAmount : signs.has(other)))) {
-        verdict = { nature, weight, reason: isPrivate(nature) ? nature : sourceOf(sign), evidence }
+  const applyClues = (evidence: string | null, firstSign: Sign): void => {
+    for (const { nature, weight, signs: needed } of CLUES_BY_FIRST_SIGN.get(firstSign) ?? []) {
+      if (weight > verdict.weight && needed.every(hasSign)) {
+        verdict = { nature, weight, reason: isPrivate(nature) ? nature : sourceOf(firstSign), evidence }
       }
     }
+  }
+  signs.forEach(applyClues)
+  if (place) {
+    applyClues(place.label, 'atAddress')
+    applyClues(place.label, 'atProperty')
   }
   return verdict
 }
 
-const signsAt = (place: Place, { signs }: Profile): Profile['signs'] => {
-  const placed = new Map(signs).set('atAddress', place.label)
-  return place.properties.length > 0 ? placed.set('atProperty', place.label) : placed
+const assignVerdicts = (profileGroup: Some<Entry>): void => {
+  const latestBySize: Record<'small' | 'large', Entry | null> = { small: null, large: null }
+  for (const entry of profileGroup) {
+    const size = entry.cents < SMALL_AMOUNT_CENTS ? 'small' : 'large'
+    const latest = latestBySize[size]
+    entry.verdict = latest && latest.place === entry.place ? latest.verdict : findVerdict(entry.profile, entry.place, size === 'small')
+    latestBySize[size] = entry
+  }
 }
 
 /** Classifies each booking by its own signs. An owner's choice of rent, fee or loan overrides the signs. */
-export const classifyBookings = (books: Books, all: Evidence[], locations: Locations): Entry[] => {
-  const choiceFor = choiceReader(books)
-  const likenessOf = likenessReader()
-  const getVerdict = memoised((isSmallAmount: boolean) => memoised((place: Place | null) =>
-    memoised((profile: Profile) => findVerdict(place ? signsAt(place, profile) : profile.signs, isSmallAmount))))
-
-  return all.map((evidence): Entry => {
-    const { booking, index, account, profile, payer, references, cents, date } = evidence
-    const { place = null, reference: placedBy = null } = locations[index] ?? {}
-    const likeness = booking.accountId === null ? null : likenessOf(evidence)
-    const chosen = choiceFor(booking, likeness)
-    const chosenNature = chosen.category && CHOSEN_NATURES[chosen.category.value]
-    const verdict: Verdict = chosenNature
-      ? { nature: chosenNature, weight: 100, reason: 'chosen', evidence: null }
-      : getVerdict(cents < SMALL_AMOUNT_CENTS)(place)(profile)
-    return { booking, index, account, profile, payer, references, cents, date, place, placedBy, verdict, isRecurring: false, likeness, chosen }
+export const classifyBookings = (books: Books, { entries, profileGroups }: Evidence): void => {
+  for (const group of profileGroups) {
+    assignVerdicts(group)
+    assignLikeness(group)
+  }
+  const readChoice = choiceReader(books)
+  entries.forEach((entry) => {
+    entry.chosen = readChoice(entry.booking, entry.likeness)
+    const nature = entry.chosen.category && CHOSEN_NATURES[entry.chosen.category.value]
+    if (nature) {
+      entry.verdict = { nature, weight: 100, reason: 'chosen', evidence: null }
+    }
   })
 }

@@ -1,4 +1,4 @@
-import type { Sign } from '../evidence/readEvidence'
+import type { Sign } from '../evidence/profiles'
 
 /** A weight from 1 to 100, and the signs that must all be there. The first sign's words are shown as the reason. */
 export type Clue = [weight: number, ...signs: Sign[]]
@@ -243,4 +243,6 @@ export const PRIVATE_CLUES = {
 export type PrivateNature = keyof typeof PRIVATE_CLUES
 export type Nature = keyof typeof LETTING_CLUES | PrivateNature | 'unknown'
 
-export const isPrivate = (nature: Nature): nature is PrivateNature => nature in PRIVATE_CLUES
+const PRIVATE_NATURES = new Set(Object.keys(PRIVATE_CLUES))
+
+export const isPrivate = (nature: Nature): nature is PrivateNature => PRIVATE_NATURES.has(nature)

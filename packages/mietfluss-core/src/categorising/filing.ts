@@ -9,7 +9,7 @@ import { sumOf } from '../money'
 import { type Assignment, NO_PROPERTY } from '../properties/assignProperties'
 import { leaseParts } from '../rent/leaseParts'
 import { categoriseEntry, type Categorised } from './categorise'
-import { type Entry, isForeign, shows, showsAny } from './classifyBookings'
+import { type Entry, isForeign, shows, showsAny } from '../entry'
 
 interface Findings extends Knowledge {
   /** Saved and suggested, by id. */
@@ -123,7 +123,7 @@ export const buildFilings = (entries: Entry[], all: ContractFacts[], knowledge: 
     const contract = contracts.get(id)
     return contract?.type === 'loan' ? [...splitLoan(links, contract, knowledge.parsePrintedParts)] : []
   }))
-  const findings = { ...knowledge, contracts, loanSplits }
+  const findings = { contracts, loanSplits, ...knowledge }
   const filings = new Array<Filing>(entries.length)
   for (const entry of entries) {
     filings[entry.index] = fileEntry(entry, findings)

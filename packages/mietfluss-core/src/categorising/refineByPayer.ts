@@ -1,8 +1,8 @@
-import { commonest, distinct, groupBy, mostly } from '../collections'
+import { commonest, distinct, flatMap, groupBy, hasSeveralValues, mostly } from '../collections'
 import { isTradeName } from '../evidence/parties'
-import type { Profile, Sign } from '../evidence/readEvidence'
+import type { Sign } from '../evidence/profiles'
 import { namesOnePart } from '../loans/printedParts'
-import { type Entry, NO_VERDICT, shows, showsAny } from './classifyBookings'
+import { type Entry, type Evidence, NO_VERDICT, shows, showsAny } from '../entry'
 import { CONVINCING, HINT, isPrivate, type Nature, SMALL_AMOUNT_CENTS } from './clues'
 
 const DAYS_PER_MONTH = 30
@@ -20,9 +20,14 @@ const inheritsNature = (entry: Entry, usual: Nature, isOnlyPrivate: boolean): bo
   return nature === 'unknown' && isOnlyPrivate && !entry.place && usual !== 'deposit'
 }
 
+const getNature = ({ verdict }: Entry): Nature => verdict.nature
+
 /** Applies a payer's majority nature to its inconclusive bookings, such as a supplier's refund or an employer's transfer without text. */
 const propagatePayerNature = (payerEntries: Entry[]): void => {
-  const nature = commonest(payerEntries, ({ verdict }) => verdict.nature) ?? 'unknown'
+  if (!hasSeveralValues(payerEntries, getNature)) {
+    return
+  }
+  const nature = commonest(payerEntries, getNature) ?? 'unknown'
   const outliers = payerEntries.filter(({ verdict }) => verdict.nature !== nature)
   const isOnlyPrivate = isPrivate(nature) && outliers.every(({ verdict }) => verdict.nature === 'unknown' || isPrivate(verdict.nature))
   for (const entry of outliers.filter((outlier) => outliers.length * 2 < payerEntries.length && inheritsNature(outlier, nature, isOnlyPrivate))) {
@@ -31,8 +36,8 @@ const propagatePayerNature = (payerEntries: Entry[]): void => {
 }
 
 /** A property manager settles once a year. One that pays every month is forwarding rent. */
-const classifyForwardedRent = (payerEntries: Entry[]): void => {
-  const credits = payerEntries.filter((entry) => shows(entry, 'manager') && shows(entry, 'in') && !isPrivate(entry.verdict.nature)
+const classifyForwardedRent = (payerCredits: Entry[]): void => {
+  const credits = payerCredits.filter((entry) => shows(entry, 'manager') && !isPrivate(entry.verdict.nature)
     && !showsAny(entry, [...REFUND_SIGNS, 'association', 'credit']) && entry.verdict.nature !== 'settlement' && !entry.chosen.category)
   const months = new Set(credits.map(({ date }) => date.month))
   if (mostly([...months], (month) => months.has(month - 1) || months.has(month + 1))) {
@@ -42,24 +47,33 @@ const classifyForwardedRent = (payerEntries: Entry[]): void => {
   }
 }
 
-/** `payerEntries` must be sorted by date. */
-const markRecurringEntries = (payerEntries: Entry[]): void => {
-  const latestByKey = new Map<number | Profile, Entry>()
+const markIfMonthApart = (previous: Entry | undefined, entry: Entry): void => {
+  if (previous && Math.abs(entry.date.day - previous.date.day - DAYS_PER_MONTH) < DAYS_PER_MONTH / 2) {
+    previous.isRecurring = true
+    entry.isRecurring = true
+  }
+}
+
+const markRecurringTexts = (profileGroup: Entry[]): void => {
+  let previous: Entry | undefined
+  for (const entry of profileGroup) {
+    markIfMonthApart(previous, entry)
+    previous = entry
+  }
+}
+
+const markRecurringAmounts = (payerEntries: Entry[]): void => {
+  const latestByAmount = new Map<number, Entry>()
   for (const entry of payerEntries) {
-    for (const key of [entry.booking.amountCents, entry.profile]) {
-      const previous = latestByKey.get(key)
-      if (previous && Math.abs(entry.date.day - previous.date.day - DAYS_PER_MONTH) < DAYS_PER_MONTH / 2) {
-        previous.isRecurring = true
-        entry.isRecurring = true
-      }
-      latestByKey.set(key, entry)
-    }
+    const { amountCents } = entry.booking
+    markIfMonthApart(latestByAmount.get(amountCents), entry)
+    latestByAmount.set(amountCents, entry)
   }
 }
 
 /** A refund does not recur monthly. Such a credit is rent if it names a unit or an address; else a firm's is private income. */
 const classifyRecurringCredit = (entry: Entry): void => {
-  if (!entry.isRecurring || entry.verdict.nature !== 'cost' || showsAny(entry, [...REFUND_SIGNS, 'out', 'utilities', 'statement'])) {
+  if (!entry.isRecurring || entry.verdict.nature !== 'cost' || showsAny(entry, [...REFUND_SIGNS, 'utilities', 'statement'])) {
     return
   }
   const evidence = entry.booking.counterparty
@@ -80,7 +94,7 @@ const inferUnnamedLoanParts = (payerEntries: Entry[]): void => {
   for (const loanEntries of groupBy(instalments, ({ references }) => references.join()).values()) {
     const pairs = [...groupBy(loanEntries, ({ date }) => date.day).values()].filter(({ length }) => length === 2)
     // Interest falls with each repayment. Two constant amounts are two loans.
-    const amountsVary = distinct(pairs.flat().map(({ cents }) => cents)).length > 2
+    const amountsVary = distinct(flatMap(pairs, (pair) => pair.map(({ cents }) => cents))).length > 2
     for (const pair of amountsVary ? pairs : []) {
       const unnamed = pair.find((entry) => !showsAny(entry, ['interest', 'principal']))
       const namedPart = pair.map(namesOnePart).find((part) => part !== null)
@@ -91,15 +105,23 @@ const inferUnnamedLoanParts = (payerEntries: Entry[]): void => {
   }
 }
 
-/** Updates `entries` in place with what the other bookings of each payer show. */
-export const refineByPayer = (entries: Entry[]): void => {
-  for (const payerEntries of groupBy(entries, ({ payer }) => payer).values()) {
+/** Bookings without a name share a payer key, but are unrelated. */
+const hasPartyName = ({ profile }: Entry): boolean => profile.party.key !== ''
+
+const refinePayerEntries = (payerEntries: Entry[]): void => {
+  if (payerEntries.some(({ verdict }) => verdict.nature === 'loan')) {
     inferUnnamedLoanParts(payerEntries)
-    // Bookings without a name share a payer key, but are unrelated.
-    const namedEntries = payerEntries.filter((entry) => !shows(entry, 'nameless'))
-    classifyForwardedRent(namedEntries)
-    propagatePayerNature(namedEntries)
-    markRecurringEntries(namedEntries)
-    namedEntries.forEach(classifyRecurringCredit)
   }
+  const namedEntries = payerEntries.filter(hasPartyName)
+  const credits = namedEntries.filter(({ booking }) => booking.amountCents >= 0)
+  classifyForwardedRent(credits)
+  propagatePayerNature(namedEntries)
+  markRecurringAmounts(namedEntries)
+  credits.forEach(classifyRecurringCredit)
+}
+
+/** Updates the entries in place with what the other bookings of each payer show. */
+export const refineByPayer = ({ profileGroups, payerGroups }: Evidence): void => {
+  profileGroups.filter((group) => hasPartyName(group[0])).forEach(markRecurringTexts)
+  payerGroups.forEach(refinePayerEntries)
 }

@@ -1,9 +1,9 @@
 import { CONVINCING } from '../categorising/clues'
-import { showsAny } from '../categorising/classifyBookings'
-import { countOf, type Ground, lastOf } from '../collections'
+import { showsAny } from '../entry'
+import { countOf, hasSeveralValues, lastOf, weighIf } from '../collections'
 import { isFirstName } from '../evidence/firstNames'
-import { isPerson, NAMED, naming, sameName, shareSurname } from '../evidence/parties'
-import type { Sign } from '../evidence/readEvidence'
+import { NAMED, naming, sameName, shareSurname } from '../evidence/parties'
+import type { Sign } from '../evidence/profiles'
 import { sameUnit, unitsDiffer } from '../evidence/units'
 import { namesOnePart } from '../loans/printedParts'
 import { countFlats, unitsMatching } from '../properties/dwellings'
@@ -32,9 +32,9 @@ const isLetByRoom = (a: Series, b: Series, { listUnitsAt }: OwnerContext): boole
 }
 
 /** `series` has no address, and names a listed unit that the property at `place` does not have. */
-const namesUnitElsewhere = (series: Series, place: Place | null, { listedUnits, listUnitsAt }: OwnerContext): boolean =>
+const namesUnitElsewhere = (series: Series, place: Place | null, { isListedFlat, listUnitsAt }: OwnerContext): boolean =>
   !series.place && series.unit !== null && place !== null && listUnitsAt(place).length > 0
-  && unitsMatching(listUnitsAt(place), series.unit, false).length === 0 && unitsMatching(listedUnits, series.unit, false).length > 0
+  && unitsMatching(listUnitsAt(place), series.unit, false).length === 0 && isListedFlat(series.unit)
 
 export const areIncompatible = (a: Series, b: Series, ownerContext: OwnerContext): boolean =>
   areDifferentLocations(a.place, b.place) || namesUnitElsewhere(a, b.place, ownerContext) || namesUnitElsewhere(b, a.place, ownerContext)
@@ -78,25 +78,24 @@ const isSupplement = (series: Series): boolean =>
 
 /** Two series of one payer: a change of text, or one rent in several transfers. */
 const scoreSamePayer = (a: Series, b: Series, { listUnitsAt }: OwnerContext): number => {
-  const continues = sharedPeriods(a, b) < 2 && (isPerson(a.party) || isSameClient(a, b) || (a.usualCents === b.usualCents && !often(a, 'welfare')))
+  const continues = sharedPeriods(a, b) < 2 && (a.party.isPerson || isSameClient(a, b) || (a.usualCents === b.usualCents && !often(a, 'welfare')))
   const paysRiseSeparately = a.first > b.first && a.entries[0].profile === b.entries[0].profile && !listUnitsAt(b.place).some(({ parking }) => parking)
   const isOneHousehold = often(a, 'welfare') && a.references.length > 0 && a.references.join() === b.references.join()
     && a.names.some((name) => b.names.includes(name)) && a.names.every((name) => b.names.includes(name) || isFirstName(name))
-  return continues || isOneHousehold || (isPerson(a.party) && (isSupplement(a) || paysRiseSeparately)) ? 8 + closeness(a.usualCents, b.usualCents) : 0
+  return continues || isOneHousehold || (a.party.isPerson && (isSupplement(a) || paysRiseSeparately)) ? 8 + closeness(a.usualCents, b.usualCents) : 0
 }
 
 /** How fully the text of either series names the payer of the other. */
 const scoreNaming = (a: Series, b: Series): number =>
-  Math.max(isPerson(b.party) ? naming(a.names, b.party) : 0, isPerson(a.party) ? naming(b.names, a.party) : 0)
+  Math.max(b.party.isPerson ? naming(a.names, b.party) : 0, a.party.isPerson ? naming(b.names, a.party) : 0)
 
 const countSharedNames = (a: Series, b: Series): number => countOf(a.names, (name) => b.names.includes(name))
 const countShowing = (pair: Series[], sign: Sign): number => countOf(pair, (series) => often(series, sign))
 const hasAnyClue = ({ entries }: Series): boolean => entries.some(({ verdict }) => verdict.weight > 0)
-const getMaxWeight = (grounds: Ground[]): number => Math.max(...grounds.map(([weight, holds]) => (holds ? weight : 0)))
 
 /** "Miete Tom" from Tom Berg distinguishes his part from someone else's. */
 const signsWithFirstName = ({ entries, party }: Series): boolean =>
-  naming(lastOf(entries).profile.wording.words, party) === NAMED.byFirstName && isPerson(party)
+  naming(lastOf(entries).profile.wording.words, party) === NAMED.byFirstName && party.isPerson
 
 const namesRoomOrShare = ({ entries }: Series): boolean => entries.some((entry) => showsAny(entry, ['room', 'share']))
 
@@ -113,24 +112,29 @@ const startsIndependently = (later: Series, earlier: Series): boolean => {
 
 /** One payer replaces another, permanently or for some months. */
 const scorePayerChange = (a: Series, b: Series): number => {
-  const [earlier, later] = a.first <= b.first ? [a, b] : [b, a]
-  const amountCloseness = startsSoonAfter(later, earlier, 2) ? scoreAmountContinuity(later, earlier) : 0
+  const earlier = a.first <= b.first ? a : b
+  const later = earlier === a ? b : a
+  const follows = startsSoonAfter(later, earlier, 2)
   const alternate = a.usualCents === b.usualCents && sharedPeriods(a, b) === 0
+  if (!follows && !alternate && later.totals.size > 1) {
+    return 0
+  }
+  const amountCloseness = follows ? scoreAmountContinuity(later, earlier) : 0
   const paysSameRent = amountCloseness === 1 || (alternate && a.first < b.last && b.first < a.last)
   const isConsecutive = startsSoonAfter(later, earlier, 1)
   const samePlace = a.place !== null && a.place === b.place
   const named = scoreNaming(a, b)
   const shareName = a.party.words.some((word) => b.party.words.includes(word))
-  return getMaxWeight([
-    [5 + named, paysSameRent && named >= NAMED.bySurname],
-    [6, paysSameRent && shareName],
-    [6, amountCloseness > 0 && (sameName(a.party, b.party) || named === NAMED.inFull)],
-    [6, named === NAMED.inFull && later.totals.size === 1],
-    [6, isConsecutive && samePlace && shareSurname(a.party, b.party)],
-    [6, alternate && a.references.some((reference) => reference.length > 5 && b.references.includes(reference))],
-    [3, paysSameRent && named > 0 && [a, b].every(hasAnyClue)],
-    [3, isConsecutive && samePlace && amountCloseness > SIMILAR_RENT && (named > 0 || (shareName && isPerson(a.party)))],
-  ])
+  return Math.max(
+    weighIf(5 + named, paysSameRent && named >= NAMED.bySurname),
+    weighIf(6, paysSameRent && shareName),
+    weighIf(6, amountCloseness > 0 && (sameName(a.party, b.party) || named === NAMED.inFull)),
+    weighIf(6, named === NAMED.inFull && later.totals.size === 1),
+    weighIf(6, isConsecutive && samePlace && shareSurname(a.party, b.party)),
+    weighIf(6, alternate && a.references.some((reference) => reference.length > 5 && b.references.includes(reference))),
+    weighIf(3, paysSameRent && named > 0 && [a, b].every(hasAnyClue)),
+    weighIf(3, isConsecutive && samePlace && amountCloseness > SIMILAR_RENT && (named > 0 || (shareName && a.party.isPerson))),
+  )
 }
 
 /** Scores whether `a` pays a part of the same rent as `b`. */
@@ -143,8 +147,10 @@ const scoreCoPayers = (a: Series, b: Series, ownerContext: OwnerContext): number
   const hasSimilarAmount = closeness(a.usualCents, b.usualCents) > SIMILAR_RENT
   const samePlace = a.place !== null && a.place === b.place
   const worded = [a, b].every(hasAnyClue)
-  const [sharerCount, officeCount] = [countShowing([a, b], 'share'), countShowing([a, b], 'welfare')]
-  const [named, sharedNameCount] = [scoreNaming(a, b), countSharedNames(a, b)]
+  const sharerCount = countShowing([a, b], 'share')
+  const officeCount = countShowing([a, b], 'welfare')
+  const named = scoreNaming(a, b)
+  const sharedNameCount = countSharedNames(a, b)
   const mayShareFlat = !isLetByRoom(a, b, ownerContext)
   const { surplusPayerCount } = ownerContext
   const hasSurplusPayers = (surplusPayerCount ?? 0) > 0
@@ -158,20 +164,20 @@ const scoreCoPayers = (a: Series, b: Series, ownerContext: OwnerContext): number
     && hasSimilarAmount && [a, b].every(isFlatmate)
   const mayBeFlatmate = sharerCount > 0 && (namesRoomOrShare(a) || (mayLackOwnFlat && hasSimilarAmount))
 
-  return getMaxWeight([
-    [CERTAIN, mayShareFlat && together && isSameFlat(a, b, ownerContext)],
-    [CERTAIN, mayShareFlat && shared > 0 && sharerCount === 2 && samePlace && officeCount === 0],
-    [5 + named, named >= NAMED.bySurname && (together || officeCount > 0 || (worded && shared > 0))],
-    [7, together && ownerContext.findJointNames(a.party).some((joint) => ownerContext.findJointNames(b.party).includes(joint))],
-    [6, officeCount === 2 && sharedNameCount > 0],
-    [5, together && shareSurname(a.party, b.party) && (named > 0 || sharedNameCount > 0 || sharerCount > 0 || looksLikeParts)],
-    [4, mayShareFlat && together && sharerCount > 0 && (equal || sameUnit(a.unit, b.unit))],
-    [3, together && worded && named > 0],
-    [2, mayShareFlat && together && ((shared > 1 && sharerCount === 2) || areFlatmates)],
-    [2, mayShareFlat && mayLackOwnFlat && together && sharerCount > 0 && [a, b].every((series) => often(series, 'share') || signsWithFirstName(series))],
-    [1, together && shared > 1 && sharerCount > 0 && officeCount > 0 && a.names.length + b.names.length === 0],
-    [1, together && shared > 1 && officeCount === 0 && mayShareFlat && samePlace && mayBeFlatmate],
-  ])
+  return Math.max(
+    weighIf(CERTAIN, mayShareFlat && together && isSameFlat(a, b, ownerContext)),
+    weighIf(CERTAIN, mayShareFlat && shared > 0 && sharerCount === 2 && samePlace && officeCount === 0),
+    weighIf(5 + named, named >= NAMED.bySurname && (together || officeCount > 0 || (worded && shared > 0))),
+    weighIf(7, together && ownerContext.findJointNames(a.party).some((joint) => ownerContext.findJointNames(b.party).includes(joint))),
+    weighIf(6, officeCount === 2 && sharedNameCount > 0),
+    weighIf(5, together && shareSurname(a.party, b.party) && (named > 0 || sharedNameCount > 0 || sharerCount > 0 || looksLikeParts)),
+    weighIf(4, mayShareFlat && together && sharerCount > 0 && (equal || sameUnit(a.unit, b.unit))),
+    weighIf(3, together && worded && named > 0),
+    weighIf(2, mayShareFlat && together && ((shared > 1 && sharerCount === 2) || areFlatmates)),
+    weighIf(2, mayShareFlat && mayLackOwnFlat && together && sharerCount > 0 && [a, b].every((series) => often(series, 'share') || signsWithFirstName(series))),
+    weighIf(1, together && shared > 1 && sharerCount > 0 && officeCount > 0 && a.names.length + b.names.length === 0),
+    weighIf(1, together && shared > 1 && officeCount === 0 && mayShareFlat && samePlace && mayBeFlatmate),
+  )
 }
 
 /** A loan or fee carries on under a new name or IBAN when the manager changes, or the bank merges. */
@@ -180,8 +186,7 @@ const scoreSuccessor = (later: Series, earlier: Series): number => {
   const samePlace = later.place !== null && later.place === earlier.place
   const samePayer = later.payer === earlier.payer
   const otherReference = later.references.length > 0 && earlier.references.length > 0 && !sameReference
-  const [part, otherPart] = [later, earlier].map(({ entries }) => namesOnePart(entries[0]))
-  if (later.type === 'loan' && part && otherPart && part !== otherPart && (sameReference || (samePayer && !otherReference))) {
+  if (later.type === 'loan' && (sameReference || (samePayer && !otherReference)) && hasSeveralValues([later, earlier], ({ entries }) => namesOnePart(entries[0]))) {
     return 5
   }
   if (later.type === 'maintenance_fee' && samePayer && often(later, 'reserve') && !often(earlier, 'reserve') && later.usualCents < earlier.usualCents) {

@@ -1,9 +1,9 @@
 import type { ContractType } from '@mietfluss/types'
 import type { Books, SavedContract } from '../books'
-import type { Entry } from '../categorising/classifyBookings'
+import type { Entry } from '../entry'
 import { HINT } from '../categorising/clues'
-import { commonest, concatenated, countOf, distinct, isSome, lastOf, mostly, type Some } from '../collections'
-import { isPerson, type Party, readParty } from '../evidence/parties'
+import { commonest, countOf, distinct, flatMap, isSome, lastOf, mostly, type Some } from '../collections'
+import { type Party, readParty } from '../evidence/parties'
 import type { Unit } from '../evidence/units'
 import type { Place } from '../properties/places'
 import type { OwnerContext } from '../properties/ownerContext'
@@ -57,7 +57,7 @@ const comesMonthly = (entries: Entry[]): boolean => {
 /** Payments that say what they are need only recur. Others must keep both the month and the amount. */
 const isContract = (series: Some<Series>): boolean => {
   const [{ type, usualCents }] = series
-  const interval = intervalOf(periodsOf(concatenated(series.map(({ payments }) => payments)))) ?? Infinity
+  const interval = intervalOf(periodsOf(flatMap(series, ({ payments }) => payments))) ?? Infinity
   const entries = entriesOf(series).sort((a, b) => a.date.day - b.date.day)
   const isHinted = mostly(entries, ({ verdict, cents }) => verdict.weight > 0 && cents === usualCents)
     || (entries.every(({ verdict }) => verdict.nature === 'rent') && entries.some(({ verdict }) => verdict.weight >= HINT))
@@ -83,7 +83,7 @@ const createAgreement = (id: string, type: ContractType, series: Series[], claim
   type,
   saved: claim?.contract ?? null,
   series,
-  people: distinct([claim?.party, ...series.map(({ party }) => party).filter(isPerson)]),
+  people: distinct([claim?.party, ...series.map(({ party }) => party).filter(({ isPerson }) => isPerson)]),
   place: commonest(series, ({ place }) => place),
   unit: commonUnit(series.map(({ unit }) => unit)) ?? claim?.unit ?? null,
   parking: series.some(({ parking }) => parking),
@@ -123,7 +123,8 @@ export const detectContracts = (books: Books, all: Series[], ownerContext: Owner
     } else if (agreement.type === 'lease' && !agreement.place && doubt?.leansPrivate && occupancy !== 'vacancy') {
       entriesOf(series).forEach((entry) => unrelated.add(entry))
     } else {
-      agreements.push({ ...agreement, doubt })
+      agreement.doubt = doubt
+      agreements.push(agreement)
     }
   }
   return { agreements, dismissed, atHome, unrelated }

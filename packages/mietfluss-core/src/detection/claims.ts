@@ -1,5 +1,5 @@
 import type { Books, SavedContract } from '../books'
-import { commonest, countOf, mostly, type Some, weightOf } from '../collections'
+import { commonest, countOf, mostly, type Some, sumWeights, weighIf } from '../collections'
 import { NAMED, naming, type Party, readParty, sameName } from '../evidence/parties'
 import { sameUnit, type Unit, unitsDiffer } from '../evidence/units'
 import { sumOf } from '../money'
@@ -48,19 +48,19 @@ const scoreMatch = ({ contract, party, unit }: Claim, series: Series, { useOf }:
   const bySurnameOnly = !byIban && !byName && !byText && nameMatch >= NAMED.bySurname && amount === 1
   const named = byIban || byName || byText || bySurnameOnly
   const atProperty = series.place?.properties.some(({ id }) => id === contract.propertyId) ?? false
-  const weight = weightOf([
-    [4, named],
-    [1, byIban && byName],
-    [2, byText && !byName],
-    [isLease ? 2 : 3, amount === 1],
-    [1, amount >= 0.95],
-    [named ? 2 : 0.5, atProperty],
-    [named ? 2 : 0.5, sameUnit(unit, series.unit)],
-    [-2, unitsDiffer(unit, series.unit)],
-    [-3, !isActiveInPeriod(contract, series.first, series.last)],
-    [-4, amount < 0.5 && (!isLease || series.parking || series.usualCents > getDueCents(contract, series.last))],
-    [-4, isElsewhere(series.place, contract) || useOf(series.place) === 'home'],
-  ])
+  const weight = sumWeights(
+    weighIf(4, named),
+    weighIf(1, byIban && byName),
+    weighIf(2, byText && !byName),
+    weighIf(isLease ? 2 : 3, amount === 1),
+    weighIf(1, amount >= 0.95),
+    weighIf(named ? 2 : 0.5, atProperty),
+    weighIf(named ? 2 : 0.5, sameUnit(unit, series.unit)),
+    weighIf(-2, unitsDiffer(unit, series.unit)),
+    weighIf(-3, !isActiveInPeriod(contract, series.first, series.last)),
+    weighIf(-4, amount < 0.5 && (!isLease || series.parking || series.usualCents > getDueCents(contract, series.last))),
+    weighIf(-4, isElsewhere(series.place, contract) || useOf(series.place) === 'home'),
+  )
   return { named, weight: bySurnameOnly ? Math.min(weight, MIN_FIT) : weight }
 }
 

@@ -1,8 +1,8 @@
-import { type Entry, shows } from '../categorising/classifyBookings'
+import { type Entry, shows } from '../entry'
 import { bestOf, lastOf, type Some } from '../collections'
 import { toStreetKey } from '../evidence/addresses'
 import { isFirstName } from '../evidence/firstNames'
-import { isPerson, NAMED, naming } from '../evidence/parties'
+import { NAMED, naming } from '../evidence/parties'
 import { fold, inTitleCase, rankSpelling, type Word, wordsOf } from '../evidence/words'
 import type { Agreement } from './agreements'
 import type { Series } from './series'
@@ -16,14 +16,14 @@ const spell = (words: Word[]): string | null => inTitleCase(words.map(({ spelled
 const findBeneficiary = ({ names, party }: Series, entry: Entry): string | null => {
   const { booking, profile: { wording, principal } } = entry
   const named = wording.names.filter(({ folded }) => names.includes(folded) && toStreetKey(folded) !== entry.place?.street)
-  if (booking.ultimateParty && isPerson(principal)) {
+  if (booking.ultimateParty && principal.isPerson) {
     return booking.ultimateParty
   }
   if (shows(entry, 'welfare')) {
     return spell(named.slice(0, 3))
   }
   const first = named.find(({ folded }) => isFirstName(folded))
-  if (!first || !isPerson(party) || wording.words.some((word) => isFirstName(word) && party.words.includes(word))) {
+  if (!first || !party.isPerson || wording.words.some((word) => isFirstName(word) && party.words.includes(word))) {
     return null
   }
   const position = wording.words.indexOf(first.folded)
@@ -38,15 +38,15 @@ const labelOf = ({ booking, verdict, references }: Entry): string =>
 
 /** The tenant is the one whom the other payers name, else the person who pays the most. */
 const tenantAmong = (series: Series[], current: Series[]): Series | undefined => {
-  const named = series.find(({ party }) => isPerson(party) && series.some(({ names }) => naming(names, party) >= NAMED.bySurname))
-  return named ?? bestOf(current, ({ party, usualCents }) => (isPerson(party) ? usualCents : 0))[0]
+  const named = series.find(({ party }) => party.isPerson && series.some(({ names }) => naming(names, party) >= NAMED.bySurname))
+  return named ?? bestOf(current, ({ party, usualCents }) => (party.isPerson ? usualCents : 0))[0]
 }
 
 const toNameKey = (name: string): string => fold(name).split(/\W+/).sort().join('')
 
 /** The latest name, in the best spelling that any of `names` (oldest first) has for it. */
 const selectSpelling = (names: string[]): string => names.reduceRight((best, name) =>
-  (rankSpelling(name) > rankSpelling(best) && toNameKey(name) === toNameKey(best) ? name : best))
+  (name !== best && rankSpelling(name) > rankSpelling(best) && toNameKey(name) === toNameKey(best) ? name : best))
 
 /** A lease's name is the tenant's, and its IBAN that of whoever pays the most by now: that may be a parent or an office. */
 export const counterpartyOf = ({ type, series, last }: Agreement, entries: Some<Entry>): { counterparty: string, counterpartyIban: string | null } => {

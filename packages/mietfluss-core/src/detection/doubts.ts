@@ -1,9 +1,9 @@
 import { CONVINCING } from '../categorising/clues'
-import { type Entry, shows, showsAny } from '../categorising/classifyBookings'
+import { type Entry, shows, showsAny } from '../entry'
 import { countOf, distinct, type Some } from '../collections'
 import { isFirstName } from '../evidence/firstNames'
-import { isPerson, isTradeName } from '../evidence/parties'
-import type { Sign } from '../evidence/readEvidence'
+import { isTradeName } from '../evidence/parties'
+import type { Sign } from '../evidence/profiles'
 import type { Place } from '../properties/places'
 import type { OwnerContext } from '../properties/ownerContext'
 import { hasRentHint, type Occupancy } from './occupancy'
@@ -42,7 +42,7 @@ const statesUnknownPurpose = ({ names, entries }: { names: string[], entries: En
 const isUnlikeRent = (series: Series, ownerContext: OwnerContext): boolean => {
   const { entries, party, usualCents } = series
   const hasVaryingAmounts = entries.length > 2 && distinct(entries.map(({ cents }) => cents)).length === entries.length
-  const isSmallOrFromFirm = usualCents <= MAX_PARKING_CENTS || !isPerson(party)
+  const isSmallOrFromFirm = usualCents <= MAX_PARKING_CENTS || !party.isPerson
   const namesNumberedUnit = entries.some(({ profile }) => profile.wording.streets.some(({ number, looks }) => number && looks !== 'term'))
   const repaysDebt = entries.every((entry) => showsAny(entry, ['instalment', 'irregular']) && shows(entry, 'person'))
   return hasVaryingAmounts || repaysDebt
@@ -85,6 +85,6 @@ export const findDoubt = (series: Some<Series>, place: Place | null, occupancy: 
     return null
   }
   const leansPrivate = type === 'lease' && (amidPrivateLife || occupancy !== 'vacancy')
-    && series.every((one) => isUnlikeRent(one, ownerContext) || (occupancy === 'full' && (one.names.length > 0 || !isPerson(one.party) || often(one, 'share'))))
+    && series.every((one) => isUnlikeRent(one, ownerContext) || (occupancy === 'full' && (one.names.length > 0 || !one.party.isPerson || often(one, 'share'))))
   return { question: 'is_it_letting', leansPrivate }
 }

@@ -1,7 +1,7 @@
 import type { Books } from '../books'
 import { dayOfMonth, monthNumber } from '../calendar'
 import { CONVINCING } from '../categorising/clues'
-import { type Entry, shows } from '../categorising/classifyBookings'
+import { type Entry, shows } from '../entry'
 import { countOf, lastOf } from '../collections'
 import { NAMED, naming, sameName, shareSurname } from '../evidence/parties'
 import { sameUnit, unitKey, unitsDiffer } from '../evidence/units'

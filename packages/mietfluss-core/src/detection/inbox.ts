@@ -1,7 +1,7 @@
 import { DEFAULT_GRACE_DAYS, type Proposal, type Term } from '@mietfluss/types'
 import type { SavedContract } from '../books'
 import { dayIn, lastDayOf, monthFromNumber } from '../calendar'
-import type { Entry } from '../categorising/classifyBookings'
+import type { Entry } from '../entry'
 import { distinct, groupBy, isSome, lastOf, sole, type Some } from '../collections'
 import type { Filed, PrintedParts, Suggestion } from '../derived'
 import type { ParsePrintedParts } from '../loans/printedParts'

@@ -1,4 +1,4 @@
-import { bestOf, groupBy, isSome, lastOf, type Some } from '../collections'
+import { bestOf, groupBy, isSome, lastOf, memoised, type Some } from '../collections'
 import { unitKey } from '../evidence/units'
 import type { OwnerContext } from '../properties/ownerContext'
 import { areIncompatible, CERTAIN, scoreAffinity } from './affinity'
@@ -26,7 +26,7 @@ const keysOf = (series: Series): unknown[] => [
 
 /** Groups the series by contract, strongest match first. A series that matches several unrelated others equally well joins none. */
 export const joinSeries = (all: Series[], ownerContext: OwnerContext): Some<Series>[] => {
-  const getKeys = (series: Series): unknown[] => [...keysOf(series), ...ownerContext.findJointNames(series.party)]
+  const getKeys = memoised((series: Series) => keysOf(series).concat(ownerContext.findJointNames(series.party)))
   const resembling = finderOf(all, getKeys)
   const groups = new Map<Series, Some<Series>>(all.map((series) => [series, [series]]))
   // Two concurrent loans or fees must not become one contract through a common predecessor.
@@ -40,7 +40,9 @@ export const joinSeries = (all: Series[], ownerContext: OwnerContext): Some<Seri
     }
   }
 
-  const matches = all.map((series) => resembling([series.type, ...getKeys(series)]).map((other) => ({ series, other, weight: scoreAffinity(series, other, ownerContext) })))
+  const matches = all.map((series) => resembling([series.type, ...getKeys(series)])
+    .map((other) => ({ series, other, weight: scoreAffinity(series, other, ownerContext) }))
+    .filter(({ weight }) => weight > 0))
   matches.flat().filter(({ weight }) => weight >= CERTAIN).forEach(mergeGroups)
   const isRelatedToGroup = (series: Series, group: Series[] = []): boolean =>
     group.includes(series) || group.some((member) => scoreAffinity(member, series, ownerContext) > 0)

@@ -1,6 +1,6 @@
 import type { ContractType } from '@mietfluss/types'
-import { type Entry, shows, showsAny } from '../categorising/classifyBookings'
-import { bestOf, countOf, distinct, groupBy, lastOf, mostly, type Some } from '../collections'
+import { type Entry, shows, showsAny } from '../entry'
+import { bestOf, countOf, distinct, flatMap, groupBy, lastOf, mostly, type Some } from '../collections'
 import { sumOf } from '../money'
 import type { Link } from './links'
 import { closeness } from './separate'
@@ -35,10 +35,10 @@ const paidByPeriod = (links: Link[]): Paid[] => {
       distinct([standing.slice(-6).findLast(({ entry }) => entry.cents === link.entry.cents)]).forEach((taken) => undone.add(taken))
     }
   }
-  return [...groupBy(standing, ({ period }) => period)].sort(([a], [b]) => a - b).map(([period, all]) => {
-    const kept = all.filter((link) => !undone.has(link))
+  return [...groupBy(standing, ({ period }) => period).values()].sort((a, b) => a[0].period - b[0].period).map((all) => {
+    const kept = all.length > 1 ? all.filter((link) => !undone.has(link)) : all
     const entries = (kept.length > 0 ? kept : [all[0]]).map(({ entry }) => entry)
-    return { period, entries, cents: sumOf(entries, ({ cents }) => cents) }
+    return { period: all[0].period, entries, cents: sumOf(entries, ({ cents }) => cents) }
   })
 }
 
@@ -90,10 +90,10 @@ const plainest = (paid: Paid[], type: ContractType): Paid[] => {
 /** The agreed amounts over time, as far as the payments show them. */
 export const levelsOf = (links: Link[], type: ContractType): Level[] => {
   const paid = paidByPeriod(links)
-  const repeated = paid.filter(({ cents }, index) => paid.slice(Math.max(0, index - 3), index + 4).filter((other) => other.cents === cents).length > 1)
+  const repeated = paid.filter((one, index) => paid.slice(Math.max(0, index - 3), index + 4).some((other) => other !== one && other.cents === one.cents))
   const seen = levelsIn(repeated.length > 0 ? repeated : plainest(paid, type))
   const levels = type === 'lease'
-    ? levelsIn(seen.filter((level, index) => !isDetour(level, seen[index - 1], seen[index + 1])).flatMap((level) => level.paid))
+    ? levelsIn(flatMap(seen.filter((level, index) => !isDetour(level, seen[index - 1], seen[index + 1])), (level) => level.paid))
     : seen
 
   const [first, last] = [levels[0], levels.at(-1)]

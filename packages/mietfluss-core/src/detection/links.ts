@@ -1,6 +1,6 @@
 import type { Category, CategoryReason, ContractType } from '@mietfluss/types'
-import { type Entry, isForeign, shows } from '../categorising/classifyBookings'
-import { groupBy, memoised } from '../collections'
+import { type Entry, isForeign, shows } from '../entry'
+import { addTo, flatMap, memoised, type Some } from '../collections'
 import type { ContractRole } from '../derived'
 import type { OwnerContext } from '../properties/ownerContext'
 import { totalOf } from '../terms'
@@ -86,7 +86,7 @@ export const linkBookings = (entries: Entry[], { agreements, dismissed, atHome }
   const savedAmounts = new Set(agreements.flatMap(({ type, saved }) => saved?.terms.map((term) => totalOf(type, term)) ?? []))
   for (const agreement of agreements) {
     const { saved, series } = agreement
-    for (const { entry, period } of series.flatMap(({ payments }) => payments)) {
+    for (const { entry, period } of flatMap(series, ({ payments }) => payments)) {
       // What looks like one series may be two of the owner's contracts with one party: one after the other, or side by side.
       const strays = saved && (!isActiveInPeriod(saved, period) || (savedAmounts.has(entry.cents) && entry.cents !== getDueCents(saved, period)))
       const other = strays ? contractFor(entry, period)?.agreement : undefined
@@ -95,11 +95,19 @@ export const linkBookings = (entries: Entry[], { agreements, dismissed, atHome }
   }
 
   const agreementWith = agreementsById(agreements)
-  for (const entry of entries.filter((other) => !isForeign(other))) {
+  const linksByAgreement = new Map<Agreement, Some<Link>>()
+  entries.forEach((entry) => {
+    if (isForeign(entry)) {
+      return
+    }
     const inSeries = links[entry.index]
     const isLoose = !inSeries && !entry.profile.isCardPayment && !dismissed.has(entry) && !atHome.has(entry)
-    const found = isLoose ? contractFor(entry, entry.date.month) : undefined
-    links[entry.index] = obeyOwner(entry, found ? linkOf(found.agreement, entry, found.role) : inSeries, agreementWith)
-  }
-  return { ofEntry: links, ofAgreement: groupBy(entries.map(({ index }) => links[index]).filter((link) => link !== undefined), ({ agreement, role }) => role && agreement) }
+    const found = isLoose ? contractFor(entry, entry.date.month) : null
+    const link = obeyOwner(entry, found ? linkOf(found.agreement, entry, found.role) : inSeries, agreementWith)
+    links[entry.index] = link
+    if (link?.role) {
+      addTo(linksByAgreement, link.agreement, link)
+    }
+  })
+  return { ofEntry: links, ofAgreement: linksByAgreement }
 }

@@ -1,8 +1,9 @@
 import { HINT } from '../categorising/clues'
-import { type Entry, shows, showsAny } from '../categorising/classifyBookings'
-import { bestOf, countOf, memoised, weightOf } from '../collections'
+import { type Entry, shows, showsAny } from '../entry'
+import { bestOf, countOf, flatMap, haveSameItems, memoised, sole, sumWeights, weighIf } from '../collections'
 import type { ContractRole } from '../derived'
-import { isPerson, NAMED, naming, sameName } from '../evidence/parties'
+import { NAMED, naming, sameName } from '../evidence/parties'
+import type { Profile } from '../evidence/profiles'
 import { sameUnit, unitsDiffer } from '../evidence/units'
 import type { OwnerContext } from '../properties/ownerContext'
 import { totalOf } from '../terms'
@@ -29,7 +30,7 @@ export const isNamedIn = ({ type, people, series }: Agreement, entry: Entry): bo
   const names = type === 'lease' ? namesIn(entry) : []
   return names.length > 0 && (people.some((party) => naming(names, party) >= NAMED.bySurname)
     || series.some((one) => one.payer === entry.payer && one.names.length > 0 && one.names.every((name) => names.includes(name)))
-    || (shows(entry, 'letting') && series.some((one) => !isPerson(one.party) && one.names.some((name) => names.includes(name)))))
+    || (shows(entry, 'letting') && series.some((one) => !one.party.isPerson && one.names.some((name) => names.includes(name)))))
 }
 
 const isAtOtherAddress = ({ place, saved }: Agreement, entry: Entry, { useOf }: OwnerContext): boolean =>
@@ -65,37 +66,46 @@ const matchOf = (agreement: Agreement, entry: Entry, period: number, hasUsualAmo
   }
   // A guardian or an employer who pays for several tenants may give only a part of the name.
   const sharedNameCount = countOf(namesIn(entry), (name) => series.some(({ payer, names }) => payer === entry.payer && names.includes(name)))
-  const weight = weightOf([
-    [5, true],
-    [8, byReference],
-    [6, named],
-    [5, byParty],
-    [sharedNameCount, type === 'lease'],
-    [5, saved ? isActiveInPeriod(saved, period) : period >= first - 1 && period <= last + 2],
-    [4, hasUsualAmount],
-    [3, saved !== null && getDueCents(saved, period) === entry.cents],
-    [4, sameUnit(unit, entry.profile.wording.unit)],
-    [-4, unitsDiffer(unit, entry.profile.wording.unit)],
-    [2, place !== null && place === entry.place],
-    [2, parking === isParking(entry)],
-    [1, series.some(({ usualCents }) => usualCents > MAX_PARKING_CENTS)],
-  ])
+  const weight = sumWeights(
+    weighIf(5, true),
+    weighIf(8, byReference),
+    weighIf(6, named),
+    weighIf(5, byParty),
+    weighIf(sharedNameCount, type === 'lease'),
+    weighIf(5, saved ? isActiveInPeriod(saved, period) : period >= first - 1 && period <= last + 2),
+    weighIf(4, hasUsualAmount),
+    weighIf(3, saved !== null && getDueCents(saved, period) === entry.cents),
+    weighIf(4, sameUnit(unit, entry.profile.wording.unit)),
+    weighIf(-4, unitsDiffer(unit, entry.profile.wording.unit)),
+    weighIf(2, place !== null && place === entry.place),
+    weighIf(2, parking === isParking(entry)),
+    weighIf(1, series.some(({ usualCents }) => usualCents > MAX_PARKING_CENTS)),
+  )
   return [{ agreement, weight, role: belongs && (byParty || !isForTenant) ? roleIn(entry, type) : null }]
 }
 
 /** Makes the function that finds the contract of a booking outside any series: a return, a settlement, a one-off payer. A tie finds none. */
-export const createContractFinder = (agreements: Agreement[], ownerContext: OwnerContext): ((entry: Entry, period: number) => Match | undefined) => {
+export const createContractFinder = (agreements: Agreement[], ownerContext: OwnerContext): ((entry: Entry, period: number) => Match | null) => {
   const resembling = finderOf(agreements, ({ saved, series, people, place }) =>
     [saved?.counterpartyIban, place, ...people.flatMap(({ words }) => words), ...series.flatMap((one) => [one.payer, ...one.references, ...one.names])])
   const amountsOf = memoised(({ type, saved, series }: Agreement) =>
     new Set([...saved?.terms.map((term) => totalOf(type, term)) ?? [], ...entriesOf(series).map(({ cents }) => cents)]))
+  const latestByProfile = new Map<Profile, { entry: Entry, candidates: Agreement[] }>()
+
+  const findCandidates = (entry: Entry): Agreement[] => {
+    const { payer, place, references, profile } = entry
+    const latest = latestByProfile.get(profile)
+    if (latest && latest.entry.payer === payer && latest.entry.place === place && haveSameItems(latest.entry.references, references)) {
+      return latest.candidates
+    }
+    const candidates = resembling([payer, profile.iban, place, ...profile.party.words, ...references, ...profile.names])
+      .filter((agreement) => !isAtOtherAddress(agreement, entry, ownerContext))
+    latestByProfile.set(profile, { entry, candidates })
+    return candidates
+  }
 
   return (entry, period) => {
-    const { payer, place, references, profile } = entry
-    const matches = resembling([payer, profile.iban, place, ...profile.party.words, ...references, ...namesIn(entry)])
-      .filter((agreement) => !isAtOtherAddress(agreement, entry, ownerContext))
-      .flatMap((agreement) => matchOf(agreement, entry, period, amountsOf(agreement).has(entry.cents)))
-    const [best, tied] = bestOf(matches, ({ weight }) => weight)
-    return tied ? undefined : best
+    const matches = flatMap(findCandidates(entry), (agreement) => matchOf(agreement, entry, period, amountsOf(agreement).has(entry.cents)))
+    return matches.length > 0 ? sole(bestOf(matches, ({ weight }) => weight)) : null
   }
 }

@@ -1,6 +1,6 @@
 import type { ContractType, Term } from '@mietfluss/types'
 import { monthFromNumber } from '../calendar'
-import { type Entry, shows } from '../categorising/classifyBookings'
+import { type Entry, shows } from '../entry'
 import { figuresIn } from '../evidence/numbers'
 import { topicsIn } from '../evidence/wording'
 import { type Word, wordsOf } from '../evidence/words'

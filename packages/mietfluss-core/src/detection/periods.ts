@@ -1,8 +1,7 @@
 import type { ContractType } from '@mietfluss/types'
 import { monthNumber } from '../calendar'
-import { type Entry, shows } from '../categorising/classifyBookings'
+import { type Entry, shows } from '../entry'
 import { bestOf, commonest, distinct, groupBy, mostly, type Some } from '../collections'
-import { sumOf } from '../money'
 import { mentionsIn, monthsMeant } from '../rent/monthMentions'
 import { AHEAD_FROM_DAY } from '../rent/period'
 
@@ -20,9 +19,10 @@ const daysApart = (a: number, b: number): number => Math.min(Math.abs(a - b), Ma
 
 /** The median on a circle, since a payment due on the 30th often comes on the 1st. */
 export const usualDayOf = (entries: Some<Entry>): number => {
-  const byDay = [...groupBy(entries, ({ date }) => date.dayOfMonth)]
-  const closeness = (day: number): number => sumOf(byDay, ([other, { length }]) => length * (DAYS_IN_CYCLE - daysApart(day, other)))
-  return bestOf(byDay.map(([day]) => day), closeness)[0] ?? entries[0].date.dayOfMonth
+  const dayGroups = [...groupBy(entries, ({ date }) => date.dayOfMonth).values()]
+  const getDay = (group: Some<Entry>): number => group[0].date.dayOfMonth
+  const scoreDay = (day: number): number => dayGroups.reduce((score, group) => score + group.length * (DAYS_IN_CYCLE - daysApart(day, getDay(group))), 0)
+  return bestOf(dayGroups.map(getDay), scoreDay)[0] ?? getDay(entries)
 }
 
 const namedMonth = ({ booking, date }: Entry): number | null => {
@@ -43,11 +43,11 @@ export const paymentsOf = (entries: Some<Entry>, type: ContractType): Payment[] 
   }
   const ahead = usualDay >= AHEAD_FROM_DAY && !mostly(entries.slice(-3), (entry) => namedMonth(entry) === entry.date.month)
   return entries.map((entry, index) => {
-    const [before, after] = [entries[index - 1], entries[index + 1]]
+    const before = index > 0 ? entries[index - 1] : undefined
     const isRoutine = daysApart(entry.date.dayOfMonth, usualDay) <= DAYS_OF_LEEWAY && (entry.cents === before?.cents || entry.profile === before?.profile)
     // A month that a standing order repeats unchanged means nothing.
     const isTelling = !isRoutine && (shows(entry, 'month') || /\d[./-]\d/.test(entry.booking.remittance))
-      && ![before, after].some((other) => other?.booking.remittance === entry.booking.remittance)
+      && ![before, entries[index + 1]].some((other) => other?.booking.remittance === entry.booking.remittance)
     return { entry, period: (isTelling ? namedMonth(entry) : null) ?? nearestMonth(entry, usualDay) + Number(ahead) }
   })
 }

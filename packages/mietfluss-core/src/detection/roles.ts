@@ -1,7 +1,7 @@
 import type { ContractType } from '@mietfluss/types'
 import { yearOf } from '../calendar'
 import { CONVINCING, type Nature } from '../categorising/clues'
-import { type Entry, shows, showsAny } from '../categorising/classifyBookings'
+import { type Entry, shows, showsAny } from '../entry'
 import type { ContractRole } from '../derived'
 import { isFirstName } from '../evidence/firstNames'
 

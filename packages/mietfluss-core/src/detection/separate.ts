@@ -1,6 +1,6 @@
 import type { ContractType } from '@mietfluss/types'
-import { type Entry, shows, showsAny } from '../categorising/classifyBookings'
-import { commonest, countOf, groupBy, indexBy, lastOf, mostly, type Some } from '../collections'
+import { type Entry, shows, showsAny } from '../entry'
+import { commonest, countOf, flatMap, groupBy, hasSeveralValues, indexBy, lastOf, mostly, type Some } from '../collections'
 import { isFirstName } from '../evidence/firstNames'
 import { namesOnePart } from '../loans/printedParts'
 import { sumOf } from '../money'
@@ -78,7 +78,11 @@ export const closeness = (a: number, b: number): number => Math.min(a, b) / Math
 
 /** Bookings without the mark join the group that has their amount. The others stay together, to be joined or attached later. */
 const separateBy = (entries: Group, mark: Mark): Group[] => {
-  const groups = [...groupBy(entries, mark.of(entries)).values()].filter((group) => mark.separates === 'always' || recurs(group))
+  const getValue = mark.of(entries)
+  if (!hasSeveralValues(entries, getValue)) {
+    return [entries]
+  }
+  const groups = [...groupBy(entries, getValue).values()].filter((group) => mark.separates === 'always' || recurs(group))
   if (groups.length < 2 || (mark.separates === 'side by side' && !runSideBySide(groups))) {
     return [entries]
   }
@@ -102,7 +106,7 @@ const separateByAmount = (entries: Group, type: ContractType): Group[] => {
   for (const payments of periods) {
     const waiting = new Set(payments.map(({ entry }) => entry))
     const free = new Set(lanes)
-    const fits = lanes.flatMap((lane) => payments.map(({ entry }) => ({ lane, entry, fit: closeness(lastOf(lane).cents, entry.cents) })))
+    const fits = flatMap(lanes, (lane) => payments.map(({ entry }) => ({ lane, entry, fit: closeness(lastOf(lane).cents, entry.cents) })))
     for (const { lane, entry } of fits.sort((a, b) => b.fit - a.fit)) {
       if (free.has(lane) && waiting.delete(entry)) {
         free.delete(lane)
@@ -125,6 +129,6 @@ const isBookedInParts = (entries: Group, type: ContractType): boolean => {
 /** Divides one payer's regular bookings into those of each contract. */
 export const separate = (entries: Group, type: ContractType): Group[] => {
   const marks = MARKS.filter(({ appliesTo }) => appliesTo?.(entries[0], type) ?? true)
-  const groups = marks.reduce((found, mark) => found.flatMap((group) => (group.length > 1 ? separateBy(group, mark) : [group])), [entries])
-  return groups.flatMap((group) => (servesMany(group[0], type) && !isBookedInParts(group, type) ? separateByAmount(group, type) : [group]))
+  const groups = marks.reduce((found, mark) => flatMap(found, (group) => (group.length > 1 ? separateBy(group, mark) : [group])), [entries])
+  return flatMap(groups, (group) => (servesMany(group[0], type) && !isBookedInParts(group, type) ? separateByAmount(group, type) : [group]))
 }

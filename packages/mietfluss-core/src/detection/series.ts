@@ -1,13 +1,12 @@
 import { ContractType } from '@mietfluss/types'
 import { isPrivate } from '../categorising/clues'
-import { type Entry, isForeign, shows, showsAny } from '../categorising/classifyBookings'
-import { commonest, concatenated, countOf, groupBy, indexBy, isSome, lastOf, mostly, sole, type Some } from '../collections'
+import { type Entry, isForeign, shows, showsAny } from '../entry'
+import { commonest, countOf, flatMap, groupBy, indexBy, isSome, lastOf, memoised, mostly, sole, type Some } from '../collections'
 import type { Party } from '../evidence/parties'
-import type { Sign } from '../evidence/readEvidence'
-import { type Unit, UNIT_FIELDS } from '../evidence/units'
-import { sumOf } from '../money'
+import type { Sign } from '../evidence/profiles'
+import type { Unit } from '../evidence/units'
 import type { Place } from '../properties/places'
-import { type Payment, paymentsOf, periodsOf } from './periods'
+import { type Payment, paymentsOf } from './periods'
 import { isExtra, isReturned, isUnrelatedPayment, NATURE_OF, runsForward } from './roles'
 import { isParking, namesIn, separate } from './separate'
 
@@ -18,6 +17,8 @@ export interface Series {
   payments: Payment[]
   /** The sum paid for each period. */
   totals: Map<number, number>
+  /** The keys of `totals`, in ascending order. */
+  periods: number[]
   first: number
   last: number
   usualCents: number
@@ -31,6 +32,8 @@ export interface Series {
   references: string[]
   /** The payer's utility settlements. */
   settlements: Entry[]
+  /** The number of its bookings that have a sign. */
+  countSign: (sign: Sign) => number
 }
 
 /** What a payer's bookings outside the series, such as a deposit or a settlement, show about it. */
@@ -38,15 +41,21 @@ type PayerFacts = Pick<Series, 'place' | 'unit' | 'settlements'>
 
 const NO_PAYER_FACTS: PayerFacts = { place: null, unit: null, settlements: [] }
 
-export const entriesOf = (series: Series[]): Entry[] => concatenated(series.map(({ entries }) => entries))
+export const entriesOf = (series: Series[]): Entry[] => flatMap(series, ({ entries }) => entries)
 
 /** True of at least a third of its bookings. */
-export const often = ({ entries }: Series, sign: Sign): boolean => countOf(entries, (entry) => shows(entry, sign)) * 3 >= entries.length
+export const often = ({ entries, countSign }: Series, sign: Sign): boolean => countSign(sign) * 3 >= entries.length
 
-export const sharedPeriods = (a: Series, b: Series): number => countOf([...a.totals.keys()], (period) => b.totals.has(period))
+export const sharedPeriods = (a: Series, b: Series): number => countOf(a.periods, (period) => b.totals.has(period))
 
-export const commonUnit = (units: (Unit | null)[]): Unit | null =>
-  units.some((unit) => unit) ? Object.fromEntries(UNIT_FIELDS.map((field) => [field, commonest(units, (unit) => unit?.[field]) ?? undefined])) : null
+export const commonUnit = (units: (Unit | null)[]): Unit | null => {
+  const named = units.filter((unit) => unit !== null)
+  const findCommonest = (field: keyof Unit): string | undefined => commonest(named, (unit) => unit[field]) ?? undefined
+  if (named.length === 0) {
+    return null
+  }
+  return sole(named) ?? { number: findCommonest('number'), floor: findCommonest('floor'), side: findCommonest('side'), room: findCommonest('room'), parking: findCommonest('parking') }
+}
 
 const usualTokens = (entries: Entry[], tokensOf: (entry: Entry) => string[]): string[] =>
   [...indexBy(entries, tokensOf)].filter(([, { length }]) => length * 2 > entries.length).map(([token]) => token)
@@ -64,14 +73,16 @@ const readPayerFacts = (payerEntries: Entry[], type: ContractType): PayerFacts =
 
 const createSeries = (entries: Some<Entry>, type: ContractType, payerFacts: PayerFacts): Series => {
   const payments = paymentsOf(entries, type)
-  const periods = periodsOf(payments)
-  const totals = new Map([...groupBy(payments, ({ period }) => period)].map(([period, paid]) => [period, sumOf(paid, ({ entry }) => entry.cents)]))
+  const totals = new Map<number, number>()
+  payments.forEach(({ entry, period }) => totals.set(period, (totals.get(period) ?? 0) + entry.cents))
+  const periods = [...totals.keys()].sort((a, b) => a - b)
   const { payer, profile: { party } } = lastOf(entries)
   return {
     type,
     entries,
     payments,
     totals,
+    periods,
     first: periods[0] ?? 0,
     last: periods.at(-1) ?? 0,
     usualCents: commonest([...totals.values()], (cents) => cents) ?? 0,
@@ -83,36 +94,46 @@ const createSeries = (entries: Some<Entry>, type: ContractType, payerFacts: Paye
     names: usualTokens(entries, namesIn).filter((name) => !party.words.includes(name)),
     references: usualTokens(entries, ({ references }) => references),
     settlements: payerFacts.settlements,
+    countSign: memoised((sign) => countOf(entries, (entry) => shows(entry, sign))),
   }
 }
+
+const isOwnersReturnedDebit = (entry: Entry): boolean => isReturned(entry) && !showsAny(entry, ['person', 'rent'])
 
 /** Money that comes in may be rent unless it says otherwise. So is "Nebenkosten" that comes in month after month. */
 const isRegularPayment = (entry: Entry, type: ContractType): boolean => {
   const { nature } = entry.verdict
-  const isOwnersReturnedDebit = type === 'lease' && isReturned(entry) && !showsAny(entry, ['person', 'rent'])
-  if (!runsForward(entry, type) || isPrivate(nature) || isOwnersReturnedDebit) {
+  if (type !== 'lease') {
+    return nature === NATURE_OF[type] && runsForward(entry, type) && !isExtra(entry, type)
+  }
+  if (!runsForward(entry, type) || isOwnersReturnedDebit(entry)) {
     return false
   }
-  if (type === 'lease' && entry.isRecurring && shows(entry, 'utilities') && !showsAny(entry, ['statement', 'backPayment'])) {
+  if (entry.isRecurring && shows(entry, 'utilities') && !showsAny(entry, ['statement', 'backPayment'])) {
     return true
   }
-  return (nature === NATURE_OF[type] || (nature === 'unknown' && type === 'lease' && !shows(entry, 'nameless'))) && !isExtra(entry, type)
+  return (nature === 'rent' || (nature === 'unknown' && !shows(entry, 'nameless'))) && !isExtra(entry, type)
+}
+
+const buildSeriesOfType = (type: ContractType, candidates: Entry[], payerEntries: Entry[]): Series[] => {
+  const regular = mostly(candidates, ({ verdict }) => verdict.nature === 'rent') ? candidates.filter((entry) => !isUnrelatedPayment(entry)) : candidates
+  if (!isSome(regular)) {
+    return []
+  }
+  const facts = showsAny(regular[0], ['person', 'association']) && type !== 'loan' ? readPayerFacts(payerEntries, type) : NO_PAYER_FACTS
+  const groups = separate(regular, type)
+  if (groups.length === 1) {
+    return [createSeries(regular, type, facts)]
+  }
+  // A garage beside one flat is at that flat's address.
+  return groups.map((group) => createSeries(group, type, { ...NO_PAYER_FACTS, place: groups.length === 2 && mostly(group, isParking) ? facts.place : null }))
 }
 
 /** A series may be a single booking: that can still be a contract's second payer, or its newest. */
-export const buildSeries = (entries: Entry[]): Series[] =>
-  [...groupBy(entries, (entry) => (entry.account && !isForeign(entry) && entry.cents > 0 ? entry.payer : null)).values()].flatMap((payerEntries) =>
-    ContractType.options.flatMap((type) => {
-      const candidates = payerEntries.filter((entry) => isRegularPayment(entry, type))
-      const regular = mostly(candidates, ({ verdict }) => verdict.nature === 'rent') ? candidates.filter((entry) => !isUnrelatedPayment(entry)) : candidates
-      if (!isSome(regular)) {
-        return []
-      }
-      const facts = showsAny(regular[0], ['person', 'association']) && type !== 'loan' ? readPayerFacts(payerEntries, type) : NO_PAYER_FACTS
-      const groups = separate(regular, type)
-      if (groups.length === 1) {
-        return [createSeries(regular, type, facts)]
-      }
-      // A garage beside one flat is at that flat's address.
-      return groups.map((group) => createSeries(group, type, { ...NO_PAYER_FACTS, place: groups.length === 2 && mostly(group, isParking) ? facts.place : null }))
-    }))
+export const buildSeries = (entries: Entry[]): Series[] => {
+  const entriesByPayer = groupBy(entries, (entry) => (entry.account && !isForeign(entry) && entry.cents > 0 ? entry.payer : null))
+  return flatMap([...entriesByPayer.values()], (payerEntries) => {
+    const nonPrivate = payerEntries.filter(({ verdict }) => !isPrivate(verdict.nature))
+    return flatMap(ContractType.options, (type) => buildSeriesOfType(type, nonPrivate.filter((entry) => isRegularPayment(entry, type)), payerEntries))
+  })
+}

@@ -28,7 +28,7 @@ export interface StreetMention {
 }
 
 const SHORT_ENDINGS = new Map(STREET_ENDINGS.flatMap((forms) => forms.map((form) => [fold(form), fold(forms[1] ?? forms[0])])))
-const ENDING = new RegExp(`^(.{3,}?)(${[...SHORT_ENDINGS.keys()].join('|')})$`)
+const ENDING = new RegExp(`^.{3,}?(${[...SHORT_ENDINGS.keys()].join('|')})$`)
 const OPENERS = new Set(listed(STREET_OPENERS))
 const LINKS = new Set(listed(STREET_LINKS))
 const TERMS = wholeWordsOf(TEXT_WORDS)
@@ -42,16 +42,21 @@ const HOUSE_NUMBER = new RegExp(
 
 const houseNumberAfter = (text: string, word: Word): { number: HouseNumber, end: number } | null => {
   HOUSE_NUMBER.lastIndex = endOf(word)
-  const [, from, letter = '', to = from] = HOUSE_NUMBER.exec(text) ?? []
-  const number = { from: Number(from), to: Math.max(Number(from), Number(to)), letter: letter.toLowerCase() }
-  return from ? { number, end: HOUSE_NUMBER.lastIndex } : null
+  const match = HOUSE_NUMBER.exec(text)
+  if (!match) {
+    return null
+  }
+  const from = Number(match[1])
+  return { number: { from, to: Math.max(from, Number(match[3] ?? from)), letter: match[2]?.toLowerCase() ?? '' }, end: HOUSE_NUMBER.lastIndex }
 }
+
+const getPreviousWord = (words: Word[], index: number): string => (index > 0 ? words[index - 1]?.folded ?? '' : '')
 
 /** Walks back over the words that belong to a street's name: "Karl-Marx-", "An der Alten". */
 const firstWordOf = (text: string, words: Word[], last: number): number => {
-  const before = (index: number): string => words[index - 1]?.folded ?? ''
+  const before = (index: number): string => getPreviousWord(words, index)
   let first = last
-  while (text[(words[first]?.at ?? 0) - 1] === '-' && before(first) >= 'a' && !TERMS.has(before(first))) {
+  while (first > 0 && text[(words[first]?.at ?? 0) - 1] === '-' && before(first) >= 'a' && !TERMS.has(before(first))) {
     first -= 1
   }
   let linked = first
@@ -64,21 +69,30 @@ const firstWordOf = (text: string, words: Word[], last: number): number => {
   return linked < first && !TERMS.has(before(first)) ? first - 1 : first
 }
 
-/** A folded word with its street ending abbreviated, as in `StreetMention.street`. */
-export const toStreetKey = (word: string): string => word.replace(ENDING, (_, stem: string, ending: string) => stem + SHORT_ENDINGS.get(ending))
+/** The longest street ending of a folded word, or '' for none. */
+const findEnding = (word: string): string => ENDING.exec(word)?.[1] ?? ''
 
-const mentionAt = (text: string, words: Word[], word: Word, index: number): StreetMention => {
+const abbreviateEnding = (word: string, ending: string): string => (ending ? word.slice(0, -ending.length) + SHORT_ENDINGS.get(ending) : word)
+
+/** A folded word with its street ending abbreviated, as in `StreetMention.street`. */
+export const toStreetKey = (word: string): string => abbreviateEnding(word, findEnding(word))
+
+/** Null for a term without a house number. */
+const readMention = (text: string, words: Word[], word: Word, index: number): StreetMention | null => {
   const isTerm = TERMS.has(word.folded)
   const next = words[index + 1]
   const nextIsAcronym = next?.spelled === 'WEG' && /\p{Ll}/u.test(word.spelled)
   const apart = next && !isTerm && !nextIsAcronym && next.folded !== 'stiege' ? SHORT_ENDINGS.get(next.folded) : undefined
-  const [, stem = word.folded, ending = ''] = apart ? [] : ENDING.exec(word.folded) ?? []
-  const street = stem + (apart ?? SHORT_ENDINGS.get(ending) ?? '')
   const lastWord = apart && next ? next : word
   const house = houseNumberAfter(text, lastWord)
+  if (isTerm && !house) {
+    return null
+  }
+  const ending = apart ? '' : findEnding(word.folded)
+  const street = apart ? word.folded + apart : abbreviateEnding(word.folded, ending)
   const held = words.slice(firstWordOf(text, words, index), index + (apart ? 2 : 1))
-  const abbreviated = text[endOf(lastWord)] === '.'
-  const hasEnding = apart !== undefined || (ending === 'g' ? stem.length > 4 && abbreviated : ending !== '')
+  const abbreviated = text.startsWith('.', endOf(lastWord))
+  const hasEnding = apart !== undefined || (ending === 'g' ? word.folded.length > 5 && abbreviated : ending !== '')
   const looksLikeStreet = hasEnding || (house !== null && held.length > 1 && OPENERS.has(held[0]?.folded ?? ''))
   return {
     street,
@@ -86,7 +100,7 @@ const mentionAt = (text: string, words: Word[], word: Word, index: number): Stre
     looks: isTerm || NOT_A_SQUARE.test(street) ? 'term' : looksLikeStreet ? 'street' : 'name',
     abbreviated,
     mayBeCut: house !== null && /^(?: \d|-?$)/.test(text.slice(house.end)),
-    previous: words[index - 1]?.folded ?? '',
+    previous: getPreviousWord(words, index),
     spelled: text.slice(held[0]?.at, house?.end ?? endOf(lastWord)),
     words: held,
   }
@@ -94,8 +108,9 @@ const mentionAt = (text: string, words: Word[], word: Word, index: number): Stre
 
 export const streetsIn = (text: string, words: Word[]): StreetMention[] =>
   words
-    .flatMap((word, index) => (isLetters(word) && word.folded.length > 2 ? [mentionAt(text, words, word, index)] : []))
-    .filter((mention, index, all) => all[index - 1]?.words.at(-1) !== mention.words.at(-1) && (mention.number || mention.looks !== 'term'))
+    .map((word, index) => (isLetters(word) && word.folded.length > 2 ? readMention(text, words, word, index) : null))
+    .filter((mention) => mention !== null)
+    .filter((mention, index, all) => (index === 0 || all[index - 1]?.words.at(-1) !== mention.words.at(-1)) && (mention.number || mention.looks !== 'term'))
 
 /** Reads a street as an owner has typed it into a form. */
 export const typedStreet = (typed: string): StreetMention | null => {

@@ -1,4 +1,4 @@
-import { fold, listed, type Word } from './words'
+import { FIRST_LETTER_CODE, fold, listed, type Word } from './words'
 
 /**
  * A vocabulary lists the terms of each topic, in any spelling of umlauts:
@@ -31,15 +31,15 @@ interface Trie<Topic> {
   termsByNode: (Term<Topic>[] | undefined)[]
 }
 
+/** Terms with the same letters, whose last letter is at `endOffset` in the word at `endIndex`. */
 interface Match<Topic> {
-  topic: Topic
-  start: number
-  end: number
+  terms: Term<Topic>[]
+  endIndex: number
+  endOffset: number
 }
 
 const MIN_LETTERS_TO_SPAN = 7
 const ALPHABET_SIZE = 26
-const FIRST_LETTER_CODE = 'a'.charCodeAt(0)
 
 const parseTerms = <Topic extends string>(vocabulary: Vocabulary<Topic>): Term<Topic>[] =>
   (Object.entries(vocabulary) as [Topic, string][]).flatMap(([topic, list]) => listed(list).map((notation) => {
@@ -69,8 +69,32 @@ const getChild = <Topic>({ children }: Trie<Topic>, node: number, charCode: numb
   return letter >= 0 && letter < ALPHABET_SIZE ? children[node * ALPHABET_SIZE + letter] ?? 0 : 0
 }
 
-const liesInside = <Topic>(inner: Match<Topic>, outer: Match<Topic>): boolean =>
-  outer.start <= inner.start && inner.end <= outer.end && outer.end - outer.start > inner.end - inner.start
+const selectTerms = <Topic>(terms: Term<Topic>[], endsWord: boolean, isInOneWord: boolean): Term<Topic>[] =>
+  endsWord && isInOneWord ? terms : terms.filter(({ openEnd, spans }) => (openEnd || endsWord) && (spans || isInOneWord))
+
+/** The longest terms that begin at `startOffset` in the word at `startIndex`. */
+const findLongestMatch = <Topic>(trie: Trie<Topic>, words: Word[], startIndex: number, startOffset: number): Match<Topic> | null => {
+  let longest: Match<Topic> | null = null
+  let node = 0
+  for (let index = startIndex; index < words.length; index += 1) {
+    const letters = words[index]?.folded ?? ''
+    for (let offset = index === startIndex ? startOffset : 0; offset < letters.length; offset += 1) {
+      node = getChild(trie, node, letters.charCodeAt(offset))
+      if (node === 0) {
+        return longest
+      }
+      const candidates = trie.termsByNode[node]
+      const terms = candidates && selectTerms(candidates, offset === letters.length - 1, index === startIndex)
+      if (terms?.length) {
+        longest = { terms, endIndex: index, endOffset: offset }
+      }
+    }
+  }
+  return longest
+}
+
+const endsAfter = <Topic>(match: Match<Topic>, other: Match<Topic>): boolean =>
+  match.endIndex === other.endIndex ? match.endOffset > other.endOffset : match.endIndex > other.endIndex
 
 /** Makes the function that finds a vocabulary's topics, in a time that does not grow with the vocabulary. */
 export const lexiconOf = <Topic extends string>(vocabulary: Vocabulary<Topic>): ((words: Word[]) => Found<Topic>) => {
@@ -79,42 +103,25 @@ export const lexiconOf = <Topic extends string>(vocabulary: Vocabulary<Topic>): 
   const insideWord = buildTrie(terms.filter(({ openStart }) => openStart))
 
   return (words) => {
-    const wordAt: number[] = []
-    let letters = ''
-    for (const [index, { folded }] of words.entries()) {
-      letters += folded
-      while (wordAt.length < letters.length) {
-        wordAt.push(index)
-      }
-    }
-
-    const matches: Match<Topic>[] = []
-    for (let start = 0; start < letters.length; start += 1) {
-      const trie = start > 0 && wordAt[start - 1] === wordAt[start] ? insideWord : atWordStart
-      let node = 0
-      for (let end = start; end < letters.length; end += 1) {
-        node = getChild(trie, node, letters.charCodeAt(end))
-        if (node === 0) {
-          break
-        }
-        for (const { topic, openEnd, spans } of trie.termsByNode[node] ?? []) {
-          if ((openEnd || wordAt[end] !== wordAt[end + 1]) && (spans || wordAt[start] === wordAt[end])) {
-            matches.push({ topic, start, end })
+    const found: Found<Topic> = { topics: new Map(), others: [] }
+    let latest: Match<Topic> = { terms: [], endIndex: -1, endOffset: 0 }
+    words.forEach((word, index) => {
+      for (let offset = 0; offset < word.folded.length; offset += 1) {
+        const match = findLongestMatch(offset === 0 ? atWordStart : insideWord, words, index, offset)
+        // A match that does not end after the latest one lies inside it.
+        if (match && endsAfter(match, latest)) {
+          latest = match
+          const spelled = match.endIndex === index ? word.spelled : words.slice(index, match.endIndex + 1).map((part) => part.spelled).join(' ')
+          for (const { topic } of match.terms) {
+            found.topics.set(topic, found.topics.get(topic) ?? spelled)
           }
         }
       }
-    }
-
-    const topics = new Map<Topic, string>()
-    const used = new Set<Word>()
-    for (const { topic, start, end } of matches.filter((match) => !matches.some((other) => liesInside(match, other)))) {
-      const held = words.slice(wordAt[start], (wordAt[end] ?? 0) + 1)
-      held.forEach((word) => used.add(word))
-      if (!topics.has(topic)) {
-        topics.set(topic, held.map((word) => word.spelled).join(' '))
+      if (latest.endIndex < index) {
+        found.others.push(word)
       }
-    }
-    return { topics, others: words.filter((word) => !used.has(word)) }
+    })
+    return found
   }
 }
 

@@ -16,7 +16,7 @@ const DATE = new RegExp(String.raw`^(?:${DAY}(?:-${DAY})?|(?:\d\d?-)?${MONTH}|20
 const MIN_DIGITS = 4
 const MAX_PIECES = 61
 
-export const digitsOf = (text: string): string => text.replace(/\D/g, '')
+export const digitsOf = (text: string): string => (/\D/.test(text) ? text.replace(/\D/g, '') : text)
 
 /** The numbers in a text that may name a loan, a customer or a tax file, as they are spelled. */
 export const spelledReferencesIn = (text: string): string[] =>
@@ -25,6 +25,7 @@ export const spelledReferencesIn = (text: string): string[] =>
 /** A town numbers the houses of one taxpayer: "FAD 20417 Obj. 2". */
 export const OBJECT_NUMBER = /\bobj(?:ekt)?[ .-]*(?:nr[ .:]*)?0*(\d{1,3})\b/i
 
+/** The digits of each reference in a text. */
 export const referencesIn = (text: string): string[] => {
   const references = spelledReferencesIn(text).map(digitsOf)
   const object = OBJECT_NUMBER.exec(text)?.[1]
@@ -35,10 +36,11 @@ export const figuresIn = (text: string): Figure[] => {
   const pieces = text.split(/(\d+(?:[.,]\d+)*)/, MAX_PIECES)
   const figures: Figure[] = []
   for (let index = 1; index < pieces.length; index += 2) {
-    const [before = '', figure = '', after = ''] = pieces.slice(index - 1, index + 2)
+    const figure = pieces[index] ?? ''
+    const after = pieces[index + 1] ?? ''
     const cents = /^\s*(?:%|proz|v\.h)/i.test(after) ? null : parseTypedAmount(figure)
     if (cents !== null) {
-      figures.push({ cents, hasCents: /,\d\d$|\d{3}\.\d\d$/.test(figure), before, after })
+      figures.push({ cents, hasCents: /,\d\d$|\d{3}\.\d\d$/.test(figure), before: pieces[index - 1] ?? '', after })
     }
   }
   return figures

@@ -19,6 +19,8 @@ export interface Party {
   /** The same for its words in any order; empty for no name. */
   key: string
   streets: StreetMention[]
+  /** Nothing says that it is a firm or an office. */
+  isPerson: boolean
 }
 
 const partyTopicsIn = lexiconOf(PARTY_WORDS)
@@ -69,11 +71,9 @@ export const readParty = (name: string): Party => {
     surnames: hasBothNames ? others : name.includes(',') ? words.slice(0, 1) : words.slice(-1),
     key: [...words, ...numbers].sort().join(' '),
     streets,
+    isPerson: words.length > 0 && [...topics.keys()].every((topic) => PERSONAL_TOPICS.has(topic)),
   }
 }
-
-/** Nothing says that it is a firm or an office. */
-export const isPerson = (party: Party): boolean => party.words.length > 0 && [...party.topics.keys()].every((topic) => PERSONAL_TOPICS.has(topic))
 
 /** The name has neither a known first name nor an initial. */
 export const isTradeName = ({ words, initials }: Party): boolean => words.length > 0 && initials.length === 0 && !words.some(isFirstName)
@@ -82,17 +82,19 @@ export const isTradeName = ({ words, initials }: Party): boolean => words.length
 const isPartOf = (part: Party, whole: Party): boolean => {
   const isCut = (word: string): boolean =>
     word === part.words.at(-1) && word.length >= MIN_LETTERS_OF_CUT_WORD && !isFirstName(word) && whole.words.some((full) => full.startsWith(word))
-  const initials = countOf(part.initials, (initial) => whole.words.some((word) => word.startsWith(initial) && !part.words.includes(word)))
-  return part.words.length > 0 && part.words.length + initials > 1 && part.words.every((word) => whole.words.includes(word) || isCut(word))
+  const isInitial = (initial: string): boolean => whole.words.some((word) => word.startsWith(initial) && !part.words.includes(word))
+  return part.words.length > 0 && part.words.every((word) => whole.words.includes(word) || isCut(word)) && (part.words.length > 1 || part.initials.some(isInitial))
 }
 
 export const sameName = (a: Party, b: Party): boolean => (a.key !== '' && a.key === b.key) || isPartOf(a, b) || isPartOf(b, a)
 
 export const shareSurname = (a: Party, b: Party): boolean =>
-  isPerson(a) && isPerson(b) && (a.surnames.some((name) => b.words.includes(name)) || b.surnames.some((name) => a.words.includes(name)))
+  a.isPerson && b.isPerson && (a.surnames.some((name) => b.words.includes(name)) || b.surnames.some((name) => a.words.includes(name)))
 
 /** How fully some words name a party. */
 export const NAMED = { byFirstName: 1, bySurname: 2, inFull: 3 }
 
-export const naming = (names: string[], { words, surnames }: Party): number =>
-  Math.min(NAMED.inFull, countOf(words, (word) => names.includes(word)) + Number(surnames.some((surname) => names.includes(surname))))
+export const naming = (names: string[], { words, surnames }: Party): number => {
+  const wordCount = names.length > 0 ? countOf(words, (word) => names.includes(word)) : 0
+  return wordCount > 0 ? Math.min(NAMED.inFull, wordCount + Number(surnames.some((surname) => names.includes(surname)))) : 0
+}

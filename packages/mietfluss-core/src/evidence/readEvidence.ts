@@ -1,100 +1,32 @@
-import type { BankAccount, Booking, BookingFacts, Books } from '../books'
+import type { BankAccount, Booking, Books } from '../books'
 import { dayNumber, dayOfMonth, monthNumber } from '../calendar'
-import { distinct, indexBy, memoised, unions } from '../collections'
-import type { TextTopic } from '../vocabulary'
-import { CODE_WORDS } from '../vocabulary/codes'
+import { NOTHING_CHOSEN } from '../categorising/choices'
+import { distinct, flatMap, groupBy, indexBy, memoised, type Some, unions } from '../collections'
+import { type Entry, type Evidence, NO_VERDICT } from '../entry'
 import { isFirstName } from './firstNames'
-import { lexiconOf } from './lexicon'
 import { referencesIn } from './numbers'
-import { isPerson, isTradeName, type Party, type PartyTopic, readParty, sameName, shareSurname } from './parties'
-import { gistOf, readWording, type Wording } from './wording'
-import { fold, wordsOf } from './words'
-
-/** Anything that can be true of a booking and bear on what it is. */
-export type Sign
-  = | TextTopic | PartyTopic | keyof typeof CODE_WORDS | 'year'
-    | 'in' | 'out' | 'person' | 'nameless' | 'owner' | 'relative' | 'ownAccount' | 'atAddress' | 'atProperty' | 'smallAmount'
-
-/** What bookings share that differ only in dates, amounts and numbers. */
-export interface Profile {
-  /** Each with the words that show it, if any do. */
-  signs: Map<Sign, string | null>
-  wording: Wording
-  party: Party
-  /** For whom the party pays or collects. */
-  principal: Party
-  /** The folded words of that party and of the text that may be names. */
-  names: string[]
-  iban: string | null
-  isCardPayment: boolean
-}
-
-/** A booking, read once. */
-export interface Evidence {
-  booking: Booking
-  /** Its index in `Books.bookings`. */
-  index: number
-  account: BankAccount | null
-  profile: Profile
-  /** The same for all bookings of one counterparty, through changes of name or IBAN. */
-  payer: string
-  references: string[]
-  /** Without its sign. */
-  cents: number
-  date: { day: number, month: number, dayOfMonth: number }
-}
+import { isTradeName, type Party, readParty, sameName, shareSurname } from './parties'
+import { createProfileReader, type Profile, type Sign } from './profiles'
+import { readWording } from './wording'
+import { fold } from './words'
 
 const NO_REFERENCES: string[] = []
 const MIN_PARTIES_OF_COMMON_WORD = 5
-const codesIn = lexiconOf(CODE_WORDS)
-
-/** Makes the function that reads what a booking says by itself. Bookings that say the same get the same object. */
-export const profileReader = (): ((booking: BookingFacts) => Profile) => {
-  const wordingOf = memoised(readWording)
-  const partyOf = memoised(readParty)
-  const codesOf = memoised((codes: string) => codesIn(wordsOf(codes)).topics)
-  const profiles = new Map<string, Profile>()
-
-  return ({ amountCents, counterparty, counterpartyIban: iban, remittance, ultimateParty = '', bookingKind = '', purposeCode = '' }) => {
-    const gist = gistOf(remittance)
-    const direction = amountCents < 0 ? 'out' : 'in'
-    const key = [direction, gist, counterparty, iban, ultimateParty, bookingKind, purposeCode].join('\n')
-    let profile = profiles.get(key)
-    if (!profile) {
-      const [wording, party, principal] = [wordingOf(gist), partyOf(counterparty ?? ''), partyOf(ultimateParty)]
-      const signs = new Map<Sign, string | null>([[direction, null], ...wording.topics, ...party.topics, ...codesOf(`${bookingKind} ${purposeCode}`)])
-      if (isPerson(party) || party.key === '') {
-        signs.set(party.key === '' ? 'nameless' : 'person', null)
-      }
-      if (principal.topics.has('association')) {
-        signs.set('association', ultimateParty)
-      }
-      const names = [...principal.words, ...wording.names.map(({ folded }) => folded)]
-      profile = { signs, wording, party, principal, names, iban, isCardPayment: signs.has('card') || signs.has('cardCode') }
-      profiles.set(key, profile)
-    }
-    return profile
-  }
-}
 
 /**
- * Adds how each party stands to the owner, and takes the owner's name and towns out of the names that texts hold.
+ * Adds how each party stands to the owner.
  * Money sent to a loan account is an instalment, even if the owner holds that account.
  */
-const markOwner = (books: Books, profiles: Profile[]): void => {
-  const owners = distinct([books.ownerName, ...books.accounts.map((account) => account.ownerName)]).map(readParty)
+const markOwner = (books: Books, owners: Party[], profiles: Profile[]): void => {
   const isLoanAccount = ({ name }: BankAccount): boolean => (['loan', 'mortgage'] as const).some((topic) => readWording(name).topics.has(topic))
   const ownIbans = new Set(books.accounts.filter((account) => !isLoanAccount(account)).map((account) => account.iban))
   const standing = memoised((party: Party): Sign | null => {
-    if (owners.some((owner) => sameName(owner, party) && isPerson(owner) === isPerson(party))) {
+    if (owners.some((owner) => sameName(owner, party) && owner.isPerson === party.isPerson)) {
       return 'owner'
     }
     return owners.some((owner) => shareSurname(owner, party)) ? 'relative' : null
   })
-  const notTenants = new Set([...owners, ...books.properties.map(({ city }) => readParty(city ?? ''))].flatMap(({ surnames }) => surnames))
-  for (const profile of profiles) {
-    const { signs, party, iban, names } = profile
-    profile.names = names.filter((name) => !notTenants.has(name))
+  for (const { signs, party, iban } of profiles) {
     const sign = iban && ownIbans.has(iban) ? 'ownAccount' : standing(party)
     if (sign) {
       signs.set(sign, null)
@@ -102,13 +34,13 @@ const markOwner = (books: Books, profiles: Profile[]): void => {
   }
 }
 
-const getPersonalSurnames = (party: Party): string[] => (isPerson(party) && !isTradeName(party) && party.surnames.length === 1 ? party.surnames : [])
+const getPersonalSurnames = (party: Party): string[] => (party.isPerson && !isTradeName(party) && party.surnames.length === 1 ? party.surnames : [])
 
 /** Removes the signs raised by a word that is the payer's or the owner's surname, or a property's town: Mr Wiese's rent is not for a meadow. */
-const removeProperNounSigns = (books: Books, profiles: Profile[]): void => {
+const removeProperNounSigns = (books: Books, towns: Party[], profiles: Profile[]): void => {
   const properNouns = new Set([
     ...books.accounts.map(({ ownerName }) => readParty(ownerName ?? '')).flatMap(getPersonalSurnames),
-    ...books.properties.flatMap(({ city }) => readParty(city ?? '').words),
+    ...towns.flatMap(({ words }) => words),
   ])
   for (const { signs, wording, party } of profiles) {
     const surnames = getPersonalSurnames(party)
@@ -121,24 +53,46 @@ const removeProperNounSigns = (books: Books, profiles: Profile[]): void => {
   }
 }
 
-/** Removes from each profile's names the words that many unrelated parties use, such as a bank's boilerplate or a street. */
-const removeCommonWords = (profiles: Profile[]): void => {
-  const profilesByName = indexBy(profiles, ({ names, party }) => names.filter((name) => !isFirstName(name) && !party.words.includes(name)))
-  const isCommon = memoised((name: string) => distinct((profilesByName.get(name) ?? []).map(({ party }) => party.key)).length >= MIN_PARTIES_OF_COMMON_WORD)
-  for (const profile of profiles) {
-    profile.names = profile.names.filter((name) => !isCommon(name))
+/** Removes from each profile's names `ownNames` and the words that many unrelated parties use, such as a bank's boilerplate or a street. */
+const removeCommonWords = (profiles: Profile[], ownNames: string[]): void => {
+  const namingProfiles = profiles.filter(({ names }) => names.length > 0)
+  const commonWords = new Set(ownNames)
+  indexBy(namingProfiles, ({ names }) => names).forEach((users, name) => {
+    const partyKeys = distinct(users.map(({ party }) => (party.words.includes(name) ? null : party.key)))
+    if (partyKeys.length >= MIN_PARTIES_OF_COMMON_WORD && !isFirstName(name)) {
+      commonWords.add(name)
+    }
+  })
+  for (const profile of namingProfiles) {
+    profile.names = profile.names.filter((name) => !commonWords.has(name))
   }
 }
 
 /** One name with two IBANs is one payer, and so are two names with one IBAN, unless it is a card processor's. */
-const payersOf = (profiles: Profile[]): ((profile: Profile) => string) => {
+const assignPayers = (profiles: Profile[], profileGroups: Some<Entry>[]): void => {
   const payers = unions<string>()
-  for (const profile of profiles) {
-    if (profile.iban && profile.party.key && !profile.isCardPayment && !profile.signs.has('ownAccount')) {
-      payers.join(profile.party.key, profile.iban)
+  for (const { iban, party, isCardPayment, signs } of profiles) {
+    if (iban && party.key && !isCardPayment && !signs.has('ownAccount')) {
+      payers.join(party.key, iban)
     }
   }
-  return memoised(({ party, iban }) => payers.leaderOf(party.key || (iban ?? '')))
+  for (const group of profileGroups) {
+    const { party, iban } = group[0].profile
+    const payer = payers.leaderOf(party.key || (iban ?? ''))
+    group.forEach((entry) => {
+      // A booking that names nobody is the account's own bank's.
+      entry.payer = payer || `bank of ${entry.booking.accountId}`
+    })
+  }
+}
+
+const assignReferences = (profileGroup: Some<Entry>): void => {
+  let previous: Entry | undefined
+  for (const entry of profileGroup) {
+    const { remittance } = entry.booking
+    entry.references = previous && previous.booking.remittance === remittance ? previous.references : referencesIn(remittance)
+    previous = entry
+  }
 }
 
 const compareTexts = (a: string | null | undefined, b: string | null | undefined): number => (a === b ? 0 : (a ?? '') < (b ?? '') ? -1 : 1)
@@ -148,32 +102,40 @@ const compareSameDay = (a: Booking, b: Booking): number =>
   || compareTexts(a.counterpartyIban, b.counterpartyIban) || compareTexts(a.mandateId, b.mandateId) || compareTexts(a.id, b.id)
 
 /** Oldest first, in an order that follows from the bookings' facts, so that no later pass depends on how they arrived. */
-export const readEvidence = (books: Books): Evidence[] => {
-  const accounts = new Map(books.accounts.map((account) => [account.id, account]))
-  const dateOf = memoised((day: string) => ({ day: dayNumber(day), month: monthNumber(day), dayOfMonth: dayOfMonth(day) }))
-  const profileOf = profileReader()
-  const all = books.bookings.map((booking, index): Evidence => {
-    const profile = profileOf(booking)
-    return {
-      booking,
-      index,
-      account: accounts.get(booking.accountId ?? '') ?? null,
-      profile,
-      payer: '',
-      references: profile.isCardPayment ? NO_REFERENCES : referencesIn(booking.remittance),
-      cents: Math.abs(booking.amountCents),
-      date: dateOf(booking.bookingDate),
-    }
-  }).sort((a, b) => a.date.day - b.date.day || compareSameDay(a.booking, b.booking))
+const createEntries = ({ accounts, bookings }: Books): Entry[] => {
+  const readProfile = createProfileReader()
+  const getDate = memoised((day: string) => ({ day: dayNumber(day), month: monthNumber(day), dayOfMonth: dayOfMonth(day) }))
+  const entries = bookings.map((booking, index): Entry => ({
+    booking,
+    index,
+    account: accounts.find(({ id }) => id === booking.accountId) ?? null,
+    profile: readProfile(booking),
+    payer: '',
+    references: NO_REFERENCES,
+    cents: Math.abs(booking.amountCents),
+    date: getDate(booking.bookingDate),
+    place: null,
+    placedBy: null,
+    verdict: NO_VERDICT,
+    likeness: null,
+    chosen: NOTHING_CHOSEN,
+    isRecurring: false,
+  }))
+  const days = [...groupBy(entries, ({ date }) => date.day).values()].sort((a, b) => a[0].date.day - b[0].date.day)
+  return flatMap(days, (dayEntries) => dayEntries.sort((a, b) => compareSameDay(a.booking, b.booking)))
+}
 
-  const profiles = distinct(all.map(({ profile }) => profile))
-  markOwner(books, profiles)
-  removeProperNounSigns(books, profiles)
-  removeCommonWords(profiles)
-  const payerOf = payersOf(profiles)
-  for (const evidence of all) {
-    // A booking that names nobody is the account's own bank's.
-    evidence.payer = payerOf(evidence.profile) || `bank of ${evidence.booking.accountId}`
-  }
-  return all
+/** Reads each booking once. */
+export const readEvidence = (books: Books): Evidence => {
+  const entries = createEntries(books)
+  const profileGroups = [...groupBy(entries, ({ profile }) => profile).values()]
+  const profiles = profileGroups.map((group) => group[0].profile)
+  const owners = distinct([books.ownerName, ...books.accounts.map((account) => account.ownerName)]).map(readParty)
+  const towns = distinct(books.properties.map(({ city }) => city)).map(readParty)
+  markOwner(books, owners, profiles)
+  removeProperNounSigns(books, towns, profiles)
+  removeCommonWords(profiles, [...owners, ...towns].flatMap(({ surnames }) => surnames))
+  assignPayers(profiles, profileGroups)
+  profileGroups.filter((group) => !group[0].profile.isCardPayment).forEach(assignReferences)
+  return { entries, profiles, profileGroups, payerGroups: [...groupBy(entries, ({ payer }) => payer).values()] }
 }

@@ -26,14 +26,14 @@ const FLOORS = Object.entries({
   basement: /\b(?:ug|untergeschoss|souterrain)\b/,
   shop: /\b(?:laden|ladenlokal|ladenmiete|geschaftslokal)\b/,
   upper: /\b(?:og|obergeschoss)\b/,
-})
+}).map(([floor, pattern]) => ({ floor, pattern }))
 const SIDE = /\b(?:(l)(?:inks|i)|(r)echts|(m)itte)\b|\b(?:eg|og|dg) (r)e?\b/
 
 export const unitIn = (spelled: string, words: Word[] = wordsOf(spelled)): Unit | null => {
   const text = words.map((word) => word.folded).join(' ')
   const unit = {
     number: (NUMBER.exec(text) ?? DOOR.exec(spelled))?.[1],
-    floor: UPPER_FLOOR.exec(text)?.[1] ?? FLOORS.find(([, pattern]) => pattern.test(text))?.[0],
+    floor: UPPER_FLOOR.exec(text)?.[1] ?? FLOORS.find(({ pattern }) => pattern.test(text))?.floor,
     side: SIDE.exec(text)?.slice(1).join(''),
     room: ROOM.exec(text)?.[1],
     parking: PARKING.exec(text)?.[1],
@@ -45,8 +45,9 @@ export const unitIn = (spelled: string, words: Word[] = wordsOf(spelled)): Unit 
 const floorsDiffer = (a: string, b: string): boolean => a !== b && !/^(upper\d|\dupper)$/.test(a + b)
 
 export const unitsDiffer = (a: Unit | null, b: Unit | null): boolean =>
-  UNIT_FIELDS.some((field) => {
-    const [one, other] = [a?.[field], b?.[field]]
+  a !== null && b !== null && UNIT_FIELDS.some((field) => {
+    const one = a[field]
+    const other = b[field]
     return one && other && (field === 'floor' ? floorsDiffer(one, other) : one !== other)
   })
 
@@ -54,4 +55,4 @@ export const unitsDiffer = (a: Unit | null, b: Unit | null): boolean =>
 export const unitKey = (unit: Unit | null): string | null => unit && `unit ${unit.number ?? unit.floor ?? unit.room ?? unit.parking}`
 
 export const sameUnit = (a: Unit | null, b: Unit | null): boolean =>
-  UNIT_FIELDS.some((field) => field !== 'side' && a?.[field] && b?.[field]) && !unitsDiffer(a, b)
+  a !== null && b !== null && UNIT_FIELDS.some((field) => field !== 'side' && a[field] && b[field]) && !unitsDiffer(a, b)

@@ -1,9 +1,11 @@
+import { flatMap, groupBy } from '../collections'
+import { listMatches } from '../listMatches'
 import { OFTEN_MISSPELT, TEXT_WORDS, type TextTopic } from '../vocabulary'
 import { type StreetMention, streetsIn } from './addresses'
 import { isFirstName } from './firstNames'
 import { type Found, lexiconOf } from './lexicon'
 import { type Unit, unitIn } from './units'
-import { isLetters, isNumber, isOneSlipFrom, listed, type Word, wordsOf } from './words'
+import { isLetters, isOneSlipFrom, listed, type Word, wordsOf } from './words'
 
 /** What a text says, leaving aside its dates, amounts and references. */
 export interface Wording {
@@ -17,7 +19,7 @@ export interface Wording {
 }
 
 export const topicsIn = lexiconOf(TEXT_WORDS)
-const MISSPELT = listed(OFTEN_MISSPELT)
+const MISSPELT_BY_INITIAL = groupBy(listed(OFTEN_MISSPELT), (word) => word[0])
 
 /** Banks' texts are far shorter. What goes on beyond this is boilerplate. */
 const MAX_LETTERS_READ = 500
@@ -31,31 +33,44 @@ const FIGURE = /\b[A-Z]{2}\/\d{6,}|(?:\b[A-Z]{1,3})?\d+(?:[A-Z]{1,4}\d+){2,}[A-Z
 const HOUSE_NUMBER_OR_YEAR = /^(?!(?:(?:0\d|1[0-2])[/-]|\d-)(?:2[3-9]|3\d)$)(?:\d{1,3}(?:-\d{1,3})?(?:\/\d{1,2}){0,3}|00\d\d|20\d\d(?:\/(?:20)?[2-9]\d)?)$/
 
 /** The text with "#" for each date, amount and reference, so that a standing order is read once and not every month. */
-export const gistOf = (text: string): string =>
-  text.slice(0, MAX_LETTERS_READ).replace(FIGURE, (figure) => (HOUSE_NUMBER_OR_YEAR.test(figure) ? figure : '#'))
+export const gistOf = (remittance: string): string => {
+  const text = remittance.slice(0, MAX_LETTERS_READ)
+  let gist = ''
+  let copiedLength = 0
+  for (const { 0: figure, index } of listMatches(FIGURE, text)) {
+    if (!HOUSE_NUMBER_OR_YEAR.test(figure)) {
+      gist += `${text.slice(copiedLength, index)}#`
+      copiedLength = index + figure.length
+    }
+  }
+  return gist + text.slice(copiedLength)
+}
 
 const isCertainStreet = ({ looks, number, street, spelled }: StreetMention): boolean =>
   looks === 'street' && (number !== null || street.endsWith('str') || COMPOUND_STREET.test(spelled))
 
 /** A street's name is no evidence: "Wasserturmstraße" is not about water. */
 export const outsideStreets = (words: Word[], streets: StreetMention[]): Word[] => {
-  const named = streets.filter(isCertainStreet).flatMap((street) => street.words)
-  return words.filter((word) => !named.includes(word))
+  const named = flatMap(streets.filter(isCertainStreet), (street) => street.words)
+  return named.length > 0 ? words.filter((word) => !named.includes(word)) : words
 }
 
-const topicsDespiteSlips = (words: Word[]): Found<TextTopic> => {
+const findCorrection = ({ folded }: Word): string | undefined =>
+  MISSPELT_BY_INITIAL.get(folded.charAt(0))?.findLast((expected) => isOneSlipFrom(folded, expected) && !isFirstName(folded))
+
+const findTopicsDespiteTypos = (words: Word[]): Found<TextTopic> => {
   const found = topicsIn(words)
-  const meant = new Map(found.others.filter(({ folded }) => !isFirstName(folded)).flatMap((word) =>
-    MISSPELT.filter((right) => isOneSlipFrom(word.folded, right)).map((folded) => [word, { ...word, folded }])))
-  return meant.size > 0 ? topicsIn(words.map((word) => meant.get(word) ?? word)) : found
+  const misspelt = found.others.filter(findCorrection)
+  const correctWord = (word: Word): Word => ({ spelled: word.spelled, folded: findCorrection(word) ?? word.folded, at: word.at })
+  return misspelt.length > 0 ? topicsIn(words.map((word) => (misspelt.includes(word) ? correctWord(word) : word))) : found
 }
 
 export const readWording = (gist: string): Wording => {
   const words = wordsOf(gist)
   const streets = streetsIn(gist, words)
-  const found = topicsDespiteSlips(outsideStreets(words, streets))
+  const found = findTopicsDespiteTypos(outsideStreets(words, streets))
   const topics: Wording['topics'] = found.topics
-  const year = words.find((word) => isNumber(word) && word.folded.length === 4 && word.folded.startsWith('20'))
+  const year = words.find(({ folded }) => folded.length === 4 && folded.startsWith('20'))
   if (year && !topics.has('month')) {
     topics.set('year', year.spelled)
   }
@@ -74,11 +89,16 @@ export const readWording = (gist: string): Wording => {
     topics.set('halfMonth', topics.get('share') ?? '')
     topics.delete('share')
   }
+  for (const street of streets) {
+    // "Grundmiete 1" is no address, although the vocabulary lists only a part of the word.
+    if (street.looks === 'name' && !found.others.some((word) => word === street.words.at(-1))) {
+      street.looks = 'term'
+    }
+  }
   return {
     topics,
     names: found.others.filter((word) => isLetters(word) && word.folded.length > 2),
-    // "Grundmiete 1" is no address, although the vocabulary lists only a part of the word.
-    streets: streets.map((street) => (street.looks === 'name' && !found.others.some((word) => word === street.words.at(-1)) ? { ...street, looks: 'term' } : street)),
+    streets,
     unit: topics.has('dwelling') || topics.has('parking') || gist.includes('/') ? unitIn(gist, words) : null,
     words: words.filter(isLetters).map((word) => word.folded),
   }

@@ -1,3 +1,5 @@
+import { listMatches } from '../listMatches'
+
 /** A word or a number of a text. */
 export interface Word {
   spelled: string
@@ -6,24 +8,26 @@ export interface Word {
   at: number
 }
 
-const UNACCENTED: Record<string, string> = { ß: 'ss', ı: 'i', ł: 'l', ø: 'o', đ: 'd' }
+export const FIRST_LETTER_CODE = 'a'.charCodeAt(0)
+const NON_ASCII = /[^ -~]/gu
+/** The letters that do not decompose, and the most frequent ones that do. */
+const UNACCENTED: Record<string, string> = { ä: 'a', ö: 'o', ü: 'u', ß: 'ss', ı: 'i', ł: 'l', ø: 'o', ǿ: 'o', đ: 'd' }
 
-const withoutAccents = (text: string): string => text.normalize('NFD').replace(/[\p{M}ßıłøđ]/gu, (letter) => UNACCENTED[letter] ?? '')
+const removeAccent = (letter: string): string => UNACCENTED[letter] ?? letter.normalize('NFD').replace(/\p{M}/gu, '')
 
 /** One spelling for all that banks make of a word: "Müller", "MUELLER" and "Muller" all give "muller". */
 export const fold = (text: string): string => {
   const lower = text.toLowerCase()
-  return /[^ -~]|[aou]e/.test(lower) ? withoutAccents(lower).replace(/([aou])e+/g, '$1') : lower
+  return /[^ -~]|[aou]e/.test(lower) ? lower.replace(NON_ASCII, removeAccent).replace(/([aou])e+/g, '$1') : lower
 }
 
 /** Two words that a line break has glued together, as in "GuthabenJahresabrechnung", part at the capital. */
 const WORD = /\p{L}*?\p{Ll}{3}(?=\p{Lu}\p{Ll})|[\p{L}\p{M}]+|\d+|#/gu
 
 export const wordsOf = (text: string): Word[] =>
-  Array.from(text.matchAll(WORD), ({ 0: spelled, index: at }) => ({ spelled, folded: fold(spelled), at }))
+  listMatches(WORD, text).map(({ 0: spelled, index: at }) => ({ spelled, folded: fold(spelled), at }))
 
-export const isNumber = (word: Word | undefined): boolean => word !== undefined && word.folded >= '0' && word.folded < ':'
-export const isLetters = (word: Word): boolean => word.folded >= 'a'
+export const isLetters = ({ folded }: Word): boolean => folded.charCodeAt(0) >= FIRST_LETTER_CODE
 export const endOf = (word: Word): number => word.at + word.spelled.length
 
 /** The entries of a vocabulary's comma-separated list. */
@@ -33,9 +37,15 @@ export const isOneSlipFrom = (typed: string, word: string): boolean => {
   if (typed[0] !== word[0] || Math.abs(typed.length - word.length) > 1) {
     return false
   }
-  const at = [...word].findIndex((letter, index) => letter !== typed[index])
-  const [rest, right] = [typed.slice(at), word.slice(at)]
-  return at < 0 || [rest, rest.slice(1)].includes(right.slice(1)) || [rest.slice(1), `${rest[1]}${rest[0]}${rest.slice(2)}`].includes(right)
+  let index = 0
+  while (index < word.length && typed[index] === word[index]) {
+    index += 1
+  }
+  const actual = typed.slice(index)
+  const expected = word.slice(index)
+  // A letter is missing, wrong, added, or swapped with the next.
+  return actual === expected.slice(1) || actual.slice(1) === expected.slice(1) || actual.slice(1) === expected
+    || (actual[0] === expected[1] && actual[1] === expected[0] && actual.slice(2) === expected.slice(2))
 }
 
 /** Ranks spellings of one text. Umlauts rank above mixed case, because `inTitleCase` can restore only the case. */

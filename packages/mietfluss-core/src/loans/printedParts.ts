@@ -1,4 +1,4 @@
-import { type Entry, shows } from '../categorising/classifyBookings'
+import { type Entry, shows } from '../entry'
 import { memoised } from '../collections'
 import { lexiconOf } from '../evidence/lexicon'
 import { type Figure, figuresIn } from '../evidence/numbers'

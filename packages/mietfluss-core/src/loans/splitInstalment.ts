@@ -1,7 +1,7 @@
 import type { SplitReason } from '@mietfluss/types'
 import type { ContractFacts } from '../books'
 import { monthFromNumber, monthNumber } from '../calendar'
-import type { Entry } from '../categorising/classifyBookings'
+import type { Entry } from '../entry'
 import type { Link } from '../detection/links'
 import { shareOf } from '../money'
 import { termIn } from '../terms'

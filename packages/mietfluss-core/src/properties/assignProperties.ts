@@ -1,7 +1,7 @@
 import type { PropertyReason } from '@mietfluss/types'
 import type { BankAccount, Books, OwnedProperty } from '../books'
 import { CONVINCING, isPrivate } from '../categorising/clues'
-import type { Entry } from '../categorising/classifyBookings'
+import type { Entry } from '../entry'
 import { commonest, distinct, groupBy, memoised, sole } from '../collections'
 import type { Agreement } from '../detection/agreements'
 import { isWorded } from '../detection/doubts'
@@ -91,10 +91,9 @@ export const createPropertyAssigner = (books: Books, entries: Entry[], agreement
   const unitsAreListed = canTellApart && books.properties.every(({ units }) => units.length > 0)
   const hintedBy = ({ profile }: Entry): OwnedProperty | null => calledBy(profile).byName ?? (canTellApart ? calledBy(profile).byTown : null)
 
-  const find = (scope: Entry[], place: Place | null, unit: Unit | null, mayFall: boolean): Assignment => {
+  const find = (scope: Entry[], account: BankAccount | null, place: Place | null, unit: Unit | null, mayFall: boolean): Assignment => {
     const here = place ? propertiesAt(place) : []
     const hinted = mayFall || here.length > 1 ? sole(scope.map(hintedBy)) : null
-    const account = commonest(scope, (entry) => entry.account)
     const ofAccount = byId.get(account?.propertyId)
     if (here.length > 0) {
       const property = sole(here) ?? withUnit(here, unit) ?? here.find((one) => one === hinted || one === ofAccount)
@@ -121,9 +120,10 @@ export const createPropertyAssigner = (books: Books, entries: Entry[], agreement
       if (propertyId !== undefined) {
         return chosen(propertyId, 'contract')
       }
-      const found = find(entriesOf(agreement.series), agreement.place, agreement.unit, !agreement.doubt?.leansPrivate)
+      const scope = entriesOf(agreement.series)
+      const found = find(scope, commonest(scope, ({ account }) => account), agreement.place, agreement.unit, !agreement.doubt?.leansPrivate)
       return found.property && isForUnlistedFlat(agreement, found.property) ? NO_PROPERTY : found
     }),
-    ofEntry: (entry, mayFall) => find([entry], entry.place, entry.profile.wording.unit, mayFall),
+    ofEntry: (entry, mayFall) => find([entry], entry.account, entry.place, entry.profile.wording.unit, mayFall),
   }
 }

@@ -1,13 +1,14 @@
 import type { BankAccount, Books, OwnedProperty } from '../books'
-import { type Entry, shows, showsAny } from '../categorising/classifyBookings'
-import { bestOf, commonest, countOf, groupBy, indexBy, memoised, mostly, sole, weightOf } from '../collections'
+import { type Entry, type Evidence, shows, showsAny } from '../entry'
+import { bestOf, commonest, countOf, groupBy, indexBy, memoised, mostly, sole, sumWeights, weighIf } from '../collections'
 import { hasRentHint } from '../detection/occupancy'
 import { mostAtOnce } from '../detection/periods'
 import { MAX_PARKING_CENTS } from '../detection/separate'
 import { often, type Series } from '../detection/series'
-import type { Sign } from '../evidence/readEvidence'
+import type { Sign } from '../evidence/profiles'
 import { sumOf } from '../money'
-import { countFlats, listedUnitsOf } from './dwellings'
+import { countFlats } from './dwellings'
+import type { OwnerContext } from './ownerContext'
 import { addressOf, type Place } from './places'
 
 /** Where the bookings only lean one way, the owner is asked. */
@@ -15,6 +16,8 @@ export type PlaceUse = 'let' | 'home' | 'probably let' | 'probably home'
 
 export interface Homes {
   useOf: (place: Place | null) => PlaceUse | null
+  /** The addresses that are let, or probably let. */
+  letPlaces: Place[]
   /** What the owner pays in rent for their own home, if they do. */
   ownRentCents: number | null
   /** Whether a bill that only owners get, and that names no address, could be for the owner's home. */
@@ -41,34 +44,34 @@ const isHouseholdElectricity = (entry: Entry): boolean =>
   && !showsAny(entry, ONLY_WHEN_LET) && entry.cents >= HOUSEHOLD_ELECTRICITY_CENTS
 
 /** Above zero speaks for the owner's home, below for a let property. */
-const scoreHomeEvidence = (entries: Entry[], hasTenant: boolean, isLetting: (account: BankAccount | null) => boolean): number => weightOf([
-  [20, countOf(entries, isOwnRent) > 1],
-  [12, entries.some((entry) => shows(entry, 'ownHome'))],
-  [4, entries.some((entry) => showsAny(entry, ['residence', 'private']))],
-  [2, entries.some(isHouseholdElectricity)],
-  [1, entries.some((entry) => showsAny(entry, ['supply', 'supplier']) || (shows(entry, 'prepayment') && entry.verdict.nature === 'unknown'))],
-  [-3, hasTenant],
-  [-4, entries.some((entry) => entry.verdict.nature === 'cost' && showsAny(entry, ONLY_WHEN_LET) && !shows(entry, 'insurer'))],
-  [-6, mostly(entries, ({ account }) => isLetting(account))],
-  [-9, entries.some((entry) => entry.verdict.nature === 'rent' && shows(entry, 'in'))],
-])
+const scoreHomeEvidence = (entries: Entry[], hasTenant: boolean, isLetting: (account: BankAccount | null) => boolean): number => sumWeights(
+  weighIf(20, countOf(entries, isOwnRent) > 1),
+  weighIf(12, entries.some((entry) => shows(entry, 'ownHome'))),
+  weighIf(4, entries.some((entry) => showsAny(entry, ['residence', 'private']))),
+  weighIf(2, entries.some(isHouseholdElectricity)),
+  weighIf(1, entries.some((entry) => showsAny(entry, ['supply', 'supplier']) || (shows(entry, 'prepayment') && entry.verdict.nature === 'unknown'))),
+  weighIf(-3, hasTenant),
+  weighIf(-4, entries.some((entry) => entry.verdict.nature === 'cost' && showsAny(entry, ONLY_WHEN_LET) && !shows(entry, 'insurer'))),
+  weighIf(-6, mostly(entries, ({ account }) => isLetting(account))),
+  weighIf(-9, entries.some((entry) => entry.verdict.nature === 'rent' && shows(entry, 'in'))),
+)
 
 /** A flatmate without an address shares a flat that another series accounts for. */
 const occupiesFlat = (lease: Series): boolean =>
   !lease.parking && hasRentHint([lease]) && (lease.place !== null || !(often(lease, 'room') || often(lease, 'share')))
 
 /** Whether every flat's tenant names an entered property, or fits into a listed unit that no other tenant occupies. */
-const doTenantsFitProperties = (properties: OwnedProperty[], leases: Series[]): boolean => {
+const doTenantsFitProperties = (properties: OwnedProperty[], leases: Series[], unitsOf: OwnerContext['unitsOf']): boolean => {
   const flatLeases = leases.filter(occupiesFlat)
   const leasesByProperty = indexBy(flatLeases, ({ place }) => place?.properties ?? [])
   const freeUnitCount = sumOf(properties, (property) =>
-    Math.max(0, countFlats(listedUnitsOf(property)) - mostAtOnce(leasesByProperty.get(property) ?? [])))
+    Math.max(0, countFlats(unitsOf(property)) - mostAtOnce(leasesByProperty.get(property) ?? [])))
   return flatLeases.length > 0 && flatLeases.every(({ place }) => !place || place.properties.length > 0)
     && mostAtOnce(flatLeases.filter(({ place }) => !place)) <= freeUnitCount
 }
 
 /** Tells the owner's home from what they let. They live somewhere: until that is found, an address without rent is likely to be it. */
-export const findHomes = (books: Books, entries: Entry[], series: Series[], isLetting: (account: BankAccount | null) => boolean): Homes => {
+export const findHomes = (books: Books, { entries, profiles }: Evidence, series: Series[], { isLetting, unitsOf }: Pick<OwnerContext, 'isLetting' | 'unitsOf'>): Homes => {
   const leases = series.filter(({ type }) => type === 'lease')
   const byPlace = groupBy(entries, ({ place }) => place)
   const anyAt = (place: Place, holds: (entry: Entry) => boolean): boolean => byPlace.get(place)?.some(holds) ?? false
@@ -83,17 +86,14 @@ export const findHomes = (books: Books, entries: Entry[], series: Series[], isLe
   const livesElsewhere = books.homes.length > 0 || sureHomes.some((place) => anyAt(place, isHouseholdElectricity))
   const homeIsKnown = livesElsewhere || sureHomes.length > 0 || ownRentCents !== null
   // Each property without an address could be at any address that is not entered, until a let one accounts for it.
-  const letPlaces = places.filter((place) => scoreOf(place) < 0)
-  const areAllLocated = countOf(books.properties, (property) => !addressOf(property)) <= countOf(letPlaces, ({ properties }) => properties.length === 0)
-  const letsElsewhere = leases.length > 0 && areAllLocated && (books.properties.length > 0 || letPlaces.length > 0)
+  const surelyLet = places.filter((place) => scoreOf(place) < 0)
+  const areAllLocated = countOf(books.properties, (property) => !addressOf(property)) <= countOf(surelyLet, ({ properties }) => properties.length === 0)
+  const letsElsewhere = leases.length > 0 && areAllLocated && (books.properties.length > 0 || surelyLet.length > 0)
   const hasUnlocatedTenant = leases.some((lease) => !lease.place && occupiesFlat(lease))
-  const areAllTenantsAtProperties = letsElsewhere && doTenantsFitProperties(books.properties, leases)
+  const areAllTenantsAtProperties = letsElsewhere && doTenantsFitProperties(books.properties, leases, unitsOf)
   const likeliest = sole(bestOf(places.filter((place) => scoreOf(place) < SURELY_HOME), scoreOf))
 
-  const useOf = memoised((place: Place | null): PlaceUse | null => {
-    if (!place) {
-      return null
-    }
+  const inferUse = memoised((place: Place): PlaceUse => {
     const score = scoreOf(place)
     if (score >= SURELY_HOME || (place.calledHome && place.properties.every(({ deleted }) => deleted))) {
       return 'home'
@@ -116,12 +116,13 @@ export const findHomes = (books: Books, entries: Entry[], series: Series[], isLe
     }
     return score >= LIVED_IN || !hasUnlocatedTenant ? 'home' : 'probably home'
   })
+  const useOf: Homes['useOf'] = (place) => place && inferUse(place)
 
   const livesAt = memoised((place: Place) => place.calledHome || anyAt(place, (entry) =>
     shows(entry, 'ownHome') || (shows(entry, 'residence') && shows(entry, 'privateBill')) || (shows(entry, 'commonElectricity') && !isLetting(entry.account))))
 
   const [homes, allLet] = [places.filter((place) => useOf(place)?.endsWith('home')), places.filter((place) => useOf(place)?.endsWith('let'))]
-  const ownsHome = entries.some((entry) => shows(entry, 'ownHome')) || homes.some((place) => anyAt(place, isOwnersBill))
+  const ownsHome = profiles.some(({ signs }) => signs.has('ownHome')) || homes.some((place) => anyAt(place, isOwnersBill))
   const mayOwnHome = ownsHome || ownRentCents === null
   const keepsLettingApart = leases.length > 0 && leases.every(({ entries: [{ account }] }) => isLetting(account))
   // A house is taxed once. A flat's water, waste and insurance are in its maintenance fee.
@@ -133,17 +134,20 @@ export const findHomes = (books: Books, entries: Entry[], series: Series[], isLe
   const locatedByType = groupBy(series, ({ type, place }) => place && type)
   /** Every let address has its loan or fee already and the home has none. A smaller loan could still be a second mortgage. */
   const isSurplus = ({ type, usualCents, parking }: Series): boolean => {
+    if (!areAllTenantsAtProperties || allLet.length < books.properties.length) {
+      return false
+    }
     const located = locatedByType.get(type) ?? []
     const coveredPlaces = new Set(located.map(({ place }) => place))
     const exceedsNeed = type === 'loan'
       ? located.every((loan) => loan.usualCents < usualCents)
-      : !parking && mostAtOnce(located) >= countFlats(books.properties.flatMap(listedUnitsOf))
-    return areAllTenantsAtProperties && exceedsNeed && allLet.length >= books.properties.length
-      && allLet.every((place) => coveredPlaces.has(place)) && !homes.some((place) => coveredPlaces.has(place))
+      : !parking && mostAtOnce(located) >= countFlats(books.properties.flatMap(unitsOf))
+    return exceedsNeed && allLet.every((place) => coveredPlaces.has(place)) && !homes.some((place) => coveredPlaces.has(place))
   }
 
   return {
     useOf,
+    letPlaces: allLet,
     ownRentCents,
     couldBeHomes: (entry) => {
       if (shows(entry, 'propertyTax')) {

@@ -1,7 +1,8 @@
 import type { OwnedProperty } from '../books'
 import { indexBy, memoised, sole } from '../collections'
-import type { Profile } from '../evidence/readEvidence'
+import type { Profile } from '../evidence/profiles'
 import { readWording } from '../evidence/wording'
+import { isLetters, wordsOf } from '../evidence/words'
 
 /** The property that a booking calls by a word of its name, and the one whose town it names. */
 export interface Called {
@@ -15,7 +16,9 @@ const MIN_LETTERS = 4
 export const preferLive = (properties: OwnedProperty[]): OwnedProperty[] =>
   properties.some(({ deleted }) => !deleted) ? properties.filter(({ deleted }) => !deleted) : properties
 
-const townOf = ({ city }: OwnedProperty): string | undefined => readWording(city ?? '').words.find((word) => word !== 'bad' && word.length > 2)
+const listLetterWords = (text: string): string[] => wordsOf(text).filter(isLetters).map(({ folded }) => folded)
+
+const readTown = (city: string | null): string | null => listLetterWords(city ?? '').find((word) => word !== 'bad' && word.length > 2) ?? null
 
 /** "Schwabing" and "Mietshaus" tell which property is meant; "Wohnung" and "Haus" do not. */
 const isTelling = (word: string): boolean => {
@@ -24,9 +27,11 @@ const isTelling = (word: string): boolean => {
 }
 
 export const nicknameReader = (properties: OwnedProperty[]): ((profile: Profile) => Called) => {
-  const byName = indexBy(properties, (property) => readWording(property.name).words.filter((word) => isTelling(word) && word !== townOf(property)))
-  const byTown = indexBy(properties, (property) => [townOf(property)])
-  const find = (index: typeof byName, words: string[]): OwnedProperty | null => sole(words.map((word) => sole(preferLive(index.get(word) ?? []))))
+  const getTown = memoised(readTown)
+  const isTellingWord = memoised(isTelling)
+  const byName = indexBy(properties, ({ name, city }) => listLetterWords(name).filter((word) => word !== getTown(city) && isTellingWord(word)))
+  const byTown = indexBy(properties, ({ city }) => [getTown(city)])
+  const find = (index: typeof byName, words: string[]): OwnedProperty | null => sole(words.filter((word) => index.has(word)).map((word) => sole(preferLive(index.get(word) ?? []))))
 
   return memoised((profile) => {
     const words = profile.isCardPayment ? [] : profile.wording.words.filter((word) => !profile.party.words.includes(word))

@@ -1,7 +1,8 @@
 import type { Books, OwnedProperty } from '../books'
-import { addTo, distinct, groupBy, memoised, sole, type Some } from '../collections'
+import { addTo, distinct, flatMap, groupBy, indexBy, isPresent, memoised, sole, type Some } from '../collections'
+import type { Entry, Evidence } from '../entry'
 import { type HouseNumber, overlap, presentable, type StreetMention, toStreetKey, typedStreet } from '../evidence/addresses'
-import type { Evidence, Profile, Sign } from '../evidence/readEvidence'
+import type { Profile, Sign } from '../evidence/profiles'
 import { fold, isOneSlipFrom, rankSpelling } from '../evidence/words'
 
 /** An address that the owner has entered, or that bookings name. */
@@ -15,24 +16,16 @@ export interface Place {
   calledHome: boolean
 }
 
-/** Where a booking is, and the reference that says so if it does not name the address itself. */
-interface Location {
-  place: Place
-  reference: string | null
-}
-
-/** By a booking's index. */
-export type Locations = (Location | null)[]
-
 type Streets = Record<'byName' | 'byBeginning' | 'byNumber', Map<string | number | undefined, Some<Place>>>
 
 /** So many letters of a street's name do not occur by chance. */
 const TELLING_LETTERS = 7
 const MIN_LETTERS_OF_NAME = 5
+const MIN_LETTERS_OF_GLUED_WORD = 4
 const MAX_NUMBER_DISTANCE_IN_COMPLEX = 6
 const NAMED_AFTER_HOUSE: Sign[] = ['association', 'manager', 'fee', 'charge']
 const SURE_ENDING = /.{5}(str|weg|allee)$/
-const ENDINGS_LEFT_OUT = ['', 'str', 'weg', 'g', 'allee', 'pl']
+const ENDINGS_LEFT_OUT = ['str', 'weg', 'g', 'allee', 'pl']
 
 const placeOn = (places: Place[], number: HouseNumber | null): Place | null => {
   const near = places.filter((place) => !number || !place.number || overlap(place.number, number))
@@ -40,21 +33,31 @@ const placeOn = (places: Place[], number: HouseNumber | null): Place | null => {
     ?? (number ? sole(near.filter((place) => place.properties.length > 0)) : null)
 }
 
-/** The keys under which a mention may be listed: people leave the ending out, and banks cut and glue words. */
-const listSpellings = ({ street, number, looks, previous, words }: StreetMention): string[] => {
-  const unglued = looks === 'street' ? Array.from({ length: street.length - TELLING_LETTERS - 3 }, (_, cut) => street.slice(cut + 4)) : []
-  if (number) {
-    return looks === 'term' ? [street] : [previous + street, ...ENDINGS_LEFT_OUT.map((ending) => street + ending), ...unglued]
+/** The places on the mentioned street. People leave the ending out, and banks cut and glue words. */
+const findByName = ({ byName }: Streets, { street, number, looks, previous, words }: StreetMention): Place[] | undefined => {
+  if (number && looks === 'term') {
+    return byName.get(street)
   }
-  return looks === 'street' || words.length > 1 || street.length >= TELLING_LETTERS ? [previous + street, street, ...unglued] : []
+  if (!number && looks !== 'street' && words.length < 2 && street.length < TELLING_LETTERS) {
+    return undefined
+  }
+  let places = byName.get(previous + street) ?? byName.get(street)
+  for (const ending of number ? ENDINGS_LEFT_OUT : []) {
+    places ??= byName.get(street + ending)
+  }
+  for (let start = MIN_LETTERS_OF_GLUED_WORD; looks === 'street' && start <= street.length - TELLING_LETTERS; start += 1) {
+    places ??= byName.get(street.slice(start))
+  }
+  return places
 }
 
 /** A street that is cut, abbreviated or misspelt is known by its beginning, with the very house number or a full stop. */
-const lookUp = ({ byName, byBeginning, byNumber }: Streets, mention: StreetMention): Place | null => {
+const lookUp = (streets: Streets, mention: StreetMention): Place | null => {
+  const { byBeginning, byNumber } = streets
   const { street, number, looks, abbreviated } = mention
-  const named = byName.get(listSpellings(mention).find((spelling) => byName.has(spelling)) ?? '')
+  const named = findByName(streets, mention)
   if (named || looks === 'term') {
-    return placeOn(named ?? [], number)
+    return named ? placeOn(named, number) : null
   }
   const beginning = street.slice(0, TELLING_LETTERS)
   const isMisspelt = (place: Place): boolean => street.length > TELLING_LETTERS && isOneSlipFrom(street, place.street)
@@ -97,8 +100,10 @@ const enteredStreets = ({ properties, homes }: Books): Streets => {
 /** An association is named after its house. Any other party's address, like that on a card slip, is its own. */
 const mentionsOf = (profile: Profile): StreetMention[] => {
   const { signs, wording, party, principal } = profile
-  const inName = NAMED_AFTER_HOUSE.some((sign) => signs.has(sign)) ? [...principal.streets, ...party.streets] : []
-  return profile.isCardPayment ? [] : [...wording.streets, ...inName]
+  if (profile.isCardPayment) {
+    return []
+  }
+  return NAMED_AFTER_HOUSE.some((sign) => signs.has(sign)) ? wording.streets.concat(principal.streets, party.streets) : wording.streets
 }
 
 /** The mention with the most words becomes the label of an address; the spelling breaks ties. */
@@ -119,7 +124,7 @@ const lookUpSplit = ({ byName }: Streets, words: string[]): Place[] =>
 
 /** A word with a number is an address if it looks like one, or if two counterparties write it. The fullest spellings are entered first. */
 const discoverStreets = (streets: Streets, profiles: Profile[]): void => {
-  const uses = profiles.flatMap((profile) => mentionsOf(profile).map((mention) => ({ mention, profile })))
+  const uses = flatMap(profiles, (profile) => mentionsOf(profile).map((mention) => ({ mention, profile })))
   const countParties = (group: typeof uses = []): number => distinct(group.map(({ profile }) => profile.party.key)).length
   const usesByWord = groupBy(uses, ({ mention }) => mention.street)
   const countPartiesUsing = memoised((word: string) => countParties(usesByWord.get(word)))
@@ -143,8 +148,8 @@ const discoverStreets = (streets: Streets, profiles: Profile[]): void => {
     }
   }
   // A bill for a street that nobody gives a number for is still not for the houses that are known.
-  for (const { mention } of uses.filter(({ profile }) => profile.signs.has('out'))) {
-    if (mention.looks === 'street' && SURE_ENDING.test(mention.street) && !streets.byName.has(mention.street) && !lookUp(streets, mention)) {
+  for (const { mention } of uses.filter((use) => use.mention.looks === 'street' && use.profile.signs.has('out'))) {
+    if (SURE_ENDING.test(mention.street) && !streets.byName.has(mention.street) && !lookUp(streets, mention)) {
       enter(streets, mention)
     }
   }
@@ -154,45 +159,37 @@ const discoverStreets = (streets: Streets, profiles: Profile[]): void => {
  * Gives a booking without an address that of its payer's other bookings with the same tax, customer or loan number. A mandate
  * counts only where no such number recurs, since one mandate can cover several houses.
  */
-const spreadByReference = (ofPayer: Evidence[], locations: Locations): void => {
-  const seen = new Map<string, { count: number, places: Set<Place> }>()
-  for (const evidence of ofPayer) {
-    const place = locations[evidence.index]?.place
-    for (const reference of distinct([...evidence.references, evidence.booking.mandateId])) {
-      const { count, places } = seen.get(reference) ?? { count: 0, places: new Set<Place>() }
-      seen.set(reference, { count: count + 1, places: place ? places.add(place) : places })
-    }
-  }
-  for (const evidence of ofPayer.filter(({ index }) => !locations[index])) {
-    const recurring = evidence.references.filter((reference) => (seen.get(reference)?.count ?? 0) > 1)
-    const telling = (recurring.length > 0 ? recurring : distinct([evidence.booking.mandateId])).filter((reference) => seen.get(reference)?.places.size === 1)
-    const place = sole(telling.flatMap((reference) => [...seen.get(reference)?.places ?? []]))
-    if (place) {
-      locations[evidence.index] = { place, reference: telling[0] ?? null }
-    }
+const spreadByReference = (payerEntries: Entry[]): void => {
+  const entriesByReference = indexBy(payerEntries, ({ references, booking }) => [...references, booking.mandateId])
+  const placesByReference = new Map<string, Place | null>()
+  entriesByReference.forEach((entries, reference) => placesByReference.set(reference, sole(entries.map(({ place }) => place))))
+  for (const entry of payerEntries.filter(({ place }) => !place)) {
+    const recurring = entry.references.filter((reference) => (entriesByReference.get(reference)?.length ?? 0) > 1)
+    const telling = (recurring.length > 0 ? recurring : [entry.booking.mandateId].filter(isPresent)).filter((reference) => placesByReference.get(reference))
+    entry.place = sole(telling.map((reference) => placesByReference.get(reference)))
+    entry.placedBy = entry.place ? telling[0] ?? null : null
   }
 }
 
-/** Finds the address of each booking that has one. */
-export const resolveAddresses = (books: Books, all: Evidence[]): Locations => {
-  const streets = enteredStreets(books)
-  discoverStreets(streets, distinct(all.map(({ profile }) => profile)))
-  const namedBy = memoised((profile: Profile): Location | null => {
-    const mentions = mentionsOf(profile)
-    const mentioned = distinct(mentions.map((mention) => lookUp(streets, mention) ?? lookUpCut(streets, mention) ?? lookUpComplex(streets, mention)))
-    const places = mentioned.length === 0 && mentions.length > 0 ? lookUpSplit(streets, profile.wording.words) : mentioned
-    const place = sole(places) ?? sole(places.filter(({ properties }) => properties.length > 0))
-    return place && { place, reference: null }
-  })
-
-  const locations: Locations = all.map(() => null)
-  for (const { index, profile } of all) {
-    locations[index] = namedBy(profile)
+const findNamedPlace = (streets: Streets, profile: Profile): Place | null => {
+  const mentions = mentionsOf(profile)
+  if (mentions.length === 0) {
+    return null
   }
-  for (const ofPayer of groupBy(all, ({ payer }) => payer).values()) {
-    if (ofPayer.some(({ index }) => locations[index]) && ofPayer.some(({ index }) => !locations[index])) {
-      spreadByReference(ofPayer, locations)
+  const mentioned = distinct(mentions.map((mention) => lookUp(streets, mention) ?? lookUpCut(streets, mention) ?? lookUpComplex(streets, mention)))
+  const places = mentioned.length === 0 ? lookUpSplit(streets, profile.wording.words) : mentioned
+  return sole(places) ?? sole(places.filter(({ properties }) => properties.length > 0))
+}
+
+/** Sets the address of each entry that has one. */
+export const resolveAddresses = (books: Books, { profiles, profileGroups, payerGroups }: Evidence): void => {
+  const streets = enteredStreets(books)
+  discoverStreets(streets, profiles)
+  for (const group of profileGroups) {
+    const place = findNamedPlace(streets, group[0].profile)
+    for (const entry of place ? group : []) {
+      entry.place = place
     }
   }
-  return locations
+  payerGroups.filter((group) => group.some(({ place }) => place) && group.some(({ place }) => !place)).forEach(spreadByReference)
 }

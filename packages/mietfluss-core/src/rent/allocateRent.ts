@@ -48,6 +48,9 @@ const spendCredit = (ledger: LeaseLedger, today: string): void => {
 
 /** Says for each saved lease and month what was due, what paid it, and whether bank data shows it to be missing. */
 export const allocateRent = (books: Books, filings: Filing[]): Rent => {
+  if (!books.contracts.some(({ type }) => type === 'lease')) {
+    return { periods: [], credits: [] }
+  }
   const coverageOf = leaseCoverage(books, filings)
   const deleted = new Set(books.properties.filter((property) => property.deleted).map(({ id }) => id))
   const ledgers = [...paymentsByLease(books, filings)].map(([lease, payments]) => {

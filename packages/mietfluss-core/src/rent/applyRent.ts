@@ -1,7 +1,7 @@
 import type { Part } from '@mietfluss/types'
 import type { Books } from '../books'
 import { monthOf } from '../calendar'
-import { groupBy } from '../collections'
+import { flatMap, groupBy } from '../collections'
 import type { Filing, Rent } from '../derived'
 import { sumOf } from '../money'
 import { leaseParts } from './leaseParts'
@@ -13,8 +13,11 @@ const joinParts = (parts: Part[]): Part[] =>
 
 /** Notes on each lease payment the months that it pays, and divides it by their terms. What the owner chose or divided stays. */
 export const applyRent = (books: Books, filings: Filing[], rent: Rent): Filing[] => {
+  if (rent.periods.length === 0) {
+    return filings
+  }
   const terms = new Map(books.contracts.map((contract) => [contract.id, contract.terms]))
-  const shares = rent.periods.flatMap(({ contractId, month, payments }) =>
+  const shares = flatMap(rent.periods, ({ contractId, month, payments }) =>
     payments.map(({ transactionId, amountCents }) => ({ transactionId, contractId, month, amountCents })))
   const paidMonths = groupBy(shares.filter(({ amountCents }) => amountCents !== 0), (share) => share.transactionId)
 
@@ -30,8 +33,7 @@ export const applyRent = (books: Books, filings: Filing[], rent: Rent): Filing[]
     }
     const carriedCents = booking.amountCents - sumOf(paid, ({ amountCents }) => amountCents)
     const carried = paid.slice(-1).map(({ contractId }) => ({ contractId, month: monthOf(booking.bookingDate), amountCents: carriedCents }))
-    const parts = [...paid, ...carried]
-      .flatMap(({ contractId, month, amountCents }) => leaseParts(terms.get(contractId) ?? [], month, amountCents))
+    const parts = flatMap([...paid, ...carried], ({ contractId, month, amountCents }) => leaseParts(terms.get(contractId) ?? [], month, amountCents))
     return { rentMonths, ...filing, parts: joinParts(parts) }
   })
 }

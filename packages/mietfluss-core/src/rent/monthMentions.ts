@@ -1,4 +1,6 @@
 import { monthFromNumber, monthNumber } from '../calendar'
+import { distinct } from '../collections'
+import { listMatches } from '../listMatches'
 
 /** A month as a booking's text spells it. */
 export interface Mention {
@@ -49,7 +51,7 @@ export const mentionsIn = (remittance: string): Mention[] => {
   const text = remittance.toLowerCase()
   const mentions: Mention[] = []
   let previousEnd = 0
-  for (const { 0: spelling, index: start, groups = {} } of text.matchAll(MENTION)) {
+  for (const { 0: spelling, index: start, groups = {} } of listMatches(MENTION, text)) {
     const before = text.slice(previousEnd, start)
     previousEnd = start + spelling.length
     const { name, first, joint, spanned, spanName, quarter, ordinal = quarter } = groups
@@ -93,5 +95,5 @@ export const monthsMeant = (mentions: Mention[], bookingDate: string): string[] 
     }
     months.push(month)
   }
-  return [...new Set(months)].map(monthFromNumber)
+  return distinct(months).map(monthFromNumber)
 }
