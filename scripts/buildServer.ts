@@ -1,3 +1,5 @@
+import { cp } from 'node:fs/promises'
+import { join } from 'node:path'
 import { build, type BuildOptions, type Metafile } from 'esbuild'
 import manifest from '../package.json' with { type: 'json' }
 
@@ -29,6 +31,7 @@ export const buildServer = async (outdir: string, entryPoints: Record<string, st
     build({ ...COMMON_OPTIONS, outdir, entryPoints: { mietfluss: 'backend/src/index.ts', sandbox: 'dev/sandbox.ts', ...entryPoints }, keepNames: true }),
     // Built without `keepNames`, which adds a `defineProperty` call to every creation of a named closure.
     build({ ...COMMON_OPTIONS, outdir, entryPoints: { tasks: 'backend/src/workers/tasks.ts' } }),
+    cp('backend/src/reports/fonts', join(outdir, 'fonts'), { recursive: true }),
   ])
   return { outputs: { ...server.metafile.outputs, ...tasks.metafile.outputs } }
 }
