@@ -1,5 +1,7 @@
 #!/usr/bin/env node
-import { runCommand } from './cli/command'
-import { exitAfter } from './cli/exitAfter'
+import { runInThread } from './cli/runInThread'
 
-await exitAfter(() => runCommand(process.argv.slice(2), new URL('.', import.meta.url)))
+await runInThread(new URL(import.meta.url), async () => {
+  const { runCommand } = await import('./cli/command')
+  await runCommand(process.argv.slice(2), new URL('.', import.meta.url))
+})

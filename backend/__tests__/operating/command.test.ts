@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { request } from 'node:http'
+import { createServer } from 'node:net'
 import { basename, join, resolve } from 'node:path'
 import { afterEach, beforeAll, describe, expect, test } from '@jest/globals'
 import getPort from 'get-port'
@@ -144,12 +145,37 @@ test('on SIGTERM it finishes the request under way', async () => {
   expect([response.resume().statusCode, (await server.ended).code]).toEqual([200, 0])
 })
 
+/** An environment in which the server runs the JavaScript `statement` on each HTTP request. */
+const buildRequestHookEnv = (statement) => {
+  const preloadFile = join(newFolder(), 'preload.cjs')
+  writeFileSync(preloadFile, `require('node:diagnostics_channel').subscribe('http.server.request.start', () => { ${statement} })`)
+  return { NODE_OPTIONS: `--require=${JSON.stringify(preloadFile)}` }
+}
+
+const crashServer = async (statement) => {
+  const server = await serve([], buildRequestHookEnv(statement))
+  await Promise.allSettled([fetch(server.url)])
+  return server.ended
+}
+
 test('an uncaught exception ends the server without logging its message', async () => {
-  const preload = 'process.on("SIGHUP", () => Promise.reject(new Error("Jonas Albers")))'
-  const server = await serve([], { NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(preload)}` })
-  const { code, output } = await server.stop('SIGHUP')
+  const { code, output } = await crashServer('Promise.reject(new Error("Jonas Albers"))')
   expect([code, output]).toEqual([1, expect.stringContaining('uncaught exception')])
   expect(output).not.toContain('Jonas Albers')
+})
+
+test('a server that exceeds its heap limit exits with a message', async () => {
+  const exit = await crashServer('const arrays = []; for (;;) arrays.push(Array(10_000).fill(0.5))')
+  expect(exit).toEqual({ code: 1, output: expect.stringContaining('reaching memory limit') })
+})
+
+test('SIGINT terminates a server that is still connecting to its database', async () => {
+  const silentDatabase = createServer((socket) => socket.on('error', () => {})).listen(0, '127.0.0.1').unref()
+  await once(silentDatabase, 'listening')
+  const command = launch([], { MIETFLUSS_DATABASE_URI: `mongodb://127.0.0.1:${silentDatabase.address().port}` })
+  const [socket] = await once(silentDatabase, 'connection')
+  socket.unref()
+  expect((await command.stop('SIGINT')).code).toBe(130)
 })
 
 test('data survives a kill, and moves to another folder by a backup of the running server', async () => {
