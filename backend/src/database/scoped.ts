@@ -1,10 +1,11 @@
-import type { ClientSession, Model, mongo, QueryFilter, QueryOptions, UpdateQuery } from 'mongoose'
+import type { ClientSession, Model, QueryFilter, QueryOptions, UpdateQuery } from 'mongoose'
 import type { Owned } from '../models/owned'
 import { notFound } from '../utils/ApiError'
 import { createId } from '../utils/createId'
+import { generateBlocks } from '../utils/packedList'
+import { type NewRow, type RowBatches, writeBatches } from './bulkWrites'
 
 type Reading<Row> = Pick<QueryOptions<Row>, 'sort' | 'limit' | 'projection'>
-export type NewRow<Row> = Omit<Row, keyof Owned> & { _id?: string }
 
 /** One owner's rows of a collection. No call can reach another owner's. */
 export interface Scoped<Row extends Owned> {
@@ -21,8 +22,10 @@ export interface Scoped<Row extends Owned> {
   updateOne: (filter: QueryFilter<Row>, update: UpdateQuery<Row>, options?: Pick<QueryOptions<Row>, 'upsert' | 'returnDocument'>) => Promise<Row | null>
   updateMany: (filter: QueryFilter<Row>, update: UpdateQuery<Row>) => Promise<number>
   remove: (filter?: QueryFilter<Row>) => Promise<number>
-  /** Writes many whole rows, skipping Mongoose's casting, and in batches, so that other requests get their turn. */
-  writeAll: (rows: { added?: NewRow<Row>[], replaced?: Omit<Row, 'userId'>[], removedIds?: string[] }) => Promise<void>
+  /** Skips Mongoose's casting, and yields to other requests between batches. So do `insertAll` and `removeAll`. */
+  writeBatches: (batches: RowBatches<Row>) => Promise<void>
+  insertAll: (rows: NewRow<Row>[]) => Promise<void>
+  removeAll: (ids: string[]) => Promise<void>
 }
 
 const BATCH_SIZE = 1000
@@ -32,12 +35,8 @@ export const scoped = <Row extends Owned>(model: Model<Row>, userId: string, ses
   const query = (filter?: QueryFilter<Row>, options?: Reading<Row>) =>
     model.find(own(filter), null, { ...options, session, batchSize: BATCH_SIZE }).lean<Row[]>()
   const findOne: Scoped<Row>['findOne'] = (filter, options) => model.findOne(own(filter), null, { ...options, session }).lean<Row>().exec()
-  const inBatches = async <Item>(items: Item[], operationsOf: (batch: Item[]) => mongo.AnyBulkWriteOperation<Owned>[]): Promise<void> => {
-    const collection = model.db.collection<Owned>(model.collection.name)
-    for (let start = 0; start < items.length; start += BATCH_SIZE) {
-      await collection.bulkWrite(operationsOf(items.slice(start, start + BATCH_SIZE)), { session, ignoreUndefined: true })
-    }
-  }
+  const writeOwnBatches: Scoped<Row>['writeBatches'] = (batches) =>
+    writeBatches({ collection: model.db.collection<Owned>(model.collection.name), userId, session }, batches)
 
   return {
     find: (filter, options) => query(filter, options).exec(),
@@ -58,10 +57,8 @@ export const scoped = <Row extends Owned>(model: Model<Row>, userId: string, ses
       return (await model[operation](own(filter), update, { session })).matchedCount
     },
     remove: async (filter) => (await model.deleteMany(own(filter), { session })).deletedCount,
-    writeAll: async ({ added = [], replaced = [], removedIds = [] }) => {
-      await inBatches(removedIds, (ids) => [{ deleteMany: { filter: { userId, _id: { $in: ids } } } }])
-      await inBatches(replaced, (rows) => rows.map((row) => ({ replaceOne: { filter: { userId, _id: row._id }, replacement: { ...row, userId } } })))
-      await inBatches(added, (rows) => rows.map((row) => ({ insertOne: { document: Object.assign({}, row, { _id: row._id ?? createId(), userId }) } })))
-    },
+    insertAll: (rows) => writeOwnBatches(Array.from(generateBlocks(rows), (added) => ({ added }))),
+    removeAll: (ids) => writeOwnBatches(Array.from(generateBlocks(ids), (removedIds) => ({ removedIds }))),
+    writeBatches: writeOwnBatches,
   }
 }

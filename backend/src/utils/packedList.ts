@@ -18,8 +18,19 @@ export interface PackedBlock<Item> {
  */
 export type PackedList<Item> = PackedBlock<Item>[]
 
-export const splitIntoBlocks = <Item>(items: Item[]): Item[][] =>
-  Array.from({ length: Math.ceil(items.length / BLOCK_SIZE) }, (_, index) => items.slice(index * BLOCK_SIZE, (index + 1) * BLOCK_SIZE))
+/** Reads `items` lazily, so that generated items never exist all at once. */
+export const generateBlocks = function* <Item>(items: Iterable<Item>): Generator<Item[]> {
+  const pendingItems: Item[] = []
+  for (const item of items) {
+    pendingItems.push(item)
+    if (pendingItems.length === BLOCK_SIZE) {
+      yield pendingItems.splice(0)
+    }
+  }
+  if (pendingItems.length > 0) {
+    yield pendingItems
+  }
+}
 
 export const packBlock = <Item>(items: Item[]): PackedBlock<Item> => {
   const compressed = brotliCompressSync(JSON.stringify(items), { params: { [constants.BROTLI_PARAM_QUALITY]: constants.BROTLI_MIN_QUALITY } })
@@ -30,12 +41,12 @@ export const packBlock = <Item>(items: Item[]): PackedBlock<Item> => {
 export const unpackBlock = <Item>({ bytes }: PackedBlock<Item>): Item[] => JSON.parse(brotliDecompressSync(bytes).toString()) as Item[]
 
 /** Blocks the thread: use `packListAsync` on the main thread. */
-export const packList = <Item>(items: Item[]): PackedList<Item> => splitIntoBlocks(items).map(packBlock)
+export const packList = <Item>(items: Iterable<Item>): PackedList<Item> => Array.from(generateBlocks(items), packBlock)
 
-/** Blocks the thread: use `consumeBlocks` on the main thread. */
+/** Blocks the thread: on the main thread, unpack one block at a time. */
 export const unpackList = <Item>(list: PackedList<Item>): Item[] => list.flatMap(unpackBlock)
 
-/** `splitIntoBlocks` for the main thread: it yields to the event loop after each full block. */
+/** `generateBlocks` for the main thread: it yields to the event loop after each full block. */
 export const streamBlocks = async function* <Item>(items: Iterable<Item> | AsyncIterable<Item>): AsyncGenerator<Item[]> {
   const pendingItems: Item[] = []
   for await (const item of items) {
@@ -56,16 +67,6 @@ export const packListAsync = async <Item>(items: Iterable<Item> | AsyncIterable<
     list.push(packBlock(block))
   }
   return list
-}
-
-/** Calls `consume` for one block at a time, and unpacks the next block while it waits for the previous call. */
-export const consumeBlocks = async <Item>(list: PackedList<Item>, consume: (items: Item[]) => Promise<void>): Promise<void> => {
-  let previousCall = Promise.resolve()
-  for (const block of list) {
-    const [items] = await Promise.all([yieldToEventLoop().then(() => unpackBlock(block)), previousCall])
-    previousCall = consume(items)
-  }
-  await previousCall
 }
 
 export const countItems = (list: PackedList<unknown>): number => list.reduce((count, { itemCount }) => count + itemCount, 0)

@@ -1,3 +1,4 @@
+import type { MessagePort } from 'node:worker_threads'
 import { Piscina } from 'piscina'
 import type * as tasks from './tasks'
 
@@ -12,7 +13,8 @@ const IDLE_TIMEOUT_MS = 60_000
 
 /** Runs the functions of `tasks.ts`, which take and give plain data, off the thread that answers requests. */
 export interface Workers {
-  run: <Name extends keyof Tasks>(name: Name, input: Parameters<Tasks[Name]>[0]) => Promise<Awaited<ReturnType<Tasks[Name]>>>
+  /** `transferList` must name each port in `input`. */
+  run: <Name extends keyof Tasks>(name: Name, input: Parameters<Tasks[Name]>[0], transferList?: MessagePort[]) => Promise<Awaited<ReturnType<Tasks[Name]>>>
   close: () => Promise<void>
 }
 
@@ -26,5 +28,5 @@ export const createWorkerPool = (tasksFile: URL, threads: number): Workers => {
     // A thread that blocks in `Atomics.wait` between tasks never runs the garbage collection that returns its memory.
     atomics: 'disabled',
   })
-  return { run: (name, input) => pool.run(input, { name }), close: () => pool.close() }
+  return { run: (name, input, transferList) => pool.run(input, { name, transferList }), close: () => pool.close() }
 }

@@ -1,19 +1,25 @@
+import type { RowBatch } from '../../database/bulkWrites'
 import type { Scoped } from '../../database/scoped'
 import { tooManyBookings } from '../../lang/errors'
 import type { DerivedRow } from '../../models/derived'
+import type { TransactionRow } from '../../models/Transaction'
 import { ApiError } from '../../utils/ApiError'
 import { digestOf } from '../../utils/digest'
 import { createId } from '../../utils/createId'
-import { consumeBlocks } from '../../utils/packedList'
+import { type PackedBlock, unpackBlock } from '../../utils/packedList'
+import { consumeTaskMessages } from '../../workers/consumeTaskMessages'
 import { alertMissingRent } from '../alerts/missingRent'
 import { writeSearchBlocks } from '../search/searchBlocks'
 import { type BookingSnapshot, cacheSnapshot, evictSnapshot } from './bookingCache'
-import type { DerivedChanges, DeriveRequest, RowChanges, RowDigest } from './deriveChanges'
+import type { DeriveRequest, RowChanges, RowDigest } from './deriveChanges'
 import { loadBooks } from './loadBooks'
 import type { LockedBooks } from './lockBooks'
 import type { PackedDraft } from './packedDraft'
+import type { TransactionWrite } from './transactionRows'
 
 export const MAX_BOOKINGS = 100_000
+
+type TransactionBlocks = AsyncIterable<PackedBlock<TransactionWrite>>
 
 const loadRowDigests = async (books: LockedBooks): Promise<DeriveRequest['rowDigests']> => {
   const loadDigests = <Value>(collection: Scoped<DerivedRow<Value>>): Promise<RowDigest[]> => collection.find({}, { projection: { digest: 1 } })
@@ -25,15 +31,25 @@ const loadRowDigests = async (books: LockedBooks): Promise<DeriveRequest['rowDig
   }
 }
 
-const writeRows = async <Value>(collection: Scoped<DerivedRow<Value>>, { added, removedIds }: RowChanges<Value>): Promise<void> => {
-  await collection.writeAll({ removedIds })
-  await consumeBlocks(added, (rows) => collection.writeAll({ added: rows }))
+const unpackAddedRows = function* <Value>({ added }: RowChanges<Value>): Generator<RowBatch<DerivedRow<Value>>> {
+  for (const block of added) {
+    yield { added: unpackBlock(block) }
+  }
 }
 
-const writeTransactions = async ({ transactions }: LockedBooks, { addedRows, replacedRows }: DerivedChanges, removedIds: string[]): Promise<void> => {
-  await transactions.writeAll({ removedIds })
-  await consumeBlocks(replacedRows, (replaced) => transactions.writeAll({ replaced }))
-  await consumeBlocks(addedRows, (added) => transactions.writeAll({ added }))
+const writeRows = async <Value>(collection: Scoped<DerivedRow<Value>>, changes: RowChanges<Value>): Promise<void> => {
+  await collection.removeAll(changes.removedIds)
+  await collection.writeBatches(unpackAddedRows(changes))
+}
+
+const unpackTransactions = async function* (blocks: TransactionBlocks): AsyncGenerator<RowBatch<TransactionRow>> {
+  for await (const block of blocks) {
+    const writes = unpackBlock(block)
+    yield {
+      added: writes.filter(({ isNew }) => isNew).map(({ row }) => row),
+      replaced: writes.filter(({ isNew }) => !isNew).map(({ row }) => row),
+    }
+  }
 }
 
 /**
@@ -47,18 +63,16 @@ export const storeDerived = async (books: LockedBooks, snapshot: BookingSnapshot
   if (inputDigest === snapshot.inputDigest && draft.changed.length === 0 && draft.removedIds.length === 0) {
     return
   }
-  const changes = await books.context.workers.run('deriveChanges', {
-    books: input,
-    draft,
-    filingDigests: snapshot.filingDigests,
-    rowDigests: await loadRowDigests(books),
-    maxBookings: MAX_BOOKINGS,
-  })
+  const request = { books: input, draft, filingDigests: snapshot.filingDigests, rowDigests: await loadRowDigests(books), maxBookings: MAX_BOOKINGS }
+  const changes = await consumeTaskMessages(
+    (transactionPort) => books.context.workers.run('deriveChanges', { ...request, transactionPort }, [transactionPort]),
+    (blocks: TransactionBlocks) => books.transactions.writeBatches(unpackTransactions(blocks)),
+  )
   if (!changes) {
     throw new ApiError(400, 'too_many_bookings', tooManyBookings(MAX_BOOKINGS))
   }
 
-  await writeTransactions(books, changes, draft.removedIds)
+  await books.transactions.removeAll(draft.removedIds)
   await writeSearchBlocks(books, changes.searchBlocks)
   await writeRows(books.suggestions, changes.suggestions)
   await writeRows(books.proposals, changes.proposals)

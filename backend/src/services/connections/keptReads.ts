@@ -12,7 +12,7 @@ export const keepRead = (owner: Owner, connectionId: string, { bookings, ...head
       ({ connectionId, readId, header, blockIndex, itemCount, packed: Buffer.from(bytes).toString('base64') }))
     await lockBooks(owner, async (books) => {
       if (await books.connections.count({ _id: connectionId })) {
-        await books.keptReads.writeAll({ added: rows })
+        await books.keptReads.insertAll(rows)
       }
     })
   })

@@ -60,7 +60,7 @@ export const assignSuggestion = async (owner: Owner, id: string, propertyId: str
     const suggestion = await getSuggestion(books, id)
     await namedProperty(books, propertyId)
     await books.suggestionChoices.remove({ bookingId: { $in: suggestion.transactionIds } })
-    await books.suggestionChoices.writeAll({ added: suggestion.transactionIds.slice(-1).map((bookingId) => ({ bookingId, propertyId })) })
+    await books.suggestionChoices.insertAll(suggestion.transactionIds.slice(-1).map((bookingId) => ({ bookingId, propertyId })))
     return suggestion
   })
   return (await owner.suggestions.findOne({ 'value.transactionIds': before.transactionIds.at(-1) }))?.value ?? { ...before, propertyId }

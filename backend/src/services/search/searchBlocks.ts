@@ -1,11 +1,11 @@
 import { monthOf } from '@mietfluss/core/calendar'
 import { distinct, groupBy } from '@mietfluss/core/collections'
+import type { NewRow } from '../../database/bulkWrites'
 import type { Owner } from '../../database/Owner'
-import type { NewRow } from '../../database/scoped'
 import type { SearchBlockRow } from '../../models/SearchBlock'
-import type { StoredBooking } from '../../models/Transaction'
-import { splitIntoBlocks } from '../../utils/packedList'
+import { generateBlocks } from '../../utils/packedList'
 import type { UnpackedDraft } from '../books/packedDraft'
+import { searchTextOf } from './searchText'
 
 /** `rows` replace all stored blocks of `months`. */
 export interface SearchBlockChanges {
@@ -14,20 +14,19 @@ export interface SearchBlockChanges {
 }
 
 /** Builds the blocks of each month in which a booking was added, changed or removed. */
-export const buildSearchBlocks = (draft: UnpackedDraft, getSearchText: (booking: StoredBooking) => string): SearchBlockChanges => {
-  const { bookings, changedIds, obsoleteBookings } = draft
+export const buildSearchBlocks = ({ bookings, changedIds, obsoleteBookings }: UnpackedDraft): SearchBlockChanges => {
   const changedBookings = bookings.filter(({ _id }) => changedIds.has(_id))
   const months = distinct([...changedBookings, ...obsoleteBookings].map(({ bookingDate }) => monthOf(bookingDate)))
   const bookingsByMonth = groupBy(bookings, ({ bookingDate }) => monthOf(bookingDate))
   const rows = months.flatMap((month) =>
-    splitIntoBlocks(bookingsByMonth.get(month) ?? []).map((block) => ({ month, searchText: block.map(getSearchText).join('\n') })))
+    Array.from(generateBlocks(bookingsByMonth.get(month) ?? []), (block) => ({ month, searchText: block.map(searchTextOf).join('\n') })))
   return { months, rows }
 }
 
 export const writeSearchBlocks = async ({ searchBlocks }: Owner, { months, rows }: SearchBlockChanges): Promise<void> => {
   if (months.length > 0) {
     await searchBlocks.remove({ month: { $in: months } })
-    await searchBlocks.writeAll({ added: rows })
+    await searchBlocks.insertAll(rows)
   }
 }
 
