@@ -2,15 +2,14 @@ import type { Rule, Transaction, TransactionDetail } from '@mietfluss/types'
 import type { Owner } from '../database/Owner'
 import type { AccountRow } from '../models/Account'
 import type { RuleRow } from '../models/choices'
-import type { TransactionRow } from '../models/Transaction'
 import { listAccounts } from '../services/accounts'
 import { changeTransaction, deleteEntry, enterTransaction } from '../services/transactions/changeTransactions'
-import { countSimilar, listTransactions } from '../services/transactions/readTransactions'
+import { countSimilar, type ListedTransaction, listTransactions } from '../services/transactions/readTransactions'
 import * as rules from '../services/transactions/rules'
 import { pageFrom } from '../utils/paging'
 import { type Controller, done } from './Controller'
 
-const present = (row: TransactionRow, accounts: AccountRow[]): Transaction => {
+const presentTransaction = (row: ListedTransaction, accounts: AccountRow[]): Transaction => {
   const { _id, userId, accountId, providerTxId, bookingDate, amountCents, counterparty, counterpartyIban, remittance, choice } = row
   const { category, categorySource, propertyId, contractId, parts, splitKnown, repair, toReview, reason } = row.filing
   const { currency = 'EUR', sample = false } = accounts.find((account) => account._id === accountId) ?? {}
@@ -41,12 +40,12 @@ const present = (row: TransactionRow, accounts: AccountRow[]): Transaction => {
 const detailOf = async (owner: Owner, id: string): Promise<TransactionDetail> => {
   const [row, accounts] = await Promise.all([owner.transactions.get({ _id: id }), listAccounts(owner)])
   const chosen = Boolean(row.accountId && row.choice)
-  return { ...present(row, accounts), chosen, ruleId: row.filing.ruleId, similarCount: await countSimilar(owner, row) }
+  return { ...presentTransaction(row, accounts), chosen, ruleId: row.filing.ruleId, similarCount: await countSimilar(owner, row) }
 }
 
 export const list: Controller<'listTransactions'> = async ({ owner, query }) => {
   const [{ items, nextCursor }, accounts] = await Promise.all([listTransactions(owner, query), listAccounts(owner)])
-  return { items: items.map((row) => present(row, accounts)), nextCursor }
+  return { items: items.map((row) => presentTransaction(row, accounts)), nextCursor }
 }
 
 export const get: Controller<'getTransaction'> = ({ owner, params }) => detailOf(owner, params.id)

@@ -10,6 +10,13 @@ import { searchPatterns } from '../search/searchText'
 
 type Filter = QueryFilter<TransactionRow>
 
+/** The fields that the API shows. Decoding BSON is most of a page's time, and its cost is per field. */
+const LISTED_FIELDS = [
+  '_id', 'userId', 'accountId', 'providerTxId', 'bookingDate', 'amountCents', 'counterparty', 'counterpartyIban', 'remittance', 'choice', 'filing',
+] as const
+
+export type ListedTransaction = Pick<TransactionRow, typeof LISTED_FIELDS[number]>
+
 const PROPERTY_WORDS = new Map([['any', { $ne: null }], ['none', { $eq: null }]])
 
 const within = (firstMonth: string, lastMonth: string): Filter => ({ bookingDate: { $gte: dayIn(firstMonth, 1), $lte: dayIn(lastMonth, 31) } })
@@ -47,7 +54,7 @@ const filtersOf = (query: TransactionQuery): Filter[] => {
   ].filter(Boolean) as Filter[]
 }
 
-export const listTransactions = async (owner: Owner, query: TransactionQuery): Promise<Page<TransactionRow>> => {
+export const listTransactions = async (owner: Owner, query: TransactionQuery): Promise<Page<ListedTransaction>> => {
   const { propertyId = 'any', accountId, contractId, search = '', limit } = query
   await Promise.all([
     !PROPERTY_WORDS.has(propertyId) && namedProperty(owner, propertyId),
@@ -66,7 +73,7 @@ export const listTransactions = async (owner: Owner, query: TransactionQuery): P
 
   const rows = await owner.transactions.find(
     filters.length > 0 ? { $and: filters } : {},
-    { sort: { bookingDate: -1, _id: -1 }, limit: limit + 1 },
+    { sort: { bookingDate: -1, _id: -1 }, limit: limit + 1, projection: LISTED_FIELDS.join(' ') },
   )
   const last = rows.length > limit ? rows[limit - 1] : undefined
   return { items: rows.slice(0, limit), nextCursor: last ? `${last.bookingDate}_${last._id}` : null }
