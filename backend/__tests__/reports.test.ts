@@ -49,6 +49,20 @@ it.each([
   expect((await owner.get('/reports/2026')).unsplitRentCents).toBe(expectedCents)
 })
 
+it('counts a transaction without a property that needs review in a property\'s report', async () => {
+  const { owner, flat } = await landlord(server)
+  await owner.post('/properties', { name: 'House' })
+  await giveAccount(owner, [booked('2026-05-04', 95000, TENANT, 'Miete Mai')])
+  expect((await owner.get(`/reports/2026?propertyId=${flat.id}`)).toReview).toEqual({ count: 1, netCents: 95000 })
+})
+
+it('reports a year whose transactions need several database batches', async () => {
+  const { owner, flat } = await landlord(server)
+  const bill = { ...booked('2026-05-04', -100, TENANT, 'Rechnung'), choice: { category: 'operating_cost', propertyId: flat.id } }
+  await giveAccount(owner, Array(1001).fill(bill))
+  expect((await owner.get('/reports/2026')).expensesCents).toBe(-100100)
+})
+
 it('does not report on someone else\'s property', async () => {
   const [{ flat }, stranger] = [await landlord(server), await server.newOwner()]
   for (const form of ['', '/pdf', '/csv']) {

@@ -5,7 +5,6 @@ import { VERSION } from '../config/version'
 import { type collectionsOf, type Owner, ownerOf } from '../database/Owner'
 import type { Scoped } from '../database/scoped'
 import type { Owned } from '../models/owned'
-import type { TransactionRow } from '../models/Transaction'
 import { deriveIfStale } from '../services/books/changeBooks'
 import { getUser } from '../services/user/users'
 import { presentConnection } from './connectionController'
@@ -14,15 +13,15 @@ import { contractPresenter, presentSuggestion } from './presentContract'
 import { presentUser } from './presentUser'
 
 const CHUNK_LENGTH = 64_000
+/** Omits internal fields. The others include every field from the bank, which is more than the API returns. */
+const TRANSACTION_PROJECTION = { filingDigest: 0, searchText: 0, 'filing.likeness': 0 }
 
-const asStored = ({ _id, ...fields }: Owned): object => ({ id: _id, ...fields })
+type Chunks = AsyncGenerator<string | Uint8Array>
 
-/** All that the bank said of a booking, which is more than the API shows. */
-const transactionOf = ({ filing: { likeness, ...filing }, filingDigest, searchText, ...booking }: TransactionRow): object =>
-  ({ ...asStored(booking), ...filing })
+const presentStoredRow = ({ _id, ...fields }: Owned): object => ({ id: _id, ...fields })
 
 /** A JSON array with a row on each line, in chunks. */
-const listOf = async function* <Row extends Owned>(rows: Scoped<Row>, present: (row: Row) => object = asStored): AsyncGenerator<string> {
+const streamRows = async function* <Row extends Owned>(rows: Scoped<Row>, present: (row: Row) => object = presentStoredRow): Chunks {
   let chunk = '['
   let separator = ''
   for await (const row of rows.stream()) {
@@ -36,35 +35,47 @@ const listOf = async function* <Row extends Owned>(rows: Scoped<Row>, present: (
   yield `${chunk}]`
 }
 
-/** Left out: secrets, work in progress, and what only makes reading faster. The type of `listsOf` demands all others. */
+/** Like `streamRows`, but a worker thread decodes and formats the rows. `Readable` fetches the next batch meanwhile. */
+const streamTransactions = async function* ({ context, transactions }: Owner): Chunks {
+  let separator = ''
+  yield '['
+  for await (const batch of Readable.from(transactions.streamBson({}, TRANSACTION_PROJECTION))) {
+    yield separator
+    yield await context.workers.run('formatExportedTransactions', batch)
+    separator = ','
+  }
+  yield ']'
+}
+
+/** Left out: secrets, work in progress, and what only makes reading faster. The type of `openLists` demands all others. */
 type Exported = Exclude<
   keyof ReturnType<typeof collectionsOf>,
   'signIns' | 'mailCodes' | 'pendingConsents' | 'keptReads' | 'idempotencyRecords' | 'head' | 'monthTotals' | 'searchBlocks'
 >
 
-const listsOf = async (owner: Owner, language: Language): Promise<Record<Exported, AsyncGenerator<string>>> => ({
-  connections: listOf(owner.connections, (row) => presentConnection(row, owner.context, language)),
-  accounts: listOf(owner.accounts),
-  imports: listOf(owner.imports),
-  properties: listOf(owner.properties),
-  homes: listOf(owner.homes),
-  contracts: listOf(owner.contracts, await contractPresenter(owner)),
-  suggestions: listOf(owner.suggestions, ({ value }) => presentSuggestion(owner, value)),
-  suggestionChoices: listOf(owner.suggestionChoices),
-  dismissals: listOf(owner.dismissals, ({ suggestion }) => presentSuggestion(owner, suggestion, 'dismissed')),
-  proposals: listOf(owner.proposals, ({ value }) => value),
-  rentPeriods: listOf(owner.rentPeriods, ({ value }) => value),
-  rentChoices: listOf(owner.rentChoices),
-  rules: listOf(owner.rules),
-  alerts: listOf(owner.alerts, ({ facts, key, mailDueAt, mailAttempts, ...alert }) => ({ ...asStored(alert), ...facts })),
-  transactions: listOf(owner.transactions, transactionOf),
+const openLists = async (owner: Owner, language: Language): Promise<Record<Exported, Chunks>> => ({
+  connections: streamRows(owner.connections, (row) => presentConnection(row, owner.context, language)),
+  accounts: streamRows(owner.accounts),
+  imports: streamRows(owner.imports),
+  properties: streamRows(owner.properties),
+  homes: streamRows(owner.homes),
+  contracts: streamRows(owner.contracts, await contractPresenter(owner)),
+  suggestions: streamRows(owner.suggestions, ({ value }) => presentSuggestion(owner, value)),
+  suggestionChoices: streamRows(owner.suggestionChoices),
+  dismissals: streamRows(owner.dismissals, ({ suggestion }) => presentSuggestion(owner, suggestion, 'dismissed')),
+  proposals: streamRows(owner.proposals, ({ value }) => value),
+  rentPeriods: streamRows(owner.rentPeriods, ({ value }) => value),
+  rentChoices: streamRows(owner.rentChoices),
+  rules: streamRows(owner.rules),
+  alerts: streamRows(owner.alerts, ({ facts, key, mailDueAt, mailAttempts, ...alert }) => ({ ...presentStoredRow(alert), ...facts })),
+  transactions: streamTransactions(owner),
 })
 
 /** Reads one snapshot, so that a sync under way cannot tear the file. */
-const contentOf = async function* ({ context, userId }: Owner, language: Language, head: object): AsyncGenerator<string> {
+const streamExport = async function* ({ context, userId }: Owner, language: Language, head: object): Chunks {
   const session = await mongoose.startSession({ snapshot: true })
   try {
-    const lists = await listsOf(ownerOf(context, userId, session), language)
+    const lists = await openLists(ownerOf(context, userId, session), language)
     yield JSON.stringify(head).slice(0, -1)
     for (const [name, list] of Object.entries(lists)) {
       yield `,\n"${name}":`
@@ -79,5 +90,5 @@ const contentOf = async function* ({ context, userId }: Owner, language: Languag
 export const exportData: Controller<'exportData'> = async ({ context: { clock }, owner, language }) => {
   await deriveIfStale(owner)
   const head = { mietfluss: VERSION, exportedAt: clock.now(), user: presentUser(await getUser(owner)) }
-  return { fileName: `mietfluss-${clock.today()}.json`, content: Readable.from(contentOf(owner, language, head)) }
+  return { fileName: `mietfluss-${clock.today()}.json`, content: Readable.from(streamExport(owner, language, head)) }
 }

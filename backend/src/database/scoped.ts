@@ -1,6 +1,7 @@
-import type { ClientSession, Model, QueryFilter, QueryOptions, UpdateQuery } from 'mongoose'
+import type { ClientSession, Model, mongo, QueryFilter, QueryOptions, UpdateQuery } from 'mongoose'
 import type { Owned } from '../models/owned'
 import { notFound } from '../utils/ApiError'
+import { type BsonBatch, streamBsonBatches } from '../utils/bsonBatch'
 import { createId } from '../utils/createId'
 import { generateBlocks } from '../utils/packedList'
 import { type NewRow, type RowBatches, writeBatches } from './bulkWrites'
@@ -11,6 +12,8 @@ type Reading<Row> = Pick<QueryOptions<Row>, 'sort' | 'limit' | 'projection'>
 export interface Scoped<Row extends Owned> {
   find: (filter?: QueryFilter<Row>, options?: Reading<Row>) => Promise<Row[]>
   stream: (filter?: QueryFilter<Row>, options?: Reading<Row>) => AsyncIterable<Row>
+  /** Like `stream`, but leaves the rows encoded and skips Mongoose's casting of `filter`. */
+  streamBson: (filter: QueryFilter<Row>, projection: mongo.Document) => AsyncIterable<BsonBatch<Row>>
   findOne: (filter?: QueryFilter<Row>, options?: Reading<Row>) => Promise<Row | null>
   /** Like `findOne`, but a missing row is a 404. */
   get: (filter: QueryFilter<Row>) => Promise<Row>
@@ -41,6 +44,8 @@ export const scoped = <Row extends Owned>(model: Model<Row>, userId: string, ses
   return {
     find: (filter, options) => query(filter, options).exec(),
     stream: (filter, options) => query(filter, options).cursor() as AsyncIterable<Row>,
+    streamBson: (filter, projection) =>
+      streamBsonBatches(model.collection.find<Uint8Array>(own(filter) as mongo.Document, { projection, session, batchSize: BATCH_SIZE, raw: true })),
     findOne,
     get: async (filter) => await findOne(filter) ?? Promise.reject(notFound()),
     count: (filter) => model.countDocuments(own(filter), { session }).exec(),

@@ -1,14 +1,16 @@
-import type { ReportBooks } from '@mietfluss/core/report/ReportBooks'
+import type { ReportBooking, ReportBooks, ReportFiling } from '@mietfluss/core/report/ReportBooks'
 import { yearlyReport } from '@mietfluss/core/report/yearlyReport'
 import type { Language, YearlyReport } from '@mietfluss/types'
-import type { TransactionRow } from '../models/Transaction'
 import { type Edition, fileNameOf } from '../reports/content'
 import { renderReportCsv } from '../reports/reportCsv'
-import { type PackedList, unpackList } from '../utils/packedList'
+import { type BsonBatch, decodeBsonBatch } from '../utils/bsonBatch'
+
+/** The fields of a stored transaction that the report reads. */
+export type ReportRow = Omit<ReportBooking, 'id'> & { _id: string, filing: ReportFiling }
 
 export interface ReportRequest {
   books: Omit<ReportBooks, 'filed'>
-  transactions: PackedList<TransactionRow>
+  transactions: BsonBatch<ReportRow>[]
   year: number
   propertyId: string | null
 }
@@ -23,7 +25,7 @@ interface ReportFile {
 }
 
 export const buildReport = ({ books, transactions, year, propertyId }: ReportRequest): YearlyReport => {
-  const filed = unpackList(transactions).map((row) => ({ booking: { id: row._id, ...row }, filing: row.filing }))
+  const filed = transactions.flatMap(decodeBsonBatch).map((row) => ({ booking: { id: row._id, ...row }, filing: row.filing }))
   return yearlyReport({ ...books, filed }, year, propertyId)
 }
 

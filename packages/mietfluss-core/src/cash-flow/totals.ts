@@ -1,5 +1,5 @@
 import { Category, type Totals } from '@mietfluss/types'
-import type { Books } from '../books'
+import type { Booking, Books } from '../books'
 import { monthOf } from '../calendar'
 import { memoised } from '../collections'
 import type { Filing, MonthTotals } from '../derived'
@@ -46,7 +46,10 @@ const enter = (totals: Totals, category: Category, cents: number, splitKnown: bo
 }
 
 /** The cash flow of each month and property, leaving out accounts in other currencies. */
-export const totalByMonth = (books: Pick<Books, 'accounts' | 'bookings'>, filings: Filing[]): MonthTotals[] => {
+export const totalByMonth = (
+  books: Pick<Books, 'accounts'> & { bookings: Pick<Booking, 'accountId' | 'bookingDate'>[] },
+  filings: Pick<Filing, 'propertyId' | 'parts' | 'splitKnown'>[],
+): MonthTotals[] => {
   const foreign = new Set<string | null>(books.accounts.filter(({ currency }) => currency !== 'EUR').map(({ id }) => id))
   const rows: MonthTotals[] = []
   const selectMonth = memoised((month: string) => memoised((propertyKey: string) => {

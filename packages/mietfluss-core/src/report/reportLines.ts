@@ -1,9 +1,8 @@
 import type { Category, Part, ReportGroup, ReportLine } from '@mietfluss/types'
 import type { ContractFacts } from '../books'
 import { yearOf } from '../calendar'
-import type { Filing } from '../derived'
 import { shareOf } from '../money'
-import type { ReportBooks } from './ReportBooks'
+import type { ReportBooks, ReportFiling } from './ReportBooks'
 import { movedShare } from './tenDayRule'
 
 const GROUPS: Record<Category, ReportGroup> = {
@@ -17,7 +16,7 @@ const GROUPS: Record<Category, ReportGroup> = {
   unassigned: 'unassigned',
 }
 
-const groupOf = ({ category, repair }: Part, filing: Filing): ReportGroup => {
+const groupOf = ({ category, repair }: Part, filing: ReportFiling): ReportGroup => {
   if (category === 'interest' && !filing.splitKnown) {
     return 'unsplit_loan'
   }
