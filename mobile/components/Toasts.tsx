@@ -9,8 +9,8 @@ import { Link } from './Link'
 import { Text } from './Text'
 
 const ICONS: Record<ToastKind, IconName> = { success: 'check-circle', error: 'alert-circle', info: 'information' }
-/** Clears the tab bar, or a footer's button. */
-const BOTTOM_OFFSET = 84
+/** The height of the tab bar, or of a footer's button. */
+const BOTTOM_BAR_HEIGHT = 76
 
 interface MessageProps {
   icon: IconName
@@ -59,10 +59,24 @@ export const Toasts = ({ inModal }: ToastsProps): ReactNode => {
     }
   }, [inModal])
 
-  return <Toast config={config} position="bottom" bottomOffset={BOTTOM_OFFSET + bottom} onShow={() => note(true)} onHide={() => note(false)} />
+  // A toast slides in from below its parent. The parent ends above the bottom bar and clips it, so it cannot intercept a tap there.
+  const clipOffset = BOTTOM_BAR_HEIGHT + bottom
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.clip, { bottom: clipOffset }]}>
+      <Toast
+        config={config}
+        position="bottom"
+        bottomOffset={space.sm}
+        keyboardOffset={space.sm - clipOffset}
+        onShow={() => note(true)}
+        onHide={() => note(false)}
+      />
+    </View>
+  )
 }
 
 const styles = StyleSheet.create({
+  clip: { overflow: 'hidden', pointerEvents: 'box-none' },
   gutter: { paddingHorizontal: space.lg },
   toast: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg, paddingVertical: 14, borderRadius: radius.control },
 })
