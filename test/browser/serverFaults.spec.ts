@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 import { clickButton, fillFields } from './support/actions'
 import { expect, test } from './support/fixtures'
 import { getAlert, getButton, getCard, getHeading } from './support/locators'
-import { recordRequests } from './support/requests'
+import { dropNextResponse, recordRequests } from './support/requests'
 
 const PROPERTY_FIELDS = { Name: 'Haus am Deich', City: 'Husum' }
 
@@ -27,6 +27,31 @@ test.describe('slow server', () => {
     await expect(getCard(page, PROPERTY_FIELDS.Name)).toBeVisible()
     await standIn.setFault('api', 'none')
     expect(await owner.list('/properties')).toHaveLength(1)
+  })
+})
+
+test.describe('lost response', () => {
+  test.beforeEach(async ({ page, allowConsoleError }) => {
+    allowConsoleError(/ERR_CONNECTION_RESET/)
+    await fillPropertyForm(page)
+    await dropNextResponse(page, 'POST', '/properties')
+    await Promise.all([getAlert(page, 'Mietfluss cannot be reached').waitFor(), clickButton(page, 'Save')])
+  })
+
+  test('saving again creates no second record', async ({ page, owner }) => {
+    expect(await owner.list('/properties')).toHaveLength(1)
+    await clickButton(page, 'Save')
+    await expect(getCard(page, PROPERTY_FIELDS.Name)).toBeVisible()
+    expect(await owner.list('/properties')).toHaveLength(1)
+  })
+
+  test('saving again after an edit updates the stored record', async ({ page, owner, allowConsoleError }) => {
+    allowConsoleError(/status of 422/)
+    const [{ id }] = await owner.list('/properties')
+    await fillFields(page, { Name: 'Haus am Hafen', City: '' })
+    await clickButton(page, 'Save')
+    await expect(getCard(page, 'Haus am Hafen')).toBeVisible()
+    expect(await owner.list('/properties')).toMatchObject([{ id, name: 'Haus am Hafen', city: null }])
   })
 })
 

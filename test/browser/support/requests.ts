@@ -11,6 +11,19 @@ export const recordRequests = (page: Page, method: string, pathname: string) => 
   return requests
 }
 
+/** Lets the backend process the next request with this `method` and `pathname`, then fails that request in the browser. */
+export const dropNextResponse = async (page: Page, method: string, pathname: string) => {
+  let isDropped = false
+  await page.route((url) => url.pathname === pathname, async (route) => {
+    if (isDropped || route.request().method() !== method) {
+      return route.fallback()
+    }
+    isDropped = true
+    await route.fetch()
+    return route.abort('connectionreset')
+  })
+}
+
 /** Waits until all requests have completed and rendering their responses has triggered no further request. */
 export const waitForPendingRequests = async (page: Page) => {
   const requests = await page.requests()
