@@ -84,6 +84,14 @@ describe('confirming the address', () => {
     expect((await api.post('/account/confirm-email', { code: lastCodeTo(email) })).emailConfirmed).toBe(true)
   })
 
+  test('a repeated confirmation succeeds', async () => {
+    const { api, credentials: { email } } = await signUp()
+    await api.post('/account/email-code')
+    const body = { code: lastCodeTo(email) }
+    await api.post('/account/confirm-email', body)
+    expect(await api.post('/account/confirm-email', body)).toMatchObject({ emailConfirmed: true })
+  })
+
   test('the owner is told when the mail server is away', async () => {
     const { api } = await signUp()
     jest.spyOn(server.context.mailer, 'send').mockRejectedValueOnce(new Error('away'))

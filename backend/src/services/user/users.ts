@@ -30,6 +30,11 @@ export const sendEmailCode = async (owner: Owner): Promise<void> => {
 }
 
 export const confirmEmail = async (owner: Owner, code: string): Promise<UserRow> => {
-  await redeemCode(owner.context, await getUser(owner), 'confirmEmail', code)
+  const user = await getUser(owner)
+  // A request that is repeated after a lost response carries a code that has already been redeemed.
+  if (user.emailConfirmed) {
+    return user
+  }
+  await redeemCode(owner.context, user, 'confirmEmail', code)
   return updateUser(owner, { $set: { emailConfirmed: true } })
 }
