@@ -1,26 +1,23 @@
 import { decodeBuffer } from 'encoding-sniffer'
+import { decompressBytes } from '../../utils/compression'
 
-export interface Body {
-  bytes: Uint8Array
-  contentType: string
-}
-
-export interface CompressedBody extends Omit<Body, 'bytes'> {
+export interface CompressedBody {
   gzipBytes: Uint8Array
+  contentType: string
 }
 
 /** Covers an XML declaration. Sniffing further would reach text that a payer wrote. */
 const SNIFFED_BYTES = 64
 
 /** Decodes by the byte order mark, the Content-Type's charset or the XML declaration, and else as UTF-8. */
-export const decodeBody = ({ bytes, contentType }: Body): string => decodeBuffer(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength), {
+export const decodeBody = ({ gzipBytes, contentType }: CompressedBody): string => decodeBuffer(decompressBytes(gzipBytes), {
   transportLayerEncodingLabel: /charset="?([\w-]+)/i.exec(contentType)?.[1],
   defaultEncoding: 'utf-8',
   maxBytes: SNIFFED_BYTES,
 })
 
 /** Undefined if the body is not JSON. */
-export const jsonOf = (body: Body): unknown => {
+export const parseJsonBody = (body: CompressedBody): unknown => {
   try {
     return body.contentType.includes('xml') ? undefined : JSON.parse(decodeBody(body))
   } catch {

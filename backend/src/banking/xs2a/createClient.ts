@@ -3,9 +3,9 @@ import type { Readable } from 'node:stream'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { createSecureContext } from 'node:tls'
 import axios, { type AxiosError } from 'axios'
-import { compressStream, decompressBytes } from '../../utils/compression'
+import { compressStream } from '../../utils/compression'
 import { BankError } from '../BankProvider'
-import { jsonOf } from './body'
+import { parseJsonBody } from './body'
 import { createSigner, type KeyPair, organisationOf } from './certificates'
 import { readReportPage } from './readReportPage'
 import { refusalOf } from './refusal'
@@ -60,10 +60,10 @@ export const createClient = ({ now, qwac, qseal, ca, limits, readPage = async (p
         maxContentLength: report ? reportBytes : callBytes,
       }).catch(failWithoutAnswer)
       const gzipBytes = await compressStream(response.data).catch(failWithoutAnswer)
-      const contentType = String(response.headers['content-type'])
+      const content = { gzipBytes, contentType: String(response.headers['content-type']) }
       const failed = response.status >= 300
-      const json = report && !failed ? undefined : jsonOf({ bytes: decompressBytes(gzipBytes), contentType })
-      const reply: Reply = { status: response.status, headers: response.headers, content: { gzipBytes, contentType }, json }
+      const json = report && !failed ? undefined : parseJsonBody(content)
+      const reply: Reply = { status: response.status, headers: response.headers, content, json }
       if (failed) {
         throw refusalOf(reply, now())
       }

@@ -1,8 +1,6 @@
-import { distinct, memoised } from '@mietfluss/core/collections'
-import { digestOf } from '../../utils/digest'
-import { countItems, type PackedList, packList, unpackBlock, unpackList } from '../../utils/packedList'
+import { distinct } from '@mietfluss/core/collections'
+import { countItems } from '../../utils/packedList'
 import { asBankError, BankError, type BankReport, type ListedAccount } from '../BankProvider'
-import type { ReadBooking } from '../ReadBooking'
 import { accountPath } from './accounts'
 import { read } from './call'
 import { apiUrl } from './links'
@@ -11,27 +9,17 @@ import type { Session } from './Session'
 
 const MAX_PAGES = 5000
 const MAX_BOOKINGS = 200_000
-const EMPTY_PAGE: ReportPage = { bookings: [], bookingDates: [], unreadable: 0, balanceCents: null }
+const EMPTY_PAGE: ReportPage = { bookings: [], newBookings: [], bookingDates: [], digest: '', unreadable: 0, balanceCents: null }
 
-const fetchPage = async (session: Session, account: ListedAccount, url: string): Promise<ReportPage> => {
+const fetchPage = async (session: Session, account: ListedAccount, url: string, previousPage = EMPTY_PAGE): Promise<ReportPage> => {
   const accept = session.profile.reports === 'camt' ? 'application/xml' : 'application/json'
   const reply = await read(session, url, { headers: { Accept: accept }, report: true })
-  const page = reply.status === 204 ? EMPTY_PAGE : await session.client.readPage({ ...reply.content, account })
+  const page = reply.status === 204 ? EMPTY_PAGE : await session.client.readPage({ ...reply.content, account, previousBookings: previousPage.bookings })
   if (!page) {
     throw new BankError('unreadable', 'The bank\'s answer is no report')
   }
   return page
 }
-
-/** Pages overlap where a bank pages by date, or books something meanwhile. Without an id, an equal booking may be a twin, and stays. */
-const removeOverlap = (page: ReportPage, previousPage: ReportPage): PackedList<ReadBooking> => {
-  const previousBookings = new Set(unpackList(previousPage.bookings).filter(({ bankId }) => bankId).map((booking) => JSON.stringify(booking)))
-  return previousBookings.size === 0
-    ? page.bookings
-    : packList(unpackList(page.bookings).filter((booking) => !previousBookings.has(JSON.stringify(booking))))
-}
-
-const digestPage = ({ bookings }: ReportPage): string => digestOf(bookings.map((block) => digestOf(unpackBlock(block))))
 
 /** Reads all pages of an account's report. A link or a page that comes a second time ends it. */
 export const readReport = async (session: Session, account: ListedAccount, since: string): Promise<BankReport> => {
@@ -40,19 +28,18 @@ export const readReport = async (session: Session, account: ListedAccount, since
   const parts = [page.bookings]
   const report = { since, bookingDates: page.bookingDates, unreadable: page.unreadable, balanceCents: page.balanceCents }
   const seen = new Set<string>()
-  const getPageDigest = memoised(digestPage)
   try {
     while (page.nextHref) {
-      seen.add(url).add(getPageDigest(page))
+      seen.add(url).add(page.digest)
       url = apiUrl(session.profile, page.nextHref, url)
       if (parts.length >= MAX_PAGES || countItems(parts.flat()) >= MAX_BOOKINGS) {
         throw new BankError('unreadable', 'The bank\'s report does not end')
       }
-      const next = seen.has(url) ? null : await fetchPage(session, account, url)
-      if (!next || (next.bookings.length > 0 && seen.has(getPageDigest(next)))) {
+      const next = seen.has(url) ? null : await fetchPage(session, account, url, page)
+      if (!next || (next.bookings.length > 0 && seen.has(next.digest))) {
         break
       }
-      parts.push(removeOverlap(next, page))
+      parts.push(next.newBookings)
       report.bookingDates = distinct([...report.bookingDates, ...next.bookingDates])
       report.unreadable += next.unreadable
       page = next
