@@ -1,5 +1,5 @@
 import { dayNumber } from '@mietfluss/core/calendar'
-import { groupBy } from '@mietfluss/core/collections'
+import { groupBy, type Some } from '@mietfluss/core/collections'
 import type { ReadBooking } from '../ReadBooking'
 import { likeness, type Wording, wordingOf } from './likeness'
 
@@ -15,6 +15,12 @@ export class Candidate {
   /** Worked out on demand, since most bookings pair by equal content. */
   get wording(): Wording {
     return this.#wording ??= wordingOf(this.booking)
+  }
+
+  /** Also releases `wording`, which is several times the size of `booking`. */
+  markTaken(): void {
+    this.taken = true
+    this.#wording = undefined
   }
 }
 
@@ -33,6 +39,13 @@ const MAX_COMPARED = 100
 /** 0, 1, -1, 2, -2 and so on. */
 const nearestFirst = (days: number): number[] => Array.from({ length: 2 * days + 1 }, (_, step) => (step % 2 ? (step + 1) / 2 : -step / 2))
 
+/** Exceeds every day number that a reader accepts. Multiplied by the largest amount, it is still a safe integer. */
+const DAY_RANGE = 50_000
+
+/** The key of the same amount `offset` days later is `key + offset`. */
+const groupByDayAndAmount = (candidates: Candidate[]): Map<number, Some<Candidate>> =>
+  groupBy(candidates, ({ booking, day }) => booking.amountCents * DAY_RANGE + day)
+
 /** A one-to-one matching that grows pass by pass. `stored` and `read` hold what is still unpaired. */
 export class Matching {
   readonly pairs: [stored: Candidate, read: Candidate][] = []
@@ -44,22 +57,38 @@ export class Matching {
     this.read = read.map((booking, index) => new Candidate(booking, index))
   }
 
-  run({ keyOf, withinDays = 0, accepts }: Pass): void {
+  run(pass: Pass): void {
     if (this.stored.length === 0 || this.read.length === 0) {
       return
     }
-    const groupOf = (candidate: Candidate, offset = 0): string | null => {
-      const key = keyOf(candidate)
-      return key ? `${candidate.day + offset} ${candidate.booking.amountCents} ${key}` : null
-    }
-    const readGroups = groupBy(this.read, groupOf)
-    for (const offset of readGroups.size > 0 ? nearestFirst(withinDays) : []) {
-      for (const [group, stored] of groupBy(this.stored, (candidate) => (candidate.taken ? null : groupOf(candidate, offset)))) {
-        this.pairGroup(stored, readGroups.get(group)?.filter(({ taken }) => !taken) ?? [], accepts)
+    const readGroups = groupByDayAndAmount(this.read)
+    const storedGroups = groupByDayAndAmount(this.stored)
+    for (const offset of nearestFirst(pass.withinDays ?? 0)) {
+      for (const [key, stored] of storedGroups) {
+        const read = readGroups.get(key + offset)
+        if (read) {
+          this.pairByKey(stored, read, pass)
+        }
       }
     }
     this.stored = this.stored.filter(({ taken }) => !taken)
     this.read = this.read.filter(({ taken }) => !taken)
+  }
+
+  private pairByKey(stored: Some<Candidate>, read: Some<Candidate>, { keyOf, accepts }: Pass): void {
+    const getKey = (candidate: Candidate): string | null => (candidate.taken ? null : keyOf(candidate) || null)
+    // The usual case, which needs neither hashing nor ranking.
+    if (stored.length === 1 && read.length === 1) {
+      const key = getKey(stored[0])
+      if (key && key === getKey(read[0]) && (accepts?.(stored[0], read[0]) ?? true)) {
+        this.take(stored[0], read[0])
+      }
+      return
+    }
+    const readGroups = groupBy(read, getKey)
+    for (const [key, group] of groupBy(stored, getKey)) {
+      this.pairGroup(group, readGroups.get(key) ?? [], accepts)
+    }
   }
 
   private pairGroup(stored: Candidate[], read: Candidate[], accepts: Pass['accepts']): void {
@@ -78,7 +107,8 @@ export class Matching {
 
   private take(stored: Candidate | undefined, read: Candidate): void {
     if (stored && !stored.taken && !read.taken) {
-      stored.taken = read.taken = true
+      stored.markTaken()
+      read.markTaken()
       this.pairs.push([stored, read])
     }
   }

@@ -20,6 +20,9 @@ export const changedFacts = (stored: ReadBooking, read: ReadBooking, kind: Readi
   for (const fact of FACTS) {
     const led = leader[fact]
     const followed = follower[fact]
+    if (led === followed) {
+      continue
+    }
     // A poorer source may only have guessed where the name ends.
     const mayComplete = fact !== 'counterparty' || richness(follower) === richness(leader)
     const value = !led || (followed && mayComplete && isCutFrom(led, followed)) ? followed : led

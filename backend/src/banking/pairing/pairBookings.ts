@@ -47,7 +47,7 @@ interface Days {
 }
 
 const daysOf = ({ kind, bookings, covers }: Reading): Days => {
-  const days = bookings.map(({ bookingDate }) => dayNumber(bookingDate))
+  const days = distinct(bookings.map(({ bookingDate }) => bookingDate)).map(dayNumber)
   const first = days.reduce((a, b) => Math.min(a, b), Infinity)
   const last = kind === 'sync' && covers.length > 0 ? Infinity : days.reduce((a, b) => Math.max(a, b), -Infinity)
   const covered = new Set(days)
@@ -96,7 +96,7 @@ const takeBatches = (stored: Candidate[], read: Candidate[]): void => {
     const sums = fewer.filter(({ booking }) => !booking.counterpartyIban && booking.amountCents !== 0)
     if (sums.length > 0 && sums.length < payments.length && total(sums) === total(payments)) {
       for (const candidate of [...sums, ...payments]) {
-        candidate.taken = true
+        candidate.markTaken()
       }
     }
   }
