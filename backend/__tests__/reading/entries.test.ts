@@ -98,6 +98,11 @@ describe('the counterparty of a debit', () => {
   })
 })
 
+test('recognises an owner whose name has only short words', () => {
+  const { bookings } = readJsonEntries([entry({ debtorName: 'Li Wu' }, '-10')], { ...ACCOUNT, ownerName: 'Li Wu' })
+  expect(bookings).toMatchObject([{ counterparty: null }])
+})
+
 test('entries without a day, an amount or the account\'s currency are counted; pending ones are not', () => {
   const entries = [
     null, entry({ bookingDate: 'soon' }), entry({}, ''), entry({ transactionAmount: { currency: 'USD', amount: '5' } }),

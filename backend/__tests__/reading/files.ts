@@ -10,7 +10,7 @@ export const sample = (name: string) => readFileSync(`${SAMPLES}/${name}`)
 export const expectedIn = (folder: string) => JSON.parse(readFileSync(`${folder}/expected.json`, 'utf8'))
 
 export const read = (content: string | Buffer, more = {}) =>
-  readStatementFile({ bytes: Buffer.from(content), iban: OWN_IBAN, currency: 'EUR', today: '2026-12-20', maxBookings: 100_000, ...more })
+  readStatementFile({ readBytes: () => Buffer.from(content), iban: OWN_IBAN, currency: 'EUR', today: '2026-12-20', maxBookings: 100_000, ...more })
 
 export const statementsIn = async (content: string | Buffer, more = {}) => {
   const result = await read(content, more)

@@ -8,7 +8,7 @@ import { packList } from '../utils/packedList'
 
 export type PackedStatement = WithPackedBookings<Statement>
 
-export interface CompressedStatementFile extends Omit<StatementFile, 'bytes'> {
+export interface CompressedStatementFile extends Omit<StatementFile, 'readBytes'> {
   gzipBytes: Uint8Array
 }
 
@@ -16,7 +16,7 @@ type ReadResult = { format: StatementImport['format'], statements: PackedStateme
 
 /** `readStatementFile` with the compressed input and packed output that the main thread handles. */
 export const readPackedStatements = async ({ gzipBytes, ...options }: CompressedStatementFile): Promise<ReadResult> => {
-  const result = await readStatementFile({ ...options, bytes: decompressBytes(gzipBytes) })
+  const result = await readStatementFile({ ...options, readBytes: () => decompressBytes(gzipBytes) })
   return 'refusal' in result
     ? result
     : { format: result.format, statements: result.statements.map((statement) => ({ ...statement, bookings: packList(statement.bookings) })) }

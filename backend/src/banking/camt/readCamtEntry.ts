@@ -1,3 +1,4 @@
+import { flatMap, isPresent } from '@mietfluss/core/collections'
 import { readAmount, signedBy } from '../entries/amount'
 import { type Payment, splitBatch } from '../entries/batch'
 import type { Side } from '../entries/counterparty'
@@ -28,8 +29,7 @@ const sideOf = (details: unknown, role: 'Dbtr' | 'Cdtr'): Side => ({
 })
 
 const creditorIdOf = (details: unknown): string | undefined =>
-  ['PrvtId', 'OrgId']
-    .flatMap((kind) => listAt(partyAt(details, 'Cdtr'), 'Id', kind, 'Othr'))
+  flatMap(['PrvtId', 'OrgId'], (kind) => listAt(partyAt(details, 'Cdtr'), 'Id', kind, 'Othr'))
     .map((other) => textAt(other, 'Id'))
     .find((id) => /^[A-Z]{2}\d{2}/.test(id ?? ''))
 
@@ -38,7 +38,7 @@ const readTexts = (details: unknown): string[][] => [
   listAt(details, 'RmtInf', 'Ustrd'),
   listAt(details, 'RmtInf', 'Strd').flatMap((part) => [valueAt(part, 'CdtrRefInf', 'Ref'), ...listAt(part, 'AddtlRmtInf')]),
   listAt(details, 'AddtlTxInf'),
-].map((lines) => lines.flatMap((line) => textAt(line) ?? [])).filter((lines) => lines.length > 0)
+].map((lines) => lines.map((line) => textAt(line)).filter(isPresent)).filter((lines) => lines.length > 0)
 
 const codeOf = (element: unknown): string | undefined => {
   const domain = valueAt(element, 'BkTxCd', 'Domn')
@@ -48,7 +48,7 @@ const codeOf = (element: unknown): string | undefined => {
 }
 
 const readPayments = (ntry: unknown, totalCents: number): Payment[] => {
-  const items = listAt(ntry, 'NtryDtls').flatMap((group) => listAt(group, 'TxDtls'))
+  const items = flatMap(listAt(ntry, 'NtryDtls'), (group) => listAt(group, 'TxDtls'))
   return splitBatch(items, totalCents, (item) => {
     const figure = figureAt(item, 'Amt') ?? figureAt(item, 'AmtDtls', 'TxAmt', 'Amt') ?? figureAt(item, 'AmtDtls', 'InstdAmt', 'Amt')
     return centsOf(figure, textAt(item, 'CdtDbtInd') ?? textAt(ntry, 'CdtDbtInd'))

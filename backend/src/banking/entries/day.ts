@@ -7,9 +7,13 @@ const INSTANT = /^\d{4}-\d\d-\d\dT[\d:.]+(?:Z|[+-]\d\d:?\d\d)$/
 
 const twoDigits = (number: number): string => String(number).padStart(2, '0')
 
+/** Days up to the 28th exist in every month, which saves the slow `isExists`. */
+const isValidDate = (year: number, month: number, day: number): boolean =>
+  month >= 1 && month <= 12 && day >= 1 && (day <= 28 || isExists(year, month - 1, day))
+
 /** Null if there is no such day, or it is a stand-in for "none", such as 0001-01-01 or 9999-12-31. */
 export const dayFrom = (year: number, month: number, day: number): string | null =>
-  year > 1970 && year < 2100 && isExists(year, month - 1, day) ? `${year}-${twoDigits(month)}-${twoDigits(day)}` : null
+  year > 1970 && year < 2100 && isValidDate(year, month, day) ? `${year}-${twoDigits(month)}-${twoDigits(day)}` : null
 
 /** The day that a bank's system wrote. An instant counts for its day in Berlin. */
 export const readDay = (written: string | undefined): string | null => {

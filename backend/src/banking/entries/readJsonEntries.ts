@@ -1,4 +1,4 @@
-import { countOf } from '@mietfluss/core/collections'
+import { countOf, isPresent } from '@mietfluss/core/collections'
 import type { ReadAccount, ReadBooking } from '../ReadBooking'
 import { readAmount, signedBy } from './amount'
 import { splitBatch } from './batch'
@@ -22,16 +22,17 @@ const DATE_FIELDS = ['bookingDate', 'bookingDateTime', 'valueDate', 'valueDateTi
 export const isInCurrency = (written: string | undefined, currency: string): boolean =>
   !written || currency === MULTI_CURRENCY || written.trim().toUpperCase() === currency
 
-const linesAt = (entry: unknown, field: string): string[] => listAt(entry, field).flatMap((line) => textAt(line) ?? textAt(line, 'reference') ?? [])
+const linesAt = (entry: unknown, field: string): string[] =>
+  listAt(entry, field).map((line) => textAt(line) ?? textAt(line, 'reference')).filter(isPresent)
 
 const visibleLength = (lines: string[]): number => lines.join('').replace(/\s/g, '').length
 
 /** Of two that say the same, the array shows where the lines were cut, and the string which cuts were spaces. */
-const fullerOf = (entry: unknown, field: string): string[] | null => {
+const chooseFullerLines = (entry: unknown, field: string, arrayField: string): string[] | null => {
   const single = linesAt(entry, field)
-  const array = linesAt(entry, `${field}Array`)
-  const lead = visibleLength(array) - visibleLength(single)
-  const lines = lead > 0 || (lead === 0 && single[0] === array.join(' ')) ? array : single
+  const array = linesAt(entry, arrayField)
+  const lengthDifference = array.length > 0 ? visibleLength(array) - visibleLength(single) : -1
+  const lines = lengthDifference > 0 || (lengthDifference === 0 && single[0] === array.join(' ')) ? array : single
   return lines.length > 0 ? lines : null
 }
 
@@ -60,8 +61,8 @@ const readSignedCents = (entry: unknown, currency: string): number | null => {
 }
 
 const readPayment = (entry: unknown, bookingDate: string, amountCents: number): Entry => {
-  const unstructured = fullerOf(entry, 'remittanceInformationUnstructured')
-  const structured = fullerOf(entry, 'remittanceInformationStructured')
+  const unstructured = chooseFullerLines(entry, 'remittanceInformationUnstructured', 'remittanceInformationUnstructuredArray')
+  const structured = chooseFullerLines(entry, 'remittanceInformationStructured', 'remittanceInformationStructuredArray')
   const fallbackLines = structured ?? linesAt(entry, 'additionalInformation')
   return {
     bankId: textAt(entry, 'transactionId'),

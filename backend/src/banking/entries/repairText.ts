@@ -22,6 +22,10 @@ const POSTBANK_REFERENCES = /^Referenz (.{1,40}?) (?:Verwendungszweck|Mandat (\S
 /** Commerzbank puts the counterparty on the first line, cut at 35 characters. */
 const isNameLine = (line: string, name: string | null): boolean => line.trim() === name?.slice(0, 35).trim()
 
+/** Tests first, because `replace` with a template is slow even without a match. */
+const tagPostbankReferences = (text: string): string =>
+  POSTBANK_REFERENCES.test(text) ? text.replace(POSTBANK_REFERENCES, 'EREF+$1 MREF+$2 CRED+$3 SVWZ+') : text
+
 /** Gives back the text that the payer wrote, and apart from it what the banks added on the way. */
 export const repairText = (written: string[], counterparty: string | null): RepairedText => {
   const whole = written.join('\n').slice(0, MAX_TEXT_LENGTH)
@@ -30,7 +34,7 @@ export const repairText = (written: string[], counterparty: string | null): Repa
   const body = whole.slice(0, kind?.index)
   const lines = LINE_BREAK.test(body) ? body.split(LINE_BREAK) : [body]
   const nameLine = lines.length > 1 && isNameLine(lines[0] ?? '', counterparty) ? lines.shift() : undefined
-  const joined = joinLines(lines).replace(POSTBANK_REFERENCES, 'EREF+$1 MREF+$2 CRED+$3 SVWZ+')
+  const joined = tagPostbankReferences(joinLines(lines))
   const { text, references } = splitTags(nameLine && !labelled ? `${nameLine} ${joined}` : joined)
   const reference = COMDIRECT_REFERENCE.exec(text)
   return { remittance: reference ? removeWrapSpaces(text.slice(0, reference.index)) : tidy(text), references, kind: kind?.[1] }

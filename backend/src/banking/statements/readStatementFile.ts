@@ -10,12 +10,18 @@ import { type Refusal, refuse, RefusedFileError } from './Refusal'
 import { type Member, unzip } from './unzip'
 
 export interface StatementFile extends CsvSetting {
-  bytes: Uint8Array
+  /** A function, so that the caller does not retain the bytes while their text is parsed. */
+  readBytes: () => Buffer
   /** Holds where the file names none. */
   iban?: string
 }
 
 type Format = StatementImport['format']
+
+interface DecodedDocument {
+  format: Format
+  text: string
+}
 
 interface Document {
   format: Format
@@ -26,6 +32,7 @@ const SIGNATURES = { zip: 'PK\x03\x04', pdf: '%PDF', oldExcel: '\xD0\xCF\x11\xE0
 const SPREADSHEET_MEMBER = /^(?:\[Content_Types]\.xml|mimetype|Index\/Document\.iwa)$/
 const STATEMENT_MEMBER = /\.(?:csv|tsv|sta|mta|(?:mt)?940|zip)$/i
 const MT940 = /(?:^|@@)(?::60[FM]:[CD]|:61:)\d{6}/m
+const NO_BREAK_SPACE = '\u00A0'
 const MAX_LINES_A_BOOKING = 20
 const MAX_LINE_LENGTH = 100_000
 
@@ -42,7 +49,7 @@ const refusalOf = (error: unknown): Refusal => {
 }
 
 /** Keeps a file of nothing but line breaks or separators from being split into millions of pieces. */
-const withinBounds = (text: string, maxBookings: number): string => {
+const checkLineLimits = (text: string, maxBookings: number): void => {
   for (let start = 0, line = 1; start < text.length; line++) {
     const end = text.indexOf('\n', start) + 1 || text.length
     if (end - start > MAX_LINE_LENGTH) {
@@ -50,7 +57,6 @@ const withinBounds = (text: string, maxBookings: number): string => {
     }
     start = line > maxBookings * MAX_LINES_A_BOOKING ? refuse('too_many_rows') : end
   }
-  return text
 }
 
 const readCamt = (xml: string): StatementPart[] => {
@@ -59,24 +65,33 @@ const readCamt = (xml: string): StatementPart[] => {
   return fault ? refuse(`unreadable_${fault.field}`, fault.line, fault.value) : reports
 }
 
-const readDocument = (bytes: Buffer, file: StatementFile): Document => {
+/** Separate from `parseDocument`, so that `bytes` and the intermediate strings can be garbage-collected before parsing. */
+const decodeDocument = (bytes: Buffer): DecodedDocument => {
   if (isA('pdf', bytes) || isA('oldExcel', bytes)) {
     refuse(isA('pdf', bytes) ? 'file_is_pdf' : 'file_is_spreadsheet')
   }
   const text = decodeFile(bytes) ?? refuse('unknown_format')
   const firstMark = /\S/.exec(text)?.[0] ?? refuse('file_empty')
   if (firstMark === '<') {
-    return { format: 'camt', parts: readCamt(text) }
+    return { format: 'camt', text }
   }
   return MT940.test(text)
-    ? { format: 'mt940', parts: readMt940(withinBounds(text.replace(/\r\n?|@@/g, '\n'), file.maxBookings)) }
-    : { format: 'csv', parts: readCsv(withinBounds(text.replace(/\r\n?/g, '\n'), file.maxBookings), file) }
+    ? { format: 'mt940', text: text.replace(/\r\n?|@@/g, '\n') }
+    : { format: 'csv', text: text.replace(/\r\n?/g, '\n').replaceAll(NO_BREAK_SPACE, ' ') }
+}
+
+const parseDocument = ({ format, text }: DecodedDocument, file: StatementFile): Document => {
+  if (format === 'camt') {
+    return { format, parts: readCamt(text) }
+  }
+  checkLineLimits(text, file.maxBookings)
+  return { format, parts: format === 'mt940' ? readMt940(text) : readCsv(text, file) }
 }
 
 /** Banks pack PDF copies, notes and camt.054 notices beside the statements. Those are passed over. */
-const readMember = ({ name, bytes }: Member, file: StatementFile): Document[] => {
+const readMember = async ({ name, readBytes }: Member, file: StatementFile): Promise<Document[]> => {
   try {
-    return [readDocument(bytes, file)]
+    return [parseDocument(await readBytes().then(decodeDocument), file)]
   } catch (error) {
     const refusal = refusalOf(error)
     if (['file_empty', 'file_is_pdf', 'unknown_format'].includes(refusal.code) && !STATEMENT_MEMBER.test(name)) {
@@ -86,18 +101,24 @@ const readMember = ({ name, bytes }: Member, file: StatementFile): Document[] =>
   }
 }
 
-const readArchive = async (bytes: Buffer, file: StatementFile): Promise<Document[]> => {
-  const members = await unzip(bytes)
-  return members.some(({ name }) => SPREADSHEET_MEMBER.test(name))
-    ? refuse('file_is_spreadsheet')
-    : members.flatMap((member) => readMember(member, file))
+const readArchive = async (members: Member[], file: StatementFile): Promise<Document[]> => {
+  if (members.some(({ name }) => SPREADSHEET_MEMBER.test(name))) {
+    refuse('file_is_spreadsheet')
+  }
+  const documents: Document[] = []
+  for (const member of members) {
+    documents.push(...await readMember(member, file))
+  }
+  return documents
 }
+
+const unzipOrDecode = async (bytes: Buffer): Promise<Member[] | DecodedDocument> => (isA('zip', bytes) ? unzip(bytes) : decodeDocument(bytes))
 
 /** Recognises a file by its content and reads it whole, or says why not. Runs in a worker thread. */
 export const readStatementFile = async (file: StatementFile): Promise<{ format: Format, statements: Statement[] } | { refusal: Refusal }> => {
   try {
-    const bytes = Buffer.from(file.bytes.buffer, file.bytes.byteOffset, file.bytes.byteLength)
-    const documents = isA('zip', bytes) ? await readArchive(bytes, file) : [readDocument(bytes, file)]
+    const content = await unzipOrDecode(file.readBytes())
+    const documents = Array.isArray(content) ? await readArchive(content, file) : [parseDocument(content, file)]
     const { format } = documents[0] ?? refuse('unknown_format')
     const parts = documents.flatMap((document, origin) => document.parts.map((part) => ({ ...part, origin })))
     const count = parts.reduce((sum, { entries }) => sum + entries.length, 0)

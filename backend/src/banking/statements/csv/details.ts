@@ -1,4 +1,4 @@
-import { bestOf, commonest, countOf, distinct, memoised } from '@mietfluss/core/collections'
+import { bestOf, commonest, countOf, distinct } from '@mietfluss/core/collections'
 import { chooseCounterparty, type OwnAccount, type Party, readIban } from '../../entries/counterparty'
 import { MAX_TEXT_LENGTH } from '../../entries/repairText'
 import type { Entry } from '../../entries/toBooking'
@@ -15,19 +15,26 @@ export interface BookedRow extends Row, Pick<Entry, 'bookingDate' | 'amountCents
 const CARD_ISSUER = 'ISSUER'
 const SAMPLE_ROW_COUNT = 100
 
+const holdsOwnIban = ({ header, rows }: Table, ibanColumns: Column[]): boolean => {
+  const { partyIban, day = header.valueDay ?? [], party, payee, amount } = header
+  const getValues = (columns: Column[] | undefined): string[] => distinct(rows.map((row) => cellOf(row, columns)))
+  if (header.ownIban || rows.some((row) => !cellOf(row, ibanColumns))) {
+    return false
+  }
+  const comesFirst = day.some(({ index }) => ibanColumns.every((column) => column.index < index))
+  const names = party ?? payee
+  const hasSeveralParties = (names ? getValues(names) : distinct(getValues(amount).map((cell) => cell.includes('-')))).length > 1
+  return comesFirst || getValues(partyIban).some(readIban) || (getValues(ibanColumns).length === 1 && hasSeveralParties)
+}
+
 /** Decides whose a column called "IBAN" or "Kontonummer" is. */
-export const settleIbanColumns = ({ header, rows }: Table): Header => {
-  const { eitherIban: either, ownIban, partyIban = [], day = header.valueDay ?? [], party, payee } = header
-  const valuesIn = (columns: Column[] | undefined): string[] => distinct(rows.map((row) => cellOf(row, columns)))
-  if (!either?.[0]) {
+export const settleIbanColumns = (table: Table): Header => {
+  const { header } = table
+  const { eitherIban, partyIban = [] } = header
+  if (!eitherIban) {
     return header
   }
-  const values = valuesIn(either)
-  const comesFirst = day.some(({ index }) => either.every((column) => column.index < index))
-  const names = party ?? payee
-  const hasSeveralParties = (names ? valuesIn(names) : distinct(valuesIn(header.amount).map((cell) => cell.includes('-')))).length > 1
-  const isOwn = !ownIban && !values.includes('') && (comesFirst || valuesIn(partyIban).some(readIban) || (values.length === 1 && hasSeveralParties))
-  return isOwn ? { ...header, ownIban: either } : { ...header, partyIban: [...partyIban, ...either] }
+  return holdsOwnIban(table, eitherIban) ? { ...header, ownIban: eitherIban } : { ...header, partyIban: [...partyIban, ...eitherIban] }
 }
 
 /** If no column name denotes the text, the unknown column with the most multi-word cells is used, so that the text is not lost. */
@@ -86,7 +93,6 @@ const readTextAndKind = (row: Row, header: Header): { text: string, kind?: strin
 export const createEntryReader = (header: Header, account: OwnAccount): ((row: BookedRow) => Entry) => {
   // A lower-ranked party column is no fallback: it holds the owner's name or an IBAN.
   const partyColumns = header.party?.filter(({ rank }) => rank === header.party?.[0]?.rank)
-  const isIban = memoised(readIban)
   return (row) => {
     const { text, kind } = readTextAndKind(row, header)
     const party = choosePayerOrPayee(row, header, account)
@@ -96,7 +102,7 @@ export const createEntryReader = (header: Header, account: OwnAccount): ((row: B
       amountCents: row.amountCents,
       counterparty: {
         name: fields.name,
-        iban: fields.iban ?? header.partyIban?.map(({ index }) => cleanCell(row.cells[index])).find(isIban) ?? party?.iban ?? undefined,
+        iban: fields.iban ?? header.partyIban?.map(({ index }) => cleanCell(row.cells[index])).find(readIban) ?? party?.iban ?? undefined,
         ultimate: getName(row, header.ultimateParty),
       },
       lines: header.purposeContinuation ? [fields.text, ...getLines(row, header.purposeContinuation)] : [fields.text],

@@ -1,4 +1,4 @@
-import { concatenated, distinct, groupBy, memoised } from '@mietfluss/core/collections'
+import { distinct, flatMap, groupBy, memoised } from '@mietfluss/core/collections'
 import { readName } from '../../entries/counterparty'
 import { getNearestYear } from '../../entries/day'
 import { findIban } from '../../entries/findIban'
@@ -27,13 +27,11 @@ interface Spelling {
   readFigure: (cell: string) => number[]
 }
 
-const NO_BREAK_SPACE = '\u00A0'
 const DATE_WITHOUT_YEAR = /^(\d\d)\.(\d\d)\.?$/
 
 const spellingOf = (tables: Table[], today: string): Spelling => {
-  const getCells = (...roles: Role[]): string[] => concatenated(
-    roles.flatMap((role) => tables.filter(({ header }) => header[role]).map(({ header, rows }) => rows.map((row) => cellOf(row, header[role])))),
-  ).filter(Boolean)
+  const getColumn = (role: Role): string[] => flatMap(tables, ({ header, rows }) => (header[role] ? rows.map((row) => cellOf(row, header[role])) : []))
+  const getCells = (...roles: Role[]): string[] => flatMap(roles, getColumn).filter(Boolean)
   const [bookingDays, valueDays, amounts] = [getCells('day'), getCells('valueDay'), getCells('amount', 'debit', 'credit')]
   const noteDays = tables.flatMap(({ notes }) => notes.flatMap(({ cells }) => findDates(cells)))
   const hasGermanDays = /^\d\d?\./.test(bookingDays[0] ?? valueDays[0] ?? '')
@@ -102,7 +100,7 @@ const partsOf = (table: Table, notes: Notes, spelling: Spelling, currency: strin
 
 /** Reads a bank's CSV export, or what a spreadsheet has made of one. Columns are found by their names. */
 export const readCsv = (text: string, { today, currency, maxBookings }: CsvSetting): StatementPart[] => {
-  const tables = findTables(splitRows(text.replaceAll(NO_BREAK_SPACE, ' '), 2 * maxBookings), text.endsWith('\n'))
+  const tables = findTables(splitRows(text, 2 * maxBookings), text.endsWith('\n'))
   const spelling = spellingOf(tables, today)
   let account: Pick<Notes, 'iban' | 'section'> = { iban: null, section: null }
   return tables.flatMap((table) => {

@@ -10,17 +10,25 @@ const TAG = /^(?:.*\{4:|\p{Cc})?:(\d\d|NS)[A-Z]?:/u
 const ENDS_BOOKING_TEXT = /^(?:6[0-5]|86|90|NS)$/
 const ENVELOPE = /^(?:-\p{Cc}?\s*$|-\}|\{\d:|$)/u
 
-export const splitFields = (text: string): Field[] => {
-  const fields: Field[] = []
+/** Yields one field at a time, so that the lines of a long file are never all in memory. */
+export const splitFields = function* (text: string): Generator<Field> {
+  let field: Field | undefined
   let inBooking = false
-  for (const [index, line] of text.split('\n').entries()) {
+  let lineNumber = 0
+  for (const [, line = ''] of text.matchAll(/([^\n]*)\n?/g)) {
+    lineNumber++
     const [mark = '', tag] = TAG.exec(line) ?? []
     if (tag && (!inBooking || ENDS_BOOKING_TEXT.test(tag))) {
+      if (field) {
+        yield field
+      }
       inBooking = tag === '61' || (inBooking && (tag === '86' || tag === 'NS'))
-      fields.push({ tag, line: index + 1, lines: [line.slice(mark.length)] })
+      field = { tag, line: lineNumber, lines: [line.slice(mark.length)] }
     } else if (!ENVELOPE.test(line)) {
-      fields.at(-1)?.lines.push(line)
+      field?.lines.push(line)
     }
   }
-  return fields
+  if (field) {
+    yield field
+  }
 }

@@ -1,4 +1,3 @@
-import { daysInMonth, monthOf } from '@mietfluss/core/calendar'
 import { readAmount } from '../../entries/amount'
 import { dayFrom, fullYear, getNearestYear } from '../../entries/day'
 import { MAX_TEXT_LENGTH } from '../../entries/repairText'
@@ -15,10 +14,8 @@ const UNSTRUCTURED_CODE = /^999(?!\d)/
 const LINE_WIDTH = 65
 
 /** Like `dayFrom`, but maps 29 and 30 February to the month's last day, for banks that use a 30/360 calendar. */
-const createClampedDay = (year: number, month: number, day: number): string | null => {
-  const firstDay = dayFrom(year, month, 1)
-  return firstDay && dayFrom(year, month, day <= 30 ? Math.min(day, daysInMonth(monthOf(firstDay))) : day)
-}
+const createClampedDay = (year: number, month: number, day: number): string | null =>
+  dayFrom(year, month, day) ?? (day === 29 || day === 30 ? createClampedDay(year, month, day - 1) : null)
 
 /** Parses `YYMMDD`. */
 export const readShortDay = (digits: string): string | null =>

@@ -28,12 +28,13 @@ const closeStatement = (statement: StatementPart, field: Field): StatementPart =
 /** Reads the statements of an MT940 file, each of which must lead from its opening balance to its closing one. */
 export const readMt940 = (text: string): StatementPart[] => {
   const statements: StatementPart[] = []
-  const fields = splitFields(text)
+  let lastField: Field | undefined
   let account = ''
   let open: StatementPart | null = null
   // Field 34 marks an MT942 message, in which some banks append what is not booked yet.
   let inPreview = false
-  for (const field of fields) {
+  for (const field of splitFields(text)) {
+    lastField = field
     if (field.tag === '25') {
       account = field.lines[0] ?? ''
       inPreview = false
@@ -51,6 +52,5 @@ export const readMt940 = (text: string): StatementPart[] => {
       open = null
     }
   }
-  const last = fields.at(-1)
-  return open || last?.tag.startsWith('2') ? refuse('cut_off', last?.line) : statements
+  return open || lastField?.tag.startsWith('2') ? refuse('cut_off', lastField?.line) : statements
 }
