@@ -9,7 +9,7 @@ import { endSession, readTokens, storeTokens, type Tokens } from './session'
 
 export const http = axios.create({ timeout: 30_000, transitional: { clarifyTimeoutError: true } })
 
-// A write is never repeated, since it may have arrived although its answer did not.
+// Only reads are retried. A failed write shows a toast, and the user decides whether to repeat it.
 axiosRetry(http, {
   retries: 3,
   retryDelay: exponentialDelay,
