@@ -3,7 +3,7 @@ import { refuse } from '../Refusal'
 import { readCurrency } from './currency'
 import { isNegativeFigure, signOf, splitFigure } from './figures'
 import type { Column, Header } from './header'
-import { isKontistHeader } from './layouts'
+import { matchesBankHeader } from './layouts'
 import { cellOf, cleanCell, type Row } from './rows'
 import type { Table } from './tables'
 
@@ -23,7 +23,7 @@ const directionIndexOf = ({ header, headerRow, rows }: Table): number | undefine
 export const amountReader = (table: Table, readFigure: (cell: string) => number[]): ((row: Row) => number) => {
   const { amount, debit, credit, fee, startDay } = table.header
   const directionIndex = directionIndexOf(table)
-  const divisor = isKontistHeader(table.headerRow.cells) && table.rows.every((row) => /^-?\d+$/.test(cellOf(row, amount))) ? 100 : 1
+  const divisor = matchesBankHeader(table.headerRow.cells, 'kontist') && table.rows.every((row) => /^-?\d+$/.test(cellOf(row, amount))) ? 100 : 1
   const centsIn = (row: Row, columns: Column[] | undefined): number | undefined => {
     const cell = cellOf(row, columns)
     if (!cell) {

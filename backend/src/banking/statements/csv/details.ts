@@ -4,7 +4,8 @@ import { MAX_TEXT_LENGTH } from '../../entries/repairText'
 import type { Entry } from '../../entries/toBooking'
 import { joinLines } from '../../entries/wrappedLines'
 import { type Column, getKnownIndexes, type Header } from './header'
-import { parsePartyInText, type TextFields } from './partyInText'
+import { matchesBankHeader } from './layouts'
+import { parseHypoVereinsbankText, parsePartyInText, type TextFields } from './partyInText'
 import { cellOf, cleanCell, type Row } from './rows'
 import type { Table } from './tables'
 
@@ -90,13 +91,14 @@ const readTextAndKind = (row: Row, header: Header): { text: string, kind?: strin
   return { text: text.trim(), kind: isKind ? bookingText : undefined }
 }
 
-export const createEntryReader = (header: Header, account: OwnAccount): ((row: BookedRow) => Entry) => {
+export const createEntryReader = (header: Header, columnNames: string[], account: OwnAccount): ((row: BookedRow) => Entry) => {
   // A lower-ranked party column is no fallback: it holds the owner's name or an IBAN.
   const partyColumns = header.party?.filter(({ rank }) => rank === header.party?.[0]?.rank)
+  const parseText = matchesBankHeader(columnNames, 'hypoVereinsbank') ? parseHypoVereinsbankText : parsePartyInText
   return (row) => {
     const { text, kind } = readTextAndKind(row, header)
     const party = choosePayerOrPayee(row, header, account)
-    const fields: TextFields = hasPartyColumn(header) ? { name: getName(row, partyColumns) ?? party?.name ?? undefined, text } : parsePartyInText(text)
+    const fields: TextFields = hasPartyColumn(header) ? { name: getName(row, partyColumns) ?? party?.name ?? undefined, text } : parseText(text)
     return {
       bookingDate: row.bookingDate,
       amountCents: row.amountCents,
@@ -109,7 +111,7 @@ export const createEntryReader = (header: Header, account: OwnAccount): ((row: B
       mandateId: cellOf(row, header.mandateId) || fields.mandateId,
       creditorId: cellOf(row, header.creditorId) || fields.creditorId,
       endToEndId: cellOf(row, header.endToEndId) || fields.endToEndId,
-      kinds: [cellOf(row, header.kind), kind],
+      kinds: [cellOf(row, header.kind), kind || fields.kind],
     }
   }
 }

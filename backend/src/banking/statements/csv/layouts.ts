@@ -24,7 +24,14 @@ const HEADERLESS_LAYOUTS = {
   },
 }
 
-const KONTIST_HEADER = 'booking_date,valuta_date,amount,name,purpose,end_to_end_id,booking_status'
+/** Layouts that need special handling, and that only their complete header identifies. */
+const BANK_HEADERS = {
+  /** "amount" is in integer cents. */
+  kontist: 'booking_date,valuta_date,amount,name,purpose,end_to_end_id,booking_status',
+  /** "Verwendungszweck" starts with the booking type and the counterparty. */
+  hypoVereinsbank: 'kontonummer,buchungsdatum,valuta,verwendungszweck,betrag,waehrung',
+}
+
 const ACCOUNT = /^'?(?:[A-Z]{2})?\d{9,}'?$/
 
 const getCellType = (cell: string): CellType => {
@@ -50,6 +57,5 @@ export const findImplicitHeader = (cells: string[]): string[] | undefined => {
   return Object.values(HEADERLESS_LAYOUTS).find(({ signature }) => signature.test(rowSignature))?.columnNames
 }
 
-/** Kontist exports integer cents in a column named "amount", so only its complete header identifies the unit. */
-export const isKontistHeader = (columnNames: string[]): boolean =>
-  columnNames.map((name) => name.trim().toLowerCase()).join().includes(KONTIST_HEADER)
+export const matchesBankHeader = (columnNames: string[], bank: keyof typeof BANK_HEADERS): boolean =>
+  columnNames.map((name) => name.trim().toLowerCase()).join().includes(BANK_HEADERS[bank])

@@ -1,12 +1,14 @@
 import type { Side } from '../../entries/counterparty'
 import { findIban } from '../../entries/findIban'
 import type { Entry } from '../../entries/toBooking'
-import { getLabelledValues } from '../../entries/words'
+import { getLabelledValues, tidy } from '../../entries/words'
 import { removeWrapSpaces } from '../../entries/wrappedLines'
 
 /** The fields that a bank has concatenated into one text column. */
 export interface TextFields extends Side, Pick<Entry, 'mandateId' | 'creditorId' | 'endToEndId'> {
   text: string
+  /** The booking type. */
+  kind?: string
 }
 
 const COMDIRECT_SIGNATURE = /Buchungstext: |Kto\/IBAN: | Ref\. /
@@ -27,6 +29,12 @@ const SPARDA_WIDTHS = { first: 53, rest: 54 }
 const NAME_BIC_IBAN = /^(.{1,70}?) [A-Z]{6}[A-Z\d]{2}(?:[A-Z\d]{3})? ([A-Z]{2}\d\d[A-Z\d]{11,30})(?: |$)/
 const COMMERZBANK_REFERENCES = / (?:End-to-End-Ref(?:\.|erenz)|Kundenreferenz):/
 const FROM_OR_TO = /^(?:(?:payment|transfer|sent money|received money) (?:from|to)|(?:zahlung|überweisung|gutschrift) (?:von|an)|to) (\D{2,70})$/i
+
+const HVB_TYPE = new RegExp(`^((?:SEPA[- ])?(?:${[
+  '(?:ECHTZEIT)?GUTSCHRIFT', '(?:ECHTZEIT)?ÜBERWEISUNG', '(?:BASIS)?LASTSCHRIFT', 'DAUERAUFTRAG', 'EC-GAA/POS',
+].join('|')}))(?: \\((?:AUSFÜHRUNG|DIRECT BANKING)\\)?)?(?: EMPFAENGER| IM AUFTR\\.V\\.)? `)
+const HVB_PAYEE = /^(.{1,70}?) (?:\/|IBAN) ([A-Z]{2}\d\d[A-Z\d]{11,30})(?: BIC \S+)?(?: Order-Nr\. \d+)?(?: VERWENDUNGSZWECK)?(?: |$)/
+const HVB_REFERENCE_LABEL = / (KUNDENREFERENZ|MANDATSREFERENZ|GLAEUBIGER-ID) /
 
 const NAME_LENGTH = 35
 const COMPANY = /^\S+\D*? (?:g?GmbH|mbH|AG|SE|KG|OHG|GbR|eG|UG|AöR|e\.V\.|a\.G\.|VVaG|Ltd\.?)(?: [&+] Co\.?(?: KG| OHG)?)?(?= |$)/i
@@ -114,6 +122,26 @@ const parseCommerzbankText = (cell: string): TextFields | null => {
   }
   const guessedName = referencesIndex ? guessName(text.slice(0, referencesIndex)) : ''
   return guessedName ? { name: guessedName, text: `${guessedName} ${getPurpose(guessedName.length)}` } : null
+}
+
+/** The booking type, the name, for outgoing transfers the IBAN, the purpose, and labelled references. Fees have no name. */
+export const parseHypoVereinsbankText = (cell: string): TextFields => {
+  const text = tidy(cell)
+  const [prefix, kind] = HVB_TYPE.exec(text) ?? []
+  if (!prefix) {
+    return { text }
+  }
+  const [details = '', ...tokens] = text.slice(prefix.length).split(HVB_REFERENCE_LABEL)
+  const [payee = '', name = guessName(details), iban] = HVB_PAYEE.exec(details) ?? []
+  return {
+    kind,
+    name,
+    iban: findIban(iban ?? '') ?? undefined,
+    text: details.slice(payee.length),
+    endToEndId: getLabelledValues(tokens, 'KUNDENREFERENZ')[0],
+    mandateId: getLabelledValues(tokens, 'MANDATSREFERENZ')[0],
+    creditorId: getLabelledValues(tokens, 'GLAEUBIGER-ID')[0]?.replaceAll(' ', ''),
+  }
 }
 
 /** Extracts the counterparty from `text`, for files without a counterparty column. Contract detection groups by counterparty. */

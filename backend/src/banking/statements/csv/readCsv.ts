@@ -93,7 +93,7 @@ const partsOf = (table: Table, notes: Notes, spelling: Spelling, currency: strin
       closing: cents === undefined ? undefined : { cents, day: null },
       from: notes.from ?? null,
       to: notes.to ?? null,
-      entries: oldestFirst.map(createEntryReader(header, account)),
+      entries: oldestFirst.map(createEntryReader(header, table.headerRow.cells, account)),
     }
   })
 }
