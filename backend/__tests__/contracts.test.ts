@@ -1,8 +1,10 @@
-import { booked, giveAccount, landlord, LENDER, monthly, TENANT } from './support/landlord'
+import { MAX_ROWS } from '../src/services/references'
+import { booked, giveAccount, landlord, LENDER, monthly, SHOP, TENANT } from './support/landlord'
 import { testServer, TODAY } from './support/testServer'
 
 const server = testServer()
 const RENTS = monthly(['07', '08', '09'], 95000, TENANT, 'Wohnung')
+const INSTALMENTS = monthly(['07', '08', '09'], -50000, LENDER, 'Darlehen Zins Tilgung Ahornsteig 12')
 const byCategory = async (owner, month) => (await owner.get(`/cash-flow?month=2026-${month}`)).byCategory
 
 const suggested = async (bookings = RENTS) => {
@@ -40,11 +42,43 @@ describe('a suggestion', () => {
   })
 
   test('is accepted with the others at once, or none is', async () => {
-    const { owner } = await suggested([...RENTS, ...monthly(['07', '08', '09'], -50000, LENDER, 'Darlehen Zins Tilgung Ahornsteig 12')])
+    const { owner } = await suggested([...RENTS, ...INSTALMENTS])
     const ids = (await owner.list('/detections')).map(({ id }) => id)
     expect((await owner.send('POST', '/detections', { ids: [...ids, 'gone'] })).status).toBe(404)
     expect(await owner.list('/contracts')).toEqual([])
     expect((await owner.post('/detections', { ids })).items).toMatchObject([{ type: 'lease' }, { type: 'loan' }])
+  })
+
+  test('is refused with the others if together they exceed the contract limit', async () => {
+    const { owner } = await suggested([...RENTS, ...INSTALMENTS])
+    const ids = (await owner.list('/detections')).map(({ id }) => id)
+    await owner.rows.contracts.insertAll(Array(MAX_ROWS - 1).fill({}))
+    await expect(owner.post('/detections', { ids })).rejects.toThrow('too_many')
+  })
+})
+
+describe('a link to a suggestion', () => {
+  const linkBookingWithRule = async () => {
+    const scene = await suggested([...RENTS, booked('2026-09-20', 1234, SHOP, 'Erstattung')])
+    const [{ id: transactionId }] = await scene.owner.list('/transactions?search=Erstattung')
+    await scene.owner.post(`/transactions/${transactionId}`, { contractId: scene.suggestion.id, applyToSimilar: true })
+    const readChoices = async () => ({
+      bookingChoice: (await scene.owner.rows.transactions.get({ _id: transactionId })).choice,
+      ruleChoices: (await scene.owner.rows.rules.find()).map(({ choice }) => choice),
+    })
+    return { ...scene, readChoices }
+  }
+
+  test('moves to the accepted contract', async () => {
+    const { accept, readChoices } = await linkBookingWithRule()
+    const { id: contractId } = await accept()
+    expect(await readChoices()).toEqual({ bookingChoice: { contractId }, ruleChoices: [{ contractId }] })
+  })
+
+  test('is removed when the suggestion is dismissed', async () => {
+    const { owner, suggestion, readChoices } = await linkBookingWithRule()
+    await owner.post(`/detections/${suggestion.id}/dismiss`)
+    expect(await readChoices()).toEqual({ bookingChoice: undefined, ruleChoices: [] })
   })
 })
 

@@ -4,12 +4,12 @@ import type { Owner } from '../database/Owner'
 import type { PropertyRow } from '../models/Property'
 import { changeBooks, type OpenBooks } from './books/changeBooks'
 import { createOnce, type Idempotency } from './idempotency'
-import { requireRoom } from './references'
+import { requireCapacity } from './references'
 
 export const listProperties = (owner: Owner): Promise<PropertyRow[]> => owner.properties.find({ deleted: false }, { sort: { _id: 1 } })
 
 export const addProperty = async (books: OpenBooks, input: PropertyInput, sample = false): Promise<PropertyRow> => {
-  await requireRoom(books.properties, { deleted: false })
+  await requireCapacity(books.properties, { filter: { deleted: false } })
   const { name, street = null, postcode = null, city = null, units = [] } = input
   return books.properties.insert({ name, street, postcode, city, units, sample, deleted: false, createdAt: books.context.clock.now() })
 }

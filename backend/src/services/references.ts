@@ -20,8 +20,12 @@ export const requireContract = async (owner: Owner, id: string | null | undefine
   }
 }
 
-export const requireRoom = async <Row extends Owned>(collection: Scoped<Row>, counted?: QueryFilter<Row>): Promise<void> => {
-  if (await collection.count(counted) >= MAX_ROWS) {
+/** Throws if `addedCount` more rows would exceed MAX_ROWS. Only stored rows that match `filter` count. */
+export const requireCapacity = async <Row extends Owned>(
+  collection: Scoped<Row>,
+  { filter, addedCount = 1 }: { filter?: QueryFilter<Row>, addedCount?: number } = {},
+): Promise<void> => {
+  if (await collection.count(filter) + addedCount > MAX_ROWS) {
     throw new ApiError(400, 'too_many', tooManyRows(MAX_ROWS))
   }
 }

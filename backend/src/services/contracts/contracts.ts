@@ -7,7 +7,8 @@ import type { ContractRow } from '../../models/Contract'
 import { invalid } from '../../utils/ApiError'
 import { changeBooks, type OpenBooks } from '../books/changeBooks'
 import { createOnce, type Idempotency } from '../idempotency'
-import { namedProperty, requireRoom } from '../references'
+import { namedProperty, requireCapacity } from '../references'
+import { removeContractLinks } from './contractLinks'
 
 export const listContracts = async (owner: Owner, propertyId?: string): Promise<ContractRow[]> => {
   await namedProperty(owner, propertyId)
@@ -33,14 +34,15 @@ const checked = async (books: OpenBooks, contract: ContractDraft, change: Contra
 
 type Origin = Pick<ContractRow, 'acceptedBookingIds' | 'sample'>
 
+/** The caller checks the row limit with `requireCapacity`. */
 export const addContract = async (books: OpenBooks, draft: ContractDraft, change: ContractChange, origin: Origin): Promise<ContractRow> => {
-  await requireRoom(books.contracts)
   const contract = await checked(books, draft, change)
   return books.contracts.insert({ ...contract, ...origin, enteredOn: books.context.clock.today(), declinedProposalIds: [] })
 }
 
 export const createContract = async (owner: Owner, input: ContractInput, idempotency?: Idempotency): Promise<ContractRow> => {
-  const contractId = await createOnce(owner, idempotency, (books) => {
+  const contractId = await createOnce(owner, idempotency, async (books) => {
+    await requireCapacity(books.contracts)
     const { type, counterparty, dueDay, startDate } = input
     const blank: ContractDraft = {
       type,
@@ -72,23 +74,10 @@ export const updateContract = async (books: OpenBooks, stored: ContractRow, chan
 export const changeContract = (owner: Owner, id: string, change: ContractChange): Promise<ContractRow> =>
   changeBooks(owner, async (books) => updateContract(books, await books.contracts.get({ _id: id }), change))
 
-/** Moves the owner's links from one contract or suggestion to another, or, without one, leaves those bookings to the rules again. */
-export const relink = async (books: OpenBooks, from: string, to?: string): Promise<void> => {
-  await books.rules.updateMany({ 'choice.contractId': from }, to ? { $set: { 'choice.contractId': to } } : { $unset: { 'choice.contractId': true } })
-  await books.rules.remove({ choice: {} })
-  for await (const booking of books.bookings.streamWithChoice()) {
-    if (booking.choice?.contractId === from) {
-      const { contractId, ...rest } = booking.choice
-      const choice = to ? { ...rest, contractId: to } : rest
-      books.bookings.put({ ...booking, choice: Object.keys(choice).length > 0 ? choice : undefined })
-    }
-  }
-}
-
 export const dropContract = async (books: OpenBooks, id: string): Promise<void> => {
   await books.contracts.remove({ _id: id })
   await books.rentChoices.remove({ contractId: id })
-  await relink(books, id)
+  await removeContractLinks(books, id)
 }
 
 export const deleteContract = (owner: Owner, id: string): Promise<void> =>

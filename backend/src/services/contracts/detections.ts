@@ -1,12 +1,15 @@
 import type { Suggestion } from '@mietfluss/core'
 import { monthOf } from '@mietfluss/core/calendar'
+import { distinct } from '@mietfluss/core/collections'
 import { type ContractChange, ContractType } from '@mietfluss/types'
 import type { Owner } from '../../database/Owner'
 import type { ContractRow } from '../../models/Contract'
+import { notFound } from '../../utils/ApiError'
 import { changeBooks, deriveIfStale, type OpenBooks } from '../books/changeBooks'
 import { createOnce, type Idempotency } from '../idempotency'
-import { namedProperty } from '../references'
-import { addContract, relink } from './contracts'
+import { namedProperty, requireCapacity } from '../references'
+import { removeContractLinks, replaceContractLinks } from './contractLinks'
+import { addContract } from './contracts'
 
 /** Running contracts first, then by type, then the largest. */
 const inboxOrder = (a: Suggestion, b: Suggestion): number =>
@@ -25,35 +28,41 @@ export const listDismissed = async (owner: Owner): Promise<Suggestion[]> =>
 
 export const getSuggestion = async (owner: Owner, id: string): Promise<Suggestion> => (await owner.suggestions.get({ key: id })).value
 
-/** Whether all of these bookings come from a sample bank. */
-export const areSample = async (books: OpenBooks, bookingIds: string[]): Promise<boolean> => {
+/** Returns a function that tells whether all of its `bookingIds` come from a sample bank. */
+export const createSampleCheck = async (books: OpenBooks): Promise<(bookingIds: string[]) => Promise<boolean>> => {
   const sampleAccountIds = await books.accounts.distinct('_id', { sample: true })
-  return bookingIds.length > 0 && sampleAccountIds.length > 0
+  return async (bookingIds) => bookingIds.length > 0 && sampleAccountIds.length > 0
     && await books.transactions.count({ _id: { $in: bookingIds }, accountId: { $in: sampleAccountIds } }) === new Set(bookingIds).size
 }
 
-const accept = async (books: OpenBooks, id: string, change: ContractChange): Promise<ContractRow> => {
-  const suggestion = await getSuggestion(books, id)
-  const { transactionIds, months, startDate } = suggestion
-  const origin = { acceptedBookingIds: transactionIds, sample: await areSample(books, transactionIds) }
-  const contract = await addContract(books, { ...suggestion, partsMonth: months.at(-1) ?? monthOf(startDate) }, change, origin)
-  await relink(books, id, contract._id)
-  return contract
+/** Returns one contract for each of the distinct `ids`, in their order. */
+const saveAsContracts = async (books: OpenBooks, ids: string[], change: ContractChange): Promise<ContractRow[]> => {
+  const rows = await books.suggestions.find({ key: { $in: ids } })
+  if (rows.length < ids.length) {
+    throw notFound()
+  }
+  await requireCapacity(books.contracts, { addedCount: ids.length })
+  const areSample = await createSampleCheck(books)
+  const contracts: ContractRow[] = []
+  const contractIdsBySuggestionId = new Map<string, string>()
+  for (const { value: suggestion } of rows.sort((a, b) => ids.indexOf(a.key) - ids.indexOf(b.key))) {
+    const { id, transactionIds, months, startDate } = suggestion
+    const origin = { acceptedBookingIds: transactionIds, sample: await areSample(transactionIds) }
+    const contract = await addContract(books, { ...suggestion, partsMonth: months.at(-1) ?? monthOf(startDate) }, change, origin)
+    contracts.push(contract)
+    contractIdsBySuggestionId.set(id, contract._id)
+  }
+  await replaceContractLinks(books, contractIdsBySuggestionId)
+  return contracts
 }
 
 export const acceptSuggestion = async (owner: Owner, id: string, change: ContractChange, idempotency?: Idempotency): Promise<ContractRow> => {
-  const contractId = await createOnce(owner, idempotency, (books) => accept(books, id, change))
+  const contractId = await createOnce(owner, idempotency, async (books) => (await saveAsContracts(books, [id], change))[0] as ContractRow)
   return owner.contracts.get({ _id: contractId })
 }
 
 export const acceptSuggestions = (owner: Owner, ids: string[]): Promise<ContractRow[]> =>
-  changeBooks(owner, async (books) => {
-    const contracts: ContractRow[] = []
-    for (const id of new Set(ids)) {
-      contracts.push(await accept(books, id, {}))
-    }
-    return contracts
-  })
+  changeBooks(owner, (books) => saveAsContracts(books, distinct(ids), {}))
 
 export const assignSuggestion = async (owner: Owner, id: string, propertyId: string | null): Promise<Suggestion> => {
   const before = await changeBooks(owner, async (books) => {
@@ -71,7 +80,7 @@ export const dismissSuggestion = (owner: Owner, id: string): Promise<void> =>
     const suggestion = await getSuggestion(books, id)
     const others = await books.suggestions.find({ key: { $ne: id } })
     await books.dismissals.insert({ suggestion, sparedBookingIds: others.flatMap(({ value }) => value.transactionIds.slice(-1)) })
-    await relink(books, id)
+    await removeContractLinks(books, id)
   })
 
 export const restoreSuggestion = (owner: Owner, id: string): Promise<void> =>

@@ -4,7 +4,7 @@ import type { RuleRow } from '../../models/choices'
 import type { StoredBooking } from '../../models/Transaction'
 import { invalid } from '../../utils/ApiError'
 import { changeBooks, type OpenBooks } from '../books/changeBooks'
-import { requireRoom } from '../references'
+import { requireCapacity } from '../references'
 
 /** Makes the owner's choice for this booking hold for similar and future ones. */
 export const makeRule = async (books: OpenBooks, booking: StoredBooking): Promise<void> => {
@@ -18,7 +18,7 @@ export const makeRule = async (books: OpenBooks, booking: StoredBooking): Promis
     await books.rules.updateMany({ likeness }, { $set: { choice: { ...earlier.choice, ...choice } } })
     return
   }
-  await requireRoom(books.rules)
+  await requireCapacity(books.rules)
   const { counterparty, amountCents } = booking
   const createdAt = books.context.clock.now()
   await books.rules.insert({ likeness, choice, counterparty, reference: likenessReference(booking), incoming: amountCents > 0, createdAt })
