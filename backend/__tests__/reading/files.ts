@@ -1,6 +1,7 @@
 import assert from 'node:assert'
 import { readFileSync } from 'node:fs'
 import { readStatementFile } from '../../src/banking/statements/readStatementFile'
+import { unpackList } from '../../src/utils/packedList'
 
 export const SAMPLES = 'test/data/statements'
 export const OWN_IBAN = 'DE89370400440532013000'
@@ -9,8 +10,11 @@ export const TENANT_IBAN = 'DE02120300000000202051'
 export const sample = (name: string) => readFileSync(`${SAMPLES}/${name}`)
 export const expectedIn = (folder: string) => JSON.parse(readFileSync(`${folder}/expected.json`, 'utf8'))
 
-export const read = (content: string | Buffer, more = {}) =>
-  readStatementFile({ readBytes: () => Buffer.from(content), iban: OWN_IBAN, currency: 'EUR', today: '2026-12-20', maxBookings: 100_000, ...more })
+export const read = async (content: string | Buffer, more = {}) => {
+  const options = { iban: OWN_IBAN, currency: 'EUR', today: '2026-12-20', maxBookings: 100_000, ...more }
+  const result = await readStatementFile({ ...options, readBytes: () => Buffer.from(content) })
+  return { ...result, statements: result.statements?.map((statement) => ({ ...statement, bookings: unpackList(statement.bookings) })) }
+}
 
 export const statementsIn = async (content: string | Buffer, more = {}) => {
   const result = await read(content, more)

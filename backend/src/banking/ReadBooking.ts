@@ -1,5 +1,6 @@
 import type { BookingFacts } from '@mietfluss/core'
 import type { DayRange } from '@mietfluss/types'
+import type { PackedList } from '../utils/packedList'
 import type { Entry } from './entries/toBooking'
 
 /** A booked entry as read from a bank's interface or a statement file. */
@@ -44,9 +45,9 @@ export interface StatementPart extends Omit<ReadAccount, 'balanceCents'> {
 }
 
 /** One account's bookings in a statement file. */
-export interface Statement extends ReadAccount {
+export interface PackedStatement extends ReadAccount {
   bankName: string | null
   /** The days that the file covers: those it states, else from its first booking to its last. */
   covers: DayRange[]
-  bookings: ReadBooking[]
+  bookings: PackedList<ReadBooking>
 }

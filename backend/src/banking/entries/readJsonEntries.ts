@@ -22,15 +22,15 @@ const DATE_FIELDS = ['bookingDate', 'bookingDateTime', 'valueDate', 'valueDateTi
 export const isInCurrency = (written: string | undefined, currency: string): boolean =>
   !written || currency === MULTI_CURRENCY || written.trim().toUpperCase() === currency
 
-const linesAt = (entry: unknown, field: string): string[] =>
+const getLines = (entry: unknown, field: string): string[] =>
   listAt(entry, field).map((line) => textAt(line) ?? textAt(line, 'reference')).filter(isPresent)
 
 const visibleLength = (lines: string[]): number => lines.join('').replace(/\s/g, '').length
 
 /** Of two that say the same, the array shows where the lines were cut, and the string which cuts were spaces. */
 const chooseFullerLines = (entry: unknown, field: string, arrayField: string): string[] | null => {
-  const single = linesAt(entry, field)
-  const array = linesAt(entry, arrayField)
+  const single = getLines(entry, field)
+  const array = getLines(entry, arrayField)
   const lengthDifference = array.length > 0 ? visibleLength(array) - visibleLength(single) : -1
   const lines = lengthDifference > 0 || (lengthDifference === 0 && single[0] === array.join(' ')) ? array : single
   return lines.length > 0 ? lines : null
@@ -63,7 +63,7 @@ const readSignedCents = (entry: unknown, currency: string): number | null => {
 const readPayment = (entry: unknown, bookingDate: string, amountCents: number): Entry => {
   const unstructured = chooseFullerLines(entry, 'remittanceInformationUnstructured', 'remittanceInformationUnstructuredArray')
   const structured = chooseFullerLines(entry, 'remittanceInformationStructured', 'remittanceInformationStructuredArray')
-  const fallbackLines = structured ?? linesAt(entry, 'additionalInformation')
+  const fallbackLines = structured ?? getLines(entry, 'additionalInformation')
   return {
     bankId: textAt(entry, 'transactionId'),
     bookingDate,

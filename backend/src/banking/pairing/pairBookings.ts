@@ -46,7 +46,7 @@ interface Days {
   answered: (day: number) => boolean
 }
 
-const daysOf = ({ kind, bookings, covers }: Reading): Days => {
+const getCoveredDays = ({ kind, bookings, covers }: Reading): Days => {
   const days = distinct(bookings.map(({ bookingDate }) => bookingDate)).map(dayNumber)
   const first = days.reduce((a, b) => Math.min(a, b), Infinity)
   const last = kind === 'sync' && covers.length > 0 ? Infinity : days.reduce((a, b) => Math.max(a, b), -Infinity)
@@ -118,7 +118,7 @@ export const withinReach = <Stored extends ReadBooking>(stored: Stored[], { book
  */
 export const pairBookings = ({ stored, reading }: { stored: ReadBooking[], reading: Reading }): Pairing => {
   const matching = new Matching(stored, reading.bookings)
-  const days = daysOf(reading)
+  const days = getCoveredDays(reading)
   for (const pass of [...EQUAL_CONTENT, ...REWORDED, sameId(reading, days), SAME_DAY, moved(reading, days)]) {
     matching.run(pass)
   }

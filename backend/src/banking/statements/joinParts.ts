@@ -2,9 +2,10 @@ import { addDays, mergeRanges } from '@mietfluss/core/calendar'
 import { distinct, groupBy } from '@mietfluss/core/collections'
 import type { DayRange } from '@mietfluss/types'
 import { composeIBAN } from 'ibantools'
+import { packList } from '../../utils/packedList'
 import { toBooking } from '../entries/toBooking'
 import { pairBookings } from '../pairing/pairBookings'
-import type { ReadBooking, Statement, StatementPart } from '../ReadBooking'
+import type { PackedStatement, ReadBooking, StatementPart } from '../ReadBooking'
 import { refuse } from './Refusal'
 
 interface Part extends StatementPart {
@@ -69,24 +70,36 @@ const coversOf = (parts: DatedPart[], today: string): DayRange[] =>
     return [periodOf(part), ...before && carriesBalance(before, part) ? [{ from: before.span.from, to: part.span.from }] : []]
   }).map(({ from, to }) => ({ from: from < today ? from : today, to: to < today ? to : today })))
 
-const bookingsOf = (parts: DatedPart[], ownerName: string | null): ReadBooking[] => {
-  const bookings: ReadBooking[] = []
-  let furthest: DatedPart | undefined
-  let overlaps = 0
-  for (const part of parts) {
-    let added = part.entries.map((entry) => toBooking(entry, { iban: part.iban, ownerName }))
-    const isNew = !furthest || part.span.from > furthest.span.to || continues(furthest, part)
-    if (!isNew) {
-      const stored = ++overlaps > MAX_OVERLAPS ? refuse('too_many_rows') : bookings.filter(({ bookingDate }) => bookingDate >= part.span.from)
-      added = pairBookings({ stored, reading: { kind: 'import', bookings: added, covers: [part.span] } }).added
-    }
-    added.forEach((booking) => bookings.push(booking))
-    furthest = !isNew && furthest && furthest.span.to >= part.span.to ? furthest : part
+const convertEntries = function* ({ entries, iban }: DatedPart, ownerName: string | null): Generator<ReadBooking> {
+  for (const entry of entries) {
+    yield toBooking(entry, { iban, ownerName })
   }
-  return bookings
 }
 
-const statementOf = (given: Part[], today: string): Statement => {
+/** Yields each booking of `parts`, which are sorted by their first day, once. Retains only those that a later part can repeat. */
+const generateBookings = function* (parts: DatedPart[], ownerName: string | null): Generator<ReadBooking> {
+  const retainedBookings: ReadBooking[] = []
+  let furthest: DatedPart | undefined
+  let overlapCount = 0
+  for (const [index, part] of parts.entries()) {
+    let added: Iterable<ReadBooking> = convertEntries(part, ownerName)
+    const isNew = !furthest || part.span.from > furthest.span.to || continues(furthest, part)
+    if (!isNew) {
+      const stored = ++overlapCount > MAX_OVERLAPS ? refuse('too_many_rows') : retainedBookings.filter(({ bookingDate }) => bookingDate >= part.span.from)
+      added = pairBookings({ stored, reading: { kind: 'import', bookings: [...added], covers: [part.span] } }).added
+    }
+    const nextPart = parts[index + 1]
+    for (const booking of added) {
+      if (nextPart && booking.bookingDate >= nextPart.span.from) {
+        retainedBookings.push(booking)
+      }
+      yield booking
+    }
+    furthest = !isNew && furthest && furthest.span.to >= part.span.to ? furthest : part
+  }
+}
+
+const buildStatement = (given: Part[], today: string): PackedStatement => {
   const parts = given.flatMap(dated).sort((a, b) => (a.span.from + a.span.to).localeCompare(b.span.from + b.span.to))
   const stated = (detail: 'name' | 'ownerName' | 'bankName'): string | null => parts.findLast((part) => part[detail])?.[detail] ?? null
   const latest = parts.reduce((a, b) => (a.span.to > b.span.to ? a : b))
@@ -98,13 +111,13 @@ const statementOf = (given: Part[], today: string): Statement => {
     bankName: stated('bankName'),
     balanceCents: latest.closing?.cents ?? null,
     covers: coversOf(parts, today),
-    bookings: bookingsOf(parts, stated('ownerName')),
+    bookings: packList(generateBookings(parts, stated('ownerName'))),
   }
 }
 
 /** Makes one statement for each account that has bookings. */
-export const joinParts = (parts: Part[], givenIban: string | undefined, today: string): Statement[] => {
+export const joinParts = (parts: Part[], givenIban: string | undefined, today: string): PackedStatement[] => {
   const accounts = [...groupBy(withIbans(parts, givenIban), ({ iban, currency }) => `${iban} ${currency}`).values()]
     .filter((own) => own.some(({ entries }) => entries.length > 0))
-  return accounts.length > MAX_ACCOUNTS ? refuse('several_accounts') : accounts.map((own) => statementOf(own, today))
+  return accounts.length > MAX_ACCOUNTS ? refuse('several_accounts') : accounts.map((own) => buildStatement(own, today))
 }

@@ -2,7 +2,7 @@ import type { StatementImport } from '@mietfluss/types'
 import { readCamtReports } from '../camt/readCamt'
 import { BrokenXmlError } from '../camt/walkXml'
 import { decodeFile } from '../decodeFile'
-import type { Statement, StatementPart } from '../ReadBooking'
+import type { PackedStatement, StatementPart } from '../ReadBooking'
 import { type CsvSetting, readCsv } from './csv/readCsv'
 import { joinParts } from './joinParts'
 import { readMt940 } from './mt940/readMt940'
@@ -18,10 +18,7 @@ export interface StatementFile extends CsvSetting {
 
 type Format = StatementImport['format']
 
-interface DecodedDocument {
-  format: Format
-  text: string
-}
+export type ReadResult = { format: Format, statements: PackedStatement[] } | { refusal: Refusal }
 
 interface Document {
   format: Format
@@ -32,7 +29,8 @@ const SIGNATURES = { zip: 'PK\x03\x04', pdf: '%PDF', oldExcel: '\xD0\xCF\x11\xE0
 const SPREADSHEET_MEMBER = /^(?:\[Content_Types]\.xml|mimetype|Index\/Document\.iwa)$/
 const STATEMENT_MEMBER = /\.(?:csv|tsv|sta|mta|(?:mt)?940|zip)$/i
 const MT940 = /(?:^|@@)(?::60[FM]:[CD]|:61:)\d{6}/m
-const NO_BREAK_SPACE = '\u00A0'
+const CSV_LINE_BREAK = /\r\n?|\n/g
+const MT940_LINE_BREAK = /\r\n?|\n|@@/g
 const MAX_LINES_A_BOOKING = 20
 const MAX_LINE_LENGTH = 100_000
 
@@ -48,14 +46,28 @@ const refusalOf = (error: unknown): Refusal => {
   throw error
 }
 
+const splitLines = function* (text: string, lineBreak: RegExp): Generator<string> {
+  let startIndex = 0
+  for (const match of text.matchAll(lineBreak)) {
+    yield text.slice(startIndex, match.index)
+    startIndex = match.index + match[0].length
+  }
+  if (startIndex < text.length) {
+    yield text.slice(startIndex)
+  }
+}
+
 /** Keeps a file of nothing but line breaks or separators from being split into millions of pieces. */
-const checkLineLimits = (text: string, maxBookings: number): void => {
-  for (let start = 0, line = 1; start < text.length; line++) {
-    const end = text.indexOf('\n', start) + 1 || text.length
-    if (end - start > MAX_LINE_LENGTH) {
-      refuse('broken_row', line)
+const checkLineLimits = (lines: Iterable<string>, maxBookings: number): void => {
+  let lineNumber = 0
+  for (const line of lines) {
+    lineNumber++
+    if (line.length >= MAX_LINE_LENGTH) {
+      refuse('broken_row', lineNumber)
     }
-    start = line > maxBookings * MAX_LINES_A_BOOKING ? refuse('too_many_rows') : end
+    if (lineNumber > maxBookings * MAX_LINES_A_BOOKING) {
+      refuse('too_many_rows')
+    }
   }
 }
 
@@ -65,27 +77,22 @@ const readCamt = (xml: string): StatementPart[] => {
   return fault ? refuse(`unreadable_${fault.field}`, fault.line, fault.value) : reports
 }
 
-/** Separate from `parseDocument`, so that `bytes` and the intermediate strings can be garbage-collected before parsing. */
-const decodeDocument = (bytes: Buffer): DecodedDocument => {
+/** Separate from `parseDocument`, so that `bytes` can be garbage-collected before parsing. */
+const decodeDocument = (bytes: Buffer): string => {
   if (isA('pdf', bytes) || isA('oldExcel', bytes)) {
     refuse(isA('pdf', bytes) ? 'file_is_pdf' : 'file_is_spreadsheet')
   }
-  const text = decodeFile(bytes) ?? refuse('unknown_format')
-  const firstMark = /\S/.exec(text)?.[0] ?? refuse('file_empty')
-  if (firstMark === '<') {
-    return { format: 'camt', text }
-  }
-  return MT940.test(text)
-    ? { format: 'mt940', text: text.replace(/\r\n?|@@/g, '\n') }
-    : { format: 'csv', text: text.replace(/\r\n?/g, '\n').replaceAll(NO_BREAK_SPACE, ' ') }
+  return decodeFile(bytes) ?? refuse('unknown_format')
 }
 
-const parseDocument = ({ format, text }: DecodedDocument, file: StatementFile): Document => {
-  if (format === 'camt') {
-    return { format, parts: readCamt(text) }
+const parseDocument = (text: string, file: StatementFile): Document => {
+  const firstCharacter = /\S/.exec(text)?.[0] ?? refuse('file_empty')
+  if (firstCharacter === '<') {
+    return { format: 'camt', parts: readCamt(text) }
   }
-  checkLineLimits(text, file.maxBookings)
-  return { format, parts: format === 'mt940' ? readMt940(text) : readCsv(text, file) }
+  const isMt940 = MT940.test(text)
+  checkLineLimits(splitLines(text, isMt940 ? MT940_LINE_BREAK : CSV_LINE_BREAK), file.maxBookings)
+  return isMt940 ? { format: 'mt940', parts: readMt940(splitLines(text, MT940_LINE_BREAK)) } : { format: 'csv', parts: readCsv(text, file) }
 }
 
 /** Banks pack PDF copies, notes and camt.054 notices beside the statements. Those are passed over. */
@@ -112,10 +119,10 @@ const readArchive = async (members: Member[], file: StatementFile): Promise<Docu
   return documents
 }
 
-const unzipOrDecode = async (bytes: Buffer): Promise<Member[] | DecodedDocument> => (isA('zip', bytes) ? unzip(bytes) : decodeDocument(bytes))
+const unzipOrDecode = async (bytes: Buffer): Promise<Member[] | string> => (isA('zip', bytes) ? unzip(bytes) : decodeDocument(bytes))
 
 /** Recognises a file by its content and reads it whole, or says why not. Runs in a worker thread. */
-export const readStatementFile = async (file: StatementFile): Promise<{ format: Format, statements: Statement[] } | { refusal: Refusal }> => {
+export const readStatementFile = async (file: StatementFile): Promise<ReadResult> => {
   try {
     const content = await unzipOrDecode(file.readBytes())
     const documents = Array.isArray(content) ? await readArchive(content, file) : [parseDocument(content, file)]

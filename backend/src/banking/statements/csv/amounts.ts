@@ -20,10 +20,11 @@ const directionIndexOf = ({ header, headerRow, rows }: Table): number | undefine
 }
 
 /** Reads a row's signed amount from one column, from one with a mark of direction, or from a debit and a credit column. */
-export const amountReader = (table: Table, readFigure: (cell: string) => number[]): ((row: Row) => number) => {
+export const createAmountReader = (table: Table, readFigure: (cell: string) => number[]): ((row: Row) => number) => {
   const { amount, debit, credit, fee, startDay } = table.header
   const directionIndex = directionIndexOf(table)
-  const divisor = matchesBankHeader(table.headerRow.cells, 'kontist') && table.rows.every((row) => /^-?\d+$/.test(cellOf(row, amount))) ? 100 : 1
+  const isInCents = matchesBankHeader(table.headerRow.cells, 'kontist') && table.rows.every((row) => /^-?\d+$/.test(cellOf(row, amount)))
+  const divisor = isInCents ? 100 : 1
   const centsIn = (row: Row, columns: Column[] | undefined): number | undefined => {
     const cell = cellOf(row, columns)
     if (!cell) {
@@ -38,8 +39,8 @@ export const amountReader = (table: Table, readFigure: (cell: string) => number[
 
   return (row) => {
     // Deutsche Bank's "Betrag" can be the amount before charges, so these two come first.
-    const paid = credit && centsIn(row, debit)
-    const received = debit && centsIn(row, credit)
+    const paid = debit && credit ? centsIn(row, debit) : undefined
+    const received = debit && credit ? centsIn(row, credit) : undefined
     if (paid !== undefined || received !== undefined) {
       return (received ?? 0) + debitSign * (paid ?? 0)
     }

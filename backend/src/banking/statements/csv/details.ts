@@ -87,8 +87,9 @@ const readTextAndKind = (row: Row, header: Header): { text: string, kind?: strin
   const bookingText = getText(row, header.bookingText)
   const isKind = Boolean(purpose || description) && (hasPartyColumn(header) || !header.kind)
   const prefix = isKind ? description : `${bookingText} ${description}`
-  const text = prefix ? (prefix.includes(purpose) ? prefix : `${prefix} ${purpose}`) : purpose
-  return { text: text.trim(), kind: isKind ? bookingText : undefined }
+  const text = prefix.includes(purpose) ? prefix : `${prefix} ${purpose}`
+  // Trimming a concatenation copies it.
+  return { text: (prefix ? text : purpose).trim(), kind: isKind ? bookingText : undefined }
 }
 
 export const createEntryReader = (header: Header, columnNames: string[], account: OwnAccount): ((row: BookedRow) => Entry) => {

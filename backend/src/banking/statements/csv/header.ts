@@ -17,8 +17,6 @@ export interface Column {
 export type Header = Partial<Record<Role, Column[]>>
 
 const MAX_NAME_LENGTH = 60
-/** No known name has a number before a word. This rejects most data cells before the slow lookup. */
-const DATA_CELL = /^\P{L}*(?:\d|$)|\d.*\p{L}{5}/u
 const TRAILING_CURRENCY = /^(.+?)(?:[\s_([]+in)?[\s_([]*((?<!\p{L})(?:euro|[a-z]{3})|[€£$])[)\]]?$/iu
 
 const GENDER_SUFFIX = /(?<=er)(?:[*:/_]in|\(in\))(?!\p{L})/giu
@@ -39,9 +37,6 @@ const MEANINGS = groupBy(
 
 const findColumnRoles = (cell: string, index: number): (Column & { role: Role })[] => {
   const name = cell.trim().slice(0, MAX_NAME_LENGTH)
-  if (DATA_CELL.test(name)) {
-    return []
-  }
   const [, stem = '', unit] = TRAILING_CURRENCY.exec(name) ?? []
   const currency = readCurrency(unit)
   const withCurrency = currency ? MEANINGS.get(toLookupKey(stem)) ?? MEANINGS.get(toLookupKey(`${stem} in`)) : undefined

@@ -4,7 +4,7 @@ import { getNearestYear } from '../../entries/day'
 import { findIban } from '../../entries/findIban'
 import type { StatementPart } from '../../ReadBooking'
 import { refuse } from '../Refusal'
-import { amountReader, createCurrencyReader } from './amounts'
+import { createAmountReader, createCurrencyReader } from './amounts'
 import type { Role } from './columnNames'
 import { dayReader } from './days'
 import { addFallbackTextColumn, type BookedRow, createEntryReader, findOwnerName, settleIbanColumns } from './details'
@@ -29,7 +29,7 @@ interface Spelling {
 
 const DATE_WITHOUT_YEAR = /^(\d\d)\.(\d\d)\.?$/
 
-const spellingOf = (tables: Table[], today: string): Spelling => {
+const detectSpelling = (tables: Table[], today: string): Spelling => {
   const getColumn = (role: Role): string[] => flatMap(tables, ({ header, rows }) => (header[role] ? rows.map((row) => cellOf(row, header[role])) : []))
   const getCells = (...roles: Role[]): string[] => flatMap(roles, getColumn).filter(Boolean)
   const [bookingDays, valueDays, amounts] = [getCells('day'), getCells('valueDay'), getCells('amount', 'debit', 'credit')]
@@ -50,7 +50,7 @@ const getBookingDateCell = (row: Row, header: Header, readDay: Spelling['readDay
 }
 
 const readRows = (table: Table, { readDay, readFigure }: Spelling): BookedRow[] => {
-  const amountOf = amountReader(table, readFigure)
+  const amountOf = createAmountReader(table, readFigure)
   return table.rows.map((row) => {
     const cell = getBookingDateCell(row, table.header, readDay)
     const [bookingDate = refuse('unreadable_day', row.line, cell), other] = readDay(cell)
@@ -69,7 +69,7 @@ const lastBalance = (rows: BookedRow[], header: Header, { readFigure }: Spelling
 }
 
 /** One part for each account and currency in the table. */
-const partsOf = (table: Table, notes: Notes, spelling: Spelling, currency: string): StatementPart[] => {
+const buildParts = (table: Table, notes: Notes, spelling: Spelling, currency: string): StatementPart[] => {
   const header = addFallbackTextColumn(settleIbanColumns(table), table)
   const accountIn = memoised((cell: string) => findIban(cell) ?? cell)
   const named = distinct(table.rows.map((row) => accountIn(cellOf(row, header.ownIban)) || null))
@@ -100,13 +100,13 @@ const partsOf = (table: Table, notes: Notes, spelling: Spelling, currency: strin
 
 /** Reads a bank's CSV export, or what a spreadsheet has made of one. Columns are found by their names. */
 export const readCsv = (text: string, { today, currency, maxBookings }: CsvSetting): StatementPart[] => {
-  const tables = findTables(splitRows(text, 2 * maxBookings), text.endsWith('\n'))
-  const spelling = spellingOf(tables, today)
+  const tables = findTables(splitRows(text, 2 * maxBookings), /[\r\n]/.test(text.slice(-1)))
+  const spelling = detectSpelling(tables, today)
   let account: Pick<Notes, 'iban' | 'section'> = { iban: null, section: null }
   return tables.flatMap((table) => {
     const { iban, section, ...notes } = readNotes(table.notes, spelling.readDay)
     // A table that names no account continues the one above it.
     account = iban || section ? { iban, section } : account
-    return partsOf(table, { ...notes, ...account }, spelling, currency)
+    return buildParts(table, { ...notes, ...account }, spelling, currency)
   })
 }

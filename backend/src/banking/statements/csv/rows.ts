@@ -1,6 +1,6 @@
 import Papa from 'papaparse'
 import { refuse } from '../Refusal'
-import { type Column, hasAmount, hasDay, readHeader } from './header'
+import { type Column, hasAmount, hasDay, type Header, readHeader } from './header'
 import { findImplicitHeader } from './layouts'
 
 export interface Row {
@@ -15,9 +15,15 @@ const HEAD_LENGTH = 8000
 const MAX_COLUMNS = 1024
 /** With this many known names, a row is a header that lacks a column rather than a title. */
 const NAMES_OF_A_HEADER = 3
+/** A complete header with this many roles ends the search for the delimiter. */
+const CONCLUSIVE_ROLE_COUNT = 5
 /** Spreadsheets' ways to keep a cell as text: `="0815"` and `'-45`. */
 const TEXT_GUARD = /^="(.*)"$|^'(?=[-+=\d])/s
 const NOTHING = /^(?:n\/a|null|-{1,2})$/i
+const LINE_BREAK_OR_NO_BREAK_SPACE = /[\r\n\u00A0]/
+
+/** Applied per cell, because replacing in the whole text would copy it. */
+const normaliseWhitespace = (cell: string): string => cell.replaceAll('\r', '').replaceAll('\u00A0', ' ')
 
 export const cleanCell = (cell: string | undefined): string => {
   const text = cell ? cell.trim() : ''
@@ -43,17 +49,35 @@ interface Dialect {
   implicitHeader?: string[]
 }
 
-/** Title rows distort delimiter counts, so the delimiter is the one that yields a header or a row of a known headerless layout. */
-const detectDialect = (text: string): Dialect => {
-  const lines = text.slice(0, HEAD_LENGTH).split('\n')
-  const candidates = DELIMITERS
-    .flatMap((delimiter) => lines.map((line, index) => {
-      const cells = line.includes(delimiter) ? unwrapped(splitLine(line, delimiter), delimiter) : []
+interface HeaderCandidate extends Row {
+  delimiter: string
+  header: Header
+  roleCount: number
+}
+
+const isComplete = ({ header }: HeaderCandidate): boolean => hasDay(header) && hasAmount(header)
+
+/** The first lines of `text`, split at each delimiter. Those with the most known column names come first. */
+const listHeaderCandidates = (text: string): HeaderCandidate[] => {
+  const candidates: HeaderCandidate[] = []
+  for (const [index, line] of normaliseWhitespace(text.slice(0, HEAD_LENGTH)).split('\n').entries()) {
+    const lineCandidates = DELIMITERS.filter((delimiter) => line.includes(delimiter)).map((delimiter) => {
+      const cells = unwrapped(splitLine(line, delimiter), delimiter)
       const header = readHeader(cells)
       return { delimiter, cells, header, line: index + 1, roleCount: Object.keys(header).length }
-    }))
-    .sort((a, b) => b.roleCount - a.roleCount)
-  const complete = candidates.find(({ header }) => hasDay(header) && hasAmount(header))
+    })
+    candidates.push(...lineCandidates)
+    if (lineCandidates.some((candidate) => isComplete(candidate) && candidate.roleCount >= CONCLUSIVE_ROLE_COUNT)) {
+      break
+    }
+  }
+  return candidates.sort((a, b) => b.roleCount - a.roleCount || DELIMITERS.indexOf(a.delimiter) - DELIMITERS.indexOf(b.delimiter))
+}
+
+/** Title rows distort delimiter counts, so the delimiter is the one that yields a header or a row of a known headerless layout. */
+const detectDialect = (text: string): Dialect => {
+  const candidates = listHeaderCandidates(text)
+  const complete = candidates.find(isComplete)
   if (complete) {
     return { delimiter: complete.delimiter }
   }
@@ -66,23 +90,32 @@ const detectDialect = (text: string): Dialect => {
 }
 
 /** The rows that are not blank. A headerless layout gets its header as the first row. */
-export const splitRows = (text: string, maxRows: number): Row[] => {
+export const splitRows = (fileText: string, maxRows: number): Row[] => {
+  // Papa Parse splits at LF. The CR of a CRLF is removed from the row's last cell.
+  const text = fileText.replace(/\r(?!\n)/g, '\n')
   const { delimiter, implicitHeader } = detectDialect(text)
   const rows: Row[] = implicitHeader ? [{ line: 1, cells: implicitHeader }] : []
   let line = 1
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
-    step: ({ data: cells, errors }) => {
-      const breaks = cells.reduce((count, cell) => count + (cell.includes('\n') ? cell.split('\n').length - 1 : 0), 0)
+    step: ({ data, errors }) => {
+      let lineBreakCount = 0
+      const cells = data.map((cell) => {
+        if (!cell || !LINE_BREAK_OR_NO_BREAK_SPACE.test(cell)) {
+          return cell
+        }
+        lineBreakCount += cell.split('\n').length - 1
+        return normaliseWhitespace(cell)
+      })
       // Some banks leave quotes inside a text unescaped. That is harmless unless it swallows the end of the row.
-      if (errors.some(({ code }) => code === 'MissingQuotes' || breaks > 0)) {
+      if (errors.some(({ code }) => code === 'MissingQuotes' || lineBreakCount > 0)) {
         refuse('broken_quotes', line)
       }
       if (cells.some((cell) => cell.trim()) && rows.push({ line, cells: unwrapped(cells, delimiter).slice(0, MAX_COLUMNS) }) > maxRows) {
         refuse('too_many_rows')
       }
-      line += breaks + 1
+      line += lineBreakCount + 1
     },
   })
   return rows

@@ -11,11 +11,11 @@ const ENDS_BOOKING_TEXT = /^(?:6[0-5]|86|90|NS)$/
 const ENVELOPE = /^(?:-\p{Cc}?\s*$|-\}|\{\d:|$)/u
 
 /** Yields one field at a time, so that the lines of a long file are never all in memory. */
-export const splitFields = function* (text: string): Generator<Field> {
+export const splitFields = function* (lines: Iterable<string>): Generator<Field> {
   let field: Field | undefined
   let inBooking = false
   let lineNumber = 0
-  for (const [, line = ''] of text.matchAll(/([^\n]*)\n?/g)) {
+  for (const line of lines) {
     lineNumber++
     const [mark = '', tag] = TAG.exec(line) ?? []
     if (tag && (!inBooking || ENDS_BOOKING_TEXT.test(tag))) {

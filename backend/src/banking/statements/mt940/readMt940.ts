@@ -26,14 +26,14 @@ const closeStatement = (statement: StatementPart, field: Field): StatementPart =
 }
 
 /** Reads the statements of an MT940 file, each of which must lead from its opening balance to its closing one. */
-export const readMt940 = (text: string): StatementPart[] => {
+export const readMt940 = (lines: Iterable<string>): StatementPart[] => {
   const statements: StatementPart[] = []
   let lastField: Field | undefined
   let account = ''
   let open: StatementPart | null = null
   // Field 34 marks an MT942 message, in which some banks append what is not booked yet.
   let inPreview = false
-  for (const field of splitFields(text)) {
+  for (const field of splitFields(lines)) {
     lastField = field
     if (field.tag === '25') {
       account = field.lines[0] ?? ''
