@@ -66,6 +66,25 @@ it('restores the original input after the response to an edit is lost too', asyn
   expect(app.callsTo('changeProperty').map(({ body }) => body.name)).toEqual(['Edited', 'Original'])
 })
 
+it('restores the amount of a saved entry after the response to its edit is lost', async () => {
+  const entry = { ...water, accountId: null, amountCents: -4200 }
+  const app = await renderApp('TransactionForm', { params: { id: entry.id }, answers: { ...books, getTransaction: entry, changeTransaction: noAnswer } })
+  for (const amount of ['50', '42']) {
+    await type('Amount', amount)
+    await press('Save')
+  }
+  expect(app.callsTo('changeTransaction').map(({ body }) => body)).toEqual([{ amountCents: -5000 }, { amountCents: -4200 }])
+})
+
+it('renames a unit from the label that a lost attempt may have stored', async () => {
+  const app = await renderApp('PropertyForm', { params: { id: house.id }, answers: { ...books, changeProperty: noAnswer } })
+  for (const label of ['Studio', 'Loft']) {
+    await type('Unit 1', label)
+    await press('Save')
+  }
+  expect(app.callsTo('changeProperty')[1].body.renamedUnits).toEqual([{ from: house.units[0], to: 'Loft' }, { from: 'Studio', to: 'Loft' }])
+})
+
 it('clears the property that a lost attempt has stored, and leaves the untouched contract open', async () => {
   const app = await openEntryForm({ createTransaction: noAnswer, changeTransaction: water }, { propertyId: 'flat' })
   await type('Paid to', 'Schlüsseldienst')

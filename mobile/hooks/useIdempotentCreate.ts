@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto'
 import { useRef, useState } from 'react'
 import { ApiError } from '@/services/ApiError'
+import { useAttemptHistory } from './useAttemptHistory'
 
 interface Requests<Input, Resource> {
   create: (input: Input, idempotencyKey: string) => Promise<Resource>
@@ -15,12 +16,11 @@ interface Requests<Input, Resource> {
  */
 export const useIdempotentCreate = <Input, Resource>({ create, update }: Requests<Input, Resource>): ((input: Input) => Promise<Resource>) => {
   const [idempotencyKey] = useState(() => randomUUID())
-  const sentInputs = useRef<Input[]>([])
+  const recordAttempt = useAttemptHistory<Input>()
   const resourceId = useRef<string | null>(null)
 
   return async (input) => {
-    const earlierInputs = sentInputs.current
-    sentInputs.current = [...earlierInputs, input]
+    const earlierInputs = recordAttempt(input)
     if (resourceId.current === null) {
       try {
         return await create(input, idempotencyKey)

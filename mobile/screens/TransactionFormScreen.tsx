@@ -5,6 +5,7 @@ import { Button, FormSkeleton, Layout, Loaded, Text } from '@/components'
 import { EntryFields } from '@/components/transactions/EntryFields'
 import { WithTransaction } from '@/components/transactions/WithTransaction'
 import { useAskFirst } from '@/hooks/useAskFirst'
+import { useAttemptHistory } from '@/hooks/useAttemptHistory'
 import { useProperties } from '@/hooks/useBooks'
 import { useIdempotentCreate } from '@/hooks/useIdempotentCreate'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
@@ -15,7 +16,7 @@ import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
 import { type ScreenProps, useNavigation } from '@/navigation/routes'
 import { api } from '@/services/api'
-import { blankEntry, buildEntryUpdate, entryChangeOf, EntryValues, newEntryOf, valuesOfEntry } from '@/utils/manualEntry'
+import { blankEntry, buildEntryChange, buildEntryUpdate, EntryValues, newEntryOf, valuesOfEntry } from '@/utils/manualEntry'
 import { isDivided } from '@/utils/shares'
 
 interface NewEntryProps {
@@ -68,8 +69,9 @@ const SavedEntry = ({ transaction }: SavedEntryProps): ReactNode => {
   const params = { id: transaction.id }
   const form = useSchemaForm(EntryValues, valuesOfEntry(transaction))
   useLeaveGuard(form)
+  const recordAttempt = useAttemptHistory<EntryValues>()
   const save = useWrite(
-    (values: EntryValues) => api.changeTransaction({ params, body: entryChangeOf(values, transaction) }),
+    (values: EntryValues) => api.changeTransaction({ params, body: buildEntryChange(values, [valuesOfEntry(transaction), ...recordAttempt(values)]) }),
     { form, success: t('common.saved'), onDone: () => navigation.goBack() },
   )
   // The payment's own page lies below this form, and goes with it.

@@ -48,8 +48,8 @@ export const buildEntryUpdate = (values: EntryValues, earlierValues: EntryValues
   ...(earlierValues.some(({ contractId }) => contractId) && { contractId: values.contractId }),
 })
 
-/** Only what differs: sending a category or property would join a divided payment again. */
-export const entryChangeOf = (values: EntryValues, transaction: Transaction): Partial<ManualEntry> => {
-  const before: Record<string, unknown> = signed(valuesOfEntry(transaction))
-  return Object.fromEntries(Object.entries(signed(values)).filter(([field, value]) => value !== before[field]))
+/** Only the fields that differ from one of `possiblyStoredValues`: sending a category or property would join a divided payment again. */
+export const buildEntryChange = (values: EntryValues, possiblyStoredValues: EntryValues[]): Partial<ManualEntry> => {
+  const storedEntries: Record<string, unknown>[] = possiblyStoredValues.map(signed)
+  return Object.fromEntries(Object.entries(signed(values)).filter(([field, value]) => storedEntries.some((entry) => value !== entry[field])))
 }

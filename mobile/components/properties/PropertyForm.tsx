@@ -1,3 +1,4 @@
+import { distinct } from '@mietfluss/core/collections'
 import { type Property, type PropertyChange, PropertyInput } from '@mietfluss/types'
 import { type ReactNode, useState } from 'react'
 import type { UseFormReturn } from 'react-hook-form'
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { z } from 'zod'
 import { Button, FieldRow, type InputProps, Layout, Text, TextField } from '@/components'
 import { useAskFirst } from '@/hooks/useAskFirst'
+import { useAttemptHistory } from '@/hooks/useAttemptHistory'
 import { useIdempotentCreate } from '@/hooks/useIdempotentCreate'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
@@ -25,8 +27,15 @@ const PropertyValues = z.preprocess(
 const valuesOf = ({ name = '', street, postcode, city, units = [] }: Partial<Property> = {}): PropertyInput =>
   ({ name, street: street ?? '', postcode: postcode ?? '', city: city ?? '', units })
 
-const findRenamedUnits = (savedLabels: string[], units: string[] = []): PropertyChange['renamedUnits'] =>
-  savedLabels.map((from, index) => ({ from, to: units[index] ?? from })).filter(({ from, to }) => from !== to)
+/** The label that a save attempt sends for each unit, by its saved label. */
+type UnitLabels = Map<string, string>
+
+/** A unit is stored under its saved label or, after a lost response, under one from `earlierAttempts`. */
+const findRenamedUnits = (labels: UnitLabels, earlierAttempts: UnitLabels[]): PropertyChange['renamedUnits'] =>
+  [...labels].flatMap(([savedLabel, to]) => {
+    const sentLabels = distinct(earlierAttempts.map((attempt) => attempt.get(savedLabel))).filter((label) => !labels.has(label))
+    return [savedLabel, ...sentLabels].filter((from) => from !== to).map((from) => ({ from, to }))
+  })
 
 interface FormSectionProps {
   title: string
@@ -84,10 +93,13 @@ export const PropertyForm = ({ property }: PropertyFormProps): ReactNode => {
     create: (body: PropertyInput, idempotencyKey) => api.createProperty({ body, idempotencyKey }),
     update: (id, body) => api.changeProperty({ params: { id }, body }),
   })
+  const recordAttempt = useAttemptHistory<UnitLabels>()
+  const updateProperty = (id: string, body: PropertyInput): Promise<Property> => {
+    const labels = new Map(savedLabels.map((label, index) => [label, body.units?.[index] ?? label]))
+    return api.changeProperty({ params: { id }, body: { ...body, renamedUnits: findRenamedUnits(labels, recordAttempt(labels)) } })
+  }
   const save = useWrite(
-    (body: PropertyInput) => (property
-      ? api.changeProperty({ params: { id: property.id }, body: { ...body, renamedUnits: findRenamedUnits(savedLabels, body.units) } })
-      : createProperty(body)),
+    (body: PropertyInput) => (property ? updateProperty(property.id, body) : createProperty(body)),
     { form, success: t('common.saved'), onDone: () => navigation.goBack() },
   )
 
