@@ -1,6 +1,7 @@
 import { TZDate } from '@date-fns/tz'
 import type { DayRange } from '@mietfluss/types'
 import { lightFormat } from 'date-fns/lightFormat'
+import { listRange } from './collections'
 
 export const TIME_ZONE = 'Europe/Berlin'
 const DAY_MS = 86_400_000
@@ -38,8 +39,7 @@ export const monthsBetween = (from: string, to: string): number => monthNumber(t
 export const addMonths = (month: string, months: number): string => monthFromNumber(monthNumber(month) + months)
 
 /** Both ends included; empty if `to` is before `from`. */
-export const monthRange = (from: string, to: string): string[] =>
-  Array.from({ length: monthsBetween(from, to) + 1 }, (_, offset) => addMonths(from, offset))
+export const monthRange = (from: string, to: string): string[] => listRange(monthNumber(from), monthNumber(to)).map(monthFromNumber)
 
 export const daysInMonth = (month: string): number => Math.round((Date.UTC(yearOf(month), monthIndex(month) + 1) - Date.UTC(yearOf(month), monthIndex(month))) / DAY_MS)
 export const dayIn = (month: string, day: number): string => `${month}-${String(day).padStart(2, '0')}`

@@ -22,6 +22,15 @@ export const flatMap = <Item, Result>(items: Item[], getResults: (item: Item) =>
   return results
 }
 
+/** The integers from `first` to `last`, both included. */
+export const listRange = (first: number, last: number): number[] => {
+  const numbers: number[] = []
+  for (let number = first; number <= last; number += 1) {
+    numbers.push(number)
+  }
+  return numbers
+}
+
 export const addTo = <Key, Item>(groups: Map<Key, Some<Item>>, key: Key, item: Item): void => {
   const group = groups.get(key)
   if (group) {
@@ -56,43 +65,58 @@ export const indexBy = <Key, Item>(items: Item[], keysOf: (item: Item) => (Key |
   return index
 }
 
-export const countOf = <Item>(items: Item[], holds: (item: Item) => boolean): number =>
-  items.reduce((count, item) => (holds(item) ? count + 1 : count), 0)
+export const countOf = <Item>(items: Item[], holds: (item: Item) => boolean): number => {
+  let count = 0
+  for (const item of items) {
+    count += holds(item) ? 1 : 0
+  }
+  return count
+}
 
 /** True of more than half. */
 export const mostly = <Item>(items: Item[], holds: (item: Item) => boolean): boolean => countOf(items, holds) * 2 > items.length
 
 /** The value, if all that have one agree on it. */
 export const sole = <Value>(values: (Value | null | undefined)[]): Value | null => {
-  const first = values.find(isPresent) ?? null
-  return values.every((value) => value === first || !isPresent(value)) ? first : null
+  let first: Value | null = null
+  for (const value of values) {
+    if (isPresent(value) && value !== first) {
+      if (first !== null) {
+        return null
+      }
+      first = value
+    }
+  }
+  return first
 }
 
 /** Whether `getValue` returns at least two different values other than null and undefined. */
 export const hasSeveralValues = <Item>(items: Item[], getValue: (item: Item) => unknown): boolean => {
   let first: unknown
-  return items.some((item) => {
+  for (const item of items) {
     const value = getValue(item)
     first ??= value
-    return isPresent(value) && value !== first
-  })
+    if (value !== first && isPresent(value)) {
+      return true
+    }
+  }
+  return false
 }
 
 /** The value that most items have; of equally common ones, the one seen last. */
 export const commonest = <Value, Item>(items: Item[], valueOf: (item: Item) => Value | null | undefined): Value | null => {
-  const values = items.map((item) => valueOf(item)).filter(isPresent)
-  let best: Value | null = values[0] ?? null
-  if (values.every((value) => value === best)) {
-    return best
-  }
   const counts = new Map<Value, number>()
+  let best: Value | null = null
   let bestCount = 0
-  for (const value of values) {
-    const count = (counts.get(value) ?? 0) + 1
-    counts.set(value, count)
-    if (count >= bestCount) {
-      best = value
-      bestCount = count
+  for (const item of items) {
+    const value = valueOf(item)
+    if (isPresent(value)) {
+      const count = (counts.get(value) ?? 0) + 1
+      counts.set(value, count)
+      if (count >= bestCount) {
+        best = value
+        bestCount = count
+      }
     }
   }
   return best

@@ -24,6 +24,9 @@ export interface Entry {
   /** The same for all bookings of one counterparty, through changes of name or IBAN. */
   payer: string
   references: string[]
+  /** Its account is not in euros. */
+  isForeign: boolean
+  amountCents: number
   /** Without its sign. */
   cents: number
   date: { day: number, month: number, dayOfMonth: number }
@@ -49,6 +52,14 @@ export interface Evidence {
 
 export const NO_VERDICT: Verdict = { nature: 'unknown', weight: 0, reason: 'no_evidence', evidence: null }
 
+export const hasAnySign = (profile: Profile, signs: Sign[]): boolean => {
+  for (const sign of signs) {
+    if (profile.signs.has(sign)) {
+      return true
+    }
+  }
+  return false
+}
+
 export const shows = (entry: Entry, sign: Sign): boolean => entry.profile.signs.has(sign)
-export const showsAny = (entry: Entry, signs: Sign[]): boolean => signs.some((sign) => shows(entry, sign))
-export const isForeign = ({ account }: Entry): boolean => account !== null && account.currency !== 'EUR'
+export const showsAny = ({ profile }: Entry, signs: Sign[]): boolean => hasAnySign(profile, signs)

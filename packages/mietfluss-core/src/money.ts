@@ -1,5 +1,5 @@
 /** Throws on a fraction, so that no float ever passes for money. */
-export const wholeCents = (cents: number): number => {
+const wholeCents = (cents: number): number => {
   if (!Number.isSafeInteger(cents)) {
     throw new RangeError('An amount is not a whole number of cents')
   }

@@ -1,13 +1,13 @@
 import { presentable, typedStreet } from '../../src/evidence/addresses'
-import { referencesIn } from '../../src/evidence/numbers'
+import { findReferences } from '../../src/evidence/numbers'
 import { readParty, sameName } from '../../src/evidence/parties'
-import { gistOf, readWording } from '../../src/evidence/wording'
+import { readWording, toGist } from '../../src/evidence/wording'
 import { fold, listed } from '../../src/evidence/words'
 import { TEXT_WORDS } from '../../src/vocabulary'
 import { CODE_WORDS } from '../../src/vocabulary/codes'
 import { PARTY_WORDS } from '../../src/vocabulary/parties'
 
-const read = (text: string) => readWording(gistOf(text))
+const read = (text: string) => readWording(toGist(text))
 
 test.each(['Müller', 'MUELLER', 'Muller', 'Mu\u0308ller'])('%s folds to one spelling', (name) => {
   expect(fold(name)).toBe('muller')
@@ -62,7 +62,7 @@ test.each([
 })
 
 test('references are neither dates nor amounts', () => {
-  expect(referencesIn('KZ 5.0100.957196.9 per 30.05.2026 05/2026 2025/26 Tilgung 1.049,12 Kd 1184')).toEqual(['501009571969', '1184'])
+  expect(findReferences('KZ 5.0100.957196.9 per 30.05.2026 05/2026 2025/26 Tilgung 1.049,12 Kd 1184')).toEqual(['501009571969', '1184'])
 })
 
 test.each([

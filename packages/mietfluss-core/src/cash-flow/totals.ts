@@ -50,27 +50,26 @@ export const totalByMonth = (
   books: Pick<Books, 'accounts'> & { bookings: Pick<Booking, 'accountId' | 'bookingDate'>[] },
   filings: Pick<Filing, 'propertyId' | 'parts' | 'splitKnown'>[],
 ): MonthTotals[] => {
-  const foreign = new Set<string | null>(books.accounts.filter(({ currency }) => currency !== 'EUR').map(({ id }) => id))
+  const foreignIds: (string | null)[] = books.accounts.filter(({ currency }) => currency !== 'EUR').map(({ id }) => id)
   const rows: MonthTotals[] = []
   const selectMonth = memoised((month: string) => memoised((propertyKey: string) => {
     const row = { month, propertyId: propertyKey || null, ...createTotals() }
     rows.push(row)
-    return row
+    return { row, lastBookingIndex: -1 }
   }))
   const selectDay = memoised((day: string) => selectMonth(monthOf(day)))
 
   books.bookings.forEach(({ accountId, bookingDate }, index) => {
     const filing = filings[index]
-    if (!filing || foreign.has(accountId)) {
+    if (!filing || foreignIds.includes(accountId)) {
       return
     }
-    const counted: Totals[] = []
     for (const { category, amountCents, propertyId = filing.propertyId } of filing.parts) {
-      const totals = selectDay(bookingDate)(propertyId ?? '')
-      enter(totals, category, amountCents, filing.splitKnown)
-      if (!counted.includes(totals)) {
-        counted.push(totals)
-        totals.count += 1
+      const accumulator = selectDay(bookingDate)(propertyId ?? '')
+      enter(accumulator.row, category, amountCents, filing.splitKnown)
+      if (accumulator.lastBookingIndex !== index) {
+        accumulator.lastBookingIndex = index
+        accumulator.row.count += 1
       }
     }
   })

@@ -1,6 +1,6 @@
 import type { Category, CategoryReason } from '@mietfluss/types'
 import type { Books } from '../books'
-import { groupBy, type Some } from '../collections'
+import { groupBy } from '../collections'
 import { type Entry, type Evidence, NO_VERDICT, type Verdict } from '../entry'
 import type { Profile, Sign } from '../evidence/profiles'
 import type { Place } from '../properties/places'
@@ -50,28 +50,34 @@ const findVerdict = ({ signs }: Profile, place: Place | null, isSmallAmount: boo
   return verdict
 }
 
-const assignVerdicts = (profileGroup: Some<Entry>): void => {
-  const latestBySize: Record<'small' | 'large', Entry | null> = { small: null, large: null }
+const assignVerdicts = (profileGroup: Entry[]): void => {
+  let latestSmall: Entry | undefined
+  let latestLarge: Entry | undefined
   for (const entry of profileGroup) {
-    const size = entry.cents < SMALL_AMOUNT_CENTS ? 'small' : 'large'
-    const latest = latestBySize[size]
-    entry.verdict = latest && latest.place === entry.place ? latest.verdict : findVerdict(entry.profile, entry.place, size === 'small')
-    latestBySize[size] = entry
+    const isSmallAmount = entry.cents < SMALL_AMOUNT_CENTS
+    const latest = isSmallAmount ? latestSmall : latestLarge
+    entry.verdict = latest && latest.place === entry.place ? latest.verdict : findVerdict(entry.profile, entry.place, isSmallAmount)
+    if (isSmallAmount) {
+      latestSmall = entry
+    } else {
+      latestLarge = entry
+    }
   }
 }
 
 /** Classifies each booking by its own signs. An owner's choice of rent, fee or loan overrides the signs. */
-export const classifyBookings = (books: Books, { entries, profileGroups }: Evidence): void => {
-  for (const group of profileGroups) {
-    assignVerdicts(group)
-    assignLikeness(group)
-  }
+export const classifyBookings = (books: Books, { profileGroups }: Evidence): void => {
   const readChoice = choiceReader(books)
-  entries.forEach((entry) => {
+  const applyChoice = (entry: Entry): void => {
     entry.chosen = readChoice(entry.booking, entry.likeness)
     const nature = entry.chosen.category && CHOSEN_NATURES[entry.chosen.category.value]
     if (nature) {
       entry.verdict = { nature, weight: 100, reason: 'chosen', evidence: null }
     }
-  })
+  }
+  for (const group of profileGroups) {
+    assignVerdicts(group)
+    assignLikeness(group)
+    group.forEach(applyChoice)
+  }
 }

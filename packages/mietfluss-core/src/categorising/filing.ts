@@ -7,9 +7,9 @@ import type { Link } from '../detection/links'
 import { type Split, splitByText, splitLoan } from '../loans/splitInstalment'
 import { sumOf } from '../money'
 import { type Assignment, NO_PROPERTY } from '../properties/assignProperties'
-import { leaseParts } from '../rent/leaseParts'
+import { getUtilitiesCents, toLeaseParts } from '../rent/leaseParts'
 import { categoriseEntry, type Categorised } from './categorise'
-import { type Entry, isForeign, shows, showsAny } from '../entry'
+import { type Entry, shows, showsAny } from '../entry'
 
 interface Findings extends Knowledge {
   /** Saved and suggested, by id. */
@@ -33,7 +33,7 @@ const isRepair = (entry: Entry): boolean =>
 
 const propertyOf = (entry: Entry, link: Link | undefined, { category, reason }: Categorised, { assigner, detected }: Findings): Assignment => {
   const { propertyId } = entry.chosen
-  if (isForeign(entry)) {
+  if (entry.isForeign) {
     return NO_PROPERTY
   }
   if (propertyId) {
@@ -49,24 +49,26 @@ const propertyOf = (entry: Entry, link: Link | undefined, { category, reason }: 
   return assigner.ofEntry(entry, isLetting(category) && !link && !detected.dismissed.has(entry))
 }
 
-const loanParts = ({ booking }: Entry, { interestCents, principalCents, reason }: Split): Divided => {
+const loanParts = ({ amountCents }: Entry, { interestCents, principalCents, reason }: Split): Divided => {
   const category = principalCents > interestCents ? 'principal' : 'interest'
-  const sign = Math.sign(booking.amountCents)
+  const sign = Math.sign(amountCents)
   const parts: Part[] = [{ category: 'interest', amountCents: sign * interestCents }, { category: 'principal', amountCents: sign * principalCents }]
   return { category, parts: parts.filter((part) => part.amountCents !== 0 || part.category === category), split: reason }
 }
 
 /** A category that the owner has chosen takes the whole amount, but for rent, which still holds its prepayment. */
 const splitIntoParts = (entry: Entry, link: Link | undefined, category: Category, { contracts, loanSplits, parsePrintedParts }: Findings): Divided => {
-  const { amountCents, bookingDate } = entry.booking
+  const { amountCents, booking } = entry
   const lease = category === 'rent' && link?.agreement.type === 'lease' ? contracts.get(link.agreement.id) : undefined
   if (lease) {
-    return { category, parts: leaseParts(lease.terms, monthOf(bookingDate), amountCents), split: 'lease_ratio' }
+    return { category, parts: toLeaseParts(amountCents, getUtilitiesCents(lease.terms, monthOf(booking.bookingDate), amountCents)), split: 'lease_ratio' }
   }
   if (category === 'interest' && !entry.chosen.category) {
     return loanParts(entry, loanSplits.get(entry) ?? splitByText(entry, parsePrintedParts))
   }
-  return { category, parts: [{ category, amountCents }], split: null }
+  const part = { category, amountCents }
+  const parts = [part]
+  return { category, parts, split: null }
 }
 
 /** A booking that the owner has divided goes by its largest share. */
@@ -91,13 +93,13 @@ const withShares = (filing: Filing, shares: Share[], { assigner }: Findings): Fi
 const fileEntry = (entry: Entry, findings: Findings): Filing => {
   const { chosen, booking } = entry
   const link = findings.links.ofEntry[entry.index]
-  const categorised = isForeign(entry) && !chosen.category ? IN_OTHER_CURRENCY : categoriseEntry(entry, link, findings)
+  const categorised = entry.isForeign && !chosen.category ? IN_OTHER_CURRENCY : categoriseEntry(entry, link, findings)
   const { property, reason: propertyReason } = propertyOf(entry, link, categorised, findings)
   const { category, parts, split } = splitIntoParts(entry, link, categorised.category, findings)
   const held = link?.role && findings.contracts.has(link.agreement.id) ? link : undefined
-  const lacksProperty = isLetting(category) && !property && chosen.propertyId?.value !== null && !isForeign(entry)
+  const lacksProperty = isLetting(category) && !property && chosen.propertyId?.value !== null && !entry.isForeign
   const lacksCategory = category === 'unassigned' && (property !== null || categorised.reason === 'doubtful')
-  const shares = isForeign(entry) ? undefined : booking.choice?.shares
+  const shares = entry.isForeign ? undefined : booking.choice?.shares
   const filing: Filing = {
     category,
     categorySource: chosen.category || chosen.propertyId || chosen.contractId ? 'user' : 'auto',
@@ -119,14 +121,17 @@ const fileEntry = (entry: Entry, findings: Findings): Filing => {
 /** One filing for each booking, in the order of the books. */
 export const buildFilings = (entries: Entry[], all: ContractFacts[], knowledge: Knowledge): Filing[] => {
   const contracts = new Map(all.map((contract) => [contract.id, contract]))
-  const loanSplits = new Map([...knowledge.links.ofAgreement].flatMap(([{ id }, links]) => {
+  const loanSplits = new Map<Entry, Split>()
+  knowledge.links.ofAgreement.forEach((links, { id }) => {
     const contract = contracts.get(id)
-    return contract?.type === 'loan' ? [...splitLoan(links, contract, knowledge.parsePrintedParts)] : []
-  }))
+    if (contract?.type === 'loan') {
+      splitLoan(links, contract, knowledge.parsePrintedParts).forEach((split, entry) => loanSplits.set(entry, split))
+    }
+  })
   const findings = { contracts, loanSplits, ...knowledge }
   const filings = new Array<Filing>(entries.length)
-  for (const entry of entries) {
+  entries.forEach((entry) => {
     filings[entry.index] = fileEntry(entry, findings)
-  }
+  })
   return filings
 }

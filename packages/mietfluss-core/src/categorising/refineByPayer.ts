@@ -65,9 +65,8 @@ const markRecurringTexts = (profileGroup: Entry[]): void => {
 const markRecurringAmounts = (payerEntries: Entry[]): void => {
   const latestByAmount = new Map<number, Entry>()
   for (const entry of payerEntries) {
-    const { amountCents } = entry.booking
-    markIfMonthApart(latestByAmount.get(amountCents), entry)
-    latestByAmount.set(amountCents, entry)
+    markIfMonthApart(latestByAmount.get(entry.amountCents), entry)
+    latestByAmount.set(entry.amountCents, entry)
   }
 }
 
@@ -113,7 +112,7 @@ const refinePayerEntries = (payerEntries: Entry[]): void => {
     inferUnnamedLoanParts(payerEntries)
   }
   const namedEntries = payerEntries.filter(hasPartyName)
-  const credits = namedEntries.filter(({ booking }) => booking.amountCents >= 0)
+  const credits = namedEntries.filter(({ amountCents }) => amountCents >= 0)
   classifyForwardedRent(credits)
   propagatePayerNature(namedEntries)
   markRecurringAmounts(namedEntries)

@@ -2,7 +2,7 @@ import { CONVINCING } from '../categorising/clues'
 import { showsAny } from '../entry'
 import { countOf, hasSeveralValues, lastOf, weighIf } from '../collections'
 import { isFirstName } from '../evidence/firstNames'
-import { NAMED, naming, sameName, shareSurname } from '../evidence/parties'
+import { NAMED, scoreNameMatch, sameName, shareSurname } from '../evidence/parties'
 import type { Sign } from '../evidence/profiles'
 import { sameUnit, unitsDiffer } from '../evidence/units'
 import { namesOnePart } from '../loans/printedParts'
@@ -87,7 +87,7 @@ const scoreSamePayer = (a: Series, b: Series, { listUnitsAt }: OwnerContext): nu
 
 /** How fully the text of either series names the payer of the other. */
 const scoreNaming = (a: Series, b: Series): number =>
-  Math.max(b.party.isPerson ? naming(a.names, b.party) : 0, a.party.isPerson ? naming(b.names, a.party) : 0)
+  Math.max(b.party.isPerson ? scoreNameMatch(a.names, b.party) : 0, a.party.isPerson ? scoreNameMatch(b.names, a.party) : 0)
 
 const countSharedNames = (a: Series, b: Series): number => countOf(a.names, (name) => b.names.includes(name))
 const countShowing = (pair: Series[], sign: Sign): number => countOf(pair, (series) => often(series, sign))
@@ -95,7 +95,7 @@ const hasAnyClue = ({ entries }: Series): boolean => entries.some(({ verdict }) 
 
 /** "Miete Tom" from Tom Berg distinguishes his part from someone else's. */
 const signsWithFirstName = ({ entries, party }: Series): boolean =>
-  naming(lastOf(entries).profile.wording.words, party) === NAMED.byFirstName && party.isPerson
+  scoreNameMatch(lastOf(entries).profile.wording.words, party) === NAMED.byFirstName && party.isPerson
 
 const namesRoomOrShare = ({ entries }: Series): boolean => entries.some((entry) => showsAny(entry, ['room', 'share']))
 

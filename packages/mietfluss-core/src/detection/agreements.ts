@@ -58,11 +58,11 @@ const comesMonthly = (entries: Entry[]): boolean => {
 const isContract = (series: Some<Series>): boolean => {
   const [{ type, usualCents }] = series
   const interval = intervalOf(periodsOf(flatMap(series, ({ payments }) => payments))) ?? Infinity
-  const entries = entriesOf(series).sort((a, b) => a.date.day - b.date.day)
-  const isHinted = mostly(entries, ({ verdict, cents }) => verdict.weight > 0 && cents === usualCents)
+  const entries = entriesOf(series)
+  const isHinted = (): boolean => mostly(entries, ({ verdict, cents }) => verdict.weight > 0 && cents === usualCents)
     || (entries.every(({ verdict }) => verdict.nature === 'rent') && entries.some(({ verdict }) => verdict.weight >= HINT))
-  const recurs = isWorded(series) ? interval <= (type === 'lease' ? 3 : 12) : isHinted && interval <= 3
-  return recurs || comesMonthly(entries)
+  const recurs = isWorded(series) ? interval <= (type === 'lease' ? 3 : 12) : interval <= 3 && isHinted()
+  return recurs || comesMonthly(entries.sort((a, b) => a.date.day - b.date.day))
 }
 
 /** Dismissal holds for the counterparty, but for those of its suggestions that were in the inbox already. */

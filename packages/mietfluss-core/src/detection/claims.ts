@@ -1,6 +1,6 @@
 import type { Books, SavedContract } from '../books'
 import { commonest, countOf, mostly, type Some, sumWeights, weighIf } from '../collections'
-import { NAMED, naming, type Party, readParty, sameName } from '../evidence/parties'
+import { NAMED, scoreNameMatch, type Party, readParty, sameName } from '../evidence/parties'
 import { sameUnit, type Unit, unitsDiffer } from '../evidence/units'
 import { sumOf } from '../money'
 import { unitOfLabel } from '../properties/dwellings'
@@ -41,9 +41,9 @@ const scoreMatch = ({ contract, party, unit }: Claim, series: Series, { useOf }:
   // An office pays for many, so its IBAN says nothing where its text names someone.
   const byIban = series.entries.some(({ profile }) => profile.iban && profile.iban === contract.counterpartyIban)
     && !(often(series, 'welfare') && series.names.length > 0 && amount < 1)
-  const byName = sameName(party, series.party) || (party.words.length === 1 && naming(series.party.words, party) > 0)
-  const nameMatch = isLease ? naming([...series.names, ...series.party.words], party) : 0
-  const byText = nameMatch >= (naming(series.names, party) > 0 ? NAMED.bySurname : NAMED.inFull)
+  const byName = sameName(party, series.party) || (party.words.length === 1 && scoreNameMatch(series.party.words, party) > 0)
+  const nameMatch = isLease ? scoreNameMatch([...series.names, ...series.party.words], party) : 0
+  const byText = nameMatch >= (scoreNameMatch(series.names, party) > 0 ? NAMED.bySurname : NAMED.inFull)
   // A relative who pays the exact rent ranks last, so it is claimed only if the tenant's own series leaves the rent open.
   const bySurnameOnly = !byIban && !byName && !byText && nameMatch >= NAMED.bySurname && amount === 1
   const named = byIban || byName || byText || bySurnameOnly

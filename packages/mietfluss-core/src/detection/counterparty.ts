@@ -2,8 +2,8 @@ import { type Entry, shows } from '../entry'
 import { bestOf, lastOf, type Some } from '../collections'
 import { toStreetKey } from '../evidence/addresses'
 import { isFirstName } from '../evidence/firstNames'
-import { NAMED, naming } from '../evidence/parties'
-import { fold, inTitleCase, rankSpelling, type Word, wordsOf } from '../evidence/words'
+import { NAMED, scoreNameMatch } from '../evidence/parties'
+import { fold, inTitleCase, rankSpelling, type Word, splitWords } from '../evidence/words'
 import type { Agreement } from './agreements'
 import type { Series } from './series'
 
@@ -28,7 +28,7 @@ const findBeneficiary = ({ names, party }: Series, entry: Entry): string | null 
   }
   const position = wording.words.indexOf(first.folded)
   const surname = named.filter(({ folded }) => folded === wording.words[position + 1]).slice(0, 1)
-  const family = wordsOf(booking.counterparty ?? '').filter(({ folded }) => party.surnames.includes(folded))
+  const family = splitWords(booking.counterparty ?? '').filter(({ folded }) => party.surnames.includes(folded))
   return surname.length > 0 ? spell([first, ...surname]) : wording.words[position - 1] === 'fur' ? `${spell([first])} ${spell(family)}` : null
 }
 
@@ -38,7 +38,7 @@ const labelOf = ({ booking, verdict, references }: Entry): string =>
 
 /** The tenant is the one whom the other payers name, else the person who pays the most. */
 const tenantAmong = (series: Series[], current: Series[]): Series | undefined => {
-  const named = series.find(({ party }) => party.isPerson && series.some(({ names }) => naming(names, party) >= NAMED.bySurname))
+  const named = series.find(({ party }) => party.isPerson && series.some(({ names }) => scoreNameMatch(names, party) >= NAMED.bySurname))
   return named ?? bestOf(current, ({ party, usualCents }) => (party.isPerson ? usualCents : 0))[0]
 }
 

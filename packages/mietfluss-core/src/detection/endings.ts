@@ -3,7 +3,7 @@ import { dayOfMonth, monthNumber } from '../calendar'
 import { CONVINCING } from '../categorising/clues'
 import { type Entry, shows } from '../entry'
 import { countOf, lastOf } from '../collections'
-import { NAMED, naming, sameName, shareSurname } from '../evidence/parties'
+import { NAMED, scoreNameMatch, sameName, shareSurname } from '../evidence/parties'
 import { sameUnit, unitKey, unitsDiffer } from '../evidence/units'
 import { sumOf } from '../money'
 import { unitsMatching } from '../properties/dwellings'
@@ -37,7 +37,7 @@ export const createStatusResolver = (books: Books, entries: Entry[], all: Series
   const gotDepositBack = ({ series, people, last }: Agreement): boolean =>
     refundsTo([...series.map(({ payer }) => payer), ...people.flatMap(({ words }) => words), ...series.flatMap(({ names }) => names)]).some((refund) =>
       refund.date.month >= last && series.some(({ usualCents }) => refund.cents >= usualCents * MIN_REFUND_SHARE)
-      && (series.some((one) => one.payer === refund.payer || naming([...one.names, ...one.party.words], refund.profile.party) === NAMED.inFull)
+      && (series.some((one) => one.payer === refund.payer || scoreNameMatch([...one.names, ...one.party.words], refund.profile.party) === NAMED.inFull)
         || people.some((party) => sameName(party, refund.profile.party))))
 
   const hasSuccessor = (lease: Agreement): boolean => {
@@ -57,7 +57,7 @@ export const createStatusResolver = (books: Books, entries: Entry[], all: Series
       const sameFlat = (isOnlyUnit && sameHouse) || (unitIsUnique && sameUnit(other.unit, lease.unit) && (sameHouse || housesWithUnit < 2))
       // Whoever carries on with the very same rent may just be paying for the tenant.
       const carriesOn = [rent, totalRent].includes(other.entries[0].cents) && other.first <= lease.last + 1
-      const isRelated = lease.people.some((tenant) => shareSurname(tenant, other.party) || naming(other.names, tenant) > 0)
+      const isRelated = lease.people.some((tenant) => shareSurname(tenant, other.party) || scoreNameMatch(other.names, tenant) > 0)
       return sameFlat && !carriesOn && !isRelated && !often(other, 'irregular')
         && other.first >= lease.last && other.last > lease.last && other.usualCents * 2 > rent
     })

@@ -18,7 +18,7 @@ import { idFrom } from './ids'
 import { levelsOf } from './levels'
 import type { Link, Links } from './links'
 import { parseInterestRate, sumLoanParts, buildTerm } from './observedTerms'
-import { intervalOf, periodsOf, usualDayOf } from './periods'
+import { intervalOf, periodsOf, findUsualDay } from './periods'
 
 /** What the earlier passes know. */
 export interface Knowledge {
@@ -37,7 +37,7 @@ const MAX_TERMS = 240
 
 /** A tenant who pays late is not thereby due late: only one who always pays around the middle of the month is. */
 const dueDayOf = ({ type }: Agreement, entries: Some<Entry>): number => {
-  const usualDay = usualDayOf(entries)
+  const usualDay = findUsualDay(entries)
   const days = entries.map(({ date }) => date.dayOfMonth)
   const earliest = days.reduce((first, day) => (day < first && day >= usualDay - 2 ? day : first), usualDay)
   if (type !== 'lease') {
@@ -61,10 +61,12 @@ const suggest = (agreement: Agreement, links: Link[], knowledge: Knowledge): Sug
   const { property, reason } = assigner.ofAgreement(agreement)
   const listed = property ? ownerContext.unitsOf(property) : []
   const unit = sole(unitsMatching(listed, agreement.unit, agreement.parking)) ?? sole(listed.filter(({ parking }) => parking === agreement.parking))
+  const { counterparty, counterpartyIban } = counterpartyOf(agreement, entries)
   return [{
     id,
     type,
-    ...counterpartyOf(agreement, entries),
+    counterparty,
+    counterpartyIban,
     propertyId: property?.id ?? null,
     unit: type === 'lease' ? unit?.label ?? null : null,
     terms,

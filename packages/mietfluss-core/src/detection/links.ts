@@ -1,5 +1,5 @@
 import type { Category, CategoryReason, ContractType } from '@mietfluss/types'
-import { type Entry, isForeign, shows } from '../entry'
+import { type Entry, shows } from '../entry'
 import { addTo, flatMap, memoised, type Some } from '../collections'
 import type { ContractRole } from '../derived'
 import type { OwnerContext } from '../properties/ownerContext'
@@ -97,7 +97,7 @@ export const linkBookings = (entries: Entry[], { agreements, dismissed, atHome }
   const agreementWith = agreementsById(agreements)
   const linksByAgreement = new Map<Agreement, Some<Link>>()
   entries.forEach((entry) => {
-    if (isForeign(entry)) {
+    if (entry.isForeign) {
       return
     }
     const inSeries = links[entry.index]

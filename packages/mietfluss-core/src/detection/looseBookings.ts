@@ -2,7 +2,7 @@ import { HINT } from '../categorising/clues'
 import { type Entry, shows, showsAny } from '../entry'
 import { bestOf, countOf, flatMap, haveSameItems, memoised, sole, sumWeights, weighIf } from '../collections'
 import type { ContractRole } from '../derived'
-import { NAMED, naming, sameName } from '../evidence/parties'
+import { NAMED, scoreNameMatch, sameName } from '../evidence/parties'
 import type { Profile } from '../evidence/profiles'
 import { sameUnit, unitsDiffer } from '../evidence/units'
 import type { OwnerContext } from '../properties/ownerContext'
@@ -23,12 +23,12 @@ export interface Match {
 
 export const hasIban = ({ saved }: Agreement, { profile }: Entry): boolean => profile.iban !== null && profile.iban === saved?.counterpartyIban
 export const hasName = ({ people, series }: Agreement, { profile }: Entry): boolean =>
-  people.some((party) => sameName(party, profile.party)) || series.some(({ type, names }) => type === 'lease' && naming(names, profile.party) === NAMED.inFull)
+  people.some((party) => sameName(party, profile.party)) || series.some(({ type, names }) => type === 'lease' && scoreNameMatch(names, profile.party) === NAMED.inFull)
 
 /** Whether a text names a lease's tenant, or whom its payer usually names. */
 export const isNamedIn = ({ type, people, series }: Agreement, entry: Entry): boolean => {
   const names = type === 'lease' ? namesIn(entry) : []
-  return names.length > 0 && (people.some((party) => naming(names, party) >= NAMED.bySurname)
+  return names.length > 0 && (people.some((party) => scoreNameMatch(names, party) >= NAMED.bySurname)
     || series.some((one) => one.payer === entry.payer && one.names.length > 0 && one.names.every((name) => names.includes(name)))
     || (shows(entry, 'letting') && series.some((one) => !one.party.isPerson && one.names.some((name) => names.includes(name)))))
 }

@@ -3,7 +3,7 @@ import { monthFromNumber } from '../calendar'
 import { type Entry, shows } from '../entry'
 import { figuresIn } from '../evidence/numbers'
 import { topicsIn } from '../evidence/wording'
-import { type Word, wordsOf } from '../evidence/words'
+import { type Word, splitWords } from '../evidence/words'
 import type { LoanParts } from '../loans/annuity'
 import type { ParsePrintedParts } from '../loans/printedParts'
 import { splitByText } from '../loans/splitInstalment'
@@ -29,7 +29,7 @@ const utilitiesIn = (entry: Entry): number => {
   }
   const [only, other] = figures
   return only && !other && only.cents * 2 < entry.cents && shows(entry, 'including')
-    && namesUtilities([...wordsOf(only.before).slice(-2), ...wordsOf(only.after).slice(0, 2)])
+    && namesUtilities([...splitWords(only.before).slice(-2), ...splitWords(only.after).slice(0, 2)])
     ? only.cents
     : 0
 }

@@ -1,6 +1,6 @@
 import type { OwnedProperty } from '../books'
 import { HINT } from '../categorising/clues'
-import { indexBy, mostly } from '../collections'
+import { flatMap, indexBy, listRange, mostly } from '../collections'
 import { sumOf } from '../money'
 import type { Series } from './series'
 
@@ -10,8 +10,7 @@ export type Occupancy = 'vacancy' | 'probably full' | 'full'
 export const hasRentHint = (series: Series[]): boolean =>
   series.some(({ type, entries }) => type === 'lease' && entries.some(({ verdict }) => verdict.weight >= HINT))
 
-const listPeriods = (series: Series[]): number[] =>
-  series.flatMap(({ first, last }) => Array.from({ length: last - first + 1 }, (_, offset) => first + offset))
+const listPeriods = (series: Series[]): number[] => flatMap(series, ({ first, last }) => listRange(first, last))
 
 /** Returns a function that gives the occupancy during most periods of some series. `contracts` holds the series of each contract. */
 export const createOccupancyResolver = (properties: OwnedProperty[], contracts: Series[][]): ((series: Series[]) => Occupancy) => {

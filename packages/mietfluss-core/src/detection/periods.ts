@@ -18,7 +18,7 @@ const INTERVALS = [1, 3, 6, 12]
 const daysApart = (a: number, b: number): number => Math.min(Math.abs(a - b), Math.abs(DAYS_IN_CYCLE - Math.abs(a - b)))
 
 /** The median on a circle, since a payment due on the 30th often comes on the 1st. */
-export const usualDayOf = (entries: Some<Entry>): number => {
+export const findUsualDay = (entries: Some<Entry>): number => {
   const dayGroups = [...groupBy(entries, ({ date }) => date.dayOfMonth).values()]
   const getDay = (group: Some<Entry>): number => group[0].date.dayOfMonth
   const scoreDay = (day: number): number => dayGroups.reduce((score, group) => score + group.length * (DAYS_IN_CYCLE - daysApart(day, getDay(group))), 0)
@@ -37,7 +37,7 @@ const nearestMonth = ({ date }: Entry, usualDay: number): number => {
 }
 
 export const paymentsOf = (entries: Some<Entry>, type: ContractType): Payment[] => {
-  const usualDay = usualDayOf(entries)
+  const usualDay = findUsualDay(entries)
   if (type !== 'lease') {
     return entries.map((entry) => ({ entry, period: nearestMonth(entry, usualDay) }))
   }

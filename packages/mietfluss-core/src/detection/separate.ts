@@ -1,6 +1,6 @@
 import type { ContractType } from '@mietfluss/types'
 import { type Entry, shows, showsAny } from '../entry'
-import { commonest, countOf, flatMap, groupBy, hasSeveralValues, indexBy, lastOf, mostly, type Some } from '../collections'
+import { commonest, countOf, distinct, flatMap, groupBy, hasSeveralValues, indexBy, lastOf, mostly, type Some } from '../collections'
 import { isFirstName } from '../evidence/firstNames'
 import { namesOnePart } from '../loans/printedParts'
 import { sumOf } from '../money'
@@ -26,17 +26,26 @@ export const isParking = (entry: Entry): boolean => shows(entry, 'parking') && e
 const recurs = (entries: Group): boolean => lastOf(entries).date.day - entries[0].date.day >= 20
 
 /** Of the recurring words or numbers that a booking has, the one that fewest others share. */
-const rarest = (tokensOf: (entry: Entry) => string[]) => (entries: Entry[]) => {
+const createRarestTokenFinder = (tokensOf: (entry: Entry) => string[]) => (entries: Entry[]) => {
   const index = indexBy(entries, tokensOf)
-  const counts = new Map([...index].filter(([, sharing]) => recurs(sharing)).map(([token, { length }]) => [token, length]))
-  const countFor = (token = ''): number => counts.get(token) ?? Infinity
-  return (entry: Entry) => tokensOf(entry).reduce<string | undefined>((best, token) => (countFor(token) < countFor(best) ? token : best), undefined)
+  return (entry: Entry): string | undefined => {
+    let rarestToken: string | undefined
+    let minCount = Infinity
+    for (const token of tokensOf(entry)) {
+      const sharing = index.get(token)
+      if (sharing && sharing.length < minCount && recurs(sharing)) {
+        rarestToken = token
+        minCount = sharing.length
+      }
+    }
+    return rarestToken
+  }
 }
 
 export const namesIn = ({ profile }: Entry): string[] => profile.names
 
 const beneficiary = (entries: Entry[]) => {
-  const recurringName = rarest(namesIn)(entries)
+  const recurringName = createRarestTokenFinder(namesIn)(entries)
   return (entry: Entry): string | undefined => recurringName(entry) ?? namesIn(entry)[0]
 }
 
@@ -65,8 +74,8 @@ const MARKS: Mark[] = [
   { of: () => (entry) => entry.profile.principal.key || null, separates: 'side by side' },
   { of: () => childNamedIn, separates: 'side by side' },
   { of: beneficiary, separates: 'always', appliesTo: (entry) => shows(entry, 'welfare') },
-  { of: rarest((entry) => entry.references), separates: 'recurring', appliesTo: servesMany },
-  { of: rarest(namesIn), separates: 'recurring', appliesTo: servesMany },
+  { of: createRarestTokenFinder((entry) => entry.references), separates: 'recurring', appliesTo: servesMany },
+  { of: createRarestTokenFinder(namesIn), separates: 'recurring', appliesTo: servesMany },
   { of: () => (entry) => entry.booking.mandateId, separates: 'side by side' },
   { of: () => (entry) => entry.profile.iban, separates: 'side by side', appliesTo: servesMany },
 ]
@@ -127,8 +136,13 @@ const isBookedInParts = (entries: Group, type: ContractType): boolean => {
 }
 
 /** Divides one payer's regular bookings into those of each contract. */
-export const separate = (entries: Group, type: ContractType): Group[] => {
-  const marks = MARKS.filter(({ appliesTo }) => appliesTo?.(entries[0], type) ?? true)
-  const groups = marks.reduce((found, mark) => flatMap(found, (group) => (group.length > 1 ? separateBy(group, mark) : [group])), [entries])
+export const separateByContract = (entries: Group, type: ContractType): Group[] => {
+  const mayRunSideBySide = distinct(entries.map(({ date }) => date.month)).length < entries.length - 1
+  let groups = [entries]
+  for (const mark of MARKS) {
+    if ((mayRunSideBySide || mark.separates !== 'side by side') && (mark.appliesTo?.(entries[0], type) ?? true)) {
+      groups = flatMap(groups, (group) => (group.length > 1 ? separateBy(group, mark) : [group]))
+    }
+  }
   return flatMap(groups, (group) => (servesMany(group[0], type) && !isBookedInParts(group, type) ? separateByAmount(group, type) : [group]))
 }

@@ -1,6 +1,6 @@
 import { ContractType } from '@mietfluss/types'
 import { isPrivate } from '../categorising/clues'
-import { type Entry, isForeign, shows, showsAny } from '../entry'
+import { type Entry, shows, showsAny } from '../entry'
 import { commonest, countOf, flatMap, groupBy, indexBy, isSome, lastOf, memoised, mostly, sole, type Some } from '../collections'
 import type { Party } from '../evidence/parties'
 import type { Sign } from '../evidence/profiles'
@@ -8,7 +8,7 @@ import type { Unit } from '../evidence/units'
 import type { Place } from '../properties/places'
 import { type Payment, paymentsOf } from './periods'
 import { isExtra, isReturned, isUnrelatedPayment, NATURE_OF, runsForward } from './roles'
-import { isParking, namesIn, separate } from './separate'
+import { isParking, namesIn, separateByContract } from './separate'
 
 /** One counterparty's regular payments for one thing. */
 export interface Series {
@@ -121,7 +121,7 @@ const buildSeriesOfType = (type: ContractType, candidates: Entry[], payerEntries
     return []
   }
   const facts = showsAny(regular[0], ['person', 'association']) && type !== 'loan' ? readPayerFacts(payerEntries, type) : NO_PAYER_FACTS
-  const groups = separate(regular, type)
+  const groups = separateByContract(regular, type)
   if (groups.length === 1) {
     return [createSeries(regular, type, facts)]
   }
@@ -131,7 +131,7 @@ const buildSeriesOfType = (type: ContractType, candidates: Entry[], payerEntries
 
 /** A series may be a single booking: that can still be a contract's second payer, or its newest. */
 export const buildSeries = (entries: Entry[]): Series[] => {
-  const entriesByPayer = groupBy(entries, (entry) => (entry.account && !isForeign(entry) && entry.cents > 0 ? entry.payer : null))
+  const entriesByPayer = groupBy(entries, (entry) => (entry.account && !entry.isForeign && entry.cents > 0 ? entry.payer : null))
   return flatMap([...entriesByPayer.values()], (payerEntries) => {
     const nonPrivate = payerEntries.filter(({ verdict }) => !isPrivate(verdict.nature))
     return flatMap(ContractType.options, (type) => buildSeriesOfType(type, nonPrivate.filter((entry) => isRegularPayment(entry, type)), payerEntries))

@@ -1,7 +1,7 @@
 import { TEXT_WORDS } from '../vocabulary'
 import { STREET_ENDINGS, STREET_LINKS, STREET_OPENERS } from '../vocabulary/addresses'
 import { wholeWordsOf } from './lexicon'
-import { endOf, fold, inTitleCase, isLetters, listed, type Word, wordsOf } from './words'
+import { endOf, fold, inTitleCase, isLetters, listed, type Word, splitWords } from './words'
 
 /** "12a", or the range "12-14". */
 export interface HouseNumber {
@@ -40,7 +40,7 @@ const HOUSE_NUMBER = new RegExp(
   'iuy',
 )
 
-const houseNumberAfter = (text: string, word: Word): { number: HouseNumber, end: number } | null => {
+const parseHouseNumber = (text: string, word: Word): { number: HouseNumber, end: number } | null => {
   HOUSE_NUMBER.lastIndex = endOf(word)
   const match = HOUSE_NUMBER.exec(text)
   if (!match) {
@@ -84,7 +84,7 @@ const readMention = (text: string, words: Word[], word: Word, index: number): St
   const nextIsAcronym = next?.spelled === 'WEG' && /\p{Ll}/u.test(word.spelled)
   const apart = next && !isTerm && !nextIsAcronym && next.folded !== 'stiege' ? SHORT_ENDINGS.get(next.folded) : undefined
   const lastWord = apart && next ? next : word
-  const house = houseNumberAfter(text, lastWord)
+  const house = parseHouseNumber(text, lastWord)
   if (isTerm && !house) {
     return null
   }
@@ -106,15 +106,24 @@ const readMention = (text: string, words: Word[], word: Word, index: number): St
   }
 }
 
-export const streetsIn = (text: string, words: Word[]): StreetMention[] =>
-  words
-    .map((word, index) => (isLetters(word) && word.folded.length > 2 ? readMention(text, words, word, index) : null))
-    .filter((mention) => mention !== null)
-    .filter((mention, index, all) => (index === 0 || all[index - 1]?.words.at(-1) !== mention.words.at(-1)) && (mention.number || mention.looks !== 'term'))
+export const findStreets = (text: string, words: Word[]): StreetMention[] => {
+  const mentions: StreetMention[] = []
+  let previousLastWord: Word | undefined
+  words.forEach((word, index) => {
+    const mention = isLetters(word) && word.folded.length > 2 ? readMention(text, words, word, index) : null
+    // An ending that is written apart belongs to the previous mention.
+    const lastWord = mention?.words.at(-1)
+    if (mention && lastWord !== previousLastWord && (mention.number || mention.looks !== 'term')) {
+      mentions.push(mention)
+    }
+    previousLastWord = lastWord
+  })
+  return mentions
+}
 
 /** Reads a street as an owner has typed it into a form. */
 export const typedStreet = (typed: string): StreetMention | null => {
-  const mentions = streetsIn(typed, wordsOf(typed))
+  const mentions = findStreets(typed, splitWords(typed))
   const numbered = mentions.filter((mention) => mention.number)
   const candidates = numbered.length > 0 ? numbered : mentions.reverse()
   return candidates.find((mention) => mention.looks === 'street') ?? candidates[0] ?? null

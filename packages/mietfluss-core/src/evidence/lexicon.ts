@@ -97,31 +97,32 @@ const endsAfter = <Topic>(match: Match<Topic>, other: Match<Topic>): boolean =>
   match.endIndex === other.endIndex ? match.endOffset > other.endOffset : match.endIndex > other.endIndex
 
 /** Makes the function that finds a vocabulary's topics, in a time that does not grow with the vocabulary. */
-export const lexiconOf = <Topic extends string>(vocabulary: Vocabulary<Topic>): ((words: Word[]) => Found<Topic>) => {
+export const createLexicon = <Topic extends string>(vocabulary: Vocabulary<Topic>): ((words: Word[]) => Found<Topic>) => {
   const terms = parseTerms(vocabulary)
   const atWordStart = buildTrie(terms)
   const insideWord = buildTrie(terms.filter(({ openStart }) => openStart))
 
   return (words) => {
-    const found: Found<Topic> = { topics: new Map(), others: [] }
-    let latest: Match<Topic> = { terms: [], endIndex: -1, endOffset: 0 }
+    const topics = new Map<Topic, string>()
+    const others: Word[] = []
+    let latest: Match<Topic> | undefined
     words.forEach((word, index) => {
       for (let offset = 0; offset < word.folded.length; offset += 1) {
         const match = findLongestMatch(offset === 0 ? atWordStart : insideWord, words, index, offset)
         // A match that does not end after the latest one lies inside it.
-        if (match && endsAfter(match, latest)) {
+        if (match && (!latest || endsAfter(match, latest))) {
           latest = match
           const spelled = match.endIndex === index ? word.spelled : words.slice(index, match.endIndex + 1).map((part) => part.spelled).join(' ')
           for (const { topic } of match.terms) {
-            found.topics.set(topic, found.topics.get(topic) ?? spelled)
+            topics.set(topic, topics.get(topic) ?? spelled)
           }
         }
       }
-      if (latest.endIndex < index) {
-        found.others.push(word)
+      if (!latest || latest.endIndex < index) {
+        others.push(word)
       }
     })
-    return found
+    return { topics, others }
   }
 }
 

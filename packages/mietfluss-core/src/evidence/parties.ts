@@ -1,11 +1,11 @@
 import { countOf } from '../collections'
 import type { TextTopic } from '../vocabulary'
 import { NAME_FILLERS, PARTY_WORDS } from '../vocabulary/parties'
-import { type StreetMention, streetsIn } from './addresses'
+import { type StreetMention, findStreets } from './addresses'
 import { isFirstName } from './firstNames'
-import { lexiconOf } from './lexicon'
-import { outsideStreets, topicsIn } from './wording'
-import { isLetters, listed, type Word, wordsOf } from './words'
+import { createLexicon } from './lexicon'
+import { omitStreetWords, topicsIn } from './wording'
+import { isLetters, listed, type Word, splitWords } from './words'
 
 export type PartyTopic = keyof typeof PARTY_WORDS
 
@@ -23,7 +23,7 @@ export interface Party {
   isPerson: boolean
 }
 
-const partyTopicsIn = lexiconOf(PARTY_WORDS)
+const partyTopicsIn = createLexicon(PARTY_WORDS)
 const FILLERS = new Set(listed(NAME_FILLERS))
 const TITLES = new Set(['ing', 'mag', 'dr', 'di', 'dipl'])
 /** Followed by a street, these name an owners' association: "EG Uferweg 18". */
@@ -49,15 +49,15 @@ const topicsOf = (words: Word[], isPlainName: boolean): Party['topics'] => {
 }
 
 export const readParty = (name: string): Party => {
-  const all = wordsOf(name)
-  const streets = streetsIn(name, all)
+  const all = splitWords(name)
+  const streets = findStreets(name, all)
   const letters = all.filter(isLetters).map((word) => word.folded)
   const words = letters.filter((word) => word.length > 1 && !FILLERS.has(word))
   const numbers = streets.flatMap(({ number }) => (number ? [`${number.from}${number.letter}`] : []))
   const others = words.filter((word) => !isFirstName(word))
   const hasBothNames = others.length > 0 && others.length < words.length
   const hasTitle = words.length === 2 && TITLES.has(letters[0] ?? '')
-  const topics = topicsOf(outsideStreets(all, streets), hasTitle || (hasBothNames && others.length === 1))
+  const topics = topicsOf(omitStreetWords(all, streets), hasTitle || (hasBothNames && others.length === 1))
   if (topics.size > 0 && others.length > 2 && !hasBothNames && !topics.has('firm')) {
     topics.set('firm', name)
   }
@@ -94,7 +94,7 @@ export const shareSurname = (a: Party, b: Party): boolean =>
 /** How fully some words name a party. */
 export const NAMED = { byFirstName: 1, bySurname: 2, inFull: 3 }
 
-export const naming = (names: string[], { words, surnames }: Party): number => {
+export const scoreNameMatch = (names: string[], { words, surnames }: Party): number => {
   const wordCount = names.length > 0 ? countOf(words, (word) => names.includes(word)) : 0
   return wordCount > 0 ? Math.min(NAMED.inFull, wordCount + Number(surnames.some((surname) => names.includes(surname)))) : 0
 }

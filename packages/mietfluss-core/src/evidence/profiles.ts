@@ -1,11 +1,11 @@
 import type { BookingFacts } from '../books'
-import { haveSameItems, memoised } from '../collections'
+import { memoised } from '../collections'
 import type { TextTopic } from '../vocabulary'
 import { CODE_WORDS } from '../vocabulary/codes'
-import { lexiconOf } from './lexicon'
+import { createLexicon } from './lexicon'
 import { type Party, type PartyTopic, readParty } from './parties'
-import { gistOf, readWording, type Wording } from './wording'
-import { wordsOf } from './words'
+import { toGist, readWording, type Wording } from './wording'
+import { splitWords } from './words'
 
 /** Anything that can be true of a booking and bear on what it is. */
 export type Sign
@@ -26,26 +26,60 @@ export interface Profile {
   isCardPayment: boolean
 }
 
-const findCodes = lexiconOf(CODE_WORDS)
+/** The facts that a profile depends on, other than the remittance text. A missing one is ''. */
+interface Header {
+  direction: 'in' | 'out'
+  counterparty: string
+  iban: string
+  ultimateParty: string
+  bookingKind: string
+  purposeCode: string
+}
 
-const getDirection = ({ amountCents }: BookingFacts): Sign => (amountCents < 0 ? 'out' : 'in')
+/** The profiles of the bookings with one header. */
+interface ProfileTable {
+  header: Header
+  profilesByGist: Map<string, Profile>
+  latest: { remittance: string, profile: Profile } | null
+}
 
-/** The facts other than text and counterparty that a profile depends on. */
-const listDetails = (booking: BookingFacts): string[] =>
-  [getDirection(booking), booking.counterpartyIban ?? '', booking.ultimateParty ?? '', booking.bookingKind ?? '', booking.purposeCode ?? '']
+const findCodes = createLexicon(CODE_WORDS)
 
-/** Makes the function that reads what a booking says by itself. Bookings that say the same get the same object. */
+const readHeader = ({ amountCents, counterparty, counterpartyIban, ultimateParty = '', bookingKind = '', purposeCode = '' }: BookingFacts): Header =>
+  ({ direction: amountCents < 0 ? 'out' : 'in', counterparty: counterparty ?? '', iban: counterpartyIban ?? '', ultimateParty, bookingKind, purposeCode })
+
+const areHeadersEqual = (a: Header, b: Header): boolean => a.direction === b.direction && a.counterparty === b.counterparty && a.iban === b.iban
+  && a.ultimateParty === b.ultimateParty && a.bookingKind === b.bookingKind && a.purposeCode === b.purposeCode
+
+/** Most counterparties have one header, and comparing with the latest is several times as fast as building and hashing a key. */
+const createTableSelector = (): ((header: Header) => ProfileTable) => {
+  const tablesByKey = new Map<string, ProfileTable>()
+  const latestByCounterparty = new Map<string, ProfileTable>()
+  return (header) => {
+    const latest = latestByCounterparty.get(header.counterparty)
+    if (latest && areHeadersEqual(latest.header, header)) {
+      return latest
+    }
+    const key = Object.values(header).join('\n')
+    const table = tablesByKey.get(key) ?? { header, profilesByGist: new Map(), latest: null }
+    tablesByKey.set(key, table)
+    latestByCounterparty.set(header.counterparty, table)
+    return table
+  }
+}
+
+/** Returns a function that reads what a booking says by itself. Bookings that say the same get the same object. */
 export const createProfileReader = (): ((booking: BookingFacts) => Profile) => {
+  const getWording = memoised(readWording)
   const getParty = memoised(readParty)
-  const getCodes = memoised((codes: string) => findCodes(wordsOf(codes)).topics)
-  const getText = memoised((gist: string) => ({ wording: readWording(gist), latestByName: new Map<string, { details: string[], profile: Profile }>() }))
-  const profiles = new Map<string, Profile>()
+  const getCodes = memoised((codes: string) => findCodes(splitWords(codes)).topics)
+  const selectTable = createTableSelector()
 
-  const createProfile = (booking: BookingFacts, wording: Wording): Profile => {
-    const { counterparty, counterpartyIban: iban, ultimateParty = '', bookingKind = '', purposeCode = '' } = booking
-    const party = getParty(counterparty ?? '')
+  const createProfile = ({ direction, counterparty, iban, ultimateParty, bookingKind, purposeCode }: Header, gist: string): Profile => {
+    const wording = getWording(gist)
+    const party = getParty(counterparty)
     const principal = getParty(ultimateParty)
-    const signs = new Map<Sign, string | null>().set(getDirection(booking), null)
+    const signs = new Map<Sign, string | null>().set(direction, null)
     for (const topics of [wording.topics, party.topics, getCodes(`${bookingKind} ${purposeCode}`)]) {
       topics.forEach((spelled, topic) => signs.set(topic, spelled))
     }
@@ -55,24 +89,22 @@ export const createProfileReader = (): ((booking: BookingFacts) => Profile) => {
     if (principal.topics.has('association')) {
       signs.set('association', ultimateParty)
     }
-    const names = principal.words.concat(wording.names.map(({ folded }) => folded))
-    return { signs, wording, party, principal, names, iban, isCardPayment: signs.has('card') || signs.has('cardCode') }
+    const names = [...principal.words, ...wording.names.map(({ folded }) => folded)]
+    return { signs, wording, party, principal, names, iban: iban || null, isCardPayment: signs.has('card') || signs.has('cardCode') }
   }
 
   return (booking) => {
-    const gist = gistOf(booking.remittance)
-    const name = booking.counterparty ?? ''
-    const details = listDetails(booking)
-    const { wording, latestByName } = getText(gist)
-    const latest = latestByName.get(name)
-    // Comparing the details is several times as fast as joining and hashing a key.
-    if (latest && haveSameItems(latest.details, details)) {
-      return latest.profile
+    const { remittance } = booking
+    const table = selectTable(readHeader(booking))
+    if (table.latest?.remittance !== remittance) {
+      const gist = toGist(remittance)
+      let profile = table.profilesByGist.get(gist)
+      if (!profile) {
+        profile = createProfile(table.header, gist)
+        table.profilesByGist.set(gist, profile)
+      }
+      table.latest = { remittance, profile }
     }
-    const key = [gist, name, ...details].join('\n')
-    const profile = profiles.get(key) ?? createProfile(booking, wording)
-    profiles.set(key, profile)
-    latestByName.set(name, { details, profile })
-    return profile
+    return table.latest.profile
   }
 }

@@ -1,10 +1,10 @@
 import type { BankAccount, Booking, Books } from '../books'
 import { dayNumber, dayOfMonth, monthNumber } from '../calendar'
 import { NOTHING_CHOSEN } from '../categorising/choices'
-import { distinct, flatMap, groupBy, indexBy, memoised, type Some, unions } from '../collections'
+import { addTo, distinct, flatMap, groupBy, indexBy, memoised, type Some, unions } from '../collections'
 import { type Entry, type Evidence, NO_VERDICT } from '../entry'
 import { isFirstName } from './firstNames'
-import { referencesIn } from './numbers'
+import { findReferences } from './numbers'
 import { isTradeName, type Party, readParty, sameName, shareSurname } from './parties'
 import { createProfileReader, type Profile, type Sign } from './profiles'
 import { readWording } from './wording'
@@ -90,39 +90,49 @@ const assignReferences = (profileGroup: Some<Entry>): void => {
   let previous: Entry | undefined
   for (const entry of profileGroup) {
     const { remittance } = entry.booking
-    entry.references = previous && previous.booking.remittance === remittance ? previous.references : referencesIn(remittance)
+    entry.references = previous && previous.booking.remittance === remittance ? previous.references : findReferences(remittance)
     previous = entry
   }
 }
 
 const compareTexts = (a: string | null | undefined, b: string | null | undefined): number => (a === b ? 0 : (a ?? '') < (b ?? '') ? -1 : 1)
 
-const compareSameDay = (a: Booking, b: Booking): number =>
-  a.amountCents - b.amountCents || compareTexts(a.counterparty, b.counterparty) || compareTexts(a.remittance, b.remittance)
+const compareBookingTexts = (a: Booking, b: Booking): number => compareTexts(a.counterparty, b.counterparty) || compareTexts(a.remittance, b.remittance)
   || compareTexts(a.counterpartyIban, b.counterpartyIban) || compareTexts(a.mandateId, b.mandateId) || compareTexts(a.id, b.id)
+
+const compareSameDay = (a: Entry, b: Entry): number => a.amountCents - b.amountCents || compareBookingTexts(a.booking, b.booking)
 
 /** Oldest first, in an order that follows from the bookings' facts, so that no later pass depends on how they arrived. */
 const createEntries = ({ accounts, bookings }: Books): Entry[] => {
   const readProfile = createProfileReader()
   const getDate = memoised((day: string) => ({ day: dayNumber(day), month: monthNumber(day), dayOfMonth: dayOfMonth(day) }))
-  const entries = bookings.map((booking, index): Entry => ({
-    booking,
-    index,
-    account: accounts.find(({ id }) => id === booking.accountId) ?? null,
-    profile: readProfile(booking),
-    payer: '',
-    references: NO_REFERENCES,
-    cents: Math.abs(booking.amountCents),
-    date: getDate(booking.bookingDate),
-    place: null,
-    placedBy: null,
-    verdict: NO_VERDICT,
-    likeness: null,
-    chosen: NOTHING_CHOSEN,
-    isRecurring: false,
-  }))
-  const days = [...groupBy(entries, ({ date }) => date.day).values()].sort((a, b) => a[0].date.day - b[0].date.day)
-  return flatMap(days, (dayEntries) => dayEntries.sort((a, b) => compareSameDay(a.booking, b.booking)))
+  const accountsById = new Map(accounts.map((account) => [account.id, account]))
+  const entriesByDay = new Map<number, Some<Entry>>()
+  bookings.forEach((booking, index) => {
+    const { accountId, amountCents, bookingDate } = booking
+    const account = accountsById.get(accountId ?? '') ?? null
+    const date = getDate(bookingDate)
+    addTo(entriesByDay, date.day, {
+      booking,
+      index,
+      account,
+      profile: readProfile(booking),
+      payer: '',
+      references: NO_REFERENCES,
+      isForeign: account !== null && account.currency !== 'EUR',
+      amountCents,
+      cents: Math.abs(amountCents),
+      date,
+      place: null,
+      placedBy: null,
+      verdict: NO_VERDICT,
+      likeness: null,
+      chosen: NOTHING_CHOSEN,
+      isRecurring: false,
+    })
+  })
+  const dayGroups = [...entriesByDay.values()].sort((a, b) => a[0].date.day - b[0].date.day)
+  return flatMap(dayGroups, (group) => group.sort(compareSameDay))
 }
 
 /** Reads each booking once. */

@@ -1,4 +1,4 @@
-import { type Word, wordsOf } from './words'
+import { type Word, splitWords } from './words'
 
 /** Which part of a house a text names. */
 export interface Unit {
@@ -9,7 +9,7 @@ export interface Unit {
   parking?: string
 }
 
-export const UNIT_FIELDS = ['number', 'floor', 'side', 'room', 'parking'] as const
+const UNIT_FIELDS = ['number', 'floor', 'side', 'room', 'parking'] as const
 
 const NUMBERED = String.raw`(?: nr| no)? 0*([1-9]\d{0,2})\b(?! (?:og|stock|etage)\b(?<! \d+ \d+ \w+))`
 const NUMBER = new RegExp(String.raw`\b(?:we|ve|se|whg|wohng|wohnung|wohneinheit|einheit|etw|app?|apt|app?arte?ment|studio|top|tur|unit|flat)${NUMBERED}`)
@@ -29,7 +29,7 @@ const FLOORS = Object.entries({
 }).map(([floor, pattern]) => ({ floor, pattern }))
 const SIDE = /\b(?:(l)(?:inks|i)|(r)echts|(m)itte)\b|\b(?:eg|og|dg) (r)e?\b/
 
-export const unitIn = (spelled: string, words: Word[] = wordsOf(spelled)): Unit | null => {
+export const unitIn = (spelled: string, words: Word[] = splitWords(spelled)): Unit | null => {
   const text = words.map((word) => word.folded).join(' ')
   const unit = {
     number: (NUMBER.exec(text) ?? DOOR.exec(spelled))?.[1],

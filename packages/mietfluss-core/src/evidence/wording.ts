@@ -1,11 +1,10 @@
-import { flatMap, groupBy } from '../collections'
-import { listMatches } from '../listMatches'
+import { groupBy } from '../collections'
 import { OFTEN_MISSPELT, TEXT_WORDS, type TextTopic } from '../vocabulary'
-import { type StreetMention, streetsIn } from './addresses'
+import { type StreetMention, findStreets } from './addresses'
 import { isFirstName } from './firstNames'
-import { type Found, lexiconOf } from './lexicon'
+import { type Found, createLexicon } from './lexicon'
 import { type Unit, unitIn } from './units'
-import { isLetters, isOneSlipFrom, listed, type Word, wordsOf } from './words'
+import { isLetters, isOneSlipFrom, listed, type Word, splitWords } from './words'
 
 /** What a text says, leaving aside its dates, amounts and references. */
 export interface Wording {
@@ -18,7 +17,7 @@ export interface Wording {
   words: string[]
 }
 
-export const topicsIn = lexiconOf(TEXT_WORDS)
+export const topicsIn = createLexicon(TEXT_WORDS)
 const MISSPELT_BY_INITIAL = groupBy(listed(OFTEN_MISSPELT), (word) => word[0])
 
 /** Banks' texts are far shorter. What goes on beyond this is boilerplate. */
@@ -33,14 +32,14 @@ const FIGURE = /\b[A-Z]{2}\/\d{6,}|(?:\b[A-Z]{1,3})?\d+(?:[A-Z]{1,4}\d+){2,}[A-Z
 const HOUSE_NUMBER_OR_YEAR = /^(?!(?:(?:0\d|1[0-2])[/-]|\d-)(?:2[3-9]|3\d)$)(?:\d{1,3}(?:-\d{1,3})?(?:\/\d{1,2}){0,3}|00\d\d|20\d\d(?:\/(?:20)?[2-9]\d)?)$/
 
 /** The text with "#" for each date, amount and reference, so that a standing order is read once and not every month. */
-export const gistOf = (remittance: string): string => {
+export const toGist = (remittance: string): string => {
   const text = remittance.slice(0, MAX_LETTERS_READ)
   let gist = ''
   let copiedLength = 0
-  for (const { 0: figure, index } of listMatches(FIGURE, text)) {
-    if (!HOUSE_NUMBER_OR_YEAR.test(figure)) {
-      gist += `${text.slice(copiedLength, index)}#`
-      copiedLength = index + figure.length
+  for (let figure = FIGURE.exec(text); figure; figure = FIGURE.exec(text)) {
+    if (!HOUSE_NUMBER_OR_YEAR.test(figure[0])) {
+      gist += `${text.slice(copiedLength, figure.index)}#`
+      copiedLength = FIGURE.lastIndex
     }
   }
   return gist + text.slice(copiedLength)
@@ -50,9 +49,9 @@ const isCertainStreet = ({ looks, number, street, spelled }: StreetMention): boo
   looks === 'street' && (number !== null || street.endsWith('str') || COMPOUND_STREET.test(spelled))
 
 /** A street's name is no evidence: "Wasserturmstraße" is not about water. */
-export const outsideStreets = (words: Word[], streets: StreetMention[]): Word[] => {
-  const named = flatMap(streets.filter(isCertainStreet), (street) => street.words)
-  return named.length > 0 ? words.filter((word) => !named.includes(word)) : words
+export const omitStreetWords = (words: Word[], streets: StreetMention[]): Word[] => {
+  const certain = streets.filter(isCertainStreet)
+  return certain.length > 0 ? words.filter((word) => !certain.some((street) => street.words.includes(word))) : words
 }
 
 const findCorrection = ({ folded }: Word): string | undefined =>
@@ -66,9 +65,9 @@ const findTopicsDespiteTypos = (words: Word[]): Found<TextTopic> => {
 }
 
 export const readWording = (gist: string): Wording => {
-  const words = wordsOf(gist)
-  const streets = streetsIn(gist, words)
-  const found = findTopicsDespiteTypos(outsideStreets(words, streets))
+  const words = splitWords(gist)
+  const streets = findStreets(gist, words)
+  const found = findTopicsDespiteTypos(omitStreetWords(words, streets))
   const topics: Wording['topics'] = found.topics
   const year = words.find(({ folded }) => folded.length === 4 && folded.startsWith('20'))
   if (year && !topics.has('month')) {
@@ -81,7 +80,7 @@ export const readWording = (gist: string): Wording => {
   if (baseRent && topics.has('utilities') && !topics.has('rent')) {
     topics.set('rent', baseRent)
   }
-  const [fraction] = FRACTION.exec(gist) ?? []
+  const fraction = FRACTION.exec(gist)?.[0]
   if (fraction && !topics.has('irregular')) {
     topics.set('share', fraction)
   }
@@ -89,12 +88,12 @@ export const readWording = (gist: string): Wording => {
     topics.set('halfMonth', topics.get('share') ?? '')
     topics.delete('share')
   }
-  for (const street of streets) {
+  streets.forEach((street) => {
     // "Grundmiete 1" is no address, although the vocabulary lists only a part of the word.
     if (street.looks === 'name' && !found.others.some((word) => word === street.words.at(-1))) {
       street.looks = 'term'
     }
-  }
+  })
   return {
     topics,
     names: found.others.filter((word) => isLetters(word) && word.folded.length > 2),

@@ -1,5 +1,3 @@
-import { listMatches } from '../listMatches'
-
 /** A word or a number of a text. */
 export interface Word {
   spelled: string
@@ -18,14 +16,19 @@ const removeAccent = (letter: string): string => UNACCENTED[letter] ?? letter.no
 /** One spelling for all that banks make of a word: "Müller", "MUELLER" and "Muller" all give "muller". */
 export const fold = (text: string): string => {
   const lower = text.toLowerCase()
-  return /[^ -~]|[aou]e/.test(lower) ? lower.replace(NON_ASCII, removeAccent).replace(/([aou])e+/g, '$1') : lower
+  return /[^ -~]|[aou]e/.test(lower) ? lower.replace(NON_ASCII, removeAccent).replace(/(?<=[aou])e+/g, '') : lower
 }
 
 /** Two words that a line break has glued together, as in "GuthabenJahresabrechnung", part at the capital. */
-const WORD = /\p{L}*?\p{Ll}{3}(?=\p{Lu}\p{Ll})|[\p{L}\p{M}]+|\d+|#/gu
+const WORD = /\p{L}+?(?=\p{Lu}\p{Ll})(?<=\p{Ll}{3})|[\p{L}\p{M}]+|\d+|#/gu
 
-export const wordsOf = (text: string): Word[] =>
-  listMatches(WORD, text).map(({ 0: spelled, index: at }) => ({ spelled, folded: fold(spelled), at }))
+export const splitWords = (text: string): Word[] => {
+  const words: Word[] = []
+  for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
+    words.push({ spelled: match[0], folded: fold(match[0]), at: match.index })
+  }
+  return words
+}
 
 export const isLetters = ({ folded }: Word): boolean => folded.charCodeAt(0) >= FIRST_LETTER_CODE
 export const endOf = (word: Word): number => word.at + word.spelled.length

@@ -1,14 +1,14 @@
 import { type Entry, shows } from '../entry'
 import { memoised } from '../collections'
-import { lexiconOf } from '../evidence/lexicon'
+import { createLexicon } from '../evidence/lexicon'
 import { type Figure, figuresIn } from '../evidence/numbers'
-import { type Word, wordsOf } from '../evidence/words'
+import { type Word, splitWords } from '../evidence/words'
 import { PART_LABELS } from '../vocabulary/loans'
 import type { LoanParts } from './annuity'
 
 type PartName = 'interest' | 'principal'
 
-const findLabels = lexiconOf(PART_LABELS)
+const findLabels = createLexicon(PART_LABELS)
 const labelsIn = (words: Word[]): PartName[] => [...findLabels(words).topics.keys()]
 
 /** The part that a booking is wholly, going by its words. */
@@ -34,8 +34,8 @@ export type ParsePrintedParts = (entry: Entry) => LoanParts | null
  * behind either. Failing that, one labelled sum is enough, and the rest is the other part.
  */
 export const createPrintedPartsParser = (): ParsePrintedParts => {
-  const labelsBefore = memoised((text: string) => labelsIn(wordsOf(text).slice(-4)))
-  const labelsAfter = memoised((text: string) => labelsIn(wordsOf(text).slice(0, 2)))
+  const labelsBefore = memoised((text: string) => labelsIn(splitWords(text).slice(-4)))
+  const labelsAfter = memoised((text: string) => labelsIn(splitWords(text).slice(0, 2)))
 
   const nameOfFirst = (first: Figure, second: Figure): PartName | undefined => {
     const [leading, between, [trailing]] = [labelsBefore(first.before), labelsBefore(second.before).at(-1), labelsAfter(second.after)]

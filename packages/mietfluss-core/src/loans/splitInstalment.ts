@@ -13,16 +13,19 @@ export interface Split extends LoanParts {
   reason: SplitReason
 }
 
+const toSplit = ({ interestCents, principalCents }: LoanParts, reason: SplitReason): Split => ({ interestCents, principalCents, reason })
+
 /** Parts that are neither printed nor typed are never invented. */
 const unsplit = ({ cents }: Entry): Split => ({ interestCents: cents, principalCents: 0, reason: 'unknown' })
 
 /** How a loan booking divides by its own text. */
 export const splitByText = (entry: Entry, parsePrintedParts: ParsePrintedParts): Split => {
-  const [printed, named] = [parsePrintedParts(entry), namesOnePart(entry)]
+  const printed = parsePrintedParts(entry)
   if (printed) {
-    return { ...printed, reason: 'printed' }
+    return toSplit(printed, 'printed')
   }
-  return named ? { ...partsWith(named, entry.cents, entry.cents), reason: 'named' } : unsplit(entry)
+  const named = namesOnePart(entry)
+  return named ? toSplit(partsWith(named, entry.cents, entry.cents), 'named') : unsplit(entry)
 }
 
 const splitByTerms = ({ entry, period, agreement }: Link, { terms, split, interestRatePct, intervalMonths }: ContractFacts): Split | null => {
@@ -36,7 +39,7 @@ const splitByTerms = ({ entry, period, agreement }: Link, { terms, split, intere
   const since = period - monthNumber(partsMonth && termIn(terms, partsMonth) === term ? partsMonth : term.from)
   const rolls = split === 'annuity' && interestRatePct !== null
   const { interestCents } = rolls ? rollAnnuity(stored, { interestRatePct, intervalMonths }, since) : stored
-  return { ...partsWith('interest', shareOf(entry.cents, interestCents, whole), entry.cents), reason: rolls ? 'annuity' : 'stored' }
+  return toSplit(partsWith('interest', shareOf(entry.cents, interestCents, whole), entry.cents), rolls ? 'annuity' : 'stored')
 }
 
 /** Typed parts outrank the text, except on a booking that is only one part of an instalment, or comes on top of it. */

@@ -85,6 +85,7 @@ export const createPropertyAssigner = (books: Books, entries: Entry[], agreement
   const withUnit = (properties: OwnedProperty[], unit: Unit | null): OwnedProperty | null =>
     unit && sole(properties.filter((property) => unitsWithName(property).some((listed) => sameUnit(listed, unit))))
   const unitsWithName = memoised((property: OwnedProperty) => [unitOfLabel(property.name), ...unitsOf(property).map(({ unit }) => unit)])
+  const findByUnit = memoised((unit: Unit) => withUnit(books.properties, unit))
 
   // A town or a unit's number singles out a property only if none is missing that could have it too.
   const canTellApart = allAreEntered && books.properties.length > 1
@@ -93,8 +94,8 @@ export const createPropertyAssigner = (books: Books, entries: Entry[], agreement
 
   const find = (scope: Entry[], account: BankAccount | null, place: Place | null, unit: Unit | null, mayFall: boolean): Assignment => {
     const here = place ? propertiesAt(place) : []
-    const hinted = mayFall || here.length > 1 ? sole(scope.map(hintedBy)) : null
-    const ofAccount = byId.get(account?.propertyId)
+    const hinted = (mayFall && here.length === 0) || here.length > 1 ? sole(scope.map(hintedBy)) : null
+    const ofAccount = byId.get(account?.propertyId ?? '')
     if (here.length > 0) {
       const property = sole(here) ?? withUnit(here, unit) ?? here.find((one) => one === hinted || one === ofAccount)
       return assigned(property, scope.every(({ placedBy }) => placedBy) ? 'reference' : 'address') ?? NO_PROPERTY
@@ -102,7 +103,7 @@ export const createPropertyAssigner = (books: Books, entries: Entry[], agreement
     const fits = (property: OwnedProperty | null | undefined): OwnedProperty | null => (property && (!place || lacksAddress(property)) ? property : null)
     return assigned(fits(hinted), 'address')
       ?? assigned(fits(ofAccount), 'account')
-      ?? assigned(mayFall && unitsAreListed ? fits(withUnit(books.properties, unit)) : null, 'reference')
+      ?? assigned(mayFall && unitsAreListed ? fits(unit && findByUnit(unit)) : null, 'reference')
       ?? assigned(mayFall ? fits(onlyProperty) : null, 'only_property')
       ?? assigned(mayFall ? fits(impliedBy(account)) : null, 'account')
       ?? NO_PROPERTY

@@ -2,7 +2,7 @@ import type { OwnedProperty } from '../books'
 import { indexBy, memoised, sole } from '../collections'
 import type { Profile } from '../evidence/profiles'
 import { readWording } from '../evidence/wording'
-import { isLetters, wordsOf } from '../evidence/words'
+import { isLetters, splitWords } from '../evidence/words'
 
 /** The property that a booking calls by a word of its name, and the one whose town it names. */
 export interface Called {
@@ -16,7 +16,7 @@ const MIN_LETTERS = 4
 export const preferLive = (properties: OwnedProperty[]): OwnedProperty[] =>
   properties.some(({ deleted }) => !deleted) ? properties.filter(({ deleted }) => !deleted) : properties
 
-const listLetterWords = (text: string): string[] => wordsOf(text).filter(isLetters).map(({ folded }) => folded)
+const listLetterWords = (text: string): string[] => splitWords(text).filter(isLetters).map(({ folded }) => folded)
 
 const readTown = (city: string | null): string | null => listLetterWords(city ?? '').find((word) => word !== 'bad' && word.length > 2) ?? null
 

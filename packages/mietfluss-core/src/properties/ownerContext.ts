@@ -5,7 +5,7 @@ import { countOf, distinct, groupBy, indexBy, memoised, sole } from '../collecti
 import { hasRentHint } from '../detection/occupancy'
 import { mostAtOnce } from '../detection/periods'
 import type { Series } from '../detection/series'
-import { NAMED, naming, type Party } from '../evidence/parties'
+import { NAMED, scoreNameMatch, type Party } from '../evidence/parties'
 import type { Profile } from '../evidence/profiles'
 import { sameUnit, type Unit } from '../evidence/units'
 import { fold } from '../evidence/words'
@@ -85,7 +85,7 @@ export const inferOwnerContext = (books: Books, evidence: Evidence, series: Seri
     isListedFlat: memoised((unit) => unitsMatching(listedUnits, unit, false).length > 0),
     listUnitsAt: memoised((place) => (place?.properties ?? (live.length === 1 && letPlaces.length < 2 ? live : [])).flatMap(unitsOf)),
     findJointNames: memoised((party) =>
-      (jointNames.get(party.surnames[0] ?? '') ?? []).filter(({ key, words }) => key !== party.key && naming(words, party) === NAMED.inFull)),
+      (jointNames.get(party.surnames[0] ?? '') ?? []).filter(({ key, words }) => key !== party.key && scoreNameMatch(words, party) === NAMED.inFull)),
     calledBy: nicknameReader(books.properties),
     unitsOf,
     ...homes,

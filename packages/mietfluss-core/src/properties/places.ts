@@ -1,6 +1,6 @@
 import type { Books, OwnedProperty } from '../books'
 import { addTo, distinct, flatMap, groupBy, indexBy, isPresent, memoised, sole, type Some } from '../collections'
-import type { Entry, Evidence } from '../entry'
+import { type Entry, type Evidence, hasAnySign } from '../entry'
 import { type HouseNumber, overlap, presentable, type StreetMention, toStreetKey, typedStreet } from '../evidence/addresses'
 import type { Profile, Sign } from '../evidence/profiles'
 import { fold, isOneSlipFrom, rankSpelling } from '../evidence/words'
@@ -98,12 +98,12 @@ const enteredStreets = ({ properties, homes }: Books): Streets => {
 }
 
 /** An association is named after its house. Any other party's address, like that on a card slip, is its own. */
-const mentionsOf = (profile: Profile): StreetMention[] => {
-  const { signs, wording, party, principal } = profile
+const listMentions = (profile: Profile): StreetMention[] => {
+  const { wording, party, principal } = profile
   if (profile.isCardPayment) {
     return []
   }
-  return NAMED_AFTER_HOUSE.some((sign) => signs.has(sign)) ? wording.streets.concat(principal.streets, party.streets) : wording.streets
+  return hasAnySign(profile, NAMED_AFTER_HOUSE) ? wording.streets.concat(principal.streets, party.streets) : wording.streets
 }
 
 /** The mention with the most words becomes the label of an address; the spelling breaks ties. */
@@ -124,7 +124,7 @@ const lookUpSplit = ({ byName }: Streets, words: string[]): Place[] =>
 
 /** A word with a number is an address if it looks like one, or if two counterparties write it. The fullest spellings are entered first. */
 const discoverStreets = (streets: Streets, profiles: Profile[]): void => {
-  const uses = flatMap(profiles, (profile) => mentionsOf(profile).map((mention) => ({ mention, profile })))
+  const uses = flatMap(profiles, (profile) => listMentions(profile).map((mention) => ({ mention, profile })))
   const countParties = (group: typeof uses = []): number => distinct(group.map(({ profile }) => profile.party.key)).length
   const usesByWord = groupBy(uses, ({ mention }) => mention.street)
   const countPartiesUsing = memoised((word: string) => countParties(usesByWord.get(word)))
@@ -172,7 +172,7 @@ const spreadByReference = (payerEntries: Entry[]): void => {
 }
 
 const findNamedPlace = (streets: Streets, profile: Profile): Place | null => {
-  const mentions = mentionsOf(profile)
+  const mentions = listMentions(profile)
   if (mentions.length === 0) {
     return null
   }

@@ -26,28 +26,29 @@ const statusOf = ({ period, manual, lackingCents, dataFrom }: Due, missing: bool
   return missing ? 'overdue' : 'expected'
 }
 
-const judge = (due: Due, today: string): RentPeriod => {
+const listPayments = ({ period, paidBy }: Due): RentPayment[] => {
+  const payments = [...paidBy.keys()].filter((payment) => paidBy.get(payment) !== 0 || payment.linkedMonth === period.month).map((payment): RentPayment => {
+    const { id: transactionId, bookingDate, counterparty, remittance } = payment.booking
+    return { transactionId, bookingDate, counterparty, remittance, amountCents: paidBy.get(payment) ?? 0, linked: payment.linkedMonth === period.month }
+  })
+  return payments.sort((a, b) => a.bookingDate.localeCompare(b.bookingDate))
+}
+
+/** Writes the payments and the status into `due.period`, and returns it. */
+const completePeriod = (due: Due, today: string): RentPeriod => {
   const { period, manual } = due
-  const paidCents = manual ? period.expectedCents : Math.max(0, period.expectedCents - due.lackingCents)
-  const unpaid = paidCents < period.expectedCents
+  period.paidCents = manual ? period.expectedCents : Math.max(0, period.expectedCents - due.lackingCents)
+  const unpaid = period.paidCents < period.expectedCents
   const late = unpaid && today > period.deadline
   const missing = late && !due.dataFrom && !due.dataUntil
-  const payments = [...due.paidBy].flatMap(([{ booking, linkedMonth }, amountCents]): RentPayment[] => {
-    const { id: transactionId, bookingDate, counterparty, remittance } = booking
-    const linked = linkedMonth === period.month
-    return amountCents !== 0 || linked ? [{ transactionId, bookingDate, counterparty, remittance, amountCents, linked }] : []
-  }).sort((a, b) => a.bookingDate.localeCompare(b.bookingDate))
-  return {
-    ...period,
-    paidCents,
-    status: statusOf(due, missing),
-    arrearsCents: missing ? period.expectedCents - paidCents : 0,
-    dataFrom: unpaid ? due.dataFrom : null,
-    dataUntil: late ? due.dataUntil : null,
-    transactionIds: payments.map(({ transactionId }) => transactionId),
-    payments,
-    manual,
-  }
+  period.status = statusOf(due, missing)
+  period.arrearsCents = missing ? period.expectedCents - period.paidCents : 0
+  period.dataFrom = unpaid ? due.dataFrom : null
+  period.dataUntil = late ? due.dataUntil : null
+  period.payments = listPayments(due)
+  period.transactionIds = period.payments.map(({ transactionId }) => transactionId)
+  period.manual = manual
+  return period
 }
 
 /** One lease's months and credit. Money moves only through its methods, so that no cent counts twice or vanishes. */
@@ -83,8 +84,8 @@ export class LeaseLedger {
     let due = this.byMonth.get(month)
     if (!due) {
       const period = unpaidPeriod(this.lease, month)
-      const limits = findDataLimits(this.coverageIn(month), getEarliestPaymentDay(month, this.prepayment), period.deadline)
-      due = { period, manual: this.markedMonths.has(month), lackingCents: period.expectedCents, paidBy: new Map(), ...limits }
+      const { dataFrom, dataUntil } = findDataLimits(this.coverageIn(month), getEarliestPaymentDay(month, this.prepayment), period.deadline)
+      due = { period, manual: this.markedMonths.has(month), lackingCents: period.expectedCents, paidBy: new Map(), dataFrom, dataUntil }
       this.byMonth.set(month, due)
     }
     return due
@@ -177,6 +178,6 @@ export class LeaseLedger {
   }
 
   periods(): RentPeriod[] {
-    return this.allDues().map((due) => judge(due, this.today))
+    return this.allDues().map((due) => completePeriod(due, this.today))
   }
 }

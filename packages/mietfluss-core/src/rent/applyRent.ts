@@ -1,39 +1,48 @@
-import type { Part } from '@mietfluss/types'
-import type { Books } from '../books'
+import type { Part, Term } from '@mietfluss/types'
+import type { Booking, Books } from '../books'
 import { monthOf } from '../calendar'
-import { flatMap, groupBy } from '../collections'
+import { addTo, lastOf, type Some } from '../collections'
 import type { Filing, Rent } from '../derived'
 import { sumOf } from '../money'
-import { leaseParts } from './leaseParts'
+import { getUtilitiesCents, toLeaseParts } from './leaseParts'
 
-const joinParts = (parts: Part[]): Part[] =>
-  (['rent', 'utilities'] as const)
-    .map((category) => ({ category, amountCents: sumOf(parts, (part) => (part.category === category ? part.amountCents : 0)) }))
-    .filter(({ amountCents }) => amountCents !== 0)
+/** The part of a booking that pays one month of the lease with these `terms`. */
+interface Allocation {
+  terms: Term[]
+  month: string
+  amountCents: number
+}
+
+/** The amount that no month has taken is divided by the terms of the booking's own month. */
+const splitByAllocations = ({ amountCents, bookingDate }: Booking, allocations: Some<Allocation>): Part[] => {
+  const carriedCents = amountCents - sumOf(allocations, (allocation) => allocation.amountCents)
+  const utilitiesCents = sumOf(allocations, (allocation) => getUtilitiesCents(allocation.terms, allocation.month, allocation.amountCents))
+    + getUtilitiesCents(lastOf(allocations).terms, monthOf(bookingDate), carriedCents)
+  return toLeaseParts(amountCents, utilitiesCents)
+}
 
 /** Notes on each lease payment the months that it pays, and divides it by their terms. What the owner chose or divided stays. */
 export const applyRent = (books: Books, filings: Filing[], rent: Rent): Filing[] => {
   if (rent.periods.length === 0) {
     return filings
   }
-  const terms = new Map(books.contracts.map((contract) => [contract.id, contract.terms]))
-  const shares = flatMap(rent.periods, ({ contractId, month, payments }) =>
-    payments.map(({ transactionId, amountCents }) => ({ transactionId, contractId, month, amountCents })))
-  const paidMonths = groupBy(shares.filter(({ amountCents }) => amountCents !== 0), (share) => share.transactionId)
+  const termsByContract = new Map(books.contracts.map((contract) => [contract.id, contract.terms]))
+  const allocationsByBooking = new Map<string, Some<Allocation>>()
+  rent.periods.forEach(({ contractId, month, payments }) => {
+    for (const { transactionId, amountCents } of payments) {
+      if (amountCents !== 0) {
+        addTo(allocationsByBooking, transactionId, { terms: termsByContract.get(contractId) ?? [], month, amountCents })
+      }
+    }
+  })
 
   return filings.map((filing, index) => {
     const booking = books.bookings[index]
-    const paid = booking && paidMonths.get(booking.id)
-    if (!paid) {
+    const allocations = booking && allocationsByBooking.get(booking.id)
+    if (!allocations) {
       return filing
     }
-    const rentMonths = paid.map(({ month, amountCents }) => ({ month, amountCents }))
-    if (filing.reason.split !== 'lease_ratio') {
-      return { rentMonths, ...filing }
-    }
-    const carriedCents = booking.amountCents - sumOf(paid, ({ amountCents }) => amountCents)
-    const carried = paid.slice(-1).map(({ contractId }) => ({ contractId, month: monthOf(booking.bookingDate), amountCents: carriedCents }))
-    const parts = flatMap([...paid, ...carried], ({ contractId, month, amountCents }) => leaseParts(terms.get(contractId) ?? [], month, amountCents))
-    return { rentMonths, ...filing, parts: joinParts(parts) }
+    const rentMonths = allocations.map(({ month, amountCents }) => ({ month, amountCents }))
+    return { rentMonths, ...filing, parts: filing.reason.split === 'lease_ratio' ? splitByAllocations(booking, allocations) : filing.parts }
   })
 }

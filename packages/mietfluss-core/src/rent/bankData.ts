@@ -59,7 +59,7 @@ const accountsPaidInto = (lease: SavedContract, payments: Payment[]): ((month: s
 /** The latest rent that a bank booked for each property, and under null for any. */
 const latestRents = ({ bookings }: Books, filings: Filing[]): Map<string | null, Booking> => {
   const latest = new Map<string | null, Booking>()
-  for (const [index, booking] of bookings.entries()) {
+  bookings.forEach((booking, index) => {
     const filing = filings[index]
     for (const key of filing?.category === 'rent' && booking.accountId ? [filing.propertyId, null] : []) {
       const known = latest.get(key)
@@ -67,13 +67,17 @@ const latestRents = ({ bookings }: Books, filings: Filing[]): Map<string | null,
         latest.set(key, booking)
       }
     }
-  }
+  })
   return latest
 }
 
 /** Tells for each lease which bank data could show that its rent is missing. */
 export const leaseCoverage = (books: Books, filings: Filing[]): ((lease: SavedContract, payments: Payment[]) => CoverageIn) => {
   const accounts = books.accounts.filter(({ currency, coverage }) => currency === 'EUR' && coverage.length > 0)
+  if (accounts.length === 1) {
+    const coverages = accounts.map(({ coverage }) => coverage)
+    return () => () => coverages
+  }
   const latest = latestRents(books, filings)
 
   /** Where a tenant who has never paid would most likely pay. */

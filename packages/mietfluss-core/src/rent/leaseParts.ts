@@ -2,11 +2,17 @@ import type { Part, Term } from '@mietfluss/types'
 import { shareOf } from '../money'
 import { termIn, totalOf } from '../terms'
 
-/** Divides a lease payment in the ratio of base rent to utilities that holds in the month it pays. */
-export const leaseParts = (terms: Term[], month: string, amountCents: number): Part[] => {
+/** The utilities' share of a lease payment, by the terms of the month that it pays. */
+export const getUtilitiesCents = (terms: Term[], month: string, amountCents: number): number => {
   const term = termIn(terms, month)
-  const utilitiesCents = shareOf(amountCents, term.utilitiesCents ?? 0, totalOf('lease', term))
+  return shareOf(amountCents, term.utilitiesCents ?? 0, totalOf('lease', term))
+}
+
+export const toLeaseParts = (amountCents: number, utilitiesCents: number): Part[] => {
   const rent: Part = { category: 'rent', amountCents: amountCents - utilitiesCents }
+  if (utilitiesCents === 0) {
+    return [rent]
+  }
   const utilities: Part = { category: 'utilities', amountCents: utilitiesCents }
-  return utilitiesCents === 0 ? [rent] : [rent, utilities].filter((part) => part.amountCents !== 0)
+  return rent.amountCents === 0 ? [utilities] : [rent, utilities]
 }

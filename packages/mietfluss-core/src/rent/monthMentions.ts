@@ -1,6 +1,5 @@
 import { monthFromNumber, monthNumber } from '../calendar'
 import { distinct } from '../collections'
-import { listMatches } from '../listMatches'
 
 /** A month as a booking's text spells it. */
 export interface Mention {
@@ -51,7 +50,9 @@ export const mentionsIn = (remittance: string): Mention[] => {
   const text = remittance.toLowerCase()
   const mentions: Mention[] = []
   let previousEnd = 0
-  for (const { 0: spelling, index: start, groups = {} } of listMatches(MENTION, text)) {
+  // `matchAll` would copy the pattern on every call, and compile it again after a garbage collection.
+  for (let match = MENTION.exec(text); match; match = MENTION.exec(text)) {
+    const { 0: spelling, index: start, groups = {} } = match
     const before = text.slice(previousEnd, start)
     previousEnd = start + spelling.length
     const { name, first, joint, spanned, spanName, quarter, ordinal = quarter } = groups

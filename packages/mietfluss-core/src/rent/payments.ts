@@ -1,21 +1,20 @@
 import type { Category } from '@mietfluss/types'
 import type { Booking, Books, SavedContract } from '../books'
-import { addMonths, daysBetween, monthOf } from '../calendar'
-import { groupBy } from '../collections'
+import { addMonths, dayNumber, monthOf } from '../calendar'
+import { flatMap, groupBy, memoised } from '../collections'
 import type { Filing } from '../derived'
 import { sumOf } from '../money'
 import { type Mention, mentionsIn, monthsMeant } from './monthMentions'
 import { getEarliestRentDay, rentDueIn, runsIn } from './period'
 
-interface Receipt {
+export interface Payment {
   booking: Booking
+  /** The `dayNumber` of its booking date. */
+  day: number
   /** The part of the booking that is this lease's rent; negative for a return. */
   cents: number
   /** The month to which the owner has linked it. */
   linkedMonth: string | null
-}
-
-export interface Payment extends Receipt {
   payer: string
   /** The months that its text says it pays. */
   namedMonths: string[]
@@ -23,6 +22,11 @@ export interface Payment extends Receipt {
   catchesUp: boolean
   /** The same payer's next payment. */
   next: Payment | null
+}
+
+interface MentionUse {
+  payment: Payment
+  mention: Mention
 }
 
 const RENT_CATEGORIES: Category[] = ['rent', 'utilities']
@@ -33,52 +37,58 @@ const MAX_RENT_CHANGE = 0.25
 /** One payer's standing orders with the same text, such as for base rent and utilities. */
 const MAX_ORDERS = 4
 
-const payerOf = (booking: Booking): string => booking.counterpartyIban ?? booking.counterparty?.toLowerCase() ?? ''
+const createPayment = (booking: Booking, cents: number, linkedMonth: string | null): Payment => ({
+  booking,
+  day: dayNumber(booking.bookingDate),
+  cents,
+  linkedMonth,
+  payer: booking.counterpartyIban ?? booking.counterparty?.toLowerCase() ?? '',
+  namedMonths: [],
+  catchesUp: CATCHING_UP.test(booking.remittance),
+  next: null,
+})
 
 /** Oldest first, and on one day money in before money back. */
-const inBookingOrder = ({ booking: a }: Receipt, { booking: b }: Receipt): number =>
-  daysBetween(b.bookingDate, a.bookingDate) || b.amountCents - a.amountCents
-  || a.remittance.localeCompare(b.remittance) || a.id.localeCompare(b.id)
-
-const daysApart = (earlier: Receipt, later: Receipt): number => daysBetween(earlier.booking.bookingDate, later.booking.bookingDate)
+const comparePayments = (a: Payment, b: Payment): number => a.day - b.day || b.booking.amountCents - a.booking.amountCents
+  || a.booking.remittance.localeCompare(b.booking.remittance) || a.booking.id.localeCompare(b.booking.id)
 
 /** The rent may have been raised in between. */
-const isRepetition = (earlier: Receipt, later: Receipt): boolean =>
-  daysApart(earlier, later) >= REPEAT_DAYS.min && daysApart(earlier, later) <= REPEAT_DAYS.max
+const isRepetition = (earlier: Payment, later: Payment): boolean =>
+  later.day - earlier.day >= REPEAT_DAYS.min && later.day - earlier.day <= REPEAT_DAYS.max
   && Math.abs(later.cents - earlier.cents) <= earlier.cents * MAX_RENT_CHANGE
 
 /** Mentions that a payer repeats month after month: a standing order's stale text, or a Jan who lives in August-Bebel-Straße. */
-const repeatedMentions = (texts: { receipt: Receipt, mentions: Mention[] }[]): Set<Mention> => {
-  const uses = texts.flatMap(({ receipt, mentions }) => mentions.map((mention) => ({ receipt, mention })))
-  const repeated = new Set<Mention>()
-  for (const alike of groupBy(uses, ({ receipt, mention }) => `${payerOf(receipt.booking)} ${mention.spelling}`).values()) {
-    for (const [index, { receipt, mention }] of alike.entries()) {
-      const earlier = alike.slice(Math.max(0, index - MAX_ORDERS), index).findLast((use) => isRepetition(use.receipt, receipt))
+const findRepeatedUses = (uses: MentionUse[]): Set<MentionUse> => {
+  const repeated = new Set<MentionUse>()
+  for (const payerUses of groupBy(uses, ({ payment }) => payment.payer).values()) {
+    groupBy(payerUses, ({ mention }) => mention.spelling).forEach((alike) => alike.forEach((use, index) => {
+      const earlier = alike.slice(Math.max(0, index - MAX_ORDERS), index).findLast(({ payment }) => isRepetition(payment, use.payment))
       if (earlier) {
-        repeated.add(earlier.mention).add(mention)
+        repeated.add(earlier).add(use)
       }
-    }
+    }))
   }
   return repeated
 }
 
-const readPayments = (receipts: Receipt[]): Payment[] => {
-  const texts = receipts.sort(inBookingOrder)
-    .map((receipt) => ({ receipt, mentions: mentionsIn(receipt.booking.remittance), catchesUp: CATCHING_UP.test(receipt.booking.remittance) }))
-  const repeated = repeatedMentions(texts.filter(({ receipt, catchesUp }) => receipt.cents > 0 && !catchesUp))
-  const latest = new Map<string, Payment>()
-  return texts.map(({ receipt, mentions, catchesUp }) => {
-    const namedMonths = monthsMeant(mentions.filter((mention) => !repeated.has(mention)), receipt.booking.bookingDate)
-    const payment: Payment = { payer: payerOf(receipt.booking), namedMonths, catchesUp, next: null, ...receipt }
-    if (payment.cents > 0) {
-      const previous = latest.get(payment.payer)
-      if (previous) {
-        previous.next = payment
-      }
-      latest.set(payment.payer, payment)
-    }
-    return payment
+const assignNamedMonths = (payments: Payment[]): void => {
+  const getMentions = memoised(mentionsIn)
+  const uses = flatMap(payments, (payment) => getMentions(payment.booking.remittance).map((mention) => ({ payment, mention })))
+  const repeated = findRepeatedUses(uses.filter(({ payment }) => payment.cents > 0 && !payment.catchesUp))
+  groupBy(uses, (use) => (repeated.has(use) ? null : use.payment)).forEach((paymentUses, payment) => {
+    payment.namedMonths = monthsMeant(paymentUses.map(({ mention }) => mention), payment.booking.bookingDate)
   })
+}
+
+const linkNextPayments = (payments: Payment[]): void => {
+  const latestByPayer = new Map<string, Payment>()
+  for (const payment of payments.filter(({ cents }) => cents > 0)) {
+    const previous = latestByPayer.get(payment.payer)
+    if (previous) {
+      previous.next = payment
+    }
+    latestByPayer.set(payment.payer, payment)
+  }
 }
 
 /** A lone payment well before the start is the first rent. A series of them is rent for a time that the lease does not cover. */
@@ -97,41 +107,46 @@ const rentCentsOf = (booking: Booking, filing: Filing): number => {
 }
 
 /** One transfer of exactly the rent for all of a tenant's leases, such as flat and garage, pays each of them. */
-const spreadOverLeases = (booking: Booking, cents: number, leases: SavedContract[]): [SavedContract, number][] | undefined => {
+const spreadOverLeases = (booking: Booking, cents: number, leases: SavedContract[]): { lease: SavedContract, cents: number }[] | undefined => {
   if (leases.length < 2) {
     return undefined
   }
   const month = [0, 1].map((ahead) => addMonths(monthOf(booking.bookingDate), ahead))
     .find((candidate) => sumOf(leases, (lease) => rentDueIn(lease, candidate)) === Math.abs(cents))
   const running = month ? leases.filter((lease) => runsIn(lease, month)) : []
-  return month && running.length > 1 ? running.map((lease) => [lease, Math.sign(cents) * rentDueIn(lease, month)]) : undefined
+  return month && running.length > 1 ? running.map((lease) => ({ lease, cents: Math.sign(cents) * rentDueIn(lease, month) })) : undefined
 }
 
 /** Each lease's rent payments and returns, oldest first. A booking counts once: where the owner linked it, else where it is filed. */
 export const paymentsByLease = (books: Books, filings: Filing[]): Map<SavedContract, Payment[]> => {
   const leases = new Map(books.contracts.filter((contract) => contract.type === 'lease').map((lease) => [lease.id, lease]))
-  const receipts = new Map([...leases.values()].map((lease): [SavedContract, Receipt[]] => [lease, []]))
+  const payments = new Map([...leases.values()].map((lease): [SavedContract, Payment[]] => [lease, []]))
   const byTenant = groupBy([...leases.values()], (lease) => lease.counterparty)
   const links = new Map(books.rentChoices.flatMap(({ contractId, month, transactionIds }) => {
     const lease = leases.get(contractId)
     return lease && runsIn(lease, month) ? transactionIds.map((id) => [id, { lease, month }] as const) : []
   }))
 
-  for (const [index, booking] of books.bookings.entries()) {
+  books.bookings.forEach((booking, index) => {
     const filing = filings[index]
-    const link = links.get(booking.id)
+    const link = links.size > 0 ? links.get(booking.id) : undefined
     const lease = link?.lease ?? leases.get(filing?.contractId ?? '')
     if (!filing || !lease) {
-      continue
+      return
     }
     const cents = rentCentsOf(booking, filing)
     if (link) {
-      receipts.get(lease)?.push({ booking, cents: cents || booking.amountCents, linkedMonth: link.month })
+      payments.get(lease)?.push(createPayment(booking, cents || booking.amountCents, link.month))
     } else if (cents !== 0) {
-      for (const [paid, share] of spreadOverLeases(booking, cents, byTenant.get(lease.counterparty) ?? []) ?? [[lease, cents]]) {
-        receipts.get(paid)?.push({ booking, cents: share, linkedMonth: null })
+      for (const share of spreadOverLeases(booking, cents, byTenant.get(lease.counterparty) ?? []) ?? [{ lease, cents }]) {
+        payments.get(share.lease)?.push(createPayment(booking, share.cents, null))
       }
     }
-  }
-  return new Map([...receipts].map(([lease, own]) => [lease, withinLease(lease, readPayments(own))]))
+  })
+  return new Map([...payments].map(([lease, leasePayments]) => {
+    leasePayments.sort(comparePayments)
+    assignNamedMonths(leasePayments)
+    linkNextPayments(leasePayments)
+    return [lease, withinLease(lease, leasePayments)]
+  }))
 }
