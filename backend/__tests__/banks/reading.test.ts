@@ -72,6 +72,11 @@ describe('paging', () => {
     expect(idsIn(await readReport(bank))).toEqual(idsOf(FIRST, SECOND, THIRD))
   })
 
+  test('reads a booking once that three consecutive pages share', async () => {
+    const bank = await scriptedBank({ [REPORT]: [report([FIRST], '?p=2'), report([FIRST, SECOND], '?p=3'), report([FIRST, THIRD])] })
+    expect(idsIn(await readReport(bank))).toEqual(idsOf(FIRST, SECOND, THIRD))
+  })
+
   test('keeps the pages before one that fails, and says that it failed', async () => {
     const bank = await scriptedBank({ [REPORT]: [report([FIRST], '?page=2'), { status: 503 }] })
     expect(await readReport(bank)).toMatchObject({ bookings: { length: 1 }, failure: { problem: 'unreachable' } })

@@ -51,6 +51,12 @@ describe('camt', () => {
 })
 
 describe('a ZIP archive', () => {
+  test('reads a booking once that two files share with a third between them', async () => {
+    const writeCsv = (...days: string[]) => ['Datum;Verwendungszweck;Betrag', ...days.map((day) => `${day};Miete;950,00`)].join('\n')
+    const archive = zipOf({ 'a.csv': writeCsv('01.09.2026', '02.11.2026'), 'b.csv': writeCsv('01.10.2026'), 'c.csv': writeCsv('02.11.2026') })
+    expect(await bookingsIn(archive)).toHaveLength(3)
+  })
+
   test('covers the days between statements only where the balance carries over', async () => {
     const [{ covers, balanceCents }] = await statementsIn(zipOf({
       'c.xml': camt(statement(balances(0, 5) + entry('02', 5))),
