@@ -12,6 +12,12 @@ test('counts across years, leap days and summer time', () => {
   expect([monthRange('2026-11', '2027-01'), monthRange('2027-03', '2027-01')]).toEqual([['2026-11', '2026-12', '2027-01'], []])
 })
 
+test.each([
+  ['2027-02-23', 5, '2027-02-28'], ['2027-02-24', 5, '2027-03-01'], ['2027-01-06', -5, '2027-01-01'], ['2027-01-05', -5, '2026-12-31'],
+])('%s plus %i days is %s', (day, dayCount, expected) => {
+  expect(addDays(day, dayCount)).toBe(expected)
+})
+
 test('joins ranges that touch, and finds the days between the others', () => {
   const merged = mergeRanges([
     { from: '2026-04-01', to: '2026-04-30' },

@@ -41,7 +41,8 @@ export const addMonths = (month: string, months: number): string => monthFromNum
 /** Both ends included; empty if `to` is before `from`. */
 export const monthRange = (from: string, to: string): string[] => listRange(monthNumber(from), monthNumber(to)).map(monthFromNumber)
 
-export const daysInMonth = (month: string): number => Math.round((Date.UTC(yearOf(month), monthIndex(month) + 1) - Date.UTC(yearOf(month), monthIndex(month))) / DAY_MS)
+export const daysInMonth = (month: string): number =>
+  Math.round((Date.UTC(yearOf(month), monthIndex(month) + 1) - Date.UTC(yearOf(month), monthIndex(month))) / DAY_MS)
 export const dayIn = (month: string, day: number): string => `${month}-${String(day).padStart(2, '0')}`
 export const lastDayOf = (month: string): string => dayIn(month, daysInMonth(month))
 

@@ -66,9 +66,7 @@ const splitIntoParts = (entry: Entry, link: Link | undefined, category: Category
   if (category === 'interest' && !entry.chosen.category) {
     return loanParts(entry, loanSplits.get(entry) ?? splitByText(entry, parsePrintedParts))
   }
-  const part = { category, amountCents }
-  const parts = [part]
-  return { category, parts, split: null }
+  return { category, parts: [{ category, amountCents }], split: null }
 }
 
 /** A booking that the owner has divided goes by its largest share. */

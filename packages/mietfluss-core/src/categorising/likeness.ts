@@ -48,7 +48,10 @@ const listSubjects = (profile: Profile): Narrowing[] => {
   if (profile.isCardPayment) {
     return []
   }
-  return (isPersonalCredit(profile) ? [findOccasion(profile, PERSONAL_OCCASIONS)] : [findOccasion(profile, OCCASIONS), findAddress(profile), findFlatNumber(profile)]).filter(isPresent)
+  const subjects = isPersonalCredit(profile)
+    ? [findOccasion(profile, PERSONAL_OCCASIONS)]
+    : [findOccasion(profile, OCCASIONS), findAddress(profile), findFlatNumber(profile)]
+  return subjects.filter(isPresent)
 }
 
 /** What tells the bookings of one profile apart: a file number, or without an address the mandate. */

@@ -137,6 +137,7 @@ const isBookedInParts = (entries: Group, type: ContractType): boolean => {
 
 /** Divides one payer's regular bookings into those of each contract. */
 export const separateByContract = (entries: Group, type: ContractType): Group[] => {
+  // Groups run side by side only if at least two months have more than one booking.
   const mayRunSideBySide = distinct(entries.map(({ date }) => date.month)).length < entries.length - 1
   let groups = [entries]
   for (const mark of MARKS) {

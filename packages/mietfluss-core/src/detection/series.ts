@@ -54,7 +54,13 @@ export const commonUnit = (units: (Unit | null)[]): Unit | null => {
   if (named.length === 0) {
     return null
   }
-  return sole(named) ?? { number: findCommonest('number'), floor: findCommonest('floor'), side: findCommonest('side'), room: findCommonest('room'), parking: findCommonest('parking') }
+  return sole(named) ?? {
+    number: findCommonest('number'),
+    floor: findCommonest('floor'),
+    side: findCommonest('side'),
+    room: findCommonest('room'),
+    parking: findCommonest('parking'),
+  }
 }
 
 const usualTokens = (entries: Entry[], tokensOf: (entry: Entry) => string[]): string[] =>

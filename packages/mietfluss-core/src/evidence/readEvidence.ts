@@ -55,15 +55,15 @@ const removeProperNounSigns = (books: Books, towns: Party[], profiles: Profile[]
 
 /** Removes from each profile's names `ownNames` and the words that many unrelated parties use, such as a bank's boilerplate or a street. */
 const removeCommonWords = (profiles: Profile[], ownNames: string[]): void => {
-  const namingProfiles = profiles.filter(({ names }) => names.length > 0)
+  const profilesWithNames = profiles.filter(({ names }) => names.length > 0)
   const commonWords = new Set(ownNames)
-  indexBy(namingProfiles, ({ names }) => names).forEach((users, name) => {
-    const partyKeys = distinct(users.map(({ party }) => (party.words.includes(name) ? null : party.key)))
+  indexBy(profilesWithNames, ({ names }) => names).forEach((group, name) => {
+    const partyKeys = distinct(group.map(({ party }) => (party.words.includes(name) ? null : party.key)))
     if (partyKeys.length >= MIN_PARTIES_OF_COMMON_WORD && !isFirstName(name)) {
       commonWords.add(name)
     }
   })
-  for (const profile of namingProfiles) {
+  for (const profile of profilesWithNames) {
     profile.names = profile.names.filter((name) => !commonWords.has(name))
   }
 }

@@ -71,7 +71,12 @@ const doTenantsFitProperties = (properties: OwnedProperty[], leases: Series[], u
 }
 
 /** Tells the owner's home from what they let. They live somewhere: until that is found, an address without rent is likely to be it. */
-export const findHomes = (books: Books, { entries, profiles }: Evidence, series: Series[], { isLetting, unitsOf }: Pick<OwnerContext, 'isLetting' | 'unitsOf'>): Homes => {
+export const findHomes = (
+  books: Books,
+  { entries, profiles }: Evidence,
+  series: Series[],
+  { isLetting, unitsOf }: Pick<OwnerContext, 'isLetting' | 'unitsOf'>,
+): Homes => {
   const leases = series.filter(({ type }) => type === 'lease')
   const byPlace = groupBy(entries, ({ place }) => place)
   const anyAt = (place: Place, holds: (entry: Entry) => boolean): boolean => byPlace.get(place)?.some(holds) ?? false
@@ -86,9 +91,9 @@ export const findHomes = (books: Books, { entries, profiles }: Evidence, series:
   const livesElsewhere = books.homes.length > 0 || sureHomes.some((place) => anyAt(place, isHouseholdElectricity))
   const homeIsKnown = livesElsewhere || sureHomes.length > 0 || ownRentCents !== null
   // Each property without an address could be at any address that is not entered, until a let one accounts for it.
-  const surelyLet = places.filter((place) => scoreOf(place) < 0)
-  const areAllLocated = countOf(books.properties, (property) => !addressOf(property)) <= countOf(surelyLet, ({ properties }) => properties.length === 0)
-  const letsElsewhere = leases.length > 0 && areAllLocated && (books.properties.length > 0 || surelyLet.length > 0)
+  const evidentLetPlaces = places.filter((place) => scoreOf(place) < 0)
+  const areAllLocated = countOf(books.properties, (property) => !addressOf(property)) <= countOf(evidentLetPlaces, ({ properties }) => properties.length === 0)
+  const letsElsewhere = leases.length > 0 && areAllLocated && (books.properties.length > 0 || evidentLetPlaces.length > 0)
   const hasUnlocatedTenant = leases.some((lease) => !lease.place && occupiesFlat(lease))
   const areAllTenantsAtProperties = letsElsewhere && doTenantsFitProperties(books.properties, leases, unitsOf)
   const likeliest = sole(bestOf(places.filter((place) => scoreOf(place) < SURELY_HOME), scoreOf))

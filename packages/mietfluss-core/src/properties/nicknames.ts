@@ -31,7 +31,8 @@ export const nicknameReader = (properties: OwnedProperty[]): ((profile: Profile)
   const isTellingWord = memoised(isTelling)
   const byName = indexBy(properties, ({ name, city }) => listLetterWords(name).filter((word) => word !== getTown(city) && isTellingWord(word)))
   const byTown = indexBy(properties, ({ city }) => [getTown(city)])
-  const find = (index: typeof byName, words: string[]): OwnedProperty | null => sole(words.filter((word) => index.has(word)).map((word) => sole(preferLive(index.get(word) ?? []))))
+  const find = (index: typeof byName, words: string[]): OwnedProperty | null =>
+    sole(words.filter((word) => index.has(word)).map((word) => sole(preferLive(index.get(word) ?? []))))
 
   return memoised((profile) => {
     const words = profile.isCardPayment ? [] : profile.wording.words.filter((word) => !profile.party.words.includes(word))
