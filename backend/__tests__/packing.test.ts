@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream'
 import { expect, test } from '@jest/globals'
 import { compressStream, decompressBytes } from '../src/utils/compression'
-import { BLOCK_SIZE, countItems, packList, packListAsync, unpackList } from '../src/utils/packedList'
+import { BLOCK_SIZE, compressList, countItems, MAX_UNCOMPRESSED_LENGTH, packList, packListAsync, unpackList } from '../src/utils/packedList'
 
 const ITEM_COUNTS = [0, 1, BLOCK_SIZE, BLOCK_SIZE + 1]
 
@@ -15,9 +15,19 @@ test.each(ITEM_COUNTS)('a packed list counts its %i items', (itemCount) => {
   expect(countItems(packList(buildItems(itemCount)))).toBe(itemCount)
 })
 
-test('packListAsync gives the result of packList', async () => {
+test('a list is compressed from the block that exceeds MAX_UNCOMPRESSED_LENGTH', () => {
+  const text = 'x'.repeat(MAX_UNCOMPRESSED_LENGTH / BLOCK_SIZE / 2)
+  expect(packList(Array(3 * BLOCK_SIZE).fill(text)).map(({ content }) => typeof content)).toEqual(['string', 'object', 'object'])
+})
+
+test('compressing a list preserves its items', async () => {
   const items = buildItems(BLOCK_SIZE + 1)
-  expect(await packListAsync(items)).toEqual(packList(items))
+  expect(unpackList(await compressList(packList(items)))).toEqual(items)
+})
+
+test('packListAsync returns the compressed result of packList', async () => {
+  const items = buildItems(BLOCK_SIZE + 1)
+  expect(await packListAsync(items)).toEqual(await compressList(packList(items)))
 })
 
 test.each([0, 1, 100_000])('a compressed stream of %i lines decompresses to its bytes', async (lineCount) => {

@@ -70,7 +70,7 @@ export interface KeptReadRow extends Owned {
   header: Omit<AccountRead, 'bookings'>
   blockIndex: number
   itemCount: number
-  /** The bytes of a `PackedBlock` of bookings, in Base64. */
+  /** The content of a `CompressedBlock` of bookings, in Base64. */
   packed: string
 }
 

@@ -1,5 +1,6 @@
-import type { BookingChoice, BookingFacts, Filing } from '@mietfluss/core'
+import type { BookingChoice, BookingFacts } from '@mietfluss/core'
 import { nullable, type Owned, ownedModel, PlainData, required } from './owned'
+import type { StoredFiling } from './storedFiling'
 
 /** A bank's facts and, apart from them, the owner's choice. */
 export interface StoredBooking extends BookingFacts {
@@ -15,8 +16,8 @@ export interface StoredBooking extends BookingFacts {
 }
 
 export interface TransactionRow extends Owned, StoredBooking {
-  /** Written by the derive step alone. Each of its parts names its property, so that one filter serves divided bookings too. */
-  filing: Filing
+  /** Written by the derive step alone. */
+  filing: StoredFiling
   filingDigest: string
   searchText: string
 }

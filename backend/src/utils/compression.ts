@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers'
 import { pipeline } from 'node:stream/promises'
 import { constants, createGzip, gunzipSync } from 'node:zlib'
 
-/** Compresses a body of up to 4 GB as it arrives, so that the main thread never holds it uncompressed. */
+/** Compresses a body of up to 4 GB as it arrives, so that the server thread never holds it uncompressed. */
 export const compressStream = (source: Readable): Promise<Buffer> =>
   pipeline(source, createGzip({ level: constants.Z_BEST_SPEED }), (compressed) => buffer(compressed))
 

@@ -4,17 +4,23 @@ import { brotliCompressSync, brotliDecompressSync, constants } from 'node:zlib'
 /** Small enough that packing or unpacking a block delays other requests by a few milliseconds only. */
 export const BLOCK_SIZE = 500
 
-/** Items as compressed JSON, so they must be plain JSON data. */
+/** Compressing and decompressing take longer than the JSON conversion, so a list is compressed only beyond this many characters. */
+export const MAX_UNCOMPRESSED_LENGTH = 6_000_000
+
+/** Items as JSON, so they must be plain JSON data. */
 export interface PackedBlock<Item> {
-  bytes: Uint8Array
+  /** The JSON text, or its Brotli-compressed UTF-8. */
+  content: string | Uint8Array
   itemCount: number
   /** Never set: it only carries the type. */
   itemType?: Item
 }
 
+export type CompressedBlock<Item> = PackedBlock<Item> & { content: Uint8Array }
+
 /**
- * The form in which the main thread holds long lists and exchanges them with worker threads. It needs a fraction of
- * the memory of the objects, lies outside the JavaScript heap, and is copied between threads without being traversed.
+ * The form in which the server thread holds long lists and exchanges them with worker threads. It needs a fraction of
+ * the memory of the objects, and is copied between threads without being traversed.
  */
 export type PackedList<Item> = PackedBlock<Item>[]
 
@@ -32,21 +38,39 @@ export const generateBlocks = function* <Item>(items: Iterable<Item>): Generator
   }
 }
 
-export const packBlock = <Item>(items: Item[]): PackedBlock<Item> => {
-  const compressed = brotliCompressSync(JSON.stringify(items), { params: { [constants.BROTLI_PARAM_QUALITY]: constants.BROTLI_MIN_QUALITY } })
+const compressText = (text: string): Uint8Array => {
+  const compressed = brotliCompressSync(text, { params: { [constants.BROTLI_PARAM_QUALITY]: constants.BROTLI_MIN_QUALITY } })
   // Copied, because `compressed` may be a view of a larger buffer.
-  return { bytes: new Uint8Array(compressed), itemCount: items.length }
+  return new Uint8Array(compressed)
 }
 
-export const unpackBlock = <Item>({ bytes }: PackedBlock<Item>): Item[] => JSON.parse(brotliDecompressSync(bytes).toString()) as Item[]
+export const compressBlock = <Item>({ content, itemCount }: PackedBlock<Item>): CompressedBlock<Item> =>
+  ({ content: typeof content === 'string' ? compressText(content) : content, itemCount })
 
-/** Blocks the thread: use `packListAsync` on the main thread. */
-export const packList = <Item>(items: Iterable<Item>): PackedList<Item> => Array.from(generateBlocks(items), packBlock)
+const packBlock = <Item>(items: Item[]): PackedBlock<Item> => ({ content: JSON.stringify(items), itemCount: items.length })
 
-/** Blocks the thread: on the main thread, unpack one block at a time. */
+export const packCompressedBlock = <Item>(items: Item[]): CompressedBlock<Item> => compressBlock(packBlock(items))
+
+export const unpackBlock = <Item>({ content }: PackedBlock<Item>): Item[] =>
+  JSON.parse(typeof content === 'string' ? content : brotliDecompressSync(content).toString()) as Item[]
+
+/** Returns a function that packs the blocks of one list, and compresses those beyond MAX_UNCOMPRESSED_LENGTH. */
+export const createBlockPacker = <Item>(): ((items: Item[]) => PackedBlock<Item>) => {
+  let totalLength = 0
+  return (items) => {
+    const block = packBlock(items)
+    totalLength += block.content.length
+    return totalLength > MAX_UNCOMPRESSED_LENGTH ? compressBlock(block) : block
+  }
+}
+
+/** Blocks the thread: use `packListAsync` on the server thread. */
+export const packList = <Item>(items: Iterable<Item>): PackedList<Item> => Array.from(generateBlocks(items), createBlockPacker<Item>())
+
+/** Blocks the thread: on the server thread, unpack one block at a time. */
 export const unpackList = <Item>(list: PackedList<Item>): Item[] => list.flatMap(unpackBlock)
 
-/** `generateBlocks` for the main thread: it yields to the event loop after each full block. */
+/** `generateBlocks` for the server thread: it yields to the event loop after each full block. */
 export const streamBlocks = async function* <Item>(items: Iterable<Item> | AsyncIterable<Item>): AsyncGenerator<Item[]> {
   const pendingItems: Item[] = []
   for await (const item of items) {
@@ -64,9 +88,19 @@ export const streamBlocks = async function* <Item>(items: Iterable<Item> | Async
 export const packListAsync = async <Item>(items: Iterable<Item> | AsyncIterable<Item>): Promise<PackedList<Item>> => {
   const list: PackedList<Item> = []
   for await (const block of streamBlocks(items)) {
-    list.push(packBlock(block))
+    list.push(packCompressedBlock(block))
   }
   return list
+}
+
+/** Compresses every block, for a list that is retained for long. It yields to the event loop after each. */
+export const compressList = async <Item>(list: PackedList<Item>): Promise<CompressedBlock<Item>[]> => {
+  const compressedBlocks: CompressedBlock<Item>[] = []
+  for (const block of list) {
+    await yieldToEventLoop()
+    compressedBlocks.push(compressBlock(block))
+  }
+  return compressedBlocks
 }
 
 export const countItems = (list: PackedList<unknown>): number => list.reduce((count, { itemCount }) => count + itemCount, 0)

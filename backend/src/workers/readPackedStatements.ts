@@ -5,6 +5,6 @@ export interface CompressedStatementFile extends Omit<StatementFile, 'readBytes'
   gzipBytes: Uint8Array
 }
 
-/** `readStatementFile` with the compressed input that the main thread handles. */
+/** `readStatementFile` with the compressed input that the server thread handles. */
 export const readPackedStatements = ({ gzipBytes, ...options }: CompressedStatementFile): Promise<ReadResult> =>
   readStatementFile({ ...options, readBytes: () => decompressBytes(gzipBytes) })

@@ -1,12 +1,13 @@
 import type { ReportBooking, ReportBooks, ReportFiling } from '@mietfluss/core/report/ReportBooks'
 import { yearlyReport } from '@mietfluss/core/report/yearlyReport'
 import type { Language, YearlyReport } from '@mietfluss/types'
+import { fromStoredFiling, type StoredFiling } from '../models/storedFiling'
 import { type Edition, fileNameOf } from '../reports/content'
 import { renderReportCsv } from '../reports/reportCsv'
 import { type BsonBatch, decodeBsonBatch } from '../utils/bsonBatch'
 
 /** The fields of a stored transaction that the report reads. */
-export type ReportRow = Omit<ReportBooking, 'id'> & { _id: string, filing: ReportFiling }
+export type ReportRow = Omit<ReportBooking, 'id'> & { _id: string, filing: StoredFiling<ReportFiling> }
 
 export interface ReportRequest {
   books: Omit<ReportBooks, 'filed'>
@@ -25,7 +26,7 @@ interface ReportFile {
 }
 
 export const buildReport = ({ books, transactions, year, propertyId }: ReportRequest): YearlyReport => {
-  const filed = transactions.flatMap(decodeBsonBatch).map((row) => ({ booking: { id: row._id, ...row }, filing: row.filing }))
+  const filed = transactions.flatMap(decodeBsonBatch).map((row) => ({ booking: { id: row._id, ...row }, filing: fromStoredFiling(row.filing) }))
   return yearlyReport({ ...books, filed }, year, propertyId)
 }
 

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache'
 import { BOOKING_PROJECTION, type StoredBooking } from '../../models/Transaction'
-import { countItems, packBlock, type PackedList, streamBlocks } from '../../utils/packedList'
+import { type CompressedBlock, countItems, packCompressedBlock, streamBlocks } from '../../utils/packedList'
 import type { LockedBooks } from './lockBooks'
 
 const MAX_CACHE_BYTES = 32 * 1024 * 1024
@@ -13,14 +13,14 @@ export type FilingDigest = [bookingId: string, digest: string]
 
 /** An owner's stored bookings at one revision. A change appends to the lists, so the last item for an id is the current one. */
 export interface BookingSnapshot {
-  bookings: PackedList<StoredBooking>
-  filingDigests: PackedList<FilingDigest>
+  bookings: CompressedBlock<StoredBooking>[]
+  filingDigests: CompressedBlock<FilingDigest>[]
   /** The digest of the derive step's other inputs. Unknown for a snapshot that was loaded from the database. */
   inputDigest?: string
 }
 
 const getByteSize = ({ bookings, filingDigests }: BookingSnapshot): number =>
-  [...bookings, ...filingDigests].reduce((size, { bytes }) => size + bytes.byteLength + OVERHEAD_BYTES, OVERHEAD_BYTES)
+  [...bookings, ...filingDigests].reduce((size, { content }) => size + content.byteLength + OVERHEAD_BYTES, OVERHEAD_BYTES)
 
 /** Keyed by user id. An entry is valid only while its revision is the stored one. */
 const cache = new LRUCache<string, { revision: string, snapshot: BookingSnapshot }>({
@@ -34,8 +34,8 @@ const querySnapshot = async ({ transactions }: LockedBooks): Promise<BookingSnap
   const snapshot: BookingSnapshot = { bookings: [], filingDigests: [] }
   const { filingDigest, ...projection } = BOOKING_PROJECTION
   for await (const rows of streamBlocks(transactions.stream({}, { sort: { bookingDate: 1, _id: 1 }, projection }))) {
-    snapshot.bookings.push(packBlock(rows.map(({ filingDigest, ...booking }) => booking)))
-    snapshot.filingDigests.push(packBlock(rows.map(({ _id, filingDigest }): FilingDigest => [_id, filingDigest])))
+    snapshot.bookings.push(packCompressedBlock(rows.map(({ filingDigest, ...booking }) => booking)))
+    snapshot.filingDigests.push(packCompressedBlock(rows.map(({ _id, filingDigest }): FilingDigest => [_id, filingDigest])))
   }
   return snapshot
 }

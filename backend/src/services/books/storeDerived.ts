@@ -6,7 +6,7 @@ import type { TransactionRow } from '../../models/Transaction'
 import { ApiError } from '../../utils/ApiError'
 import { digestOf } from '../../utils/digest'
 import { createId } from '../../utils/createId'
-import { type PackedBlock, unpackBlock } from '../../utils/packedList'
+import { compressList, type PackedBlock, unpackBlock } from '../../utils/packedList'
 import { consumeTaskMessages } from '../../workers/consumeTaskMessages'
 import { alertMissingRent } from '../alerts/missingRent'
 import { writeSearchBlocks } from '../search/searchBlocks'
@@ -64,6 +64,8 @@ export const storeDerived = async (books: LockedBooks, snapshot: BookingSnapshot
     return
   }
   const request = { books: input, draft, filingDigests: snapshot.filingDigests, rowDigests: await loadRowDigests(books), maxBookings: MAX_BOOKINGS }
+  // Started here, because this thread is idle while the worker derives.
+  const compressedBookings = compressList(draft.changed)
   const changes = await consumeTaskMessages(
     (transactionPort) => books.context.workers.run('deriveChanges', { ...request, transactionPort }, [transactionPort]),
     (blocks: TransactionBlocks) => books.transactions.writeBatches(unpackTransactions(blocks)),
@@ -86,7 +88,8 @@ export const storeDerived = async (books: LockedBooks, snapshot: BookingSnapshot
     evictSnapshot(books.userId)
   } else {
     // If the commit fails, the stored revision never matches this entry.
-    const nextSnapshot = { bookings: [...draft.stored, ...draft.changed], filingDigests: [...snapshot.filingDigests, ...changes.filingDigests], inputDigest }
-    cacheSnapshot(books.userId, revision, nextSnapshot, changes.bookingCount)
+    const bookings = [...snapshot.bookings, ...await compressedBookings]
+    const filingDigests = [...snapshot.filingDigests, ...changes.filingDigests]
+    cacheSnapshot(books.userId, revision, { bookings, filingDigests, inputDigest }, changes.bookingCount)
   }
 }

@@ -1,7 +1,8 @@
 import type { Filing } from '@mietfluss/core'
-import type { StoredBooking, TransactionRow } from '../../models/Transaction'
+import { toStoredFiling } from '../../models/storedFiling'
+import type { TransactionRow } from '../../models/Transaction'
 import { digestOf } from '../../utils/digest'
-import { generateBlocks, packBlock, type PackedBlock, type PackedList, unpackList } from '../../utils/packedList'
+import { type CompressedBlock, createBlockPacker, generateBlocks, packCompressedBlock, type PackedBlock, type PackedList, unpackList } from '../../utils/packedList'
 import { searchTextOf } from '../search/searchText'
 import type { FilingDigest } from './bookingCache'
 import type { UnpackedDraft } from './packedDraft'
@@ -19,29 +20,25 @@ interface FiledDraft {
   storedDigests: PackedList<FilingDigest>
 }
 
-const buildRow = (booking: StoredBooking, filing: Filing, filingDigest: string): TransactionWrite['row'] => {
-  const parts = filing.parts.map(({ propertyId = filing.propertyId, ...part }) => ({ propertyId, ...part }))
-  return { filing: { ...filing, parts }, filingDigest, searchText: searchTextOf(booking), ...booking }
-}
-
 const generateWrites = function* ({ draft: { bookings, changedIds }, filings, storedDigests }: FiledDraft): Generator<TransactionWrite> {
   const storedDigestsById = new Map(unpackList(storedDigests))
   for (const [index, booking] of bookings.entries()) {
-    const filing = filings[index] as Filing
+    const filing = toStoredFiling(filings[index] as Filing)
     const filingDigest = digestOf(filing)
     const storedDigest = storedDigestsById.get(booking._id)
     if (changedIds.has(booking._id) || storedDigest !== filingDigest) {
-      yield { isNew: storedDigest === undefined, row: buildRow(booking, filing, filingDigest) }
+      yield { isNew: storedDigest === undefined, row: { filing, filingDigest, searchText: searchTextOf(booking), ...booking } }
     }
   }
 }
 
 /** Calls `sendBlock` with the rows whose booking or filing has changed, as soon as each block is built. Returns their digests. */
-export const sendChangedRows = (filedDraft: FiledDraft, sendBlock: (block: PackedBlock<TransactionWrite>) => void): PackedList<FilingDigest> => {
-  const digests: PackedList<FilingDigest> = []
+export const sendChangedRows = (filedDraft: FiledDraft, sendBlock: (block: PackedBlock<TransactionWrite>) => void): CompressedBlock<FilingDigest>[] => {
+  const packWrites = createBlockPacker<TransactionWrite>()
+  const digests: CompressedBlock<FilingDigest>[] = []
   for (const writes of generateBlocks(generateWrites(filedDraft))) {
-    sendBlock(packBlock(writes))
-    digests.push(packBlock(writes.map(({ row }): FilingDigest => [row._id, row.filingDigest])))
+    sendBlock(packWrites(writes))
+    digests.push(packCompressedBlock(writes.map(({ row }): FilingDigest => [row._id, row.filingDigest])))
   }
   return digests
 }

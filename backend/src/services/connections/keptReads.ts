@@ -1,6 +1,7 @@
 import { groupBy } from '@mietfluss/core/collections'
 import type { Owner } from '../../database/Owner'
 import { createId } from '../../utils/createId'
+import { compressBlock } from '../../utils/packedList'
 import { lockBooks } from '../books/lockBooks'
 import type { AccountRead } from './readBank'
 
@@ -8,8 +9,8 @@ import type { AccountRead } from './readBank'
 export const keepRead = (owner: Owner, connectionId: string, { bookings, ...header }: AccountRead): Promise<void> =>
   owner.context.background.run('keeping a first read', async () => {
     const readId = createId()
-    const rows = bookings.map(({ bytes, itemCount }, blockIndex) =>
-      ({ connectionId, readId, header, blockIndex, itemCount, packed: Buffer.from(bytes).toString('base64') }))
+    const rows = bookings.map(compressBlock).map(({ content, itemCount }, blockIndex) =>
+      ({ connectionId, readId, header, blockIndex, itemCount, packed: Buffer.from(content).toString('base64') }))
     await lockBooks(owner, async (books) => {
       if (await books.connections.count({ _id: connectionId })) {
         await books.keptReads.insertAll(rows)
@@ -21,6 +22,6 @@ export const loadKeptReads = async (owner: Owner, connectionId: string): Promise
   const rows = await owner.keptReads.find({ connectionId }, { sort: { readId: 1, blockIndex: 1 } })
   return [...groupBy(rows, ({ readId }) => readId).values()].map((readRows) => ({
     ...readRows[0].header,
-    bookings: readRows.map(({ packed, itemCount }) => ({ bytes: Buffer.from(packed, 'base64'), itemCount })),
+    bookings: readRows.map(({ packed, itemCount }) => ({ content: Buffer.from(packed, 'base64'), itemCount })),
   }))
 }

@@ -50,7 +50,7 @@ const filtersOf = (query: TransactionQuery): Filter[] => {
     accountId && { accountId },
     contractId && { 'filing.contractId': contractId },
     toReview && { 'filing.toReview': true },
-    splitKnown && { 'filing.splitKnown': splitKnown === 'true' },
+    splitKnown && { 'filing.splitKnown': splitKnown === 'true' ? { $ne: false } : false },
   ].filter(Boolean) as Filter[]
 }
 
