@@ -1,6 +1,6 @@
 import { listCaveats } from '@mietfluss/core/report/notes'
 import { noteTexts } from '@mietfluss/core/report/noteTexts'
-import { type Language, ReportSection, type YearlyReport } from '@mietfluss/types'
+import { type Language, REPORT_SECTIONS, type YearlyReport } from '@mietfluss/types'
 import { formats } from '../lang/formats'
 import { reportTexts } from '../lang/report'
 
@@ -38,7 +38,7 @@ export const fileNameOf = (edition: Edition): string => {
 export const overviewOf = ({ report, language }: Edition): Figure[] => {
   const texts = reportTexts[language]
   const totals = { income: report.incomeCents, expenses: report.expensesCents, apart: report.reconciliation.apartCents }
-  return ReportSection.options.flatMap((section) => {
+  return REPORT_SECTIONS.flatMap((section) => {
     const groups = report.groups.filter((group) => group.section === section && (section !== 'apart' || group.lines.length > 0))
     return [
       ...section === 'apart' ? [{ label: texts.surplus, cents: report.surplusCents, strong: true }] : [],

@@ -12,7 +12,7 @@ export const distinct = <Item>(items: (Item | null | undefined)[]): Item[] => {
 export const haveSameItems = <Item>(a: Item[], b: Item[]): boolean => a === b || (a.length === b.length && a.every((item, index) => item === b[index]))
 
 /** As `Array.prototype.flatMap`, which is many times slower in V8. */
-export const flatMap = <Item, Result>(items: Item[], getResults: (item: Item) => Result[]): Result[] => {
+export const flatMap = <Item, Result>(items: readonly Item[], getResults: (item: Item) => Result[]): Result[] => {
   const results: Result[] = []
   for (const item of items) {
     for (const result of getResults(item)) {

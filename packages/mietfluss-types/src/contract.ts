@@ -1,10 +1,9 @@
 import { z } from 'zod'
 import { Amount, Day, Iban, Id, Month, optionalText, PageQuery, text } from './common'
+import { AMOUNT_FIELDS, CONTRACT_TYPES } from './constants'
 import { broken, type InputRule } from './messages'
 
-export const DEFAULT_GRACE_DAYS = 5
-
-export const ContractType = z.enum(['lease', 'loan', 'maintenance_fee'])
+export const ContractType = z.enum(CONTRACT_TYPES)
 export type ContractType = z.infer<typeof ContractType>
 export const ContractStatus = z.enum(['suggested', 'active', 'dismissed', 'ended'])
 export const LoanSplit = z.enum(['printed', 'stored', 'annuity'])
@@ -19,13 +18,6 @@ export const Amounts = z.object({
   amountCents: Amount.nullable(),
 })
 export type Amounts = z.infer<typeof Amounts>
-
-/** The amount fields of each type; the first is required. */
-export const AMOUNT_FIELDS = {
-  lease: ['baseRentCents', 'utilitiesCents'],
-  loan: ['installmentCents', 'interestCents', 'principalCents'],
-  maintenance_fee: ['amountCents'],
-} as const satisfies Record<ContractType, (keyof Amounts)[]>
 
 export const Term = Amounts.partial().extend({ from: Month })
 export type Term = z.infer<typeof Term>

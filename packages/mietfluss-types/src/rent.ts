@@ -1,8 +1,8 @@
 import { z } from 'zod'
 import { Cents, Day, Id, Month, PageQuery, pageOf } from './common'
+import { RENT_STATUSES } from './constants'
 
-/** Most urgent first. */
-export const RentStatus = z.enum(['overdue', 'partial', 'expected', 'paid'])
+export const RentStatus = z.enum(RENT_STATUSES)
 export type RentStatus = z.infer<typeof RentStatus>
 
 export const RentPayment = z.object({

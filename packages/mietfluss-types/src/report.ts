@@ -1,14 +1,11 @@
 import { z } from 'zod'
 import { Cents, Day, Id, Month } from './common'
+import { REPORT_GROUPS, REPORT_SECTIONS } from './constants'
 
-/** The first six are what the German tax form Anlage V asks for. The rest is cash flow that is shown apart. */
-export const ReportGroup = z.enum([
-  'base_rent', 'utilities', 'interest', 'repairs', 'operating_costs', 'maintenance_fees',
-  'principal', 'unsplit_loan', 'other', 'unassigned',
-])
+export const ReportGroup = z.enum(REPORT_GROUPS)
 export type ReportGroup = z.infer<typeof ReportGroup>
 
-export const ReportSection = z.enum(['income', 'expenses', 'apart'])
+export const ReportSection = z.enum(REPORT_SECTIONS)
 export type ReportSection = z.infer<typeof ReportSection>
 
 export const ReportLine = z.object({

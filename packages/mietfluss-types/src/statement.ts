@@ -2,8 +2,6 @@ import { z } from 'zod'
 import { Day, Iban, Id, Instant } from './common'
 import { Findings } from './connection'
 
-export const MAX_STATEMENT_BYTES = 50 * 1024 * 1024
-
 /** The fields sent beside the multipart `file`. Either says whose a file is that names no IBAN itself. */
 export const StatementUpload = z.object({ iban: Iban.optional(), accountId: Id.optional() })
 

@@ -1,8 +1,8 @@
 import { z } from 'zod'
 import { Cents, Day, Id, Instant, Month, optionalText, PageQuery, searchText, SignedAmount, text } from './common'
+import { CATEGORIES } from './constants'
 
-/** In the order in which charts stack them. */
-export const Category = z.enum(['rent', 'utilities', 'maintenance_fee', 'operating_cost', 'interest', 'principal', 'other', 'unassigned'])
+export const Category = z.enum(CATEGORIES)
 export type Category = z.infer<typeof Category>
 
 export const Part = z.object({

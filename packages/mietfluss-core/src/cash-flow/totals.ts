@@ -1,11 +1,11 @@
-import { Category, type Totals } from '@mietfluss/types'
+import { CATEGORIES, type Category, type Totals } from '@mietfluss/types'
 import type { Booking, Books } from '../books'
 import { monthOf } from '../calendar'
 import { memoised } from '../collections'
 import type { Filing, MonthTotals } from '../derived'
 
 const FIGURES = ['incomeCents', 'expensesCents', 'netCents', 'unsplitLoanCents', 'unsplitLoanIncomeCents', 'count'] as const
-const NOTHING = Object.fromEntries(Category.options.map((category) => [category, 0])) as Record<Category, number>
+const NOTHING = Object.fromEntries(CATEGORIES.map((category) => [category, 0])) as Record<Category, number>
 
 const createTotals = (): Totals => ({
   incomeCents: 0,
@@ -24,7 +24,7 @@ export const addTotals = (all: Totals[]): Totals => {
     for (const figure of FIGURES) {
       sum[figure] += totals[figure]
     }
-    for (const category of Category.options) {
+    for (const category of CATEGORIES) {
       sum.byCategory[category] += totals.byCategory[category]
       sum.incomeByCategory[category] += totals.incomeByCategory[category]
     }

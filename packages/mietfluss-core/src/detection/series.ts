@@ -1,4 +1,4 @@
-import { ContractType } from '@mietfluss/types'
+import { CONTRACT_TYPES, type ContractType } from '@mietfluss/types'
 import { isPrivate } from '../categorising/clues'
 import { type Entry, shows, showsAny } from '../entry'
 import { commonest, countOf, flatMap, groupBy, indexBy, isSome, lastOf, memoised, mostly, sole, type Some } from '../collections'
@@ -140,6 +140,6 @@ export const buildSeries = (entries: Entry[]): Series[] => {
   const entriesByPayer = groupBy(entries, (entry) => (entry.account && !entry.isForeign && entry.cents > 0 ? entry.payer : null))
   return flatMap([...entriesByPayer.values()], (payerEntries) => {
     const nonPrivate = payerEntries.filter(({ verdict }) => !isPrivate(verdict.nature))
-    return flatMap(ContractType.options, (type) => buildSeriesOfType(type, nonPrivate.filter((entry) => isRegularPayment(entry, type)), payerEntries))
+    return flatMap(CONTRACT_TYPES, (type) => buildSeriesOfType(type, nonPrivate.filter((entry) => isRegularPayment(entry, type)), payerEntries))
   })
 }

@@ -1,8 +1,8 @@
-import { type LeaseAccount, type RentBoard, type RentPeriod, RentStatus, type RentSummary } from '@mietfluss/types'
+import { type LeaseAccount, RENT_STATUSES, type RentBoard, type RentPeriod, type RentSummary } from '@mietfluss/types'
 import { groupBy } from '../collections'
 import { sumOf } from '../money'
 
-const urgency = ({ status }: RentPeriod): number => RentStatus.options.indexOf(status)
+const urgency = ({ status }: RentPeriod): number => RENT_STATUSES.indexOf(status)
 
 export const mostUrgentFirst = (a: RentPeriod, b: RentPeriod): number =>
   urgency(a) - urgency(b) || a.dueDate.localeCompare(b.dueDate) || b.arrearsCents - a.arrearsCents

@@ -1,4 +1,4 @@
-import { ReportGroup, type ReportLine, type ReportSection, type Term, type YearlyReport } from '@mietfluss/types'
+import { REPORT_GROUPS, type ReportGroup, type ReportLine, type ReportSection, type Term, type YearlyReport } from '@mietfluss/types'
 import { mergeRanges, monthOf, yearOf } from '../calendar'
 import { totalByMonth } from '../cash-flow/totals'
 import { groupBy } from '../collections'
@@ -74,7 +74,7 @@ export const yearlyReport = (allBooks: ReportBooks, year: number, propertyId: st
     year,
     propertyId,
     ...resultOf(counted),
-    groups: ReportGroup.options.map((group) => {
+    groups: REPORT_GROUPS.map((group) => {
       const own = byGroup.get(group) ?? []
       return { group, section: SECTIONS[group], totalCents: totalOf(own), lines: own }
     }),
