@@ -9,6 +9,7 @@ import { languageOf } from '../middlewares/language'
 import { readIdempotency } from '../middlewares/readIdempotency'
 import { validate } from '../middlewares/validate'
 import { notFound } from '../utils/ApiError'
+import { createKeyedLimit } from '../utils/keyedLimit'
 
 /** Runs after the token is checked and before the input is validated: a rate limit, say, or reading an upload. */
 export type Guard = (call: { context: Context, request: Request, response: Response, userId?: string }) => Promise<void>
@@ -18,10 +19,17 @@ export interface Route {
   handler: (context: Context) => RequestHandler
 }
 
+type SignedIn = Awaited<ReturnType<typeof authenticate>>
+
+const MEMORY_INTENSIVE_ROUTES = new Set<EndpointName>(['importStatement', 'exportData', 'getReport', 'getReportCsv', 'getReportPdf'])
+/** Per owner and process. Further requests to those routes wait. */
+export const MAX_MEMORY_INTENSIVE_REQUESTS = 3
+
+const queueByOwner = createKeyedLimit(MAX_MEMORY_INTENSIVE_REQUESTS)
+
 export const route = <Name extends EndpointName>(name: Name, controller: Controller<Name>, ...guards: Guard[]): Route => {
   const endpoint: Endpoint = endpoints[name]
-  const handler = (context: Context): RequestHandler => async (request, response) => {
-    const signedIn = endpoint.open ? undefined : await authenticate(context, request)
+  const handleRequest = async (context: Context, request: Request, response: Response, signedIn?: SignedIn): Promise<void> => {
     for (const guard of guards) {
       await guard({ context, request, response, userId: signedIn?.userId })
     }
@@ -47,6 +55,15 @@ export const route = <Name extends EndpointName>(name: Name, controller: Control
       await pipeline(content, response.attachment(fileName).type(endpoint.download))
     } else {
       response.json(answer)
+    }
+  }
+  const handler = (context: Context): RequestHandler => async (request, response) => {
+    const signedIn = endpoint.open ? undefined : await authenticate(context, request)
+    if (signedIn && MEMORY_INTENSIVE_ROUTES.has(name)) {
+      // A client may have given up while its request was queued.
+      await queueByOwner(signedIn.userId, async () => response.closed || handleRequest(context, request, response, signedIn))
+    } else {
+      await handleRequest(context, request, response, signedIn)
     }
   }
   return { name, handler }

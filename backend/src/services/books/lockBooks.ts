@@ -1,8 +1,9 @@
 import { type Owner, ownerOf } from '../../database/Owner'
 import { runTransaction } from '../../database/runTransaction'
-import { createId } from '../../utils/createId'
 import { User, type UserRow } from '../../models/User'
 import { unauthorised } from '../../utils/ApiError'
+import { createId } from '../../utils/createId'
+import { createKeyedLimit } from '../../utils/keyedLimit'
 
 export interface LockedBooks extends Owner {
   user: UserRow
@@ -12,25 +13,15 @@ export interface LockedBooks extends Owner {
   afterCommit: (work: () => unknown) => void
 }
 
-const queues = new Map<string, Promise<unknown>>()
-
-/** Within one process changes wait in line, which spares the database their conflicts. */
-const inTurn = <Result>(userId: string, work: () => Promise<Result>): Promise<Result> => {
-  const turn: Promise<Result> = (queues.get(userId) ?? Promise.resolve()).then(work, work).finally(() => {
-    if (queues.get(userId) === turn) {
-      queues.delete(userId)
-    }
-  })
-  queues.set(userId, turn)
-  return turn
-}
+/** Within one process an owner's changes are queued, so that their transactions do not conflict. */
+const queueByOwner = createKeyedLimit(1)
 
 /**
  * Runs `work` as one database transaction, while no other process changes this owner's data. After a conflict or a
  * failover it is run again, so it must touch nothing but the database, one query at a time.
  */
 export const lockBooks = async <Result>({ context, userId }: Owner, work: (books: LockedBooks) => Promise<Result>): Promise<Result> => {
-  const { result, followUps } = await inTurn(userId, () => runTransaction(async (session) => {
+  const { result, followUps } = await queueByOwner(userId, () => runTransaction(async (session) => {
     const owner = ownerOf(context, userId, session)
     const head = await owner.head.updateOne({ _id: userId }, { $set: { lockId: createId() } }, { upsert: true, returnDocument: 'before' })
     const user = await User.findById(userId, null, { session }).lean()
