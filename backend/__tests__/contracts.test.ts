@@ -147,6 +147,11 @@ describe('a loan', () => {
     expect(await byCategory(owner, '10')).toMatchObject({ interest: -40000, principal: -60000 })
   })
 
+  test('is omitted from the transactions with a known split if it has none', async () => {
+    const { owner } = await suggested([...RENTS, ...monthly(['10', '11'], -100000, LENDER, 'Darlehensrate Ahornsteig 12')])
+    expect(await owner.list('/transactions?splitKnown=true')).toHaveLength(RENTS.length)
+  })
+
   test('has no invented parts', async () => {
     const { owner, accept } = await suggested(monthly(['10', '11'], -100000, LENDER, 'Darlehensrate Ahornsteig 12'))
     expect(await accept()).toMatchObject({ split: null, interestCents: null, principalCents: null })

@@ -15,9 +15,9 @@ test.each(ITEM_COUNTS)('a packed list counts its %i items', (itemCount) => {
   expect(countItems(packList(buildItems(itemCount)))).toBe(itemCount)
 })
 
-test('a list is compressed from the block that exceeds MAX_UNCOMPRESSED_LENGTH', () => {
+test('a list that exceeds MAX_UNCOMPRESSED_LENGTH is compressed as a whole', () => {
   const text = 'x'.repeat(MAX_UNCOMPRESSED_LENGTH / BLOCK_SIZE / 2)
-  expect(packList(Array(3 * BLOCK_SIZE).fill(text)).map(({ content }) => typeof content)).toEqual(['string', 'object', 'object'])
+  expect(packList(Array(2 * BLOCK_SIZE).fill(text)).map(({ content }) => content)).toEqual([expect.any(Uint8Array), expect.any(Uint8Array)])
 })
 
 test('compressing a list preserves its items', async () => {

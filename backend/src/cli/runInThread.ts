@@ -7,7 +7,7 @@ import { exitAfter } from './exitAfter'
  * V8 scales the garbage that it tolerates with the heap limit. The main thread's limit follows the machine's memory, and
  * a program can set only that of a worker thread.
  */
-const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 24 }
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 12 }
 const STOP_SIGNALS: NodeJS.Signals[] = ['SIGINT', 'SIGTERM']
 /** A process that a signal terminates reports this plus the signal's number. */
 const SIGNAL_EXIT_CODE_BASE = 128

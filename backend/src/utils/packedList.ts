@@ -4,8 +4,8 @@ import { brotliCompressSync, brotliDecompressSync, constants } from 'node:zlib'
 /** Small enough that packing or unpacking a block delays other requests by a few milliseconds only. */
 export const BLOCK_SIZE = 500
 
-/** Compressing and decompressing take longer than the JSON conversion, so a list is compressed only beyond this many characters. */
-export const MAX_UNCOMPRESSED_LENGTH = 6_000_000
+/** Compressing and decompressing take longer than the JSON conversion, so a list is compressed only if it has more characters than this. */
+export const MAX_UNCOMPRESSED_LENGTH = 3_000_000
 
 /** Items as JSON, so they must be plain JSON data. */
 export interface PackedBlock<Item> {
@@ -47,25 +47,27 @@ const compressText = (text: string): Uint8Array => {
 export const compressBlock = <Item>({ content, itemCount }: PackedBlock<Item>): CompressedBlock<Item> =>
   ({ content: typeof content === 'string' ? compressText(content) : content, itemCount })
 
-const packBlock = <Item>(items: Item[]): PackedBlock<Item> => ({ content: JSON.stringify(items), itemCount: items.length })
+export const packBlock = <Item>(items: Item[]): PackedBlock<Item> => ({ content: JSON.stringify(items), itemCount: items.length })
 
 export const packCompressedBlock = <Item>(items: Item[]): CompressedBlock<Item> => compressBlock(packBlock(items))
 
 export const unpackBlock = <Item>({ content }: PackedBlock<Item>): Item[] =>
   JSON.parse(typeof content === 'string' ? content : brotliDecompressSync(content).toString()) as Item[]
 
-/** Returns a function that packs the blocks of one list, and compresses those beyond MAX_UNCOMPRESSED_LENGTH. */
-export const createBlockPacker = <Item>(): ((items: Item[]) => PackedBlock<Item>) => {
-  let totalLength = 0
-  return (items) => {
-    const block = packBlock(items)
-    totalLength += block.content.length
-    return totalLength > MAX_UNCOMPRESSED_LENGTH ? compressBlock(block) : block
-  }
-}
-
 /** Blocks the thread: use `packListAsync` on the server thread. */
-export const packList = <Item>(items: Iterable<Item>): PackedList<Item> => Array.from(generateBlocks(items), createBlockPacker<Item>())
+export const packList = <Item>(items: Iterable<Item>): PackedList<Item> => {
+  let list: PackedList<Item> = []
+  let totalLength = 0
+  for (const blockItems of generateBlocks(items)) {
+    const block = packBlock(blockItems)
+    totalLength += block.content.length
+    list.push(block)
+    if (totalLength > MAX_UNCOMPRESSED_LENGTH) {
+      list = list.map(compressBlock)
+    }
+  }
+  return list
+}
 
 /** Blocks the thread: on the server thread, unpack one block at a time. */
 export const unpackList = <Item>(list: PackedList<Item>): Item[] => list.flatMap(unpackBlock)

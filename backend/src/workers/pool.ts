@@ -1,8 +1,6 @@
 import type { MessagePort } from 'node:worker_threads'
 import { Piscina } from 'piscina'
-import type * as tasks from './tasks'
-
-type Tasks = typeof tasks
+import { isLargeTask, type TaskInput, type Tasks } from './taskSize'
 
 /**
  * V8 scales the heap's growth between collections with its limit: without one, a thread holds up to four times its live data.
@@ -14,19 +12,40 @@ const IDLE_TIMEOUT_MS = 60_000
 /** Runs the functions of `tasks.ts`, which take and give plain data, off the thread that answers requests. */
 export interface Workers {
   /** `transferList` must name each port in `input`. */
-  run: <Name extends keyof Tasks>(name: Name, input: Parameters<Tasks[Name]>[0], transferList?: MessagePort[]) => Promise<Awaited<ReturnType<Tasks[Name]>>>
+  run: <Name extends keyof Tasks>(name: Name, input: TaskInput<Name>, transferList?: MessagePort[]) => Promise<Awaited<ReturnType<Tasks[Name]>>>
   close: () => Promise<void>
 }
 
-export const createWorkerPool = (tasksFile: URL, threads: number): Workers => {
-  const pool = new Piscina({
+/** Large tasks run on the primary thread only, so that only one heap grows large. Other tasks avoid that thread meanwhile. */
+export const createWorkerPool = (tasksFile: URL, maxThreads: number): Workers => {
+  const options = {
     filename: tasksFile.href,
-    minThreads: 1,
-    maxThreads: threads,
     idleTimeout: IDLE_TIMEOUT_MS,
     resourceLimits: RESOURCE_LIMITS,
     // A thread that blocks in `Atomics.wait` between tasks never runs the garbage collection that returns its memory.
     atomics: 'disabled',
-  })
-  return { run: (name, input, transferList) => pool.run(input, { name, transferList }), close: () => pool.close() }
+  } as const
+  const primaryPool = new Piscina({ ...options, minThreads: 1, maxThreads: 1 })
+  const secondaryPool = maxThreads > 1 ? new Piscina({ ...options, minThreads: 0, maxThreads: maxThreads - 1 }) : null
+  const pendingTasks = new Set<{ pool: Piscina, isLarge: boolean }>()
+
+  const getLoad = (pool: Piscina): number => {
+    const poolTasks = [...pendingTasks].filter((task) => task.pool === pool)
+    return poolTasks.some(({ isLarge }) => isLarge) ? Infinity : poolTasks.length / pool.maxThreads
+  }
+
+  const selectPool = (isLarge: boolean): Piscina =>
+    (secondaryPool && !isLarge && getLoad(secondaryPool) < getLoad(primaryPool) ? secondaryPool : primaryPool)
+
+  return {
+    run: (name, input, transferList) => {
+      const isLarge = isLargeTask(name, input)
+      const task = { pool: selectPool(isLarge), isLarge }
+      pendingTasks.add(task)
+      return task.pool.run(input, { name, transferList }).finally(() => pendingTasks.delete(task))
+    },
+    close: async () => {
+      await Promise.all([primaryPool.close(), secondaryPool?.close()])
+    },
+  }
 }

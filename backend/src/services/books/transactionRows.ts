@@ -2,7 +2,8 @@ import type { Filing } from '@mietfluss/core'
 import { toStoredFiling } from '../../models/storedFiling'
 import type { TransactionRow } from '../../models/Transaction'
 import { digestOf } from '../../utils/digest'
-import { type CompressedBlock, createBlockPacker, generateBlocks, packCompressedBlock, type PackedBlock, type PackedList, unpackList } from '../../utils/packedList'
+import { type CompressedBlock, generateBlocks, packBlock, packCompressedBlock, type PackedBlock, type PackedList, unpackList } from '../../utils/packedList'
+import { LARGE_TASK_BOOKING_COUNT } from '../../workers/taskSize'
 import { searchTextOf } from '../search/searchText'
 import type { FilingDigest } from './bookingCache'
 import type { UnpackedDraft } from './packedDraft'
@@ -34,7 +35,8 @@ const generateWrites = function* ({ draft: { bookings, changedIds }, filings, st
 
 /** Calls `sendBlock` with the rows whose booking or filing has changed, as soon as each block is built. Returns their digests. */
 export const sendChangedRows = (filedDraft: FiledDraft, sendBlock: (block: PackedBlock<TransactionWrite>) => void): CompressedBlock<FilingDigest>[] => {
-  const packWrites = createBlockPacker<TransactionWrite>()
+  // Blocks queue up in the server thread until MongoDB has written them.
+  const packWrites = filedDraft.filings.length > LARGE_TASK_BOOKING_COUNT ? packCompressedBlock : packBlock
   const digests: CompressedBlock<FilingDigest>[] = []
   for (const writes of generateBlocks(generateWrites(filedDraft))) {
     sendBlock(packWrites(writes))

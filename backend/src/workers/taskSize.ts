@@ -1,0 +1,30 @@
+import { sumOf } from '@mietfluss/core/money'
+import type { PackedDraft } from '../services/books/packedDraft'
+import { countItems } from '../utils/packedList'
+import type { ReportRequest } from './reportTasks'
+import type * as tasks from './tasks'
+
+export type Tasks = typeof tasks
+export type TaskInput<Name extends keyof Tasks> = Parameters<Tasks[Name]>[0]
+
+export const LARGE_TASK_BOOKING_COUNT = 10_000
+/** Typical for every statement format, once compressed. */
+const GZIP_BYTES_PER_BOOKING = 60
+
+const estimateFileBookings = ({ gzipBytes }: { gzipBytes: Uint8Array }): number => gzipBytes.length / GZIP_BYTES_PER_BOOKING
+const countDraftBookings = ({ stored, changed }: PackedDraft): number => countItems(stored) + countItems(changed)
+const countReportBookings = ({ transactions }: ReportRequest): number => sumOf(transactions, ({ rowCount }) => rowCount)
+
+const BOOKING_COUNTERS: { [Name in keyof Tasks]: (input: TaskInput<Name>) => number } = {
+  readPackedStatements: estimateFileBookings,
+  readReportPage: estimateFileBookings,
+  mergeReading: ({ draft, reading }) => countDraftBookings(draft) + countItems(reading.bookings),
+  deriveChanges: ({ draft }) => countDraftBookings(draft),
+  buildReport: countReportBookings,
+  buildReportCsv: countReportBookings,
+  buildReportPdf: countReportBookings,
+  formatExportedTransactions: ({ rowCount }) => rowCount,
+}
+
+export const isLargeTask = <Name extends keyof Tasks>(name: Name, input: TaskInput<Name>): boolean =>
+  BOOKING_COUNTERS[name](input) > LARGE_TASK_BOOKING_COUNT
