@@ -3,12 +3,12 @@ import { sumOf } from '@mietfluss/core/money'
 import type { PackedStatement } from '../banking/ReadBooking'
 import type { Refusal } from '../banking/statements/Refusal'
 import type { Owner } from '../database/Owner'
-import { queueIfLarge } from '../database/runTransaction'
+import { hasActiveTransaction, queueIfLarge } from '../database/runTransaction'
 import { refusalText } from '../lang/statements'
 import type { StatementImportRow } from '../models/StatementImport'
 import { ApiError } from '../utils/ApiError'
 import { digestOf } from '../utils/digest'
-import { countItems } from '../utils/packedList'
+import { compressList, countItems } from '../utils/packedList'
 import type { CompressedStatementFile } from '../workers/readPackedStatements'
 import { changeBooks, type OpenBooks } from './books/changeBooks'
 import { lockBooks } from './books/lockBooks'
@@ -68,6 +68,12 @@ const readAndStore = async (owner: Owner, file: Pick<CompressedStatementFile, 'g
   const read = await workers.run('readPackedStatements', { ...file, today: clock.today(), maxBookings: MAX_BOOKINGS }).catch(refuseIfOutOfMemory)
   if ('refusal' in read) {
     throw refusedFile(read.refusal)
+  }
+  if (hasActiveTransaction()) {
+    // This import may have to wait, and many uncompressed statements in the queue would fill the heap.
+    for (const statement of read.statements) {
+      statement.bookings = await compressList(statement.bookings)
+    }
   }
   const covered = mergeRanges(read.statements.flatMap(({ covers }) => covers))
   const to = lastCoveredDay(covered)
