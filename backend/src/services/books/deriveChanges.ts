@@ -1,6 +1,6 @@
 import type { MessagePort } from 'node:worker_threads'
 import { type Books, derive, type Filing } from '@mietfluss/core'
-import { distinct, groupBy } from '@mietfluss/core/collections'
+import { countOf, distinct, groupBy } from '@mietfluss/core/collections'
 import type { AccountStatistics, BooksSummary } from '../../models/BooksHead'
 import type { DerivedRow } from '../../models/derived'
 import type { StoredBooking } from '../../models/Transaction'
@@ -49,7 +49,7 @@ const computeAccountStatistics = (bookings: StoredBooking[], filings: Filing[]):
   return [...groupBy(entries, ({ accountId }) => accountId)].map(([accountId, group]) => ({
     accountId,
     transactionCount: group.length,
-    categorisedCount: group.filter(({ category }) => category !== 'unassigned').length,
+    categorisedCount: countOf(group, ({ category }) => category !== 'unassigned'),
     contractIds: distinct(group.map(({ contractId }) => contractId)),
   }))
 }
@@ -67,8 +67,8 @@ const computeChanges = ({ books, draft: packedDraft, filingDigests: storedDigest
   const filingDigests = sendChangedRows({ draft, filings, storedDigests }, (block) => transactionPort.postMessage(block))
   const summary: Omit<BooksSummary, 'sample'> = {
     derivedOn: books.today,
-    toReviewCount: filings.filter(({ toReview }) => toReview).length,
-    otherCurrencies: [...new Set(books.accounts.map(({ currency }) => currency))].filter((currency) => currency !== 'EUR'),
+    toReviewCount: countOf(filings, ({ toReview }) => toReview),
+    otherCurrencies: distinct(books.accounts.map(({ currency }) => currency)).filter((currency) => currency !== 'EUR'),
     printedParts,
     credits: rent.credits,
     accounts: computeAccountStatistics(draft.bookings, filings),

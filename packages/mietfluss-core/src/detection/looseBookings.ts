@@ -66,8 +66,7 @@ const matchOf = (agreement: Agreement, entry: Entry, period: number, hasUsualAmo
   }
   // A guardian or an employer who pays for several tenants may give only a part of the name.
   const sharedNameCount = countOf(namesIn(entry), (name) => series.some(({ payer, names }) => payer === entry.payer && names.includes(name)))
-  const weight = sumWeights(
-    weighIf(5, true),
+  const weight = 5 + sumWeights(
     weighIf(8, byReference),
     weighIf(6, named),
     weighIf(5, byParty),
