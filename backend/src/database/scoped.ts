@@ -13,7 +13,7 @@ export interface Scoped<Row extends Owned> {
   find: (filter?: QueryFilter<Row>, options?: Reading<Row>) => Promise<Row[]>
   stream: (filter?: QueryFilter<Row>, options?: Reading<Row>) => AsyncIterable<Row>
   /** Like `stream`, but leaves the rows encoded and skips Mongoose's casting of `filter`. */
-  streamBson: (filter: QueryFilter<Row>, projection: mongo.Document) => AsyncIterable<BsonBatch<Row>>
+  streamBson: (filter: QueryFilter<Row>, projection: mongo.Document, sort?: mongo.Sort) => AsyncIterable<BsonBatch<Row>>
   findOne: (filter?: QueryFilter<Row>, options?: Reading<Row>) => Promise<Row | null>
   /** Like `findOne`, but a missing row is a 404. */
   get: (filter: QueryFilter<Row>) => Promise<Row>
@@ -44,8 +44,8 @@ export const scoped = <Row extends Owned>(model: Model<Row>, userId: string, ses
   return {
     find: (filter, options) => query(filter, options).exec(),
     stream: (filter, options) => query(filter, options).cursor() as AsyncIterable<Row>,
-    streamBson: (filter, projection) =>
-      streamBsonBatches(model.collection.find<Uint8Array>(own(filter) as mongo.Document, { projection, session, batchSize: BATCH_SIZE, raw: true })),
+    streamBson: (filter, projection, sort) =>
+      streamBsonBatches(model.collection.find<Uint8Array>(own(filter) as mongo.Document, { projection, sort, session, batchSize: BATCH_SIZE, raw: true })),
     findOne,
     get: async (filter) => await findOne(filter) ?? Promise.reject(notFound()),
     count: (filter) => model.countDocuments(own(filter), { session }).exec(),
