@@ -5,6 +5,7 @@ import type { z } from 'zod'
 import type { Context } from '../Context'
 import type { Owner } from '../database/Owner'
 import type { Idempotency } from '../services/idempotency'
+import type { SerializedJson } from '../utils/serializeJson'
 
 type Parsed<Of, Part extends keyof Endpoint> = Of extends Record<Part, infer Schema extends z.ZodType> ? z.output<Schema> : undefined
 
@@ -25,8 +26,10 @@ export interface Download {
   content: Readable
 }
 
+type JsonResponse<Value> = Value | SerializedJson<Value>
+
 export type Controller<Name extends EndpointName> =
-  (call: Call<Endpoints[Name]>) => Promise<Endpoints[Name] extends { download: string } ? Download : Parsed<Endpoints[Name], 'answer'>>
+  (call: Call<Endpoints[Name]>) => Promise<Endpoints[Name] extends { download: string } ? Download : JsonResponse<Parsed<Endpoints[Name], 'answer'>>>
 
 /** The answer of a route that has nothing to tell but that it worked. */
 export const done = (): { ok: true } => ({ ok: true })

@@ -1,3 +1,4 @@
+import { memoised } from '@mietfluss/core/collections'
 import { listLineRemarks } from '@mietfluss/core/report/notes'
 import type { ReportLine, ReportSection } from '@mietfluss/types'
 import Papa from 'papaparse'
@@ -22,20 +23,22 @@ export const renderReportCsv = (edition: Edition): string => {
   const texts = reportTexts[language]
   const { taxYear, property, section, group, date, counterparty, remittance, amount, marks } = texts.columns
   const propertyNames = propertyNamesOf(edition)
+  const formatName = memoised(asText)
+  const formatDay = memoised(formats.de.shortDay)
   const lineRow = (line: ReportLine, inSection: ReportSection): unknown[] => [
     line.taxYear,
-    asText(propertyNames.get(line.propertyId)),
+    formatName(propertyNames.get(line.propertyId)),
     texts.sections[inSection],
     texts.groups[line.group],
-    formats.de.shortDay(line.bookingDate),
-    asText(line.counterparty),
+    formatDay(line.bookingDate),
+    formatName(line.counterparty),
     asText(line.remittance),
     asNumber(line.amountCents),
     listLineRemarks(line, language).join(', '),
   ]
   const figureRow = ({ label, cents }: Figure): string[] => [label, asNumber(cents)]
   const movedRow = (line: ReportLine): string[] => {
-    const facts = [formats.de.shortDay(line.bookingDate), texts.groups[line.group], line.counterparty ?? [], listLineRemarks(line, language)]
+    const facts = [formatDay(line.bookingDate), texts.groups[line.group], line.counterparty ?? [], listLineRemarks(line, language)]
     return figureRow({ label: oneLine(facts.flat().join(' · ')), cents: line.amountCents })
   }
 

@@ -53,6 +53,8 @@ export const route = <Name extends EndpointName>(name: Name, controller: Control
     if (endpoint.download) {
       const { fileName, content } = answer as Download
       await pipeline(content, response.attachment(fileName).type(endpoint.download))
+    } else if (ArrayBuffer.isView(answer)) {
+      response.type('json').send(answer)
     } else {
       response.json(answer)
     }

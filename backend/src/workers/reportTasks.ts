@@ -5,6 +5,7 @@ import { fromStoredFiling, type StoredFiling } from '../models/storedFiling'
 import { type Edition, fileNameOf } from '../reports/content'
 import { renderReportCsv } from '../reports/reportCsv'
 import { type BsonBatch, decodeBsonBatch } from '../utils/bsonBatch'
+import { type SerializedJson, serializeJson } from '../utils/serializeJson'
 
 /** The fields of a stored transaction that the report reads. */
 export type ReportRow = Omit<ReportBooking, 'id'> & { _id: string, filing: StoredFiling<ReportFiling> }
@@ -25,13 +26,15 @@ interface ReportFile {
   content: Uint8Array | string
 }
 
-export const buildReport = ({ books, transactions, year, propertyId }: ReportRequest): YearlyReport => {
+const computeReport = ({ books, transactions, year, propertyId }: ReportRequest): YearlyReport => {
   const filed = transactions.flatMap(decodeBsonBatch).map((row) => ({ booking: { id: row._id, ...row }, filing: fromStoredFiling(row.filing) }))
   return yearlyReport({ ...books, filed }, year, propertyId)
 }
 
+export const buildReport = (request: ReportRequest): SerializedJson<YearlyReport> => serializeJson(computeReport(request))
+
 const buildEdition = (request: ReportFileRequest): Edition =>
-  ({ report: buildReport(request), language: request.language, today: request.books.today })
+  ({ report: computeReport(request), language: request.language, today: request.books.today })
 
 export const buildReportCsv = (request: ReportFileRequest): ReportFile => {
   const edition = buildEdition(request)

@@ -1,6 +1,7 @@
 import type { Category, Part, ReportGroup, ReportLine } from '@mietfluss/types'
 import type { ContractFacts } from '../books'
 import { yearOf } from '../calendar'
+import { flatMap } from '../collections'
 import { shareOf } from '../money'
 import type { ReportBooks, ReportFiling } from './ReportBooks'
 import { movedShare } from './tenDayRule'
@@ -24,22 +25,24 @@ const groupOf = ({ category, repair }: Part, filing: ReportFiling): ReportGroup 
 }
 
 /** A line for each part that belongs to a property, or two where only some of it counts for the neighbouring year. */
-export const reportLines = ({ accounts, contracts, filed }: ReportBooks): ReportLine[] => {
+export const buildReportLines = ({ accounts, contracts, filed }: ReportBooks): ReportLine[] => {
   const contractsById = new Map<string | null, ContractFacts>(contracts.map((contract) => [contract.id, contract]))
-  const samples = new Set<string | null>(accounts.filter(({ sample }) => sample).map(({ id }) => id))
+  const sampleAccountIds = new Set<string | null>(accounts.filter(({ sample }) => sample).map(({ id }) => id))
 
-  return filed.flatMap(({ booking, filing }) => {
+  return flatMap(filed, ({ booking, filing }) => {
     const { id: transactionId, bookingDate, counterparty, remittance } = booking
     const moved = movedShare(booking, filing, contractsById.get(filing.contractId))
     const estimated = filing.reason.split === 'stored' || filing.reason.split === 'annuity'
-    const facts = { transactionId, bookingDate, counterparty, remittance, estimated, sample: samples.has(booking.accountId) }
-    return filing.parts.flatMap((part): ReportLine[] => {
+    const sample = sampleAccountIds.has(booking.accountId)
+    return flatMap(filing.parts, (part) => {
       const { propertyId = filing.propertyId } = part
+      if (!propertyId) {
+        return []
+      }
+      const buildLine = (taxYear: number, amountCents: number): ReportLine =>
+        ({ propertyId, group: groupOf(part, filing), transactionId, bookingDate, counterparty, remittance, estimated, sample, taxYear, amountCents })
       const movedCents = shareOf(part.amountCents, Math.abs(moved.cents), Math.abs(booking.amountCents))
-      return [
-        { taxYear: yearOf(bookingDate), amountCents: part.amountCents - movedCents },
-        { taxYear: moved.taxYear, amountCents: movedCents },
-      ].flatMap((piece) => (propertyId && piece.amountCents !== 0 ? [{ propertyId, group: groupOf(part, filing), ...facts, ...piece }] : []))
+      return [buildLine(yearOf(bookingDate), part.amountCents - movedCents), buildLine(moved.taxYear, movedCents)].filter((line) => line.amountCents !== 0)
     })
   }).sort((a, b) => a.bookingDate.localeCompare(b.bookingDate) || a.transactionId.localeCompare(b.transactionId))
 }

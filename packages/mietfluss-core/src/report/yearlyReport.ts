@@ -6,7 +6,7 @@ import { sumOf } from '../money'
 import { termIn } from '../terms'
 import { monthsWithoutData } from './monthsWithoutData'
 import type { ReportBooks } from './ReportBooks'
-import { reportLines } from './reportLines'
+import { buildReportLines } from './reportLines'
 
 const SECTIONS: Record<ReportGroup, ReportSection> = {
   base_rent: 'income',
@@ -59,7 +59,7 @@ const inEuros = (books: ReportBooks): ReportBooks => {
 export const yearlyReport = (allBooks: ReportBooks, year: number, propertyId: string | null): YearlyReport => {
   const books = inEuros(allBooks)
   const isShown = (id: string | null): boolean => (propertyId ? id === propertyId : id !== null)
-  const lines = reportLines(books).filter((line) => isShown(line.propertyId))
+  const lines = buildReportLines(books).filter((line) => isShown(line.propertyId))
   const counted = lines.filter(({ taxYear }) => taxYear === year)
   const movedIn = counted.filter(({ bookingDate }) => yearOf(bookingDate) !== year)
   const movedOut = lines.filter(({ bookingDate, taxYear }) => yearOf(bookingDate) === year && taxYear !== year)
