@@ -2,5 +2,5 @@
 import { tsImport } from 'tsx/esm/api'
 
 export const {
-  buildReport, buildReportCsv, buildReportPdf, deriveChanges, formatExportedTransactions, mergeReading, readPackedStatements, readReportPage,
+  buildReport, buildReportCsv, buildReportPdf, deriveChanges, formatExportedTransactions, readPackedStatements, readReportPage,
 } = await tsImport('../backend/src/workers/tasks.ts', import.meta.url)

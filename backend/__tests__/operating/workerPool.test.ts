@@ -1,3 +1,4 @@
+import { once } from 'node:events'
 import { writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { pathToFileURL } from 'node:url'
@@ -7,11 +8,17 @@ import { createWorkerPool } from '../../src/workers/pool'
 import { LARGE_TASK_BOOKING_COUNT } from '../../src/workers/taskSize'
 import { tempFolders } from '../support/tempFolder'
 
-/** Returns the id of its thread. If it is given a port, it first waits for a message on it. */
+/** Returns the id of its thread. If it is given a port, it first posts to it and waits for a reply. */
 const TASKS_SOURCE = `
   import { once } from 'node:events'
   import { threadId } from 'node:worker_threads'
-  export const formatExportedTransactions = ({ port }) => (port ? once(port, 'message').then(() => threadId) : threadId)
+  export const formatExportedTransactions = async ({ port }) => {
+    if (port) {
+      port.postMessage('started')
+      await once(port, 'message')
+    }
+    return threadId
+  }
 `
 const LARGE_ROW_COUNT = LARGE_TASK_BOOKING_COUNT + 1
 
@@ -44,12 +51,13 @@ test('a pool with one thread runs small and large tasks', async () => {
   expect(await countThreadsUsed([LARGE_ROW_COUNT, 1])).toBe(1)
 })
 
-test('small tasks complete while a large task is running', async () => {
+test.each([['large', LARGE_ROW_COUNT], ['small', 1]])('queued small tasks complete while a %s task occupies one thread', async (_size, rowCount) => {
   startPool(2)
   const { port1: releasePort, port2: port } = new MessageChannel()
-  const largeTask = workers.run('formatExportedTransactions', { rowCount: LARGE_ROW_COUNT, port }, [port])
+  const blockedTask = workers.run('formatExportedTransactions', { rowCount, port }, [port])
+  await once(releasePort, 'message')
   const smallTaskThreadIds = await Promise.all([1, 1, 1].map(runTask))
   releasePort.postMessage('continue')
   releasePort.close()
-  expect(smallTaskThreadIds).not.toContain(await largeTask)
+  expect(smallTaskThreadIds).not.toContain(await blockedTask)
 })

@@ -24,8 +24,6 @@ export const runTransaction = <Result>(work: (session: ClientSession) => Promise
     }
   }, { readConcern: 'snapshot' })
 
-export const hasActiveTransaction = (): boolean => limitTransactions.activeCount > 0 || limitLargeTransactions.activeCount > 0
-
 /** Calls `startTransaction`, which writes up to `rowCount` rows. Large transactions run one at a time, and others do not wait for them. */
 export const queueIfLarge = <Result>(rowCount: number, startTransaction: () => Promise<Result>): Promise<Result> =>
   (rowCount >= LARGE_TRANSACTION_ROW_COUNT ? limitLargeTransactions(startTransaction) : startTransaction())

@@ -1,3 +1,4 @@
+import { countOf } from '@mietfluss/core/collections'
 import { sumOf } from '@mietfluss/core/money'
 import type { ContractType, Findings } from '@mietfluss/types'
 import type { Owner } from '../database/Owner'
@@ -11,9 +12,18 @@ export const findingsOf = async (owner: Owner, accountIds: string[]): Promise<Fi
   const transactions = sumOf(statistics, ({ transactionCount }) => transactionCount)
   const categorised = sumOf(statistics, ({ categorisedCount }) => categorisedCount)
   const contractIds = statistics.flatMap((account) => account.contractIds)
-  const count = async (type: ContractType): Promise<number> =>
-    await owner.contracts.count({ _id: { $in: contractIds }, type })
-    + await owner.suggestions.count({ key: { $in: contractIds }, 'value.type': type })
-  const [leases, loans, maintenanceFees] = await Promise.all([count('lease'), count('loan'), count('maintenance_fee')])
-  return { accounts: accountIds.length, transactions, categorised, leases, loans, maintenanceFees }
+  const [contracts, suggestions] = await Promise.all([
+    owner.contracts.find({ _id: { $in: contractIds } }, { projection: { type: 1 } }),
+    owner.suggestions.find({ key: { $in: contractIds } }, { projection: { 'value.type': 1 } }),
+  ])
+  const contractTypes = [...contracts.map(({ type }) => type), ...suggestions.map(({ value }) => value.type)]
+  const countContracts = (contractType: ContractType): number => countOf(contractTypes, (type) => type === contractType)
+  return {
+    accounts: accountIds.length,
+    transactions,
+    categorised,
+    leases: countContracts('lease'),
+    loans: countContracts('loan'),
+    maintenanceFees: countContracts('maintenance_fee'),
+  }
 }

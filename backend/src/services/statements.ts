@@ -3,17 +3,19 @@ import { sumOf } from '@mietfluss/core/money'
 import type { PackedStatement } from '../banking/ReadBooking'
 import type { Refusal } from '../banking/statements/Refusal'
 import type { Owner } from '../database/Owner'
-import { hasActiveTransaction, queueIfLarge } from '../database/runTransaction'
+import { queueIfLarge } from '../database/runTransaction'
 import { refusalText } from '../lang/statements'
+import type { AccountRow } from '../models/Account'
 import type { StatementImportRow } from '../models/StatementImport'
 import { ApiError } from '../utils/ApiError'
 import { digestOf } from '../utils/digest'
-import { compressList, countItems } from '../utils/packedList'
+import { countItems } from '../utils/packedList'
 import type { CompressedStatementFile } from '../workers/readPackedStatements'
-import { changeBooks, type OpenBooks } from './books/changeBooks'
-import { lockBooks } from './books/lockBooks'
+import { extendCoverage, lastCoveredDay, openAccount, withdrawSource } from './bookingSources'
+import { changeBooks, storeReadings } from './books/changeBooks'
+import { type LockedBooks, lockBooks } from './books/lockBooks'
+import type { MergeResult, PackedReading } from './books/mergeReading'
 import { MAX_BOOKINGS } from './books/storeDerived'
-import { lastCoveredDay, openAccount, storeBookings, type Stored, withdrawSource } from './storeBookings'
 
 export interface Upload {
   fileName: string
@@ -25,7 +27,7 @@ export interface Upload {
 }
 
 export type ImportSummary = Omit<StatementImportRow, 'knownIds'>
-type StoredStatement = Stored & { accountId: string }
+type ImportResult = Pick<StatementImportRow, 'accountIds' | 'added' | 'knownIds'>
 type NewImport = Pick<StatementImportRow, 'source' | 'fileName' | 'createdAt'>
 
 export const refusedFile = (refusal: Refusal): ApiError => {
@@ -38,19 +40,43 @@ const refuseIfOutOfMemory = (error: NodeJS.ErrnoException): never => {
   throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? refusedFile({ code: 'too_many_rows' }) : error
 }
 
-const storeStatement = async (books: OpenBooks, source: string, statement: PackedStatement): Promise<StoredStatement> => {
-  const { bookings, covers, balanceCents } = statement
+/** Returns the account as it was before the statement. */
+const storeAccount = async (books: LockedBooks, source: string, statement: PackedStatement): Promise<AccountRow> => {
   const account = await openAccount(books, { ...statement, sample: false })
-  const isLatestWord = !account.connectionId && lastCoveredDay(covers) >= lastCoveredDay(account.coverage)
-  const stored = await storeBookings(books, account._id, source, { kind: 'import', bookings, covers })
   await books.accounts.updateMany({ _id: account._id }, {
     $set: {
       bankName: account.bankName ?? statement.bankName,
       ownerName: account.ownerName ?? statement.ownerName,
-      ...isLatestWord && (balanceCents !== null || stored.added > 0) && { balanceCents },
+      coverage: extendCoverage(account, source, statement.covers),
     },
   })
-  return { ...stored, accountId: account._id }
+  return account
+}
+
+/** The latest statement of an unconnected account sets its balance. If it states none and adds bookings, the balance becomes unknown. */
+const updateBalance = async (books: LockedBooks, account: AccountRow, { covers, balanceCents }: PackedStatement, addedCount: number): Promise<void> => {
+  const isLatest = !account.connectionId && lastCoveredDay(covers) >= lastCoveredDay(account.coverage)
+  if (isLatest && balanceCents !== account.balanceCents && (balanceCents !== null || addedCount > 0)) {
+    await books.accounts.updateMany({ _id: account._id }, { $set: { balanceCents } })
+  }
+}
+
+/** Each of `statements` is for a different account. */
+const storeStatements = async (books: LockedBooks, source: string, statements: PackedStatement[]): Promise<ImportResult> => {
+  const targets: { account: AccountRow, statement: PackedStatement }[] = []
+  for (const statement of statements) {
+    targets.push({ account: await storeAccount(books, source, statement), statement })
+  }
+  const mergeResults = await storeReadings(books, targets.map(({ account, statement: { bookings, covers } }): PackedReading =>
+    ({ kind: 'import', accountId: account._id, source, bookings, covers })))
+  for (const [index, { account, statement }] of targets.entries()) {
+    await updateBalance(books, account, statement, (mergeResults[index] as MergeResult).addedCount)
+  }
+  return {
+    accountIds: targets.map(({ account }) => account._id),
+    added: sumOf(mergeResults, ({ addedCount }) => addedCount),
+    knownIds: mergeResults.flatMap(({ knownIds }) => knownIds),
+  }
 }
 
 /** A file whose bookings are all still there is not read a second time. */
@@ -69,31 +95,12 @@ const readAndStore = async (owner: Owner, file: Pick<CompressedStatementFile, 'g
   if ('refusal' in read) {
     throw refusedFile(read.refusal)
   }
-  if (hasActiveTransaction()) {
-    // This import may have to wait, and many uncompressed statements in the queue would fill the heap.
-    for (const statement of read.statements) {
-      statement.bookings = await compressList(statement.bookings)
-    }
-  }
   const covered = mergeRanges(read.statements.flatMap(({ covers }) => covers))
   const to = lastCoveredDay(covered)
   const bookingCount = sumOf(read.statements, ({ bookings }) => countItems(bookings))
-  return queueIfLarge(bookingCount, () => changeBooks(owner, async (books) => {
-    const stored: StoredStatement[] = []
-    for (const statement of read.statements) {
-      stored.push(await storeStatement(books, row.source, statement))
-    }
-    const added = sumOf(stored, (one) => one.added)
-    return books.imports.insert({
-      ...row,
-      format: read.format,
-      accountIds: stored.map(({ accountId }) => accountId),
-      added,
-      known: bookingCount - added,
-      knownIds: stored.flatMap(({ knownIds }) => knownIds),
-      from: covered[0]?.from ?? to,
-      to,
-    })
+  return queueIfLarge(bookingCount, () => lockBooks(owner, async (books) => {
+    const result = await storeStatements(books, row.source, read.statements)
+    return books.imports.insert({ ...row, ...result, format: read.format, known: bookingCount - result.added, from: covered[0]?.from ?? to, to })
   }))
 }
 

@@ -4,19 +4,14 @@ import { brotliCompressSync, brotliDecompressSync, constants } from 'node:zlib'
 /** Small enough that packing or unpacking a block delays other requests by a few milliseconds only. */
 export const BLOCK_SIZE = 500
 
-/** Compressing and decompressing take longer than the JSON conversion, so a list is compressed only if it has more characters than this. */
-export const MAX_UNCOMPRESSED_LENGTH = 3_000_000
-
 /** Items as JSON, so they must be plain JSON data. */
 export interface PackedBlock<Item> {
-  /** The JSON text, or its Brotli-compressed UTF-8. */
-  content: string | Uint8Array
+  /** The Brotli-compressed UTF-8 of the JSON text. */
+  content: Uint8Array
   itemCount: number
   /** Never set: it only carries the type. */
   itemType?: Item
 }
-
-export type CompressedBlock<Item> = PackedBlock<Item> & { content: Uint8Array }
 
 /**
  * The form in which the server thread holds long lists and exchanges them with worker threads. It needs a fraction of
@@ -38,36 +33,16 @@ export const generateBlocks = function* <Item>(items: Iterable<Item>): Generator
   }
 }
 
-const compressText = (text: string): Uint8Array => {
-  const compressed = brotliCompressSync(text, { params: { [constants.BROTLI_PARAM_QUALITY]: constants.BROTLI_MIN_QUALITY } })
+export const packBlock = <Item>(items: Item[]): PackedBlock<Item> => {
+  const compressed = brotliCompressSync(JSON.stringify(items), { params: { [constants.BROTLI_PARAM_QUALITY]: constants.BROTLI_MIN_QUALITY } })
   // Copied, because `compressed` may be a view of a larger buffer.
-  return new Uint8Array(compressed)
+  return { content: new Uint8Array(compressed), itemCount: items.length }
 }
 
-export const compressBlock = <Item>({ content, itemCount }: PackedBlock<Item>): CompressedBlock<Item> =>
-  ({ content: typeof content === 'string' ? compressText(content) : content, itemCount })
-
-export const packBlock = <Item>(items: Item[]): PackedBlock<Item> => ({ content: JSON.stringify(items), itemCount: items.length })
-
-export const packCompressedBlock = <Item>(items: Item[]): CompressedBlock<Item> => compressBlock(packBlock(items))
-
-export const unpackBlock = <Item>({ content }: PackedBlock<Item>): Item[] =>
-  JSON.parse(typeof content === 'string' ? content : brotliDecompressSync(content).toString()) as Item[]
+export const unpackBlock = <Item>({ content }: PackedBlock<Item>): Item[] => JSON.parse(brotliDecompressSync(content).toString()) as Item[]
 
 /** Blocks the thread: use `packListAsync` on the server thread. */
-export const packList = <Item>(items: Iterable<Item>): PackedList<Item> => {
-  let list: PackedList<Item> = []
-  let totalLength = 0
-  for (const blockItems of generateBlocks(items)) {
-    const block = packBlock(blockItems)
-    totalLength += block.content.length
-    list.push(block)
-    if (totalLength > MAX_UNCOMPRESSED_LENGTH) {
-      list = list.map(compressBlock)
-    }
-  }
-  return list
-}
+export const packList = <Item>(items: Iterable<Item>): PackedList<Item> => Array.from(generateBlocks(items), packBlock)
 
 /** Blocks the thread: on the server thread, unpack one block at a time. */
 export const unpackList = <Item>(list: PackedList<Item>): Item[] => list.flatMap(unpackBlock)
@@ -90,19 +65,9 @@ export const streamBlocks = async function* <Item>(items: Iterable<Item> | Async
 export const packListAsync = async <Item>(items: Iterable<Item> | AsyncIterable<Item>): Promise<PackedList<Item>> => {
   const list: PackedList<Item> = []
   for await (const block of streamBlocks(items)) {
-    list.push(packCompressedBlock(block))
+    list.push(packBlock(block))
   }
   return list
-}
-
-/** Compresses every block, for a list that is retained for long. It yields to the event loop after each. */
-export const compressList = async <Item>(list: PackedList<Item>): Promise<CompressedBlock<Item>[]> => {
-  const compressedBlocks: CompressedBlock<Item>[] = []
-  for (const block of list) {
-    await yieldToEventLoop()
-    compressedBlocks.push(compressBlock(block))
-  }
-  return compressedBlocks
 }
 
 export const countItems = (list: PackedList<unknown>): number => list.reduce((count, { itemCount }) => count + itemCount, 0)

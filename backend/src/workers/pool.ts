@@ -1,4 +1,5 @@
 import type { MessagePort } from 'node:worker_threads'
+import pLimit from 'p-limit'
 import { Piscina } from 'piscina'
 import { isLargeTask, type TaskInput, type Tasks } from './taskSize'
 
@@ -16,7 +17,7 @@ export interface Workers {
   close: () => Promise<void>
 }
 
-/** Large tasks run on the primary thread only, so that only one heap grows large. Other tasks avoid that thread meanwhile. */
+/** Large tasks run on the primary thread only, so that only one heap grows large. Other tasks take the next free thread. */
 export const createWorkerPool = (tasksFile: URL, maxThreads: number): Workers => {
   const options = {
     filename: tasksFile.href,
@@ -27,23 +28,23 @@ export const createWorkerPool = (tasksFile: URL, maxThreads: number): Workers =>
   } as const
   const primaryPool = new Piscina({ ...options, minThreads: 1, maxThreads: 1 })
   const secondaryPool = maxThreads > 1 ? new Piscina({ ...options, minThreads: 0, maxThreads: maxThreads - 1 }) : null
-  const pendingTasks = new Set<{ pool: Piscina, isLarge: boolean }>()
+  // Tasks wait in these queues, not in a pool's, so that their pool is selected only when a thread is free.
+  const limitTasks = pLimit(maxThreads)
+  const limitLargeTasks = pLimit(1)
+  let primaryTaskCount = 0
 
-  const getLoad = (pool: Piscina): number => {
-    const poolTasks = [...pendingTasks].filter((task) => task.pool === pool)
-    return poolTasks.some(({ isLarge }) => isLarge) ? Infinity : poolTasks.length / pool.maxThreads
+  const runOnPrimary: Piscina['run'] = (input, runOptions) => {
+    primaryTaskCount++
+    return primaryPool.run(input, runOptions).finally(() => primaryTaskCount--)
   }
 
-  const selectPool = (isLarge: boolean): Piscina =>
-    (secondaryPool && !isLarge && getLoad(secondaryPool) < getLoad(primaryPool) ? secondaryPool : primaryPool)
+  const runOnFreeThread: Piscina['run'] = (input, runOptions) =>
+    (secondaryPool && primaryTaskCount > 0 ? secondaryPool.run(input, runOptions) : runOnPrimary(input, runOptions))
 
   return {
-    run: (name, input, transferList) => {
-      const isLarge = isLargeTask(name, input)
-      const task = { pool: selectPool(isLarge), isLarge }
-      pendingTasks.add(task)
-      return task.pool.run(input, { name, transferList }).finally(() => pendingTasks.delete(task))
-    },
+    run: (name, input, transferList) => (isLargeTask(name, input)
+      ? limitLargeTasks(() => limitTasks(() => runOnPrimary(input, { name, transferList })))
+      : limitTasks(() => runOnFreeThread(input, { name, transferList }))),
     close: async () => {
       await Promise.all([primaryPool.close(), secondaryPool?.close()])
     },

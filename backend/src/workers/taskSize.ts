@@ -1,5 +1,5 @@
 import { sumOf } from '@mietfluss/core/money'
-import type { PackedDraft } from '../services/books/packedDraft'
+import type { DeriveRequest } from '../services/books/deriveChanges'
 import { countItems } from '../utils/packedList'
 import type { ReportRequest } from './reportTasks'
 import type * as tasks from './tasks'
@@ -12,14 +12,14 @@ export const LARGE_TASK_BOOKING_COUNT = 10_000
 const GZIP_BYTES_PER_BOOKING = 60
 
 const estimateFileBookings = ({ gzipBytes }: { gzipBytes: Uint8Array }): number => gzipBytes.length / GZIP_BYTES_PER_BOOKING
-const countDraftBookings = ({ stored, changed }: PackedDraft): number => countItems(stored) + countItems(changed)
+const countDerivedBookings = ({ snapshot, draft }: DeriveRequest): number =>
+  countItems(snapshot.bookings) + countItems(draft.changed) + sumOf(draft.readings, ({ bookings }) => countItems(bookings))
 const countReportBookings = ({ transactions }: ReportRequest): number => sumOf(transactions, ({ rowCount }) => rowCount)
 
 const BOOKING_COUNTERS: { [Name in keyof Tasks]: (input: TaskInput<Name>) => number } = {
   readPackedStatements: estimateFileBookings,
   readReportPage: estimateFileBookings,
-  mergeReading: ({ draft, reading }) => countDraftBookings(draft) + countItems(reading.bookings),
-  deriveChanges: ({ draft }) => countDraftBookings(draft),
+  deriveChanges: countDerivedBookings,
   buildReport: countReportBookings,
   buildReportCsv: countReportBookings,
   buildReportPdf: countReportBookings,

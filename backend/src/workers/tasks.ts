@@ -1,6 +1,5 @@
 export { readReportPage } from '../banking/xs2a/readReportPage'
 export { deriveChanges } from '../services/books/deriveChanges'
-export { mergeReading } from '../services/books/mergeReading'
 export { formatExportedTransactions } from './formatExportedTransactions'
 export { readPackedStatements } from './readPackedStatements'
 export { buildReport, buildReportCsv, buildReportPdf } from './reportTasks'

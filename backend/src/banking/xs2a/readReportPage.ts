@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto'
 import { distinct } from '@mietfluss/core/collections'
 import { digestOf } from '../../utils/digest'
-import { compressBlock, type PackedList, packList, unpackList } from '../../utils/packedList'
+import { type PackedList, packList, unpackList } from '../../utils/packedList'
 import type { PackedEntries } from '../BankProvider'
 import { readCamtEntries } from '../camt/readCamt'
 import { BrokenXmlError } from '../camt/walkXml'
@@ -70,13 +70,12 @@ export const readReportPage = ({ account, previousBookings, ...body }: UnreadPag
   if (!page) {
     return null
   }
-  // Compressed, because all pages are retained until the report is complete.
-  const bookings = packList(page.bookings).map(compressBlock)
+  const bookings = packList(page.bookings)
   const newBookings = removeOverlap(page.bookings, unpackList(previousBookings))
   return {
     ...page,
     bookings,
-    newBookings: newBookings.length === page.bookings.length ? bookings : packList(newBookings).map(compressBlock),
+    newBookings: newBookings.length === page.bookings.length ? bookings : packList(newBookings),
     bookingDates: distinct(page.bookings.map(({ bookingDate }) => bookingDate)),
     digest: digestOf(bookings.map(({ content }) => hash('sha1', content))),
   }

@@ -1,21 +1,20 @@
 import type { QueryFilter } from 'mongoose'
 import type { Scoped } from '../../database/scoped'
 import { BOOKING_PROJECTION, HAS_CHOICE, type StoredBooking, type TransactionRow } from '../../models/Transaction'
-import { type PackedList, packListAsync } from '../../utils/packedList'
-import type { PackedDraft } from './packedDraft'
+import { packListAsync } from '../../utils/packedList'
+import type { PackedDraft } from './applyDraft'
 
 type Filter = QueryFilter<TransactionRow>
 
 /**
  * The pending changes to an owner's bookings, which the derive step writes. Bookings are immutable: `put` a changed copy.
- * The read methods query the database, then apply `put` and `remove`, but not `putPacked`. Their filters match the stored version.
+ * The read methods query the database, then apply `put` and `remove`. Their filters match the stored version.
  */
 export class BookingDraft {
-  private readonly packedChanges: PackedList<StoredBooking> = []
   private readonly changes = new Map<string, StoredBooking>()
   private readonly removedIds = new Set<string>()
 
-  constructor(private readonly transactions: Scoped<TransactionRow>, private readonly stored: PackedList<StoredBooking>) {}
+  constructor(private readonly transactions: Scoped<TransactionRow>) {}
 
   async* stream(filter: Filter): AsyncGenerator<StoredBooking> {
     for await (const booking of this.transactions.stream(filter, { projection: BOOKING_PROJECTION })) {
@@ -42,20 +41,11 @@ export class BookingDraft {
     this.changes.set(booking._id, booking)
   }
 
-  /** For the output of a worker thread. A version given to `put` takes precedence. */
-  putPacked(bookings: PackedList<StoredBooking>): void {
-    this.packedChanges.push(...bookings)
-  }
-
   remove(id: string): void {
     this.removedIds.add(id)
   }
 
   async pack(): Promise<PackedDraft> {
-    return {
-      stored: this.stored,
-      changed: [...this.packedChanges, ...await packListAsync([...this.changes.values()])],
-      removedIds: [...this.removedIds],
-    }
+    return { changed: await packListAsync(this.changes.values()), removedIds: [...this.removedIds], readings: [] }
   }
 }

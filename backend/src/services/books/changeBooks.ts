@@ -1,7 +1,7 @@
 import type { Owner } from '../../database/Owner'
-import { loadSnapshot } from './bookingCache'
 import { BookingDraft } from './BookingDraft'
 import { type LockedBooks, lockBooks } from './lockBooks'
+import type { MergeResult, PackedReading } from './mergeReading'
 import { storeDerived } from './storeDerived'
 
 export interface OpenBooks extends LockedBooks {
@@ -9,15 +9,18 @@ export interface OpenBooks extends LockedBooks {
   bookings: BookingDraft
 }
 
-/** The one way to change an owner's books: `change` and all that is derived from it are stored together, or not at all. */
+/** Changes an owner's books. `change` and all that is derived from it are stored together, or not at all. */
 export const changeBooks = <Result>(owner: Owner, change: (books: OpenBooks) => Promise<Result>): Promise<Result> =>
   lockBooks(owner, async (locked) => {
-    const snapshot = await loadSnapshot(locked)
-    const bookings = new BookingDraft(locked.transactions, snapshot.bookings)
+    const bookings = new BookingDraft(locked.transactions)
     const result = await change({ ...locked, bookings })
-    await storeDerived(locked, snapshot, await bookings.pack())
+    await storeDerived(locked, await bookings.pack())
     return result
   })
+
+/** The counterpart of `changeBooks` for what a bank or a file reports. The accounts of `readings` must be written first. */
+export const storeReadings = (books: LockedBooks, readings: PackedReading[]): Promise<MergeResult[]> =>
+  storeDerived(books, { changed: [], removedIds: [], readings })
 
 export const deriveAgain = (owner: Owner): Promise<void> => changeBooks(owner, () => Promise.resolve())
 

@@ -1,45 +1,27 @@
 import type { MessagePort } from 'node:worker_threads'
 import { type Books, derive, type Filing } from '@mietfluss/core'
-import { countOf, distinct, groupBy } from '@mietfluss/core/collections'
+import { countOf, distinct, groupBy, memoised } from '@mietfluss/core/collections'
 import type { AccountStatistics, BooksSummary } from '../../models/BooksHead'
-import type { DerivedRow } from '../../models/derived'
 import type { StoredBooking } from '../../models/Transaction'
-import { digestOf } from '../../utils/digest'
-import { type PackedList, packList } from '../../utils/packedList'
+import { packList } from '../../utils/packedList'
 import { buildSearchBlocks } from '../search/searchBlocks'
-import type { FilingDigest } from './bookingCache'
+import { searchTextOf } from '../search/searchText'
+import { type AppliedDraft, applyDraft, type PackedDraft } from './applyDraft'
+import { diffRows } from './diffRows'
+import type { MergeResult } from './mergeReading'
 import { groupMonthTotals } from './monthTotals'
-import { type PackedDraft, unpackDraft } from './packedDraft'
-import { sendChangedRows } from './transactionRows'
-
-type DerivedCollection = 'suggestions' | 'proposals' | 'rentPeriods' | 'monthTotals'
-
-export type RowDigest = Pick<DerivedRow<unknown>, '_id' | 'digest'>
+import type { Snapshot } from './snapshot'
+import { postChangedRows } from './transactionRows'
 
 export interface DeriveRequest {
   books: Omit<Books, 'bookings'>
+  /** Whether `snapshot` was derived from the same `books`. */
+  areBooksUnchanged: boolean
+  snapshot: Snapshot
   draft: PackedDraft
-  filingDigests: PackedList<FilingDigest>
-  /** The digests of the rows that each derived collection holds. */
-  rowDigests: Record<DerivedCollection, RowDigest[]>
   maxBookings: number
-  /** Receives the transactions to write, as a `PackedBlock<TransactionWrite>` per message. */
+  /** Receives the transactions to write, as `TransactionMessage`s. */
   transactionPort: MessagePort
-}
-
-export interface RowChanges<Value> {
-  added: PackedList<{ key: string, digest: string, value: Value }>
-  removedIds: string[]
-}
-
-const diffRows = <Value>(storedRows: RowDigest[], valuesByKey: Map<string, Value>): RowChanges<Value> => {
-  const rows = [...valuesByKey].map(([key, value]) => ({ key, digest: digestOf(value), value }))
-  const previousDigests = new Set(storedRows.map(({ digest }) => digest))
-  const currentDigests = new Set(rows.map(({ digest }) => digest))
-  return {
-    added: packList(rows.filter(({ digest }) => !previousDigests.has(digest))),
-    removedIds: storedRows.filter(({ digest }) => !currentDigests.has(digest)).map(({ _id }) => _id),
-  }
 }
 
 const indexById = <Value extends { id: string }>(values: Value[]): Map<string, Value> => new Map(values.map((value) => [value.id, value]))
@@ -54,17 +36,15 @@ const computeAccountStatistics = (bookings: StoredBooking[], filings: Filing[]):
   }))
 }
 
-const computeChanges = ({ books, draft: packedDraft, filingDigests: storedDigests, rowDigests, maxBookings, transactionPort }: DeriveRequest) => {
-  const draft = unpackDraft(packedDraft)
-  if (draft.bookings.length > maxBookings) {
-    return null
-  }
+const computeChanges = ({ books, snapshot, transactionPort }: DeriveRequest, draft: AppliedDraft) => {
   const { filings, suggestions, proposals, printedParts, rent, totals } = derive({
     ...books,
     bookings: draft.bookings.map((booking) => ({ id: booking._id, ...booking })),
   })
 
-  const filingDigests = sendChangedRows({ draft, filings, storedDigests }, (block) => transactionPort.postMessage(block))
+  const getSearchText = memoised(searchTextOf)
+  const filedDraft = { draft, filings, storedDigests: snapshot.filingDigests, getSearchText }
+  const filingDigests = postChangedRows(filedDraft, (message) => transactionPort.postMessage(message))
   const summary: Omit<BooksSummary, 'sample'> = {
     derivedOn: books.today,
     toReviewCount: countOf(filings, ({ toReview }) => toReview),
@@ -75,25 +55,41 @@ const computeChanges = ({ books, draft: packedDraft, filingDigests: storedDigest
   }
   return {
     bookingCount: draft.bookings.length,
+    changedBookings: packList(draft.bookings.filter(({ _id }) => draft.changedIds.has(_id))),
     filingDigests,
-    searchBlocks: buildSearchBlocks(draft),
+    searchBlocks: buildSearchBlocks(draft, getSearchText),
     summary,
     periodsInArrears: rent.periods.filter(({ arrearsCents }) => arrearsCents > 0),
-    suggestions: diffRows(rowDigests.suggestions, indexById(suggestions)),
-    proposals: diffRows(rowDigests.proposals, indexById(proposals)),
-    rentPeriods: diffRows(rowDigests.rentPeriods, indexById(rent.periods)),
-    monthTotals: diffRows(rowDigests.monthTotals, groupMonthTotals(totals)),
+    suggestions: diffRows(snapshot.rowDigests.suggestions, indexById(suggestions)),
+    proposals: diffRows(snapshot.rowDigests.proposals, indexById(proposals)),
+    rentPeriods: diffRows(snapshot.rowDigests.rentPeriods, indexById(rent.periods)),
+    monthTotals: diffRows(snapshot.rowDigests.monthTotals, groupMonthTotals(totals)),
   }
 }
 
-export type DerivedChanges = NonNullable<ReturnType<typeof computeChanges>>
+export type DerivedChanges = ReturnType<typeof computeChanges>
+
+interface DeriveResult {
+  mergeResults: MergeResult[]
+  /** Null if the input of `derive` is unchanged. It is a pure function, so it was not run. */
+  changes: DerivedChanges | null
+}
+
+const computeResult = (request: DeriveRequest): DeriveResult | null => {
+  const draft = applyDraft(request.snapshot.bookings, request.draft)
+  if (draft.bookings.length > request.maxBookings) {
+    return null
+  }
+  const isUnchanged = request.areBooksUnchanged && draft.changedIds.size === 0
+  return { mergeResults: draft.mergeResults, changes: isUnchanged ? null : computeChanges(request, draft) }
+}
 
 /**
- * Runs in a worker thread. Posts the changed transactions to `transactionPort`, and returns all else that differs from
- * the stored data. Returns null if there are more than `maxBookings` bookings.
+ * Runs in a worker thread. Applies `draft`, posts the changed transactions to `transactionPort`, and returns all else that
+ * differs from `snapshot`. Returns null if there are more than `maxBookings` bookings.
  */
-export const deriveChanges = (request: DeriveRequest): DerivedChanges | null => {
-  const changes = computeChanges(request)
+export const deriveChanges = (request: DeriveRequest): DeriveResult | null => {
+  const result = computeResult(request)
   request.transactionPort.close()
-  return changes
+  return result
 }

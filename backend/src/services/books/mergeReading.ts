@@ -2,30 +2,29 @@ import { pairBookings, type Pairing, withinReach } from '../../banking/pairing/p
 import type { ReadBooking, Reading } from '../../banking/ReadBooking'
 import type { StoredBooking } from '../../models/Transaction'
 import { createId } from '../../utils/createId'
-import { type PackedList, packList, unpackList } from '../../utils/packedList'
-import { type PackedDraft, unpackDraft } from './packedDraft'
+import { type PackedList, unpackList } from '../../utils/packedList'
 
-export type WithPackedBookings<Source> = Omit<Source, 'bookings'> & { bookings: PackedList<ReadBooking> }
-
-export interface MergeRequest {
-  draft: PackedDraft
+export interface PackedReading extends Omit<Reading, 'bookings'> {
   accountId: string
-  /** Identifies the connection or the file that `reading` came from. */
+  /** Identifies the connection or the file that `bookings` came from. */
   source: string
-  reading: WithPackedBookings<Reading>
+  bookings: PackedList<ReadBooking>
 }
 
 export interface MergeResult {
-  /** The added bookings, and the known ones that the reading has updated. */
-  changed: PackedList<StoredBooking>
   addedCount: number
   knownIds: string[]
 }
 
-/** Runs in a worker thread. Pairs a reading with an account's bookings. A known booking keeps its id and the owner's choices. */
-export const mergeReading = ({ draft, accountId, source, reading: packedReading }: MergeRequest): MergeResult => {
+interface Merge extends MergeResult {
+  /** The added bookings, and the known ones that the reading has updated. */
+  changed: StoredBooking[]
+}
+
+/** Pairs a reading with its account's bookings among `ownerBookings`. A known booking keeps its id and the owner's choices. */
+export const mergeReading = (ownerBookings: StoredBooking[], { accountId, source, ...packedReading }: PackedReading): Merge => {
   const reading = { ...packedReading, bookings: unpackList(packedReading.bookings) }
-  const accountBookings = unpackDraft(draft).bookings.filter((booking) => booking.accountId === accountId)
+  const accountBookings = ownerBookings.filter((booking) => booking.accountId === accountId)
   const stored = withinReach(accountBookings, reading)
   const { known, added }: Pairing = stored.length > 0 ? pairBookings({ stored, reading }) : { known: [], added: reading.bookings }
 
@@ -52,5 +51,5 @@ export const mergeReading = ({ draft, accountId, source, reading: packedReading 
     const _id = createId()
     changed.push({ _id, accountId, providerTxId: reserveProviderId(booking.bankId) ?? _id, sources: [source], ...booking })
   }
-  return { changed: packList(changed), addedCount: added.length, knownIds }
+  return { changed, addedCount: added.length, knownIds }
 }

@@ -1,9 +1,9 @@
 import type { Owner } from '../../database/Owner'
 import type { ConnectionRow } from '../../models/Connection'
 import { dropAccounts } from '../accounts'
+import { withdrawSource } from '../bookingSources'
 import { changeBooks, type OpenBooks } from '../books/changeBooks'
 import { dropContract } from '../contracts/contracts'
-import { withdrawSource } from '../storeBookings'
 import { queueRevocations } from './revocations'
 import { syncSource } from './storeSync'
 

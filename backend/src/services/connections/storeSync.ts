@@ -7,9 +7,10 @@ import { queueIfLarge } from '../../database/runTransaction'
 import type { ConnectionRow } from '../../models/Connection'
 import { countItems } from '../../utils/packedList'
 import { raiseAlert, settleAlerts } from '../alerts/raiseAlert'
-import { changeBooks, type OpenBooks } from '../books/changeBooks'
+import { extendCoverage, openAccount } from '../bookingSources'
+import { storeReadings } from '../books/changeBooks'
 import { type LockedBooks, lockBooks } from '../books/lockBooks'
-import { openAccount, storeBookings } from '../storeBookings'
+import type { PackedReading } from '../books/mergeReading'
 import { stillLeased } from './lease'
 import { alertRenewal } from './lifecycle'
 import type { AccountRead, BankRead } from './readBank'
@@ -17,12 +18,12 @@ import type { AccountRead, BankRead } from './readBank'
 /** All syncs of an account are one source of bookings, whichever connection made them. */
 export const syncSource = (accountId: string): string => `sync:${accountId}`
 
-/** Answers the account's id. An account that two logins share stays with the newer consent. */
-const storeAccount = async (books: OpenBooks, connection: ConnectionRow, read: AccountRead): Promise<string> => {
+/** Returns the reading to merge into the stored account. An account that two logins share stays with the newer consent. */
+const storeAccount = async (books: LockedBooks, connection: ConnectionRow, read: AccountRead): Promise<PackedReading> => {
   const { account, bookings, covers, problem } = read
   const { bankName, sample, historyRead } = connection
   const stored = await openAccount(books, { ...account, bankName, sample })
-  await storeBookings(books, stored._id, syncSource(stored._id), { kind: 'sync', bookings, covers })
+  const source = syncSource(stored._id)
   await books.accounts.updateMany({ _id: stored._id }, {
     $set: {
       connectionId: historyRead.includes(stored._id) ? stored.connectionId ?? connection._id : connection._id,
@@ -30,6 +31,7 @@ const storeAccount = async (books: OpenBooks, connection: ConnectionRow, read: A
       name: account.name ?? stored.name,
       ownerName: account.ownerName ?? stored.ownerName,
       balanceCents: account.balanceCents ?? stored.balanceCents,
+      coverage: extendCoverage(stored, source, covers),
       problem,
       ...!problem && { lastSyncAt: books.context.clock.now(), unreadableCount: read.unreadable },
     },
@@ -38,21 +40,23 @@ const storeAccount = async (books: OpenBooks, connection: ConnectionRow, read: A
   if (!problem && countItems(bookings) > 0) {
     await books.connections.updateMany({ _id: connection._id }, { $addToSet: { historyRead: stored._id } })
   }
-  return stored._id
+  return { kind: 'sync', accountId: stored._id, source, bookings, covers }
 }
 
-const storeAccounts = async (books: OpenBooks, connection: ConnectionRow, { reads, listed }: BankRead): Promise<void> => {
+const storeAccounts = async (books: LockedBooks, connection: ConnectionRow, { reads, listed }: BankRead): Promise<void> => {
   const connectionId = connection._id
-  const ids: string[] = []
+  const readings: PackedReading[] = []
   for (const read of reads) {
-    ids.push(await storeAccount(books, connection, read))
+    readings.push(await storeAccount(books, connection, read))
   }
   await books.keptReads.remove({ connectionId })
   if (listed) {
+    const ids = readings.map(({ accountId }) => accountId)
     // An account that the bank has stopped listing keeps its history. One that the new consent never had is let go as well.
     await books.accounts.updateMany({ connectionId, _id: { $nin: ids } }, { $set: { problem: 'account_unavailable' } })
     await books.accounts.updateMany({ connectionId, _id: { $nin: [...ids, ...connection.historyRead] } }, { $set: { connectionId: null } })
   }
+  await storeReadings(books, readings)
 }
 
 /** A connection is in error only if no account could be read, but any account's failure is worth one alert. */
@@ -87,15 +91,15 @@ const recordOutcome = async (books: LockedBooks, connection: ConnectionRow, { li
 
 /** Stores a sync as a whole, unless its connection has been removed or renewed meanwhile. */
 export const storeSync = (owner: Owner, connection: ConnectionRow, read: BankRead): Promise<void> => {
-  const whileLeased = <Books extends LockedBooks>(storeReads?: (books: Books) => Promise<void>) => async (books: Books): Promise<void> => {
-    if (await books.connections.count(stillLeased(connection))) {
-      // First, so that the lease's heartbeat waits for this transaction and does not make it start over.
-      await recordOutcome(books, connection, read)
-      await storeReads?.(books)
-    }
-  }
   const bookingCount = sumOf(read.reads, ({ bookings }) => countItems(bookings))
-  return read.reads.length > 0
-    ? queueIfLarge(bookingCount, () => changeBooks(owner, whileLeased((books) => storeAccounts(books, connection, read))))
-    : lockBooks(owner, whileLeased())
+  return queueIfLarge(bookingCount, () => lockBooks(owner, async (books) => {
+    if (!await books.connections.count(stillLeased(connection))) {
+      return
+    }
+    // First, so that the lease's heartbeat waits for this transaction and does not make it start over.
+    await recordOutcome(books, connection, read)
+    if (read.reads.length > 0) {
+      await storeAccounts(books, connection, read)
+    }
+  }))
 }

@@ -3,9 +3,9 @@ import { distinct, groupBy } from '@mietfluss/core/collections'
 import type { NewRow } from '../../database/bulkWrites'
 import type { Owner } from '../../database/Owner'
 import type { SearchBlockRow } from '../../models/SearchBlock'
+import type { StoredBooking } from '../../models/Transaction'
 import { generateBlocks } from '../../utils/packedList'
-import type { UnpackedDraft } from '../books/packedDraft'
-import { searchTextOf } from './searchText'
+import type { AppliedDraft } from '../books/applyDraft'
 
 /** `rows` replace all stored blocks of `months`. */
 export interface SearchBlockChanges {
@@ -14,12 +14,13 @@ export interface SearchBlockChanges {
 }
 
 /** Builds the blocks of each month in which a booking was added, changed or removed. */
-export const buildSearchBlocks = ({ bookings, changedIds, obsoleteBookings }: UnpackedDraft): SearchBlockChanges => {
+export const buildSearchBlocks = (draft: AppliedDraft, getSearchText: (booking: StoredBooking) => string): SearchBlockChanges => {
+  const { bookings, changedIds, obsoleteBookings } = draft
   const changedBookings = bookings.filter(({ _id }) => changedIds.has(_id))
   const months = distinct([...changedBookings, ...obsoleteBookings].map(({ bookingDate }) => monthOf(bookingDate)))
   const bookingsByMonth = groupBy(bookings, ({ bookingDate }) => monthOf(bookingDate))
   const rows = months.flatMap((month) =>
-    Array.from(generateBlocks(bookingsByMonth.get(month) ?? []), (block) => ({ month, searchText: block.map(searchTextOf).join('\n') })))
+    Array.from(generateBlocks(bookingsByMonth.get(month) ?? []), (block) => ({ month, searchText: block.map(getSearchText).join('\n') })))
   return { months, rows }
 }
 

@@ -2,18 +2,19 @@ import type { BookingFacts } from '@mietfluss/core'
 import { parseTypedAmount } from '@mietfluss/core/money'
 import escapeStringRegexp from 'escape-string-regexp'
 
+const foldNonAscii = (characters: string): string => characters.normalize('NFKD').replace(/\p{M}/gu, '').replaceAll('ß', 'ss')
+
 /** "Müller", "Mueller" and "MULLER" come out the same. */
-const fold = (text: string): string =>
-  text.toLowerCase().normalize('NFKD').replace(/\p{M}/gu, '').replaceAll('ß', 'ss').replace(/(?<=[aou])e/g, '')
+const foldText = (text: string): string => text.toLowerCase().replace(/[\x80-\uFFFF]+/g, foldNonAscii).replace(/(?<=[aou])e/g, '')
 
 const amountText = (cents: number): string => ` ${(Math.abs(cents) / 100).toFixed(2)} `
 
 export const searchTextOf = ({ counterparty, remittance, amountCents }: BookingFacts): string =>
-  fold(`${counterparty ?? ''} ${remittance}`) + amountText(amountCents)
+  foldText(`${counterparty ?? ''} ${remittance}`) + amountText(amountCents)
 
 /** One pattern for each word of a search. A word that reads as an amount also finds that amount. */
 export const searchPatterns = (search: string): RegExp[] =>
   search.split(/\s+/).filter((word) => !/^(€|eur|)$/i.test(word)).map((word) => {
     const cents = parseTypedAmount(word)
-    return new RegExp([fold(word), ...cents === null ? [] : [amountText(cents)]].map(escapeStringRegexp).join('|'))
+    return new RegExp([foldText(word), ...cents === null ? [] : [amountText(cents)]].map(escapeStringRegexp).join('|'))
   })

@@ -1,6 +1,6 @@
 import { collectionsOf, type Owner } from '../../database/Owner'
 import { User } from '../../models/User'
-import { evictSnapshot } from '../books/bookingCache'
+import { evictSnapshot } from '../books/snapshotCache'
 import { lockBooks } from '../books/lockBooks'
 import { revokeAllConsents } from '../connections/revocations'
 

@@ -1,21 +1,16 @@
 import { mergeRanges } from '@mietfluss/core/calendar'
 import { distinct } from '@mietfluss/core/collections'
 import type { DayRange } from '@mietfluss/types'
-import type { ReadAccount, Reading } from '../banking/ReadBooking'
+import type { ReadAccount } from '../banking/ReadBooking'
 import type { AccountRow } from '../models/Account'
 import { dropAccounts } from './accounts'
 import type { OpenBooks } from './books/changeBooks'
-import type { WithPackedBookings } from './books/mergeReading'
-
-export interface Stored {
-  added: number
-  knownIds: string[]
-}
+import type { LockedBooks } from './books/lockBooks'
 
 export const lastCoveredDay = (ranges: DayRange[]): string => ranges.reduce((last, { to }) => (to > last ? to : last), '')
 
 /** Finds an account by IBAN and currency, or without an IBAN by bank, name and currency. Makes it if it is new. */
-export const openAccount = async (books: OpenBooks, account: ReadAccount & Pick<AccountRow, 'bankName' | 'sample'>): Promise<AccountRow> => {
+export const openAccount = async (books: LockedBooks, account: ReadAccount & Pick<AccountRow, 'bankName' | 'sample'>): Promise<AccountRow> => {
   const { iban, currency, bankName, ownerName, balanceCents, sample } = account
   const name = account.name ?? bankName ?? `•••• ${iban?.slice(-4)}`
   return await books.accounts.findOne(iban ? { iban, currency } : { iban, bankName, name, currency })
@@ -25,19 +20,10 @@ export const openAccount = async (books: OpenBooks, account: ReadAccount & Pick<
     })
 }
 
-const addCoverage = async (books: OpenBooks, accountId: string, source: string, covers: DayRange[]): Promise<void> => {
-  const { coverage } = await books.accounts.get({ _id: accountId })
-  const own = mergeRanges([...coverage.filter((range) => range.source === source), ...covers]).map((range) => ({ ...range, source }))
-  await books.accounts.updateMany({ _id: accountId }, { $set: { coverage: [...coverage.filter((range) => range.source !== source), ...own] } })
-}
-
-/** Stores what a connection or a file (the `source`) says of an account. A known booking keeps its id and the owner's choices. */
-export const storeBookings = async (books: OpenBooks, accountId: string, source: string, reading: WithPackedBookings<Reading>): Promise<Stored> => {
-  const draft = await books.bookings.pack()
-  const { changed, addedCount, knownIds } = await books.context.workers.run('mergeReading', { draft, accountId, source, reading })
-  books.bookings.putPacked(changed)
-  await addCoverage(books, accountId, source, reading.covers)
-  return { added: addedCount, knownIds }
+/** Returns the account's coverage after a connection or a file (the `source`) has supplied the days of `covers`. */
+export const extendCoverage = ({ coverage }: AccountRow, source: string, covers: DayRange[]): AccountRow['coverage'] => {
+  const sourceRanges = mergeRanges([...coverage.filter((range) => range.source === source), ...covers]).map((range) => ({ ...range, source }))
+  return [...coverage.filter((range) => range.source !== source), ...sourceRanges]
 }
 
 /** Removes what only this source supplied: bookings, covered days, and unconnected accounts. Answers the number of bookings. */
