@@ -1,7 +1,8 @@
-import { describe, expect, jest, test } from '@jest/globals'
+import { afterEach, describe, expect, jest, test } from '@jest/globals'
 import { APP_REDIRECT_URL } from '@mietfluss/types'
 import mongoose from 'mongoose'
 import { collectionsOf } from '../../src/database/Owner'
+import { apiClient } from '../support/apiClient'
 import { bankAccount, banking, entry } from '../support/banks'
 import { fillBooks } from '../support/busyBooks'
 import { everythingStored } from '../support/everythingStored'
@@ -10,8 +11,10 @@ import { testServer, TODAY } from '../support/testServer'
 import { signInTools } from './signInTools'
 
 const server = testServer()
-const { post, signUp, statusWith, refresh } = signInTools(server)
+const { post, signUp, statusWith, refresh, letMinutesPass } = signInTools(server)
 const { putBank, consentCode } = banking(server)
+
+afterEach(() => jest.restoreAllMocks())
 
 const byId = (rows) => rows.toSorted((a, b) => a.id.localeCompare(b.id))
 
@@ -69,6 +72,46 @@ describe('deleting the account', () => {
     expect(server.sandboxBank.consentsAt(bankId).map(({ status }) => status)).toEqual(['terminatedByTpp', 'terminatedByTpp'])
     expect([await statusWith(session), (await refresh(session)).status, (await post('/auth/login', session.credentials)).status]).toEqual([401, 401, 401])
     expect(await (await signUp(session.credentials)).api.list('/transactions')).toEqual([])
+  })
+
+  test.each([0, 16])('is confirmed by the 401 of a repeat after %i minutes', async (minutes) => {
+    const { api } = await signUp()
+    await api.delete('/account')
+    letMinutesPass(minutes)
+    expect(await api.send('DELETE', '/account')).toMatchObject({ status: 401, body: { error: { code: 'account_deleted' } } })
+  })
+
+  test('is confirmed by the 401 of a concurrent repeat', async () => {
+    const { api } = await signUp()
+    const responses = await Promise.all([api.send('DELETE', '/account'), api.send('DELETE', '/account')])
+    expect(responses.flatMap(({ body }) => body.error?.code ?? [])).toEqual(['account_deleted'])
+  })
+
+  test.each([0, 16])('is not confirmed for a revoked token of an existing account after %i minutes', async (minutes) => {
+    const session = await signUp()
+    await post('/auth/logout', session)
+    letMinutesPass(minutes)
+    expect(await session.api.send('DELETE', '/account')).toMatchObject({ status: 401, body: { error: { code: 'unauthorised' } } })
+  })
+
+  test('is not disclosed to a token with an invalid signature', async () => {
+    const { api, accessToken } = await signUp()
+    await api.delete('/account')
+    letMinutesPass(16)
+    const invalidToken = accessToken.replace(/[^.]+$/, 'A'.repeat(43))
+    expect((await apiClient(server.url, invalidToken).send('GET', '/account')).body.error.code).toBe('unauthorised')
+  })
+
+  test('logs no error when it interrupts a first sync', async () => {
+    const owner = await server.newOwner()
+    const logError = jest.spyOn(server.context.logger, 'error')
+    const { fetchTransactions } = server.context.bankProvider
+    jest.spyOn(server.context.bankProvider, 'fetchTransactions')
+      .mockImplementationOnce((...input) => fetchTransactions(...input).finally(() => owner.delete('/account')))
+    const bankId = putBank([bankAccount([entry('2026-11-03')])])
+    await owner.post('/connections/finish', { code: await consentCode(owner, '/connections', { bankId }) })
+    await server.context.background.idle()
+    expect(logError).not.toHaveBeenCalled()
   })
 
   test('cancels the jobs that wait for this owner, and no other\'s', async () => {

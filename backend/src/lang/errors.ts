@@ -10,6 +10,11 @@ export const signInAgain: Wording = {
   de: 'Bitte melden Sie sich erneut an.',
 }
 
+export const accountDeleted: Wording = {
+  en: 'Your account has been deleted.',
+  de: 'Ihr Konto wurde gelöscht.',
+}
+
 export const checkInput: Wording = {
   en: 'Please check your entries.',
   de: 'Bitte prüfen Sie Ihre Eingaben.',

@@ -20,6 +20,10 @@ export const notFound = (): ApiError => new ApiError(404, 'not_found', texts.not
 
 export const unauthorised = (): ApiError => new ApiError(401, 'unauthorised', texts.signInAgain)
 
+export const createAccountDeletedError = (): ApiError => new ApiError(401, 'account_deleted', texts.accountDeleted)
+
+export const isAccountDeleted = (error: unknown): boolean => error instanceof ApiError && error.code === 'account_deleted'
+
 export const invalidFields = (fields: Record<string, Wording>): ApiError => new ApiError(400, 'invalid_input', texts.checkInput, fields)
 
 /** A 400 that names, for each field, the rule that it breaks. */

@@ -1,9 +1,9 @@
-import { jwtVerify, SignJWT } from 'jose'
+import { errors, jwtVerify, SignJWT } from 'jose'
 import type { Context } from '../../Context'
 import { ownerOf } from '../../database/Owner'
 import { expiringIn, SignIn } from '../../models/auth'
 import { User, type UserRow } from '../../models/User'
-import { unauthorised } from '../../utils/ApiError'
+import { type ApiError, createAccountDeletedError, unauthorised } from '../../utils/ApiError'
 import { keyedHash, randomToken } from './secrets'
 
 const ACCESS_SECONDS = 15 * 60
@@ -32,14 +32,21 @@ const accessTokenFor = (context: Context, { userId, sessionId }: SignedIn): Prom
     .sign(accessKey(context))
 }
 
+/** For a token with a valid signature. `account_deleted` lets a client whose deletion response was lost confirm the deletion. */
+const createStaleTokenError = async (userId: string): Promise<ApiError> =>
+  (await User.exists({ _id: userId }) ? unauthorised() : createAccountDeletedError())
+
 /** Looks the sign-in up each time, so that its end, or the owner's deletion, takes effect at once. */
 export const verifyAccessToken = async (context: Context, accessToken: string): Promise<SignedIn> => {
   const options = { algorithms: ['HS256'], currentDate: context.clock.now() }
-  const verified = await jwtVerify<{ sub: string, sid: string }>(accessToken, accessKey(context), options).catch(() => null)
-  if (!verified || !await SignIn.exists({ _id: verified.payload.sid, userId: verified.payload.sub })) {
-    throw unauthorised()
+  const { payload } = await jwtVerify<{ sub: string, sid: string }>(accessToken, accessKey(context), options).catch(async (error: unknown) => {
+    // jose verifies the signature before the expiry.
+    throw error instanceof errors.JWTExpired ? await createStaleTokenError(String(error.payload.sub)) : unauthorised()
+  })
+  if (!await SignIn.exists({ _id: payload.sid, userId: payload.sub })) {
+    throw await createStaleTokenError(payload.sub)
   }
-  return { userId: verified.payload.sub, sessionId: verified.payload.sid }
+  return { userId: payload.sub, sessionId: payload.sid }
 }
 
 /** A refresh token is two secrets: the first stays and names the sign-in, the second rotates. */

@@ -1,7 +1,7 @@
 import { type Owner, ownerOf } from '../../database/Owner'
 import { runTransaction } from '../../database/runTransaction'
 import { User, type UserRow } from '../../models/User'
-import { unauthorised } from '../../utils/ApiError'
+import { createAccountDeletedError } from '../../utils/ApiError'
 import { createId } from '../../utils/createId'
 import { createKeyedLimit } from '../../utils/keyedLimit'
 
@@ -26,7 +26,7 @@ export const lockBooks = async <Result>({ context, userId }: Owner, work: (books
     const head = await owner.head.updateOne({ _id: userId }, { $set: { lockId: createId() } }, { upsert: true, returnDocument: 'before' })
     const user = await User.findById(userId, null, { session }).lean()
     if (!user) {
-      throw unauthorised()
+      throw createAccountDeletedError()
     }
     const followUps: (() => unknown)[] = []
     const result = await work({ ...owner, user, revision: head?.revision, afterCommit: (next) => followUps.push(next) })

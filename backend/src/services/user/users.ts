@@ -3,7 +3,7 @@ import type { Context } from '../../Context'
 import type { Owner } from '../../database/Owner'
 import { emailTaken } from '../../lang/auth'
 import { User, type UserRow } from '../../models/User'
-import { ApiError, unauthorised } from '../../utils/ApiError'
+import { ApiError, createAccountDeletedError } from '../../utils/ApiError'
 import { redeemCode, sendCode } from '../auth/mailCodes'
 import { limitMails } from '../auth/rateLimits'
 
@@ -18,10 +18,10 @@ export const createUser = async ({ clock }: Context, fields: Pick<UserRow, 'emai
   }
 }
 
-export const getUser = ({ userId }: Owner): Promise<UserRow> => User.findById(userId).lean().orFail(unauthorised)
+export const getUser = ({ userId }: Owner): Promise<UserRow> => User.findById(userId).lean().orFail(createAccountDeletedError)
 
 export const updateUser = ({ userId }: Owner, update: UpdateQuery<UserRow>): Promise<UserRow> =>
-  User.findByIdAndUpdate(userId, update, { returnDocument: 'after' }).lean().orFail(unauthorised)
+  User.findByIdAndUpdate(userId, update, { returnDocument: 'after' }).lean().orFail(createAccountDeletedError)
 
 export const sendEmailCode = async (owner: Owner): Promise<void> => {
   const user = await getUser(owner)
