@@ -1,4 +1,3 @@
-import { pipeline } from 'node:stream/promises'
 import { type Endpoint, type EndpointName, endpoints, type Endpoints } from '@mietfluss/types'
 import type { Request, RequestHandler, Response } from 'express'
 import type { Context } from '../Context'
@@ -7,6 +6,7 @@ import { ownerOf } from '../database/Owner'
 import { authenticate } from '../middlewares/authenticate'
 import { languageOf } from '../middlewares/language'
 import { readIdempotency } from '../middlewares/readIdempotency'
+import { sendDownload } from '../middlewares/sendDownload'
 import { validate } from '../middlewares/validate'
 import { notFound } from '../utils/ApiError'
 import { createKeyedLimit } from '../utils/keyedLimit'
@@ -46,13 +46,12 @@ export const route = <Name extends EndpointName>(name: Name, controller: Control
       params: params?.data,
       query,
       body,
-      idempotency: endpoint.acceptsIdempotencyKey && readIdempotency(request, { name, params: params?.data, body }),
+      idempotency: endpoint.acceptsIdempotencyKey && readIdempotency(request, { name, params: params?.data, body, fileHash: request.file?.filename }),
       ...signedIn && { owner: ownerOf(context, signedIn.userId), sessionId: signedIn.sessionId },
     } as Call<Endpoints[Name]>)
 
     if (endpoint.download) {
-      const { fileName, content } = answer as Download
-      await pipeline(content, response.attachment(fileName).type(endpoint.download))
+      await sendDownload(response, answer as Download, endpoint.download)
     } else if (ArrayBuffer.isView(answer)) {
       response.type('json').send(answer)
     } else {
