@@ -3452,6 +3452,17 @@ paths:
         - statements
       security:
         - accessToken: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^([!#-~]{1,255}|"[!#-~]{1,255}")$
+            description: Makes the request safe to repeat for seven days. Up to 255 visible
+              ASCII characters, such as a UUID, optionally in double quotes.
+          required: false
+          description: Makes the request safe to repeat for seven days. Up to 255 visible
+            ASCII characters, such as a UUID, optionally in double quotes.
+          name: Idempotency-Key
+          in: header
       requestBody:
         content:
           multipart/form-data:

@@ -1,5 +1,6 @@
 import { describe, expect, jest, test } from '@jest/globals'
 import { IdempotencyRecord } from '../src/models/IdempotencyRecord'
+import { sample } from './reading/files'
 import { landlord, monthly, TENANT } from './support/landlord'
 import { LEASE } from './support/letFlat'
 import { testServer } from './support/testServer'
@@ -52,6 +53,41 @@ describe.each([
     await owner.delete(`${path}/${(await postWithKey(owner, path, body)).body.id}`)
     expect((await postWithKey(owner, path, body)).status).toBe(404)
     expect(await owner.list(path)).toEqual([])
+  })
+})
+
+describe('POST /statements', () => {
+  const uploadWithKey = (owner, sampleName = 'dkb.csv', key = 'key-1') => {
+    const form = new FormData()
+    form.set('file', new Blob([sample(sampleName)]), 'statement.csv')
+    return postWithKey(owner, '/statements', form, key)
+  }
+
+  test('returns the first import when the key is repeated', async () => {
+    const owner = await server.newOwner()
+    const firstResponse = await uploadWithKey(owner)
+    expect(await uploadWithKey(owner)).toMatchObject({ status: 200, body: { ...firstResponse.body, added: 19 } })
+    expect(await owner.list('/statements')).toHaveLength(1)
+  })
+
+  test('lists one import for concurrent requests with one key', async () => {
+    const owner = await server.newOwner()
+    const responses = await Promise.all([uploadWithKey(owner), uploadWithKey(owner)])
+    expect(responses.map(({ body }) => body.added)).toEqual([19, 19])
+    expect(await owner.list('/statements')).toHaveLength(1)
+  })
+
+  test('lists the same file under another key again', async () => {
+    const owner = await server.newOwner()
+    await uploadWithKey(owner, 'dkb.csv', 'key-1')
+    await uploadWithKey(owner, 'dkb.csv', 'key-2')
+    expect(await owner.list('/statements')).toMatchObject([{ added: 0 }, { added: 19 }])
+  })
+
+  test('rejects another file under the same key', async () => {
+    const owner = await server.newOwner()
+    await uploadWithKey(owner, 'dkb.csv')
+    expect((await uploadWithKey(owner, 'volksbank.csv')).status).toBe(422)
   })
 })
 

@@ -1,6 +1,7 @@
 import { type ImportResult, MAX_STATEMENT_BYTES } from '@mietfluss/types'
+import { randomUUID } from 'expo-crypto'
 import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker'
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { t } from '@/lang/i18n'
 import { api } from '@/services/api'
 import { hasStatus } from '@/services/ApiError'
@@ -34,13 +35,15 @@ interface StatementImport {
 export const useStatementImport = (): StatementImport => {
   const sample = useSample()
   const [stage, setStage] = useState<ImportStage>()
+  // One key per chosen file, so that a retry after a lost response returns the stored import.
+  const idempotencyKey = useRef('')
   const uri = stage?.file.uri
   useEffect(() => (uri ? () => discardPickedFile(uri) : undefined), [uri])
 
   const { run: send } = useWrite(({ file, account }: Upload) => {
     const onProgress = (sentShare: number): void => setStage((now) => (now?.name === 'reading' ? { ...now, sentShare } : now))
     setStage({ name: 'reading', file, sentShare: 0 })
-    return api.importStatement({ file, body: account ?? {}, onProgress })
+    return api.importStatement({ file, body: account ?? {}, idempotencyKey: idempotencyKey.current, onProgress })
   }, {
     onDone: (result, { file }) => setStage({ name: 'reading', file, sentShare: 1, result }),
     onError: (error, { file, account }) => {
@@ -60,6 +63,7 @@ export const useStatementImport = (): StatementImport => {
     if (!file) {
       return
     }
+    idempotencyKey.current = randomUUID()
     if ((file.size ?? 0) > MAX_STATEMENT_BYTES) {
       setStage({ name: 'refused', file, message: t('statements.tooLarge', STATEMENT_LIMIT) })
     } else if (sample.present) {

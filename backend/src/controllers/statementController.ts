@@ -12,12 +12,12 @@ export const presentImport = ({ _id, fileName, format, accountIds, added, known,
 
 export const list: Controller<'listImports'> = async ({ owner, query }) => pageFrom((await statements.listImports(owner)).map(presentImport), query)
 
-export const upload: Controller<'importStatement'> = async ({ owner, request: { file }, body }) => {
+export const upload: Controller<'importStatement'> = async ({ owner, request: { file }, body, idempotency }) => {
   if (!file) {
     throw statements.refusedFile({ code: 'file_required' })
   }
   const fileName = tidy(file.originalname).slice(0, MAX_FILE_NAME_LENGTH)
-  const row = await statements.importStatement(owner, { ...body, fileName, gzipBytes: file.buffer, fingerprint: file.filename })
+  const row = await statements.importStatement(owner, { ...body, fileName, gzipBytes: file.buffer, fingerprint: file.filename }, idempotency)
   return { ...presentImport(row), findings: await findingsOf(owner, row.accountIds) }
 }
 

@@ -16,6 +16,7 @@ import { changeBooks, storeReadings } from './books/changeBooks'
 import { type LockedBooks, lockBooks } from './books/lockBooks'
 import type { MergeResult, PackedReading } from './books/mergeReading'
 import { MAX_BOOKINGS } from './books/storeDerived'
+import { createOrLoad, type Idempotency } from './idempotency'
 
 export interface Upload {
   fileName: string
@@ -28,6 +29,7 @@ export interface Upload {
 
 export type ImportSummary = Omit<StatementImportRow, 'knownIds'>
 type ImportResult = Pick<StatementImportRow, 'accountIds' | 'added' | 'knownIds'>
+type UploadedFile = Pick<CompressedStatementFile, 'gzipBytes' | 'iban' | 'currency'>
 type NewImport = Pick<StatementImportRow, 'source' | 'fileName' | 'createdAt'>
 
 export const refusedFile = (refusal: Refusal): ApiError => {
@@ -79,17 +81,20 @@ const storeStatements = async (books: LockedBooks, source: string, statements: P
   }
 }
 
+const storeImportOnce = (books: LockedBooks, idempotency: Idempotency | undefined, store: () => Promise<StatementImportRow>): Promise<StatementImportRow> =>
+  createOrLoad(books, idempotency, store, (_id) => books.imports.get({ _id }))
+
 /** A file whose bookings are all still there is not read a second time. */
-const repeatImport = async (books: Owner, again: NewImport): Promise<StatementImportRow | null> => {
+const repeatImport = async (books: LockedBooks, again: NewImport, idempotency?: Idempotency): Promise<StatementImportRow | null> => {
   const earlier = await books.imports.findOne({ source: again.source }, { sort: { _id: -1 } })
   if (!earlier || await books.accounts.count({ _id: { $in: earlier.accountIds } }) < earlier.accountIds.length) {
     return null
   }
   const { format, accountIds, knownIds, from, to, added, known } = earlier
-  return books.imports.insert({ ...again, format, accountIds, knownIds, from, to, added: 0, known: added + known })
+  return storeImportOnce(books, idempotency, () => books.imports.insert({ ...again, format, accountIds, knownIds, from, to, added: 0, known: added + known }))
 }
 
-const readAndStore = async (owner: Owner, file: Pick<CompressedStatementFile, 'gzipBytes' | 'iban' | 'currency'>, row: NewImport): Promise<StatementImportRow> => {
+const readAndStore = async (owner: Owner, file: UploadedFile, row: NewImport, idempotency?: Idempotency): Promise<StatementImportRow> => {
   const { workers, clock } = owner.context
   const read = await workers.run('readPackedStatements', { ...file, today: clock.today(), maxBookings: MAX_BOOKINGS }).catch(refuseIfOutOfMemory)
   if ('refusal' in read) {
@@ -98,19 +103,21 @@ const readAndStore = async (owner: Owner, file: Pick<CompressedStatementFile, 'g
   const covered = mergeRanges(read.statements.flatMap(({ covers }) => covers))
   const to = lastCoveredDay(covered)
   const bookingCount = sumOf(read.statements, ({ bookings }) => countItems(bookings))
-  return queueIfLarge(bookingCount, () => lockBooks(owner, async (books) => {
+  return queueIfLarge(bookingCount, () => lockBooks(owner, (books) => storeImportOnce(books, idempotency, async () => {
     const result = await storeStatements(books, row.source, read.statements)
     return books.imports.insert({ ...row, ...result, format: read.format, known: bookingCount - result.added, from: covered[0]?.from ?? to, to })
-  }))
+  })))
 }
 
 /** Imports the whole file or, if any of it cannot be read, nothing. */
-export const importStatement = async (owner: Owner, { fileName, gzipBytes, fingerprint, iban, accountId }: Upload): Promise<StatementImportRow> => {
+export const importStatement = async (owner: Owner, upload: Upload, idempotency?: Idempotency): Promise<StatementImportRow> => {
+  const { fileName, gzipBytes, fingerprint, iban, accountId } = upload
   const account = accountId ? await owner.accounts.get({ _id: accountId }) : null
   const assumed = { iban: iban ?? account?.iban ?? undefined, currency: account?.currency ?? 'EUR' }
   const row = { source: digestOf([fingerprint, assumed]), fileName, createdAt: owner.context.clock.now() }
   const isRepeat = await owner.imports.count({ source: row.source }) > 0
-  return (isRepeat ? await lockBooks(owner, (books) => repeatImport(books, row)) : null) ?? readAndStore(owner, { gzipBytes, ...assumed }, row)
+  const repeatedImport = isRepeat ? await lockBooks(owner, (books) => repeatImport(books, row, idempotency)) : null
+  return repeatedImport ?? readAndStore(owner, { gzipBytes, ...assumed }, row, idempotency)
 }
 
 export const listImports = (owner: Owner): Promise<ImportSummary[]> =>

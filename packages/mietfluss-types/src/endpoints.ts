@@ -75,7 +75,9 @@ export const endpoints = {
   deleteAccount: { method: 'delete', path: '/accounts/:id', summary: 'Deletes an unconnected account and its bookings', params, answer: Done },
 
   listImports: { method: 'get', path: '/statements', summary: 'Lists imports, newest first', query: PageQuery, answer: pageOf(StatementImport) },
-  importStatement: { method: 'post', path: '/statements', summary: 'Imports a statement file', upload: true, body: StatementUpload, answer: ImportResult },
+  importStatement: {
+    method: 'post', path: '/statements', summary: 'Imports a statement file', acceptsIdempotencyKey, upload: true, body: StatementUpload, answer: ImportResult,
+  },
   undoImport: { method: 'delete', path: '/statements/:id', summary: 'Undoes an import', params, answer: ImportUndone },
 
   listProperties: { method: 'get', path: '/properties', summary: 'Lists properties', query: PageQuery, answer: pageOf(Property) },
