@@ -73,6 +73,17 @@ it('sends the same file again after a lost connection', async () => {
   expect(screen.getByLabelText('New transactions: 400')).toBeOnTheScreen()
 })
 
+it.each([
+  { button: 'Try again', expectedKeyCount: 1 },
+  { button: 'Choose another file', expectedKeyCount: 2 },
+])('has used $expectedKeyCount idempotency keys after a lost response and "$button"', async ({ button, expectedKeyCount }) => {
+  const app = await choose({ importStatement: noAnswer })
+  await press(button)
+  const keys = app.callsTo('importStatement').map(({ headers }) => headers['Idempotency-Key'])
+  expect(keys).toEqual(Array(2).fill(expect.stringMatching(/^[\da-f-]{36}$/)))
+  expect(new Set(keys).size).toBe(expectedKeyCount)
+})
+
 it('imports nothing until the sample is gone, if the owner wants it gone', async () => {
   const app = await choose({ importStatement: result, listAccounts: page([{ ...account, sample: true }]), removeSample: noAnswer })
   await press('Import')

@@ -2,7 +2,7 @@ import { hashKey, onlineManager, useMutation } from '@tanstack/react-query'
 import { useRef } from 'react'
 import { type FieldValues, get, type Path, type UseFormReturn } from 'react-hook-form'
 import { t } from '@/lang/i18n'
-import { ApiError, isNotFound, messageOf } from '@/services/ApiError'
+import { ApiError, isNotFound, isOutcomeUnknown, messageOf } from '@/services/ApiError'
 import { markAllStale, refreshAll } from '@/services/queryClient'
 import { toast } from '@/utils/toast'
 
@@ -46,10 +46,10 @@ const showInForm = <Values extends FieldValues>(error: ApiError, form?: Form<Val
 }
 
 /** A 404 shows that the cache is outdated. After a timeout, a network error or a 5xx, the write may have been stored. */
-const invalidateAfterFailure = ({ code, status }: ApiError): void => {
-  if (code === 'timeout' || status === 404) {
+const invalidateAfterFailure = (error: ApiError): void => {
+  if (error.code === 'timeout' || error.status === 404) {
     void refreshAll()
-  } else if (status === null || status >= 500) {
+  } else if (isOutcomeUnknown(error)) {
     // An immediate refetch would most likely fail too, and replace the write's toast with its own.
     void markAllStale()
   }

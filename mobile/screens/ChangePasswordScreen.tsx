@@ -1,22 +1,21 @@
 import { PasswordChange } from '@mietfluss/types'
 import type { ReactNode } from 'react'
-import type { z } from 'zod'
 import { Button, Layout, PasswordField, Text } from '@/components'
 import { NewPasswordField } from '@/components/auth/fields'
 import { PasswordByCode } from '@/components/auth/PasswordByCode'
 import { useUser } from '@/hooks/useDeviceState'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { useChangePasswordRequest } from '@/hooks/usePasswordRequests'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/routes'
-import { api } from '@/services/api'
 import { startSession } from '@/services/session'
 
 export const ChangePasswordScreen = ({ navigation }: ScreenProps<'ChangePassword'>): ReactNode => {
   const { email, hasPassword } = useUser()
   const form = useSchemaForm(PasswordChange, { currentPassword: '', password: '' })
-  const change = useWrite((body: z.input<typeof PasswordChange>) => api.changePassword({ body }), {
+  const change = useWrite(useChangePasswordRequest(), {
     form,
     refresh: false,
     success: t('auth.newPassword.saved'),

@@ -1,18 +1,17 @@
 import { SignUp } from '@mietfluss/types'
 import type { ReactNode } from 'react'
-import type { z } from 'zod'
 import { Button, Intro, Layout, Logo, Notice } from '@/components'
 import { EmailField, NewPasswordField } from '@/components/auth/fields'
 import { signsIn } from '@/hooks/useOwner'
+import { useSignUpRequest } from '@/hooks/usePasswordRequests'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/routes'
-import { api } from '@/services/api'
 
 export const SignUpScreen = ({ navigation }: ScreenProps<'SignUp'>): ReactNode => {
   const form = useSchemaForm(SignUp, { email: '', password: '' })
-  const signUp = useWrite((body: z.input<typeof SignUp>) => api.signUp({ body }), { ...signsIn, form })
+  const signUp = useWrite(useSignUpRequest(), { ...signsIn, form })
   const submit = form.handleSubmit(signUp.run)
   return (
     <Layout title={t('auth.signUp.title')} plain footer={<Button label={t('auth.signUp.submit')} busy={signUp.busy} onPress={submit} />}>

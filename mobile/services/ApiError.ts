@@ -39,5 +39,10 @@ export const messageOf = (error: unknown): string => (error instanceof ApiError 
 /** True for the API's own 404, and false for that of a proxy. */
 export const isNotFound = (error: unknown): boolean => error instanceof ApiError && error.code === 'not_found'
 
+export const isAccountDeleted = (error: unknown): boolean => error instanceof ApiError && error.code === 'account_deleted'
+
+/** True after a timeout, a network error or a 5xx: the server may have stored the write. */
+export const isOutcomeUnknown = (error: unknown): boolean => error instanceof ApiError && (error.status === null || error.status >= 500)
+
 export const hasStatus = (error: unknown, ...statuses: number[]): boolean =>
   error instanceof ApiError && statuses.some((status) => status === error.status)

@@ -2,8 +2,9 @@ import { Done, type Endpoint, type EndpointName, type Endpoints, endpoints, IDEM
 import type { AxiosRequestConfig } from 'axios'
 import type { DocumentPickerAsset } from 'expo-document-picker'
 import type { z } from 'zod'
-import { isNotFound } from './ApiError'
+import { isAccountDeleted, isNotFound } from './ApiError'
 import { send, sendSignedIn } from './http'
+import type { Tokens } from './session'
 
 const FILE_TIMEOUT_MS = 300_000
 
@@ -48,15 +49,16 @@ const multipart = ({ file, onProgress }: Upload, fields: object = {}): AxiosRequ
   data.append('file', file.file ?? ({ uri: file.uri, name: file.name, type: file.mimeType ?? 'application/octet-stream' } as unknown as Blob))
   return {
     data,
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: FILE_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
   }
 }
 
-/** A delete that is repeated after a lost response gets a 404. The resource is gone either way, so that counts as success. */
-const recoverRepeatedDelete = ({ method, answer }: Endpoint, error: unknown): z.output<typeof Done> => {
-  if (method === 'delete' && answer === Done && isNotFound(error)) {
+/** A delete that is repeated after a lost response gets a 404, or `account_deleted`. The resource is gone either way, so that counts as success. */
+const recoverRepeatedDelete = (name: EndpointName, error: unknown): z.output<typeof Done> => {
+  const { method, answer }: Endpoint = endpoints[name]
+  const isDeleted = name === 'deleteUser' ? isAccountDeleted(error) : isNotFound(error)
+  if (method === 'delete' && answer === Done && isDeleted) {
     return { ok: true }
   }
   throw error
@@ -65,16 +67,18 @@ const recoverRepeatedDelete = ({ method, answer }: Endpoint, error: unknown): z.
 export const call = async <Answer>(name: EndpointName, request: AnyRequest = {}): Promise<Answer> => {
   const { params, query, body, idempotencyKey, signal, file, onProgress } = request
   const { method, path, open, download }: Endpoint = endpoints[name]
-  const answer = await (open ? send : sendSignedIn)({
+  const config: AxiosRequestConfig = {
     method,
     url: path.replace(/:(\w+)/g, (_, key: string) => encodeURIComponent(String(params?.[key]))),
     params: query,
     data: body,
     signal,
-    headers: { [IDEMPOTENCY_KEY_HEADER]: idempotencyKey },
+    headers: { [IDEMPOTENCY_KEY_HEADER]: idempotencyKey, ...(file && { 'Content-Type': 'multipart/form-data' }) },
     ...(file && multipart({ file, onProgress }, body)),
     ...(download && { responseType: 'arraybuffer', timeout: FILE_TIMEOUT_MS }),
-  }).catch((error: unknown) => recoverRepeatedDelete(endpoints[name], error))
+  }
+  const sendRequest = (tokens?: Tokens | null): Promise<unknown> => send(config, tokens).catch((error: unknown) => recoverRepeatedDelete(name, error))
+  const answer = await (open ? sendRequest() : sendSignedIn(sendRequest))
   return (download ? { mimeType: download, bytes: answer } : answer) as Answer
 }
 

@@ -4,7 +4,7 @@ import axiosRetry, { exponentialDelay } from 'axios-retry'
 import { apiUrl } from '@/config/env'
 import { language, t } from '@/lang/i18n'
 import { toast } from '@/utils/toast'
-import { ApiError, hasStatus } from './ApiError'
+import { ApiError, hasStatus, isAccountDeleted } from './ApiError'
 import { endSession, readTokens, storeTokens, type Tokens } from './session'
 
 export const http = axios.create({ timeout: 30_000, transitional: { clarifyTimeoutError: true } })
@@ -26,7 +26,7 @@ export const send = async <Answer>(request: AxiosRequestConfig, tokens?: Tokens 
 }
 
 /** Null if the owner is signed out. Only the server's refusal does that; any other failure leaves the session as it is. */
-const renew = async (stale: Tokens | null): Promise<Tokens | null> => {
+const renew = async (stale: Tokens | null, signOutMessage: string): Promise<Tokens | null> => {
   const held = await readTokens()
   if (!held) {
     await endSession()
@@ -47,7 +47,7 @@ const renew = async (stale: Tokens | null): Promise<Tokens | null> => {
       throw error
     }
     if (await stillHeld()) {
-      toast.info(t('auth.sessionEnded'))
+      toast.info(signOutMessage)
       await endSession()
     }
   }
@@ -57,21 +57,21 @@ const renew = async (stale: Tokens | null): Promise<Tokens | null> => {
 let renewal: Promise<Tokens | null> | null = null
 
 /** Sends with the owner's token. Calls that meet a 401 together share one refresh, and each is sent once more. */
-export const sendSignedIn = async <Answer>(request: AxiosRequestConfig): Promise<Answer> => {
+export const sendSignedIn = async <Answer>(sendRequest: (tokens: Tokens | null) => Promise<Answer>): Promise<Answer> => {
   const tokens = await readTokens()
   try {
-    return await send<Answer>(request, tokens)
+    return await sendRequest(tokens)
   } catch (error) {
     if (!hasStatus(error, 401)) {
       throw error
     }
-    renewal ??= renew(tokens).finally(() => {
+    renewal ??= renew(tokens, t(isAccountDeleted(error) ? 'auth.accountDeleted' : 'auth.sessionEnded')).finally(() => {
       renewal = null
     })
     const renewed = await renewal
     if (!renewed) {
       throw error
     }
-    return send<Answer>(request, renewed)
+    return sendRequest(renewed)
   }
 }

@@ -2,6 +2,7 @@ import { ForgotPassword, PasswordReset, type Session } from '@mietfluss/types'
 import { type ReactNode, useState } from 'react'
 import type { z } from 'zod'
 import { Button, IconTile, Intro, Layout, Text } from '@/components'
+import { useResetPasswordRequest } from '@/hooks/usePasswordRequests'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
@@ -38,7 +39,7 @@ interface PasswordByCodeProps {
 const PasswordStep = ({ title, email, onDone }: Required<PasswordByCodeProps>): ReactNode => {
   const form = useSchemaForm(PasswordReset, { email, code: '', password: '' })
   const resend = useWrite(sendCode, { refresh: false, success: t('auth.code.resent') })
-  const reset = useWrite((body: z.input<typeof PasswordReset>) => api.resetPassword({ body }), {
+  const reset = useWrite(useResetPasswordRequest(), {
     form,
     refresh: false,
     success: t('auth.newPassword.saved'),

@@ -11,6 +11,7 @@ export const auth: typeof en.auth = {
   withGoogle: 'Weiter mit Google',
   newHere: 'Neu bei Mietfluss?',
   sessionEnded: 'Sie wurden abgemeldet. Bitte melden Sie sich erneut an.',
+  accountDeleted: 'Ihr Konto wurde gelöscht.',
   signUp: {
     title: 'Konto erstellen',
     headline: 'Willkommen bei Mietfluss',

@@ -9,6 +9,7 @@ export const auth = {
   withGoogle: 'Continue with Google',
   newHere: 'New to Mietfluss?',
   sessionEnded: 'You have been signed out. Please sign in again.',
+  accountDeleted: 'Your account has been deleted.',
   signUp: {
     title: 'Create an account',
     headline: 'Welcome to Mietfluss',
