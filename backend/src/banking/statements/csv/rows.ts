@@ -20,10 +20,6 @@ const CONCLUSIVE_ROLE_COUNT = 5
 /** Spreadsheets' ways to keep a cell as text: `="0815"` and `'-45`. */
 const TEXT_GUARD = /^="(.*)"$|^'(?=[-+=\d])/s
 const NOTHING = /^(?:n\/a|null|-{1,2})$/i
-const LINE_BREAK_OR_NO_BREAK_SPACE = /[\r\n\u00A0]/
-
-/** Applied per cell, because replacing in the whole text would copy it. */
-const normaliseWhitespace = (cell: string): string => cell.replaceAll('\r', '').replaceAll('\u00A0', ' ')
 
 export const cleanCell = (cell: string | undefined): string => {
   const text = cell ? cell.trim() : ''
@@ -60,7 +56,7 @@ const isComplete = ({ header }: HeaderCandidate): boolean => hasDay(header) && h
 /** The first lines of `text`, split at each delimiter. Those with the most known column names come first. */
 const listHeaderCandidates = (text: string): HeaderCandidate[] => {
   const candidates: HeaderCandidate[] = []
-  for (const [index, line] of normaliseWhitespace(text.slice(0, HEAD_LENGTH)).split('\n').entries()) {
+  for (const [index, line] of text.slice(0, HEAD_LENGTH).split('\n').entries()) {
     const lineCandidates = DELIMITERS.filter((delimiter) => line.includes(delimiter)).map((delimiter) => {
       const cells = unwrapped(splitLine(line, delimiter), delimiter)
       const header = readHeader(cells)
@@ -89,33 +85,36 @@ const detectDialect = (text: string): Dialect => {
   return { delimiter, implicitHeader: findImplicitHeader(cells) }
 }
 
+const countLineBreaks = (text: string, startIndex: number, endIndex: number): number => {
+  let count = 0
+  for (let index = text.indexOf('\n', startIndex); index >= 0 && index < endIndex; index = text.indexOf('\n', index + 1)) {
+    count++
+  }
+  return count
+}
+
+const hasText = (cell: string): boolean => cell.trim() !== ''
+
 /** The rows that are not blank. A headerless layout gets its header as the first row. */
 export const splitRows = (fileText: string, maxRows: number): Row[] => {
-  // Papa Parse splits at LF. The CR of a CRLF is removed from the row's last cell.
-  const text = fileText.replace(/\r(?!\n)/g, '\n')
+  const text = fileText.replace(/\r\n?/g, '\n').replaceAll('\u00A0', ' ')
   const { delimiter, implicitHeader } = detectDialect(text)
   const rows: Row[] = implicitHeader ? [{ line: 1, cells: implicitHeader }] : []
   let line = 1
+  let rowStartIndex = 0
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
-    step: ({ data, errors }) => {
-      let lineBreakCount = 0
-      const cells = data.map((cell) => {
-        if (!cell || !LINE_BREAK_OR_NO_BREAK_SPACE.test(cell)) {
-          return cell
-        }
-        lineBreakCount += cell.split('\n').length - 1
-        return normaliseWhitespace(cell)
-      })
+    step: ({ data: cells, errors, meta: { cursor } }) => {
       // Some banks leave quotes inside a text unescaped. That is harmless unless it swallows the end of the row.
-      if (errors.some(({ code }) => code === 'MissingQuotes' || lineBreakCount > 0)) {
+      if (errors.some(({ code }) => code === 'MissingQuotes' || cells.some((cell) => cell.includes('\n')))) {
         refuse('broken_quotes', line)
       }
-      if (cells.some((cell) => cell.trim()) && rows.push({ line, cells: unwrapped(cells, delimiter).slice(0, MAX_COLUMNS) }) > maxRows) {
+      if (cells.some(hasText) && rows.push({ line, cells: unwrapped(cells, delimiter).slice(0, MAX_COLUMNS) }) > maxRows) {
         refuse('too_many_rows')
       }
-      line += lineBreakCount + 1
+      line += countLineBreaks(text, rowStartIndex, cursor)
+      rowStartIndex = cursor
     },
   })
   return rows
