@@ -9,8 +9,6 @@ export const distinct = <Item>(items: (Item | null | undefined)[]): Item[] => {
   return present.length > 1 ? [...new Set(present)] : present
 }
 
-export const haveSameItems = <Item>(a: Item[], b: Item[]): boolean => a === b || (a.length === b.length && a.every((item, index) => item === b[index]))
-
 /** As `Array.prototype.flatMap`, which is many times slower in V8. */
 export const flatMap = <Item, Result>(items: readonly Item[], getResults: (item: Item) => Result[]): Result[] => {
   const results: Result[] = []
@@ -20,6 +18,21 @@ export const flatMap = <Item, Result>(items: readonly Item[], getResults: (item:
     }
   }
   return results
+}
+
+/** Binary search for the first index at which `isBefore` is false. It must be true of a prefix of `items` only. */
+export const findPartitionIndex = <Item>(items: Item[], isBefore: (item: Item) => boolean): number => {
+  let low = 0
+  let high = items.length
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2)
+    if (isBefore(items[middle] as Item)) {
+      low = middle + 1
+    } else {
+      high = middle
+    }
+  }
+  return low
 }
 
 /** The integers from `first` to `last`, both included. */
@@ -143,6 +156,29 @@ export const memoised = <Key, Value>(compute: (key: Key) => Value): ((key: Key) 
       known.set(key, value)
     }
     return value
+  }
+}
+
+/** `memoised` for inputs that are equal if `getKey` returns the same key for them. */
+export const memoiseByKey = <Input, Value>(compute: (input: Input) => Value, getKey: (input: Input) => string): ((input: Input) => Value) => {
+  const values = new Map<string, Value>()
+  return (input) => {
+    const key = getKey(input)
+    if (!values.has(key)) {
+      values.set(key, compute(input))
+    }
+    return values.get(key) as Value
+  }
+}
+
+/** Caches only the latest result. For runs of equal inputs, this is faster than a map. */
+export const memoiseLatest = <Input, Value>(compute: (input: Input) => Value, areEqual: (a: Input, b: Input) => boolean = Object.is): ((input: Input) => Value) => {
+  let latest: { input: Input, value: Value } | undefined
+  return (input) => {
+    if (!latest || !areEqual(latest.input, input)) {
+      latest = { input, value: compute(input) }
+    }
+    return latest.value
   }
 }
 

@@ -1,11 +1,11 @@
 import type { BookingFacts } from '../../src'
-import { createProfileReader } from '../../src/evidence/profiles'
+import { createBookingParser } from '../../src/evidence/profiles'
 
 const RENT: BookingFacts = { bookingDate: '2026-03-02', amountCents: 95_000, counterparty: 'Jonas Albers', counterpartyIban: 'DE01', remittance: 'Miete 03/2026' }
 
 test('bookings that differ only in dates and amounts share one profile', () => {
-  const readProfile = createProfileReader()
-  expect(readProfile({ ...RENT, bookingDate: '2026-04-01', amountCents: 99_000, remittance: 'Miete 04/2026' })).toBe(readProfile(RENT))
+  const parseBooking = createBookingParser()
+  expect(parseBooking({ ...RENT, bookingDate: '2026-04-01', amountCents: 99_000, remittance: 'Miete 04/2026' }).profile).toBe(parseBooking(RENT).profile)
 })
 
 describe.each<Partial<BookingFacts>>([
@@ -18,14 +18,14 @@ describe.each<Partial<BookingFacts>>([
   { purposeCode: 'RENT' },
 ])('a booking with %j', (difference) => {
   test('gets its own profile', () => {
-    const readProfile = createProfileReader()
-    expect(readProfile(RENT)).not.toBe(readProfile({ ...RENT, ...difference }))
+    const parseBooking = createBookingParser()
+    expect(parseBooking(RENT).profile).not.toBe(parseBooking({ ...RENT, ...difference }).profile)
   })
 
   test('does not evict the profile of an earlier booking', () => {
-    const readProfile = createProfileReader()
-    const expected = readProfile(RENT)
-    readProfile({ ...RENT, ...difference })
-    expect(readProfile(RENT)).toBe(expected)
+    const parseBooking = createBookingParser()
+    const expected = parseBooking(RENT).profile
+    parseBooking({ ...RENT, ...difference })
+    expect(parseBooking(RENT).profile).toBe(expected)
   })
 })

@@ -1,5 +1,4 @@
 import { allocateRent } from '../../src/rent/allocateRent'
-import { applyRent } from '../../src/rent/applyRent'
 import { booksWith, filingWith, leased, leaseWith, paid, rentOf, statuses } from './rentBooks'
 
 const january = paid('2026-01-02', 950)
@@ -170,7 +169,7 @@ describe('a rent rise', () => {
     const books = booksWith('2026-01-31', [january, paid('2026-01-28', 1000)], raised)
     const filings = books.bookings.map((booking) => filingWith(booking))
     filings[0]!.reason.split = null
-    expect(applyRent(books, filings, allocateRent(books, filings))).toMatchObject([
+    expect(allocateRent(books, filings).filings).toMatchObject([
       { rentMonths: [{ month: '2026-01', amountCents: 95000 }], parts: [{ category: 'rent', amountCents: 95000 }] },
       { rentMonths: [{ month: '2026-02', amountCents: 100000 }], parts: [{ amountCents: 80000 }, { category: 'utilities', amountCents: 20000 }] },
     ])

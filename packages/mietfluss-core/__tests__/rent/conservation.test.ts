@@ -2,7 +2,6 @@ import fc from 'fast-check'
 import { addDays, addMonths } from '../../src/calendar'
 import { sumOf } from '../../src/money'
 import { allocateRent } from '../../src/rent/allocateRent'
-import { applyRent } from '../../src/rent/applyRent'
 import { accountWith, booksWith, filingWith, leaseWith, paid } from './rentBooks'
 
 const SEEDED = { seed: 5, numRuns: 500 }
@@ -76,13 +75,13 @@ it('shows arrears only where the bank data covers the month', () => {
 })
 
 it('divides each payment into parts that add up to it', () => {
-  fc.assert(fc.property(derived, ({ books, filings, rent }) => {
-    expect(applyRent(books, filings, rent).map(({ parts }) => sumOf(parts, cents))).toEqual(books.bookings.map(cents))
+  fc.assert(fc.property(derived, ({ books, rent }) => {
+    expect(rent.filings.map(({ parts }) => sumOf(parts, cents))).toEqual(books.bookings.map(cents))
   }), SEEDED)
 })
 
 it('gives the same result for bookings in another order', () => {
   fc.assert(fc.property(derived, ({ books, filings, rent }) => {
-    expect(allocateRent({ ...books, bookings: books.bookings.toReversed() }, filings.toReversed())).toEqual(rent)
+    expect(allocateRent({ ...books, bookings: books.bookings.toReversed() }, filings.toReversed())).toEqual({ ...rent, filings: rent.filings.toReversed() })
   }), SEEDED)
 })

@@ -1,6 +1,6 @@
 import { CATEGORIES, type Category, type Totals } from '@mietfluss/types'
 import type { Booking, Books } from '../books'
-import { monthOf } from '../calendar'
+import { monthFromNumber, monthNumber } from '../calendar'
 import { memoised } from '../collections'
 import type { Filing, MonthTotals } from '../derived'
 
@@ -52,25 +52,24 @@ export const totalByMonth = (
 ): MonthTotals[] => {
   const foreignIds: (string | null)[] = books.accounts.filter(({ currency }) => currency !== 'EUR').map(({ id }) => id)
   const rows: MonthTotals[] = []
-  const selectMonth = memoised((month: string) => memoised((propertyKey: string) => {
-    const row = { month, propertyId: propertyKey || null, ...createTotals() }
+  const selectMonth = memoised((month: number) => memoised((propertyId: string | null) => {
+    const row = { month: monthFromNumber(month), propertyId, ...createTotals() }
     rows.push(row)
-    return { row, lastBookingIndex: -1 }
+    return row
   }))
-  const selectDay = memoised((day: string) => selectMonth(monthOf(day)))
 
   books.bookings.forEach(({ accountId, bookingDate }, index) => {
     const filing = filings[index]
     if (!filing || foreignIds.includes(accountId)) {
       return
     }
-    for (const { category, amountCents, propertyId = filing.propertyId } of filing.parts) {
-      const accumulator = selectDay(bookingDate)(propertyId ?? '')
-      enter(accumulator.row, category, amountCents, filing.splitKnown)
-      if (accumulator.lastBookingIndex !== index) {
-        accumulator.lastBookingIndex = index
-        accumulator.row.count += 1
-      }
+    const selectRow = selectMonth(monthNumber(bookingDate))
+    for (const part of filing.parts) {
+      const { category, amountCents, propertyId = filing.propertyId } = part
+      const row = selectRow(propertyId)
+      enter(row, category, amountCents, filing.splitKnown)
+      const isFirstOfProperty = filing.parts.find((other) => other.propertyId === part.propertyId) === part
+      row.count += isFirstOfProperty ? 1 : 0
     }
   })
   return rows.sort((a, b) => a.month.localeCompare(b.month) || (a.propertyId ?? '').localeCompare(b.propertyId ?? ''))

@@ -1,14 +1,14 @@
 import type { Category, CategoryReason } from '@mietfluss/types'
 import type { Books } from '../books'
-import { groupBy } from '../collections'
-import { type Entry, type Evidence, NO_VERDICT, type Verdict } from '../entry'
+import { groupBy, memoiseLatest } from '../collections'
+import { type Evidence, NO_VERDICT, type Verdict } from '../entry'
 import type { Profile, Sign } from '../evidence/profiles'
 import type { Place } from '../properties/places'
 import { CODE_WORDS } from '../vocabulary/codes'
 import { PARTY_WORDS } from '../vocabulary/parties'
 import { choiceReader } from './choices'
 import { type Clue, isPrivate, LETTING_CLUES, type Nature, PRIVATE_CLUES, SMALL_AMOUNT_CENTS } from './clues'
-import { assignLikeness } from './likeness'
+import { createLikenessReader } from './likeness'
 
 const CLUES_BY_FIRST_SIGN = groupBy(
   (Object.entries({ ...PRIVATE_CLUES, ...LETTING_CLUES }) as [Nature, Clue[]][])
@@ -50,34 +50,21 @@ const findVerdict = ({ signs }: Profile, place: Place | null, isSmallAmount: boo
   return verdict
 }
 
-const assignVerdicts = (profileGroup: Entry[]): void => {
-  let latestSmall: Entry | undefined
-  let latestLarge: Entry | undefined
-  for (const entry of profileGroup) {
-    const isSmallAmount = entry.cents < SMALL_AMOUNT_CENTS
-    const latest = isSmallAmount ? latestSmall : latestLarge
-    entry.verdict = latest && latest.place === entry.place ? latest.verdict : findVerdict(entry.profile, entry.place, isSmallAmount)
-    if (isSmallAmount) {
-      latestSmall = entry
-    } else {
-      latestLarge = entry
-    }
-  }
-}
-
 /** Classifies each booking by its own signs. An owner's choice of rent, fee or loan overrides the signs. */
 export const classifyBookings = (books: Books, { profileGroups }: Evidence): void => {
   const readChoice = choiceReader(books)
-  const applyChoice = (entry: Entry): void => {
-    entry.chosen = readChoice(entry.booking, entry.likeness)
-    const nature = entry.chosen.category && CHOSEN_NATURES[entry.chosen.category.value]
-    if (nature) {
-      entry.verdict = { nature, weight: 100, reason: 'chosen', evidence: null }
+  profileGroups.forEach((group) => {
+    const { profile } = group[0]
+    const readLikeness = createLikenessReader(profile)
+    const getSmallAmountVerdict = memoiseLatest((place: Place | null) => findVerdict(profile, place, true))
+    const getLargeAmountVerdict = memoiseLatest((place: Place | null) => findVerdict(profile, place, false))
+    for (const entry of group) {
+      const { booking, cents, place } = entry
+      entry.likeness = booking.accountId === null ? null : readLikeness(entry)
+      entry.chosen = readChoice(booking, entry.likeness)
+      const nature = entry.chosen.category && CHOSEN_NATURES[entry.chosen.category.value]
+      const getVerdict = cents < SMALL_AMOUNT_CENTS ? getSmallAmountVerdict : getLargeAmountVerdict
+      entry.verdict = nature ? { nature, weight: 100, reason: 'chosen', evidence: null } : getVerdict(place)
     }
-  }
-  for (const group of profileGroups) {
-    assignVerdicts(group)
-    assignLikeness(group)
-    group.forEach(applyChoice)
-  }
+  })
 }

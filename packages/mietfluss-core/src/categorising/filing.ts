@@ -4,7 +4,7 @@ import { monthOf } from '../calendar'
 import type { Filing } from '../derived'
 import type { Knowledge } from '../detection/inbox'
 import type { Link } from '../detection/links'
-import { type Split, splitByText, splitLoan } from '../loans/splitInstalment'
+import { createLoanSplitter, type Split, splitByText } from '../loans/splitInstalment'
 import { sumOf } from '../money'
 import { type Assignment, NO_PROPERTY } from '../properties/assignProperties'
 import { getUtilitiesCents, toLeaseParts } from '../rent/leaseParts'
@@ -14,7 +14,8 @@ import { type Entry, shows, showsAny } from '../entry'
 interface Findings extends Knowledge {
   /** Saved and suggested, by id. */
   contracts: Map<string, ContractFacts>
-  loanSplits: Map<Entry, Split>
+  /** By a booking's index. */
+  loanSplits: (Split | undefined)[]
 }
 
 interface Divided {
@@ -64,7 +65,7 @@ const splitIntoParts = (entry: Entry, link: Link | undefined, category: Category
     return { category, parts: toLeaseParts(amountCents, getUtilitiesCents(lease.terms, monthOf(booking.bookingDate), amountCents)), split: 'lease_ratio' }
   }
   if (category === 'interest' && !entry.chosen.category) {
-    return loanParts(entry, loanSplits.get(entry) ?? splitByText(entry, parsePrintedParts))
+    return loanParts(entry, loanSplits[entry.index] ?? splitByText(entry, parsePrintedParts))
   }
   return { category, parts: [{ category, amountCents }], split: null }
 }
@@ -119,11 +120,14 @@ const fileEntry = (entry: Entry, findings: Findings): Filing => {
 /** One filing for each booking, in the order of the books. */
 export const buildFilings = (entries: Entry[], all: ContractFacts[], knowledge: Knowledge): Filing[] => {
   const contracts = new Map(all.map((contract) => [contract.id, contract]))
-  const loanSplits = new Map<Entry, Split>()
+  const loanSplits = new Array<Split | undefined>(entries.length)
   knowledge.links.ofAgreement.forEach((links, { id }) => {
     const contract = contracts.get(id)
     if (contract?.type === 'loan') {
-      splitLoan(links, contract, knowledge.parsePrintedParts).forEach((split, entry) => loanSplits.set(entry, split))
+      const splitLink = createLoanSplitter(contract, knowledge.parsePrintedParts)
+      for (const link of links) {
+        loanSplits[link.entry.index] = splitLink(link)
+      }
     }
   })
   const findings = { contracts, loanSplits, ...knowledge }

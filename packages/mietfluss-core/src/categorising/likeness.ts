@@ -1,9 +1,9 @@
 import type { BookingFacts } from '../books'
-import { haveSameItems, isPresent } from '../collections'
+import { isPresent, memoiseLatest } from '../collections'
 import { type Entry, hasAnySign } from '../entry'
 import { presentable, type StreetMention } from '../evidence/addresses'
 import { digitsOf, findSpelledReference, OBJECT_NUMBER } from '../evidence/numbers'
-import { createProfileReader, type Profile, type Sign } from '../evidence/profiles'
+import { createBookingParser, type Profile, type Sign } from '../evidence/profiles'
 import { REFERENCE_LABELS } from '../vocabulary/codes'
 
 interface Narrowing {
@@ -63,36 +63,24 @@ const findReference = (booking: BookingFacts, profile: Profile): Narrowing | nul
   return findFileNumber(booking, profile) ?? (mandateId && !findAddress(profile) ? { key: mandateId, getLabel: () => mandateId } : null)
 }
 
-const buildLikeness = (profile: Profile, referenceKey: string | undefined): string | null => {
+const haveSameNumbers = (a: Entry, b: Entry): boolean => a.booking.mandateId === b.booking.mandateId
+  && a.references.length === b.references.length && a.references.every((reference, index) => reference === b.references[index])
+
+/** Returns a function that gives an entry with `profile` the key that similar bookings share. An owner's rule stores it, so it follows from the booking alone. */
+export const createLikenessReader = (profile: Profile): ((entry: Entry) => string | null) => {
   const { party, iban, wording, signs } = profile
   // Shops share their card processor's IBAN. Where the bank names nobody, its text's first words stand in.
   const partyKey = (profile.isCardPayment ? null : iban) ?? (party.key || wording.words.slice(0, 2).join(' '))
-  const keys = listSubjects(profile).map(({ key }) => key)
-  if (referenceKey) {
-    keys.push(referenceKey)
-  }
-  return partyKey || keys.length > 0 ? `${signs.has('out') ? '-' : '+'}${partyKey}|${keys.join('|')}` : null
-}
-
-const haveSameNumbers = (a: Entry, b: Entry): boolean => haveSameItems(a.references, b.references) && a.booking.mandateId === b.booking.mandateId
-
-/** Gives the entries of one profile the key that similar bookings share. An owner's rule stores it, so it follows from the booking alone. */
-export const assignLikeness = (profileGroup: Entry[]): void => {
-  let previous: Entry | undefined
-  let previousKey: string | undefined
-  for (const entry of profileGroup) {
-    const { booking, profile } = entry
-    if (booking.accountId !== null) {
-      const key = previous && haveSameNumbers(previous, entry) ? previousKey : findReference(booking, profile)?.key
-      entry.likeness = previous && key === previousKey ? previous.likeness : buildLikeness(profile, key)
-      previous = entry
-      previousKey = key
-    }
-  }
+  const subjectKeys = listSubjects(profile).map(({ key }) => key)
+  return memoiseLatest(({ booking }) => {
+    const referenceKey = findReference(booking, profile)?.key
+    const keys = referenceKey ? [...subjectKeys, referenceKey] : subjectKeys
+    return partyKey || keys.length > 0 ? `${signs.has('out') ? '-' : '+'}${partyKey}|${keys.join('|')}` : null
+  }, haveSameNumbers)
 }
 
 /** What a booking must share, beside its counterparty, to be similar: a reference, an address or a subject. */
 export const likenessReference = (booking: BookingFacts): string | null => {
-  const profile = createProfileReader()(booking)
+  const { profile } = createBookingParser()(booking)
   return [...listSubjects(profile), findReference(booking, profile)].filter(isPresent).map(({ getLabel }) => getLabel()).join(', ') || null
 }

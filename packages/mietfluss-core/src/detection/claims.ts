@@ -69,6 +69,9 @@ const scoreMatch = ({ contract, party, unit }: Claim, series: Series, { useOf }:
  * best fit first, then those that detection has joined to any of these, and last those that complete a lease's rent.
  */
 export const claimSeries = (books: Books, joined: Some<Series>[], ownerContext: OwnerContext): { claims: Claim[], unclaimed: Series[][] } => {
+  if (books.contracts.length === 0) {
+    return { claims: [], unclaimed: joined }
+  }
   const claims = books.contracts.map((contract): Claim =>
     ({ contract, party: readParty(contract.counterparty), unit: contract.unit === null ? null : unitOfLabel(contract.unit), series: [] }))
   const taken = new Map<Series, Claim>()
@@ -83,7 +86,8 @@ export const claimSeries = (books: Books, joined: Some<Series>[], ownerContext: 
   const hasOwnContract = (series: Series, acceptedAs: Claim): boolean => series.usualCents !== getDueCents(acceptedAs.contract, series.last)
     && resembling(series.party.words).some(({ contract, party }) => contract.acceptedBookingIds.length === 0 && contract.type === series.type
       && sameName(party, series.party) && mostly([...series.totals], ([period, cents]) => isActiveInPeriod(contract, period) && getDueCents(contract, period) === cents))
-  const accepted = new Map(claims.flatMap((claim) => claim.contract.acceptedBookingIds.map((id) => [id, claim])))
+  const accepted = new Map<string, Claim>()
+  claims.forEach((claim) => claim.contract.acceptedBookingIds.forEach((id) => accepted.set(id, claim)))
   for (const series of joined.flat()) {
     const claim = commonest(series.entries, ({ booking }) => accepted.get(booking.id))
     if (claim && (claim.contract.type === 'lease') === (series.type === 'lease') && !hasOwnContract(series, claim)) {

@@ -1,4 +1,4 @@
-import type { Books } from '../books'
+import type { Books, OwnedProperty } from '../books'
 import { dayOfMonth, monthNumber } from '../calendar'
 import { CONVINCING } from '../categorising/clues'
 import { type Entry, shows } from '../entry'
@@ -40,6 +40,11 @@ export const createStatusResolver = (books: Books, entries: Entry[], all: Series
       && (series.some((one) => one.payer === refund.payer || scoreNameMatch([...one.names, ...one.party.words], refund.profile.party) === NAMED.inFull)
         || people.some((party) => sameName(party, refund.profile.party))))
 
+  const mayBeInSeveralHouses = ({ unit, parking }: Agreement): boolean => {
+    const mayHaveUnit = (property: OwnedProperty): boolean => property.units.length === 0 || unitsMatching(unitsOf(property), unit, parking).length > 0
+    return books.properties.find(mayHaveUnit) !== books.properties.findLast(mayHaveUnit)
+  }
+
   const hasSuccessor = (lease: Agreement): boolean => {
     const listed = lease.place?.properties.flatMap(unitsOf) ?? []
     const neighbours = leasesAt([lease.place, unitKey(lease.unit)]).filter((other) =>
@@ -48,13 +53,11 @@ export const createStatusResolver = (books: Books, entries: Entry[], all: Series
     const isOnlyUnit = listed.length > 0 ? countOf(listed, ({ parking }) => parking === lease.parking) === 1 : alongside.length === 0
     // A floor may have two flats, and another house a flat of the same number.
     const unitIsUnique = !alongside.some(({ unit }) => sameUnit(unit, lease.unit)) && unitsMatching(listed, lease.unit, lease.parking).length < 2
-    const housesWithUnit = countOf(books.properties, (property) =>
-      property.units.length === 0 || unitsMatching(unitsOf(property), lease.unit, lease.parking).length > 0)
     const rent = lease.series.reduce((most, { entries: paid }) => Math.max(most, lastOf(paid).cents), 0)
     const totalRent = sumOf(lease.series, ({ totals }) => totals.get(lease.last) ?? 0)
     return neighbours.some((other) => {
       const sameHouse = lease.place !== null && other.place === lease.place
-      const sameFlat = (isOnlyUnit && sameHouse) || (unitIsUnique && sameUnit(other.unit, lease.unit) && (sameHouse || housesWithUnit < 2))
+      const sameFlat = (isOnlyUnit && sameHouse) || (unitIsUnique && sameUnit(other.unit, lease.unit) && (sameHouse || !mayBeInSeveralHouses(lease)))
       // Whoever carries on with the very same rent may just be paying for the tenant.
       const carriesOn = [rent, totalRent].includes(other.entries[0].cents) && other.first <= lease.last + 1
       const isRelated = lease.people.some((tenant) => shareSurname(tenant, other.party) || scoreNameMatch(other.names, tenant) > 0)

@@ -1,9 +1,8 @@
 import { HINT } from '../categorising/clues'
 import { type Entry, shows, showsAny } from '../entry'
-import { bestOf, countOf, flatMap, haveSameItems, memoised, sole, sumWeights, weighIf } from '../collections'
+import { bestOf, countOf, flatMap, memoised, sole, sumWeights, weighIf } from '../collections'
 import type { ContractRole } from '../derived'
 import { NAMED, scoreNameMatch, sameName } from '../evidence/parties'
-import type { Profile } from '../evidence/profiles'
 import { sameUnit, unitsDiffer } from '../evidence/units'
 import type { OwnerContext } from '../properties/ownerContext'
 import { totalOf } from '../terms'
@@ -89,22 +88,12 @@ export const createContractFinder = (agreements: Agreement[], ownerContext: Owne
     [saved?.counterpartyIban, place, ...people.flatMap(({ words }) => words), ...series.flatMap((one) => [one.payer, ...one.references, ...one.names])])
   const amountsOf = memoised(({ type, saved, series }: Agreement) =>
     new Set([...saved?.terms.map((term) => totalOf(type, term)) ?? [], ...entriesOf(series).map(({ cents }) => cents)]))
-  const latestByProfile = new Map<Profile, { entry: Entry, candidates: Agreement[] }>()
-
-  const findCandidates = (entry: Entry): Agreement[] => {
-    const { payer, place, references, profile } = entry
-    const latest = latestByProfile.get(profile)
-    if (latest && latest.entry.payer === payer && latest.entry.place === place && haveSameItems(latest.entry.references, references)) {
-      return latest.candidates
-    }
-    const candidates = resembling([payer, profile.iban, place, ...profile.party.words, ...references, ...profile.names])
-      .filter((agreement) => !isAtOtherAddress(agreement, entry, ownerContext))
-    latestByProfile.set(profile, { entry, candidates })
-    return candidates
-  }
 
   return (entry, period) => {
-    const matches = flatMap(findCandidates(entry), (agreement) => matchOf(agreement, entry, period, amountsOf(agreement).has(entry.cents)))
+    const { payer, place, references, profile } = entry
+    const candidates = resembling([payer, profile.iban, place, ...profile.party.words, ...references, ...profile.names])
+      .filter((agreement) => !isAtOtherAddress(agreement, entry, ownerContext))
+    const matches = flatMap(candidates, (agreement) => matchOf(agreement, entry, period, amountsOf(agreement).has(entry.cents)))
     return matches.length > 0 ? sole(bestOf(matches, ({ weight }) => weight)) : null
   }
 }

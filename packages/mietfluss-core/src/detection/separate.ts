@@ -139,11 +139,14 @@ const isBookedInParts = (entries: Group, type: ContractType): boolean => {
 export const separateByContract = (entries: Group, type: ContractType): Group[] => {
   // Groups run side by side only if at least two months have more than one booking.
   const mayRunSideBySide = distinct(entries.map(({ date }) => date.month)).length < entries.length - 1
-  let groups = [entries]
-  for (const mark of MARKS) {
-    if ((mayRunSideBySide || mark.separates !== 'side by side') && (mark.appliesTo?.(entries[0], type) ?? true)) {
-      groups = flatMap(groups, (group) => (group.length > 1 ? separateBy(group, mark) : [group]))
+  const marks = MARKS.filter((mark) => (mayRunSideBySide || mark.separates !== 'side by side') && (mark.appliesTo?.(entries[0], type) ?? true))
+  // Depth first, so that a group's entries stay in the processor's cache while the remaining marks are applied.
+  const separateFrom = (group: Group, markIndex: number): Group[] => {
+    const mark = marks[markIndex]
+    if (mark) {
+      return group.length > 1 ? flatMap(separateBy(group, mark), (part) => separateFrom(part, markIndex + 1)) : [group]
     }
+    return servesMany(group[0], type) && !isBookedInParts(group, type) ? separateByAmount(group, type) : [group]
   }
-  return flatMap(groups, (group) => (servesMany(group[0], type) && !isBookedInParts(group, type) ? separateByAmount(group, type) : [group]))
+  return separateFrom(entries, 0)
 }

@@ -1,8 +1,9 @@
 import type { BookingFacts } from '../books'
-import { memoised } from '../collections'
+import { memoiseByKey, memoised, memoiseLatest } from '../collections'
 import type { TextTopic } from '../vocabulary'
 import { CODE_WORDS } from '../vocabulary/codes'
 import { createLexicon } from './lexicon'
+import { findReferences } from './numbers'
 import { type Party, type PartyTopic, readParty } from './parties'
 import { toGist, readWording, type Wording } from './wording'
 import { splitWords } from './words'
@@ -36,13 +37,13 @@ interface Header {
   purposeCode: string
 }
 
-/** The profiles of the bookings with one header. */
-interface ProfileTable {
-  header: Header
-  profilesByGist: Map<string, Profile>
-  latest: { remittance: string, profile: Profile } | null
+export interface ParsedBooking {
+  /** The same object for all bookings that say the same. */
+  profile: Profile
+  references: string[]
 }
 
+const NO_REFERENCES: string[] = []
 const findCodes = createLexicon(CODE_WORDS)
 
 const readHeader = ({ amountCents, counterparty, counterpartyIban, ultimateParty = '', bookingKind = '', purposeCode = '' }: BookingFacts): Header =>
@@ -51,29 +52,11 @@ const readHeader = ({ amountCents, counterparty, counterpartyIban, ultimateParty
 const areHeadersEqual = (a: Header, b: Header): boolean => a.direction === b.direction && a.counterparty === b.counterparty && a.iban === b.iban
   && a.ultimateParty === b.ultimateParty && a.bookingKind === b.bookingKind && a.purposeCode === b.purposeCode
 
-/** Most counterparties have one header, and comparing with the latest is several times as fast as building and hashing a key. */
-const createTableSelector = (): ((header: Header) => ProfileTable) => {
-  const tablesByKey = new Map<string, ProfileTable>()
-  const latestByCounterparty = new Map<string, ProfileTable>()
-  return (header) => {
-    const latest = latestByCounterparty.get(header.counterparty)
-    if (latest && areHeadersEqual(latest.header, header)) {
-      return latest
-    }
-    const key = Object.values(header).join('\n')
-    const table = tablesByKey.get(key) ?? { header, profilesByGist: new Map(), latest: null }
-    tablesByKey.set(key, table)
-    latestByCounterparty.set(header.counterparty, table)
-    return table
-  }
-}
-
-/** Returns a function that reads what a booking says by itself. Bookings that say the same get the same object. */
-export const createProfileReader = (): ((booking: BookingFacts) => Profile) => {
+/** Returns a function that reads what a booking says by itself. */
+export const createBookingParser = (): ((booking: BookingFacts) => ParsedBooking) => {
   const getWording = memoised(readWording)
   const getParty = memoised(readParty)
   const getCodes = memoised((codes: string) => findCodes(splitWords(codes)).topics)
-  const selectTable = createTableSelector()
 
   const createProfile = ({ direction, counterparty, iban, ultimateParty, bookingKind, purposeCode }: Header, gist: string): Profile => {
     const wording = getWording(gist)
@@ -93,18 +76,20 @@ export const createProfileReader = (): ((booking: BookingFacts) => Profile) => {
     return { signs, wording, party, principal, names, iban: iban || null, isCardPayment: signs.has('card') || signs.has('cardCode') }
   }
 
+  const createTextReader = (header: Header): ((remittance: string) => ParsedBooking) => {
+    const getProfile = memoised((gist: string) => createProfile(header, gist))
+    return memoiseLatest((remittance) => {
+      const profile = getProfile(toGist(remittance))
+      return { profile, references: profile.isCardPayment ? NO_REFERENCES : findReferences(remittance) }
+    })
+  }
+  const getTextReader = memoiseByKey(createTextReader, (header) => Object.values(header).join('\n'))
+  // Most counterparties have one header, and comparing it is several times as fast as building its key.
+  const getReaderSelector = memoised((_counterparty: string) => memoiseLatest(getTextReader, areHeadersEqual))
+
   return (booking) => {
-    const { remittance } = booking
-    const table = selectTable(readHeader(booking))
-    if (table.latest?.remittance !== remittance) {
-      const gist = toGist(remittance)
-      let profile = table.profilesByGist.get(gist)
-      if (!profile) {
-        profile = createProfile(table.header, gist)
-        table.profilesByGist.set(gist, profile)
-      }
-      table.latest = { remittance, profile }
-    }
-    return table.latest.profile
+    const header = readHeader(booking)
+    const selectTextReader = getReaderSelector(header.counterparty)
+    return selectTextReader(header)(booking.remittance)
   }
 }

@@ -1,16 +1,16 @@
-import type { BankAccount, Booking, Books } from '../books'
+import type { BankAccount, Books } from '../books'
 import { dayNumber, dayOfMonth, monthNumber } from '../calendar'
 import { NOTHING_CHOSEN } from '../categorising/choices'
-import { addTo, distinct, flatMap, groupBy, indexBy, memoised, type Some, unions } from '../collections'
+import { distinct, flatMap, groupBy, indexBy, memoised, type Some, unions } from '../collections'
 import { type Entry, type Evidence, NO_VERDICT } from '../entry'
 import { isFirstName } from './firstNames'
-import { findReferences } from './numbers'
 import { isTradeName, type Party, readParty, sameName, shareSurname } from './parties'
-import { createProfileReader, type Profile, type Sign } from './profiles'
+import { createBookingParser, type Profile, type Sign } from './profiles'
 import { readWording } from './wording'
 import { fold } from './words'
 
-const NO_REFERENCES: string[] = []
+type IndexedBooking = Pick<Entry, 'booking' | 'index'>
+
 const MIN_PARTIES_OF_COMMON_WORD = 5
 
 /**
@@ -86,39 +86,27 @@ const assignPayers = (profiles: Profile[], profileGroups: Some<Entry>[]): void =
   }
 }
 
-const assignReferences = (profileGroup: Some<Entry>): void => {
-  let previous: Entry | undefined
-  for (const entry of profileGroup) {
-    const { remittance } = entry.booking
-    entry.references = previous && previous.booking.remittance === remittance ? previous.references : findReferences(remittance)
-    previous = entry
-  }
-}
-
 const compareTexts = (a: string | null | undefined, b: string | null | undefined): number => (a === b ? 0 : (a ?? '') < (b ?? '') ? -1 : 1)
 
-const compareBookingTexts = (a: Booking, b: Booking): number => compareTexts(a.counterparty, b.counterparty) || compareTexts(a.remittance, b.remittance)
+const compareSameDay = ({ booking: a }: IndexedBooking, { booking: b }: IndexedBooking): number => a.amountCents - b.amountCents
+  || compareTexts(a.counterparty, b.counterparty) || compareTexts(a.remittance, b.remittance)
   || compareTexts(a.counterpartyIban, b.counterpartyIban) || compareTexts(a.mandateId, b.mandateId) || compareTexts(a.id, b.id)
-
-const compareSameDay = (a: Entry, b: Entry): number => a.amountCents - b.amountCents || compareBookingTexts(a.booking, b.booking)
 
 /** Oldest first, in an order that follows from the bookings' facts, so that no later pass depends on how they arrived. */
 const createEntries = ({ accounts, bookings }: Books): Entry[] => {
-  const readProfile = createProfileReader()
-  const getDate = memoised((day: string) => ({ day: dayNumber(day), month: monthNumber(day), dayOfMonth: dayOfMonth(day) }))
+  const parseBooking = createBookingParser()
   const accountsById = new Map(accounts.map((account) => [account.id, account]))
-  const entriesByDay = new Map<number, Some<Entry>>()
-  bookings.forEach((booking, index) => {
-    const { accountId, amountCents, bookingDate } = booking
+  const createEntry = ({ booking, index }: IndexedBooking, date: Entry['date']): Entry => {
+    const { accountId, amountCents } = booking
     const account = accountsById.get(accountId ?? '') ?? null
-    const date = getDate(bookingDate)
-    addTo(entriesByDay, date.day, {
+    const { profile, references } = parseBooking(booking)
+    return {
       booking,
       index,
       account,
-      profile: readProfile(booking),
+      profile,
       payer: '',
-      references: NO_REFERENCES,
+      references,
       isForeign: account !== null && account.currency !== 'EUR',
       amountCents,
       cents: Math.abs(amountCents),
@@ -129,10 +117,14 @@ const createEntries = ({ accounts, bookings }: Books): Entry[] => {
       likeness: null,
       chosen: NOTHING_CHOSEN,
       isRecurring: false,
-    })
+    }
+  }
+
+  const bookingsByDay = groupBy(bookings.map((booking, index) => ({ booking, index })), ({ booking }) => booking.bookingDate)
+  return flatMap([...bookingsByDay.keys()].sort(), (day) => {
+    const date = { day: dayNumber(day), month: monthNumber(day), dayOfMonth: dayOfMonth(day) }
+    return bookingsByDay.get(day)?.sort(compareSameDay).map((indexedBooking) => createEntry(indexedBooking, date)) ?? []
   })
-  const dayGroups = [...entriesByDay.values()].sort((a, b) => a[0].date.day - b[0].date.day)
-  return flatMap(dayGroups, (group) => group.sort(compareSameDay))
 }
 
 /** Reads each booking once. */
@@ -146,6 +138,5 @@ export const readEvidence = (books: Books): Evidence => {
   removeProperNounSigns(books, towns, profiles)
   removeCommonWords(profiles, [...owners, ...towns].flatMap(({ surnames }) => surnames))
   assignPayers(profiles, profileGroups)
-  profileGroups.filter((group) => !group[0].profile.isCardPayment).forEach(assignReferences)
   return { entries, profiles, profileGroups, payerGroups: [...groupBy(entries, ({ payer }) => payer).values()] }
 }

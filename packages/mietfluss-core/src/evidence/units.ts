@@ -51,6 +51,9 @@ export const unitsDiffer = (a: Unit | null, b: Unit | null): boolean =>
     return one && other && (field === 'floor' ? floorsDiffer(one, other) : one !== other)
   })
 
+/** The same text for units with the same fields. */
+export const serialiseUnit = (unit: Unit): string => UNIT_FIELDS.map((field) => unit[field]).join()
+
 /** A key that two mentions of one unit usually share. */
 export const unitKey = (unit: Unit | null): string | null => unit && `unit ${unit.number ?? unit.floor ?? unit.room ?? unit.parking}`
 

@@ -46,7 +46,7 @@ export const createPrintedPartsParser = (): ParsePrintedParts => {
     return trailing === other && leading.join() !== other ? between : other
   }
 
-  return memoised(({ booking, cents }) => {
+  return ({ booking, cents }) => {
     const figures = figuresIn(booking.remittance).filter((figure) => figure.cents <= cents)
     for (const [index, first] of figures.entries()) {
       const second = figures.find((other, at) => at > index && first.cents + other.cents === cents)
@@ -62,5 +62,5 @@ export const createPrintedPartsParser = (): ParsePrintedParts => {
       }
     }
     return null
-  })
+  }
 }

@@ -51,12 +51,12 @@ const splitPayment = (link: Link, contract: ContractFacts, parsePrintedParts: Pa
   return textHolds ? byText : splitByTerms(link, contract) ?? byText
 }
 
-/** Splits each booking of one loan, given oldest first. A return mirrors the instalment that it takes back. */
-export const splitLoan = (links: Link[], contract: ContractFacts, parsePrintedParts: ParsePrintedParts): Map<Entry, Split> => {
-  const latest = new Map<number, Split>()
-  return new Map(links.map((link) => {
-    const split = (link.role === 'return' ? latest.get(link.entry.cents) : undefined) ?? splitPayment(link, contract, parsePrintedParts)
-    latest.set(link.entry.cents, split)
-    return [link.entry, split]
-  }))
+/** Returns a function that splits the bookings of one loan, called oldest first. A return mirrors the instalment that it takes back. */
+export const createLoanSplitter = (contract: ContractFacts, parsePrintedParts: ParsePrintedParts): ((link: Link) => Split) => {
+  const latestByAmount = new Map<number, Split>()
+  return (link) => {
+    const split = (link.role === 'return' ? latestByAmount.get(link.entry.cents) : undefined) ?? splitPayment(link, contract, parsePrintedParts)
+    latestByAmount.set(link.entry.cents, split)
+    return split
+  }
 }

@@ -2,12 +2,12 @@ import type { PropertyReason } from '@mietfluss/types'
 import type { BankAccount, Books, OwnedProperty } from '../books'
 import { CONVINCING, isPrivate } from '../categorising/clues'
 import type { Entry } from '../entry'
-import { commonest, distinct, groupBy, memoised, sole } from '../collections'
+import { commonest, distinct, groupBy, indexBy, memoiseByKey, memoised, sole } from '../collections'
 import type { Agreement } from '../detection/agreements'
 import { isWorded } from '../detection/doubts'
 import { mostAtOnce } from '../detection/periods'
 import { entriesOf } from '../detection/series'
-import { sameUnit, type Unit } from '../evidence/units'
+import { sameUnit, serialiseUnit, type Unit } from '../evidence/units'
 import { countFlats, unitOfLabel } from './dwellings'
 import { preferLive } from './nicknames'
 import { addressOf, type Place } from './places'
@@ -73,10 +73,12 @@ export const createPropertyAssigner = (books: Books, entries: Entry[], agreement
   const only = sole(books.properties.filter((property) => !isReplaced(property)))
   const onlyProperty = only && couldAllBe(only, lettingEntries, lettingContracts) ? only : null
 
+  const entriesByAccount = groupBy(lettingEntries, ({ account }) => (isLetting(account) ? account : null))
+  const contractsByAccount = indexBy(lettingContracts, ({ series }) => series.map((one) => one.entries[0].account))
   /** An account for letting on which everything that has a property has the same one. */
-  const impliedBy = memoised((account: BankAccount | null): OwnedProperty | null => {
-    const scope = lettingEntries.filter((entry) => entry.account === account)
-    const contracts = lettingContracts.filter(({ series }) => series.some((one) => one.entries[0].account === account))
+  const impliedBy = memoised((account: BankAccount): OwnedProperty | null => {
+    const scope = entriesByAccount.get(account) ?? []
+    const contracts = contractsByAccount.get(account) ?? []
     const property = sole([...placesOf(scope).flatMap(propertiesAt), ...contracts.map((contract) => byId.get(givenTo(contract).propertyId))])
     const hasOtherAccounts = lettingContracts.length > contracts.length
     return isLetting(account) && hasOtherAccounts && property && couldAllBe(property, scope, contracts) ? property : null
@@ -85,7 +87,7 @@ export const createPropertyAssigner = (books: Books, entries: Entry[], agreement
   const withUnit = (properties: OwnedProperty[], unit: Unit | null): OwnedProperty | null =>
     unit && sole(properties.filter((property) => unitsWithName(property).some((listed) => sameUnit(listed, unit))))
   const unitsWithName = memoised((property: OwnedProperty) => [unitOfLabel(property.name), ...unitsOf(property).map(({ unit }) => unit)])
-  const findByUnit = memoised((unit: Unit) => withUnit(books.properties, unit))
+  const findByUnit = memoiseByKey((unit: Unit) => withUnit(books.properties, unit), serialiseUnit)
 
   // A town or a unit's number singles out a property only if none is missing that could have it too.
   const canTellApart = allAreEntered && books.properties.length > 1
@@ -105,7 +107,7 @@ export const createPropertyAssigner = (books: Books, entries: Entry[], agreement
       ?? assigned(fits(ofAccount), 'account')
       ?? assigned(mayFall && unitsAreListed ? fits(unit && findByUnit(unit)) : null, 'reference')
       ?? assigned(mayFall ? fits(onlyProperty) : null, 'only_property')
-      ?? assigned(mayFall ? fits(impliedBy(account)) : null, 'account')
+      ?? assigned(mayFall && account ? fits(impliedBy(account)) : null, 'account')
       ?? NO_PROPERTY
   }
 

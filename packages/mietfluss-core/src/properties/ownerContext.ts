@@ -1,13 +1,13 @@
 import type { BankAccount, Books, OwnedProperty } from '../books'
 import { HINT, isPrivate, type Nature } from '../categorising/clues'
 import { type Entry, type Evidence, showsAny } from '../entry'
-import { countOf, distinct, groupBy, indexBy, memoised, sole } from '../collections'
+import { countOf, distinct, groupBy, indexBy, memoiseByKey, memoised, sole } from '../collections'
 import { hasRentHint } from '../detection/occupancy'
 import { mostAtOnce } from '../detection/periods'
 import type { Series } from '../detection/series'
 import { NAMED, scoreNameMatch, type Party } from '../evidence/parties'
 import type { Profile } from '../evidence/profiles'
-import { sameUnit, type Unit } from '../evidence/units'
+import { sameUnit, serialiseUnit, type Unit } from '../evidence/units'
 import { fold } from '../evidence/words'
 import { LETTING_ACCOUNT_NAME } from '../vocabulary/codes'
 import { countFlats, type ListedUnit, listedUnitsOf, unitsMatching } from './dwellings'
@@ -80,9 +80,9 @@ export const inferOwnerContext = (books: Books, evidence: Evidence, series: Seri
     isFullyLet: live.length > 0 && live.every(isFull),
     locatedLoans: new Map(series.filter(({ type, place }) => type === 'loan' && place).map((loan) => [loan.payer, loan])),
     onlyPlace: live.length > 1 ? null : sole(letPlaces),
-    isLetUnit: memoised((unit) => letUnits.some((other) => sameUnit(other.unit, unit))),
+    isLetUnit: memoiseByKey((unit) => letUnits.some((other) => sameUnit(other.unit, unit)), serialiseUnit),
     surplusPayerCount: flatCount > 0 ? mostAtOnce(leases.filter((lease) => !lease.parking && hasRentHint([lease]))) - flatCount : null,
-    isListedFlat: memoised((unit) => unitsMatching(listedUnits, unit, false).length > 0),
+    isListedFlat: memoiseByKey((unit) => unitsMatching(listedUnits, unit, false).length > 0, serialiseUnit),
     listUnitsAt: memoised((place) => (place?.properties ?? (live.length === 1 && letPlaces.length < 2 ? live : [])).flatMap(unitsOf)),
     findJointNames: memoised((party) =>
       (jointNames.get(party.surnames[0] ?? '') ?? []).filter(({ key, words }) => key !== party.key && scoreNameMatch(words, party) === NAMED.inFull)),

@@ -1,6 +1,6 @@
 import type { RentPayment, RentPeriod, RentStatus } from '@mietfluss/types'
 import type { SavedContract } from '../books'
-import { addMonths, monthOf, monthRange } from '../calendar'
+import { addMonths, monthOf, monthRange, monthsBetween } from '../calendar'
 import { sumOf } from '../money'
 import { type CoverageIn, type DataLimits, findDataLimits } from './bankData'
 import type { Payment } from './payments'
@@ -35,7 +35,7 @@ const listPayments = ({ period, paidBy }: Due): RentPayment[] => {
 }
 
 /** Writes the payments and the status into `due.period`, and returns it. */
-const completePeriod = (due: Due, today: string): RentPeriod => {
+export const completePeriod = (due: Due, today: string): RentPeriod => {
   const { period, manual } = due
   period.paidCents = manual ? period.expectedCents : Math.max(0, period.expectedCents - due.lackingCents)
   const unpaid = period.paidCents < period.expectedCents
@@ -51,10 +51,16 @@ const completePeriod = (due: Due, today: string): RentPeriod => {
   return period
 }
 
+const isUnsettled = ({ lackingCents, manual, dataFrom }: Due): boolean => lackingCents > 0 && !manual && !dataFrom
+
 /** One lease's months and credit. Money moves only through its methods, so that no cent counts twice or vanishes. */
 export class LeaseLedger {
   /** The months from the first that can be judged to the one after today's, oldest first. */
-  readonly dues: Due[]
+  private readonly dues: Due[]
+  /** No month before this index of `dues` is unsettled. */
+  private firstUnsettledIndex = 0
+  /** The months with a posting, oldest first. */
+  private readonly postedDues: Due[] = []
   private readonly byMonth = new Map<string, Due>()
   /** Money that no month has taken, oldest first. */
   private readonly surplus: { payment: Payment, cents: number }[] = []
@@ -92,12 +98,19 @@ export class LeaseLedger {
   }
 
   /** Whether the bank data shows on a day that a month which has begun is not fully paid. */
-  isOpen({ period, manual, lackingCents, dataFrom, dataUntil }: Due, day: string): boolean {
-    return lackingCents > 0 && !manual && !dataFrom && (!dataUntil || dataUntil >= day) && period.month <= monthOf(day)
+  isOpen(due: Due, day: string): boolean {
+    return isUnsettled(due) && (!due.dataUntil || due.dataUntil >= day) && due.period.month <= monthOf(day)
   }
 
-  openOn(day: string): Due[] {
-    return this.dues.filter((due) => this.isOpen(due, day))
+  listOpenDues(day: string): Due[] {
+    for (let due = this.dues[this.firstUnsettledIndex]; due && !isUnsettled(due); due = this.dues[this.firstUnsettledIndex]) {
+      this.firstUnsettledIndex += 1
+    }
+    return this.dues.slice(this.firstUnsettledIndex, this.countDuesBefore(day) + 1).filter((due) => this.isOpen(due, day))
+  }
+
+  private countDuesBefore(dayOrMonth: string): number {
+    return Math.max(0, monthsBetween(this.dues[0]?.period.month ?? dayOrMonth, dayOrMonth))
   }
 
   /** Pays the months in turn, and answers what is left. */
@@ -110,11 +123,30 @@ export class LeaseLedger {
     return -this.post(due, refund, -Math.min(cents, Math.max(0, due.period.expectedCents - due.lackingCents)))
   }
 
-  post(due: Due, payment: Payment, cents: number): number {
-    if (cents !== 0 || payment.linkedMonth === due.period.month) {
-      due.paidBy.set(payment, (due.paidBy.get(payment) ?? 0) + cents)
-      due.lackingCents -= cents
+  /** `reopen` for the months from newest to oldest. With `payment`, it takes only what that payment paid. */
+  reopenNewestDues(refund: Payment, cents: number, payment?: Payment): number {
+    let takenCents = 0
+    for (let index = this.postedDues.length - 1; index >= 0 && takenCents < cents; index -= 1) {
+      const due = this.postedDues[index] as Due
+      const maxCents = payment ? due.paidBy.get(payment) ?? 0 : cents
+      takenCents += this.reopen(refund, Math.min(cents - takenCents, maxCents), due)
     }
+    return takenCents
+  }
+
+  post(due: Due, payment: Payment, cents: number): number {
+    const { period: { month }, paidBy } = due
+    if (cents === 0 && payment.linkedMonth !== month) {
+      return cents
+    }
+    if (paidBy.size === 0) {
+      this.postedDues.splice(this.postedDues.findLastIndex(({ period }) => period.month < month) + 1, 0, due)
+    }
+    if (cents < 0) {
+      this.firstUnsettledIndex = Math.min(this.firstUnsettledIndex, this.countDuesBefore(month))
+    }
+    paidBy.set(payment, (paidBy.get(payment) ?? 0) + cents)
+    due.lackingCents -= cents
     return cents
   }
 
@@ -175,9 +207,5 @@ export class LeaseLedger {
     return [...this.byMonth.values()]
       .filter((due) => listed.has(due) || ((due.manual || due.paidBy.size > 0) && runsIn(this.lease, due.period.month)))
       .sort((a, b) => (a.period.month < b.period.month ? -1 : 1))
-  }
-
-  periods(): RentPeriod[] {
-    return this.allDues().map((due) => completePeriod(due, this.today))
   }
 }

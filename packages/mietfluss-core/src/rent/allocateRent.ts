@@ -1,9 +1,11 @@
 import type { Books } from '../books'
 import { addMonths, monthOf } from '../calendar'
+import { groupBy } from '../collections'
 import type { Filing, Rent } from '../derived'
+import { type Allocation, applyAllocations } from './applyRent'
 import { leaseCoverage } from './bankData'
-import { LeaseLedger } from './LeaseLedger'
-import { type Payment, paymentsByLease } from './payments'
+import { completePeriod, LeaseLedger } from './LeaseLedger'
+import { buildPayments, groupSharesByLease, type Payment } from './payments'
 import { isPastWindow, placePayment } from './placePayment'
 import { placeReturn } from './placeReturn'
 import { inferPreviousPrepayment } from './prepayment'
@@ -27,7 +29,7 @@ const placeAll = (ledger: LeaseLedger, payments: Payment[]): void => {
       continue
     }
     if (ledger.hasSurplus) {
-      ledger.spendSurplus(ledger.openOn(day).filter((due) => isPastWindow(due, day)))
+      ledger.spendSurplus(ledger.listOpenDues(day).filter((due) => isPastWindow(due, day)))
     }
     const habit = habits.get(payment.payer) ?? []
     habit.push(placePayment(ledger, payment, cents, habit))
@@ -38,7 +40,7 @@ const placeAll = (ledger: LeaseLedger, payments: Payment[]): void => {
 
 /** What was carried forward pays the months that have begun, and the next one only in full. */
 const spendCredit = (ledger: LeaseLedger, today: string): void => {
-  ledger.spendSurplus(ledger.openOn(today))
+  ledger.spendSurplus(ledger.listOpenDues(today))
   for (const due of [monthOf(today), addMonths(monthOf(today), 1)].map((month) => ledger.due(month))) {
     if (!due.manual && due.lackingCents <= ledger.creditCents) {
       ledger.spendSurplus([due])
@@ -46,23 +48,38 @@ const spendCredit = (ledger: LeaseLedger, today: string): void => {
   }
 }
 
-/** Says for each saved lease and month what was due, what paid it, and whether bank data shows it to be missing. */
-export const allocateRent = (books: Books, filings: Filing[]): Rent => {
-  if (!books.contracts.some(({ type }) => type === 'lease')) {
-    return { periods: [], credits: [] }
+/**
+ * Says for each saved lease and month what was due, what paid it, and whether bank data shows it to be missing.
+ * The returned `filings` have the months that each lease payment pays.
+ */
+export const allocateRent = (books: Books, filings: Filing[]): Rent & { filings: Filing[] } => {
+  const { periods, credits }: Rent = { periods: [], credits: [] }
+  const leases = books.contracts.filter(({ type }) => type === 'lease')
+  if (leases.length === 0) {
+    return { periods, credits, filings }
   }
-  const coverageOf = leaseCoverage(books, filings)
-  const deleted = new Set(books.properties.filter((property) => property.deleted).map(({ id }) => id))
-  const ledgers = [...paymentsByLease(books, filings)].map(([lease, payments]) => {
-    const marked = books.rentChoices.filter(({ contractId, manual }) => manual && contractId === lease.id).map(({ month }) => month)
-    const shown = lease.propertyId && deleted.has(lease.propertyId) ? { ...lease, propertyId: null } : lease
-    const ledger = new LeaseLedger(shown, coverageOf(lease, payments), inferPreviousPrepayment(lease, payments), new Set(marked), books.today)
+  const getCoverage = leaseCoverage(books, filings)
+  const deletedIds = new Set(books.properties.filter(({ deleted }) => deleted).map(({ id }) => id))
+  const sharesByLease = groupSharesByLease(books, leases, filings)
+  const manualChoices = groupBy(books.rentChoices, ({ contractId, manual }) => (manual ? contractId : null))
+  const allocations = new Array<Allocation[] | undefined>(filings.length)
+  // One lease at a time, so that its payments and ledger are garbage before the next lease begins.
+  for (const lease of leases) {
+    const payments = buildPayments(lease, sharesByLease.get(lease) ?? [])
+    const markedMonths = new Set(manualChoices.get(lease.id)?.map(({ month }) => month))
+    const shownLease = lease.propertyId && deletedIds.has(lease.propertyId) ? { ...lease, propertyId: null } : lease
+    const ledger = new LeaseLedger(shownLease, getCoverage(lease, payments), inferPreviousPrepayment(lease, payments), markedMonths, books.today)
     placeAll(ledger, payments)
     spendCredit(ledger, books.today)
-    return ledger
-  })
-  return {
-    periods: ledgers.flatMap((ledger) => ledger.periods()),
-    credits: ledgers.map(({ lease, creditCents }) => ({ contractId: lease.id, creditCents })),
+    credits.push({ contractId: lease.id, creditCents: ledger.creditCents })
+    for (const due of ledger.allDues()) {
+      periods.push(completePeriod(due, books.today))
+      due.paidBy.forEach((amountCents, { bookingIndex }) => {
+        if (amountCents !== 0) {
+          allocations[bookingIndex] = (allocations[bookingIndex] ?? []).concat([{ terms: lease.terms, month: due.period.month, amountCents }])
+        }
+      })
+    }
   }
+  return { periods, credits, filings: applyAllocations(books.bookings, filings, allocations) }
 }

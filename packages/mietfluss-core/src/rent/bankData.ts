@@ -1,6 +1,7 @@
 import type { DayRange } from '@mietfluss/types'
 import type { BankAccount, Booking, Books, SavedContract } from '../books'
 import { addDays, mergeRanges, monthOf } from '../calendar'
+import { findPartitionIndex, memoiseByKey } from '../collections'
 import type { Filing } from '../derived'
 import type { Payment } from './payments'
 import { getEarliestRentDay, rentDueIn } from './period'
@@ -53,7 +54,12 @@ const accountsPaidInto = (lease: SavedContract, payments: Payment[]): ((month: s
     latest.own.add(accountId)
     latest.inUse = latest.cents >= rentDueIn(lease, latest.month) * WHOLE_RENT_SHARE ? latest.own : latest.inUse.add(accountId)
   }
-  return (month) => [...months.findLast((paid) => paid.month <= month)?.inUse ?? [], ...months.find((paid) => paid.month >= month)?.own ?? []]
+  return (month) => {
+    const nextIndex = findPartitionIndex(months, (paid) => paid.month < month)
+    const next = months[nextIndex]
+    const previous = next?.month === month ? next : months[nextIndex - 1]
+    return [...previous?.inUse ?? [], ...next?.own ?? []]
+  }
 }
 
 /** The latest rent that a bank booked for each property, and under null for any. */
@@ -79,6 +85,7 @@ export const leaseCoverage = (books: Books, filings: Filing[]): ((lease: SavedCo
     return () => () => coverages
   }
   const latest = latestRents(books, filings)
+  const selectAccounts = memoiseByKey((ids: string[]) => accounts.filter(({ id }) => ids.includes(id)), (ids) => ids.join())
 
   /** Where a tenant who has never paid would most likely pay. */
   const likelyAccounts = ({ propertyId, startDate, enteredOn }: SavedContract): BankAccount[] => {
@@ -98,8 +105,7 @@ export const leaseCoverage = (books: Books, filings: Filing[]): ((lease: SavedCo
       : [{ from: getEarliestRentDay(monthOf(lease.enteredOn)), to: books.today }]
     const paidInto = accountsPaidInto(lease, payments)
     return (month) => {
-      const ids = paidInto(month)
-      const used = accounts.filter(({ id }) => ids.includes(id))
+      const used = selectAccounts(paidInto(month))
       return used.length > 0 ? used.map(({ coverage }) => coverage) : [presumed]
     }
   }

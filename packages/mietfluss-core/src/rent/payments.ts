@@ -1,20 +1,26 @@
 import type { Category } from '@mietfluss/types'
 import type { Booking, Books, SavedContract } from '../books'
 import { addMonths, dayNumber, monthOf } from '../calendar'
-import { flatMap, groupBy, memoised } from '../collections'
+import { addTo, flatMap, groupBy, memoised, type Some } from '../collections'
 import type { Filing } from '../derived'
 import { sumOf } from '../money'
 import { type Mention, mentionsIn, monthsMeant } from './monthMentions'
 import { getEarliestRentDay, rentDueIn, runsIn } from './period'
 
-export interface Payment {
+/** The part of a booking that belongs to one lease. */
+export interface LeaseShare {
   booking: Booking
-  /** The `dayNumber` of its booking date. */
-  day: number
-  /** The part of the booking that is this lease's rent; negative for a return. */
+  /** The index of `booking` in `Books.bookings`. */
+  bookingIndex: number
+  /** Negative for a return. */
   cents: number
   /** The month to which the owner has linked it. */
   linkedMonth: string | null
+}
+
+export interface Payment extends LeaseShare {
+  /** The `dayNumber` of its booking date. */
+  day: number
   payer: string
   /** The months that its text says it pays. */
   namedMonths: string[]
@@ -37,8 +43,9 @@ const MAX_RENT_CHANGE = 0.25
 /** One payer's standing orders with the same text, such as for base rent and utilities. */
 const MAX_ORDERS = 4
 
-const createPayment = (booking: Booking, cents: number, linkedMonth: string | null): Payment => ({
+const createPayment = ({ booking, bookingIndex, cents, linkedMonth }: LeaseShare): Payment => ({
   booking,
+  bookingIndex,
   day: dayNumber(booking.bookingDate),
   cents,
   linkedMonth,
@@ -99,6 +106,14 @@ const withinLease = (lease: SavedContract, payments: Payment[]): Payment[] => {
   return payments.filter((payment) => !early.has(payment) || (early.size === 1 && payment.namedMonths.length === 0))
 }
 
+/** A lease's rent payments and returns, oldest first. */
+export const buildPayments = (lease: SavedContract, shares: LeaseShare[]): Payment[] => {
+  const payments = shares.map(createPayment).sort(comparePayments)
+  assignNamedMonths(payments)
+  linkNextPayments(payments)
+  return withinLease(lease, payments)
+}
+
 const rentCentsOf = (booking: Booking, filing: Filing): number => {
   if (booking.choice?.shares) {
     return sumOf(booking.choice.shares, (share) => (share.category === 'rent' ? share.amountCents : 0))
@@ -106,47 +121,48 @@ const rentCentsOf = (booking: Booking, filing: Filing): number => {
   return (filing.role === 'regular' || filing.role === 'return') && RENT_CATEGORIES.includes(filing.category) ? booking.amountCents : 0
 }
 
-/** One transfer of exactly the rent for all of a tenant's leases, such as flat and garage, pays each of them. */
-const spreadOverLeases = (booking: Booking, cents: number, leases: SavedContract[]): { lease: SavedContract, cents: number }[] | undefined => {
+type SplitTransfer = (booking: Booking, cents: number) => { lease: SavedContract, cents: number }[] | null
+
+/** One transfer of exactly the rent for all of a tenant's `leases`, such as flat and garage, pays each of them. Any other is not split. */
+const createTransferSplitter = (leases: SavedContract[]): SplitTransfer => {
   if (leases.length < 2) {
-    return undefined
+    return () => null
   }
-  const month = [0, 1].map((ahead) => addMonths(monthOf(booking.bookingDate), ahead))
-    .find((candidate) => sumOf(leases, (lease) => rentDueIn(lease, candidate)) === Math.abs(cents))
-  const running = month ? leases.filter((lease) => runsIn(lease, month)) : []
-  return month && running.length > 1 ? running.map((lease) => ({ lease, cents: Math.sign(cents) * rentDueIn(lease, month) })) : undefined
+  const getTotalCents = memoised((month: string) => sumOf(leases, (lease) => rentDueIn(lease, month)))
+  return ({ bookingDate }, cents) => {
+    const month = [0, 1].map((offset) => addMonths(bookingDate, offset)).find((candidate) => getTotalCents(candidate) === Math.abs(cents))
+    const running = month ? leases.filter((lease) => runsIn(lease, month)) : []
+    return month && running.length > 1 ? running.map((lease) => ({ lease, cents: Math.sign(cents) * rentDueIn(lease, month) })) : null
+  }
 }
 
-/** Each lease's rent payments and returns, oldest first. A booking counts once: where the owner linked it, else where it is filed. */
-export const paymentsByLease = (books: Books, filings: Filing[]): Map<SavedContract, Payment[]> => {
-  const leases = new Map(books.contracts.filter((contract) => contract.type === 'lease').map((lease) => [lease.id, lease]))
-  const payments = new Map([...leases.values()].map((lease): [SavedContract, Payment[]] => [lease, []]))
-  const byTenant = groupBy([...leases.values()], (lease) => lease.counterparty)
+/** A booking counts once: for the lease to which the owner linked it, else for the one to which it is filed. */
+export const groupSharesByLease = (books: Books, leases: SavedContract[], filings: Filing[]): Map<SavedContract, LeaseShare[]> => {
+  const leasesById = new Map(leases.map((lease) => [lease.id, lease]))
+  const leasesByTenant = groupBy(leases, ({ counterparty }) => counterparty)
+  const getSplitter = memoised((tenant: string) => createTransferSplitter(leasesByTenant.get(tenant) ?? []))
   const links = new Map(books.rentChoices.flatMap(({ contractId, month, transactionIds }) => {
-    const lease = leases.get(contractId)
+    const lease = leasesById.get(contractId)
     return lease && runsIn(lease, month) ? transactionIds.map((id) => [id, { lease, month }] as const) : []
   }))
 
-  books.bookings.forEach((booking, index) => {
-    const filing = filings[index]
+  const shares = new Map<SavedContract, Some<LeaseShare>>()
+  books.bookings.forEach((booking, bookingIndex) => {
+    const filing = filings[bookingIndex]
     const link = links.size > 0 ? links.get(booking.id) : undefined
-    const lease = link?.lease ?? leases.get(filing?.contractId ?? '')
+    const lease = link?.lease ?? leasesById.get(filing?.contractId ?? '')
     if (!filing || !lease) {
       return
     }
     const cents = rentCentsOf(booking, filing)
     if (link) {
-      payments.get(lease)?.push(createPayment(booking, cents || booking.amountCents, link.month))
+      addTo(shares, lease, { booking, bookingIndex, cents: cents || booking.amountCents, linkedMonth: link.month })
     } else if (cents !== 0) {
-      for (const share of spreadOverLeases(booking, cents, byTenant.get(lease.counterparty) ?? []) ?? [{ lease, cents }]) {
-        payments.get(share.lease)?.push(createPayment(booking, share.cents, null))
+      const splitTransfer = getSplitter(lease.counterparty)
+      for (const part of splitTransfer(booking, cents) ?? [{ lease, cents }]) {
+        addTo(shares, part.lease, { booking, bookingIndex, cents: part.cents, linkedMonth: null })
       }
     }
   })
-  return new Map([...payments].map(([lease, leasePayments]) => {
-    leasePayments.sort(comparePayments)
-    assignNamedMonths(leasePayments)
-    linkNextPayments(leasePayments)
-    return [lease, withinLease(lease, leasePayments)]
-  }))
+  return shares
 }

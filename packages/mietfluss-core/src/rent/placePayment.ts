@@ -85,7 +85,7 @@ const payPlainly = (ledger: LeaseLedger, payment: Payment, cents: number, habit:
 
 /** Where a late payment or a surplus goes: to a month that it settles to the cent, else to the oldest open ones. */
 const otherDues = (ledger: LeaseLedger, day: string, cents: number, isSurplus: boolean): Due[] => {
-  const open = ledger.openOn(day)
+  const open = ledger.listOpenDues(day)
   const current = ledger.due(monthOf(day))
   const upcoming = dayOfMonth(day) >= AHEAD_FROM_DAY ? ledger.due(addMonths(monthOf(day), 1)) : current
   const exact = [...open, ...open.includes(current) ? [] : [upcoming]].find((due) => due.lackingCents === cents && !due.manual)

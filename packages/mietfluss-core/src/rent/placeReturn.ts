@@ -31,14 +31,11 @@ export const placeReturn = (ledger: LeaseLedger, refund: Payment, earlier: Payme
   left -= ledger.takeSurplus(left)
 
   const named = namedDues(ledger, refund)
-  const newestFirst = ledger.allDues().reverse()
   const reversed = reversedPayment(refund, earlier, named)
   const feeCents = reversed ? Math.min(left, -refund.cents - reversed.cents) : 0
   left -= feeCents
   if (reversed) {
-    for (const due of newestFirst) {
-      left -= ledger.reopen(refund, Math.min(left, due.paidBy.get(reversed) ?? 0), due)
-    }
+    left -= ledger.reopenNewestDues(refund, left, reversed)
   }
 
   const own = named[0] ?? ledger.due(monthOf(refund.booking.bookingDate))
@@ -46,9 +43,10 @@ export const placeReturn = (ledger: LeaseLedger, refund: Payment, earlier: Payme
     // The payment came before the data begins.
     left += ledger.post(own, refund, -left)
   }
-  for (const due of [...named, ...newestFirst]) {
+  for (const due of named) {
     left -= ledger.reopen(refund, left, due)
   }
+  left -= ledger.reopenNewestDues(refund, left)
   ledger.charge(left + feeCents)
   return reversed
 }
