@@ -8,6 +8,7 @@ import mongoose from 'mongoose'
 import { restoreBackup, writeBackup } from '../../src/database/backup'
 import { FORMAT_VERSION, migrate } from '../../src/database/format'
 import { ownerOf } from '../../src/database/Owner'
+import { migrations } from '../../src/models/migrations'
 import { deriveAgain } from '../../src/services/books/changeBooks'
 import { createCipher } from '../../src/utils/cipher'
 import { apiClient } from '../support/apiClient'
@@ -107,16 +108,35 @@ describe('the backups that earlier releases made', () => {
     expect(names).toContain(`format-${FORMAT_VERSION}.gz`)
   })
 
-  test.each(names)('%s opens, and still shows the same after deriving anew', async (name) => {
+  const openKeptBackup = async (name) => {
     const file = join(KEPT_BACKUPS, name)
     const { credentials, encryptionKey, facts } = JSON.parse(await readFile(file.replace(/gz$/, 'json'), 'utf8'))
     server.clock.set(KEPT_DAY)
     expect(await restore(file, createCipher(encryptionKey))).toMatchObject({ sameKey: true })
     await migrate(database())
-
     const { accessToken, user } = await server.anonymous().post('/auth/login', credentials)
-    expect(await factsOf(apiClient(server.url, accessToken))).toEqual(facts)
-    await deriveAgain(ownerOf(server.context, user.id))
-    expect(await factsOf(apiClient(server.url, accessToken))).toEqual(facts)
+    return { client: apiClient(server.url, accessToken), userId: user.id, facts }
+  }
+
+  test.each(names)('%s opens, and still shows the same after deriving anew', async (name) => {
+    const { client, userId, facts } = await openKeptBackup(name)
+    expect(await factsOf(client)).toEqual(facts)
+    await deriveAgain(ownerOf(server.context, userId))
+    expect(await factsOf(client)).toEqual(facts)
+  })
+
+  test.each(names)('%s can be searched', async (name) => {
+    const { client } = await openKeptBackup(name)
+    const expectedTransactions = (await client.list('/transactions')).filter(({ counterparty }) => counterparty?.includes('Albers'))
+    expect(expectedTransactions).not.toEqual([])
+    expect(await client.list('/transactions?search=albers')).toEqual(expectedTransactions)
+  })
+
+  test('the migration from format 1 gives the same search blocks when it is repeated', async () => {
+    await openKeptBackup('format-1.gz')
+    const listBlocks = () => database().collection('SearchBlock').find({}, { sort: { month: 1 }, projection: { _id: 0 } }).toArray()
+    const expectedBlocks = await listBlocks()
+    await migrations[0](database())
+    expect(await listBlocks()).toEqual(expectedBlocks)
   })
 })

@@ -19,11 +19,10 @@ export interface TransactionRow extends Owned, StoredBooking {
   /** Written by the derive step alone. */
   filing: StoredFiling
   filingDigest: string
-  searchText: string
 }
 
 /** Reduces a `TransactionRow` to its `StoredBooking`. */
-export const BOOKING_PROJECTION = { userId: 0, filing: 0, filingDigest: 0, searchText: 0 } as const
+export const BOOKING_PROJECTION = { userId: 0, filing: 0, filingDigest: 0 } as const
 
 export const HAS_CHOICE = { choice: { $exists: true } }
 
@@ -46,5 +45,4 @@ export const Transaction = ownedModel<TransactionRow>('Transaction', {
   choice: PlainData,
   filing: PlainData,
   filingDigest: String,
-  searchText: String,
 }, [[{ bookingDate: 1, _id: 1 }], [{ 'filing.likeness': 1 }], [{}, { name: 'withChoice', partialFilterExpression: HAS_CHOICE }]])

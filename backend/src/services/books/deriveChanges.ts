@@ -1,11 +1,10 @@
 import type { MessagePort } from 'node:worker_threads'
 import { type Books, derive, type Filing } from '@mietfluss/core'
-import { countOf, distinct, groupBy, memoised } from '@mietfluss/core/collections'
+import { countOf, distinct, groupBy } from '@mietfluss/core/collections'
 import type { AccountStatistics, BooksSummary } from '../../models/BooksHead'
 import type { StoredBooking } from '../../models/Transaction'
 import { packList } from '../../utils/packedList'
-import { buildSearchBlocks } from '../search/searchBlocks'
-import { searchTextOf } from '../search/searchText'
+import { computeSearchBlockChanges } from '../search/searchBlocks'
 import { type AppliedDraft, applyDraft, type PackedDraft } from './applyDraft'
 import { diffRows } from './diffRows'
 import type { MergeResult } from './mergeReading'
@@ -42,9 +41,7 @@ const computeChanges = ({ books, snapshot, transactionPort }: DeriveRequest, dra
     bookings: draft.bookings.map((booking) => ({ id: booking._id, ...booking })),
   })
 
-  const getSearchText = memoised(searchTextOf)
-  const filedDraft = { draft, filings, storedDigests: snapshot.filingDigests, getSearchText }
-  const filingDigests = postChangedRows(filedDraft, (message) => transactionPort.postMessage(message))
+  const filingDigests = postChangedRows({ draft, filings, storedDigests: snapshot.filingDigests }, (message) => transactionPort.postMessage(message))
   const summary: Omit<BooksSummary, 'sample'> = {
     derivedOn: books.today,
     toReviewCount: countOf(filings, ({ toReview }) => toReview),
@@ -57,7 +54,7 @@ const computeChanges = ({ books, snapshot, transactionPort }: DeriveRequest, dra
     bookingCount: draft.bookings.length,
     changedBookings: packList(draft.bookings.filter(({ _id }) => draft.changedIds.has(_id))),
     filingDigests,
-    searchBlocks: buildSearchBlocks(draft, getSearchText),
+    searchBlocks: computeSearchBlockChanges(draft),
     summary,
     periodsInArrears: rent.periods.filter(({ arrearsCents }) => arrearsCents > 0),
     suggestions: diffRows(snapshot.rowDigests.suggestions, indexById(suggestions)),

@@ -1,6 +1,5 @@
 import type { Filing } from '@mietfluss/core'
 import { toStoredFiling } from '../../models/storedFiling'
-import type { StoredBooking } from '../../models/Transaction'
 import { digestOf } from '../../utils/digest'
 import { generateBlocks, packBlock, type PackedList, unpackList } from '../../utils/packedList'
 import type { AppliedDraft } from './applyDraft'
@@ -12,17 +11,16 @@ interface FiledDraft {
   /** One for each of the draft's bookings, in their order. */
   filings: Filing[]
   storedDigests: PackedList<RowDigest>
-  getSearchText: (booking: StoredBooking) => string
 }
 
-const generateWrites = function* ({ draft: { bookings, changedIds }, filings, storedDigests, getSearchText }: FiledDraft): Generator<TransactionWrite> {
+const generateWrites = function* ({ draft: { bookings, changedIds }, filings, storedDigests }: FiledDraft): Generator<TransactionWrite> {
   const storedDigestsById = new Map(unpackList(storedDigests))
   for (const [index, booking] of bookings.entries()) {
     const filing = toStoredFiling(filings[index] as Filing)
     const filingDigest = digestOf(filing)
     const storedDigest = storedDigestsById.get(booking._id)
     if (changedIds.has(booking._id) || storedDigest !== filingDigest) {
-      yield { isNew: storedDigest === undefined, row: { filing, filingDigest, searchText: getSearchText(booking), ...booking } }
+      yield { isNew: storedDigest === undefined, row: { filing, filingDigest, ...booking } }
     }
   }
 }

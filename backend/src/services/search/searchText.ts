@@ -9,8 +9,9 @@ const foldText = (text: string): string => text.toLowerCase().replace(/[\x80-\uF
 
 const amountText = (cents: number): string => ` ${(Math.abs(cents) / 100).toFixed(2)} `
 
-export const searchTextOf = ({ counterparty, remittance, amountCents }: BookingFacts): string =>
-  foldText(`${counterparty ?? ''} ${remittance}`) + amountText(amountCents)
+/** Returns a single line. */
+export const buildSearchText = ({ counterparty, remittance, amountCents }: BookingFacts): string =>
+  foldText(`${counterparty ?? ''} ${remittance}`).replaceAll('\n', ' ') + amountText(amountCents)
 
 /** One pattern for each word of a search. A word that reads as an amount also finds that amount. */
 export const searchPatterns = (search: string): RegExp[] =>

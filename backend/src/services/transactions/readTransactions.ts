@@ -1,12 +1,12 @@
-import { dayIn } from '@mietfluss/core/calendar'
+import { dayIn, monthOf } from '@mietfluss/core/calendar'
 import type { Page, TransactionQuery } from '@mietfluss/types'
 import type { QueryFilter } from 'mongoose'
 import type { Owner } from '../../database/Owner'
 import type { TransactionRow } from '../../models/Transaction'
 import { invalid } from '../../utils/ApiError'
 import { namedProperty, requireContract } from '../references'
-import { monthsMatching } from '../search/searchBlocks'
 import { searchPatterns } from '../search/searchText'
+import { streamMatches } from '../search/streamMatches'
 
 type Filter = QueryFilter<TransactionRow>
 
@@ -18,8 +18,6 @@ const LISTED_FIELDS = [
 export type ListedTransaction = Pick<TransactionRow, typeof LISTED_FIELDS[number]>
 
 const PROPERTY_WORDS = new Map([['any', { $ne: null }], ['none', { $eq: null }]])
-
-const within = (firstMonth: string, lastMonth: string): Filter => ({ bookingDate: { $gte: dayIn(firstMonth, 1), $lte: dayIn(lastMonth, 31) } })
 
 const after = (cursor: string): Filter => {
   const [, day, id] = /^(\d{4}-\d\d-\d\d)_(\w+)$/.exec(cursor) ?? []
@@ -43,7 +41,7 @@ const partFilter = ({ propertyId, category, flow }: TransactionQuery): Filter =>
 const filtersOf = (query: TransactionQuery): Filter[] => {
   const { month, cursor, propertyId, category, flow, accountId, contractId, toReview, splitKnown } = query
   return [
-    month && within(month, month),
+    month && { bookingDate: { $gte: dayIn(month, 1), $lte: dayIn(month, 31) } },
     cursor && after(cursor),
     (propertyId ?? category ?? flow) && partFilter(query),
     propertyId && { 'filing.reason.category': { $ne: 'foreign_currency' } },
@@ -54,27 +52,36 @@ const filtersOf = (query: TransactionQuery): Filter[] => {
   ].filter(Boolean) as Filter[]
 }
 
+const findLatest = (owner: Owner, filters: Filter[], limit: number): Promise<ListedTransaction[]> =>
+  owner.transactions.find(filters.length > 0 ? { $and: filters } : {}, { sort: { bookingDate: -1, _id: -1 }, limit, projection: LISTED_FIELDS.join(' ') })
+
+/** Returns the latest `rowCount` transactions that match `query`. */
+const queryTransactions = async (owner: Owner, query: TransactionQuery, rowCount: number): Promise<ListedTransaction[]> => {
+  const { search = '', month, cursor } = query
+  const filters = filtersOf(query)
+  const patterns = searchPatterns(search)
+  if (patterns.length === 0) {
+    return findLatest(owner, filters, rowCount)
+  }
+  const blockFilter = { ...cursor && { month: { $lte: monthOf(cursor) } }, ...month && { month } }
+  const rows: ListedTransaction[] = []
+  for await (const ids of streamMatches(owner, patterns, blockFilter)) {
+    rows.push(...await findLatest(owner, [...filters, { _id: { $in: ids } }], rowCount - rows.length))
+    if (rows.length === rowCount) {
+      break
+    }
+  }
+  return rows
+}
+
 export const listTransactions = async (owner: Owner, query: TransactionQuery): Promise<Page<ListedTransaction>> => {
-  const { propertyId = 'any', accountId, contractId, search = '', limit } = query
+  const { propertyId = 'any', accountId, contractId, limit } = query
   await Promise.all([
     !PROPERTY_WORDS.has(propertyId) && namedProperty(owner, propertyId),
     accountId && owner.accounts.get({ _id: accountId }),
     requireContract(owner, contractId),
   ])
-  const filters = filtersOf(query)
-  const patterns = searchPatterns(search)
-  if (patterns.length > 0) {
-    const [first, ...later] = await monthsMatching(owner, patterns)
-    if (!first) {
-      return { items: [], nextCursor: null }
-    }
-    filters.push(within(first, later.at(-1) ?? first), { searchText: { $all: patterns } })
-  }
-
-  const rows = await owner.transactions.find(
-    filters.length > 0 ? { $and: filters } : {},
-    { sort: { bookingDate: -1, _id: -1 }, limit: limit + 1, projection: LISTED_FIELDS.join(' ') },
-  )
+  const rows = await queryTransactions(owner, query, limit + 1)
   const last = rows.length > limit ? rows[limit - 1] : undefined
   return { items: rows.slice(0, limit), nextCursor: last ? `${last.bookingDate}_${last._id}` : null }
 }
