@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto'
 import { promisify } from 'node:util'
+import { constants } from 'node:zlib'
 import { MAX_STATEMENT_BYTES } from '@mietfluss/types'
 import multer from 'multer'
 import type { Guard } from '../routes/route'
@@ -7,11 +8,15 @@ import { refusedFile } from '../services/statements'
 import { invalid } from '../utils/ApiError'
 import { compressStream } from '../utils/compression'
 
-/** Sets the file's `buffer` to its compressed content, and its `filename` to the SHA-256 hash of the original content. */
+/** Compressing a smaller upload would cost time, and save little memory. */
+const MIN_COMPRESSED_UPLOAD_BYTES = 1024 * 1024
+
+/** Sets the file's `buffer` to its content in gzip format, and its `filename` to the SHA-256 hash of the original content. */
 const compressedMemoryStorage: multer.StorageEngine = {
-  _handleFile: (_request, { stream }, callback) => {
+  _handleFile: (request, { stream }, callback) => {
+    const level = Number(request.get('content-length')) < MIN_COMPRESSED_UPLOAD_BYTES ? constants.Z_NO_COMPRESSION : constants.Z_BEST_SPEED
     const hash = createHash('sha256')
-    compressStream(stream.on('data', (chunk: Buffer) => hash.update(chunk)))
+    compressStream(stream.on('data', (chunk: Buffer) => hash.update(chunk)), level)
       .then((buffer) => callback(null, { buffer, filename: hash.digest('hex') }), callback)
   },
   _removeFile: (_request, _file, callback) => callback(null),
