@@ -54,6 +54,14 @@ describe('a correction', () => {
     expect(await owner.post(path, { reset: true })).toEqual(automatic)
   })
 
+  test('that became a rule is listed with its own transaction count', async () => {
+    const { owner } = await landlord(server, [booked('2026-11-02', -100, SHOP), booked('2026-11-03', -200, SHOP), booked('2026-11-04', -300, TENANT)])
+    const [tenantTransaction, shopTransaction] = await owner.list('/transactions')
+    await owner.post(`/transactions/${tenantTransaction.id}`, { category: 'other', applyToSimilar: true })
+    await owner.post(`/transactions/${shopTransaction.id}`, { category: 'other', applyToSimilar: true })
+    expect(await owner.list('/rules')).toMatchObject([{ transactionCount: 2 }, { transactionCount: 1 }])
+  })
+
   test('can become a rule for similar and future bookings, which can be deleted', async () => {
     const { owner, path } = await scene()
     expect(await owner.post(path, { category: 'operating_cost', applyToSimilar: true })).toMatchObject({ similarCount: 1 })

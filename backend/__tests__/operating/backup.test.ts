@@ -132,6 +132,14 @@ describe('the backups that earlier releases made', () => {
     expect(await client.list('/transactions?search=albers')).toEqual(expectedTransactions)
   })
 
+  test('the migration from format 1 drops the likeness index', async () => {
+    await openKeptBackup('format-1.gz')
+    const transactions = database().collection('Transaction')
+    const indexName = await transactions.createIndex({ userId: 1, 'filing.likeness': 1 })
+    await migrations[0](database())
+    expect(await transactions.indexExists(indexName)).toBe(false)
+  })
+
   test('the migration from format 1 gives the same search blocks when it is repeated', async () => {
     await openKeptBackup('format-1.gz')
     const listBlocks = () => database().collection('SearchBlock').find({}, { sort: { month: 1 }, projection: { _id: 0 } }).toArray()

@@ -61,15 +61,15 @@ export const change: Controller<'changeTransaction'> = async ({ owner, params, b
 
 export const remove: Controller<'deleteTransaction'> = ({ owner, params }) => deleteEntry(owner, params.id).then(done)
 
-const presentRule = async (owner: Owner, rule: RuleRow): Promise<Rule> => {
+const presentRule = (rule: RuleRow, transactionCount: number): Rule => {
   const { _id, counterparty, reference, incoming, choice, createdAt } = rule
-  const transactionCount = await rules.countReached(owner, rule)
   return { id: _id, counterparty, reference, incoming, ...choice, transactionCount, createdAt: createdAt.toISOString() }
 }
 
 export const listRules: Controller<'listRules'> = async ({ owner, query }) => {
   const { items, nextCursor } = pageFrom(await rules.listRules(owner), query)
-  return { items: await Promise.all(items.map((rule) => presentRule(owner, rule))), nextCursor }
+  const transactionCounts = await rules.countTransactionsByLikeness(owner, items)
+  return { items: items.map((rule) => presentRule(rule, transactionCounts.get(rule.likeness) ?? 0)), nextCursor }
 }
 
 export const removeRule: Controller<'deleteRule'> = ({ owner, params }) => rules.deleteRule(owner, params.id).then(done)

@@ -13,11 +13,13 @@ export interface Scoped<Row extends Owned> {
   find: (filter?: QueryFilter<Row>, options?: Reading<Row>) => Promise<Row[]>
   stream: (filter?: QueryFilter<Row>, options?: Reading<Row>) => AsyncIterable<Row>
   /** Like `stream`, but leaves the rows encoded and skips Mongoose's casting of `filter`. */
-  streamBson: (filter: QueryFilter<Row>, projection: mongo.Document, sort?: mongo.Sort) => AsyncIterable<BsonBatch<Row>>
+  streamBson: (filter: QueryFilter<Row>, projection: mongo.Document) => AsyncIterable<BsonBatch<Row>>
   findOne: (filter?: QueryFilter<Row>, options?: Reading<Row>) => Promise<Row | null>
   /** Like `findOne`, but a missing row is a 404. */
   get: (filter: QueryFilter<Row>) => Promise<Row>
   count: (filter?: QueryFilter<Row>) => Promise<number>
+  /** The number of rows for each text in `field`, in one query. */
+  countBy: (field: string, filter: QueryFilter<Row>) => Promise<Map<string, number>>
   /** The different texts in a field, without null. */
   distinct: (field: string, filter?: QueryFilter<Row>) => Promise<string[]>
   insert: (row: NewRow<Row>) => Promise<Row>
@@ -44,11 +46,15 @@ export const scoped = <Row extends Owned>(model: Model<Row>, userId: string, ses
   return {
     find: (filter, options) => query(filter, options).exec(),
     stream: (filter, options) => query(filter, options).cursor() as AsyncIterable<Row>,
-    streamBson: (filter, projection, sort) =>
-      streamBsonBatches(model.collection.find<Uint8Array>(own(filter) as mongo.Document, { projection, sort, session, batchSize: BATCH_SIZE, raw: true })),
+    streamBson: (filter, projection) =>
+      streamBsonBatches(model.collection.find<Uint8Array>(own(filter) as mongo.Document, { projection, session, batchSize: BATCH_SIZE, raw: true })),
     findOne,
     get: async (filter) => await findOne(filter) ?? Promise.reject(notFound()),
     count: (filter) => model.countDocuments(own(filter), { session }).exec(),
+    countBy: async (field, filter) => {
+      const groups = await model.aggregate<{ _id: string, count: number }>([{ $match: own(filter) }, { $sortByCount: `$${field}` }], { session })
+      return new Map(groups.map(({ _id, count }) => [_id, count]))
+    },
     distinct: async (field, filter) =>
       (await model.distinct(field, own(filter), { session }) as unknown[]).filter((value) => typeof value === 'string'),
     insert: async (row) => (await new model({ _id: createId(), ...row, userId }).save({ session })).toObject<Row>(),

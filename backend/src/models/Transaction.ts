@@ -45,4 +45,4 @@ export const Transaction = ownedModel<TransactionRow>('Transaction', {
   choice: PlainData,
   filing: PlainData,
   filingDigest: String,
-}, [[{ bookingDate: 1, _id: 1 }], [{ 'filing.likeness': 1 }], [{}, { name: 'withChoice', partialFilterExpression: HAS_CHOICE }]])
+}, [[{ bookingDate: 1, _id: 1 }], [{}, { name: 'withChoice', partialFilterExpression: HAS_CHOICE }]])

@@ -12,8 +12,6 @@ const FILING_PROJECTION: Record<keyof ReportFiling, 1 | object> = {
 const ROW_PROJECTION: Record<keyof ReportRow, 1 | object> = {
   _id: 1, accountId: 1, bookingDate: 1, amountCents: 1, counterparty: 1, remittance: 1, mandateId: 1, creditorId: 1, filing: FILING_PROJECTION,
 }
-/** Without this sort, the query planner can choose the likeness index, and then scans the owner's transactions of all years. */
-const DATE_INDEX_ORDER = { bookingDate: 1, _id: 1 } as const
 
 /** Loads the transactions that can count for `year` and either belong to the property, or to any if `propertyId` is null, or need review. */
 const loadTransactions = (owner: Owner, year: number, propertyId: string | null): Promise<ReportRequest['transactions']> => {
@@ -21,7 +19,7 @@ const loadTransactions = (owner: Owner, year: number, propertyId: string | null)
   return Readable.from(owner.transactions.streamBson({
     bookingDate: { $gte: from, $lte: to },
     $or: [{ 'filing.parts.propertyId': propertyId ?? { $type: 'string' } }, { 'filing.toReview': true }],
-  }, ROW_PROJECTION, DATE_INDEX_ORDER)).toArray()
+  }, ROW_PROJECTION)).toArray()
 }
 
 export const loadReportRequest = async (owner: Owner, year: number, propertyId: string | null = null): Promise<ReportRequest> => {

@@ -26,7 +26,8 @@ export const makeRule = async (books: OpenBooks, booking: StoredBooking): Promis
 
 export const listRules = (owner: Owner): Promise<RuleRow[]> => owner.rules.find({}, { sort: { _id: -1 } })
 
-export const countReached = (owner: Owner, { likeness }: RuleRow): Promise<number> => owner.transactions.count({ 'filing.likeness': likeness })
+export const countTransactionsByLikeness = (owner: Owner, rules: RuleRow[]): Promise<Map<string, number>> =>
+  owner.transactions.countBy('filing.likeness', { 'filing.likeness': { $in: rules.map(({ likeness }) => likeness) } })
 
 export const deleteRule = (owner: Owner, id: string): Promise<void> =>
   changeBooks(owner, async (books) => {
