@@ -1,7 +1,7 @@
 import { TZDate } from '@date-fns/tz'
 import type { DayRange } from '@mietfluss/types'
 import { lightFormat } from 'date-fns/lightFormat'
-import { listRange } from './collections'
+import { listRange, memoised } from './collections'
 
 export const TIME_ZONE = 'Europe/Berlin'
 const DAY_MS = 86_400_000
@@ -34,7 +34,7 @@ export const addDays = (day: string, days: number): string => {
 
 /** Months since the year 0. */
 export const monthNumber = (dayOrMonth: string): number => yearOf(dayOrMonth) * 12 + monthIndex(dayOrMonth)
-export const monthFromNumber = (number: number): string => `${Math.floor(number / 12)}-${String((number % 12) + 1).padStart(2, '0')}`
+export const monthFromNumber = memoised((number: number): string => `${Math.floor(number / 12)}-${String((number % 12) + 1).padStart(2, '0')}`)
 export const monthsBetween = (from: string, to: string): number => monthNumber(to) - monthNumber(from)
 export const addMonths = (month: string, months: number): string => monthFromNumber(monthNumber(month) + months)
 

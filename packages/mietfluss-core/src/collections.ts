@@ -36,13 +36,7 @@ export const findPartitionIndex = <Item>(items: Item[], isBefore: (item: Item) =
 }
 
 /** The integers from `first` to `last`, both included. */
-export const listRange = (first: number, last: number): number[] => {
-  const numbers: number[] = []
-  for (let number = first; number <= last; number += 1) {
-    numbers.push(number)
-  }
-  return numbers
-}
+export const listRange = (first: number, last: number): number[] => Array.from({ length: last - first + 1 }, (_, index) => first + index)
 
 export const addTo = <Key, Item>(groups: Map<Key, Some<Item>>, key: Key, item: Item): void => {
   const group = groups.get(key)
@@ -78,42 +72,25 @@ export const indexBy = <Key, Item>(items: Item[], keysOf: (item: Item) => (Key |
   return index
 }
 
-export const countOf = <Item>(items: Item[], holds: (item: Item) => boolean): number => {
-  let count = 0
-  for (const item of items) {
-    count += holds(item) ? 1 : 0
-  }
-  return count
-}
+export const countOf = <Item>(items: Item[], predicate: (item: Item) => boolean): number => items.reduce((count, item) => (predicate(item) ? count + 1 : count), 0)
 
 /** True of more than half. */
 export const mostly = <Item>(items: Item[], holds: (item: Item) => boolean): boolean => countOf(items, holds) * 2 > items.length
 
 /** The value, if all that have one agree on it. */
 export const sole = <Value>(values: (Value | null | undefined)[]): Value | null => {
-  let first: Value | null = null
-  for (const value of values) {
-    if (isPresent(value) && value !== first) {
-      if (first !== null) {
-        return null
-      }
-      first = value
-    }
-  }
-  return first
+  const first = values.find(isPresent) ?? null
+  return values.every((value) => value === first || !isPresent(value)) ? first : null
 }
 
 /** Whether `getValue` returns at least two different values other than null and undefined. */
 export const hasSeveralValues = <Item>(items: Item[], getValue: (item: Item) => unknown): boolean => {
   let first: unknown
-  for (const item of items) {
+  return items.some((item) => {
     const value = getValue(item)
     first ??= value
-    if (value !== first && isPresent(value)) {
-      return true
-    }
-  }
-  return false
+    return value !== first && isPresent(value)
+  })
 }
 
 /** The value that most items have; of equally common ones, the one seen last. */
@@ -147,27 +124,17 @@ export const weighIf = (weight: number, condition: boolean): number => (conditio
 
 export const sumWeights = (...weights: number[]): number => weights.reduce((sum, weight) => sum + weight, 0)
 
-export const memoised = <Key, Value>(compute: (key: Key) => Value): ((key: Key) => Value) => {
-  const known = new Map<Key, Value>()
-  return (key) => {
-    let value = known.get(key)
+/** Caches each result by its input, or by what `getKey` returns for the input. */
+export const memoised = <Input, Value>(compute: (input: Input) => Value, getKey?: (input: Input) => string): ((input: Input) => Value) => {
+  const values = new Map<Input | string, Value>()
+  return (input) => {
+    const key = getKey ? getKey(input) : input
+    let value = values.get(key)
     if (value === undefined) {
-      value = compute(key)
-      known.set(key, value)
+      value = compute(input)
+      values.set(key, value)
     }
     return value
-  }
-}
-
-/** `memoised` for inputs that are equal if `getKey` returns the same key for them. */
-export const memoiseByKey = <Input, Value>(compute: (input: Input) => Value, getKey: (input: Input) => string): ((input: Input) => Value) => {
-  const values = new Map<string, Value>()
-  return (input) => {
-    const key = getKey(input)
-    if (!values.has(key)) {
-      values.set(key, compute(input))
-    }
-    return values.get(key) as Value
   }
 }
 

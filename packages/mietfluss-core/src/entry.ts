@@ -1,7 +1,7 @@
 import type { CategoryReason } from '@mietfluss/types'
 import type { BankAccount, Booking } from './books'
 import type { Chosen } from './categorising/choices'
-import type { Nature } from './categorising/clues'
+import { isPrivate, type Nature } from './categorising/clues'
 import type { Some } from './collections'
 import type { Profile, Sign } from './evidence/profiles'
 import type { Place } from './properties/places'
@@ -52,14 +52,11 @@ export interface Evidence {
 
 export const NO_VERDICT: Verdict = { nature: 'unknown', weight: 0, reason: 'no_evidence', evidence: null }
 
-export const hasAnySign = (profile: Profile, signs: Sign[]): boolean => {
-  for (const sign of signs) {
-    if (profile.signs.has(sign)) {
-      return true
-    }
-  }
-  return false
-}
+export const hasAnySign = (profile: Profile, signs: Sign[]): boolean => signs.some((sign) => profile.signs.has(sign))
 
+export const haveSameReferences = ({ references: a }: Entry, { references: b }: Entry): boolean =>
+  a === b || (a.length === b.length && a.every((reference, index) => reference === b[index]))
+
+export const mayBeLetting = ({ verdict }: Entry): boolean => !isPrivate(verdict.nature)
 export const shows = (entry: Entry, sign: Sign): boolean => entry.profile.signs.has(sign)
 export const showsAny = ({ profile }: Entry, signs: Sign[]): boolean => hasAnySign(profile, signs)

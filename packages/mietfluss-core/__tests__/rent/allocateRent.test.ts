@@ -82,6 +82,12 @@ describe('the month that money pays', () => {
     expect(credits).toEqual([{ contractId: 'lease', creditCents: 40000 }])
   })
 
+  it('pays a month that a return has reopened after later months were settled', () => {
+    const settled = [paid('2026-01-15', 950), paid('2026-02-16', 950), paid('2026-03-16', 950)]
+    const bookings = [...settled, paid('2026-03-17', -950, 'Retoure Miete Januar'), paid('2026-03-18', 950)]
+    expect(statuses('2026-03-19', bookings)).toBe('01 paid, 02 paid, 03 paid, 04 expected')
+  })
+
   it('pays flat and garage from one transfer', () => {
     const garage = leaseWith({ id: 'garage', terms: [{ from: '2026-01', baseRentCents: 6000 }] })
     expect(statuses('2026-01-20', [paid('2026-01-02', 1010)], { contracts: [leaseWith(), garage] }))

@@ -4,15 +4,19 @@ import { monthFromNumber, monthNumber } from '../calendar'
 import { memoised } from '../collections'
 import type { Filing, MonthTotals } from '../derived'
 
+type FiledParts = Pick<Filing, 'propertyId' | 'parts' | 'splitKnown'>
+
 const FIGURES = ['incomeCents', 'expensesCents', 'netCents', 'unsplitLoanCents', 'unsplitLoanIncomeCents', 'count'] as const
-const NOTHING = Object.fromEntries(CATEGORIES.map((category) => [category, 0])) as Record<Category, number>
+
+const createCategoryTotals = (): Record<Category, number> =>
+  ({ rent: 0, utilities: 0, maintenance_fee: 0, operating_cost: 0, interest: 0, principal: 0, other: 0, unassigned: 0 })
 
 const createTotals = (): Totals => ({
   incomeCents: 0,
   expensesCents: 0,
   netCents: 0,
-  byCategory: { ...NOTHING },
-  incomeByCategory: { ...NOTHING },
+  byCategory: createCategoryTotals(),
+  incomeByCategory: createCategoryTotals(),
   unsplitLoanCents: 0,
   unsplitLoanIncomeCents: 0,
   count: 0,
@@ -32,45 +36,38 @@ export const addTotals = (all: Totals[]): Totals => {
   return sum
 }
 
-const enter = (totals: Totals, category: Category, cents: number, splitKnown: boolean): void => {
-  const income = Math.max(cents, 0)
-  totals.netCents += cents
-  totals.incomeCents += income
-  totals.expensesCents += cents - income
-  totals.byCategory[category] += cents
-  totals.incomeByCategory[category] += income
-  if (!splitKnown) {
-    totals.unsplitLoanCents += cents
-    totals.unsplitLoanIncomeCents += income
+const addFiling = ({ propertyId, parts, splitKnown }: FiledParts, selectTotals: (propertyId: string | null) => Totals): void => {
+  for (const part of parts) {
+    const { category, amountCents } = part
+    const totals = selectTotals(part.propertyId === undefined ? propertyId : part.propertyId)
+    const incomeCents = Math.max(amountCents, 0)
+    const isFirstOfProperty = parts.find((other) => other.propertyId === part.propertyId) === part
+    totals.count += isFirstOfProperty ? 1 : 0
+    totals.netCents += amountCents
+    totals.incomeCents += incomeCents
+    totals.expensesCents += amountCents - incomeCents
+    totals.byCategory[category] += amountCents
+    totals.incomeByCategory[category] += incomeCents
+    totals.unsplitLoanCents += splitKnown ? 0 : amountCents
+    totals.unsplitLoanIncomeCents += splitKnown ? 0 : incomeCents
   }
 }
 
 /** The cash flow of each month and property, leaving out accounts in other currencies. */
-export const totalByMonth = (
-  books: Pick<Books, 'accounts'> & { bookings: Pick<Booking, 'accountId' | 'bookingDate'>[] },
-  filings: Pick<Filing, 'propertyId' | 'parts' | 'splitKnown'>[],
-): MonthTotals[] => {
+export const totalByMonth = (books: Pick<Books, 'accounts'> & { bookings: Pick<Booking, 'accountId' | 'bookingDate'>[] }, filings: FiledParts[]): MonthTotals[] => {
   const foreignIds: (string | null)[] = books.accounts.filter(({ currency }) => currency !== 'EUR').map(({ id }) => id)
-  const rows: MonthTotals[] = []
+  const rows: { month: number, propertyId: string | null, totals: Totals }[] = []
   const selectMonth = memoised((month: number) => memoised((propertyId: string | null) => {
-    const row = { month: monthFromNumber(month), propertyId, ...createTotals() }
-    rows.push(row)
-    return row
+    const totals = createTotals()
+    rows.push({ month, propertyId, totals })
+    return totals
   }))
-
   books.bookings.forEach(({ accountId, bookingDate }, index) => {
     const filing = filings[index]
-    if (!filing || foreignIds.includes(accountId)) {
-      return
-    }
-    const selectRow = selectMonth(monthNumber(bookingDate))
-    for (const part of filing.parts) {
-      const { category, amountCents, propertyId = filing.propertyId } = part
-      const row = selectRow(propertyId)
-      enter(row, category, amountCents, filing.splitKnown)
-      const isFirstOfProperty = filing.parts.find((other) => other.propertyId === part.propertyId) === part
-      row.count += isFirstOfProperty ? 1 : 0
+    if (filing && !foreignIds.includes(accountId)) {
+      addFiling(filing, selectMonth(monthNumber(bookingDate)))
     }
   })
-  return rows.sort((a, b) => a.month.localeCompare(b.month) || (a.propertyId ?? '').localeCompare(b.propertyId ?? ''))
+  return rows.sort((a, b) => a.month - b.month || (a.propertyId ?? '').localeCompare(b.propertyId ?? ''))
+    .map(({ month, propertyId, totals }) => ({ month: monthFromNumber(month), propertyId, ...totals }))
 }

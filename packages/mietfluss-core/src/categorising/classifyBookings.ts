@@ -1,12 +1,12 @@
 import type { Category, CategoryReason } from '@mietfluss/types'
 import type { Books } from '../books'
-import { groupBy, memoiseLatest } from '../collections'
-import { type Evidence, NO_VERDICT, type Verdict } from '../entry'
+import { groupBy, memoiseLatest, type Some } from '../collections'
+import { type Entry, type Evidence, NO_VERDICT, type Verdict } from '../entry'
 import type { Profile, Sign } from '../evidence/profiles'
 import type { Place } from '../properties/places'
 import { CODE_WORDS } from '../vocabulary/codes'
 import { PARTY_WORDS } from '../vocabulary/parties'
-import { choiceReader } from './choices'
+import { choiceReader, type Chosen } from './choices'
 import { type Clue, isPrivate, LETTING_CLUES, type Nature, PRIVATE_CLUES, SMALL_AMOUNT_CENTS } from './clues'
 import { createLikenessReader } from './likeness'
 
@@ -21,50 +21,47 @@ const CHOSEN_NATURES: Partial<Record<Category, Nature>> = { rent: 'rent', mainte
 const sourceOf = (sign: Sign): CategoryReason => (sign in PARTY_WORDS ? 'payee' : sign in CODE_WORDS ? 'purpose_code' : 'keyword')
 
 /** The heaviest clue decides. */
-const findVerdict = ({ signs }: Profile, place: Place | null, isSmallAmount: boolean): Verdict => {
-  const hasSign = (sign: Sign): boolean => {
-    switch (sign) {
-      case 'smallAmount':
-        return isSmallAmount
-      case 'atAddress':
-        return place !== null
-      case 'atProperty':
-        return place !== null && place.properties.length > 0
-      default:
-        return signs.has(sign)
-    }
+const findVerdict = (profile: Profile, place: Place | null, isSmallAmount: boolean): Verdict => {
+  const signs = [...profile.signs.keys()]
+  if (place) {
+    signs.push('atAddress')
   }
+  if (place?.properties.length) {
+    signs.push('atProperty')
+  }
+  const hasSign = (sign: Sign): boolean => (sign === 'smallAmount' ? isSmallAmount : signs.includes(sign))
   let verdict = NO_VERDICT
-  const applyClues = (evidence: string | null, firstSign: Sign): void => {
-    for (const { nature, weight, signs: needed } of CLUES_BY_FIRST_SIGN.get(firstSign) ?? []) {
-      if (weight > verdict.weight && needed.every(hasSign)) {
-        verdict = { nature, weight, reason: isPrivate(nature) ? nature : sourceOf(firstSign), evidence }
+  for (const sign of signs) {
+    const evidence = (profile.signs.has(sign) ? profile.signs.get(sign) : place?.label) ?? null
+    for (const { nature, weight, signs: requiredSigns } of CLUES_BY_FIRST_SIGN.get(sign) ?? []) {
+      if (weight > verdict.weight && requiredSigns.every(hasSign)) {
+        verdict = { nature, weight, reason: isPrivate(nature) ? nature : sourceOf(sign), evidence }
       }
     }
-  }
-  signs.forEach(applyClues)
-  if (place) {
-    applyClues(place.label, 'atAddress')
-    applyClues(place.label, 'atProperty')
   }
   return verdict
 }
 
+const classifyProfileGroup = (group: Some<Entry>): void => {
+  const { profile } = group[0]
+  const readLikeness = createLikenessReader(profile)
+  const getSmallAmountVerdict = memoiseLatest((place: Place | null) => findVerdict(profile, place, true))
+  const getLargeAmountVerdict = memoiseLatest((place: Place | null) => findVerdict(profile, place, false))
+  for (const entry of group) {
+    entry.likeness = entry.booking.accountId === null ? null : readLikeness(entry)
+    entry.verdict = entry.cents < SMALL_AMOUNT_CENTS ? getSmallAmountVerdict(entry.place) : getLargeAmountVerdict(entry.place)
+  }
+}
+
+const applyChoice = (entry: Entry, chosen: Chosen): void => {
+  const nature = chosen.category && CHOSEN_NATURES[chosen.category.value]
+  entry.chosen = chosen
+  entry.verdict = nature ? { nature, weight: 100, reason: 'chosen', evidence: null } : entry.verdict
+}
+
 /** Classifies each booking by its own signs. An owner's choice of rent, fee or loan overrides the signs. */
-export const classifyBookings = (books: Books, { profileGroups }: Evidence): void => {
+export const classifyBookings = (books: Books, { entries, profileGroups }: Evidence): void => {
   const readChoice = choiceReader(books)
-  profileGroups.forEach((group) => {
-    const { profile } = group[0]
-    const readLikeness = createLikenessReader(profile)
-    const getSmallAmountVerdict = memoiseLatest((place: Place | null) => findVerdict(profile, place, true))
-    const getLargeAmountVerdict = memoiseLatest((place: Place | null) => findVerdict(profile, place, false))
-    for (const entry of group) {
-      const { booking, cents, place } = entry
-      entry.likeness = booking.accountId === null ? null : readLikeness(entry)
-      entry.chosen = readChoice(booking, entry.likeness)
-      const nature = entry.chosen.category && CHOSEN_NATURES[entry.chosen.category.value]
-      const getVerdict = cents < SMALL_AMOUNT_CENTS ? getSmallAmountVerdict : getLargeAmountVerdict
-      entry.verdict = nature ? { nature, weight: 100, reason: 'chosen', evidence: null } : getVerdict(place)
-    }
-  })
+  profileGroups.forEach(classifyProfileGroup)
+  entries.forEach((entry) => applyChoice(entry, readChoice(entry.booking, entry.likeness)))
 }

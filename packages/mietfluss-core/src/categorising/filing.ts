@@ -11,7 +11,8 @@ import { getUtilitiesCents, toLeaseParts } from '../rent/leaseParts'
 import { categoriseEntry, type Categorised } from './categorise'
 import { type Entry, shows, showsAny } from '../entry'
 
-interface Findings extends Knowledge {
+interface Findings {
+  knowledge: Knowledge
   /** Saved and suggested, by id. */
   contracts: Map<string, ContractFacts>
   /** By a booking's index. */
@@ -32,7 +33,7 @@ const isRepair = (entry: Entry): boolean =>
   entry.chosen.repair?.value ?? (!shows(entry, 'upkeep')
     && (shows(entry, 'repair') || (showsAny(entry, ['trade', 'diyStore']) && !showsAny(entry, ['supply', 'buildingCost']))))
 
-const propertyOf = (entry: Entry, link: Link | undefined, { category, reason }: Categorised, { assigner, detected }: Findings): Assignment => {
+const propertyOf = (entry: Entry, link: Link | undefined, { category, reason }: Categorised, { assigner, detected }: Knowledge): Assignment => {
   const { propertyId } = entry.chosen
   if (entry.isForeign) {
     return NO_PROPERTY
@@ -58,20 +59,20 @@ const loanParts = ({ amountCents }: Entry, { interestCents, principalCents, reas
 }
 
 /** A category that the owner has chosen takes the whole amount, but for rent, which still holds its prepayment. */
-const splitIntoParts = (entry: Entry, link: Link | undefined, category: Category, { contracts, loanSplits, parsePrintedParts }: Findings): Divided => {
+const splitIntoParts = (entry: Entry, link: Link | undefined, category: Category, { knowledge, contracts, loanSplits }: Findings): Divided => {
   const { amountCents, booking } = entry
   const lease = category === 'rent' && link?.agreement.type === 'lease' ? contracts.get(link.agreement.id) : undefined
   if (lease) {
     return { category, parts: toLeaseParts(amountCents, getUtilitiesCents(lease.terms, monthOf(booking.bookingDate), amountCents)), split: 'lease_ratio' }
   }
   if (category === 'interest' && !entry.chosen.category) {
-    return loanParts(entry, loanSplits[entry.index] ?? splitByText(entry, parsePrintedParts))
+    return loanParts(entry, loanSplits[entry.index] ?? splitByText(entry, knowledge.parsePrintedParts))
   }
   return { category, parts: [{ category, amountCents }], split: null }
 }
 
 /** A booking that the owner has divided goes by its largest share. */
-const withShares = (filing: Filing, shares: Share[], { assigner }: Findings): Filing => {
+const withShares = (filing: Filing, shares: Share[], { assigner }: Knowledge): Filing => {
   const parts = shares.map(({ category, amountCents, propertyId, repair = false }) =>
     ({ category, amountCents, propertyId: assigner.chosen(propertyId, 'chosen').property?.id ?? null, repair: repair && category === 'operating_cost' }))
   const { category, propertyId, repair } = parts.reduce((largest, part) => (Math.abs(part.amountCents) > Math.abs(largest.amountCents) ? part : largest))
@@ -88,33 +89,39 @@ const withShares = (filing: Filing, shares: Share[], { assigner }: Findings): Fi
   }
 }
 
-/** Puts together where one booking goes, and why. */
-const fileEntry = (entry: Entry, findings: Findings): Filing => {
-  const { chosen, booking } = entry
-  const link = findings.links.ofEntry[entry.index]
-  const categorised = entry.isForeign && !chosen.category ? IN_OTHER_CURRENCY : categoriseEntry(entry, link, findings)
-  const { property, reason: propertyReason } = propertyOf(entry, link, categorised, findings)
-  const { category, parts, split } = splitIntoParts(entry, link, categorised.category, findings)
-  const held = link?.role && findings.contracts.has(link.agreement.id) ? link : undefined
-  const lacksProperty = isLetting(category) && !property && chosen.propertyId?.value !== null && !entry.isForeign
+/** `link` must be undefined unless the booking has a role in a saved or suggested contract. */
+const createFiling = (entry: Entry, link: Link | undefined, categorised: Categorised, { property, reason }: Assignment, { category, parts, split }: Divided): Filing => {
+  const { chosen, booking, isForeign } = entry
+  const lacksProperty = isLetting(category) && !property && chosen.propertyId?.value !== null && !isForeign
   const lacksCategory = category === 'unassigned' && (property !== null || categorised.reason === 'doubtful')
-  const shares = entry.isForeign ? undefined : booking.choice?.shares
-  const filing: Filing = {
+  return {
     category,
     categorySource: chosen.category || chosen.propertyId || chosen.contractId ? 'user' : 'auto',
     propertyId: property?.id ?? null,
-    contractId: held?.agreement.id ?? null,
-    role: held?.role ?? null,
+    contractId: link?.agreement.id ?? null,
+    role: link?.role ?? null,
     parts,
     splitKnown: split !== 'unknown',
     repair: category === 'operating_cost' && isRepair(entry),
     // Shares are left over only if the bank has since corrected the amount.
-    toReview: lacksProperty || lacksCategory || shares !== undefined,
-    reason: { category: categorised.reason, evidence: categorised.evidence, property: propertyReason, split },
+    toReview: lacksProperty || lacksCategory || (!isForeign && booking.choice?.shares !== undefined),
+    reason: { category: categorised.reason, evidence: categorised.evidence, property: reason, split },
     ruleId: chosen.ruleId,
     likeness: entry.likeness,
   }
-  return shares?.length && sumOf(shares, ({ amountCents }) => amountCents) === booking.amountCents ? withShares(filing, shares, findings) : filing
+}
+
+/** Puts together where one booking goes, and why. */
+const fileEntry = (entry: Entry, findings: Findings): Filing => {
+  const { chosen, booking, isForeign } = entry
+  const { knowledge, contracts } = findings
+  const link = knowledge.links.ofEntry[entry.index]
+  const categorised = isForeign && !chosen.category ? IN_OTHER_CURRENCY : categoriseEntry(entry, link, knowledge)
+  const assignment = propertyOf(entry, link, categorised, knowledge)
+  const contractLink = link?.role && contracts.has(link.agreement.id) ? link : undefined
+  const filing = createFiling(entry, contractLink, categorised, assignment, splitIntoParts(entry, link, categorised.category, findings))
+  const shares = isForeign ? undefined : booking.choice?.shares
+  return shares?.length && sumOf(shares, ({ amountCents }) => amountCents) === booking.amountCents ? withShares(filing, shares, knowledge) : filing
 }
 
 /** One filing for each booking, in the order of the books. */
@@ -130,7 +137,7 @@ export const buildFilings = (entries: Entry[], all: ContractFacts[], knowledge: 
       }
     }
   })
-  const findings = { contracts, loanSplits, ...knowledge }
+  const findings = { knowledge, contracts, loanSplits }
   const filings = new Array<Filing>(entries.length)
   entries.forEach((entry) => {
     filings[entry.index] = fileEntry(entry, findings)

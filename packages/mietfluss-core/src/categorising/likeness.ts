@@ -1,6 +1,6 @@
 import type { BookingFacts } from '../books'
 import { isPresent, memoiseLatest } from '../collections'
-import { type Entry, hasAnySign } from '../entry'
+import { type Entry, hasAnySign, haveSameReferences } from '../entry'
 import { presentable, type StreetMention } from '../evidence/addresses'
 import { digitsOf, findSpelledReference, OBJECT_NUMBER } from '../evidence/numbers'
 import { createBookingParser, type Profile, type Sign } from '../evidence/profiles'
@@ -63,8 +63,7 @@ const findReference = (booking: BookingFacts, profile: Profile): Narrowing | nul
   return findFileNumber(booking, profile) ?? (mandateId && !findAddress(profile) ? { key: mandateId, getLabel: () => mandateId } : null)
 }
 
-const haveSameNumbers = (a: Entry, b: Entry): boolean => a.booking.mandateId === b.booking.mandateId
-  && a.references.length === b.references.length && a.references.every((reference, index) => reference === b.references[index])
+const haveSameNumbers = (a: Entry, b: Entry): boolean => a.booking.mandateId === b.booking.mandateId && haveSameReferences(a, b)
 
 /** Returns a function that gives an entry with `profile` the key that similar bookings share. An owner's rule stores it, so it follows from the booking alone. */
 export const createLikenessReader = (profile: Profile): ((entry: Entry) => string | null) => {

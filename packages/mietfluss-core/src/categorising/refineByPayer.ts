@@ -54,13 +54,7 @@ const markIfMonthApart = (previous: Entry | undefined, entry: Entry): void => {
   }
 }
 
-const markRecurringTexts = (profileGroup: Entry[]): void => {
-  let previous: Entry | undefined
-  for (const entry of profileGroup) {
-    markIfMonthApart(previous, entry)
-    previous = entry
-  }
-}
+const markRecurringTexts = (profileGroup: Entry[]): void => profileGroup.slice(1).forEach((entry, index) => markIfMonthApart(profileGroup[index], entry))
 
 const markRecurringAmounts = (payerEntries: Entry[]): void => {
   const latestByAmount = new Map<number, Entry>()

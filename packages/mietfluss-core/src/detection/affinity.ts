@@ -143,13 +143,21 @@ const scoreCoPayers = (a: Series, b: Series, ownerContext: OwnerContext): number
   // One month in common may be a change of tenant.
   const together = lastOf(a.entries).account === lastOf(b.entries).account
     && (shared > 1 || (shared === 1 && (a.totals.size === 1 ? a.last < b.last : b.totals.size === 1 && b.last < a.last)))
+  const sharerCount = countShowing([a, b], 'share')
+  const officeCount = countShowing([a, b], 'welfare')
+  const roomCount = countShowing([a, b], 'room')
+  const named = scoreNaming(a, b)
+  const haveSameFlat = together && isSameFlat(a, b, ownerContext)
+  const haveSameSurname = together && shareSurname(a.party, b.party)
+  const haveJointName = together && ownerContext.findJointNames(a.party).some((joint) => ownerContext.findJointNames(b.party).includes(joint))
+  // Each weight below requires one of these, and most pairs have none.
+  if (sharerCount + officeCount + roomCount + named === 0 && !haveSameFlat && !haveSameSurname && !haveJointName) {
+    return 0
+  }
   const equal = a.usualCents === b.usualCents
   const hasSimilarAmount = closeness(a.usualCents, b.usualCents) > SIMILAR_RENT
   const samePlace = a.place !== null && a.place === b.place
   const worded = [a, b].every(hasAnyClue)
-  const sharerCount = countShowing([a, b], 'share')
-  const officeCount = countShowing([a, b], 'welfare')
-  const named = scoreNaming(a, b)
   const sharedNameCount = countSharedNames(a, b)
   const mayShareFlat = !isLetByRoom(a, b, ownerContext)
   const { surplusPayerCount } = ownerContext
@@ -160,17 +168,17 @@ const scoreCoPayers = (a: Series, b: Series, ownerContext: OwnerContext): number
   const isOnlyFlat = countFlats(ownerContext.listUnitsAt(null)) === 1
   const isFlatmate = (series: Series): boolean =>
     namesRoomOrShare(series) || ((ownerContext.isFullyLet || isOnlyFlat) && !series.place && !series.unit && worded)
-  const areFlatmates = (sharerCount > 0 || (hasSurplusPayers && countShowing([a, b], 'room') > 0)) && officeCount === 0
+  const areFlatmates = (sharerCount > 0 || (hasSurplusPayers && roomCount > 0)) && officeCount === 0
     && hasSimilarAmount && [a, b].every(isFlatmate)
   const mayBeFlatmate = sharerCount > 0 && (namesRoomOrShare(a) || (mayLackOwnFlat && hasSimilarAmount))
 
   return Math.max(
-    weighIf(CERTAIN, mayShareFlat && together && isSameFlat(a, b, ownerContext)),
+    weighIf(CERTAIN, mayShareFlat && haveSameFlat),
     weighIf(CERTAIN, mayShareFlat && shared > 0 && sharerCount === 2 && samePlace && officeCount === 0),
     weighIf(5 + named, named >= NAMED.bySurname && (together || officeCount > 0 || (worded && shared > 0))),
-    weighIf(7, together && ownerContext.findJointNames(a.party).some((joint) => ownerContext.findJointNames(b.party).includes(joint))),
+    weighIf(7, haveJointName),
     weighIf(6, officeCount === 2 && sharedNameCount > 0),
-    weighIf(5, together && shareSurname(a.party, b.party) && (named > 0 || sharedNameCount > 0 || sharerCount > 0 || looksLikeParts)),
+    weighIf(5, haveSameSurname && (named > 0 || sharedNameCount > 0 || sharerCount > 0 || looksLikeParts)),
     weighIf(4, mayShareFlat && together && sharerCount > 0 && (equal || sameUnit(a.unit, b.unit))),
     weighIf(3, together && worded && named > 0),
     weighIf(2, mayShareFlat && together && ((shared > 1 && sharerCount === 2) || areFlatmates)),

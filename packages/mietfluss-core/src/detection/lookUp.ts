@@ -5,10 +5,6 @@ const MAX_ITEMS_PER_KEY = 32
 
 /** Makes the function that finds the items with any of some keys. */
 export const finderOf = <Item>(items: Item[], keysOf: (item: Item) => unknown[]): ((keys: unknown[]) => Item[]) => {
-  const index = indexBy(items, keysOf)
-  const findByKey = (key: unknown): Item[] => {
-    const group = index.get(key)
-    return group && group.length <= MAX_ITEMS_PER_KEY ? group : []
-  }
-  return (keys) => distinct(flatMap(keys, findByKey))
+  const index = new Map([...indexBy(items, keysOf)].filter(([, group]) => group.length <= MAX_ITEMS_PER_KEY))
+  return (keys) => distinct(flatMap(keys, (key) => index.get(key) ?? []))
 }

@@ -1,8 +1,9 @@
 import { HINT } from '../categorising/clues'
-import { type Entry, shows, showsAny } from '../entry'
-import { bestOf, countOf, flatMap, memoised, sole, sumWeights, weighIf } from '../collections'
+import { type Entry, haveSameReferences, shows, showsAny } from '../entry'
+import { bestOf, countOf, flatMap, memoised, memoiseLatest, sole, sumWeights, weighIf } from '../collections'
 import type { ContractRole } from '../derived'
 import { NAMED, scoreNameMatch, sameName } from '../evidence/parties'
+import type { Profile } from '../evidence/profiles'
 import { sameUnit, unitsDiffer } from '../evidence/units'
 import type { OwnerContext } from '../properties/ownerContext'
 import { totalOf } from '../terms'
@@ -82,17 +83,23 @@ const matchOf = (agreement: Agreement, entry: Entry, period: number, hasUsualAmo
   return [{ agreement, weight, role: belongs && (byParty || !isForTenant) ? roleIn(entry, type) : null }]
 }
 
+const haveSameKeys = (a: Entry, b: Entry): boolean => a.payer === b.payer && a.place === b.place && haveSameReferences(a, b)
+
 /** Makes the function that finds the contract of a booking outside any series: a return, a settlement, a one-off payer. A tie finds none. */
 export const createContractFinder = (agreements: Agreement[], ownerContext: OwnerContext): ((entry: Entry, period: number) => Match | null) => {
   const resembling = finderOf(agreements, ({ saved, series, people, place }) =>
     [saved?.counterpartyIban, place, ...people.flatMap(({ words }) => words), ...series.flatMap((one) => [one.payer, ...one.references, ...one.names])])
   const amountsOf = memoised(({ type, saved, series }: Agreement) =>
     new Set([...saved?.terms.map((term) => totalOf(type, term)) ?? [], ...entriesOf(series).map(({ cents }) => cents)]))
+  const findCandidates = (entry: Entry): Agreement[] => {
+    const { payer, place, references, profile } = entry
+    return resembling([payer, profile.iban, place, ...profile.party.words, ...references, ...profile.names])
+      .filter((agreement) => !isAtOtherAddress(agreement, entry, ownerContext))
+  }
+  const getCandidateFinder = memoised((_profile: Profile) => memoiseLatest(findCandidates, haveSameKeys))
 
   return (entry, period) => {
-    const { payer, place, references, profile } = entry
-    const candidates = resembling([payer, profile.iban, place, ...profile.party.words, ...references, ...profile.names])
-      .filter((agreement) => !isAtOtherAddress(agreement, entry, ownerContext))
+    const candidates = getCandidateFinder(entry.profile)(entry)
     const matches = flatMap(candidates, (agreement) => matchOf(agreement, entry, period, amountsOf(agreement).has(entry.cents)))
     return matches.length > 0 ? sole(bestOf(matches, ({ weight }) => weight)) : null
   }

@@ -1,6 +1,5 @@
 import { CONTRACT_TYPES, type ContractType } from '@mietfluss/types'
-import { isPrivate } from '../categorising/clues'
-import { type Entry, shows, showsAny } from '../entry'
+import { type Entry, mayBeLetting, shows, showsAny } from '../entry'
 import { commonest, countOf, flatMap, groupBy, indexBy, isSome, lastOf, memoised, mostly, sole, type Some } from '../collections'
 import type { Party } from '../evidence/parties'
 import type { Sign } from '../evidence/profiles'
@@ -135,11 +134,11 @@ const buildSeriesOfType = (type: ContractType, candidates: Entry[], payerEntries
   return groups.map((group) => createSeries(group, type, { ...NO_PAYER_FACTS, place: groups.length === 2 && mostly(group, isParking) ? facts.place : null }))
 }
 
+const getSeriesPayer = ({ account, isForeign, cents, payer }: Entry): string | null => (account && !isForeign && cents > 0 ? payer : null)
+
 /** A series may be a single booking: that can still be a contract's second payer, or its newest. */
-export const buildSeries = (entries: Entry[]): Series[] => {
-  const entriesByPayer = groupBy(entries, (entry) => (entry.account && !entry.isForeign && entry.cents > 0 ? entry.payer : null))
-  return flatMap([...entriesByPayer.values()], (payerEntries) => {
-    const nonPrivate = payerEntries.filter(({ verdict }) => !isPrivate(verdict.nature))
+export const buildSeries = (entries: Entry[]): Series[] =>
+  flatMap([...groupBy(entries, getSeriesPayer).values()], (payerEntries) => {
+    const nonPrivate = payerEntries.filter(mayBeLetting)
     return flatMap(CONTRACT_TYPES, (type) => buildSeriesOfType(type, nonPrivate.filter((entry) => isRegularPayment(entry, type)), payerEntries))
   })
-}

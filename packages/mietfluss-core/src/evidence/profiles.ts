@@ -1,5 +1,5 @@
 import type { BookingFacts } from '../books'
-import { memoiseByKey, memoised, memoiseLatest } from '../collections'
+import { memoised, memoiseLatest } from '../collections'
 import type { TextTopic } from '../vocabulary'
 import { CODE_WORDS } from '../vocabulary/codes'
 import { createLexicon } from './lexicon'
@@ -83,7 +83,7 @@ export const createBookingParser = (): ((booking: BookingFacts) => ParsedBooking
       return { profile, references: profile.isCardPayment ? NO_REFERENCES : findReferences(remittance) }
     })
   }
-  const getTextReader = memoiseByKey(createTextReader, (header) => Object.values(header).join('\n'))
+  const getTextReader = memoised(createTextReader, (header) => Object.values(header).join('\n'))
   // Most counterparties have one header, and comparing it is several times as fast as building its key.
   const getReaderSelector = memoised((_counterparty: string) => memoiseLatest(getTextReader, areHeadersEqual))
 

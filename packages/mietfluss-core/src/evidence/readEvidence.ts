@@ -5,7 +5,7 @@ import { distinct, flatMap, groupBy, indexBy, memoised, type Some, unions } from
 import { type Entry, type Evidence, NO_VERDICT } from '../entry'
 import { isFirstName } from './firstNames'
 import { isTradeName, type Party, readParty, sameName, shareSurname } from './parties'
-import { createBookingParser, type Profile, type Sign } from './profiles'
+import { createBookingParser, type ParsedBooking, type Profile, type Sign } from './profiles'
 import { readWording } from './wording'
 import { fold } from './words'
 
@@ -92,38 +92,33 @@ const compareSameDay = ({ booking: a }: IndexedBooking, { booking: b }: IndexedB
   || compareTexts(a.counterparty, b.counterparty) || compareTexts(a.remittance, b.remittance)
   || compareTexts(a.counterpartyIban, b.counterpartyIban) || compareTexts(a.mandateId, b.mandateId) || compareTexts(a.id, b.id)
 
+const createEntry = ({ booking, index }: IndexedBooking, { profile, references }: ParsedBooking, account: BankAccount | null, date: Entry['date']): Entry => ({
+  booking,
+  index,
+  account,
+  profile,
+  payer: '',
+  references,
+  isForeign: account !== null && account.currency !== 'EUR',
+  amountCents: booking.amountCents,
+  cents: Math.abs(booking.amountCents),
+  date,
+  place: null,
+  placedBy: null,
+  verdict: NO_VERDICT,
+  likeness: null,
+  chosen: NOTHING_CHOSEN,
+  isRecurring: false,
+})
+
 /** Oldest first, in an order that follows from the bookings' facts, so that no later pass depends on how they arrived. */
 const createEntries = ({ accounts, bookings }: Books): Entry[] => {
   const parseBooking = createBookingParser()
-  const accountsById = new Map(accounts.map((account) => [account.id, account]))
-  const createEntry = ({ booking, index }: IndexedBooking, date: Entry['date']): Entry => {
-    const { accountId, amountCents } = booking
-    const account = accountsById.get(accountId ?? '') ?? null
-    const { profile, references } = parseBooking(booking)
-    return {
-      booking,
-      index,
-      account,
-      profile,
-      payer: '',
-      references,
-      isForeign: account !== null && account.currency !== 'EUR',
-      amountCents,
-      cents: Math.abs(amountCents),
-      date,
-      place: null,
-      placedBy: null,
-      verdict: NO_VERDICT,
-      likeness: null,
-      chosen: NOTHING_CHOSEN,
-      isRecurring: false,
-    }
-  }
-
+  const getAccount = memoised((accountId: string | null) => accounts.find(({ id }) => id === accountId) ?? null)
   const bookingsByDay = groupBy(bookings.map((booking, index) => ({ booking, index })), ({ booking }) => booking.bookingDate)
   return flatMap([...bookingsByDay.keys()].sort(), (day) => {
     const date = { day: dayNumber(day), month: monthNumber(day), dayOfMonth: dayOfMonth(day) }
-    return bookingsByDay.get(day)?.sort(compareSameDay).map((indexedBooking) => createEntry(indexedBooking, date)) ?? []
+    return bookingsByDay.get(day)?.sort(compareSameDay).map((item) => createEntry(item, parseBooking(item.booking), getAccount(item.booking.accountId), date)) ?? []
   })
 }
 

@@ -31,19 +31,10 @@ const FRACTION = /(?<![\d/]|teil |rate |part )(?:1\/[234](?![\d/])|50 ?%|½)/i
 const FIGURE = /\b[A-Z]{2}\/\d{6,}|(?:\b[A-Z]{1,3})?\d+(?:[A-Z]{1,4}\d+){2,}[A-Z]*|\d[\d.,:/-]+\d/g
 const HOUSE_NUMBER_OR_YEAR = /^(?!(?:(?:0\d|1[0-2])[/-]|\d-)(?:2[3-9]|3\d)$)(?:\d{1,3}(?:-\d{1,3})?(?:\/\d{1,2}){0,3}|00\d\d|20\d\d(?:\/(?:20)?[2-9]\d)?)$/
 
+const maskFigure = (figure: string): string => (HOUSE_NUMBER_OR_YEAR.test(figure) ? figure : '#')
+
 /** The text with "#" for each date, amount and reference, so that a standing order is read once and not every month. */
-export const toGist = (remittance: string): string => {
-  const text = remittance.slice(0, MAX_LETTERS_READ)
-  let gist = ''
-  let copiedLength = 0
-  for (let figure = FIGURE.exec(text); figure; figure = FIGURE.exec(text)) {
-    if (!HOUSE_NUMBER_OR_YEAR.test(figure[0])) {
-      gist += `${text.slice(copiedLength, figure.index)}#`
-      copiedLength = FIGURE.lastIndex
-    }
-  }
-  return gist + text.slice(copiedLength)
-}
+export const toGist = (remittance: string): string => remittance.slice(0, MAX_LETTERS_READ).replace(FIGURE, maskFigure)
 
 const isCertainStreet = ({ looks, number, street, spelled }: StreetMention): boolean =>
   looks === 'street' && (number !== null || street.endsWith('str') || COMPOUND_STREET.test(spelled))

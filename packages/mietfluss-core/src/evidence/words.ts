@@ -51,10 +51,14 @@ export const isOneSlipFrom = (typed: string, word: string): boolean => {
     || (actual[0] === expected[1] && actual[1] === expected[0] && actual.slice(2) === expected.slice(2))
 }
 
+// Module constants, because esbuild turns a literal with `\p` into a `new RegExp` call.
+const MIXED_CASE = /\p{Lu}\p{Ll}/u
+const INITIAL_LETTER = /(?<![\p{L}\d])\p{L}/gu
+
 /** Ranks spellings of one text. Umlauts rank above mixed case, because `inTitleCase` can restore only the case. */
 export const rankSpelling = (text: string): number =>
-  3 * Number(/[äöü]/i.test(text)) + Number(text.includes('ß')) + Number(/\p{Lu}\p{Ll}/u.test(text))
+  3 * Number(/[äöü]/i.test(text)) + Number(text.includes('ß')) + Number(MIXED_CASE.test(text))
 
 /** Gives capitals their place in a text that has only capitals, or none. */
 export const inTitleCase = (text: string): string =>
-  /\p{Lu}\p{Ll}/u.test(text) ? text : text.toLowerCase().replace(/(?<![\p{L}\d])\p{L}/gu, (letter) => letter.toUpperCase())
+  MIXED_CASE.test(text) ? text : text.toLowerCase().replace(INITIAL_LETTER, (letter) => letter.toUpperCase())

@@ -1,8 +1,8 @@
 import type { PropertyReason } from '@mietfluss/types'
 import type { BankAccount, Books, OwnedProperty } from '../books'
-import { CONVINCING, isPrivate } from '../categorising/clues'
-import type { Entry } from '../entry'
-import { commonest, distinct, groupBy, indexBy, memoiseByKey, memoised, sole } from '../collections'
+import { CONVINCING } from '../categorising/clues'
+import { type Entry, mayBeLetting } from '../entry'
+import { commonest, distinct, groupBy, indexBy, memoised, sole } from '../collections'
 import type { Agreement } from '../detection/agreements'
 import { isWorded } from '../detection/doubts'
 import { mostAtOnce } from '../detection/periods'
@@ -49,8 +49,8 @@ export const createPropertyAssigner = (books: Books, entries: Entry[], agreement
     ? place.properties
     : distinct((atPlace.get(place) ?? []).map((agreement) => byId.get(givenTo(agreement).propertyId)))))
 
-  const lettingEntries = entries.filter(({ verdict, place }) =>
-    !isPrivate(verdict.nature) && (verdict.weight >= CONVINCING || useOf(place) === 'let') && useOf(place) !== 'home' && useOf(place) !== 'probably home')
+  const lettingEntries = entries.filter(mayBeLetting).filter(({ verdict, place }) =>
+    (verdict.weight >= CONVINCING || useOf(place) === 'let') && useOf(place) !== 'home' && useOf(place) !== 'probably home')
   const placesOf = (scope: Entry[]): Place[] => distinct(scope.map(({ place }) => place))
   const allAreEntered = placesOf(lettingEntries).every((place) => propertiesAt(place).length > 0)
 
@@ -87,7 +87,7 @@ export const createPropertyAssigner = (books: Books, entries: Entry[], agreement
   const withUnit = (properties: OwnedProperty[], unit: Unit | null): OwnedProperty | null =>
     unit && sole(properties.filter((property) => unitsWithName(property).some((listed) => sameUnit(listed, unit))))
   const unitsWithName = memoised((property: OwnedProperty) => [unitOfLabel(property.name), ...unitsOf(property).map(({ unit }) => unit)])
-  const findByUnit = memoiseByKey((unit: Unit) => withUnit(books.properties, unit), serialiseUnit)
+  const findByUnit = memoised((unit: Unit) => withUnit(books.properties, unit), serialiseUnit)
 
   // A town or a unit's number singles out a property only if none is missing that could have it too.
   const canTellApart = allAreEntered && books.properties.length > 1

@@ -1,7 +1,7 @@
 import type { BankAccount, Books, OwnedProperty } from '../books'
-import { HINT, isPrivate, type Nature } from '../categorising/clues'
-import { type Entry, type Evidence, showsAny } from '../entry'
-import { countOf, distinct, groupBy, indexBy, memoiseByKey, memoised, sole } from '../collections'
+import { HINT, type Nature } from '../categorising/clues'
+import { type Entry, type Evidence, mayBeLetting, showsAny } from '../entry'
+import { countOf, distinct, groupBy, indexBy, memoised, sole } from '../collections'
 import { hasRentHint } from '../detection/occupancy'
 import { mostAtOnce } from '../detection/periods'
 import type { Series } from '../detection/series'
@@ -48,7 +48,7 @@ const MIN_BOOKINGS = 5
 const isPrivateLife = (entry: Entry): boolean => PRIVATE_LIFE.has(entry.verdict.nature) && !showsAny(entry, ['municipality', 'diyStore'])
 
 const inferAccountUse = (account: BankAccount, entries: Entry[]): 'letting' | 'personal' | null => {
-  const lettingCount = countOf(entries, ({ verdict }) => !isPrivate(verdict.nature) && verdict.weight >= HINT)
+  const lettingCount = countOf(entries.filter(mayBeLetting), ({ verdict }) => verdict.weight >= HINT)
   const privateCount = countOf(entries, isPrivateLife)
   const tolerated = LETTING_ACCOUNT_NAME.test(fold(account.name)) ? 0.3 : 0.08
   if (lettingCount >= MIN_BOOKINGS && privateCount <= lettingCount * tolerated && entries.some(({ verdict }) => verdict.nature === 'rent')) {
@@ -80,9 +80,9 @@ export const inferOwnerContext = (books: Books, evidence: Evidence, series: Seri
     isFullyLet: live.length > 0 && live.every(isFull),
     locatedLoans: new Map(series.filter(({ type, place }) => type === 'loan' && place).map((loan) => [loan.payer, loan])),
     onlyPlace: live.length > 1 ? null : sole(letPlaces),
-    isLetUnit: memoiseByKey((unit) => letUnits.some((other) => sameUnit(other.unit, unit)), serialiseUnit),
+    isLetUnit: memoised((unit) => letUnits.some((other) => sameUnit(other.unit, unit)), serialiseUnit),
     surplusPayerCount: flatCount > 0 ? mostAtOnce(leases.filter((lease) => !lease.parking && hasRentHint([lease]))) - flatCount : null,
-    isListedFlat: memoiseByKey((unit) => unitsMatching(listedUnits, unit, false).length > 0, serialiseUnit),
+    isListedFlat: memoised((unit) => unitsMatching(listedUnits, unit, false).length > 0, serialiseUnit),
     listUnitsAt: memoised((place) => (place?.properties ?? (live.length === 1 && letPlaces.length < 2 ? live : [])).flatMap(unitsOf)),
     findJointNames: memoised((party) =>
       (jointNames.get(party.surnames[0] ?? '') ?? []).filter(({ key, words }) => key !== party.key && scoreNameMatch(words, party) === NAMED.inFull)),

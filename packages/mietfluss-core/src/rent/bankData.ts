@@ -1,7 +1,7 @@
 import type { DayRange } from '@mietfluss/types'
 import type { BankAccount, Booking, Books, SavedContract } from '../books'
 import { addDays, mergeRanges, monthOf } from '../calendar'
-import { findPartitionIndex, memoiseByKey } from '../collections'
+import { findPartitionIndex, memoised } from '../collections'
 import type { Filing } from '../derived'
 import type { Payment } from './payments'
 import { getEarliestRentDay, rentDueIn } from './period'
@@ -85,7 +85,7 @@ export const leaseCoverage = (books: Books, filings: Filing[]): ((lease: SavedCo
     return () => () => coverages
   }
   const latest = latestRents(books, filings)
-  const selectAccounts = memoiseByKey((ids: string[]) => accounts.filter(({ id }) => ids.includes(id)), (ids) => ids.join())
+  const selectAccounts = memoised((ids: string[]) => accounts.filter(({ id }) => ids.includes(id)), (ids) => ids.join())
 
   /** Where a tenant who has never paid would most likely pay. */
   const likelyAccounts = ({ propertyId, startDate, enteredOn }: SavedContract): BankAccount[] => {
