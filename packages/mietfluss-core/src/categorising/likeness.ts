@@ -16,7 +16,8 @@ const OCCASIONS: Sign[] = ['deposit', 'levy', 'specialRepayment', 'statement']
 const PERSONAL_OCCASIONS: Sign[] = [...OCCASIONS, 'parking']
 /** Parties whose first long number names the file, even without a label. */
 const KEEPS_FILES: Sign[] = ['municipality', 'welfare', 'loan', 'mortgage']
-const LABELLED = new RegExp(String.raw`\b(?:${REFERENCE_LABELS.join('|')})[ .-]*(?:nr|nummer)?[ .:]*([a-z]{0,3}-?\d[\d./ -]*)`, 'i')
+/** The capture includes a decimal part, so that `findSpelledReference` rejects an amount. */
+const LABELLED = new RegExp(String.raw`\b(?:${REFERENCE_LABELS.join('|')})[ .-]*(?:nr|nummer)?[ .:]*([a-z]{0,3}-?\d[\d./ -]*(?:,\d)?)`, 'i')
 
 const findFileNumber = ({ remittance }: BookingFacts, profile: Profile): Narrowing | null => {
   const labelled = LABELLED.exec(remittance)?.[1]
