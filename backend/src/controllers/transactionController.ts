@@ -2,7 +2,7 @@ import type { Rule, Transaction, TransactionDetail } from '@mietfluss/types'
 import type { Owner } from '../database/Owner'
 import type { AccountRow } from '../models/Account'
 import type { RuleRow } from '../models/choices'
-import { fromStoredFiling } from '../models/storedFiling'
+import { readFiling } from '../models/storedFiling'
 import { listAccounts } from '../services/accounts'
 import { changeTransaction, deleteEntry, enterTransaction } from '../services/transactions/changeTransactions'
 import { countSimilar, type ListedTransaction, listTransactions } from '../services/transactions/readTransactions'
@@ -12,7 +12,7 @@ import { type Controller, done } from './Controller'
 
 const presentTransaction = (row: ListedTransaction, accounts: AccountRow[]): Transaction => {
   const { _id, userId, accountId, providerTxId, bookingDate, amountCents, counterparty, counterpartyIban, remittance, choice } = row
-  const { category, categorySource, propertyId, contractId, parts, splitKnown, repair, toReview, reason } = fromStoredFiling(row.filing)
+  const { category, categorySource, propertyId, contractId, parts, splitKnown, repair, toReview, reason } = readFiling(row)
   const { currency = 'EUR', sample = false } = accounts.find((account) => account._id === accountId) ?? {}
   return {
     id: _id,
@@ -41,7 +41,7 @@ const presentTransaction = (row: ListedTransaction, accounts: AccountRow[]): Tra
 const detailOf = async (owner: Owner, id: string): Promise<TransactionDetail> => {
   const [row, accounts] = await Promise.all([owner.transactions.get({ _id: id }), listAccounts(owner)])
   const chosen = Boolean(row.accountId && row.choice)
-  return { ...presentTransaction(row, accounts), chosen, ruleId: fromStoredFiling(row.filing).ruleId, similarCount: await countSimilar(owner, row) }
+  return { ...presentTransaction(row, accounts), chosen, ruleId: readFiling(row).ruleId, similarCount: await countSimilar(owner, row) }
 }
 
 export const list: Controller<'listTransactions'> = async ({ owner, query }) => {

@@ -3,6 +3,7 @@ import { mergeRanges } from '@mietfluss/core/calendar'
 import type { ReportFiling } from '@mietfluss/core/report/ReportBooks'
 import { reportDays } from '@mietfluss/core/report/tenDayRule'
 import type { Owner } from '../database/Owner'
+import { buildPartFilter } from '../models/storedFiling'
 import type { ReportRequest, ReportRow } from '../workers/reportTasks'
 import { namedProperty } from './references'
 
@@ -18,7 +19,7 @@ const loadTransactions = (owner: Owner, year: number, propertyId: string | null)
   const { from, to } = reportDays(year)
   return Readable.from(owner.transactions.streamBson({
     bookingDate: { $gte: from, $lte: to },
-    $or: [{ 'filing.parts.propertyId': propertyId ?? { $type: 'string' } }, { 'filing.toReview': true }],
+    $or: [buildPartFilter({ propertyId: propertyId ?? { $type: 'string' } }), { 'filing.toReview': true }],
   }, ROW_PROJECTION)).toArray()
 }
 

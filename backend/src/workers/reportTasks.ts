@@ -1,7 +1,7 @@
 import type { ReportBooking, ReportBooks, ReportFiling } from '@mietfluss/core/report/ReportBooks'
 import { yearlyReport } from '@mietfluss/core/report/yearlyReport'
 import type { Language, YearlyReport } from '@mietfluss/types'
-import { fromStoredFiling, type StoredFiling } from '../models/storedFiling'
+import { readFiling, type StoredFiling } from '../models/storedFiling'
 import { type Edition, fileNameOf } from '../reports/content'
 import { renderReportCsv } from '../reports/reportCsv'
 import { type BsonBatch, decodeBsonBatch } from '../utils/bsonBatch'
@@ -27,7 +27,7 @@ interface ReportFile {
 }
 
 const computeReport = ({ books, transactions, year, propertyId }: ReportRequest): YearlyReport => {
-  const filed = transactions.flatMap(decodeBsonBatch).map((row) => ({ booking: { id: row._id, ...row }, filing: fromStoredFiling(row.filing) }))
+  const filed = transactions.flatMap(decodeBsonBatch).map((row) => ({ booking: { id: row._id, ...row }, filing: readFiling(row) }))
   return yearlyReport({ ...books, filed }, year, propertyId)
 }
 

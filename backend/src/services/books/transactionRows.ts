@@ -16,7 +16,7 @@ interface FiledDraft {
 const generateWrites = function* ({ draft: { bookings, changedIds }, filings, storedDigests }: FiledDraft): Generator<TransactionWrite> {
   const storedDigestsById = new Map(unpackList(storedDigests))
   for (const [index, booking] of bookings.entries()) {
-    const filing = toStoredFiling(filings[index] as Filing)
+    const filing = toStoredFiling(filings[index] as Filing, booking.amountCents)
     const filingDigest = digestOf(filing)
     const storedDigest = storedDigestsById.get(booking._id)
     if (changedIds.has(booking._id) || storedDigest !== filingDigest) {

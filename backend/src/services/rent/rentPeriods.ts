@@ -4,7 +4,7 @@ import { rentCandidates } from '@mietfluss/core/rent/candidates'
 import { runsIn, splitRentPeriodId, unpaidPeriod } from '@mietfluss/core/rent/period'
 import { Month, type RentCandidate, type RentPeriod, type RentPeriodChange } from '@mietfluss/types'
 import type { Owner } from '../../database/Owner'
-import { fromStoredFiling } from '../../models/storedFiling'
+import { readFiling } from '../../models/storedFiling'
 import { onlyEuroRent } from '../../lang/rent'
 import { invalidFields, notFound } from '../../utils/ApiError'
 import { changeBooks, type OpenBooks } from '../books/changeBooks'
@@ -66,5 +66,5 @@ export const listRentCandidates = async (owner: Owner, id: string): Promise<Rent
     { bookingDate: { $gte: since }, amountCents: { $gt: 0 }, accountId: { $nin: await foreignAccountIds(owner) } },
     { sort: { bookingDate: 1, _id: 1 }, limit: MAX_CANDIDATES },
   )
-  return rentCandidates(period, rows.map((row) => ({ booking: { ...row, id: row._id }, filing: fromStoredFiling(row.filing) })))
+  return rentCandidates(period, rows.map((row) => ({ booking: { ...row, id: row._id }, filing: readFiling(row) })))
 }

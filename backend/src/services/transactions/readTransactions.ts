@@ -2,6 +2,7 @@ import { dayIn, monthOf } from '@mietfluss/core/calendar'
 import type { Page, TransactionQuery } from '@mietfluss/types'
 import type { QueryFilter } from 'mongoose'
 import type { Owner } from '../../database/Owner'
+import { buildPartFilter } from '../../models/storedFiling'
 import type { TransactionRow } from '../../models/Transaction'
 import { invalid } from '../../utils/ApiError'
 import { namedProperty, requireContract } from '../references'
@@ -28,14 +29,10 @@ const after = (cursor: string): Filter => {
 }
 
 /** Property, category and flow must hold for the same part, as they do in the cash flow's figures. */
-const partFilter = ({ propertyId, category, flow }: TransactionQuery): Filter => ({
-  'filing.parts': {
-    $elemMatch: {
-      ...propertyId && { propertyId: PROPERTY_WORDS.get(propertyId) ?? propertyId },
-      ...category && { category },
-      ...flow && { amountCents: flow === 'income' ? { $gt: 0 } : { $lt: 0 } },
-    },
-  },
+const toPartFilter = ({ propertyId, category, flow }: TransactionQuery): Filter => buildPartFilter({
+  ...propertyId && { propertyId: PROPERTY_WORDS.get(propertyId) ?? propertyId },
+  ...category && { category },
+  ...flow && { amountCents: flow === 'income' ? { $gt: 0 } : { $lt: 0 } },
 })
 
 const filtersOf = (query: TransactionQuery): Filter[] => {
@@ -43,7 +40,7 @@ const filtersOf = (query: TransactionQuery): Filter[] => {
   return [
     month && { bookingDate: { $gte: dayIn(month, 1), $lte: dayIn(month, 31) } },
     cursor && after(cursor),
-    (propertyId ?? category ?? flow) && partFilter(query),
+    (propertyId ?? category ?? flow) && toPartFilter(query),
     propertyId && { 'filing.reason.category': { $ne: 'foreign_currency' } },
     accountId && { accountId },
     contractId && { 'filing.contractId': contractId },
