@@ -1,5 +1,5 @@
 import chardet from 'chardet'
-import iconv from 'iconv-lite'
+import { decodeBuffer } from 'encoding-sniffer'
 
 const BLOCK_BYTES = 2 * 1024
 
@@ -10,8 +10,11 @@ const selectSample = (bytes: Buffer): Buffer => {
   return bytes.subarray(blockStart, blockStart + 2 * BLOCK_BYTES)
 }
 
-/** Decodes a text file that declares no encoding. Returns null if `bytes` are in no supported encoding. */
+/** Composes decomposed umlauts and accents. Tests first, because `normalize` copies the whole text even if nothing changes. */
+const composeDiacritics = (text: string): string => (/[\u0300-\u036F]/.test(text) ? text.normalize() : text)
+
+/** Decodes a text file that declares no encoding. Returns null if no encoding is detected. */
 export const decodeFile = (bytes: Buffer): string | null => {
   const encoding = chardet.detect(selectSample(bytes))
-  return encoding && iconv.encodingExists(encoding) ? iconv.decode(bytes, encoding).normalize() : null
+  return encoding ? composeDiacritics(decodeBuffer(bytes, { userEncoding: encoding })) : null
 }
