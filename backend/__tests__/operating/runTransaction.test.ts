@@ -1,5 +1,7 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises'
-import { expect, test } from '@jest/globals'
+import { EventEmitter, once } from 'node:events'
+import { setTimeout as sleep, setImmediate as yieldToEventLoop } from 'node:timers/promises'
+import { expect, jest, test } from '@jest/globals'
+import { mongo } from 'mongoose'
 import { LARGE_TRANSACTION_ROW_COUNT, MAX_CONCURRENT_TRANSACTIONS, queueIfLarge, runTransaction } from '../../src/database/runTransaction'
 import { testServer } from '../support/testServer'
 
@@ -21,6 +23,21 @@ const measurePeakConcurrency = async (taskCount, schedule) => {
 
 test('a process limits its concurrent transactions', async () => {
   expect(await measurePeakConcurrency(2 * MAX_CONCURRENT_TRANSACTIONS, runTransaction)).toBe(MAX_CONCURRENT_TRANSACTIONS)
+})
+
+test('a retry runs before the transactions that were queued after its first attempt', async () => {
+  const events = new EventEmitter()
+  const released = once(events, 'release')
+  const blockingTransactions = Array.from({ length: MAX_CONCURRENT_TRANSACTIONS - 1 }, () => runTransaction(() => released))
+  const laterWork = jest.fn(() => sleep(50))
+  const retriedWork = jest.fn(async () => laterWork.mock.calls.length).mockRejectedValueOnce(new mongo.MongoNetworkError('Connection closed'))
+
+  const retriedTransaction = runTransaction(retriedWork)
+  const laterTransactions = Array.from({ length: 5 }, () => runTransaction(laterWork))
+  const startedBeforeRetryCount = await retriedTransaction
+  events.emit('release')
+  await Promise.all([...blockingTransactions, ...laterTransactions])
+  expect(startedBeforeRetryCount).toBeLessThan(laterTransactions.length)
 })
 
 test('large transactions run one at a time', async () => {

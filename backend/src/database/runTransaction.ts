@@ -1,5 +1,5 @@
 import mongoose, { type ClientSession, mongo } from 'mongoose'
-import pLimit from 'p-limit'
+import PQueue from 'p-queue'
 import { isFailoverError } from './errors'
 
 // MongoDB aborts a transaction 60 s after its first operation. Too many at once slow each other down until all of them
@@ -7,14 +7,15 @@ import { isFailoverError } from './errors'
 export const MAX_CONCURRENT_TRANSACTIONS = 16
 export const LARGE_TRANSACTION_ROW_COUNT = 2000
 
-const limitTransactions = pLimit(MAX_CONCURRENT_TRANSACTIONS)
-const limitLargeTransactions = pLimit(1)
+const transactionQueue = new PQueue({ concurrency: MAX_CONCURRENT_TRANSACTIONS })
+const largeTransactionQueue = new PQueue({ concurrency: 1 })
 
-/** Runs `work` as one transaction, and runs it again after a write conflict or a failover. */
-export const runTransaction = <Result>(work: (session: ClientSession) => Promise<Result>): Promise<Result> =>
-  mongoose.connection.transaction(async (session) => {
+/** Runs `work` as one transaction, and runs it again after a write conflict or a failover. A retry keeps its position in the queue. */
+export const runTransaction = <Result>(work: (session: ClientSession) => Promise<Result>): Promise<Result> => {
+  const priority = -performance.now()
+  return mongoose.connection.transaction(async (session) => {
     try {
-      return await limitTransactions(() => work(session))
+      return await transactionQueue.add(() => work(session), { priority })
     } catch (error) {
       // The driver retries only errors with this label. When several connections fail at once, it labels only the first.
       if (error instanceof mongo.MongoError && isFailoverError(error)) {
@@ -23,7 +24,8 @@ export const runTransaction = <Result>(work: (session: ClientSession) => Promise
       throw error
     }
   }, { readConcern: 'snapshot' })
+}
 
 /** Calls `startTransaction`, which writes up to `rowCount` rows. Large transactions run one at a time, and others do not wait for them. */
 export const queueIfLarge = <Result>(rowCount: number, startTransaction: () => Promise<Result>): Promise<Result> =>
-  (rowCount >= LARGE_TRANSACTION_ROW_COUNT ? limitLargeTransactions(startTransaction) : startTransaction())
+  (rowCount >= LARGE_TRANSACTION_ROW_COUNT ? largeTransactionQueue.add(startTransaction) : startTransaction())
