@@ -10,8 +10,9 @@ const CHUNK_BYTES = 64 * 1024
 export const compressStream = (source: Readable, level = constants.Z_BEST_SPEED): Promise<Buffer> =>
   pipeline(source, createGzip({ level, chunkSize: CHUNK_BYTES }), (compressed) => buffer(compressed))
 
-/** Reverses `compressStream` with a single allocation: a gzip stream ends with its uncompressed size. */
-export const decompressBytes = (gzipBytes: Uint8Array): Buffer => {
-  const uncompressedSize = Buffer.from(gzipBytes.subarray(-4)).readUInt32LE()
-  return gunzipSync(gzipBytes, { chunkSize: uncompressedSize + constants.Z_MIN_CHUNK })
-}
+/** A gzip stream ends with its uncompressed size. */
+export const getUncompressedSize = (gzipBytes: Uint8Array): number => Buffer.from(gzipBytes.subarray(-4)).readUInt32LE()
+
+/** Reverses `compressStream` with a single allocation. */
+export const decompressBytes = (gzipBytes: Uint8Array): Buffer =>
+  gunzipSync(gzipBytes, { chunkSize: getUncompressedSize(gzipBytes) + constants.Z_MIN_CHUNK })

@@ -1,5 +1,6 @@
 import { sumOf } from '@mietfluss/core/money'
 import type { DeriveRequest } from '../services/books/deriveChanges'
+import { getUncompressedSize } from '../utils/compression'
 import { countItems } from '../utils/packedList'
 import type { ReportRequest } from './reportTasks'
 import type * as tasks from './tasks'
@@ -10,8 +11,12 @@ export type TaskInput<Name extends keyof Tasks> = Parameters<Tasks[Name]>[0]
 export const LARGE_TASK_BOOKING_COUNT = 10_000
 /** Typical for every statement format, once compressed. */
 const GZIP_BYTES_PER_BOOKING = 60
+/** Typical for CSV, the most compact format. */
+const UNCOMPRESSED_BYTES_PER_BOOKING = 150
 
-const estimateFileBookings = ({ gzipBytes }: { gzipBytes: Uint8Array }): number => gzipBytes.length / GZIP_BYTES_PER_BOOKING
+/** The second estimate applies to a small upload, whose gzip stream is not compressed. */
+const estimateFileBookings = ({ gzipBytes }: { gzipBytes: Uint8Array }): number =>
+  Math.min(gzipBytes.length / GZIP_BYTES_PER_BOOKING, getUncompressedSize(gzipBytes) / UNCOMPRESSED_BYTES_PER_BOOKING)
 const countDerivedBookings = ({ snapshot, draft }: DeriveRequest): number =>
   countItems(snapshot.bookings) + countItems(draft.changed) + sumOf(draft.readings, ({ bookings }) => countItems(bookings))
 const countReportBookings = ({ transactions }: ReportRequest): number => sumOf(transactions, ({ rowCount }) => rowCount)
