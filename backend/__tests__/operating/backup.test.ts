@@ -140,6 +140,15 @@ describe('the backups that earlier releases made', () => {
     expect(await transactions.indexExists(indexName)).toBe(false)
   })
 
+  // The migration calls `buildSearchBlocks`. If a change to that function fails this test, give the migration its own copy.
+  test('the migration from format 1 writes search blocks in format 2', async () => {
+    const booking = { userId: 'owner', bookingDate: '2026-12-02', amountCents: -95_000, counterparty: 'Jörg Müller', remittance: 'Miete' }
+    await database().collection('Transaction').insertMany([{ ...booking, _id: 'a' }, { ...booking, _id: 'b', counterparty: null }])
+    await migrations[0](database())
+    expect(await database().collection('SearchBlock').find({}, { projection: { _id: 0 } }).toArray())
+      .toEqual([{ userId: 'owner', month: '2026-12', searchText: 'jorg muller miete 950.00 \n miete 950.00 ', bookingIds: 'a\nb' }])
+  })
+
   test('the migration from format 1 gives the same search blocks when it is repeated', async () => {
     await openKeptBackup('format-1.gz')
     const listBlocks = () => database().collection('SearchBlock').find({}, { sort: { month: 1 }, projection: { _id: 0 } }).toArray()
