@@ -25,6 +25,7 @@ export default {
   projects: [
     onNode('packages', ['packages']),
     onNode('server', ['backend', 'dev'], {
+      setupFiles: ['<rootDir>/backend/__tests__/support/preloadLockfile.js'],
       globalSetup: '<rootDir>/backend/__tests__/support/startDatabase.js',
       globalTeardown: '<rootDir>/backend/__tests__/support/stopDatabase.js',
     }),
