@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream'
 import { expect, test } from '@jest/globals'
 import { compressStream, decompressBytes } from '../src/utils/compression'
-import { BLOCK_SIZE, countItems, packList, packListAsync, unpackList } from '../src/utils/packedList'
+import { BLOCK_SIZE, countItems, packList, packListAsync, packTransientBlock, UNCOMPRESSED_BLOCK_COUNT, unpackBlock, unpackList } from '../src/utils/packedList'
 
 const ITEM_COUNTS = [0, 1, BLOCK_SIZE, BLOCK_SIZE + 1]
 
@@ -18,6 +18,15 @@ test.each(ITEM_COUNTS)('a packed list counts its %i items', (itemCount) => {
 test('packListAsync returns the same blocks as packList', async () => {
   const items = buildItems(BLOCK_SIZE + 1)
   expect(await packListAsync(items)).toEqual(packList(items))
+})
+
+test.each([UNCOMPRESSED_BLOCK_COUNT - 1, UNCOMPRESSED_BLOCK_COUNT])('a transient block at index %i preserves its items', (blockIndex) => {
+  expect(unpackBlock(packTransientBlock(buildItems(2), blockIndex))).toEqual(buildItems(2))
+})
+
+test('only the later blocks of a transient list are compressed', () => {
+  const getContentLength = (blockIndex) => packTransientBlock(buildItems(BLOCK_SIZE), blockIndex).content.length
+  expect(getContentLength(UNCOMPRESSED_BLOCK_COUNT)).toBeLessThan(getContentLength(UNCOMPRESSED_BLOCK_COUNT - 1) / 2)
 })
 
 test.each([0, 1, 100_000])('a compressed stream of %i lines decompresses to its bytes', async (lineCount) => {

@@ -1,4 +1,4 @@
-import { describe, expect, test } from '@jest/globals'
+import { describe, expect, jest, test } from '@jest/globals'
 import { MAX_STATEMENT_BYTES } from '@mietfluss/types'
 import { expectedIn, OWN_IBAN, sample, SAMPLES } from './reading/files'
 import { banking } from './support/banks'
@@ -23,6 +23,19 @@ test('an import makes the account, files its bookings and is listed', async () =
   expect(await owner.list('/accounts')).toMatchObject([
     { id: imported.accountId, connectionId: null, name: 'AktivKonto', balanceCents: 1_017_440, dataFrom: '2026-10-28', dataUntil: '2026-11-03' },
   ])
+})
+
+test('an import that overlaps another one holds only compressed bookings', async () => {
+  const [firstOwner, secondOwner] = [await server.newOwner(), await server.newOwner()]
+  const { run } = server.context.workers
+  const runTask = jest.spyOn(server.context.workers, 'run').mockImplementationOnce(async (...task) => {
+    await upload(secondOwner, 'volksbank.csv')
+    return run(...task)
+  })
+  await upload(firstOwner, 'volksbank.csv')
+  const secondReadResult = await runTask.mock.results[1].value
+  runTask.mockRestore()
+  expect(secondReadResult.statements[0].bookings.map(({ content }) => ArrayBuffer.isView(content))).toEqual([true])
 })
 
 test('older history leaves the balance alone and shows the gap', async () => {

@@ -32,6 +32,9 @@ type ImportResult = Pick<StatementImportRow, 'accountIds' | 'added' | 'knownIds'
 type UploadedFile = Pick<CompressedStatementFile, 'gzipBytes' | 'iban' | 'currency'>
 type NewImport = Pick<StatementImportRow, 'source' | 'fileName' | 'createdAt'>
 
+/** The imports of this process that are being read, queued or stored. */
+let runningImportCount = 0
+
 export const refusedFile = (refusal: Refusal): ApiError => {
   const text = refusalText(refusal)
   return new ApiError(400, refusal.code, text, { [refusal.code === 'iban_required' ? 'iban' : 'file']: text })
@@ -96,7 +99,9 @@ const repeatImport = async (books: LockedBooks, again: NewImport, idempotency?: 
 
 const readAndStore = async (owner: Owner, file: UploadedFile, row: NewImport, idempotency?: Idempotency): Promise<StatementImportRow> => {
   const { workers, clock } = owner.context
-  const read = await workers.run('readPackedStatements', { ...file, today: clock.today(), maxBookings: MAX_BOOKINGS }).catch(refuseIfOutOfMemory)
+  // The uncompressed bookings of many queued imports would fill the server thread's heap.
+  const request = { ...file, today: clock.today(), maxBookings: MAX_BOOKINGS, compressAllBlocks: runningImportCount > 1 }
+  const read = await workers.run('readPackedStatements', request).catch(refuseIfOutOfMemory)
   if ('refusal' in read) {
     throw refusedFile(read.refusal)
   }
@@ -117,7 +122,11 @@ export const importStatement = async (owner: Owner, upload: Upload, idempotency?
   const row = { source: digestOf([fingerprint, assumed]), fileName, createdAt: owner.context.clock.now() }
   const isRepeat = await owner.imports.count({ source: row.source }) > 0
   const repeatedImport = isRepeat ? await lockBooks(owner, (books) => repeatImport(books, row, idempotency)) : null
-  return repeatedImport ?? readAndStore(owner, { gzipBytes, ...assumed }, row, idempotency)
+  if (repeatedImport) {
+    return repeatedImport
+  }
+  runningImportCount++
+  return readAndStore(owner, { gzipBytes, ...assumed }, row, idempotency).finally(() => runningImportCount--)
 }
 
 export const listImports = (owner: Owner): Promise<ImportSummary[]> =>

@@ -1,4 +1,6 @@
 import { hash } from 'node:crypto'
 
+export const digestJson = (json: string): string => hash('sha1', json, 'base64url')
+
 /** A short fingerprint of plain data, to tell whether it has changed. */
-export const digestOf = (value: unknown): string => hash('sha1', JSON.stringify(value), 'base64url')
+export const digestOf = (value: unknown): string => digestJson(JSON.stringify(value))

@@ -3,11 +3,13 @@ import { brotliCompressSync, brotliDecompressSync, constants } from 'node:zlib'
 
 /** Small enough that packing or unpacking a block delays other requests by a few milliseconds only. */
 export const BLOCK_SIZE = 500
+/** A short-lived list of up to this many blocks needs too little memory to justify the time for compression. */
+export const UNCOMPRESSED_BLOCK_COUNT = 20
 
 /** Items as JSON, so they must be plain JSON data. */
 export interface PackedBlock<Item> {
-  /** The Brotli-compressed UTF-8 of the JSON text. */
-  content: Uint8Array
+  /** The JSON text, or its Brotli-compressed UTF-8. */
+  content: string | Uint8Array
   itemCount: number
   /** Never set: it only carries the type. */
   itemType?: Item
@@ -33,13 +35,25 @@ export const generateBlocks = function* <Item>(items: Iterable<Item>): Generator
   }
 }
 
-export const packBlock = <Item>(items: Item[]): PackedBlock<Item> => {
-  const compressed = brotliCompressSync(JSON.stringify(items), { params: { [constants.BROTLI_PARAM_QUALITY]: constants.BROTLI_MIN_QUALITY } })
+const encodeBlock = <Item>(items: Item[]): PackedBlock<Item> => ({ content: JSON.stringify(items), itemCount: items.length })
+
+export const compressBlock = <Item>(block: PackedBlock<Item>): PackedBlock<Item> => {
+  if (typeof block.content !== 'string') {
+    return block
+  }
+  const compressed = brotliCompressSync(block.content, { params: { [constants.BROTLI_PARAM_QUALITY]: constants.BROTLI_MIN_QUALITY } })
   // Copied, because `compressed` may be a view of a larger buffer.
-  return { content: new Uint8Array(compressed), itemCount: items.length }
+  return { content: new Uint8Array(compressed), itemCount: block.itemCount }
 }
 
-export const unpackBlock = <Item>({ content }: PackedBlock<Item>): Item[] => JSON.parse(brotliDecompressSync(content).toString()) as Item[]
+const packBlock = <Item>(items: Item[]): PackedBlock<Item> => compressBlock(encodeBlock(items))
+
+/** `packBlock` for a list that is discarded after one request: the first `UNCOMPRESSED_BLOCK_COUNT` blocks stay uncompressed. */
+export const packTransientBlock = <Item>(items: Item[], blockIndex: number): PackedBlock<Item> =>
+  (blockIndex < UNCOMPRESSED_BLOCK_COUNT ? encodeBlock(items) : packBlock(items))
+
+export const unpackBlock = <Item>({ content }: PackedBlock<Item>): Item[] =>
+  JSON.parse(typeof content === 'string' ? content : brotliDecompressSync(content).toString()) as Item[]
 
 /** Blocks the thread: use `packListAsync` on the server thread. */
 export const packList = <Item>(items: Iterable<Item>): PackedList<Item> => Array.from(generateBlocks(items), packBlock)
@@ -48,7 +62,7 @@ export const packList = <Item>(items: Iterable<Item>): PackedList<Item> => Array
 export const unpackList = <Item>(list: PackedList<Item>): Item[] => list.flatMap(unpackBlock)
 
 /** `generateBlocks` for the server thread: it yields to the event loop after each full block. */
-export const streamBlocks = async function* <Item>(items: Iterable<Item> | AsyncIterable<Item>): AsyncGenerator<Item[]> {
+const streamBlocks = async function* <Item>(items: Iterable<Item> | AsyncIterable<Item>): AsyncGenerator<Item[]> {
   const pendingItems: Item[] = []
   for await (const item of items) {
     pendingItems.push(item)

@@ -35,9 +35,9 @@ const factsOf = async (books: LockedBooks, period: RentPeriod): Promise<MissingR
 }
 
 /** Brings the missing-rent alerts in line with the newly derived `periodsInArrears`. It must run before the stored periods are replaced. */
-export const alertMissingRent = async (books: LockedBooks, periodsInArrears: RentPeriod[]): Promise<void> => {
+export const alertMissingRent = async (books: LockedBooks, periodsInArrears: RentPeriod[], contracts: { id: string }[]): Promise<void> => {
   const unalerted = new Map(periodsInArrears.map((period) => [period.id, period]))
-  const contractIds = new Set(await books.contracts.distinct('_id'))
+  const contractIds = new Set(contracts.map(({ id }) => id))
   for (const { _id, refId, facts, settled } of await books.alerts.find({ 'facts.type': 'missing_rent' })) {
     const { contractId, openCents } = facts as MissingRentFacts
     const period = unalerted.get(refId)

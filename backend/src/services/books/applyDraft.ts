@@ -1,6 +1,7 @@
 import type { StoredBooking } from '../../models/Transaction'
 import { type PackedList, unpackList } from '../../utils/packedList'
 import { mergeReading, type MergeResult, type PackedReading } from './mergeReading'
+import type { FiledBooking } from './snapshot'
 
 /** The pending changes to an owner's bookings, as a worker thread receives them. */
 export interface PackedDraft {
@@ -10,36 +11,38 @@ export interface PackedDraft {
 }
 
 export interface AppliedDraft {
-  /** All bookings, with the changes applied. */
+  /** All bookings, with the changes applied. An unchanged booking is the same object as in `storedBookingsById`. */
   bookings: StoredBooking[]
-  /** The ids of the added, the replaced and the removed bookings. */
-  changedIds: Set<string>
-  /** The previous versions of the replaced and the removed bookings. */
-  obsoleteBookings: StoredBooking[]
+  /** All bookings before the changes. */
+  storedBookingsById: Map<string, FiledBooking>
+  /** The booking dates of the added, the replaced and the removed bookings, before and after the changes. */
+  changedDates: Set<string>
   /** One for each of the draft's `readings`, in their order. */
   mergeResults: MergeResult[]
 }
 
+export const isDraftEmpty = ({ changed, removedIds, readings }: PackedDraft): boolean => changed.length + removedIds.length + readings.length === 0
+
 /** If an id occurs more than once in `storedBookings`, its last version is the current one. */
-export const applyDraft = (storedBookings: PackedList<StoredBooking>, draft: PackedDraft): AppliedDraft => {
-  const bookingsById = new Map(unpackList(storedBookings).map((booking) => [booking._id, booking]))
-  const changedIds = new Set<string>()
-  const obsoleteBookings: StoredBooking[] = []
-  const recordChange = (id: string): void => {
-    changedIds.add(id)
-    const previousBooking = bookingsById.get(id)
-    if (previousBooking) {
-      obsoleteBookings.push(previousBooking)
+export const applyDraft = (storedBookings: PackedList<FiledBooking>, draft: PackedDraft): AppliedDraft => {
+  const storedBookingsById = new Map(unpackList(storedBookings).map((booking) => [booking._id, booking]))
+  const bookingsById = new Map<string, StoredBooking>(storedBookingsById)
+  const changedDates = new Set<string>()
+  const recordPreviousDate = (id: string): void => {
+    const booking = bookingsById.get(id)
+    if (booking) {
+      changedDates.add(booking.bookingDate)
     }
   }
   const putBooking = (booking: StoredBooking): void => {
-    recordChange(booking._id)
+    recordPreviousDate(booking._id)
+    changedDates.add(booking.bookingDate)
     bookingsById.set(booking._id, booking)
   }
 
   unpackList(draft.changed).forEach(putBooking)
   for (const id of draft.removedIds) {
-    recordChange(id)
+    recordPreviousDate(id)
     bookingsById.delete(id)
   }
   const mergeResults: MergeResult[] = []
@@ -48,5 +51,5 @@ export const applyDraft = (storedBookings: PackedList<StoredBooking>, draft: Pac
     changed.forEach(putBooking)
     mergeResults.push(mergeResult)
   }
-  return { bookings: [...bookingsById.values()], changedIds, obsoleteBookings, mergeResults }
+  return { bookings: [...bookingsById.values()], storedBookingsById, changedDates, mergeResults }
 }

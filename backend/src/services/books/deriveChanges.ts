@@ -3,7 +3,6 @@ import { type Books, derive, type Filing } from '@mietfluss/core'
 import { countOf, distinct, groupBy } from '@mietfluss/core/collections'
 import type { AccountStatistics, BooksSummary } from '../../models/BooksHead'
 import type { StoredBooking } from '../../models/Transaction'
-import { packList } from '../../utils/packedList'
 import { computeSearchBlockChanges } from '../search/searchBlocks'
 import { type AppliedDraft, applyDraft, type PackedDraft } from './applyDraft'
 import { diffRows } from './diffRows'
@@ -41,7 +40,7 @@ const computeChanges = ({ books, snapshot, transactionPort }: DeriveRequest, dra
     bookings: draft.bookings.map((booking) => ({ id: booking._id, ...booking })),
   })
 
-  const filingDigests = postChangedRows({ draft, filings, storedDigests: snapshot.filingDigests }, (message) => transactionPort.postMessage(message))
+  const writtenBookings = postChangedRows(draft, filings, (message) => transactionPort.postMessage(message))
   const summary: Omit<BooksSummary, 'sample'> = {
     derivedOn: books.today,
     toReviewCount: countOf(filings, ({ toReview }) => toReview),
@@ -52,8 +51,7 @@ const computeChanges = ({ books, snapshot, transactionPort }: DeriveRequest, dra
   }
   return {
     bookingCount: draft.bookings.length,
-    changedBookings: packList(draft.bookings.filter(({ _id }) => draft.changedIds.has(_id))),
-    filingDigests,
+    writtenBookings,
     searchBlocks: computeSearchBlockChanges(draft),
     summary,
     periodsInArrears: rent.periods.filter(({ arrearsCents }) => arrearsCents > 0),
@@ -77,7 +75,7 @@ const computeResult = (request: DeriveRequest): DeriveResult | null => {
   if (draft.bookings.length > request.maxBookings) {
     return null
   }
-  const isUnchanged = request.areBooksUnchanged && draft.changedIds.size === 0
+  const isUnchanged = request.areBooksUnchanged && draft.changedDates.size === 0
   return { mergeResults: draft.mergeResults, changes: isUnchanged ? null : computeChanges(request, draft) }
 }
 

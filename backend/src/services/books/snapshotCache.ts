@@ -10,9 +10,9 @@ const OVERHEAD_BYTES = 512
 /** Above this many list items per booking, a snapshot is discarded, and the next change loads a compact one. */
 const MAX_ITEMS_PER_BOOKING = 1.5
 
-const getByteSize = ({ bookings, filingDigests, rowDigests }: Snapshot): number => {
-  const blocks = [...bookings, ...filingDigests, ...Object.values(rowDigests).flat()]
-  return OVERHEAD_BYTES + sumOf(blocks, ({ content }) => content.byteLength + OVERHEAD_BYTES)
+const getByteSize = ({ bookings, rowDigests }: Snapshot): number => {
+  const blocks = [...bookings, ...Object.values(rowDigests).flat()]
+  return OVERHEAD_BYTES + sumOf(blocks, ({ content }) => content.length + OVERHEAD_BYTES)
 }
 
 /** Keyed by user id. An entry is valid only while its revision is the stored one. */
@@ -33,7 +33,7 @@ export const evictSnapshot = (userId: string): void => {
 }
 
 export const cacheSnapshot = (userId: string, revision: string, snapshot: Snapshot, bookingCount: number): void => {
-  if (Math.max(countItems(snapshot.bookings), countItems(snapshot.filingDigests)) > bookingCount * MAX_ITEMS_PER_BOOKING) {
+  if (countItems(snapshot.bookings) > bookingCount * MAX_ITEMS_PER_BOOKING) {
     evictSnapshot(userId)
   } else {
     cache.set(userId, { revision, snapshot })

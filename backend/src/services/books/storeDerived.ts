@@ -1,3 +1,4 @@
+import type { Books } from '@mietfluss/core'
 import type { RowBatch } from '../../database/bulkWrites'
 import type { Scoped } from '../../database/scoped'
 import { tooManyBookings } from '../../lang/errors'
@@ -10,7 +11,7 @@ import { unpackBlock } from '../../utils/packedList'
 import { consumeTaskMessages } from '../../workers/consumeTaskMessages'
 import { alertMissingRent } from '../alerts/missingRent'
 import { writeSearchBlocks } from '../search/searchBlocks'
-import type { PackedDraft } from './applyDraft'
+import { isDraftEmpty, type PackedDraft } from './applyDraft'
 import type { DerivedChanges } from './deriveChanges'
 import type { RowChanges } from './diffRows'
 import { loadBooks } from './loadBooks'
@@ -35,26 +36,21 @@ const writeRows = async <Value>(collection: Scoped<DerivedRow<Value>>, changes: 
 
 const decodeTransactions = async function* (messages: AsyncIterable<TransactionMessage>): AsyncGenerator<RowBatch<TransactionRow>> {
   for await (const message of messages) {
-    const writes = decodeWrites(message)
-    yield {
-      added: writes.filter(({ isNew }) => isNew).map(({ row }) => row),
-      replaced: writes.filter(({ isNew }) => !isNew).map(({ row }) => row),
-    }
+    yield decodeWrites(message)
   }
 }
 
-const writeDerivedRows = async (books: LockedBooks, changes: DerivedChanges): Promise<void> => {
+const writeDerivedRows = async (books: LockedBooks, changes: DerivedChanges, contracts: Books['contracts']): Promise<void> => {
   await writeSearchBlocks(books, changes.searchBlocks)
   await writeRows(books.suggestions, changes.suggestions)
   await writeRows(books.proposals, changes.proposals)
-  await alertMissingRent(books, changes.periodsInArrears)
+  await alertMissingRent(books, changes.periodsInArrears, contracts)
   await writeRows(books.rentPeriods, changes.rentPeriods)
   await writeRows(books.monthTotals, changes.monthTotals)
 }
 
 const buildNextSnapshot = (snapshot: Snapshot, changes: DerivedChanges, inputDigest: string): Snapshot => ({
-  bookings: [...snapshot.bookings, ...changes.changedBookings],
-  filingDigests: [...snapshot.filingDigests, ...changes.filingDigests],
+  bookings: [...snapshot.bookings, ...changes.writtenBookings],
   rowDigests: {
     suggestions: changes.suggestions.digests,
     proposals: changes.proposals.digests,
@@ -73,7 +69,12 @@ export const storeDerived = async (books: LockedBooks, draft: PackedDraft): Prom
   const accounts = await books.accounts.find({}, { sort: { _id: 1 } })
   const input = await loadBooks(books, accounts)
   const inputDigest = digestOf(input)
-  const request = { books: input, areBooksUnchanged: inputDigest === snapshot.inputDigest, snapshot, draft, maxBookings: MAX_BOOKINGS }
+  const areBooksUnchanged = inputDigest === snapshot.inputDigest
+  if (areBooksUnchanged && isDraftEmpty(draft)) {
+    return []
+  }
+
+  const request = { books: input, areBooksUnchanged, snapshot, draft, maxBookings: MAX_BOOKINGS }
   const result = await consumeTaskMessages(
     (transactionPort) => books.context.workers.run('deriveChanges', { ...request, transactionPort }, [transactionPort]),
     (messages: AsyncIterable<TransactionMessage>) => books.transactions.writeBatches(decodeTransactions(messages)),
@@ -87,7 +88,7 @@ export const storeDerived = async (books: LockedBooks, draft: PackedDraft): Prom
   }
 
   await books.transactions.removeAll(draft.removedIds)
-  await writeDerivedRows(books, changes)
+  await writeDerivedRows(books, changes, input.contracts)
   const revision = createId()
   await books.head.updateMany({}, { $set: { revision, summary: { ...changes.summary, sample: accounts.some(({ sample }) => sample) } } })
   if (draft.removedIds.length > 0) {

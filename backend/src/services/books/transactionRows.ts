@@ -1,36 +1,32 @@
 import type { Filing } from '@mietfluss/core'
 import { toStoredFiling } from '../../models/storedFiling'
-import { digestOf } from '../../utils/digest'
-import { generateBlocks, packBlock, type PackedList, unpackList } from '../../utils/packedList'
+import { digestJson } from '../../utils/digest'
+import { compressBlock, generateBlocks, type PackedList } from '../../utils/packedList'
 import type { AppliedDraft } from './applyDraft'
-import type { RowDigest } from './snapshot'
+import type { FiledBooking } from './snapshot'
 import { encodeWrites, type TransactionMessage, type TransactionWrite } from './transactionMessage'
 
-interface FiledDraft {
-  draft: AppliedDraft
-  /** One for each of the draft's bookings, in their order. */
-  filings: Filing[]
-  storedDigests: PackedList<RowDigest>
-}
-
-const generateWrites = function* ({ draft: { bookings, changedIds }, filings, storedDigests }: FiledDraft): Generator<TransactionWrite> {
-  const storedDigestsById = new Map(unpackList(storedDigests))
+const generateWrites = function* ({ bookings, storedBookingsById }: AppliedDraft, filings: Filing[]): Generator<TransactionWrite> {
   for (const [index, booking] of bookings.entries()) {
-    const filing = toStoredFiling(filings[index] as Filing, booking.amountCents)
-    const filingDigest = digestOf(filing)
-    const storedDigest = storedDigestsById.get(booking._id)
-    if (changedIds.has(booking._id) || storedDigest !== filingDigest) {
-      yield { isNew: storedDigest === undefined, row: { filing, filingDigest, ...booking } }
+    const filingJson = JSON.stringify(toStoredFiling(filings[index] as Filing, booking.amountCents))
+    const filingDigest = digestJson(filingJson)
+    const storedBooking = storedBookingsById.get(booking._id)
+    if (booking !== storedBooking || filingDigest !== storedBooking.filingDigest) {
+      yield { isNew: !storedBooking, booking: Object.assign(booking, { filingDigest }), filingJson }
     }
   }
 }
 
-/** Calls `postMessage` with the rows whose booking or filing has changed, as soon as each block is built. Returns their digests. */
-export const postChangedRows = (filedDraft: FiledDraft, postMessage: (message: TransactionMessage) => void): PackedList<RowDigest> => {
-  const digestBlocks: PackedList<RowDigest> = []
-  for (const writes of generateBlocks(generateWrites(filedDraft))) {
-    postMessage(encodeWrites(writes, digestBlocks.length))
-    digestBlocks.push(packBlock(writes.map(({ row }): RowDigest => [row._id, row.filingDigest])))
+/**
+ * Calls `postMessage` with the rows whose booking or filing has changed, as soon as each block is built. `filings` has one item
+ * for each of `draft.bookings`, in their order. Sets `filingDigest` on the posted bookings, and returns them compressed.
+ */
+export const postChangedRows = (draft: AppliedDraft, filings: Filing[], postMessage: (message: TransactionMessage) => void): PackedList<FiledBooking> => {
+  const postedBlocks: PackedList<FiledBooking> = []
+  for (const writes of generateBlocks(generateWrites(draft, filings))) {
+    const message = encodeWrites(writes, postedBlocks.length)
+    postMessage(message)
+    postedBlocks.push(message.bookings)
   }
-  return digestBlocks
+  return postedBlocks.map(compressBlock)
 }

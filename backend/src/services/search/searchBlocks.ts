@@ -23,9 +23,8 @@ export const buildSearchBlocks = (bookings: StoredBooking[]): NewRow<SearchBlock
     })))
 
 /** Rebuilds the blocks of each month in which a booking was added, changed or removed. */
-export const computeSearchBlockChanges = ({ bookings, changedIds, obsoleteBookings }: AppliedDraft): SearchBlockChanges => {
-  const changedBookings = bookings.filter(({ _id }) => changedIds.has(_id))
-  const months = new Set([...changedBookings, ...obsoleteBookings].map(({ bookingDate }) => monthOf(bookingDate)))
+export const computeSearchBlockChanges = ({ bookings, changedDates }: AppliedDraft): SearchBlockChanges => {
+  const months = new Set(Array.from(changedDates, monthOf))
   return { months: [...months], rows: buildSearchBlocks(bookings.filter(({ bookingDate }) => months.has(monthOf(bookingDate)))) }
 }
 
