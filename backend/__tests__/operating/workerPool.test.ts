@@ -19,6 +19,7 @@ const TASKS_SOURCE = `
     }
     return threadId
   }
+  export const deriveChanges = () => threadId
 `
 const LARGE_ROW_COUNT = LARGE_TASK_BOOKING_COUNT + 1
 
@@ -49,6 +50,17 @@ test('concurrent large tasks share one thread', async () => {
 test('a pool with one thread runs small and large tasks', async () => {
   startPool(1)
   expect(await countThreadsUsed([LARGE_ROW_COUNT, 1])).toBe(1)
+})
+
+test('a derive step runs before the tasks that were queued earlier', async () => {
+  startPool(1)
+  const runningTask = runTask(1)
+  const queuedTasks = [
+    runTask(1).then(() => 'export'),
+    workers.run('deriveChanges', { snapshot: { bookings: [] }, draft: { changed: [], readings: [] } }).then(() => 'derive'),
+  ]
+  expect(await Promise.race(queuedTasks)).toBe('derive')
+  await Promise.all([runningTask, ...queuedTasks])
 })
 
 test.each([['large', LARGE_ROW_COUNT], ['small', 1]])('queued small tasks complete while a %s task occupies one thread', async (_size, rowCount) => {

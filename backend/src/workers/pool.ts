@@ -1,5 +1,5 @@
 import type { MessagePort } from 'node:worker_threads'
-import pLimit from 'p-limit'
+import PQueue from 'p-queue'
 import { Piscina } from 'piscina'
 import { isLargeTask, type TaskInput, type Tasks } from './taskSize'
 
@@ -29,8 +29,8 @@ export const createWorkerPool = (tasksFile: URL, maxThreads: number): Workers =>
   const primaryPool = new Piscina({ ...options, minThreads: 1, maxThreads: 1 })
   const secondaryPool = maxThreads > 1 ? new Piscina({ ...options, minThreads: 0, maxThreads: maxThreads - 1 }) : null
   // Tasks wait in these queues, not in a pool's, so that their pool is selected only when a thread is free.
-  const limitTasks = pLimit(maxThreads)
-  const limitLargeTasks = pLimit(1)
+  const taskQueue = new PQueue({ concurrency: maxThreads })
+  const largeTaskQueue = new PQueue({ concurrency: 1 })
   let primaryTaskCount = 0
 
   const runOnPrimary: Piscina['run'] = (input, runOptions) => {
@@ -42,9 +42,13 @@ export const createWorkerPool = (tasksFile: URL, maxThreads: number): Workers =>
     (secondaryPool && primaryTaskCount > 0 ? secondaryPool.run(input, runOptions) : runOnPrimary(input, runOptions))
 
   return {
-    run: (name, input, transferList) => (isLargeTask(name, input)
-      ? limitLargeTasks(() => limitTasks(() => runOnPrimary(input, { name, transferList })))
-      : limitTasks(() => runOnFreeThread(input, { name, transferList }))),
+    run: (name, input, transferList) => {
+      // The derive step runs first, because its transaction is open and MongoDB aborts that after 60 s.
+      const queueOptions = { priority: name === 'deriveChanges' ? 1 : 0 }
+      return isLargeTask(name, input)
+        ? largeTaskQueue.add(() => taskQueue.add(() => runOnPrimary(input, { name, transferList }), queueOptions), queueOptions)
+        : taskQueue.add(() => runOnFreeThread(input, { name, transferList }), queueOptions)
+    },
     close: async () => {
       await Promise.all([primaryPool.close(), secondaryPool?.close()])
     },
