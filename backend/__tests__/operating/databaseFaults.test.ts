@@ -59,6 +59,13 @@ describe('a lost database connection', () => {
   })
 })
 
+test('a write conflict that outlasts all retries is answered with 503', async () => {
+  const owner = await server.newOwner()
+  const writeConflict = new mongo.MongoServerError({ codeName: 'WriteConflict', errorLabels: [mongo.MongoErrorLabel.TransientTransactionError] })
+  jest.spyOn(mongoose.connection, 'transaction').mockRejectedValueOnce(writeConflict)
+  expect((await owner.send('POST', '/properties', { name: 'Flat' })).status).toBe(503)
+})
+
 describe('the open transaction of another process', () => {
   const clients: mongo.MongoClient[] = []
   afterEach(() => Promise.all(clients.splice(0).map((client) => client.close())))

@@ -19,8 +19,9 @@ export const isFailoverError = (error: unknown): boolean =>
   unwrapError(error) instanceof mongo.MongoNetworkError
   || (error instanceof mongo.MongoServerError && FAILOVER_CODE_NAMES.has(error.codeName ?? ''))
 
-/** True if `error` means that no primary was reachable, so the same operation can succeed later. */
+/** True if `error` means that no primary was reachable or a transaction's retries timed out, so the same operation can succeed later. */
 export const isDatabaseUnavailable = (error: unknown): boolean =>
   isFailoverError(error)
   || unwrapError(error) instanceof mongo.MongoServerSelectionError
   || error instanceof mongoose.Error.MongooseServerSelectionError
+  || (error instanceof mongo.MongoError && error.hasErrorLabel(mongo.MongoErrorLabel.TransientTransactionError))
