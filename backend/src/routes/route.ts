@@ -12,7 +12,7 @@ import { notFound } from '../utils/ApiError'
 import { createKeyedLimit } from '../utils/keyedLimit'
 
 /** Runs after the token is checked and before the input is validated: a rate limit, say, or reading an upload. */
-export type Guard = (call: { context: Context, request: Request, response: Response, userId?: string }) => Promise<void>
+export type Guard = (call: { context: Context, request: Request, response: Response }) => Promise<void>
 
 export interface Route {
   name: EndpointName
@@ -31,7 +31,7 @@ export const route = <Name extends EndpointName>(name: Name, controller: Control
   const endpoint: Endpoint = endpoints[name]
   const handleRequest = async (context: Context, request: Request, response: Response, signedIn?: SignedIn): Promise<void> => {
     for (const guard of guards) {
-      await guard({ context, request, response, userId: signedIn?.userId })
+      await guard({ context, request, response })
     }
     const params = endpoint.params?.safeParse(request.params)
     if (params?.error) {
