@@ -37,7 +37,7 @@ services:
         head -c 96 /dev/urandom | base64 > /etc/replica-set.key
         chmod 400 /etc/replica-set.key
         chown mongodb /etc/replica-set.key
-        exec docker-entrypoint.sh mongod --replSet mietfluss --keyFile /etc/replica-set.key --quiet --slowOpSampleRate 0
+        exec docker-entrypoint.sh mongod --replSet mietfluss --keyFile /etc/replica-set.key --wiredTigerCacheSizeGB 4 --quiet --slowOpSampleRate 0
     healthcheck:
       test: >-
         mongosh --quiet --username mietfluss --password "$$MONGO_INITDB_ROOT_PASSWORD" --eval
