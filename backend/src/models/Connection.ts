@@ -25,6 +25,8 @@ export interface ConnectionRow extends Owned {
   consentExpiresAt: Date
   /** The ids of the accounts whose long history has been stored under this consent. */
   historyRead: string[]
+  /** The `accountKey` of each account in the bank's latest account list. Absent until a sync has fetched that list. */
+  listedAccountKeys?: string[]
   lastSyncAt: Date | null
   lastTriedAt: Date | null
   problem: BankProblem | null
@@ -48,6 +50,7 @@ export const Connection = ownedModel<ConnectionRow>('Connection', {
   consentGivenOn: required(String),
   consentExpiresAt: required(Date),
   historyRead: [String],
+  listedAccountKeys: PlainData,
   lastSyncAt: nullable(Date),
   lastTriedAt: nullable(Date),
   problem: nullable(String),

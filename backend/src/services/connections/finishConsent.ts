@@ -36,18 +36,32 @@ const hasEndedAtBank = async (owner: Owner, id: string, ip: string): Promise<boo
   return answer instanceof BankError && answer.problem === 'consent_ended'
 }
 
+/** A connection has no stored accounts until its first sync has ended, or after newer consents have taken over all of them. */
+const listAccountKeys = async (owner: Owner, { _id, listedAccountKeys = [] }: ConnectionRow): Promise<string[]> => {
+  const accounts = await owner.accounts.find({ connectionId: _id })
+  return accounts.length > 0 ? accounts.map(accountKey) : listedAccountKeys
+}
+
 /**
- * Connecting the same login again is a renewal. Where only some accounts are the same, as with a couple's joint account,
- * it is the same login only if the bank has ended the earlier consent.
+ * Connecting the same login again is a renewal. If only some accounts match, as with a couple's joint account, or if the
+ * earlier connection's accounts are unknown, it is the same login only if the bank has ended the earlier consent.
  */
+const isSameLogin = async (owner: Owner, connection: ConnectionRow, newKeys: Set<string>, ip: string): Promise<boolean> => {
+  const knownKeys = await listAccountKeys(owner, connection)
+  if (knownKeys.length === 0) {
+    return hasEndedAtBank(owner, connection._id, ip)
+  }
+  const sharedCount = knownKeys.filter((key) => newKeys.has(key)).length
+  return sharedCount === knownKeys.length || (sharedCount > 0 && hasEndedAtBank(owner, connection._id, ip))
+}
+
 const findSameLogin = async (owner: Owner, pending: PendingConsentRow, ip: string): Promise<string | null> => {
   const candidates = await owner.connections.find({ bankId: pending.bankId })
   const listed = candidates.length > 0 && await owner.context.bankProvider.fetchAccounts(await pendingAccess(owner, pending, ip)).catch(asBankError)
-  const keys = new Set(Array.isArray(listed) ? listed.map(accountKey) : [])
-  for (const { _id } of candidates) {
-    const shared = (await owner.accounts.find({ connectionId: _id })).map((account) => keys.has(accountKey(account)))
-    if (shared.every(Boolean) || (shared.some(Boolean) && await hasEndedAtBank(owner, _id, ip))) {
-      return _id
+  const newKeys = new Set(Array.isArray(listed) ? listed.map(accountKey) : [])
+  for (const candidate of candidates) {
+    if (await isSameLogin(owner, candidate, newKeys, ip)) {
+      return candidate._id
     }
   }
   return null

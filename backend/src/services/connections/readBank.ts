@@ -79,7 +79,9 @@ export const readBank = async (owner: Owner, connection: ConnectionRow, access: 
     const failure = listed instanceof BankError ? listed : new BankError('account_unavailable', 'The bank lists no account')
     return { reads, listed: null, failures: [failure] }
   }
-  await owner.connections.updateMany(stillLeased(connection), { $set: { step: 'transactions', 'findings.accounts': listed.length } })
+  await owner.connections.updateMany(stillLeased(connection), {
+    $set: { step: 'transactions', 'findings.accounts': listed.length, listedAccountKeys: listed.map(accountKey) },
+  })
 
   const lastSyncs = new Map((await owner.accounts.find({ _id: { $in: connection.historyRead } })).map((row) => [accountKey(row), row.lastSyncAt]))
   const failures: BankError[] = []
