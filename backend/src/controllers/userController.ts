@@ -7,7 +7,7 @@ import { presentUser } from './presentUser'
 
 export const get: Controller<'getUser'> = ({ owner }) => users.getUser(owner).then(presentUser)
 
-export const change: Controller<'changeUser'> = ({ owner, body }) => users.updateUser(owner, { $set: body }).then(presentUser)
+export const change: Controller<'changeUser'> = ({ owner, body }) => users.changeUser(owner, body).then(presentUser)
 
 export const remove: Controller<'deleteUser'> = ({ owner }) => deleteUser(owner).then(done)
 

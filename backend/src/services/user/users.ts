@@ -1,3 +1,4 @@
+import type { UserChange } from '@mietfluss/types'
 import { mongo, type UpdateQuery } from 'mongoose'
 import type { Context } from '../../Context'
 import type { Owner } from '../../database/Owner'
@@ -6,6 +7,8 @@ import { User, type UserRow } from '../../models/User'
 import { ApiError, createAccountDeletedError } from '../../utils/ApiError'
 import { redeemCode, sendCode } from '../auth/mailCodes'
 import { limitMails } from '../auth/rateLimits'
+import { lockBooks } from '../books/lockBooks'
+import { storeDerived } from '../books/storeDerived'
 
 const DUPLICATE_KEY = 11000
 
@@ -20,8 +23,20 @@ export const createUser = async ({ clock }: Context, fields: Pick<UserRow, 'emai
 
 export const getUser = ({ userId }: Owner): Promise<UserRow> => User.findById(userId).lean().orFail(createAccountDeletedError)
 
-export const updateUser = ({ userId }: Owner, update: UpdateQuery<UserRow>): Promise<UserRow> =>
-  User.findByIdAndUpdate(userId, update, { returnDocument: 'after' }).lean().orFail(createAccountDeletedError)
+export const updateUser = ({ userId, session }: Owner, update: UpdateQuery<UserRow>): Promise<UserRow> =>
+  User.findByIdAndUpdate(userId, update, { returnDocument: 'after', session }).lean().orFail(createAccountDeletedError)
+
+/** `name` is an input of the derive step, so a change of it is stored together with what is derived from it. */
+export const changeUser = (owner: Owner, change: UserChange): Promise<UserRow> => {
+  if (change.name === undefined) {
+    return updateUser(owner, { $set: change })
+  }
+  return lockBooks(owner, async (books) => {
+    const user = await updateUser(books, { $set: change })
+    await storeDerived({ ...books, user }, { changed: [], removedIds: [], readings: [] })
+    return user
+  })
+}
 
 export const sendEmailCode = async (owner: Owner): Promise<void> => {
   const user = await getUser(owner)
