@@ -24,13 +24,13 @@ const balancesOf = (report: unknown, currency: string, ...types: string[]): Bala
     return wanted && cents !== null ? [{ cents, day: readDay(dateAt(balance, 'Dt')) }] : []
   })
 
-const reportOf = (report: unknown, ntries: ReadNtry[]): CamtReport => {
+const buildReport = (report: unknown, ntries: ReadNtry[], accountCurrency?: string): CamtReport => {
   const named = textAt(report, 'Acct', 'Ccy') ?? ntries[0]?.currency ?? textAt(listAt(report, 'Bal')[0], 'Amt', 'Ccy')
   const currency = /[A-Z]{3}/.exec(named?.toUpperCase() ?? '')?.[0] ?? 'EUR'
-  const results = ntries.map(({ line, read, currency: own }) => ({
-    line,
-    read: isInCurrency(own, currency) ? read : { field: 'currency' as const, value: own ?? '' },
-  }))
+  const results = ntries.map(({ line, read, currency: entryCurrency = currency }) => {
+    const hasExpectedCurrency = isInCurrency(entryCurrency, currency) && isInCurrency(entryCurrency, accountCurrency ?? currency)
+    return { line, read: hasExpectedCurrency ? read : { field: 'currency' as const, value: entryCurrency } }
+  })
   const interim = balancesOf(report, currency, 'ITBD')
   return {
     iban: readIban(textAt(report, 'Acct', 'Id', 'IBAN') ?? textAt(report, 'Acct', 'Id', 'Othr', 'Id')),
@@ -48,8 +48,11 @@ const reportOf = (report: unknown, ntries: ReadNtry[]): CamtReport => {
   }
 }
 
-/** The reports of a camt.052 document or the statements of a camt.053, of version 2 or later; null for other XML. */
-export const readCamtReports = (xml: string): CamtReport[] | null => {
+/**
+ * The reports of a camt.052 document or the statements of a camt.053, of version 2 or later; null for other XML.
+ * An entry whose currency differs from its report's or from `accountCurrency` is returned as a fault.
+ */
+export const readCamtReports = (xml: string, accountCurrency?: string): CamtReport[] | null => {
   const reports: CamtReport[] = []
   const ntries: ReadNtry[] = []
   let isCamt = false
@@ -59,7 +62,7 @@ export const readCamtReports = (xml: string): CamtReport[] | null => {
     }
   }
   const takeReport = (report: unknown): void => {
-    reports.push(reportOf(report, ntries.splice(0)))
+    reports.push(buildReport(report, ntries.splice(0), accountCurrency))
   }
   const takeMessage = (): void => {
     isCamt = true
@@ -68,20 +71,23 @@ export const readCamtReports = (xml: string): CamtReport[] | null => {
   return isCamt ? reports : null
 }
 
+const preferMatches = (reports: CamtReport[], isMatch: (report: CamtReport) => boolean): CamtReport[] =>
+  (reports.some(isMatch) ? reports.filter(isMatch) : reports)
+
 /** Reads a bank's camt answer for one account. Unreadable entries are counted; an answer that is no whole camt document throws. */
 export const readCamtEntries = (xml: string, account: EntriesAccount): ReadEntries => {
-  const reports = readCamtReports(xml)
+  const reports = readCamtReports(xml, account.currency)
   if (!reports) {
     throw new BrokenXmlError(1)
   }
-  const own = reports.filter(({ iban, currency }) => iban === account.iban && isInCurrency(currency, account.currency))
   // The bank was asked about one account, so reports that all name it in another way are still its own.
-  const wanted = own.length > 0 ? own : reports
+  const ibanReports = preferMatches(reports, ({ iban }) => iban === account.iban)
+  const accountReports = preferMatches(ibanReports, ({ currency }) => isInCurrency(currency, account.currency))
   return {
-    bookings: wanted.flatMap(({ entries, ownerName }) => {
+    bookings: accountReports.flatMap(({ entries, ownerName }) => {
       const owner = { iban: account.iban, ownerName: account.ownerName ?? ownerName }
       return entries.map((entry) => toBooking(entry, owner))
     }),
-    unreadable: wanted.reduce((count, { faults }) => count + faults.length, 0),
+    unreadable: accountReports.reduce((count, { faults }) => count + faults.length, 0),
   }
 }
