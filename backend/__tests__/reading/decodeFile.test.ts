@@ -14,3 +14,7 @@ it.each(ENCODINGS)('decodes %s whose first euro sign comes 200 kB after its firs
   const bytes = iconv.encode(`Datum;Empfänger;Text;Betrag\r\n${ASCII_ROWS}950,00 €`, encoding)
   expect(decodeFile(bytes)?.slice(-8)).toBe('950,00 €')
 })
+
+it.each([['ISO-2022-KR', '\x1B$)C'], ['ISO-2022-CN', '\x1B$)A']])('returns null for %s, which has no decoder', (_encoding, escapeSequence) => {
+  expect(decodeFile(Buffer.from(`${escapeSequence}\x0E0!\x0F;950,00\r\n`.repeat(10)))).toBeNull()
+})
