@@ -1,4 +1,5 @@
 import { afterEach, describe, expect, jest, test } from '@jest/globals'
+import { BankError } from '../../src/banking/BankProvider'
 import { Revocation } from '../../src/models/Revocation'
 import { retryFailedSyncs } from '../../src/services/connections/dailyRound'
 import { bankAccount, banking, entry } from '../support/banks'
@@ -88,6 +89,14 @@ describe('removing a connection', () => {
     expect(await owner.list('/transactions')).toEqual(before)
     await owner.delete(`/connections/${again.id}?transactions=delete`)
     expect([await owner.list('/accounts'), await owner.list('/transactions'), await owner.list('/detections')]).toEqual([[], [], []])
+  })
+
+  test('with its transactions deletes an account whose reports all failed', async () => {
+    jest.spyOn(server.context.bankProvider, 'fetchTransactions').mockRejectedValue(new BankError('unreachable', 'Connection refused'))
+    const { owner, id } = await connected()
+    expect(await owner.list('/accounts')).toMatchObject([{ dataUntil: null }])
+    await owner.delete(`/connections/${id}?transactions=delete`)
+    expect(await owner.list('/accounts')).toEqual([])
   })
 
   test('with its owner, while the bank is down, keeps an unlinked revocation until the bank is back', async () => {

@@ -26,12 +26,15 @@ export const extendCoverage = ({ coverage }: AccountRow, source: string, covers:
   return [...coverage.filter((range) => range.source !== source), ...sourceRanges]
 }
 
-/** Removes what only this source supplied: bookings, covered days, and unconnected accounts. Answers the number of bookings. */
-export const withdrawSource = async (books: OpenBooks, source: string): Promise<number> => {
+/**
+ * Removes what only `source` supplied to the accounts in `accountIds`: bookings, covered days, and unconnected accounts
+ * that are left empty. Returns the number of removed bookings.
+ */
+export const withdrawSource = async (books: OpenBooks, source: string, accountIds: string[]): Promise<number> => {
   const otherImports = await books.imports.find({ source: { $ne: source }, known: { $gt: 0 } })
   const heirs = new Map(otherImports.flatMap((other) => other.knownIds.map((id) => [id, other.source] as const)))
   let removed = 0
-  for await (const booking of books.bookings.stream({ sources: source })) {
+  for await (const booking of books.bookings.stream({ sources: source, accountId: { $in: accountIds } })) {
     const sources = distinct([...booking.sources, heirs.get(booking._id)]).filter((other) => other !== source)
     if (sources.length > 0) {
       books.bookings.put({ ...booking, sources })
@@ -40,7 +43,7 @@ export const withdrawSource = async (books: OpenBooks, source: string): Promise<
       removed += 1
     }
   }
-  for (const { _id, connectionId, coverage } of await books.accounts.find({ 'coverage.source': source })) {
+  for (const { _id, connectionId, coverage } of await books.accounts.find({ _id: { $in: accountIds } })) {
     if (connectionId || (await books.bookings.listIds({ accountId: _id })).length > 0) {
       const left = coverage.filter((range) => range.source !== source)
       const gaveBalance = lastCoveredDay(left) < lastCoveredDay(coverage)

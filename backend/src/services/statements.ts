@@ -135,7 +135,7 @@ export const listImports = (owner: Owner): Promise<ImportSummary[]> =>
 /** Answers how many bookings were removed. */
 export const undoImport = (owner: Owner, id: string): Promise<number> =>
   changeBooks(owner, async (books) => {
-    const { source } = await books.imports.get({ _id: id })
+    const { source, accountIds } = await books.imports.get({ _id: id })
     await books.imports.remove({ _id: id })
-    return await books.imports.count({ source }) > 0 ? 0 : withdrawSource(books, source)
+    return await books.imports.count({ source }) > 0 ? 0 : withdrawSource(books, source, accountIds)
   })

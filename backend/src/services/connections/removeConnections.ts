@@ -24,7 +24,7 @@ export const removeConnection = (owner: Owner, id: string, transactions: 'keep' 
     const accountIds = idsOf(await books.accounts.find({ connectionId: id }))
     await dropConnections(books, [await books.connections.get({ _id: id })])
     for (const accountId of transactions === 'delete' ? accountIds : []) {
-      await withdrawSource(books, syncSource(accountId))
+      await withdrawSource(books, syncSource(accountId), [accountId])
     }
   })
 
