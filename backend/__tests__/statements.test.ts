@@ -1,7 +1,9 @@
 import { describe, expect, jest, test } from '@jest/globals'
+import { statementWriters } from '@mietfluss/dev/statementFiles'
 import { MAX_STATEMENT_BYTES } from '@mietfluss/types'
 import { expectedIn, OWN_IBAN, sample, SAMPLES } from './reading/files'
-import { banking } from './support/banks'
+import { banking, SECOND_IBAN } from './support/banks'
+import { booked, TENANT } from './support/landlord'
 import { testServer } from './support/testServer'
 
 const server = testServer()
@@ -82,6 +84,7 @@ describe('a refusal', () => {
 
   test.each([
     ['file_too_large', () => form('big.csv', {}, Buffer.alloc(MAX_STATEMENT_BYTES + 1)), {}],
+    ['unknown_format', () => form('iso-2022-kr.csv', {}, Buffer.from('\x1B$)C\x0E0!\x0F\r\n'.repeat(10))), {}],
     ['file_required', () => ({}), {}],
     ['file_required', () => '--x\r\nbroken', { 'content-type': 'multipart/form-data; boundary=x' }],
   ])('%s', async (code, body, headers) => {
@@ -103,6 +106,19 @@ describe('undoing an import', () => {
     expect(await owner.delete(`/statements/${repeated.id}`)).toEqual({ removed: 16 })
     expect([...await owner.list('/accounts'), ...await owner.list('/transactions')]).toEqual([])
     expect((await owner.send('DELETE', `/statements/${repeated.id}`)).status).toBe(404)
+  })
+
+  test('removes the account that it restored, and keeps what an earlier import of the same file supplied', async () => {
+    const owner = await server.newOwner()
+    const bookings = [booked('2026-11-02', 95000, TENANT, 'Miete')]
+    const content = Buffer.from([OWN_IBAN, SECOND_IBAN].map((iban) => statementWriters.mt940(iban, bookings)).join('\r\n'))
+    const { accountIds: [keptId, deletedId] } = await owner.post('/statements', form('two-accounts.sta', {}, content))
+    await owner.delete(`/accounts/${deletedId}`)
+    const repeated = await owner.post('/statements', form('two-accounts.sta', {}, content))
+
+    expect(await owner.delete(`/statements/${repeated.id}`)).toEqual({ removed: 1 })
+    expect(await owner.list('/accounts')).toMatchObject([{ id: keptId, dataUntil: '2026-11-02' }])
+    expect(await owner.list('/transactions')).toMatchObject([{ accountId: keptId }])
   })
 
   test('keeps what a later connection supplied too, with its id and the owner\'s choice', async () => {

@@ -132,10 +132,11 @@ export const importStatement = async (owner: Owner, upload: Upload, idempotency?
 export const listImports = (owner: Owner): Promise<ImportSummary[]> =>
   owner.imports.find({}, { sort: { _id: -1 }, projection: { knownIds: 0 } })
 
-/** Answers how many bookings were removed. */
+/** Returns the number of removed bookings. An account that another import of the same file supplied is left unchanged. */
 export const undoImport = (owner: Owner, id: string): Promise<number> =>
   changeBooks(owner, async (books) => {
     const { source, accountIds } = await books.imports.get({ _id: id })
     await books.imports.remove({ _id: id })
-    return await books.imports.count({ source }) > 0 ? 0 : withdrawSource(books, source, accountIds)
+    const keptAccountIds = await books.imports.distinct('accountIds', { source })
+    return withdrawSource(books, source, accountIds.filter((accountId) => !keptAccountIds.includes(accountId)))
   })
