@@ -19,4 +19,6 @@ export interface Context {
   agenda: Agenda
   workers: Workers
   background: Background
+  /** Aborted when the backend starts to close. */
+  shutdownSignal: AbortSignal
 }

@@ -43,6 +43,7 @@ export const openBackend = async (settings: Settings, parts: BackendParts): Prom
   await requireTransactions(database)
   await migrate(database)
   await Promise.all([createIndexes(), createRateLimitIndexes()])
+  const shutdown = new AbortController()
   const context: Context = {
     settings,
     clock,
@@ -58,9 +59,9 @@ export const openBackend = async (settings: Settings, parts: BackendParts): Prom
     cipher: createCipher(settings.encryptionKey),
     agenda: await createAgenda(database),
     background: createBackground(logger),
+    shutdownSignal: shutdown.signal,
   }
   const stopJobs = await startJobs(context, scheduled)
-  const shutdown = new AbortController()
   if (scheduled) {
     void monitorTransactions(context, database, shutdown.signal)
   }

@@ -1,4 +1,6 @@
 import { afterEach, expect, jest, test } from '@jest/globals'
+import { mongo } from 'mongoose'
+import { Alert } from '../../src/models/Alert'
 import { User } from '../../src/models/User'
 import { sendAlertMail } from '../../src/services/alerts/alertMail'
 import { MailError } from '../../src/utils/mailer'
@@ -35,4 +37,42 @@ test('two alerts have different Message-IDs', async () => {
 
 test('an alert mail is not retried after a permanent rejection', async () => {
   expect(await collectMailAttempts(new MailError(550, true))).toHaveLength(1)
+})
+
+/** Returns an owner with one alert whose mail is due. */
+const createOwnerWithDueMail = async () => {
+  const owner = await server.newOwner()
+  await owner.post('/contracts', { ...LEASE, startDate: '2026-12-01' })
+  await server.context.background.idle()
+  await User.updateOne({ _id: owner.user.id }, { emailConfirmed: true })
+  await owner.rows.alerts.updateMany({}, { $set: { mailDueAt: new Date(0) } })
+  return owner
+}
+
+const throwNetworkError = () => {
+  throw new mongo.MongoNetworkError('Connection closed')
+}
+
+test('a delivered alert mail is recorded once the database is available again', async () => {
+  const owner = await createOwnerWithDueMail()
+  const send = jest.spyOn(server.context.mailer, 'send').mockImplementationOnce(async () => {
+    jest.spyOn(Alert, 'updateOne').mockImplementationOnce(throwNetworkError).mockImplementationOnce(throwNetworkError)
+  })
+  await sendAlertMail(server.context, owner.user.id)
+  expect(send).toHaveBeenCalledTimes(1)
+  expect(await owner.rows.alerts.count({ mailDueAt: { $exists: true } })).toBe(0)
+})
+
+test('a shutdown ends the attempts to record a delivered alert mail', async () => {
+  const owner = await createOwnerWithDueMail()
+  jest.spyOn(server.context.mailer, 'send').mockImplementationOnce(async () => {
+    jest.spyOn(Alert, 'updateOne').mockImplementation(throwNetworkError)
+  })
+  await expect(sendAlertMail({ ...server.context, shutdownSignal: AbortSignal.abort() }, owner.user.id)).rejects.toThrow('Connection closed')
+})
+
+test('an alert mail that is delivered during a shutdown is recorded', async () => {
+  const owner = await createOwnerWithDueMail()
+  await sendAlertMail({ ...server.context, shutdownSignal: AbortSignal.abort() }, owner.user.id)
+  expect(await owner.rows.alerts.count({ mailDueAt: { $exists: true } })).toBe(0)
 })

@@ -1,5 +1,7 @@
+import pRetry from 'p-retry'
 import type { Context } from '../../Context'
-import { ownerOf } from '../../database/Owner'
+import { isDatabaseUnavailable } from '../../database/errors'
+import { type Owner, ownerOf } from '../../database/Owner'
 import { alertMessage, alertTitles, mailFooter, nextSteps } from '../../lang/alerts'
 import { Alert, type AlertRow } from '../../models/Alert'
 import { User, type UserRow } from '../../models/User'
@@ -21,9 +23,19 @@ const buildMail = (context: Context, { email, language }: UserRow, { _id, facts 
 
 const isDue = () => ({ mailDueAt: { $lte: new Date() } })
 
+/** Retries every second until the database is available or the process shuts down, since a mail that stays due is sent again. */
+const clearDueMail = ({ context, alerts }: Owner, alertId: string): Promise<number> =>
+  pRetry(() => alerts.updateMany({ _id: alertId }, { $unset: { mailDueAt: true } }), {
+    retries: Infinity,
+    factor: 1,
+    // The `signal` option would skip even the first attempt during a shutdown.
+    shouldRetry: ({ error }) => isDatabaseUnavailable(error) && !context.shutdownSignal.aborted,
+  })
+
 /** Sends an owner's due alert mail. Each attempt first books the next, so that no second server sends it too and a crash loses nothing. */
 export const sendAlertMail = async (context: Context, userId: string): Promise<void> => {
-  const { alerts } = ownerOf(context, userId)
+  const owner = ownerOf(context, userId)
+  const { alerts } = owner
   for (const { _id, mailAttempts } of await alerts.find(isDue(), { sort: { _id: 1 } })) {
     const mailDueAt = new Date(Date.now() + FIRST_PAUSE_MS * 2 ** mailAttempts)
     const alert = await alerts.updateOne({ _id, mailAttempts, ...isDue() }, { $set: { mailDueAt }, $inc: { mailAttempts: 1 } })
@@ -42,7 +54,7 @@ export const sendAlertMail = async (context: Context, userId: string): Promise<v
         continue
       }
     }
-    await alerts.updateMany({ _id }, { $unset: { mailDueAt: true } })
+    await clearDueMail(owner, _id)
   }
 }
 
