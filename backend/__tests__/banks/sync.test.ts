@@ -231,6 +231,17 @@ describe('a bank\'s limits', () => {
     expect((await sync(owner, id)).problem).toBeNull()
   })
 
+  test('a stale connection is not synced if another process has tried it since it was loaded', async () => {
+    const { owner } = await connected()
+    server.setDay('2026-12-10')
+    const loadedConnections = await owner.rows.connections.find()
+    await owner.rows.connections.updateMany({}, { $set: { lastTriedAt: server.clock.now() } })
+    jest.spyOn(owner.rows.connections, 'find').mockResolvedValueOnce(loadedConnections)
+    const fetchAccounts = jest.spyOn(server.context.bankProvider, 'fetchAccounts')
+    await syncStaleConnections(owner.rows, '127.0.0.1', 20_000)
+    expect(fetchAccounts).not.toHaveBeenCalled()
+  })
+
   test('pulling again within the cool-down asks the bank nothing', async () => {
     const { owner, id } = await connected()
     server.context.settings.limits.syncCooldownSeconds = 600

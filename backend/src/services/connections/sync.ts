@@ -76,9 +76,12 @@ export const runSync = (owner: Owner, leased: ConnectionRow, ownerIp: string | n
     await endLease(owner, leased, ownerIp)
   })
 
-/** Does nothing if the connection is expired, paused, freshly synced, being synced, or was tried since `connection` was loaded. */
+/** Returns null if the connection is expired, paused, freshly synced, being synced, or was tried since `connection` was loaded. */
+const takeLeaseIfDue = async (owner: Owner, connection: ConnectionRow): Promise<ConnectionRow | null> =>
+  (maySync(owner, connection) ? takeLease(owner, connection._id, { lastTriedAt: connection.lastTriedAt }) : null)
+
 export const syncIfDue = async (owner: Owner, connection: ConnectionRow, ownerIp: string | null): Promise<void> => {
-  const leased = maySync(owner, connection) && await takeLease(owner, connection._id, { lastTriedAt: connection.lastTriedAt })
+  const leased = await takeLeaseIfDue(owner, connection)
   if (leased) {
     await runSync(owner, leased, ownerIp)
   }
@@ -101,8 +104,8 @@ export const requestSync = async (owner: Owner, id: string, ownerIp: string): Pr
 export const syncStaleConnections = async (owner: Owner, ownerIp: string | null, waitMs: number): Promise<void> => {
   const deadline = Date.now() + waitMs
   for (const connection of await owner.connections.find()) {
-    const isDue = !isSyncedToday(owner, connection) && !isCoolingDown(owner, connection.lastTriedAt) && maySync(owner, connection)
-    const leased = isDue && await takeLease(owner, connection._id)
+    const isStale = !isSyncedToday(owner, connection) && !isCoolingDown(owner, connection.lastTriedAt)
+    const leased = isStale && await takeLeaseIfDue(owner, connection)
     if (leased) {
       void runSync(owner, leased, ownerIp)
     }
