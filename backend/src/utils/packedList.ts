@@ -15,6 +15,10 @@ export interface PackedBlock<Item> {
   itemType?: Item
 }
 
+export interface CompressedBlock<Item> extends PackedBlock<Item> {
+  content: Uint8Array
+}
+
 /**
  * The form in which the server thread holds long lists and exchanges them with worker threads. It needs a fraction of
  * the memory of the objects, and is copied between threads without being traversed.
@@ -37,9 +41,9 @@ export const generateBlocks = function* <Item>(items: Iterable<Item>): Generator
 
 const encodeBlock = <Item>(items: Item[]): PackedBlock<Item> => ({ content: JSON.stringify(items), itemCount: items.length })
 
-export const compressBlock = <Item>(block: PackedBlock<Item>): PackedBlock<Item> => {
+export const compressBlock = <Item>(block: PackedBlock<Item>): CompressedBlock<Item> => {
   if (typeof block.content !== 'string') {
-    return block
+    return { content: block.content, itemCount: block.itemCount }
   }
   const compressed = brotliCompressSync(block.content, { params: { [constants.BROTLI_PARAM_QUALITY]: constants.BROTLI_MIN_QUALITY } })
   // Copied, because `compressed` may be a view of a larger buffer.

@@ -1,6 +1,7 @@
 import { groupBy } from '@mietfluss/core/collections'
 import type { Owner } from '../../database/Owner'
 import { createId } from '../../utils/createId'
+import { compressBlock } from '../../utils/packedList'
 import { lockBooks } from '../books/lockBooks'
 import type { AccountRead } from './readBank'
 
@@ -8,7 +9,7 @@ import type { AccountRead } from './readBank'
 export const keepRead = (owner: Owner, connectionId: string, { bookings, ...header }: AccountRead): Promise<void> =>
   owner.context.background.run('keeping a first read', async () => {
     const readId = createId()
-    const rows = bookings.map(({ content, itemCount }, blockIndex) =>
+    const rows = bookings.map(compressBlock).map(({ content, itemCount }, blockIndex) =>
       ({ connectionId, readId, header, blockIndex, itemCount, packed: Buffer.from(content).toString('base64') }))
     await lockBooks(owner, async (books) => {
       if (await books.connections.count({ _id: connectionId })) {
