@@ -109,6 +109,19 @@ describe('a consent\'s secrets', () => {
     expect(await finishStatus(owner, callback.pathname.split('/').at(-1))).toBe(404)
   })
 
+  test.each([
+    ['is repeated', (state) => `state=${state}&state=${state}`, 404],
+    ['is an operator object', () => 'state[$ne]=x', 404],
+    ['is oversized', (state) => `state=${state.padEnd(8000, 'x')}`, 404],
+    ['exceeds the header size limit', (state) => `state=${state.padEnd(20_000, 'x')}`, 431],
+  ])('a state that %s is rejected and leaves the consent pending', async (_name, buildQuery, expectedStatus) => {
+    const owner = await server.newOwner()
+    const callback = await followRedirects((await start(owner, putBank(ACCOUNTS))).body.consentUrl, { destination: server.url })
+    const response = await fetch(`${server.url}/consent/return?${buildQuery(callback.pathname.split('/').at(-1))}`, { redirect: 'manual' })
+    expect(response.status).toBe(expectedStatus)
+    expect((await followRedirects(callback.href)).searchParams.has('code')).toBe(true)
+  })
+
   test('the code waits for an app that was closed, but not for long, and its consent is then revoked', async () => {
     const owner = await server.newOwner()
     const [used, forgotten] = [putBank(ACCOUNTS), putBank(ACCOUNTS)]
