@@ -3,10 +3,11 @@ import { unpaidPeriod } from '@mietfluss/core/rent/period'
 import type { RentPeriod } from '@mietfluss/types'
 import { screen } from '@testing-library/react-native'
 import { Share } from 'react-native'
+import { refreshAll } from '@/services/queryClient'
 import { candidatesMatching, collectionOf } from '@/utils/rent'
 import { type Answers, page, TODAY } from './support/fakeApi'
-import { house, lease, suggestion } from './support/landlord'
-import { press, renderApp, setOnline } from './support/renderApp'
+import { account, house, lease, suggestion } from './support/landlord'
+import { press, renderApp, setOnline, settle } from './support/renderApp'
 
 const payment = { transactionId: 'part', bookingDate: '2026-12-08', counterparty: 'Mira Oltmann', remittance: 'Miete Teil 1', amountCents: 50_000, linked: false }
 const monthOf = (month: string, changes: Partial<RentPeriod> = {}) => ({ ...unpaidPeriod(lease, month), ...changes })
@@ -104,6 +105,39 @@ describe('the Rent Board', () => {
   it('counts only the detected leases that run in the selected month', async () => {
     await open([partial], [], { answers: { listDetections: page([suggestion('running'), suggestion('ended', { endDate: '2026-08-31' })]) } })
     expect(screen.getByText('1 detected lease is not on this board yet.')).toBeOnTheScreen()
+  })
+})
+
+describe('an empty Rent Board for a month in which a lease runs', () => {
+  const NO_DATA_MESSAGE = /No bank data covers November 2026/
+  const openNovember = (answers: Answers = {}) => open([], [], { params: { month: '2026-11' }, answers })
+
+  it('says that no bank data covers the month', async () => {
+    await openNovember()
+    expect(screen.getByText(NO_DATA_MESSAGE)).toBeOnTheScreen()
+  })
+
+  it.each([
+    { button: 'Connect a bank', expectedRoute: 'ConnectBank' },
+    { button: 'Import a statement', expectedRoute: 'ImportStatement' },
+  ])('opens $expectedRoute with "$button"', async ({ button, expectedRoute }) => {
+    const app = await openNovember()
+    await press(button)
+    expect(app.currentRoute()?.name).toBe(expectedRoute)
+  })
+
+  it('offers no bank connection if an account exists', async () => {
+    await openNovember({ listAccounts: page([account]) })
+    expect(screen.queryByRole('button', { name: 'Connect a bank' })).toBeNull()
+  })
+
+  it('shows the skeleton during a refetch', async () => {
+    const app = await openNovember()
+    app.answers.getRentBoard = () => new Promise(() => undefined)
+    void refreshAll()
+    await settle()
+    expect(screen.getByLabelText(/^Loading/)).toBeOnTheScreen()
+    expect(screen.queryByText(NO_DATA_MESSAGE)).toBeNull()
   })
 })
 

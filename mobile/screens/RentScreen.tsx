@@ -28,7 +28,7 @@ export const RentScreen = ({ route, navigation }: TabProps<'Rent'>): ReactNode =
         {(loaded) => (
           <>
             <RentList board={loaded} month={month} />
-            <MoreLeases month={month} empty={loaded.items.length === 0} onThisMonth={show} />
+            <MoreLeases month={month} board={board} onThisMonth={show} />
           </>
         )}
       </Loaded>

@@ -1,7 +1,9 @@
 import { monthOf } from '@mietfluss/core/calendar'
 import { runsIn } from '@mietfluss/core/rent/period'
+import type { RentBoard } from '@mietfluss/types'
+import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
-import { Button, CardsSkeleton, EmptyState, Notice } from '@/components'
+import { Button, CardsSkeleton, EmptyState, Loaded, Notice } from '@/components'
 import { useAccounts, useContracts, useDetections } from '@/hooks/useBooks'
 import { useToday } from '@/hooks/useToday'
 import { formatMonth } from '@/lang/format'
@@ -10,30 +12,45 @@ import { useNavigation } from '@/navigation/routes'
 
 interface MoreLeasesProps {
   month: string
-  /** No rent is due in this month. */
-  empty: boolean
+  board: UseQueryResult<RentBoard>
   onThisMonth: () => void
 }
 
 /** The end of the Rent Board, or all of an empty one: the ways to the leases that are not on it yet. */
-export const MoreLeases = ({ month, empty, onThisMonth }: MoreLeasesProps): ReactNode => {
+export const MoreLeases = ({ month, board, onThisMonth }: MoreLeasesProps): ReactNode => {
   const navigation = useNavigation()
   const thisMonth = monthOf(useToday())
+  const empty = board.data?.items.length === 0
   const leases = useContracts().data?.filter(({ type }) => type === 'lease') ?? []
   const noBank = useAccounts().data?.length === 0
   const count = useDetections().data?.filter((detection) => detection.type === 'lease' && runsIn(detection, month)).length ?? 0
   const review = { label: t('rent.review'), onPress: () => navigation.navigate('Detections') }
   const add = <Button mode="tonal" icon="plus" label={t('rent.addLease')} onPress={() => navigation.navigate('ContractForm', { type: 'lease' })} />
+  const connectBank = noBank && <Button icon="bank-outline" label={t('banks.title')} onPress={() => navigation.navigate('ConnectBank')} />
+  const hasUnlistedLease = empty && leases.some((lease) => runsIn(lease, month))
 
-  // A lease that was just saved is listed sooner than its rent, which may wait for a sync.
-  if (empty && leases.some((lease) => runsIn(lease, month))) {
-    return <CardsSkeleton count={1} />
+  // A newly saved lease loads before its rent period, so the cached board is outdated until its refetch succeeds.
+  if (hasUnlistedLease && (board.fetchStatus !== 'idle' || board.isError)) {
+    return <Loaded queries={[{ data: undefined, error: board.error }]} skeleton={<CardsSkeleton count={1} />}>{() => null}</Loaded>
+  }
+  if (hasUnlistedLease) {
+    return (
+      <EmptyState
+        icon="calendar-question"
+        tone="neutral"
+        title={t('rent.noData.title')}
+        message={t('rent.noData.message', { month: formatMonth(month) })}
+      >
+        {connectBank}
+        <Button mode="tonal" icon="file-upload-outline" label={t('statements.title')} onPress={() => navigation.navigate('ImportStatement')} />
+      </EmptyState>
+    )
   }
   if (empty && leases.length === 0) {
     return (
       <EmptyState icon="key-variant" title={t('rent.empty.title')} message={count > 0 ? t('rent.waiting', { count }) : t('rent.empty.message')}>
         {count > 0 && <Button icon="text-box-search-outline" {...review} />}
-        {noBank && <Button icon="bank-outline" label={t('banks.title')} onPress={() => navigation.navigate('ConnectBank')} />}
+        {connectBank}
         {add}
       </EmptyState>
     )

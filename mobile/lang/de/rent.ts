@@ -30,6 +30,10 @@ export const rent: typeof en.rent = {
     monthMessage: 'Im %{month} läuft keiner Ihrer Mietverträge.',
     thisMonth: 'Zum aktuellen Monat',
   },
+  noData: {
+    title: 'Keine Bankdaten',
+    message: 'Für %{month} fehlen Bankdaten. Importieren Sie einen Kontoauszug für diesen Monat, um zu sehen, wer gezahlt hat.',
+  },
   reminder: {
     action: 'Erinnerung teilen',
     copied: 'Erinnerung kopiert. Fügen Sie sie in eine Nachricht an die Mietpartei ein.',

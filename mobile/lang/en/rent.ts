@@ -28,6 +28,10 @@ export const rent = {
     monthMessage: 'None of your leases runs in %{month}.',
     thisMonth: 'Go to this month',
   },
+  noData: {
+    title: 'No bank data',
+    message: 'No bank data covers %{month}. Import a statement for that month to see who has paid.',
+  },
   reminder: {
     action: 'Share a reminder',
     copied: 'Reminder copied. Paste it into a message to your tenant.',
