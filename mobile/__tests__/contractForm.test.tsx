@@ -158,6 +158,31 @@ describe('the history of terms', () => {
     expect(app.stored()).toMatchObject({ propertyId: 'made', terms: [{ from: '2025-01', baseRentCents: 90_000 }, second] })
   })
 
+  it('keeps a typed split in the earlier term when a change of amount is added', async () => {
+    const unsplitAmounts = { baseRentCents: 95_000, utilitiesCents: null }
+    const app = await open(suggestion('a', { ...unsplitAmounts, terms: [{ from: '2025-01', ...unsplitAmounts }] }))
+    await type('Base rent', '800')
+    await type('Utilities', '150')
+    await press('Add a change of amount')
+    await typeInDialog('Base rent', '840')
+    await press('Apply')
+    await press('Save')
+    expect(app.stored().terms).toEqual([
+      { from: '2025-01', baseRentCents: 80_000, utilitiesCents: 15_000 },
+      { from: '2026-12', baseRentCents: 84_000, utilitiesCents: 15_000 },
+    ])
+  })
+
+  it('keeps a typed rise when an earlier term is corrected', async () => {
+    await open(lease)
+    await type('Base rent', '840')
+    await press(/From the start/)
+    await typeInDialog('Base rent', '760')
+    await press('Apply')
+    await press('Save')
+    expect(screen.getByText('You changed €950.00 to €990.00.')).toBeOnTheScreen()
+  })
+
   it('lets an earlier term be corrected, and the current one be removed', async () => {
     const app = await open(lease)
     await press(/From the start/)

@@ -14,6 +14,8 @@ export const TermHistory = ({ source, values, fill }: ContractForm): ReactNode =
   const { type, history } = values
   const today = useToday()
   const [edited, setEdited] = useState<{ term?: Term }>()
+  // The dialog edits the terms as listed, which include the amounts typed in the form.
+  const listedValues = { ...values, history: listedTerms(values, source, today) }
 
   const titleOf = ({ from }: Term, index: number): string => dotted(
     index === 0 ? t('contracts.terms.first') : t('contracts.terms.from', { month: formatMonth(from, 'short') }),
@@ -21,14 +23,14 @@ export const TermHistory = ({ source, values, fill }: ContractForm): ReactNode =
   )
 
   const change = (changed: Term[]): void => {
-    fill(withHistory(values, changed, today))
+    fill(withHistory(listedValues, changed, today))
     setEdited(undefined)
   }
 
   return history.length > 0 && (
     <>
       <RowSection title={t('contracts.terms.title')}>
-        {listedTerms(values, source, today).map((term, index) => (
+        {listedValues.history.map((term, index) => (
           <AmountRow
             key={term.from}
             title={titleOf(term, index)}
@@ -39,7 +41,7 @@ export const TermHistory = ({ source, values, fill }: ContractForm): ReactNode =
         ))}
         <Row left={<Icon name="plus" color="primary" />} title={t('contracts.terms.add')} chevron={false} onPress={() => setEdited({})} />
       </RowSection>
-      {edited && <TermDialog values={values} term={edited.term} onChange={change} onClose={() => setEdited(undefined)} />}
+      {edited && <TermDialog values={listedValues} term={edited.term} onChange={change} onClose={() => setEdited(undefined)} />}
     </>
   )
 }
