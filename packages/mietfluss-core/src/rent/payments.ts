@@ -6,6 +6,7 @@ import type { Filing } from '../derived'
 import { sumOf } from '../money'
 import { type Mention, mentionsIn, monthsMeant } from './monthMentions'
 import { getEarliestRentDay, rentDueIn, runsIn } from './period'
+import { sumRentShares } from './rentShares'
 
 /** The part of a booking that belongs to one lease. */
 export interface LeaseShare {
@@ -114,9 +115,9 @@ export const buildPayments = (lease: SavedContract, shares: LeaseShare[]): Payme
   return withinLease(lease, payments)
 }
 
-const rentCentsOf = (booking: Booking, filing: Filing): number => {
-  if (booking.choice?.shares) {
-    return sumOf(booking.choice.shares, (share) => (share.category === 'rent' ? share.amountCents : 0))
+const getRentCents = (booking: Booking, filing: Filing, lease: SavedContract, linkedMonth: string | undefined): number => {
+  if (filing.reason.category === 'divided') {
+    return sumRentShares(filing.parts, lease.terms, linkedMonth ?? monthOf(booking.bookingDate))
   }
   return (filing.role === 'regular' || filing.role === 'return') && RENT_CATEGORIES.includes(filing.category) ? booking.amountCents : 0
 }
@@ -154,7 +155,7 @@ export const groupSharesByLease = (books: Books, leases: SavedContract[], filing
     if (!filing || !lease) {
       return
     }
-    const cents = rentCentsOf(booking, filing)
+    const cents = getRentCents(booking, filing, lease, link?.month)
     if (link) {
       addTo(shares, lease, { booking, bookingIndex, cents: cents || booking.amountCents, linkedMonth: link.month })
     } else if (cents !== 0) {
