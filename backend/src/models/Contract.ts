@@ -25,6 +25,7 @@ export const Contract = ownedModel<ContractRow>('Contract', {
   endDate: nullable(String),
   enteredOn: required(String),
   partsMonth: required(String),
+  partsMonthsByTerm: PlainData,
   acceptedBookingIds: [String],
   declinedProposalIds: [String],
   sample: required(Boolean),

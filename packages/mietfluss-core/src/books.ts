@@ -81,8 +81,10 @@ export interface ContractFacts {
 export interface SavedContract extends ContractFacts {
   /** The day on which the owner saved it. */
   enteredOn: string
-  /** The month for which the owner gave a loan's parts. An annuity rolls that month's term from here, and other terms from their start. */
+  /** The fallback for `partsMonthsByTerm`: an annuity rolls this month's term from here, and other terms from their start. */
   partsMonth: string
+  /** By the `from` of each term of a loan: the month for which its parts were given. */
+  partsMonthsByTerm?: Record<string, string>
   /** The bookings of the suggestion that it was accepted from. */
   acceptedBookingIds: string[]
   /** Ids of the proposals that the owner has declined. */

@@ -2,10 +2,11 @@ import { AMOUNT_FIELDS, type Amounts, type ContractChange, type ContractType, ty
 import type { ContractFacts, SavedContract } from './books'
 import { monthOf } from './calendar'
 import type { PrintedParts } from './derived'
+import { buildPartsMonths, haveSameParts } from './loans/partsMonths'
 import { termIn } from './terms'
 
 type Printed = Omit<PrintedParts, 'contractId'> | undefined
-export type ContractDraft = Omit<ContractFacts, 'id'> & Pick<SavedContract, 'partsMonth'>
+export type ContractDraft = Omit<ContractFacts, 'id'> & Pick<SavedContract, 'partsMonth' | 'partsMonthsByTerm'>
 
 /** Those of a type's amount fields that are given, null included. */
 const amountsOf = (type: ContractType, given: Partial<Amounts>): Partial<Amounts> =>
@@ -19,7 +20,6 @@ export const currentAmounts = ({ type, terms, split }: Omit<ContractFacts, 'id'>
 }
 
 const hasParts = ({ interestCents, principalCents }: Partial<Amounts>): boolean => (interestCents ?? principalCents ?? null) !== null
-const sameParts = (a: Partial<Amounts>, b: Partial<Amounts>): boolean => a.interestCents === b.interestCents && a.principalCents === b.principalCents
 
 const completeTerm = (type: ContractType, { from, ...given }: Term): Term => {
   const amounts = amountsOf(type, given)
@@ -73,7 +73,9 @@ export const changedContract = (contract: ContractDraft, change: ContractChange,
   const shown = currentAmounts(contract, today, printed)
   const terms = termsAfter(contract, change, shown).map((term) => completeTerm(type, term))
   const inForce = termIn(terms, month)
-  const newParts = hasParts(inForce) && !sameParts(inForce, shown) && !sameParts(inForce, termIn(contract.terms, month))
+  const newParts = hasParts(inForce) && !haveSameParts(inForce, shown) && !haveSameParts(inForce, termIn(contract.terms, month))
+  // Switching to `stored` would rewrite the months of an annuity's other terms.
+  const keepsSplit = change.split !== undefined || (contract.split === 'annuity' && terms.length > 1)
   const keepsUnit = type === 'lease' && (change.unit !== undefined || propertyId === contract.propertyId)
   return {
     type,
@@ -83,8 +85,9 @@ export const changedContract = (contract: ContractDraft, change: ContractChange,
     counterpartyIban,
     terms,
     interestRatePct: type === 'loan' ? merged.interestRatePct : null,
-    split: type === 'loan' ? splitAfter(merged.split, terms, newParts && change.split === undefined) : null,
-    partsMonth: sameParts(inForce, termIn(contract.terms, month)) ? contract.partsMonth : month,
+    split: type === 'loan' ? splitAfter(merged.split, terms, newParts && !keepsSplit) : null,
+    partsMonth: contract.partsMonth,
+    ...type === 'loan' && { partsMonthsByTerm: buildPartsMonths(contract, terms, month) },
     intervalMonths: type === 'lease' ? 1 : merged.intervalMonths,
     dueDay,
     graceDays,

@@ -6,6 +6,7 @@ import type { Link } from '../detection/links'
 import { shareOf } from '../money'
 import { termIn } from '../terms'
 import { type LoanParts, rollAnnuity } from './annuity'
+import { getPartsMonth } from './partsMonths'
 import { namesOnePart, partsWith, type ParsePrintedParts } from './printedParts'
 
 /** Without their sign. */
@@ -35,8 +36,7 @@ const splitByTerms = ({ entry, period, agreement }: Link, { terms, split, intere
   if (whole === 0) {
     return null
   }
-  const partsMonth = agreement.saved?.partsMonth
-  const since = period - monthNumber(partsMonth && termIn(terms, partsMonth) === term ? partsMonth : term.from)
+  const since = period - monthNumber(agreement.saved ? getPartsMonth(agreement.saved, term) : term.from)
   const rolls = split === 'annuity' && interestRatePct !== null
   const { interestCents } = rolls ? rollAnnuity(stored, { interestRatePct, intervalMonths }, since) : stored
   return toSplit(partsWith('interest', shareOf(entry.cents, interestCents, whole), entry.cents), rolls ? 'annuity' : 'stored')
