@@ -159,3 +159,26 @@ describe('a loan', () => {
     expect(await owner.get('/cash-flow?month=2026-11')).toMatchObject({ unsplitLoanCents: -100000, netCents: -100000 })
   })
 })
+
+describe('a contract whose property was deleted', () => {
+  const deleteLeaseProperty = async () => {
+    const { owner, flat, accept } = await suggested()
+    const { id } = await accept()
+    const house = await owner.post('/properties', { name: 'House' })
+    await owner.send('DELETE', `/properties/${flat.id}`)
+    return { owner, house, assignLease: (propertyId) => owner.post(`/contracts/${id}`, { propertyId }) }
+  }
+
+  test('keeps its bookings off other properties when it is saved without one', async () => {
+    const { owner, house, assignLease } = await deleteLeaseProperty()
+    await assignLease(null)
+    expect(await owner.list(`/transactions?propertyId=${house.id}`)).toEqual([])
+  })
+
+  test('loses its reference to that property once it has had another', async () => {
+    const { owner, house, assignLease } = await deleteLeaseProperty()
+    await assignLease(house.id)
+    await assignLease(null)
+    expect(await owner.rows.contracts.findOne()).not.toHaveProperty('deletedPropertyId')
+  })
+})

@@ -67,7 +67,9 @@ export const createContract = async (owner: Owner, input: ContractInput, idempot
 
 export const updateContract = async (books: OpenBooks, stored: ContractRow, change: ContractChange): Promise<ContractRow> => {
   const contract = await checked(books, stored, change, (await loadPrintedParts(books)).get(stored._id))
-  await books.contracts.updateMany({ _id: stored._id }, { $set: contract })
+  // The form sends `propertyId: null` with every save, so only an assigned property clears `deletedPropertyId`.
+  const wasReassigned = contract.propertyId !== null || stored.propertyId !== null
+  await books.contracts.updateMany({ _id: stored._id }, { $set: contract, ...wasReassigned && { $unset: { deletedPropertyId: true } } })
   return { ...stored, ...contract }
 }
 
