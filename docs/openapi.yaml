@@ -2048,6 +2048,22 @@ components:
           items:
             type: string
             pattern: ^(19|20|21)\d\d-(0[1-9]|1[0-2])$
+        linkedPeriod:
+          type:
+            - object
+            - "null"
+          properties:
+            id:
+              type: string
+              pattern: ^[\w-]{1,64}$
+            transactionIds:
+              type: array
+              items:
+                type: string
+                pattern: ^[\w-]{1,64}$
+          required:
+            - id
+            - transactionIds
       required:
         - transactionId
         - bookingDate
@@ -2057,6 +2073,7 @@ components:
         - linked
         - likely
         - paysMonths
+        - linkedPeriod
     CashFlow:
       type: object
       properties:

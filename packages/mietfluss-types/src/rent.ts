@@ -65,6 +65,8 @@ export const RentCandidate = RentPayment.extend({
   likely: z.boolean(),
   /** The months of other periods that it pays now, which linking it may reopen. */
   paysMonths: z.array(Month),
+  /** The other period that the owner has linked it to, with all of that period's links. Sending them back undoes a move. */
+  linkedPeriod: z.object({ id: Id, transactionIds: z.array(Id) }).nullable(),
 })
 export type RentCandidate = z.infer<typeof RentCandidate>
 

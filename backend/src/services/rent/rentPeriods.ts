@@ -1,6 +1,6 @@
 import { addMonths, dayIn } from '@mietfluss/core/calendar'
 import { distinct } from '@mietfluss/core/collections'
-import { rentCandidates } from '@mietfluss/core/rent/candidates'
+import { rankRentCandidates } from '@mietfluss/core/rent/candidates'
 import { runsIn, splitRentPeriodId, unpaidPeriod } from '@mietfluss/core/rent/period'
 import { Month, type RentCandidate, type RentPeriod, type RentPeriodChange } from '@mietfluss/types'
 import type { Owner } from '../../database/Owner'
@@ -66,5 +66,6 @@ export const listRentCandidates = async (owner: Owner, id: string): Promise<Rent
     { bookingDate: { $gte: since }, amountCents: { $gt: 0 }, accountId: { $nin: await foreignAccountIds(owner) } },
     { sort: { bookingDate: 1, _id: 1 }, limit: MAX_CANDIDATES },
   )
-  return rentCandidates(period, rows.map((row) => ({ booking: { ...row, id: row._id }, filing: readFiling(row) })))
+  const linkedPeriods = (await owner.rentPeriods.find({ 'value.payments.linked': true })).map(({ value }) => value)
+  return rankRentCandidates(period, rows.map((row) => ({ booking: { ...row, id: row._id }, filing: readFiling(row) })), linkedPeriods)
 }
