@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native'
 import { dismissAuthSession, openAuthSessionAsync } from 'expo-web-browser'
 import { Linking, Platform } from 'react-native'
 import { changeDeviceState, deviceState } from '@/services/deviceState'
+import { deferResponse } from './support/deferResponse'
 import { type Answers, noAnswer, page, refusal } from './support/fakeApi'
 import { account, connection, suggestion } from './support/landlord'
 import { prepareDevice, press, renderApp, setOnline, settle, startApp, type } from './support/renderApp'
@@ -64,6 +65,15 @@ describe('choosing a bank', () => {
     expect(screen.getByText(/would need your PIN/)).toBeOnTheScreen()
     await press('Import a statement')
     expect([app.currentRoute()?.name, app.callsTo('startConsent')]).toEqual(['ImportStatement', []])
+  })
+
+  it('opens no consent page if the screen is closed before the response arrives', async () => {
+    const response = deferResponse({ consentUrl: 'https://bank.test/consent' })
+    await open({}, { startConsent: response.handler })
+    await press(/Elsterfelder/)
+    await press('Back')
+    await response.send()
+    expect(openAuthSessionAsync).not.toHaveBeenCalled()
   })
 
   it('asks for a customer number first, shows the refusal of one, and keeps none on the device', async () => {

@@ -31,10 +31,15 @@ export const useConsent = ({ returnedWith, onNumberWanted, onVisited }: ConsentO
   }
 
   const visit = useWrite(async ({ bankId, connectionId, customerNumber }: ConsentRequest) => {
+    // False for a retry from a toast, which can be tapped on any screen.
+    const wasFocused = navigation.isFocused()
     const body = { redirectUrl: consentRedirectUrl(), customerNumber }
     const { consentUrl } = await (connectionId
       ? api.renewConnection({ params: { id: connectionId }, body })
       : api.startConsent({ body: { ...body, bankId } }))
+    if (wasFocused && !navigation.isFocused()) {
+      return null
+    }
     await changeDeviceState({ consentAttempt: { bankId, connectionId, knownRefs: connections.map(({ providerRef }) => providerRef) } })
     return visitConsentPage(consentUrl)
   }, {

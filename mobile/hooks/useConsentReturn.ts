@@ -9,11 +9,13 @@ import { deviceState } from '@/services/deviceState'
 import { finishConsent } from '@/services/finishConsent'
 import { refreshAll } from '@/services/queryClient'
 import { toast } from '@/utils/toast'
+import { useCloseScreen } from './useCloseScreen'
 import { useOnboarding } from './useOnboarding'
 
 /** Finishes the consent that the bank has sent the owner back with, and moves on to the screen that follows from it. */
 export const useConsentReturn = ({ code, error }: ConsentOutcome): UseQueryResult<Connection | null> => {
   const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const onboarding = useOnboarding()
   // A static query runs once per code, however often its link arrives, and waits for the network if there is none.
   const finish = useQuery({
@@ -39,7 +41,7 @@ export const useConsentReturn = ({ code, error }: ConsentOutcome): UseQueryResul
     } else if (connection) {
       navigation.replace('FirstSync', { connectionId: connection.id })
     } else {
-      navigation.goBack()
+      closeScreen()
     }
   })
 

@@ -2,12 +2,13 @@ import type { Contract, ContractInput } from '@mietfluss/types'
 import { useEffect, useState } from 'react'
 import { type UseFormReturn, useWatch } from 'react-hook-form'
 import { t } from '@/lang/i18n'
-import { type StackParams, useNavigation } from '@/navigation/routes'
+import type { StackParams } from '@/navigation/routes'
 import { api } from '@/services/api'
 import { changeOf, type ContractSource, ContractValues, followUp, initialValues, isDetection, mayRewritePast } from '@/utils/contractForm'
 import { NEW_PROPERTY } from '@/utils/detections'
 import { toast } from '@/utils/toast'
 import { useAlertOffer } from './useAlertOffer'
+import { useCloseScreen } from './useCloseScreen'
 import { useIdempotentCreate } from './useIdempotentCreate'
 import { useLeaveGuard } from './useLeaveGuard'
 import { useSchemaForm } from './useSchemaForm'
@@ -58,7 +59,7 @@ const fillIn = ({ setValue, formState, trigger }: ContractForm['form'], changes:
 }
 
 export const useContractForm = (source: ContractSource | undefined, given: StackParams['ContractForm']): ContractForm => {
-  const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const today = useToday()
   const offerAlerts = useAlertOffer()
   const [initial] = useState(() => initialValues(source, given, today))
@@ -76,7 +77,7 @@ export const useContractForm = (source: ContractSource | undefined, given: Stack
     form,
     success: t('contracts.saved'),
     onDone: ({ type }) => {
-      navigation.goBack()
+      closeScreen()
       if (type === 'lease') {
         offerAlerts()
       }

@@ -1,9 +1,9 @@
 import type { Contract, TransactionChange, TransactionDetail } from '@mietfluss/types'
 import { useController, useForm } from 'react-hook-form'
 import { t } from '@/lang/i18n'
-import { useNavigation } from '@/navigation/routes'
 import { api } from '@/services/api'
 import { changeOf, type Choices, choicesAfter, type Edits, withPick } from '@/utils/transactionChoices'
+import { useCloseScreen } from './useCloseScreen'
 import { useLeaveGuard } from './useLeaveGuard'
 import { type KnownTransaction, useLinkableContracts } from './useTransactions'
 import { blockedOffline, useWrite, type Write } from './useWrite'
@@ -28,7 +28,7 @@ export interface TransactionEdits extends Draft {
 
 /** The owner's unsaved corrections. They lie over the transaction, so a fresher answer never wipes them. */
 export const useTransactionEdits = (transaction: KnownTransaction): TransactionEdits => {
-  const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const contracts = useLinkableContracts()
   const form = useForm({ defaultValues: UNTOUCHED })
   const { value: edits, onChange: setEdits } = useController({ control: form.control, name: 'edits' }).field
@@ -39,7 +39,7 @@ export const useTransactionEdits = (transaction: KnownTransaction): TransactionE
   const write = useWrite(send, {
     form,
     success: t(applyToSimilar ? 'transactions.detail.ruleMade' : 'common.saved'),
-    onDone: () => navigation.goBack(),
+    onDone: closeScreen,
   })
 
   return {
@@ -53,7 +53,7 @@ export const useTransactionEdits = (transaction: KnownTransaction): TransactionE
       if (form.formState.isDirty) {
         void write.run(changeOf(transaction, edits, applyToSimilar))
       } else if (!blockedOffline()) {
-        navigation.goBack()
+        closeScreen()
       }
     },
     saving: write.busy,

@@ -5,11 +5,12 @@ import { Button, ButtonRow, Layout, Text } from '@/components'
 import { ShareCard } from '@/components/transactions/ShareCard'
 import { TransactionHero } from '@/components/transactions/TransactionHero'
 import { WithTransaction } from '@/components/transactions/WithTransaction'
+import { useCloseScreen } from '@/hooks/useCloseScreen'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
-import { type ScreenProps, useNavigation } from '@/navigation/routes'
+import type { ScreenProps } from '@/navigation/routes'
 import { api } from '@/services/api'
 import { blankShare, Division, divisionOf, evenAmounts, fittingAmount, MOST_SHARES, restInWords, restOf, withSignOf } from '@/utils/shares'
 
@@ -18,7 +19,7 @@ interface DivisionFormProps {
 }
 
 const DivisionForm = ({ transaction }: DivisionFormProps): ReactNode => {
-  const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const form = useSchemaForm(Division, divisionOf(transaction))
   const { control, setValue } = form
   const { fields, append, remove } = useFieldArray({ control, name: 'shares' })
@@ -29,7 +30,7 @@ const DivisionForm = ({ transaction }: DivisionFormProps): ReactNode => {
 
   const save = useWrite(
     ({ shares }: Division) => api.changeTransaction({ params: { id: transaction.id }, body: { shares: withSignOf(transaction, shares) } }),
-    { form, success: t('common.saved'), onDone: () => navigation.goBack() },
+    { form, success: t('common.saved'), onDone: closeScreen },
   )
   const setAmount = (cents: number, index: number): void =>
     setValue(`shares.${index}.amountCents`, cents, { shouldDirty: true, shouldValidate: true })

@@ -7,6 +7,7 @@ import { WithTransaction } from '@/components/transactions/WithTransaction'
 import { useAskFirst } from '@/hooks/useAskFirst'
 import { useAttemptHistory } from '@/hooks/useAttemptHistory'
 import { useProperties } from '@/hooks/useBooks'
+import { useCloseScreen } from '@/hooks/useCloseScreen'
 import { useIdempotentCreate } from '@/hooks/useIdempotentCreate'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useRead } from '@/hooks/useRead'
@@ -14,7 +15,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useToday } from '@/hooks/useToday'
 import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
-import { type ScreenProps, useNavigation } from '@/navigation/routes'
+import type { ScreenProps } from '@/navigation/routes'
 import { api } from '@/services/api'
 import { blankEntry, buildEntryChange, buildEntryUpdate, EntryValues, newEntryOf, valuesOfEntry } from '@/utils/manualEntry'
 import { isDivided } from '@/utils/shares'
@@ -24,7 +25,7 @@ interface NewEntryProps {
 }
 
 const NewEntryForm = ({ propertyId }: NewEntryProps): ReactNode => {
-  const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const { data: properties = [] } = useProperties()
   const form = useSchemaForm(EntryValues, blankEntry(useToday(), propertyId ?? sole(properties.map(({ id }) => id))))
   useLeaveGuard(form)
@@ -32,7 +33,7 @@ const NewEntryForm = ({ propertyId }: NewEntryProps): ReactNode => {
     create: (values: EntryValues, idempotencyKey) => api.createTransaction({ body: newEntryOf(values), idempotencyKey }),
     update: (id, values, earlierValues) => api.changeTransaction({ params: { id }, body: buildEntryUpdate(values, earlierValues) }),
   })
-  const save = useWrite(createEntry, { form, success: t('common.saved'), onDone: () => navigation.goBack() })
+  const save = useWrite(createEntry, { form, success: t('common.saved'), onDone: closeScreen })
 
   return (
     <Layout
@@ -65,19 +66,20 @@ interface SavedEntryProps {
 }
 
 const SavedEntry = ({ transaction }: SavedEntryProps): ReactNode => {
-  const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const params = { id: transaction.id }
   const form = useSchemaForm(EntryValues, valuesOfEntry(transaction))
   useLeaveGuard(form)
   const recordAttempt = useAttemptHistory<EntryValues>()
   const save = useWrite(
     (values: EntryValues) => api.changeTransaction({ params, body: buildEntryChange(values, [valuesOfEntry(transaction), ...recordAttempt(values)]) }),
-    { form, success: t('common.saved'), onDone: () => navigation.goBack() },
+    { form, success: t('common.saved'), onDone: closeScreen },
   )
-  // The payment's own page lies below this form, and goes with it.
+  // The screen below this form is the deleted transaction's detail screen.
+  const closeFormAndDetail = useCloseScreen({ screenCount: 2 })
   const deletion = useWrite(
     () => api.deleteTransaction({ params }),
-    { form, success: t('transactions.entry.deleted'), onDone: () => navigation.pop(2) },
+    { form, success: t('transactions.entry.deleted'), onDone: closeFormAndDetail },
   )
   const askToDelete = useAskFirst(
     { title: t('transactions.entry.deleteTitle'), message: t('transactions.entry.deleteMessage'), confirmLabel: t('common.delete') },

@@ -1,9 +1,11 @@
 import { lastDayOf, monthOf } from '@mietfluss/core/calendar'
 import { broken, type Contract, Day } from '@mietfluss/types'
+import { useRoute } from '@react-navigation/native'
 import { type ReactNode, useState } from 'react'
 import { z } from 'zod'
 import { ConfirmDialog, DateField, Row, RowCard } from '@/components'
 import { useAskFirst } from '@/hooks/useAskFirst'
+import { useCloseScreen } from '@/hooks/useCloseScreen'
 import type { ContractForm } from '@/hooks/useContractForm'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useToday } from '@/hooks/useToday'
@@ -40,12 +42,15 @@ interface ContractActionsProps extends ContractForm {
 export const ContractActions = ({ saved: { id, type }, ...contract }: ContractActionsProps): ReactNode => {
   const navigation = useNavigation()
   const [ending, setEnding] = useState(false)
-  const fromAccount = navigation.getState().routes.at(-2)?.name === 'LeaseAccount'
+  const route = useRoute()
+  const { routes } = navigation.getState()
+  const fromAccount = routes[routes.findIndex(({ key }) => key === route.key) - 1]?.name === 'LeaseAccount'
+  // The account screen of a deleted lease closes too.
+  const closeScreens = useCloseScreen({ screenCount: fromAccount ? 2 : 1 })
   const remove = useWrite(() => api.deleteContract({ params: { id } }), {
     form: contract.form,
     success: t('contracts.delete.done'),
-    // A lease's account goes with it.
-    onDone: () => navigation.pop(fromAccount ? 2 : 1),
+    onDone: closeScreens,
   })
   const askToDelete = useAskFirst({
     title: t('contracts.delete.title'),

@@ -7,12 +7,12 @@ import { z } from 'zod'
 import { Button, FieldRow, type InputProps, Layout, Text, TextField } from '@/components'
 import { useAskFirst } from '@/hooks/useAskFirst'
 import { useAttemptHistory } from '@/hooks/useAttemptHistory'
+import { useCloseScreen } from '@/hooks/useCloseScreen'
 import { useIdempotentCreate } from '@/hooks/useIdempotentCreate'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
-import { useNavigation } from '@/navigation/routes'
 import { api } from '@/services/api'
 import { space } from '@/theme'
 import { UnitFields } from './UnitFields'
@@ -55,10 +55,10 @@ interface DeletePropertyProps {
 }
 
 const DeleteProperty = ({ property: { id, name }, form }: DeletePropertyProps): ReactNode => {
-  const navigation = useNavigation()
+  const closeToFirstScreen = useCloseScreen({ screenCount: Infinity })
   const deletion = useWrite(
     () => api.deleteProperty({ params: { id } }),
-    { form, success: t('properties.form.deleted'), onDone: () => navigation.popToTop() },
+    { form, success: t('properties.form.deleted'), onDone: closeToFirstScreen },
   )
   const askToDelete = useAskFirst(
     { title: t('properties.form.deleteTitle', { name }), message: t('properties.form.deleteMessage'), confirmLabel: t('common.delete') },
@@ -82,7 +82,7 @@ interface PropertyFormProps {
 }
 
 export const PropertyForm = ({ property }: PropertyFormProps): ReactNode => {
-  const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const form = useSchemaForm(PropertyValues, valuesOf(property))
   const { control, setFocus } = form
   // The saved label of each remaining unit row, by index. Added rows come after these.
@@ -100,7 +100,7 @@ export const PropertyForm = ({ property }: PropertyFormProps): ReactNode => {
   }
   const save = useWrite(
     (body: PropertyInput) => (property ? updateProperty(property.id, body) : createProperty(body)),
-    { form, success: t('common.saved'), onDone: () => navigation.goBack() },
+    { form, success: t('common.saved'), onDone: closeScreen },
   )
 
   const leadsTo = (next: keyof PropertyInput): Partial<InputProps> =>

@@ -1,11 +1,11 @@
 import type { RentCandidate, RentPeriod } from '@mietfluss/types'
 import type { ReactNode } from 'react'
 import { AmountRow, Button, EmptyState, Loaded, Remark, RowSection, Unfolding } from '@/components'
+import { useCloseScreen } from '@/hooks/useCloseScreen'
 import { useList } from '@/hooks/useRead'
 import { useRentChange } from '@/hooks/useRentChange'
 import { dotted, formatDay, formatMonth } from '@/lang/format'
 import { t } from '@/lang/i18n'
-import { useNavigation } from '@/navigation/routes'
 import { candidatesMatching } from '@/utils/rent'
 
 interface CandidatesProps {
@@ -14,7 +14,7 @@ interface CandidatesProps {
 }
 
 export const Candidates = ({ period, search }: CandidatesProps): ReactNode => {
-  const { link, mark } = useRentChange(period, useNavigation().goBack)
+  const { link, mark } = useRentChange(period, useCloseScreen())
   const candidates = useList('listRentCandidates', { params: { id: period.id } }, { meta: { passing: true } })
   const matching = candidatesMatching(candidates.data ?? [], search)
   const likely = matching.filter((candidate) => candidate.likely)
