@@ -33,3 +33,22 @@ describe('a candidate that is linked to another period', () => {
     expect((await getNovemberCandidate(scene)).linkedPeriod.transactionIds).toEqual([transactionId])
   })
 })
+
+describe('a link to a month that its contract no longer has', () => {
+  it.each([
+    { endDate: '2026-11-30' },
+    { startDate: '2027-01-01' },
+    { type: 'maintenance_fee', amountCents: 30000 },
+  ])('has no effect after the change %j', async (change) => {
+    const { owner, lease, transactionId } = await setUpLink()
+    await owner.post(`/contracts/${lease.id}`, change)
+    expect(await owner.get(`/transactions/${transactionId}`)).toMatchObject({ category: 'other', contractId: null })
+  })
+
+  it('applies again when the end of the lease is undone', async () => {
+    const { owner, lease, transactionId, period } = await setUpLink()
+    await owner.post(`/contracts/${lease.id}`, { endDate: '2026-11-30' })
+    await owner.post(`/contracts/${lease.id}`, { endDate: null })
+    expect((await period()).payments).toMatchObject([{ transactionId, linked: true }])
+  })
+})

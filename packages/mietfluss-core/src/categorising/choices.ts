@@ -1,4 +1,5 @@
 import type { Booking, Books, Choice } from '../books'
+import { indexRentLinks } from '../rent/rentLinks'
 
 export interface Picked<Value> {
   value: Value
@@ -24,11 +25,11 @@ const pick = <Value>(direct: Value | undefined, ruled: Value | undefined): Picke
 /** A link made on the Rent Board is the owner's latest word. Then comes a direct choice, and then a rule. */
 export const choiceReader = (books: Books): ((booking: Booking, likeness: string | null) => Chosen) => {
   const rules = new Map(books.rules.map((rule) => [rule.likeness, rule]))
-  const rentLinks = new Map(books.rentChoices.flatMap(({ contractId, transactionIds }) => transactionIds.map((id) => [id, contractId])))
+  const rentLinks = indexRentLinks(books)
 
   return ({ id, choice }, likeness) => {
     const rule = likeness !== null && rules.size > 0 ? rules.get(likeness) : undefined
-    const linkedLeaseId = rentLinks.size > 0 ? rentLinks.get(id) : undefined
+    const linkedLeaseId = rentLinks.size > 0 ? rentLinks.get(id)?.lease.id : undefined
     const contractId = linkedLeaseId ?? choice?.contractId
     if (!choice && !rule && !contractId) {
       return NOTHING_CHOSEN

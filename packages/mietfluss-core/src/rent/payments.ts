@@ -6,6 +6,7 @@ import type { Filing } from '../derived'
 import { sumOf } from '../money'
 import { type Mention, mentionsIn, monthsMeant } from './monthMentions'
 import { getEarliestRentDay, rentDueIn, runsIn } from './period'
+import { indexRentLinks } from './rentLinks'
 import { sumRentShares } from './rentShares'
 
 /** The part of a booking that belongs to one lease. */
@@ -142,10 +143,7 @@ export const groupSharesByLease = (books: Books, leases: SavedContract[], filing
   const leasesById = new Map(leases.map((lease) => [lease.id, lease]))
   const leasesByTenant = groupBy(leases, ({ counterparty }) => counterparty)
   const getSplitter = memoised((tenant: string) => createTransferSplitter(leasesByTenant.get(tenant) ?? []))
-  const links = new Map(books.rentChoices.flatMap(({ contractId, month, transactionIds }) => {
-    const lease = leasesById.get(contractId)
-    return lease && runsIn(lease, month) ? transactionIds.map((id) => [id, { lease, month }] as const) : []
-  }))
+  const links = indexRentLinks(books)
 
   const shares = new Map<SavedContract, Some<LeaseShare>>()
   books.bookings.forEach((booking, bookingIndex) => {
