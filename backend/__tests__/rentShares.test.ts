@@ -57,3 +57,34 @@ describe('a divided rent payment', () => {
     expect([(await period()).status, (await period('2027-01')).status]).toEqual(['paid', 'paid'])
   })
 })
+
+describe('a link and shares without rent', () => {
+  it('remove the link if the shares come later', async () => {
+    const { transactionId, divideTransfer, setLinks, period } = await setUpTransfer('950.00')
+    await setLinks([transactionId])
+    await divideTransfer({ other: 80000, utilities: 15000 })
+    expect(await period()).toMatchObject({ status: 'expected', paidCents: 0, transactionIds: [] })
+  })
+
+  it('file the transaction as rent if the link comes later', async () => {
+    const { owner, transactionId, divideTransfer, setLinks } = await setUpTransfer('950.00')
+    await divideTransfer({ other: 80000, utilities: 15000 })
+    expect(await setLinks([transactionId])).toMatchObject({ status: 'paid' })
+    expect((await owner.get('/cash-flow?month=2026-12')).byCategory).toMatchObject({ rent: 80000, utilities: 15000, other: 0 })
+  })
+
+  it('restore the shares when a later link is undone', async () => {
+    const { owner, transactionId, divideTransfer, setLinks } = await setUpTransfer('950.00')
+    const { parts } = await divideTransfer({ other: 80000, utilities: 15000 })
+    await setLinks([transactionId])
+    await setLinks([])
+    expect((await owner.get(`/transactions/${transactionId}`)).parts).toEqual(parts)
+  })
+})
+
+it('keeps the link of a transaction that is divided with a rent share', async () => {
+  const { transactionId, divideTransfer, setLinks, period } = await setUpTransfer('950.00')
+  await setLinks([transactionId])
+  await divideTransfer({ rent: 50000, other: 45000 })
+  expect((await period()).payments).toMatchObject([{ linked: true, amountCents: 50000 }])
+})

@@ -1,5 +1,6 @@
 import type { BookingChoice } from '@mietfluss/core'
 import { sumOf } from '@mietfluss/core/money'
+import { hasRentShare } from '@mietfluss/core/rent/rentShares'
 import type { ManualEntry, TransactionChange } from '@mietfluss/types'
 import type { Owner } from '../../database/Owner'
 import { onlyOwnEntries } from '../../lang/errors'
@@ -56,8 +57,8 @@ const putChanged = async (books: OpenBooks, booking: StoredBooking, change: Tran
 export const changeTransaction = (owner: Owner, id: string, change: TransactionChange): Promise<void> =>
   changeBooks(owner, async (books) => {
     await putChanged(books, await getBooking(books, id), change)
-    const { reset, contractId, category = 'rent' } = change
-    if (reset || contractId !== undefined || category !== 'rent') {
+    const { reset, contractId, shares, category = 'rent' } = change
+    if (reset || contractId !== undefined || category !== 'rent' || (shares && !hasRentShare(shares))) {
       await unlinkFromRent(books, [id])
     }
     if (change.applyToSimilar) {

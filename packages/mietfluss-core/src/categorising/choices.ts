@@ -1,5 +1,7 @@
+import type { Share } from '@mietfluss/types'
 import type { Booking, Books, Choice } from '../books'
 import { indexRentLinks } from '../rent/rentLinks'
+import { hasRentShare } from '../rent/rentShares'
 
 export interface Picked<Value> {
   value: Value
@@ -11,6 +13,8 @@ export type Chosen = { [Field in keyof Choice]?: Picked<Exclude<Choice[Field], u
   ruleId: string | null
   /** Linked to a month on the Rent Board, so it is rent whatever its text says. */
   paysRent?: boolean
+  /** A link overrides shares without rent, as it overrides a category. */
+  shares?: Share[]
 }
 
 export const NOTHING_CHOSEN: Chosen = { ruleId: null }
@@ -36,9 +40,11 @@ export const choiceReader = (books: Books): ((booking: Booking, likeness: string
     }
     // A contract chosen for this one booking brings its category and property, whatever a rule says of the similar ones.
     const standing = contractId ? undefined : rule
+    const includesRent = hasRentShare(choice?.shares ?? [])
     return {
       ruleId: rule?.id ?? null,
       paysRent: linkedLeaseId !== undefined,
+      shares: linkedLeaseId === undefined || includesRent ? choice?.shares : undefined,
       category: linkedLeaseId === undefined ? pick(choice?.category, standing?.category) : undefined,
       propertyId: pick(choice?.propertyId, standing?.propertyId),
       contractId: pick(contractId, rule?.contractId),

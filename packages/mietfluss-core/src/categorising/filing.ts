@@ -91,7 +91,7 @@ const withShares = (filing: Filing, shares: Share[], { assigner }: Knowledge): F
 
 /** `link` must be undefined unless the booking has a role in a saved or suggested contract. */
 const createFiling = (entry: Entry, link: Link | undefined, categorised: Categorised, { property, reason }: Assignment, { category, parts, split }: Divided): Filing => {
-  const { chosen, booking, isForeign } = entry
+  const { chosen, isForeign } = entry
   const lacksProperty = isLetting(category) && !property && chosen.propertyId?.value !== null && !isForeign
   const lacksCategory = category === 'unassigned' && (property !== null || categorised.reason === 'doubtful')
   return {
@@ -104,7 +104,7 @@ const createFiling = (entry: Entry, link: Link | undefined, categorised: Categor
     splitKnown: split !== 'unknown',
     repair: category === 'operating_cost' && isRepair(entry),
     // Shares are left over only if the bank has since corrected the amount.
-    toReview: lacksProperty || lacksCategory || (!isForeign && booking.choice?.shares !== undefined),
+    toReview: lacksProperty || lacksCategory || (!isForeign && chosen.shares !== undefined),
     reason: { category: categorised.reason, evidence: categorised.evidence, property: reason, split },
     ruleId: chosen.ruleId,
     likeness: entry.likeness,
@@ -120,7 +120,7 @@ const fileEntry = (entry: Entry, findings: Findings): Filing => {
   const assignment = propertyOf(entry, link, categorised, knowledge)
   const contractLink = link?.role && contracts.has(link.agreement.id) ? link : undefined
   const filing = createFiling(entry, contractLink, categorised, assignment, splitIntoParts(entry, link, categorised.category, findings))
-  const shares = isForeign ? undefined : booking.choice?.shares
+  const shares = isForeign ? undefined : chosen.shares
   return shares?.length && sumOf(shares, ({ amountCents }) => amountCents) === booking.amountCents ? withShares(filing, shares, knowledge) : filing
 }
 

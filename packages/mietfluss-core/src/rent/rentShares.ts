@@ -6,6 +6,8 @@ import { termIn, totalOf } from '../terms'
 /** A payment may be for the month before or after its own, under another term. */
 const MONTH_OFFSETS = [-1, 0, 1]
 
+export const hasRentShare = (shares: Part[]): boolean => shares.some(({ category }) => category === 'rent')
+
 /** The full rent of as many months as `rentCents` holds base rents. A share of exactly one full rent already includes the prepayment. */
 const getMaxPaymentCents = (term: Term, rentCents: number): number => {
   const totalCents = totalOf('lease', term)
