@@ -25,8 +25,10 @@ const findGranted = async ({ context, pendingConsents }: Owner, code: string): P
   return { ...pending, validUntil: pending.granted.validUntil }
 }
 
-const hasEndedAtBank = async (owner: Owner, id: string, ip: string): Promise<boolean> => {
-  const leased = await takeLease(owner, id)
+/** Returns false if the bank cannot be asked: a sync holds the lease, or the consent was encrypted with another key. */
+const hasEndedAtBank = async (owner: Owner, { _id, sealedConsent }: ConnectionRow, ip: string): Promise<boolean> => {
+  const isDecryptable = await owner.context.cipher.open(sealedConsent).then(() => true, () => false)
+  const leased = isDecryptable && await takeLease(owner, _id)
   if (!leased) {
     return false
   }
@@ -49,10 +51,10 @@ const listAccountKeys = async (owner: Owner, { _id, listedAccountKeys = [] }: Co
 const isSameLogin = async (owner: Owner, connection: ConnectionRow, newKeys: Set<string>, ip: string): Promise<boolean> => {
   const knownKeys = await listAccountKeys(owner, connection)
   if (knownKeys.length === 0) {
-    return hasEndedAtBank(owner, connection._id, ip)
+    return hasEndedAtBank(owner, connection, ip)
   }
   const sharedCount = knownKeys.filter((key) => newKeys.has(key)).length
-  return sharedCount === knownKeys.length || (sharedCount > 0 && hasEndedAtBank(owner, connection._id, ip))
+  return sharedCount === knownKeys.length || (sharedCount > 0 && hasEndedAtBank(owner, connection, ip))
 }
 
 const findSameLogin = async (owner: Owner, pending: PendingConsentRow, ip: string): Promise<string | null> => {

@@ -39,6 +39,10 @@ const readCustomerNumber = ({ customerNumber: wanted }: ListedBank, typed = ''):
   return fitting
 }
 
+/** Returns undefined after a change of the encryption key, so that the owner is asked for the number again. */
+const decryptCustomerNumber = async ({ cipher }: Context, connection?: ConnectionRow): Promise<string | undefined> =>
+  (connection?.sealedCustomerNumber ? cipher.open<string>(connection.sealedCustomerNumber).catch(() => undefined) : undefined)
+
 const refusalOfStart = (context: Context, bankId: string, error: unknown): ApiError => {
   if (error instanceof ConsentFailure && error.reason === 'unknown_customer') {
     return invalidFields({ customerNumber: texts.unknownCustomer })
@@ -61,8 +65,7 @@ export const startConsent = async (owner: Owner, bankId: string, input: ConsentR
   if (!bank || bank.unavailable) {
     throw new ApiError(400, 'bank_unavailable', texts.unavailable[bank?.unavailable ?? 'not_supported'])
   }
-  const known = renewed?.sealedCustomerNumber ? await context.cipher.open<string>(renewed.sealedCustomerNumber) : undefined
-  const customerNumber = readCustomerNumber(bank, input.customerNumber ?? known)
+  const customerNumber = readCustomerNumber(bank, input.customerNumber ?? await decryptCustomerNumber(context, renewed))
   await limitOpenConsents(owner)
 
   const visit = await context.bankProvider.startConsent(bankId, context.settings.publicUrl + CONSENT_RETURN_PATH, { ip, customerNumber })
