@@ -4,6 +4,7 @@ import type { AccountRow } from '../models/Account'
 import { ApiError } from '../utils/ApiError'
 import { changeBooks, type OpenBooks } from './books/changeBooks'
 import { namedProperty } from './references'
+import { changeBooksAndRelink } from './suggestionLinks'
 
 export const listAccounts = (owner: Owner): Promise<AccountRow[]> => owner.accounts.find({}, { sort: { _id: 1 } })
 
@@ -26,7 +27,7 @@ export const dropAccounts = async (books: OpenBooks, ids: string[]): Promise<voi
 }
 
 export const deleteAccount = (owner: Owner, id: string): Promise<void> =>
-  changeBooks(owner, async (books) => {
+  changeBooksAndRelink(owner, async (books) => {
     if ((await books.accounts.get({ _id: id })).connectionId) {
       throw new ApiError(400, 'account_connected', accountStillConnected)
     }

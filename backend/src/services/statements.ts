@@ -12,11 +12,12 @@ import { digestOf } from '../utils/digest'
 import { countItems } from '../utils/packedList'
 import type { CompressedStatementFile } from '../workers/readPackedStatements'
 import { extendCoverage, lastCoveredDay, openAccount, withdrawSource } from './bookingSources'
-import { changeBooks, storeReadings } from './books/changeBooks'
+import { storeReadings } from './books/changeBooks'
 import { type LockedBooks, lockBooks } from './books/lockBooks'
 import type { MergeResult, PackedReading } from './books/mergeReading'
 import { MAX_BOOKINGS } from './books/storeDerived'
 import { createOrLoad, type Idempotency } from './idempotency'
+import { changeBooksAndRelink } from './suggestionLinks'
 
 export interface Upload {
   fileName: string
@@ -134,7 +135,7 @@ export const listImports = (owner: Owner): Promise<ImportSummary[]> =>
 
 /** Returns the number of removed bookings. An account that another import of the same file supplied is left unchanged. */
 export const undoImport = (owner: Owner, id: string): Promise<number> =>
-  changeBooks(owner, async (books) => {
+  changeBooksAndRelink(owner, async (books) => {
     const { source, accountIds } = await books.imports.get({ _id: id })
     await books.imports.remove({ _id: id })
     const keptAccountIds = await books.imports.distinct('accountIds', { source })

@@ -9,14 +9,17 @@ export interface OpenBooks extends LockedBooks {
   bookings: BookingDraft
 }
 
+/** `changeBooks` for a caller that holds the lock already. */
+export const applyChange = async <Result>(locked: LockedBooks, change: (books: OpenBooks) => Promise<Result>): Promise<Result> => {
+  const bookings = new BookingDraft(locked.transactions)
+  const result = await change({ ...locked, bookings })
+  await storeDerived(locked, await bookings.pack())
+  return result
+}
+
 /** Changes an owner's books. `change` and all that is derived from it are stored together, or not at all. */
 export const changeBooks = <Result>(owner: Owner, change: (books: OpenBooks) => Promise<Result>): Promise<Result> =>
-  lockBooks(owner, async (locked) => {
-    const bookings = new BookingDraft(locked.transactions)
-    const result = await change({ ...locked, bookings })
-    await storeDerived(locked, await bookings.pack())
-    return result
-  })
+  lockBooks(owner, (locked) => applyChange(locked, change))
 
 /** The counterpart of `changeBooks` for what a bank or a file reports. The accounts of `readings` must be written first. */
 export const storeReadings = (books: LockedBooks, readings: PackedReading[]): Promise<MergeResult[]> =>

@@ -62,7 +62,8 @@ const buildNextSnapshot = (snapshot: Snapshot, changes: DerivedChanges, inputDig
 
 /**
  * The derive step: applies `draft` and runs the core in a worker thread, writes what has changed, and updates the snapshot cache.
- * Call it once per transaction, after all other writes to the books. Returns one result for each of `draft.readings`.
+ * Call it after all other writes to the books. A second call in the same transaction cannot use the snapshot cache.
+ * Returns one result for each of `draft.readings`.
  */
 export const storeDerived = async (books: LockedBooks, draft: PackedDraft): Promise<MergeResult[]> => {
   const snapshot = await loadSnapshot(books)

@@ -2,8 +2,9 @@ import type { Owner } from '../../database/Owner'
 import type { ConnectionRow } from '../../models/Connection'
 import { dropAccounts } from '../accounts'
 import { withdrawSource } from '../bookingSources'
-import { changeBooks, type OpenBooks } from '../books/changeBooks'
+import type { OpenBooks } from '../books/changeBooks'
 import { dropContract } from '../contracts/contracts'
+import { changeBooksAndRelink } from '../suggestionLinks'
 import { queueRevocations } from './revocations'
 import { syncSource } from './storeSync'
 
@@ -20,7 +21,7 @@ const dropConnections = async (books: OpenBooks, connections: ConnectionRow[]): 
 
 /** Deleting its transactions spares those that an imported statement holds too. */
 export const removeConnection = (owner: Owner, id: string, transactions: 'keep' | 'delete'): Promise<void> =>
-  changeBooks(owner, async (books) => {
+  changeBooksAndRelink(owner, async (books) => {
     const accountIds = idsOf(await books.accounts.find({ connectionId: id }))
     await dropConnections(books, [await books.connections.get({ _id: id })])
     for (const accountId of transactions === 'delete' ? accountIds : []) {
@@ -58,7 +59,7 @@ const dropSampleProperties = async (books: OpenBooks): Promise<void> => {
 
 /** Removes the sample banks and all that was made from their bookings, and leaves the owner's own data as it is. */
 export const removeSample = (owner: Owner): Promise<void> =>
-  changeBooks(owner, async (books) => {
+  changeBooksAndRelink(owner, async (books) => {
     const accountIds = idsOf(await books.accounts.find({ sample: true }))
     await dropConnections(books, await books.connections.find({ sample: true }))
     await dropChoices(books, accountIds)

@@ -1,0 +1,74 @@
+import type { Suggestion } from '@mietfluss/core'
+import { idFrom } from '@mietfluss/core/detection/ids'
+import type { Owner } from '../database/Owner'
+import { applyChange, type OpenBooks } from './books/changeBooks'
+import { lockBooks } from './books/lockBooks'
+import { replaceContractLinks } from './contracts/contractLinks'
+
+const loadSuggestions = async (owner: Owner): Promise<Suggestion[]> => (await owner.suggestions.find()).map(({ value }) => value)
+
+/** Returns the ids of the contracts and suggestions that the owner's rules and choices link to. */
+const listLinkedIds = async (books: OpenBooks): Promise<Set<string | null | undefined>> => {
+  const linkedIds = new Set<string | null | undefined>(await books.rules.distinct('choice.contractId'))
+  for await (const { choice } of books.bookings.streamWithChoice()) {
+    linkedIds.add(choice?.contractId)
+  }
+  return linkedIds
+}
+
+/** A link may hold the id that a suggestion had before older bookings arrived. That id resolves only while its booking exists. */
+const replaceFormerIds = async (books: OpenBooks, suggestions: Suggestion[]): Promise<void> => {
+  const linkedIds = await listLinkedIds(books)
+  const currentIdsByFormerId = new Map<string, string>()
+  for await (const { _id, filing } of books.transactions.stream({ 'filing.contractId': { $ne: null } }, { projection: { 'filing.contractId': 1 } })) {
+    const formerId = idFrom('suggestion', _id)
+    if (filing.contractId && linkedIds.has(formerId) && !suggestions.some(({ id }) => id === formerId)) {
+      currentIdsByFormerId.set(formerId, filing.contractId)
+    }
+  }
+  await replaceContractLinks(books, currentIdsByFormerId)
+}
+
+/** The property chosen for a suggestion is stored on one of its bookings. If that is removed, the newest remaining one takes it. */
+const movePropertyChoices = async (books: OpenBooks, suggestions: Suggestion[]): Promise<void> => {
+  for (const { _id, bookingId } of await books.suggestionChoices.find()) {
+    const transactionIds = suggestions.find((suggestion) => suggestion.transactionIds.includes(bookingId))?.transactionIds ?? []
+    const remainingIds = new Set(await books.bookings.listIds({ _id: { $in: transactionIds } }))
+    const newestId = transactionIds.findLast((id) => remainingIds.has(id))
+    if (newestId && !remainingIds.has(bookingId)) {
+      await books.suggestionChoices.updateMany({ _id }, { $set: { bookingId: newestId } })
+    }
+  }
+}
+
+/** Returns the suggestion that has the most bookings of `previous`, or undefined if none of its type has any. */
+const findSuccessor = (previous: Suggestion, suggestions: Suggestion[]): Suggestion | undefined => {
+  const previousIds = new Set(previous.transactionIds)
+  const countShared = ({ transactionIds }: Suggestion): number => transactionIds.filter((id) => previousIds.has(id)).length
+  return suggestions
+    .filter((suggestion) => suggestion.type === previous.type && countShared(suggestion) > 0)
+    .sort((a, b) => countShared(b) - countShared(a))[0]
+}
+
+/**
+ * `changeBooks` for a `change` that removes bookings. A suggestion's id derives from its oldest booking, so the removal
+ * can change the id or end the suggestion. Rules and choices that link to it then get the new id, or lose the link.
+ */
+export const changeBooksAndRelink = <Result>(owner: Owner, change: (books: OpenBooks) => Promise<Result>): Promise<Result> =>
+  lockBooks(owner, async (locked) => {
+    const previousSuggestions = await loadSuggestions(locked)
+    const { result, linkedIds } = await applyChange(locked, async (books) => {
+      await replaceFormerIds(books, previousSuggestions)
+      const result = await change(books)
+      await movePropertyChoices(books, previousSuggestions)
+      return { result, linkedIds: await listLinkedIds(books) }
+    })
+
+    const suggestions = await loadSuggestions(locked)
+    const outdated = previousSuggestions.filter((previous) => linkedIds.has(previous.id) && !suggestions.some(({ id }) => id === previous.id))
+    if (outdated.length > 0) {
+      const newIdsByOldId = new Map(outdated.map((previous) => [previous.id, findSuccessor(previous, suggestions)?.id]))
+      await applyChange(locked, (books) => replaceContractLinks(books, newIdsByOldId))
+    }
+    return result
+  })
