@@ -98,3 +98,9 @@ describe('confirming the address', () => {
     expect(await api.send('POST', '/account/email-code')).toMatchObject({ status: 503, body: { error: { code: 'mail_not_sent' } } })
   })
 })
+
+test('a request for a reset code gets a 503 if the mail cannot be sent', async () => {
+  const { credentials: { email } } = await signUp()
+  jest.spyOn(server.context.mailer, 'send').mockRejectedValueOnce(new Error('ECONNREFUSED'))
+  expect(await post('/auth/forgot-password', { email })).toMatchObject({ status: 503, body: { error: { code: 'mail_not_sent' } } })
+})

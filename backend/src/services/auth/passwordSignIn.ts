@@ -64,7 +64,10 @@ export const changePassword = async (owner: Owner, { currentPassword, password, 
   await owner.mailCodes.remove({ purpose: 'resetPassword' })
 }
 
-/** Answers alike whether or not the address has an account. */
+/**
+ * Succeeds for an unknown `email` too. Throws a 503 if the mail cannot be sent, so that the owner does not wait for a code
+ * that never arrives. That reveals that the address has an account, as the 409 of `signUp` does.
+ */
 export const forgotPassword = async (context: Context, email: string): Promise<void> => {
   await limitMails(context, email)
   const user = await User.findOne({ email }).lean()
