@@ -2,12 +2,12 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { serverFault } from '@mietfluss/backend/lang/errors'
 import { answerErrors } from '@mietfluss/backend/middlewares/answerErrors'
 import { validate } from '@mietfluss/backend/middlewares/validate'
-import { runDailyJob } from '@mietfluss/backend/services/connections/dailyRound'
 import { ApiError } from '@mietfluss/backend/utils/ApiError'
 import { IdParams } from '@mietfluss/types'
 import express, { type Request, type RequestHandler, Router } from 'express'
 import { z } from 'zod'
 import type { Stack } from '../stack'
+import { runDailyJob } from './runDailyJob'
 import type { SettableClock } from './settableClock'
 
 const SLOW_MS = 3000

@@ -7,7 +7,6 @@ import { Connection, type ConnectionRow } from '../../models/Connection'
 import { deriveIfStale } from '../books/changeBooks'
 import { lockBooks } from '../books/lockBooks'
 import { alertRenewal, needsRenewal } from './lifecycle'
-import { retryRevocations } from './revocations'
 import { isSyncedToday, syncIfDue } from './sync'
 
 export const PARALLEL_SYNCS = 8
@@ -27,13 +26,6 @@ export const startOwnersDay = async (owner: Owner, { skipSyncedToday = false } =
 
 /** Everyone who has books, with or without a connection. */
 export const listOwnerIds = async (): Promise<string[]> => (await BooksHead.find({}, { _id: 1 }).sort({ _id: 1 }).lean()).map(({ _id }) => _id)
-
-/** The whole daily job at once, where the scheduler spreads it over hours. */
-export const runDailyJob = async (context: Context): Promise<void> => {
-  await BooksHead.find({}, { _id: 1 }).lean().cursor()
-    .eachAsync(({ _id }) => context.background.run('daily job', () => startOwnersDay(ownerOf(context, _id))), { parallel: PARALLEL_SYNCS })
-  await retryRevocations(context)
-}
 
 /** The batches are small because MongoDB closes a cursor that has been idle for 10 minutes. */
 const syncEach = (context: Context, filter: QueryFilter<ConnectionRow>): Promise<void> =>
