@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { expect, test } from '@jest/globals'
 import { createXs2aProvider } from '@mietfluss/backend/banking/xs2a/createXs2aProvider'
+import { readReportPage } from '@mietfluss/backend/banking/xs2a/readReportPage'
 import { unpackList } from '@mietfluss/backend/utils/packedList'
 import { addDays } from '@mietfluss/core/calendar'
 import { isValidIBAN } from 'ibantools'
@@ -11,6 +12,7 @@ import { PORTFOLIO } from '../sandbox-bank/samples/portfolio'
 import { startSandboxBank } from '../sandbox-bank/startSandboxBank'
 
 const RETURN_URL = 'http://127.0.0.1:9/back'
+const readPage = async (page) => readReportPage(page)
 
 test.each(PORTFOLIO)('the sample\'s $name only ever grows, and stays in credit', (account) => {
   let before = playStory(account, '2026-12', '2026-12-01')
@@ -30,7 +32,7 @@ test('a consent, its tokens and the sample\'s story outlast a restart on another
   const now = () => instant
   const first = await startSandboxBank({ now, dataDir })
   let sandbox = first
-  const provider = createXs2aProvider({ now, banks: () => sandbox.banks() })
+  const provider = createXs2aProvider({ now, banks: () => sandbox.banks(), readPage })
   const { url, ref } = await provider.startConsent('foerdewik', RETURN_URL, { ip: '127.0.0.1' })
   await fetch(url, { redirect: 'manual' })
   const access = { ref, ownerIp: null, keep: async () => {}, mayRead: async () => false }
@@ -49,7 +51,8 @@ test('a consent, its tokens and the sample\'s story outlast a restart on another
 test('the consent page speaks the browser\'s language, says that it is a sample, and keeps names as text', async () => {
   const sandbox = await startSandboxBank({ now: () => new Date() })
   sandbox.putBank('odd', { name: '<b>Bank</b>', consentPage: true, accounts: [{ name: '<i>Konto</i>' }] })
-  const { url } = await createXs2aProvider({ now: () => new Date(), banks: sandbox.banks }).startConsent('odd', RETURN_URL, { ip: '127.0.0.1' })
+  const { url } = await createXs2aProvider({ now: () => new Date(), banks: sandbox.banks, readPage })
+    .startConsent('odd', RETURN_URL, { ip: '127.0.0.1' })
   const [german, english] = await Promise.all(['de-AT', 'fr'].map(async (language) =>
     (await fetch(url, { headers: { 'accept-language': language } })).text()))
   await sandbox.close()

@@ -4,7 +4,7 @@ import { makeTestCertificates, TEST_LICENCE } from '@mietfluss/dev/sandbox-bank/
 import { isKeyPair } from '../../src/banking/xs2a/certificates'
 import { createXs2aProvider } from '../../src/banking/xs2a/createXs2aProvider'
 import { bankAccount, followRedirects, entry } from '../support/banks'
-import { accessTo, NOW, OWNER_IP, refusal, RETURN_URL, scriptedBank, unpackReport } from './scriptedBank'
+import { accessTo, NOW, OWNER_IP, refusal, RETURN_URL, scriptedBank, unpackReport, readPage } from './scriptedBank'
 
 const certificates = makeTestCertificates()
 const { ca, qwac, qseal } = certificates
@@ -20,7 +20,8 @@ beforeEach(() => {
 })
 afterAll(() => sandbox.close())
 
-const providerWith = (options = {}) => createXs2aProvider({ now: () => now, banks: sandbox.banks, limits: { pauseMs: 0 }, ca, qwac, qseal, ...options })
+const providerWith = (options = {}) =>
+  createXs2aProvider({ now: () => now, banks: sandbox.banks, readPage, limits: { pauseMs: 0 }, ca, qwac, qseal, ...options })
 
 const consent = async (behaviour, { provider = providerWith(), decision = 'approve', customerNumber = undefined } = {}) => {
   sandbox.putBank(bankId, { name: 'Musterbank', accounts: [bankAccount(BOOKED)], ...behaviour })

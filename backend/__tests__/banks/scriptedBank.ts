@@ -3,12 +3,14 @@ import { createServer } from 'node:http'
 import { text } from 'node:stream/consumers'
 import { afterEach } from '@jest/globals'
 import { createXs2aProvider } from '../../src/banking/xs2a/createXs2aProvider'
+import { readReportPage } from '../../src/banking/xs2a/readReportPage'
 import { unpackList } from '../../src/utils/packedList'
 
 export const NOW = new Date('2026-12-09T11:00:00Z')
 export const RETURN_URL = 'http://127.0.0.1:9/consent/return'
 export const OWNER_IP = '192.0.2.7'
 
+export const readPage = async (page) => readReportPage(page)
 export const refusal = (status, code, headers = {}) => ({ status, headers, body: { tppMessages: [{ category: 'ERROR', code }] } })
 export const report = (booked, next?) => ({ body: { transactions: { booked, _links: { ...next && { next: { href: next } } } } } })
 
@@ -53,7 +55,7 @@ export const scriptedBank = async (given, { profile = (_baseUrl) => ({}), limits
   const origin = `http://127.0.0.1:${server.address().port}`
   const baseUrl = `${origin}/xs2a`
   const banks = [{ id: 'bank', name: 'Musterbank', formerBlz: [], profile: { ...profile(baseUrl), baseUrl } }]
-  const provider = createXs2aProvider({ now: () => NOW, banks: () => banks, limits: { pauseMs: 0, ...limits }, ...options })
+  const provider = createXs2aProvider({ now: () => NOW, banks: () => banks, readPage, limits: { pauseMs: 0, ...limits }, ...options })
   const start = (customerNumber?) => provider.startConsent('bank', RETURN_URL, { ip: OWNER_IP, customerNumber })
 
   return {

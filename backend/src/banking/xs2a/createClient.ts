@@ -7,7 +7,6 @@ import { compressStream } from '../../utils/compression'
 import { BankError } from '../BankProvider'
 import { parseJsonBody } from './body'
 import { createSigner, type KeyPair, organisationOf } from './certificates'
-import { readReportPage } from './readReportPage'
 import { refusalOf } from './refusal'
 import type { Client, Reply } from './Session'
 
@@ -23,7 +22,7 @@ export interface ClientOptions {
   ca?: string
   limits?: Partial<typeof LIMITS>
   /** Runs `readReportPage` off the thread that answers requests. */
-  readPage?: Client['readPage']
+  readPage: Client['readPage']
 }
 
 /** Axios's own error holds the request with its tokens, so only its code is passed on. */
@@ -34,7 +33,7 @@ const failWithoutAnswer = ({ code, message }: AxiosError): never => {
   throw new BankError(/CERT|SSL|VERIFY/.test(code ?? '') ? 'operator_fault' : 'unreachable', `The bank did not answer: ${code}`)
 }
 
-export const createClient = ({ now, qwac, qseal, ca, limits, readPage = async (page) => readReportPage(page) }: ClientOptions): Client => {
+export const createClient = ({ now, qwac, qseal, ca, limits, readPage }: ClientOptions): Client => {
   const { callMs, callBytes, reportMs, reportBytes, pauseMs } = { ...LIMITS, ...limits }
   const http = axios.create({
     httpsAgent: new Agent({ secureContext: createSecureContext({ ...qwac, ca }), keepAlive: true, timeout: 5000 }),
