@@ -3,8 +3,8 @@ import type { Account, Language } from '@mietfluss/types'
 import type { AccountRow } from '../models/Account'
 import * as accounts from '../services/accounts'
 import { pageFrom } from '../utils/paging'
-import { presentProblem } from './connectionController'
 import { type Controller, done } from './Controller'
+import { presentProblem } from './presentConnection'
 
 const present = (row: AccountRow, language: Language): Account => {
   const { _id, userId, connectionId, bankName, iban, name, currency, balanceCents, propertyId, sample, unreadableCount } = row

@@ -1,46 +1,16 @@
-import { dayAt } from '@mietfluss/core/calendar'
-import type { BankProblem, Connection, Language } from '@mietfluss/types'
 import type { RequestHandler } from 'express'
 import type { Context } from '../Context'
-import { consentSpent, problems } from '../lang/banks'
+import { consentSpent } from '../lang/banks'
 import { languageOf } from '../middlewares/language'
 import { ownerIpOf } from '../middlewares/ownerIp'
-import type { ConnectionRow } from '../models/Connection'
 import { finishConsent } from '../services/connections/finishConsent'
-import { isSyncing } from '../services/connections/lease'
-import { daysLeft, statusOf } from '../services/connections/lifecycle'
 import * as removal from '../services/connections/removeConnections'
 import { returnFromBank } from '../services/connections/returnFromBank'
 import { startConsent, startRenewal } from '../services/connections/startConsent'
 import { requestSync } from '../services/connections/sync'
 import { pageFrom } from '../utils/paging'
 import { type Controller, done } from './Controller'
-
-export const presentProblem = (code: BankProblem | null, language: Language): Connection['problem'] =>
-  code && { code, message: problems[code][language] }
-
-export const presentConnection = (row: ConnectionRow, { clock }: Context, language: Language): Connection => {
-  const { _id, userId, bankId, bankName, providerRef, sample, consentExpiresAt, findings } = row
-  const status = statusOf(row, clock.today())
-  const syncing = isSyncing(row)
-  return {
-    id: _id,
-    userId,
-    bankId,
-    bankName,
-    providerRef,
-    sample,
-    status,
-    consentExpiresAt: consentExpiresAt.toISOString(),
-    consentEndsOn: dayAt(consentExpiresAt),
-    daysLeft: daysLeft(row, clock.today()),
-    lastSyncAt: row.lastSyncAt?.toISOString() ?? null,
-    syncing,
-    step: syncing ? row.step : 'done',
-    findings,
-    problem: presentProblem(status === 'expired' ? 'consent_ended' : row.problem, language),
-  }
-}
+import { presentConnection } from './presentConnection'
 
 export const listBanks: Controller<'listBanks'> = async ({ context, query, language }) => {
   const { items, nextCursor } = pageFrom(context.bankProvider.listBanks(query.query), query)

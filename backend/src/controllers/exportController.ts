@@ -1,94 +1,15 @@
-import { Readable } from 'node:stream'
-import type { Language } from '@mietfluss/types'
-import mongoose from 'mongoose'
-import { VERSION } from '../config/version'
-import { type collectionsOf, type Owner, ownerOf } from '../database/Owner'
-import type { Scoped } from '../database/scoped'
-import type { Owned } from '../models/owned'
-import { deriveIfStale } from '../services/books/changeBooks'
-import { getUser } from '../services/user/users'
-import { presentConnection } from './connectionController'
+import { createExportStream } from '../services/user/exportData'
 import type { Controller } from './Controller'
+import { presentConnection } from './presentConnection'
 import { contractPresenter, presentSuggestion } from './presentContract'
 import { presentUser } from './presentUser'
 
-const CHUNK_LENGTH = 64_000
-/** Omits internal fields. The others include every field from the bank, which is more than the API returns. */
-const TRANSACTION_PROJECTION = { filingDigest: 0, 'filing.likeness': 0 }
-
-type Chunks = AsyncGenerator<string | Uint8Array>
-
-const presentStoredRow = ({ _id, ...fields }: Owned): object => ({ id: _id, ...fields })
-
-/** A JSON array with a row on each line, in chunks. */
-const streamRows = async function* <Row extends Owned>(rows: Scoped<Row>, present: (row: Row) => object = presentStoredRow): Chunks {
-  let chunk = '['
-  let separator = ''
-  for await (const row of rows.stream()) {
-    chunk += `${separator}\n${JSON.stringify(present(row))}`
-    separator = ','
-    if (chunk.length > CHUNK_LENGTH) {
-      yield chunk
-      chunk = ''
-    }
-  }
-  yield `${chunk}]`
-}
-
-/** Like `streamRows`, but a worker thread decodes and formats the rows. `Readable` fetches the next batch meanwhile. */
-const streamTransactions = async function* ({ context, transactions }: Owner): Chunks {
-  let separator = ''
-  yield '['
-  for await (const batch of Readable.from(transactions.streamBson({}, TRANSACTION_PROJECTION))) {
-    yield separator
-    yield await context.workers.run('formatExportedTransactions', batch)
-    separator = ','
-  }
-  yield ']'
-}
-
-/** Left out: secrets, work in progress, and what only makes reading faster. The type of `openLists` demands all others. */
-type Exported = Exclude<
-  keyof ReturnType<typeof collectionsOf>,
-  'signIns' | 'mailCodes' | 'pendingConsents' | 'keptReads' | 'idempotencyRecords' | 'head' | 'monthTotals' | 'searchBlocks'
->
-
-const openLists = async (owner: Owner, language: Language): Promise<Record<Exported, Chunks>> => ({
-  connections: streamRows(owner.connections, (row) => presentConnection(row, owner.context, language)),
-  accounts: streamRows(owner.accounts),
-  imports: streamRows(owner.imports),
-  properties: streamRows(owner.properties),
-  homes: streamRows(owner.homes),
-  contracts: streamRows(owner.contracts, await contractPresenter(owner)),
-  suggestions: streamRows(owner.suggestions, ({ value }) => presentSuggestion(owner, value)),
-  suggestionChoices: streamRows(owner.suggestionChoices),
-  dismissals: streamRows(owner.dismissals, ({ suggestion }) => presentSuggestion(owner, suggestion, 'dismissed')),
-  proposals: streamRows(owner.proposals, ({ value }) => value),
-  rentPeriods: streamRows(owner.rentPeriods, ({ value }) => value),
-  rentChoices: streamRows(owner.rentChoices),
-  rules: streamRows(owner.rules),
-  alerts: streamRows(owner.alerts, ({ facts, key, mailDueAt, mailAttempts, ...alert }) => ({ ...presentStoredRow(alert), ...facts })),
-  transactions: streamTransactions(owner),
+export const exportData: Controller<'exportData'> = async ({ context, owner, language }) => ({
+  fileName: `mietfluss-${context.clock.today()}.json`,
+  content: await createExportStream(owner, {
+    presentUser,
+    presentConnection: (row) => presentConnection(row, context, language),
+    presentSuggestion,
+    createContractPresenter: contractPresenter,
+  }),
 })
-
-/** Reads one snapshot, so that a sync under way cannot tear the file. */
-const streamExport = async function* ({ context, userId }: Owner, language: Language, head: object): Chunks {
-  const session = await mongoose.startSession({ snapshot: true })
-  try {
-    const lists = await openLists(ownerOf(context, userId, session), language)
-    yield JSON.stringify(head).slice(0, -1)
-    for (const [name, list] of Object.entries(lists)) {
-      yield `,\n"${name}":`
-      yield* list
-    }
-    yield '}\n'
-  } finally {
-    await session.endSession()
-  }
-}
-
-export const exportData: Controller<'exportData'> = async ({ context: { clock }, owner, language }) => {
-  await deriveIfStale(owner)
-  const head = { mietfluss: VERSION, exportedAt: clock.now(), user: presentUser(await getUser(owner)) }
-  return { fileName: `mietfluss-${clock.today()}.json`, content: Readable.from(streamExport(owner, language, head)) }
-}
