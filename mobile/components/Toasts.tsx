@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useRef } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
 import { type IconName, layout, radius, space, useTheme } from '@/theme'
@@ -60,23 +60,23 @@ export const Toasts = ({ inModal }: ToastsProps): ReactNode => {
   }, [inModal])
 
   // A toast slides in from below its parent. The parent ends above the bottom bar and clips it, so it cannot intercept a tap there.
-  const clipOffset = BOTTOM_BAR_HEIGHT + bottom
+  // The library's `avoidKeyboard` works on iOS only, and Android's edge-to-edge window does not shrink for the keyboard.
   return (
-    <View style={[StyleSheet.absoluteFill, styles.clip, { bottom: clipOffset }]}>
-      <Toast
-        config={config}
-        position="bottom"
-        bottomOffset={space.sm}
-        keyboardOffset={space.sm - clipOffset}
-        onShow={() => note(true)}
-        onHide={() => note(false)}
-      />
-    </View>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={BOTTOM_BAR_HEIGHT}
+      style={[StyleSheet.absoluteFill, styles.overlay, { bottom: BOTTOM_BAR_HEIGHT + bottom }]}
+    >
+      <View style={[styles.overlay, styles.clip]}>
+        <Toast config={config} position="bottom" bottomOffset={space.sm} avoidKeyboard={false} onShow={() => note(true)} onHide={() => note(false)} />
+      </View>
+    </KeyboardAvoidingView>
   )
 }
 
 const styles = StyleSheet.create({
-  clip: { overflow: 'hidden', pointerEvents: 'box-none' },
+  overlay: { pointerEvents: 'box-none' },
+  clip: { flex: 1, overflow: 'hidden' },
   gutter: { paddingHorizontal: space.lg },
   toast: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg, paddingVertical: 14, borderRadius: radius.control },
 })
