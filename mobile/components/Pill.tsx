@@ -70,7 +70,7 @@ export const usePropertyOptions = (): Option<string | null>[] => {
   return [{ value: null, label: t('common.noProperty') }, ...properties.map(({ id, name }) => ({ value: id, label: name }))]
 }
 
-interface PropertyPillProps extends Pick<OptionPickerProps<string | null>, 'value' | 'onChange' | 'disabled'> {
+interface PropertyPillProps extends Pick<OptionPickerProps<string | null>, 'value' | 'onChange'> {
   /** Tells a screen reader whose property this is. */
   label?: string
 }

@@ -10,14 +10,13 @@ const PAUSE_MS = 250
 
 interface SearchFieldProps {
   placeholder: string
-  initial?: string
   /** Told the trimmed text once typing pauses. It must keep its identity between renders, as a state's setter does. */
   onSearch: (text: string) => void
 }
 
-export const SearchField = ({ placeholder, initial = '', onSearch }: SearchFieldProps): ReactNode => {
+export const SearchField = ({ placeholder, onSearch }: SearchFieldProps): ReactNode => {
   const { colors } = useTheme()
-  const [text, setText] = useState(initial)
+  const [text, setText] = useState('')
   const search = useMemo(() => debounce(onSearch, PAUSE_MS), [onSearch])
   useEffect(() => search.cancel, [search])
 

@@ -10,19 +10,18 @@ import { Field, FieldFace, FieldLabel, type FieldProps, pickedFieldStyle } from 
 
 interface DateFieldProps<Values extends FieldValues, Checked> extends FieldProps<Values, Checked> {
   label: string
-  hint?: string
   /** Can be cleared, to null. */
   optional?: boolean
 }
 
 /** Holds a day as `YYYY-MM-DD`. */
-export const DateField = <Values extends FieldValues, Checked>({ control, name, label, hint, optional }: DateFieldProps<Values, Checked>): ReactNode => {
+export const DateField = <Values extends FieldValues, Checked>({ control, name, label, optional }: DateFieldProps<Values, Checked>): ReactNode => {
   const { field: { value, onChange }, fieldState: { error } } = useController({ control, name })
   const today = useToday()
   const day: string | null = value || null
   const clearable = optional && day !== null
   return (
-    <Field hint={hint} error={error?.message}>
+    <Field error={error?.message}>
       <DayPicker label={label} value={day} today={today} onChange={onChange} style={pickedFieldStyle}>
         <FieldFace
           text={day ? formatDay(day) : undefined}

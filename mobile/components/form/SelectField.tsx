@@ -12,12 +12,7 @@ type SelectProps<Value extends OptionValue> = Remarks & Omit<OptionPickerProps<V
 export const Select = <Value extends OptionValue>({ hint, error, ...picker }: SelectProps<Value>): ReactNode => (
   <Field hint={hint} error={error}>
     <OptionPicker style={pickedFieldStyle} {...picker}>
-      <FieldFace
-        text={labelOf(picker)}
-        placeholder={t('common.choose')}
-        icon={picker.disabled ? undefined : 'menu-down'}
-        invalid={Boolean(error)}
-      />
+      <FieldFace text={labelOf(picker)} placeholder={t('common.choose')} icon="menu-down" invalid={Boolean(error)} />
     </OptionPicker>
     <FieldLabel label={picker.label} invalid={Boolean(error)} />
   </Field>

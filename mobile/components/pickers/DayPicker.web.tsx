@@ -2,12 +2,11 @@ import type { ReactNode } from 'react'
 import { FocusRing, unseenControl } from './FocusRing'
 import type { DayPickerProps } from './types'
 
-export const DayPicker = ({ label, value, onChange, disabled, style, children }: DayPickerProps): ReactNode => (
+export const DayPicker = ({ label, value, onChange, style, children }: DayPickerProps): ReactNode => (
   <FocusRing style={style} face={children}>
     <input
       type="date"
       aria-label={label}
-      disabled={disabled}
       max="2199-12-31"
       value={value ?? ''}
       onChange={({ target }) => target.value && onChange(target.value)}

@@ -12,7 +12,6 @@ export interface Option<Value extends OptionValue> {
 interface PickerProps {
   /** What a screen reader says, and the picker's title. */
   label: string
-  disabled?: boolean
   hitSlop?: number
   style?: StyleProp<ViewStyle>
   children: ReactNode
