@@ -7,8 +7,9 @@ import { api } from '@/services/api'
 import { queryClient } from '@/services/queryClient'
 import { saveFile } from '@/services/saveFile'
 import { endSession, rememberUser, startSession } from '@/services/session'
+import { useAskFirst } from './useAskFirst'
 import { useToday } from './useToday'
-import { blockedOffline, useWrite, type Write } from './useWrite'
+import { useWrite, type Write } from './useWrite'
 
 /** The options of a write that signs the owner in. */
 export const signsIn = { refresh: false, onDone: (session: Session | null) => session && startSession(session) }
@@ -37,7 +38,7 @@ const getDeletionMessage = (): string =>
   (Platform.OS === 'ios' ? `${t('settings.delete.done')}\n\n${t('settings.delete.appleHint')}` : t('settings.delete.done'))
 
 /** Asks before, and confirms afterwards, on the Welcome screen. */
-export const useDeletion = (): { start: () => Promise<void>, busy: boolean } => {
+export const useDeletion = (): { start: () => Promise<unknown>, busy: boolean } => {
   const confirm = useConfirm()
   const deletion = useWrite(() => api.deleteUser(), {
     refresh: false,
@@ -49,12 +50,10 @@ export const useDeletion = (): { start: () => Promise<void>, busy: boolean } => 
     },
   })
 
-  const start = async (): Promise<void> => {
-    const question = { title: t('settings.delete.question'), message: t('settings.delete.warning'), confirmLabel: t('settings.delete.confirm') }
-    if (!blockedOffline() && await confirm({ ...question, destructive: true })) {
-      await deletion.run()
-    }
-  }
+  const start = useAskFirst(
+    { title: t('settings.delete.question'), message: t('settings.delete.warning'), confirmLabel: t('settings.delete.confirm') },
+    deletion.run,
+  )
 
   return { start, busy: deletion.busy }
 }

@@ -1,4 +1,4 @@
-import type { Transaction } from '@mietfluss/types'
+import { MAX_SHARE_COUNT, type Transaction } from '@mietfluss/types'
 import type { ReactNode } from 'react'
 import { useFieldArray, useWatch } from 'react-hook-form'
 import { Button, ButtonRow, Layout, Text } from '@/components'
@@ -12,7 +12,7 @@ import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/routes'
 import { api } from '@/services/api'
-import { blankShare, Division, divisionOf, evenAmounts, fittingAmount, MOST_SHARES, restInWords, restOf, withSignOf } from '@/utils/shares'
+import { blankShare, Division, divisionOf, evenAmounts, fittingAmount, restInWords, restOf, withSignOf } from '@/utils/shares'
 
 interface DivisionFormProps {
   transaction: Transaction
@@ -60,7 +60,7 @@ const DivisionForm = ({ transaction }: DivisionFormProps): ReactNode => {
           mode="outlined"
           icon="plus"
           label={t('transactions.divide.add')}
-          disabled={fields.length >= MOST_SHARES}
+          disabled={fields.length >= MAX_SHARE_COUNT}
           onPress={() => append(blankShare(transaction))}
         />
       </ButtonRow>

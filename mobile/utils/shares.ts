@@ -6,8 +6,6 @@ import { t } from '@/lang/i18n'
 import type { ColorName } from '@/theme'
 import { matchingParts } from './transactionFeed'
 
-export const MOST_SHARES = 50
-
 /** The form holds amounts as the owner types them: without the booking's sign, and null while a field is empty. */
 export const Division = z.object({ shares: z.array(Share.extend({ amountCents: z.number().nullable().pipe(Share.shape.amountCents) })) })
 export type DivisionValues = z.input<typeof Division>

@@ -14,6 +14,8 @@ export const Part = z.object({
 })
 export type Part = z.infer<typeof Part>
 
+export const MAX_SHARE_COUNT = 50
+
 /** One piece of a booking that the owner divides over properties or categories. */
 export const Share = z.object({ category: Category, amountCents: SignedAmount, propertyId: Id.nullable(), repair: z.boolean().optional() })
 export type Share = z.infer<typeof Share>
@@ -113,7 +115,7 @@ export type ManualEntry = z.infer<typeof ManualEntry>
 /** Date, amount, counterparty and text can be changed only on an entry by hand. */
 export const TransactionChange = ManualEntry.extend({
   /** They must add up to the amount. Null joins the booking again. */
-  shares: z.array(Share).min(2).max(50).nullable(),
+  shares: z.array(Share).min(2).max(MAX_SHARE_COUNT).nullable(),
   /** Also makes a rule of this change, for similar and future bookings. */
   applyToSimilar: z.boolean(),
   /** Takes back all earlier choices. */
