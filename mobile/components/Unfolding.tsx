@@ -6,16 +6,20 @@ const STEP = 24
 
 interface UnfoldingProps<Item> {
   items: Item[]
+  initialCount?: number
+  buttonLabel?: string
   children: (shown: Item[]) => ReactNode
 }
 
 /** The start of a list whose end is rarely wanted, with a button for more. */
-export const Unfolding = <Item extends object>({ items, children }: UnfoldingProps<Item>): ReactNode => {
-  const [count, setCount] = useState(STEP)
+export const Unfolding = <Item extends object>({
+  items, initialCount = STEP, buttonLabel = t('common.showMore'), children,
+}: UnfoldingProps<Item>): ReactNode => {
+  const [count, setCount] = useState(initialCount)
   return (
     <>
       {children(items.slice(0, count))}
-      {items.length > count && <Button mode="text" label={t('common.showMore')} onPress={() => setCount(count + STEP)} />}
+      {items.length > count && <Button mode="text" label={buttonLabel} onPress={() => setCount(count + STEP)} />}
     </>
   )
 }

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Remark, Text } from '@/components'
-import { useCramped } from '@/hooks/useCramped'
+import { useCramped, useRoomForIcon } from '@/hooks/useCramped'
 import { t } from '@/lang/i18n'
 import { brand, radius, size, space } from '@/theme'
 import { bankColor } from '@/utils/banks'
@@ -30,7 +30,7 @@ interface BankHeadingProps extends BankTileProps, PropsWithChildren {
 /** Its children are further lines below the name. */
 export const BankHeading = ({ name, detail, sample, tile, status, right, children }: BankHeadingProps): ReactNode => {
   const cramped = useCramped(360)
-  const roomForTile = !useCramped(240)
+  const roomForTile = useRoomForIcon()
   return (
     <View style={styles.heading}>
       {roomForTile && (tile ?? <BankTile name={name} />)}

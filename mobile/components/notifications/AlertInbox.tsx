@@ -1,7 +1,7 @@
 import type { Alert, AlertType } from '@mietfluss/types'
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Button, Chip, EmptyState, IconTile, RowSection, Text, Touchable } from '@/components'
+import { Chip, EmptyState, IconTile, RowSection, Text, Touchable, Unfolding } from '@/components'
 import { useRoomForIcon } from '@/hooks/useCramped'
 import { useToday } from '@/hooks/useToday'
 import { capitalised, formatRecentDay } from '@/lang/format'
@@ -11,8 +11,7 @@ import { useNavigation } from '@/navigation/routes'
 import { type IconName, layout, radius, space, type Tone, useTheme } from '@/theme'
 
 /** Few enough that the switches below stay within reach. */
-const EARLIER_AT_FIRST = 3
-const EARLIER_PER_TAP = 20
+const INITIAL_READ_ALERT_COUNT = 3
 
 const SYMBOLS: Record<AlertType, { icon: IconName, tone: Tone }> = {
   missing_rent: { icon: 'alert-circle', tone: 'error' },
@@ -58,7 +57,6 @@ interface AlertInboxProps {
 const rowOf = (alert: Alert): ReactNode => <AlertRow key={alert.id} alert={alert} />
 
 export const AlertInbox = ({ alerts }: AlertInboxProps): ReactNode => {
-  const [shown, setShown] = useState(EARLIER_AT_FIRST)
   const earlier = alerts.filter(({ readAt }) => readAt)
   if (alerts.length === 0) {
     return <EmptyState icon="bell-check-outline" title={t('notifications.empty.title')} message={t('notifications.empty.message')} />
@@ -66,8 +64,9 @@ export const AlertInbox = ({ alerts }: AlertInboxProps): ReactNode => {
   return (
     <>
       <RowSection title={t('notifications.new')}>{alerts.filter(({ readAt }) => !readAt).map(rowOf)}</RowSection>
-      <RowSection title={t('notifications.earlier')}>{earlier.slice(0, shown).map(rowOf)}</RowSection>
-      {earlier.length > shown && <Button compact mode="text" label={t('notifications.showOlder')} onPress={() => setShown(shown + EARLIER_PER_TAP)} />}
+      <Unfolding items={earlier} initialCount={INITIAL_READ_ALERT_COUNT} buttonLabel={t('notifications.showOlder')}>
+        {(shown) => <RowSection title={t('notifications.earlier')}>{shown.map(rowOf)}</RowSection>}
+      </Unfolding>
     </>
   )
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon, IconTile, Text, Touchable } from '@/components'
-import { useCramped } from '@/hooks/useCramped'
+import { useCramped, useRoomForIcon } from '@/hooks/useCramped'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
 import { layout, radius, space, useTheme } from '@/theme'
@@ -16,7 +16,7 @@ export const FoundContracts = ({ found, changes = 0 }: FoundContractsProps): Rea
   const navigation = useNavigation()
   const { colors } = useTheme()
   const withAction = !useCramped(370)
-  const withIcon = !useCramped(240)
+  const withIcon = useRoomForIcon()
   return found + changes > 0 && (
     <Touchable
       ink="primary"

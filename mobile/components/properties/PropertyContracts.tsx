@@ -10,6 +10,7 @@ import { dotted, formatDay } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
 import { contractIcons, layout, space } from '@/theme'
+import { signedAmountOf } from '@/utils/detections'
 import { intervalName } from '@/utils/intervals'
 
 const SECTIONS = [...ContractType.options, 'ended'] as const
@@ -31,7 +32,7 @@ const ContractCard = ({ contract }: ContractCardProps): ReactNode => {
   const cramped = useCramped(350)
   const amount = (
     <>
-      <Amount cents={type === 'lease' ? amountCents : -amountCents} signed muted={status === 'ended'} />
+      <Amount cents={signedAmountOf(type, amountCents)} signed muted={status === 'ended'} />
       <Text variant="bodySmall" muted>{intervalName(intervalMonths)}</Text>
     </>
   )

@@ -6,6 +6,7 @@ import { useProperties } from '@/hooks/useBooks'
 import { dotted, formatDay } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { radius, space, useTheme } from '@/theme'
+import { periodOf } from '@/utils/reading'
 import { balanceOf, placeOf } from '@/utils/rent'
 
 interface FigureProps {
@@ -27,13 +28,13 @@ interface LeaseHeroProps {
 
 export const LeaseHero = ({ lease, account }: LeaseHeroProps): ReactNode => {
   const { kind, cents } = balanceOf(account)
-  const from = formatDay(lease.startDate)
-  const runs = lease.endDate ? `${from} – ${formatDay(lease.endDate)}` : t('rent.account.since', { day: from })
+  const { startDate, endDate } = lease
+  const dateRange = endDate ? periodOf({ from: startDate, to: endDate }) : t('rent.account.since', { day: formatDay(startDate) })
   return (
     <View style={styles.hero}>
       <View>
         <Text role="heading" aria-level={2} variant="titleMedium" color="onAppBar">{lease.counterparty}</Text>
-        <Text variant="bodySmall" color="onAppBarMuted">{dotted(placeOf(lease, useProperties().data), runs)}</Text>
+        <Text variant="bodySmall" color="onAppBarMuted">{dotted(placeOf(lease, useProperties().data), dateRange)}</Text>
       </View>
       <View accessible style={[styles.line, styles.balance]}>
         <HeroAmount cents={cents} />
