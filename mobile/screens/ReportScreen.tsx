@@ -1,3 +1,4 @@
+import { formatReportScope } from '@mietfluss/core/report/naming'
 import type { ReactNode } from 'react'
 import { Button, CardsSkeleton, EmptyState, Layout, Loaded } from '@/components'
 import { ReportCaveats, ReportNotes } from '@/components/report/ReportCaveats'
@@ -7,9 +8,9 @@ import { ReportHero } from '@/components/report/ReportHero'
 import { useRead } from '@/hooks/useRead'
 import { useToday } from '@/hooks/useToday'
 import { dotted } from '@/lang/format'
-import { t } from '@/lang/i18n'
+import { language, t } from '@/lang/i18n'
 import type { ScreenProps } from '@/navigation/routes'
-import { isEmptyReport, likeliestYear, scopeName } from '@/utils/reportWords'
+import { isEmptyReport, likeliestYear } from '@/utils/reportWords'
 
 export const ReportScreen = ({ route, navigation }: ScreenProps<'Report'>): ReactNode => {
   const today = useToday()
@@ -20,7 +21,7 @@ export const ReportScreen = ({ route, navigation }: ScreenProps<'Report'>): Reac
     <Layout
       title={t('report.title')}
       hero={<ReportHero year={year} propertyId={propertyId} report={query.data} onChange={navigation.setParams} />}
-      scrolledSubtitle={dotted(String(year), query.data && scopeName(query.data))}
+      scrolledSubtitle={dotted(String(year), query.data && formatReportScope(query.data, language()))}
       footer={query.data && !isEmptyReport(query.data) && <ReportDownloads report={query.data} />}
       refreshable
     >

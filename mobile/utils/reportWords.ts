@@ -1,7 +1,6 @@
 import { monthsBetween, yearOf } from '@mietfluss/core/calendar'
 import type { YearlyReport } from '@mietfluss/types'
 import { formatMonth } from '@/lang/format'
-import { t } from '@/lang/i18n'
 
 const YEARS_LISTED = 10
 
@@ -20,12 +19,4 @@ export const formatMonthRanges = (months: string[]): string => {
   return months.filter((month, index) => !follows(months[index - 1], month))
     .map((start, index) => [...new Set([start, ends[index] ?? start])].map((month) => formatMonth(month, 'name')).join(' – '))
     .join(', ')
-}
-
-export const scopeName = ({ propertyId, properties }: YearlyReport): string =>
-  properties.find((property) => property.propertyId === propertyId)?.name ?? t('properties.all')
-
-export const reportFileName = (report: YearlyReport, extension: string): string => {
-  const words = ['Mietfluss', t('report.title'), report.year, scopeName(report), report.sample && t('common.sample')]
-  return `${words.filter(Boolean).join(' ').replace(/\s+/g, '-')}.${extension}`
 }

@@ -1,8 +1,6 @@
 import type { Language, ReportGroup, ReportSection } from '@mietfluss/types'
 
 const en = {
-  title: (year: number) => `Yearly report ${year}`,
-  portfolio: 'All properties',
   madeOn: (day: string) => `As of ${day}`,
   page: (number: number, count: number) => `Page ${number} of ${count}`,
   sections: { income: 'Income', expenses: 'Expenses', apart: 'Cash flow outside the result' } satisfies Record<ReportSection, string>,
@@ -45,8 +43,6 @@ const en = {
 }
 
 const de: typeof en = {
-  title: (year) => `Jahresbericht ${year}`,
-  portfolio: 'Alle Immobilien',
   madeOn: (day) => `Stand: ${day}`,
   page: (number, count) => `Seite ${number} von ${count}`,
   sections: { income: 'Einnahmen', expenses: 'Werbungskosten', apart: 'Zahlungen außerhalb des Ergebnisses' },

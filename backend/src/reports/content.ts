@@ -20,19 +20,8 @@ export interface Figure {
 
 export const oneLine = (text: string): string => text.replace(/[\s\p{C}]+/gu, ' ').trim()
 
-export const scopeOf = ({ report, language }: Edition): string =>
-  report.properties.find(({ propertyId }) => propertyId === report.propertyId)?.name ?? reportTexts[language].portfolio
-
 export const propertyNamesOf = ({ report }: Edition): Map<string, string> =>
   new Map(report.properties.map(({ propertyId, name }) => [propertyId, name]))
-
-/** Without its extension. */
-export const fileNameOf = (edition: Edition): string => {
-  const texts = reportTexts[edition.language]
-  const sampleSuffix = edition.report.sample ? noteTexts[edition.language].remarks.sample : ''
-  return ['Mietfluss', texts.title(edition.report.year), scopeOf(edition), sampleSuffix]
-    .flatMap((part) => part.match(/[\p{L}\p{N}]+/gu) ?? []).join('-')
-}
 
 /** Each section's sum, followed by its groups. What the tax form asks for is listed even if it is nothing. */
 export const overviewOf = ({ report, language }: Edition): Figure[] => {

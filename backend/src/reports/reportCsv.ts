@@ -1,10 +1,11 @@
 import { memoised } from '@mietfluss/core/collections'
+import { formatReportScope, formatReportTitle } from '@mietfluss/core/report/naming'
 import { listLineRemarks } from '@mietfluss/core/report/notes'
 import type { ReportLine, ReportSection } from '@mietfluss/types'
 import Papa from 'papaparse'
 import { formats } from '../lang/formats'
 import { reportTexts } from '../lang/report'
-import { type Edition, type Figure, listNotes, oneLine, overviewOf, propertyNamesOf, reconciliationOf, scopeOf } from './content'
+import { type Edition, type Figure, listNotes, oneLine, overviewOf, propertyNamesOf, reconciliationOf } from './content'
 
 /** An apostrophe keeps a spreadsheet from running a text as a formula, or reading it as a number or a date. */
 const asText = (text: string | null | undefined): string => {
@@ -46,7 +47,7 @@ export const renderReportCsv = (edition: Edition): string => {
     [taxYear, property, section, group, date, counterparty, remittance, amount, marks],
     ...report.groups.flatMap((each) => each.lines.map((line) => lineRow(line, each.section))),
     [],
-    [`${texts.title(report.year)} · ${scopeOf(edition)} · ${texts.madeOn(formats[language].day(today))}`],
+    [`${formatReportTitle(report, language)} · ${formatReportScope(report, language)} · ${texts.madeOn(formats[language].day(today))}`],
     ...report.sample ? [[texts.sampleWarning]] : [],
     ...overviewOf(edition).map(figureRow),
     [],

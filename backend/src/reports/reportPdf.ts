@@ -1,10 +1,11 @@
 import { sumOf } from '@mietfluss/core/money'
+import { formatReportScope, formatReportTitle } from '@mietfluss/core/report/naming'
 import { listLineRemarks } from '@mietfluss/core/report/notes'
 import { noteTexts } from '@mietfluss/core/report/noteTexts'
 import type { ReportLine } from '@mietfluss/types'
 import { formats } from '../lang/formats'
 import { reportTexts } from '../lang/report'
-import { type Edition, type Figure, listNotes, oneLine, overviewOf, propertyNamesOf, reconciliationOf, scopeOf } from './content'
+import { type Edition, type Figure, listNotes, oneLine, overviewOf, propertyNamesOf, reconciliationOf } from './content'
 import { PdfWriter, type TextStyle, WIDTH } from './PdfWriter'
 
 const PADDING = 8
@@ -28,9 +29,9 @@ const addTitle = (writer: PdfWriter, edition: Edition): void => {
   const texts = reportTexts[language]
   writer.addBlock(58, () => {
     writer.drawLogo(42)
-    writer.drawText(texts.title(report.year), { x: 54, size: 20, strong: true })
+    writer.drawText(formatReportTitle(report, language), { x: 54, size: 20, strong: true })
     writer.drawText(texts.madeOn(formats[language].day(today)), { y: 10, colour: 'muted', align: 'right' })
-    writer.drawText(scopeOf(edition), { x: 54, y: 27, size: 11, colour: 'muted', maxLines: 1 })
+    writer.drawText(formatReportScope(report, language), { x: 54, y: 27, size: 11, colour: 'muted', maxLines: 1 })
   })
 }
 
@@ -155,7 +156,7 @@ const addBookings = (writer: PdfWriter, edition: Edition, { heading, lines, mixe
 export const renderReportPdf = (edition: Edition): Promise<Uint8Array> => {
   const { report, language } = edition
   const texts = reportTexts[language]
-  const title = [report.sample && noteTexts[language].remarks.sample, texts.title(report.year), scopeOf(edition)].filter(Boolean).join(' · ')
+  const title = [report.sample && noteTexts[language].remarks.sample, formatReportTitle(report, language), formatReportScope(report, language)].filter(Boolean).join(' · ')
   const writer = new PdfWriter(title, language)
 
   addTitle(writer, edition)

@@ -1,8 +1,9 @@
+import { buildReportFileName } from '@mietfluss/core/report/naming'
 import type { ReportBooking, ReportBooks, ReportFiling } from '@mietfluss/core/report/ReportBooks'
 import { yearlyReport } from '@mietfluss/core/report/yearlyReport'
 import type { Language, YearlyReport } from '@mietfluss/types'
 import { readFiling, type StoredFiling } from '../models/storedFiling'
-import { type Edition, fileNameOf } from '../reports/content'
+import type { Edition } from '../reports/content'
 import { renderReportCsv } from '../reports/reportCsv'
 import { type BsonBatch, decodeBsonBatch } from '../utils/bsonBatch'
 import { type SerializedJson, serializeJson } from '../utils/serializeJson'
@@ -38,12 +39,12 @@ const buildEdition = (request: ReportFileRequest): Edition =>
 
 export const buildReportCsv = (request: ReportFileRequest): ReportFile => {
   const edition = buildEdition(request)
-  return { fileName: `${fileNameOf(edition)}.csv`, content: renderReportCsv(edition) }
+  return { fileName: buildReportFileName(edition.report, edition.language, 'csv'), content: renderReportCsv(edition) }
 }
 
 export const buildReportPdf = async (request: ReportFileRequest): Promise<ReportFile> => {
   // PDFKit is imported on first use, because it is large and most threads never need it.
   const { renderReportPdf } = await import('../reports/reportPdf')
   const edition = buildEdition(request)
-  return { fileName: `${fileNameOf(edition)}.pdf`, content: await renderReportPdf(edition) }
+  return { fileName: buildReportFileName(edition.report, edition.language, 'pdf'), content: await renderReportPdf(edition) }
 }

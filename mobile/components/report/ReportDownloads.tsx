@@ -1,13 +1,13 @@
+import { buildReportFileName } from '@mietfluss/core/report/naming'
 import type { YearlyReport } from '@mietfluss/types'
 import type { ReactNode } from 'react'
 import { Platform } from 'react-native'
 import { Button, ButtonRow } from '@/components'
 import { useWrite } from '@/hooks/useWrite'
-import { t } from '@/lang/i18n'
+import { language, t } from '@/lang/i18n'
 import { api } from '@/services/api'
 import { saveFile } from '@/services/saveFile'
 import type { IconName } from '@/theme'
-import { reportFileName } from '@/utils/reportWords'
 
 const FORMATS = ['pdf', 'csv'] as const
 const ICON = Platform.select<IconName>({ ios: 'export-variant', android: 'share-variant', default: 'download' })
@@ -19,7 +19,7 @@ interface ReportDownloadsProps {
 export const ReportDownloads = ({ report }: ReportDownloadsProps): ReactNode => {
   const download = useWrite(async (format: (typeof FORMATS)[number]) => {
     const request = { params: { year: report.year }, query: { propertyId: report.propertyId ?? undefined } }
-    await saveFile(reportFileName(report, format), await (format === 'pdf' ? api.getReportPdf : api.getReportCsv)(request))
+    await saveFile(buildReportFileName(report, language(), format), await (format === 'pdf' ? api.getReportPdf : api.getReportCsv)(request))
   }, { refresh: false })
 
   return (
