@@ -14,9 +14,10 @@ const monthOf = (month: string, changes: Partial<RentPeriod> = {}) => ({ ...unpa
 const overdue = (month: string) => monthOf(month, { status: 'overdue', arrearsCents: 95_000 })
 const partial = monthOf('2026-12', { status: 'partial', paidCents: 50_000, arrearsCents: 45_000, payments: [payment] })
 const paid = monthOf('2026-11', { status: 'paid', paidCents: 95_000 })
+const linkedPeriod = { id: paid.id, transactionIds: ['earlier', 'cash'] }
 const candidates = [
-  { ...payment, transactionId: 'rest', counterparty: 'Gerd Oltmann', remittance: 'Rest für Mira', amountCents: 45_000, likely: true, paysMonths: [] },
-  { ...payment, transactionId: 'earlier', remittance: 'Miete November', amountCents: 95_000, likely: false, paysMonths: ['2026-11'] },
+  { ...payment, transactionId: 'rest', counterparty: 'Gerd Oltmann', remittance: 'Rest für Mira', amountCents: 45_000, likely: true, paysMonths: [], linkedPeriod: null },
+  { ...payment, transactionId: 'earlier', remittance: 'Miete November', amountCents: 95_000, likely: false, paysMonths: ['2026-11'], linkedPeriod },
 ]
 
 const books: Answers = { listContracts: page([lease]), listProperties: page([house]), listRentCandidates: page(candidates), changeRentPeriod: partial }
@@ -151,6 +152,14 @@ describe('linking a transaction', () => {
     expect(app.currentRoute()?.name).toBe('Rent')
     await press('Undo')
     expect(changes(app)).toEqual([{ transactionIds: ['linked', 'rest'] }, { transactionIds: ['linked'] }])
+  })
+
+  it('moves a link back to its former period on undo', async () => {
+    const app = await open([partial])
+    await press('Link transaction')
+    await press(/Miete November/)
+    await press('Undo')
+    expect(app.callsTo('changeRentPeriod').at(-1)).toMatchObject({ params: { id: paid.id }, body: { transactionIds: ['earlier', 'cash'] } })
   })
 
   it.each([['', ['rest', 'earlier']], ['mira gerd', ['rest']], ['950,00 €', ['earlier']], ['Kaution', []]])('searches for "%s"', (search, ids) => {

@@ -1,4 +1,4 @@
-import type { RentPeriod, RentPeriodChange } from '@mietfluss/types'
+import type { RentCandidate, RentPeriod, RentPeriodChange } from '@mietfluss/types'
 import { t } from '@/lang/i18n'
 import { api } from '@/services/api'
 import { linkedIdsOf } from '@/utils/rent'
@@ -8,8 +8,9 @@ import { useWrite, type Write } from './useWrite'
 interface RentChange {
   mark: Write<void, unknown>
   unmark: Write<void, unknown>
-  /** Both take a transaction's id, and keep the period's other links. */
-  link: Write<string, unknown>
+  /** Keeps the period's other links. */
+  link: Write<RentCandidate, unknown>
+  /** Takes a transaction's id. */
   unlink: Write<string, unknown>
 }
 
@@ -19,14 +20,17 @@ export const useRentChange = (period: RentPeriod, onSettled?: () => void): RentC
     toast.undo(message, undo)
     onSettled?.()
   }
+  const removeLink = (id: string): Promise<unknown> => change({ transactionIds: linkedIdsOf(period).filter((linked) => linked !== id) })
   const unmark = useWrite(() => change({ manual: false }))
-  const unlink = useWrite((id: string) => change({ transactionIds: linkedIdsOf(period).filter((linked) => linked !== id) }))
+  const undoLink = useWrite(({ transactionId, linkedPeriod }: RentCandidate) => (linkedPeriod
+    ? api.changeRentPeriod({ params: { id: linkedPeriod.id }, body: { transactionIds: linkedPeriod.transactionIds } })
+    : removeLink(transactionId)))
   return {
     unmark,
-    unlink,
+    unlink: useWrite(removeLink),
     mark: useWrite(() => change({ manual: true }), { onDone: () => settled(t('rent.marked'), unmark.run) }),
-    link: useWrite((id: string) => change({ transactionIds: [...linkedIdsOf(period), id] }), {
-      onDone: (_, id) => settled(t('rent.linked'), () => unlink.run(id)),
+    link: useWrite(({ transactionId }: RentCandidate) => change({ transactionIds: [...linkedIdsOf(period), transactionId] }), {
+      onDone: (_, candidate) => settled(t('rent.linked'), () => undoLink.run(candidate)),
     }),
   }
 }

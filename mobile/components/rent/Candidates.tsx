@@ -19,23 +19,23 @@ export const Candidates = ({ period, search }: CandidatesProps): ReactNode => {
   const matching = candidatesMatching(candidates.data ?? [], search)
   const likely = matching.filter((candidate) => candidate.likely)
 
-  const rowOf = ({ transactionId: id, counterparty, bookingDate, remittance, amountCents, paysMonths }: RentCandidate): ReactNode => (
+  const renderRow = (candidate: RentCandidate): ReactNode => (
     <AmountRow
-      key={id}
-      title={counterparty ?? t('rent.candidates.unnamed')}
-      detail={dotted(formatDay(bookingDate), remittance)}
-      cents={amountCents}
+      key={candidate.transactionId}
+      title={candidate.counterparty ?? t('rent.candidates.unnamed')}
+      detail={dotted(formatDay(candidate.bookingDate), candidate.remittance)}
+      cents={candidate.amountCents}
       signed
       chevron={false}
       disabled={link.busy}
-      busy={link.input === id}
-      onPress={() => link.run(id)}
+      busy={link.input?.transactionId === candidate.transactionId}
+      onPress={() => link.run(candidate)}
     >
-      {paysMonths.length > 0 && (
+      {candidate.paysMonths.length > 0 && (
         <Remark
           icon="link-variant"
           tone="warning"
-          text={t('rent.candidates.pays', { months: paysMonths.map((month) => formatMonth(month)).join(', ') })}
+          text={t('rent.candidates.pays', { months: candidate.paysMonths.map((month) => formatMonth(month)).join(', ') })}
         />
       )}
     </AmountRow>
@@ -49,9 +49,9 @@ export const Candidates = ({ period, search }: CandidatesProps): ReactNode => {
         </EmptyState>
       ) : (
         <>
-          <RowSection title={t('rent.candidates.likely')}>{likely.map(rowOf)}</RowSection>
+          <RowSection title={t('rent.candidates.likely')}>{likely.map(renderRow)}</RowSection>
           <Unfolding items={matching.filter((candidate) => !candidate.likely)}>
-            {(shown) => <RowSection title={t(likely.length > 0 ? 'rent.candidates.others' : 'rent.candidates.all')}>{shown.map(rowOf)}</RowSection>}
+            {(shown) => <RowSection title={t(likely.length > 0 ? 'rent.candidates.others' : 'rent.candidates.all')}>{shown.map(renderRow)}</RowSection>}
           </Unfolding>
         </>
       ))}
