@@ -1,4 +1,4 @@
-import { booked, landlord, LENDER, monthly } from './support/landlord'
+import { booked, giveAccount, landlord, LENDER, monthly } from './support/landlord'
 import { testServer } from './support/testServer'
 
 const server = testServer()
@@ -53,6 +53,15 @@ describe('an annuity', () => {
     await owner.rows.contracts.updateMany({}, { $unset: { partsMonthsByTerm: true } })
     await changeLoan('2027-01-09', { terms: [FIRST_TERM, { from: '2027-01', ...NEW_AMOUNTS }], split: 'annuity' })
     expect(await getInterestCents('2026-08')).toBe(30000)
+  })
+
+  it('accepts a proposed instalment without parts, and keeps its past interest', async () => {
+    const { owner, getInterestCents } = await setUpAnnuity()
+    server.setDay('2027-02-09')
+    await giveAccount(owner, [booked('2027-02-02', -110000, LENDER, 'Darlehensrate')], { iban: null })
+    const [{ id }] = await owner.list('/proposals')
+    await owner.post(`/proposals/${id}/accept`)
+    expect(await getInterestCents('2026-09')).toBe(29825)
   })
 
   it('rolls corrected parts from the month of the correction', async () => {

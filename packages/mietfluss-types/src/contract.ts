@@ -68,8 +68,9 @@ export const brokenContractRules = (contract: Omit<ContractChange, 'intervalMont
   if (endDate && endDate < startDate) {
     found.push({ rule: 'endBeforeStart', path: ['endDate'] })
   }
-  const { interestCents = null } = terms?.at(-1) ?? contract
-  if (type === 'loan' && contract.split === 'annuity' && (!contract.interestRatePct || interestCents === null)) {
+  // A term without parts, such as that of an accepted proposal, stays unsplit beside the annuity's other terms.
+  const hasParts = (terms ?? [contract]).some(({ interestCents = null }) => interestCents !== null)
+  if (type === 'loan' && contract.split === 'annuity' && (!contract.interestRatePct || !hasParts)) {
     found.push({ rule: 'annuityNeedsRate', path: ['interestRatePct'] })
   }
   return found
