@@ -53,6 +53,9 @@ export const completePeriod = (due: Due, today: string): RentPeriod => {
 
 const isUnsettled = ({ lackingCents, manual, dataFrom }: Due): boolean => lackingCents > 0 && !manual && !dataFrom
 
+/** Links are posted first, so `paidBy` may hold payments from after `day`, a `dayNumber`. */
+const sumPaidUntil = ({ paidBy }: Due, day: number): number => Math.max(0, sumOf([...paidBy], ([payment, cents]) => (payment.day <= day ? cents : 0)))
+
 /** One lease's months and credit. Money moves only through its methods, so that no cent counts twice or vanishes. */
 export class LeaseLedger {
   /** The months from the first that can be judged to the one after today's, oldest first. */
@@ -128,7 +131,7 @@ export class LeaseLedger {
     let takenCents = 0
     for (let index = this.postedDues.length - 1; index >= 0 && takenCents < cents; index -= 1) {
       const due = this.postedDues[index] as Due
-      const maxCents = payment ? due.paidBy.get(payment) ?? 0 : cents
+      const maxCents = payment ? due.paidBy.get(payment) ?? 0 : sumPaidUntil(due, refund.day)
       takenCents += this.reopen(refund, Math.min(cents - takenCents, maxCents), due)
     }
     return takenCents

@@ -28,11 +28,13 @@ const placeAll = (ledger: LeaseLedger, payments: Payment[]): void => {
       reversible = reversible.filter((earlier) => earlier !== reversed)
       continue
     }
+    // A return may have reopened the linked month since the links were placed.
+    const remainingCents = payment.linkedMonth ? ledger.pay(payment, cents, [ledger.due(payment.linkedMonth)]) : cents
     if (ledger.hasSurplus) {
       ledger.spendSurplus(ledger.listOpenDues(day).filter((due) => isPastWindow(due, day)))
     }
     const habit = habits.get(payment.payer) ?? []
-    habit.push(placePayment(ledger, payment, cents, habit))
+    habit.push(placePayment(ledger, payment, remainingCents, habit))
     habits.set(payment.payer, habit)
     reversible = [...reversible.slice(1 - REVERSIBLE_PAYMENTS), payment]
   }
