@@ -38,10 +38,10 @@ const requireLinkable = async (books: OpenBooks, transactionIds: string[]): Prom
   }
 }
 
-/** Takes transactions off the periods that the owner had linked them to. */
-export const unlinkFromRent = async (books: OpenBooks, transactionIds: string[]): Promise<void> => {
+/** Takes transactions off the periods that the owner had linked them to, except those of `keptLeaseId`. */
+export const unlinkFromRent = async (books: OpenBooks, transactionIds: string[], keptLeaseId?: string | null): Promise<void> => {
   const linked = { transactionIds: { $in: transactionIds } }
-  await books.rentChoices.updateMany(linked, { $pull: linked })
+  await books.rentChoices.updateMany({ ...linked, ...keptLeaseId && { contractId: { $ne: keptLeaseId } } }, { $pull: linked })
 }
 
 /** A transaction is linked to one period at most, so linking it here moves it. */

@@ -58,8 +58,10 @@ export const changeTransaction = (owner: Owner, id: string, change: TransactionC
   changeBooks(owner, async (books) => {
     await putChanged(books, await getBooking(books, id), change)
     const { reset, contractId, shares, category = 'rent' } = change
-    if (reset || contractId !== undefined || category !== 'rent' || (shares && !hasRentShare(shares))) {
+    if (reset || category !== 'rent' || (shares && !hasRentShare(shares))) {
       await unlinkFromRent(books, [id])
+    } else if (contractId !== undefined) {
+      await unlinkFromRent(books, [id], contractId)
     }
     if (change.applyToSimilar) {
       await makeRule(books, await getBooking(books, id))
