@@ -1,4 +1,4 @@
-import type { Category } from '@mietfluss/types'
+import type { Category, Part } from '@mietfluss/types'
 import type { Booking, Books, SavedContract } from '../books'
 import { addMonths, dayNumber, monthOf } from '../calendar'
 import { addTo, flatMap, groupBy, memoised, type Some } from '../collections'
@@ -6,8 +6,8 @@ import type { Filing } from '../derived'
 import { sumOf } from '../money'
 import { type Mention, mentionsIn, monthsMeant } from './monthMentions'
 import { getEarliestRentDay, rentDueIn, runsIn } from './period'
-import { indexRentLinks } from './rentLinks'
-import { sumRentShares } from './rentShares'
+import { indexRentLinks, type RentLink } from './rentLinks'
+import { hasRentShare, sumRentShares } from './rentShares'
 
 /** The part of a booking that belongs to one lease. */
 export interface LeaseShare {
@@ -116,14 +116,15 @@ export const buildPayments = (lease: SavedContract, shares: LeaseShare[]): Payme
   return withinLease(lease, payments)
 }
 
-const getRentCents = (booking: Booking, filing: Filing, lease: SavedContract, linkedMonth: string | undefined): number => {
-  if (filing.reason.category === 'divided') {
-    return sumRentShares(filing.parts, lease.terms, linkedMonth ?? monthOf(booking.bookingDate))
-  }
-  return (filing.role === 'regular' || filing.role === 'return') && RENT_CATEGORIES.includes(filing.category) ? booking.amountCents : 0
+const isRentPayment = ({ reason, parts, role, category }: Filing): boolean =>
+  (reason.category === 'divided' ? hasRentShare(parts) : (role === 'regular' || role === 'return') && RENT_CATEGORIES.includes(category))
+
+interface LeaseAmount {
+  lease: SavedContract
+  cents: number
 }
 
-type SplitTransfer = (booking: Booking, cents: number) => { lease: SavedContract, cents: number }[] | null
+type SplitTransfer = (booking: Booking, cents: number) => LeaseAmount[] | null
 
 /** One transfer of exactly the rent for all of a tenant's `leases`, such as flat and garage, pays each of them. Any other is not split. */
 const createTransferSplitter = (leases: SavedContract[]): SplitTransfer => {
@@ -138,6 +139,14 @@ const createTransferSplitter = (leases: SavedContract[]): SplitTransfer => {
   }
 }
 
+/** Where the owner has given rent to the property of `lease`, the shares of other properties do not pay that lease. */
+const splitDividedBooking = (booking: Booking, parts: Part[], { lease, month }: RentLink, splitTransfer: SplitTransfer): LeaseAmount[] => {
+  const totalCents = sumRentShares(parts, lease.terms, month)
+  const propertyParts = parts.filter(({ propertyId }) => propertyId === lease.propertyId)
+  const cents = hasRentShare(propertyParts) ? sumRentShares(propertyParts, lease.terms, month) : totalCents
+  return splitTransfer(booking, totalCents) ?? [{ lease, cents }]
+}
+
 /** A booking counts once: for the lease to which the owner linked it, else for the one to which it is filed. */
 export const groupSharesByLease = (books: Books, leases: SavedContract[], filings: Filing[]): Map<SavedContract, LeaseShare[]> => {
   const leasesById = new Map(leases.map((lease) => [lease.id, lease]))
@@ -150,17 +159,15 @@ export const groupSharesByLease = (books: Books, leases: SavedContract[], filing
     const filing = filings[bookingIndex]
     const link = links.size > 0 ? links.get(booking.id) : undefined
     const lease = link?.lease ?? leasesById.get(filing?.contractId ?? '')
-    if (!filing || !lease) {
+    if (!filing || !lease || !(link || (booking.amountCents !== 0 && isRentPayment(filing)))) {
       return
     }
-    const cents = getRentCents(booking, filing, lease, link?.month)
-    if (link) {
-      addTo(shares, lease, { booking, bookingIndex, cents: cents || booking.amountCents, linkedMonth: link.month })
-    } else if (cents !== 0) {
-      const splitTransfer = getSplitter(lease.counterparty)
-      for (const part of splitTransfer(booking, cents) ?? [{ lease, cents }]) {
-        addTo(shares, part.lease, { booking, bookingIndex, cents: part.cents, linkedMonth: null })
-      }
+    const splitTransfer = getSplitter(lease.counterparty)
+    const amounts = filing.reason.category === 'divided'
+      ? splitDividedBooking(booking, filing.parts, link ?? { lease, month: monthOf(booking.bookingDate) }, splitTransfer)
+      : splitTransfer(booking, booking.amountCents) ?? [{ lease, cents: booking.amountCents }]
+    for (const amount of amounts) {
+      addTo(shares, amount.lease, { booking, bookingIndex, cents: amount.cents, linkedMonth: amount.lease === link?.lease ? link.month : null })
     }
   })
   return shares
