@@ -88,3 +88,25 @@ it('keeps the link of a transaction that is divided with a rent share', async ()
   await divideTransfer({ rent: 50000, other: 45000 })
   expect((await period()).payments).toMatchObject([{ linked: true, amountCents: 50000 }])
 })
+
+describe('a rent share', () => {
+  it('pays its month although the transaction had another category before', async () => {
+    const { changeTransfer, divideTransfer, period } = await setUpTransfer('1000.00')
+    await changeTransfer({ category: 'other' })
+    await divideTransfer({ rent: 95000, other: 5000 })
+    expect((await period()).status).toBe('paid')
+  })
+
+  it.each(['Miete und Kaution', 'Kaution', 'Nebenkostenabrechnung 2025', 'Reparatur Fenster'])('pays its month although the text is "%s"', async (text) => {
+    const { divideTransfer, period } = await setUpTransfer('3350.00', text)
+    await divideTransfer({ rent: 95000, other: 240000 })
+    expect((await period()).status).toBe('paid')
+  })
+})
+
+it('gives a lease no credit for the rent share of another property', async () => {
+  const { owner, flat, changeTransfer, period, getCreditCents } = await setUpTransfer('1450.00')
+  const house = await owner.post('/properties', { name: 'House' })
+  await changeTransfer({ shares: [{ category: 'rent', amountCents: 95000, propertyId: flat.id }, { category: 'rent', amountCents: 50000, propertyId: house.id }] })
+  expect([(await period()).status, await getCreditCents()]).toEqual(['paid', 0])
+})

@@ -1,5 +1,6 @@
 import type { Share } from '@mietfluss/types'
 import type { Booking, Books, Choice } from '../books'
+import { sumOf } from '../money'
 import { indexRentLinks } from '../rent/rentLinks'
 import { hasRentShare } from '../rent/rentShares'
 
@@ -31,7 +32,7 @@ export const choiceReader = (books: Books): ((booking: Booking, likeness: string
   const rules = new Map(books.rules.map((rule) => [rule.likeness, rule]))
   const rentLinks = indexRentLinks(books)
 
-  return ({ id, choice }, likeness) => {
+  return ({ id, choice, amountCents }, likeness) => {
     const rule = likeness !== null && rules.size > 0 ? rules.get(likeness) : undefined
     const linkedLeaseId = rentLinks.size > 0 ? rentLinks.get(id)?.lease.id : undefined
     const contractId = linkedLeaseId ?? choice?.contractId
@@ -40,12 +41,15 @@ export const choiceReader = (books: Books): ((booking: Booking, likeness: string
     }
     // A contract chosen for this one booking brings its category and property, whatever a rule says of the similar ones.
     const standing = contractId ? undefined : rule
-    const includesRent = hasRentShare(choice?.shares ?? [])
+    const shares = choice?.shares ?? []
+    const includesRent = hasRentShare(shares)
+    // A rent share files the booking to the payer's lease, whatever its text says, unless the bank has since corrected the amount.
+    const category = includesRent && sumOf(shares, (share) => share.amountCents) === amountCents ? 'rent' : choice?.category
     return {
       ruleId: rule?.id ?? null,
       paysRent: linkedLeaseId !== undefined,
       shares: linkedLeaseId === undefined || includesRent ? choice?.shares : undefined,
-      category: linkedLeaseId === undefined ? pick(choice?.category, standing?.category) : undefined,
+      category: linkedLeaseId === undefined ? pick(category, standing?.category) : undefined,
       propertyId: pick(choice?.propertyId, standing?.propertyId),
       contractId: pick(contractId, rule?.contractId),
       repair: pick(choice?.repair, rule?.repair),
