@@ -7,7 +7,8 @@ import { likeliestYear } from '@/utils/reportWords'
 import { divisionOf, evenAmounts, fittingAmount, withSignOf } from '@/utils/shares'
 import { amountsOf, filtersForSlice, FLOWS } from '@/utils/slices'
 import { changeOf, choicesAfter, withPick } from '@/utils/transactionChoices'
-import { dayHeading, feedOf, filterMonths, matchingSum } from '@/utils/transactionFeed'
+import { dayHeading, feedOf, filterMonths } from '@/utils/transactionFeed'
+import { sumFilteredParts } from '@/utils/transactionParts'
 import { TODAY } from './support/fakeApi'
 import { lease } from './support/landlord'
 import { booking, cashFlowFrom, december, hardware, instalment, loan, water } from './support/money'
@@ -33,7 +34,7 @@ describe('figures', () => {
       for (const { slice, cents } of amounts) {
         const filters = { propertyId: propertyId ?? 'any', flow, ...filtersForSlice(slice) }
         const listed = bookings.filter(({ splitKnown }) => String(splitKnown) === (filters.splitKnown ?? 'true'))
-        expect(matchingSum(listed, filters)).toBe(cents)
+        expect(sumFilteredParts(listed, filters)).toBe(cents)
       }
     }), seeded)
   })

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useProperties } from '@/hooks/useBooks'
+import { usePropertyOptions } from '@/hooks/usePropertyOptions'
 import { t } from '@/lang/i18n'
 import { type ColorName, type IconName, layout, radius, size, slopFor, space, useTheme } from '@/theme'
 import { Icon } from './Icon'
 import { labelOf } from './pickers/OptionList'
 import { OptionPicker } from './pickers/OptionPicker'
-import type { Option, OptionPickerProps, OptionValue } from './pickers/types'
+import type { OptionPickerProps, OptionValue } from './pickers/types'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
@@ -62,12 +62,6 @@ export const TogglePill = ({ label, selected, onPress }: TogglePillProps): React
       <Text variant="labelMedium" color={ink}>{label}</Text>
     </Touchable>
   )
-}
-
-/** "No property", and then the owner's properties. */
-export const usePropertyOptions = (): Option<string | null>[] => {
-  const { data: properties = [] } = useProperties()
-  return [{ value: null, label: t('common.noProperty') }, ...properties.map(({ id, name }) => ({ value: id, label: name }))]
 }
 
 interface PropertyPillProps extends Pick<OptionPickerProps<string | null>, 'value' | 'onChange'> {

@@ -8,7 +8,8 @@ import { dotted, formatMonth } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import type { ScreenProps, TransactionFilters } from '@/navigation/routes'
 import { counted } from '@/utils/reading'
-import { accountName, figureName, matchingSum } from '@/utils/transactionFeed'
+import { accountName, figureName } from '@/utils/transactionFeed'
+import { sumFilteredParts } from '@/utils/transactionParts'
 
 const NO_FILTERS: TransactionFilters = {}
 
@@ -21,7 +22,7 @@ export const TransactionListScreen = ({ route: { params: filters = NO_FILTERS } 
   // An account's sum would pass for its balance, and that of open questions means nothing.
   const summed = !filters.accountId && !filters.toReview
   const all = summed && !pages.hasNextPage ? pages.data : undefined
-  const sumCents = all ? matchingSum(all, filters) : null
+  const sumCents = all ? sumFilteredParts(all, filters) : null
 
   return (
     <Layout

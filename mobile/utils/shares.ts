@@ -4,7 +4,7 @@ import { z } from 'zod'
 import { formatMoney } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import type { ColorName } from '@/theme'
-import { matchingParts } from './transactionFeed'
+import { filterParts } from './transactionParts'
 
 /** The form holds amounts as the owner types them: without the booking's sign, and null while a field is empty. */
 export const Division = z.object({ shares: z.array(Share.extend({ amountCents: z.number().nullable().pipe(Share.shape.amountCents) })) })
@@ -19,7 +19,7 @@ export const blankShare = ({ category, propertyId, repair }: Transaction): Typed
 /** The parts that the booking has, or two to fill in. */
 export const divisionOf = (transaction: Transaction): DivisionValues => ({
   shares: transaction.parts.length > 1
-    ? withSignOf(transaction, matchingParts(transaction).map((part) => ({ repair: false, ...part })))
+    ? withSignOf(transaction, filterParts(transaction).map((part) => ({ repair: false, ...part })))
     : [blankShare(transaction), blankShare(transaction)],
 })
 

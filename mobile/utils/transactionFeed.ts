@@ -1,31 +1,11 @@
 import { addMonths, daysBetween, monthRange, yearOf } from '@mietfluss/core/calendar'
 import { groupBy } from '@mietfluss/core/collections'
-import { sumOf } from '@mietfluss/core/money'
-import type { Account, Part, Transaction } from '@mietfluss/types'
+import type { Account, Transaction } from '@mietfluss/types'
 import { capitalised, formatDay } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import type { TransactionFilters } from '@/navigation/routes'
 import { sliceName, sliceOfFilters } from './slices'
-
-type PlacedPart = Part & { propertyId: string | null }
-
-const PROPERTY_WORDS: Record<string, (id: string | null) => boolean> = { any: (id) => id !== null, none: (id) => id === null }
-
-/** The parts of a booking that count towards the figure which these filters describe. */
-export const matchingParts = (transaction: Transaction, { propertyId, category, flow }: TransactionFilters = {}): PlacedPart[] =>
-  transaction.parts
-    .map((part) => ({ propertyId: transaction.propertyId, ...part }))
-    .filter((part) => !propertyId || (PROPERTY_WORDS[propertyId]?.(part.propertyId) ?? part.propertyId === propertyId))
-    .filter((part) => !category || part.category === category)
-    .filter((part) => !flow || (flow === 'income' ? part.amountCents > 0 : part.amountCents < 0))
-
-export const centsOf = (parts: Pick<Part, 'amountCents'>[]): number => sumOf(parts, ({ amountCents }) => amountCents)
-
-/** Other currencies are left out, as in every total. Null where that leaves nothing to add up. */
-export const matchingSum = (transactions: Transaction[], filters: TransactionFilters): number | null => {
-  const inEuros = transactions.filter(({ currency }) => currency === 'EUR')
-  return inEuros.length > 0 ? sumOf(inEuros, (transaction) => centsOf(matchingParts(transaction, filters))) : null
-}
+import { sumFilteredParts } from './transactionParts'
 
 export type FeedItem =
   | { kind: 'day', key: string, day: string, sumCents: number | null }
@@ -36,7 +16,7 @@ export const feedOf = (transactions: Transaction[], filters: TransactionFilters,
   [...groupBy(transactions, ({ bookingDate }) => bookingDate)].flatMap(([day, own], dayIndex, days): FeedItem[] => {
     const whole = !hasMore || dayIndex < days.length - 1
     return [
-      { kind: 'day', key: day, day, sumCents: whole ? matchingSum(own, filters) : null },
+      { kind: 'day', key: day, day, sumCents: whole ? sumFilteredParts(own, filters) : null },
       ...own.map((transaction, index): FeedItem =>
         ({ kind: 'transaction', key: transaction.id, transaction, first: index === 0, last: index === own.length - 1 })),
     ]

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { type UseFormReturn, useWatch } from 'react-hook-form'
-import { AmountField, CheckboxField, DateField, FieldRow, Segments, SelectField, TextField, usePropertyOptions } from '@/components'
+import { AmountField, CheckboxField, DateField, FieldRow, Segments, SelectField, TextField } from '@/components'
+import { usePropertyOptions } from '@/hooks/usePropertyOptions'
 import { useLinkableContracts } from '@/hooks/useTransactions'
 import { t } from '@/lang/i18n'
 import type { EntryValues } from '@/utils/manualEntry'

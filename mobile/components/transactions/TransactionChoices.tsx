@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
-import { Card, Checkbox, Select, usePropertyOptions } from '@/components'
+import { Card, Checkbox, Select } from '@/components'
+import { usePropertyOptions } from '@/hooks/usePropertyOptions'
 import type { TransactionEdits } from '@/hooks/useTransactionEdits'
 import type { KnownTransaction } from '@/hooks/useTransactions'
 import { t } from '@/lang/i18n'

@@ -14,7 +14,7 @@ import { propertyNameOf } from '@/utils/propertyWords'
 import { explainCategory } from '@/utils/reasons'
 import { isDivided } from '@/utils/shares'
 import { sliceName, sliceOf } from '@/utils/slices'
-import { matchingParts } from '@/utils/transactionFeed'
+import { filterParts } from '@/utils/transactionParts'
 
 interface TransactionPartsProps {
   transaction: Transaction
@@ -27,7 +27,7 @@ export const TransactionParts = ({ transaction }: TransactionPartsProps): ReactN
   const { data: properties = [] } = useProperties()
   const { remittance, amountCents, currency, splitKnown, reason, propertyId } = transaction
   const contract = useLinkableContracts().find(({ id }) => id === transaction.contractId)
-  const parts = matchingParts(transaction).map((part) => ({ ...part, slice: sliceOf(part.category, splitKnown) }))
+  const parts = filterParts(transaction).map((part) => ({ ...part, slice: sliceOf(part.category, splitKnown) }))
   const isSplit = parts.length > 1 && amountCents !== 0
 
   const splitLoan = (): void => navigation.navigate('ContractForm', contract

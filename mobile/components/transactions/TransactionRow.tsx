@@ -10,7 +10,8 @@ import { type TransactionFilters, useNavigation } from '@/navigation/routes'
 import { layout, radius, space, useTheme } from '@/theme'
 import { propertyNameOf } from '@/utils/propertyWords'
 import { sliceName, slicesIn } from '@/utils/slices'
-import { centsOf, matchingParts, partyName } from '@/utils/transactionFeed'
+import { partyName } from '@/utils/transactionFeed'
+import { filterParts, sumParts } from '@/utils/transactionParts'
 
 interface TransactionRowProps {
   transaction: Transaction
@@ -26,8 +27,8 @@ export const TransactionRow = memo(({ transaction, filters, properties, first, l
   const navigation = useNavigation()
   const { colors } = useTheme()
   const { id, bookingDate, amountCents, currency, splitKnown, sample } = transaction
-  const parts = matchingParts(transaction, filters)
-  const cents = centsOf(parts)
+  const parts = filterParts(transaction, filters)
+  const cents = sumParts(parts)
   const slices = slicesIn({ parts, splitKnown })
   const name = partyName(transaction)
   const property = propertyNameOf(parts.map(({ propertyId }) => propertyId), properties)
