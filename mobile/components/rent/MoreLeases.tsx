@@ -26,7 +26,7 @@ export const MoreLeases = ({ month, board, onThisMonth }: MoreLeasesProps): Reac
   const count = useDetections().data?.filter((detection) => detection.type === 'lease' && runsIn(detection, month)).length ?? 0
   const review = { label: t('rent.review'), onPress: () => navigation.navigate('Detections') }
   const add = <Button mode="tonal" icon="plus" label={t('rent.addLease')} onPress={() => navigation.navigate('ContractForm', { type: 'lease' })} />
-  const connectBank = noBank && <Button icon="bank-outline" label={t('banks.title')} onPress={() => navigation.navigate('ConnectBank')} />
+  const connectBank = { label: t('banks.title'), onPress: () => navigation.navigate('ConnectBank') }
   const hasUnlistedLease = empty && leases.some((lease) => runsIn(lease, month))
 
   // A newly saved lease loads before its rent period, so the cached board is outdated until its refetch succeeds.
@@ -41,8 +41,8 @@ export const MoreLeases = ({ month, board, onThisMonth }: MoreLeasesProps): Reac
         title={t('rent.noData.title')}
         message={t('rent.noData.message', { month: formatMonth(month) })}
       >
-        {connectBank}
-        <Button mode="tonal" icon="file-upload-outline" label={t('statements.title')} onPress={() => navigation.navigate('ImportStatement')} />
+        <Button icon="file-upload-outline" label={t('statements.title')} onPress={() => navigation.navigate('ImportStatement')} />
+        {noBank && <Button mode="tonal" icon="bank-outline" {...connectBank} />}
       </EmptyState>
     )
   }
@@ -50,7 +50,7 @@ export const MoreLeases = ({ month, board, onThisMonth }: MoreLeasesProps): Reac
     return (
       <EmptyState icon="key-variant" title={t('rent.empty.title')} message={count > 0 ? t('rent.waiting', { count }) : t('rent.empty.message')}>
         {count > 0 && <Button icon="text-box-search-outline" {...review} />}
-        {connectBank}
+        {noBank && <Button icon="bank-outline" {...connectBank} />}
         {add}
       </EmptyState>
     )
