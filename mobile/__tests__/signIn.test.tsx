@@ -95,3 +95,8 @@ it('stays quiet if the owner backs out of Google, and otherwise exchanges its co
   expect(app.callsTo('signInWithGoogle')[0]?.body).toEqual({ identityToken: 'google', nonce: 'once' })
   expect(app.currentRoute()?.name).toBe('Portfolio')
 })
+
+it.each(['Welcome', 'SignUp'] as const)('keeps the keyboard open when its "next" key is pressed on %s', async (route) => {
+  await renderApp(route, { user: null })
+  expect(screen.getByLabelText('E-mail')).toHaveProp('submitBehavior', 'submit')
+})

@@ -22,6 +22,8 @@ export const Input = ({ label, hint, error, invalid, style, ...props }: InputPro
       aria-invalid={invalid || Boolean(error)}
       accessibilityHint={error ?? hint}
       error={invalid || Boolean(error)}
+      // The default, `blurAndSubmit`, starts closing the keyboard before the next field gets the focus.
+      submitBehavior={props.enterKeyHint === 'next' ? 'submit' : undefined}
       outlineStyle={styles.outline}
       style={[!props.multiline && styles.line, { backgroundColor: useTheme().colors.surface }, style]}
       {...props}

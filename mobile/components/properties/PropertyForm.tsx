@@ -104,7 +104,7 @@ export const PropertyForm = ({ property }: PropertyFormProps): ReactNode => {
   )
 
   const leadsTo = (next: keyof PropertyInput): Partial<InputProps> =>
-    ({ enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => setFocus(next) })
+    ({ enterKeyHint: 'next', onSubmitEditing: () => setFocus(next) })
 
   return (
     <Layout
