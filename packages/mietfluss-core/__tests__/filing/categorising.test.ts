@@ -11,6 +11,7 @@ describe('a single booking on a private account', () => {
     [950, 'Jonas Albers', 'rent', 'rent'],
     [620, 'Franz Huber', 'Zins Top 4 Jänner', 'rent'],
     [620, 'Ing. Kajetan Huber', 'Zins Jänner', 'rent'],
+    [4100, 'Kontor Hausverwaltung', 'Mietüberschuss 2025', 'rent'],
     [60, 'Bodo Nowitz', 'Garage 5 Motorrad', 'rent'],
     [-180, 'Sparkle UG', 'End of tenancy clean', 'operating_cost'],
     [-300, 'Saaleck WEG-Service GmbH', 'Hausgeld', 'maintenance_fee'],
@@ -18,6 +19,8 @@ describe('a single booking on a private account', () => {
     [-340, 'Realkanzlei Novak', 'Monatsvorschreibung Lindenstr. 12/4', 'maintenance_fee'],
     [-80, 'Kontor GmbH', 'Nebenkosten', 'operating_cost'],
     [-80, 'Stadtkasse', 'Grundsteuer', 'operating_cost'],
+    [-80, 'Stadtkasse', 'Grundsteuer A/B', 'operating_cost'],
+    [-80, 'Markt Simbach', 'Grundsteuer A Lindenstr. 12', 'operating_cost'],
     [-90, 'Elbstrom GmbH', 'Abschlag Allgemeinstrom', 'operating_cost'],
     [-612, 'Calor GmbH', 'Gerätemiete Lindenstr. 12', 'operating_cost'],
     [-529, 'Möbel Kranz', 'Spülmaschine Lindenstr. 12', 'operating_cost'],
@@ -38,10 +41,13 @@ describe('a single booking on a private account', () => {
     [420, 'Ole Brink', 'Anteil Miete Ferienhaus', 'household'],
     [285, 'Hollie Brack', 'chalet rent, my share', 'household'],
     [-129, 'Musterbank AG', 'Finanzierung Küchenkauf', 'consumer_credit'],
+    [-214, 'Gemeinde Simbach', 'Grundsteuer A', 'household'],
     [185, 'Karl Bleher', 'Pacht Flurstück 1412', 'household'],
     [-43, 'Amazon EU', '308-7418 NK796G7KKE5D', 'household'],
     [-88, 'Elbstrom GmbH', 'Abschlag Strom', 'household'],
     [-1100, OWNER, 'Entnahme Mietüberschuss', 'own_transfer'],
+    [-500, 'Petra Hoff', 'Anteil Mietüberschuss', 'own_transfer'],
+    [-500, 'Petra Hoff', 'Mieteinnahmen November', 'own_transfer'],
     [2400, 'Jonas Albers', 'Mietkaution Lindenstr. 12', 'deposit'],
     [-8.3, null, 'Abschluss Zinsen für Dispositionskredit', 'bank_charge'],
     [35, null, 'Zinsgutschrift', 'bank_charge'],
@@ -88,6 +94,26 @@ describe('an account that is used for letting', () => {
     expect([of(tax).category, of(gift).category]).toEqual(['other', 'other'])
   })
 
+  describe('with four tenants', () => {
+    const allRents = ['Jonas Albers', 'Eva Brandt', 'Kai Ott', 'Ole Brink'].flatMap((tenant) => monthly(700, tenant, 'Miete'))
+    const invoice = booking('2026-11-05', -900, 'Bodenwerk Diel', 'Re.Nr. 82700')
+
+    test('is recognised despite one private monthly debit', () => {
+      const { of } = file([...allRents, ...monthly(-80, 'Steuerberater Lenz', 'Mandant 4412'), invoice])
+      expect(of(invoice).reason.category).toBe('letting_account')
+    })
+
+    test('is not recognised if it has monthly card payments', () => {
+      const { of } = file([...allRents, ...monthly(-80, 'REWE', 'Kartenzahlung'), invoice])
+      expect(of(invoice).category).toBe('unassigned')
+    })
+
+    test('makes an employer\'s contributions an operating cost', () => {
+      const contributions = monthly(-56, 'Knappschaft-Bahn-See', 'Beitrag 99120331')
+      expect(file([...contributions, ...allRents]).filings[0]!.category).toBe('operating_cost')
+    })
+  })
+
   test('makes a person\'s single payment for a named month rent', () => {
     const payment = booking('2026-10-15', 200, 'Eva Brandt', 'Oktober')
     expect(file([...rents, payment]).of(payment).category).toBe('rent')
@@ -116,6 +142,18 @@ describe('the owner\'s own home', () => {
     const { of, suggestions } = file([...letting(), ...fees], { properties: [LINDEN] })
     expect(suggestions).toContainEqual(expect.objectContaining({ address: 'Amselhalde 2', question: 'home_or_property', propertyId: null }))
     expect(of(fees[0]!)).toMatchObject({ propertyId: null, toReview: true })
+  })
+
+  test.each([['Studierendenwerk', 'Miete Lena'], ['Erich Voll', 'Praxismiete']])('is not ruled out by rent paid to %s for "%s"', (payee, text) => {
+    const tax = booking('2026-11-16', -190, 'Stadtkasse', 'Grundsteuer')
+    const bookings = [tax, booking('2026-11-16', -60, 'Stadtkasse', 'Grundsteuer Lindenstr. 12'), ...letting(), ...monthly(-420, payee, text)]
+    expect(file(bookings, { properties: [LINDEN] }).of(tax)).toMatchObject({ propertyId: null, toReview: true })
+  })
+
+  test('is asked about despite household bills if the owner pays rent and a tenant names no address', () => {
+    const bills = [...monthly(-80, 'Elbstrom GmbH', 'Abschlag Strom Amselhalde 2'), ...monthly(-40, 'Telekom', 'DSL Amselhalde 2')]
+    const { suggestions } = file([...privateLife(), ...monthly(950, 'Jonas Albers', 'Miete'), ...monthly(-720, 'Erich Voll', 'Miete'), ...fees, ...bills])
+    expect(suggestions).toContainEqual(expect.objectContaining({ address: 'Amselhalde 2', question: 'home_or_property' }))
   })
 
   test('keeps the settlement with its landlord, and a partner\'s half of its rent', () => {
@@ -194,6 +232,10 @@ describe('a booking\'s property', () => {
   test('is not the only one entered when the bookings show a second', () => {
     const bookings = [tax('Grundsteuer'), ...monthly(700, 'Eva Brandt', 'Miete Birkenweg 3')]
     expect(file(bookings, { properties: [LINDEN] }).filings.map(({ propertyId }) => propertyId)).toEqual(Array(7).fill(null))
+  })
+
+  test('is not the only one entered when a booking names a street with its type in front', () => {
+    expect(file([tax('Grundsteuer Str.d.Friedens 8')], { properties: [LINDEN] }).filings[0]!.propertyId).toBeNull()
   })
 
   test('is the only one although two of its flats pay fees, but not for a bill that names another street', () => {

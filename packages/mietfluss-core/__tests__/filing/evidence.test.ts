@@ -33,7 +33,7 @@ test.each([
   ['Kaltmiete', 'rent'], ['MIETZINS JAENNER', 'rent'], ['Miete03/26', 'rent'], ['Meite', 'rent'], ['Kosten der Unterkunft', 'rent'],
   ['Haus geld', 'fee'], ['GuthabenNebenkosten', 'utilities'], ['NK-Abr. 2025', 'statement'], ['Wohngebaudeversicherung', 'buildingCost'],
   ['Kauzion 3', 'deposit'], ['KAUCION 2', 'deposit'], ['Nebenksoten', 'utilities'], ['Hauszins', 'rent'],
-  ['Rg 5890 Treppenhaus', 'landlordCost'],
+  ['Rg 5890 Treppenhaus', 'landlordCost'], ['Sofortdarl. 448120', 'loan'],
 ])('"%s" speaks of %s', (text, topic) => {
   expect([...read(text).topics.keys()]).toContain(topic)
 })
@@ -49,6 +49,7 @@ test.each([
   ['MIETE LINDENSTR.12', 'Lindenstraße 12'], ['Hausgeld Karl-Marx-Str. 7a WE 3', 'Karl-Marx-Straße 7a'], ['Miete Berliner Str. 5', 'Berliner Straße 5'],
   ['GRUNDSTEUER AN DER ALTEN FAEHRE 3', 'An der Alten Faehre 3'], ['Vorschreibung Fasaneng. 7/4', 'Fasanengasse 7'],
   ['WEG Uferweg 18 c/o Kontor', 'Uferweg 18'], ['WEG Uferweg 12-14', 'Uferweg 12-14'], ['Miete Alte Poststraße 9', 'Alte Poststraße 9'],
+  ['Miete Straße des Friedens 8', 'Straße des Friedens 8'], ['GRUNDSTEUER ALLEE DER KOSMONAUTEN 12', 'Allee der Kosmonauten 12'],
 ])('"%s" names %s', (text, address) => {
   expect(presentable(typedStreet(text)!.spelled)).toBe(address)
 })
@@ -59,6 +60,10 @@ test.each([
   ['Miete Wohnung 03/26', null], ['Miete Fasanengasse 7/2/14', { number: '14' }],
 ])('"%s" names the unit %j', (text, unit) => {
   expect(read(text).unit).toEqual(unit)
+})
+
+test.each(['Wohn.Eig.Gem.', 'Eig.Gem.', 'WohnungsEG', 'ETW-Gemeinschaft', 'GWE'])('"%s Lindenstr. 12" is an owners\' association', (prefix) => {
+  expect([...readParty(`${prefix} Lindenstr. 12`).topics.keys()]).toContain('association')
 })
 
 test('references are neither dates nor amounts', () => {

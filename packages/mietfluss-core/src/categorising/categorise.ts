@@ -59,7 +59,7 @@ const categoriseUnlocatedCost = (entry: Entry, found: Categorised, { couldBeHome
 const isHouseBill = (entry: Entry): boolean => {
   const { nature, weight } = entry.verdict
   if (nature === 'household') {
-    return shows(entry, 'diyStore') || (weight < 70 && showsAny(entry, ['trade', 'repair']))
+    return shows(entry, 'diyStore') || (weight < 70 && showsAny(entry, ['trade', 'repair', 'payrollAgency']))
   }
   return nature === 'cost' || (nature === 'unknown' && shows(entry, 'out') && (showsAny(entry, ['invoice', 'firm']) || isTradeName(entry.profile.party)))
 }

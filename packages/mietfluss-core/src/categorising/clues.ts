@@ -20,6 +20,7 @@ export const LETTING_CLUES = {
     [64, 'rent', 'out', 'refund'],
     [64, 'rent', 'out', 'returned'],
     [63, 'rent', 'dwelling', 'in'],
+    [62, 'rent', 'drawing', 'manager', 'in'],
     [60, 'rent', 'in'],
     [60, 'drawing', 'manager', 'in'], // A manager who collects the rent passes it on.
     [59, 'fee', 'person', 'in'],
@@ -126,6 +127,7 @@ export const LETTING_CLUES = {
     [78, 'landlordCost', 'out'],
     [78, 'commonElectricity', 'supply', 'out'],
     [76, 'propertyTax', 'out'],
+    [76, 'farmlandTax', 'atAddress', 'out'], // The "A" may be an initial: "Grundsteuer A.-Bebel-Str. 3".
     [76, 'buildingCost', 'municipality', 'atAddress'],
     [68, 'landlordService', 'out'],
     [66, 'letting', 'out'],
@@ -216,6 +218,7 @@ export const PRIVATE_CLUES = {
     [79, 'private', 'buildingCost'],
     [75, 'privateBill', 'out'],
     [75, 'hire'],
+    [75, 'farmlandTax'],
     [74, 'support', 'out'],
     [62, 'share', 'relative', 'in'],
     [62, 'household', 'relative', 'in'],

@@ -1,4 +1,4 @@
-import { commonest, distinct, flatMap, groupBy, hasSeveralValues, mostly } from '../collections'
+import { commonest, distinct, flatMap, groupBy, hasSeveralValues, mostly, type Some } from '../collections'
 import { isTradeName } from '../evidence/parties'
 import type { Sign } from '../evidence/profiles'
 import { namesOnePart } from '../loans/printedParts'
@@ -6,6 +6,8 @@ import { type Entry, type Evidence, NO_VERDICT, shows, showsAny } from '../entry
 import { CONVINCING, HINT, isPrivate, type Nature, SMALL_AMOUNT_CENTS } from './clues'
 
 const DAYS_PER_MONTH = 30
+/** A larger monthly debit by a property manager is more likely the owner's own rent than a maintenance fee. */
+const MAX_UNLABELLED_FEE_CENTS = 50_000
 const REFUND_SIGNS: Sign[] = ['returned', 'returnCode', 'refund']
 
 /** Whether a booking is of the nature that most of its payer's are, though it does not say so. */
@@ -22,12 +24,26 @@ const inheritsNature = (entry: Entry, usual: Nature, isOnlyPrivate: boolean): bo
 
 const getNature = ({ verdict }: Entry): Nature => verdict.nature
 
+/** A debit without evidence is a fee or an instalment if another debit of that amount to the same payee is recognised as one. */
+const propagateVerdictByAmount = (payerEntries: Entry[]): void => {
+  const contractDebits = payerEntries.filter(({ verdict, amountCents }) =>
+    amountCents < 0 && (verdict.nature === 'fee' || verdict.nature === 'loan') && verdict.weight >= CONVINCING && verdict.reason !== 'chosen')
+  const verdictsByAmount = new Map(contractDebits.map(({ amountCents, verdict }) => [amountCents, verdict]))
+  for (const entry of payerEntries.filter(({ verdict }) => verdict.nature === 'unknown')) {
+    entry.verdict = verdictsByAmount.get(entry.amountCents) ?? entry.verdict
+  }
+}
+
 /** Applies a payer's majority nature to its inconclusive bookings, such as a supplier's refund or an employer's transfer without text. */
 const propagatePayerNature = (payerEntries: Entry[]): void => {
   if (!hasSeveralValues(payerEntries, getNature)) {
     return
   }
   const nature = commonest(payerEntries, getNature) ?? 'unknown'
+  if (nature === 'unknown') {
+    propagateVerdictByAmount(payerEntries)
+    return
+  }
   const outliers = payerEntries.filter(({ verdict }) => verdict.nature !== nature)
   const isOnlyPrivate = isPrivate(nature) && outliers.every(({ verdict }) => verdict.nature === 'unknown' || isPrivate(verdict.nature))
   for (const entry of outliers.filter((outlier) => outliers.length * 2 < payerEntries.length && inheritsNature(outlier, nature, isOnlyPrivate))) {
@@ -80,6 +96,16 @@ const classifyRecurringCredit = (entry: Entry): void => {
   }
 }
 
+/** A property manager's monthly debit often holds only account numbers. Its amount must fit the fee of a flat or a parking space. */
+const classifyManagerDebit = (entry: Entry): void => {
+  const isUnexplained = entry.isRecurring && entry.verdict.nature === 'unknown' && shows(entry, 'out') && !shows(entry, 'invoice')
+  const isSmallAmount = entry.cents < SMALL_AMOUNT_CENTS
+  const hasFeeAmount = shows(entry, 'parking') ? isSmallAmount : !isSmallAmount && entry.cents <= MAX_UNLABELLED_FEE_CENTS
+  if (isUnexplained && hasFeeAmount) {
+    entry.verdict = { nature: 'fee', weight: HINT, reason: 'payee', evidence: entry.booking.counterparty }
+  }
+}
+
 /** If a loan is regularly debited twice on one day and only one booking names its part, the other booking is the other part. */
 const inferUnnamedLoanParts = (payerEntries: Entry[]): void => {
   const instalments = payerEntries.filter((entry) => entry.verdict.nature === 'loan' && entry.references.length > 0
@@ -101,7 +127,7 @@ const inferUnnamedLoanParts = (payerEntries: Entry[]): void => {
 /** Bookings without a name share a payer key, but are unrelated. */
 const hasPartyName = ({ profile }: Entry): boolean => profile.party.key !== ''
 
-const refinePayerEntries = (payerEntries: Entry[]): void => {
+const refinePayerEntries = (payerEntries: Some<Entry>): void => {
   if (payerEntries.some(({ verdict }) => verdict.nature === 'loan')) {
     inferUnnamedLoanParts(payerEntries)
   }
@@ -111,6 +137,9 @@ const refinePayerEntries = (payerEntries: Entry[]): void => {
   propagatePayerNature(namedEntries)
   markRecurringAmounts(namedEntries)
   credits.forEach(classifyRecurringCredit)
+  if (shows(payerEntries[0], 'propertyManager')) {
+    namedEntries.forEach(classifyManagerDebit)
+  }
 }
 
 /** Updates the entries in place with what the other bookings of each payer show. */

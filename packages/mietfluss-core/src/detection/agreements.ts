@@ -8,7 +8,7 @@ import type { Unit } from '../evidence/units'
 import type { Place } from '../properties/places'
 import type { OwnerContext } from '../properties/ownerContext'
 import { type Claim, claimSeries } from './claims'
-import { type Doubt, findDoubt, isWorded, sharesOwnRent } from './doubts'
+import { couldFillVacancy, type Doubt, findDoubt, isWorded, sharesOwnRent } from './doubts'
 import { idFrom } from './ids'
 import { joinSeries } from './joinSeries'
 import { createOccupancyResolver } from './occupancy'
@@ -120,7 +120,7 @@ export const detectContracts = (books: Books, all: Series[], ownerContext: Owner
       entriesOf(series).forEach((entry) => atHome.add(entry))
     } else if (isDismissed(series)) {
       entriesOf(series).forEach((entry) => dismissed.add(entry))
-    } else if (agreement.type === 'lease' && !agreement.place && doubt?.leansPrivate && occupancy !== 'vacancy') {
+    } else if (agreement.type === 'lease' && !agreement.place && doubt?.leansPrivate && !couldFillVacancy(series, occupancy)) {
       entriesOf(series).forEach((entry) => unrelated.add(entry))
     } else {
       agreement.doubt = doubt

@@ -1,4 +1,4 @@
-import { CONVINCING } from '../categorising/clues'
+import { CONVINCING, HINT } from '../categorising/clues'
 import { type Entry, shows, showsAny } from '../entry'
 import { countOf, distinct, type Some } from '../collections'
 import { isFirstName } from '../evidence/firstNames'
@@ -24,6 +24,8 @@ const SMALL_INSTALMENT_CENTS = 35_000
 const MIN_COMPOUND_LENGTH = 12
 /** In a loan's text, a shorter unknown word is probably an abbreviation. */
 const MIN_PURPOSE_LENGTH = 7
+const MIN_UNIQUE_AMOUNTS_TO_DOUBT = 3
+const MIN_UNIQUE_AMOUNTS_TO_REJECT = 5
 
 export const isWorded = (series: Series[]): boolean => {
   const entries = entriesOf(series)
@@ -38,14 +40,21 @@ const statesUnknownPurpose = ({ names, entries }: { names: string[], entries: En
   names.some(({ length }) => length >= minLength) && !names.some(isFirstName)
   && !entries.some((entry) => entry.profile.wording.streets.some(({ looks }) => looks === 'street') || namesProperty(entry, ownerContext))
 
+/** Whether at least `minCount` bookings exist and no amount occurs twice. */
+const hasOnlyUniqueAmounts = (entries: Entry[], minCount: number): boolean =>
+  entries.length >= minCount && distinct(entries.map(({ cents }) => cents)).length === entries.length
+
+/** Whether a doubtful income series could be the rent of a unit that has no other tenant. A rent repeats its amount. */
+export const couldFillVacancy = (series: Series[], occupancy: Occupancy): boolean =>
+  occupancy === 'vacancy' && !hasOnlyUniqueAmounts(entriesOf(series), MIN_UNIQUE_AMOUNTS_TO_REJECT)
+
 /** For an income series without a word of letting. A person's unknown word may be a surname, so it counts only for a small amount. */
 const isUnlikeRent = (series: Series, ownerContext: OwnerContext): boolean => {
   const { entries, party, usualCents } = series
-  const hasVaryingAmounts = entries.length > 2 && distinct(entries.map(({ cents }) => cents)).length === entries.length
   const isSmallOrFromFirm = usualCents <= MAX_PARKING_CENTS || !party.isPerson
   const namesNumberedUnit = entries.some(({ profile }) => profile.wording.streets.some(({ number, looks }) => number && looks !== 'term'))
   const repaysDebt = entries.every((entry) => showsAny(entry, ['instalment', 'irregular']) && shows(entry, 'person'))
-  return hasVaryingAmounts || repaysDebt
+  return hasOnlyUniqueAmounts(entries, MIN_UNIQUE_AMOUNTS_TO_DOUBT) || repaysDebt
     || (isSmallOrFromFirm && !namesNumberedUnit && statesUnknownPurpose(series, 1, ownerContext))
     || (isTradeName(party) && statesUnknownPurpose(series, MIN_COMPOUND_LENGTH, ownerContext))
 }
@@ -60,7 +69,7 @@ export const sharesOwnRent = ([only, second]: Some<Series>, { ownRentCents, isFu
 }
 
 export const findDoubt = (series: Some<Series>, place: Place | null, occupancy: Occupancy, ownerContext: OwnerContext): Doubt | null => {
-  const { useOf, isLetting, isPersonal, mayPayForHome, locatedLoans } = ownerContext
+  const { useOf, isLetting, isPersonal, mayPayForHome, locatedLoans, ownRentCents } = ownerContext
   const [{ type, usualCents }] = series
   const [use, entries] = [useOf(place), entriesOf(series)]
   if (use === 'probably home' || use === 'probably let') {
@@ -80,6 +89,10 @@ export const findDoubt = (series: Some<Series>, place: Place | null, occupancy: 
     const names = series[0].names.filter((name) => mortgage && !mortgage.names.includes(name))
     const financesSomethingElse = statesUnknownPurpose({ names, entries }, MIN_PURPOSE_LENGTH, ownerContext)
     return { question: 'is_it_letting', leansPrivate: financesSomethingElse || (usualCents < SMALL_INSTALMENT_CENTS && !printsParts) }
+  }
+  // A property manager's debit without a keyword may be the owner's own rent, unless another payee gets that.
+  if (type === 'maintenance_fee' && entries.every(({ verdict }) => verdict.weight <= HINT)) {
+    return { question: 'is_it_letting', leansPrivate: amidPrivateLife && ownRentCents === null }
   }
   if (hasRentHint(series) || isWorded(series)) {
     return null

@@ -1,5 +1,5 @@
 import { TEXT_WORDS } from '../vocabulary'
-import { STREET_ENDINGS, STREET_LINKS, STREET_OPENERS } from '../vocabulary/addresses'
+import { STREET_ENDINGS, STREET_LINKS, STREET_OPENERS, STREET_PREFIXES } from '../vocabulary/addresses'
 import { wholeWordsOf } from './lexicon'
 import { endOf, fold, inTitleCase, isLetters, listed, type Word, splitWords } from './words'
 
@@ -31,6 +31,7 @@ const SHORT_ENDINGS = new Map(STREET_ENDINGS.flatMap((forms) => forms.map((form)
 const ENDING = new RegExp(`^.{3,}?(${[...SHORT_ENDINGS.keys()].join('|')})$`)
 const OPENERS = new Set(listed(STREET_OPENERS))
 const LINKS = new Set(listed(STREET_LINKS))
+const PREFIXES = new Set(listed(STREET_PREFIXES))
 const TERMS = wholeWordsOf(TEXT_WORDS)
 const NOT_A_SQUARE = /(stell|park|liege|arbeits|kita|garagen)pl$/
 /** What makes the number before it a quantity, an amount or an ordinal. */
@@ -69,6 +70,8 @@ const firstWordOf = (text: string, words: Word[], last: number): number => {
   return linked < first && !TERMS.has(before(first)) ? first - 1 : first
 }
 
+const followsStreetPrefix = (words: Word[], index: number): boolean => PREFIXES.has(`${getPreviousWord(words, index - 1)} ${getPreviousWord(words, index)}`)
+
 /** The longest street ending of a folded word, or '' for none. */
 const findEnding = (word: string): string => ENDING.exec(word)?.[1] ?? ''
 
@@ -90,10 +93,11 @@ const readMention = (text: string, words: Word[], word: Word, index: number): St
   }
   const ending = apart ? '' : findEnding(word.folded)
   const street = apart ? word.folded + apart : abbreviateEnding(word.folded, ending)
-  const held = words.slice(firstWordOf(text, words, index), index + (apart ? 2 : 1))
+  const hasPrefix = house !== null && followsStreetPrefix(words, index)
+  const held = words.slice(hasPrefix ? index - 2 : firstWordOf(text, words, index), index + (apart ? 2 : 1))
   const abbreviated = text.startsWith('.', endOf(lastWord))
   const hasEnding = apart !== undefined || (ending === 'g' ? word.folded.length > 5 && abbreviated : ending !== '')
-  const looksLikeStreet = hasEnding || (house !== null && held.length > 1 && OPENERS.has(held[0]?.folded ?? ''))
+  const looksLikeStreet = hasEnding || hasPrefix || (house !== null && held.length > 1 && OPENERS.has(held[0]?.folded ?? ''))
   return {
     street,
     number: house?.number ?? null,
@@ -139,4 +143,4 @@ export const presentable = (address: string): string =>
     .replace(/(p)l\.(?= ?\d)/i, '$1latz')
     .replace(/[.,]? ?(?:nr\.? ?)?(?=\d)/i, ' ')
     .replace(/(s)tr(?:asse)?(?= \d|$)/i, '$1traße')
-    .replace(/ De([rnm]) /, ' de$1 ')
+    .replace(/ De([rnms]) /, ' de$1 ')

@@ -27,7 +27,7 @@ const partyTopicsIn = createLexicon(PARTY_WORDS)
 const FILLERS = new Set(listed(NAME_FILLERS))
 const TITLES = new Set(['ing', 'mag', 'dr', 'di', 'dipl'])
 /** Followed by a street, these name an owners' association: "EG Uferweg 18". */
-const ASSOCIATION_PREFIXES = new Set(listed('eg, gde, gem, gemeinschaft, eigentümer'))
+const ASSOCIATION_PREFIXES = new Set(listed('eg, gde, gwe, gem, gemeinschaft, eigentümer'))
 /** These are surnames too. */
 const PERSONAL_TOPICS = new Set<PartyTopic>(['trade', 'shop', 'supplier'])
 /** A firm is often named after what it bills for. */

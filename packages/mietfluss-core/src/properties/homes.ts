@@ -29,6 +29,7 @@ export interface Homes {
 }
 
 const ONLY_WHEN_LET: Sign[] = ['landlordCost', 'letting', 'commonElectricity']
+const STATED_HOME = 12
 const SURELY_HOME = 4
 const LIVED_IN = 3
 /** A staircase's light costs less. */
@@ -39,6 +40,9 @@ const isOwnersBill = (entry: Entry): boolean =>
 
 const isOwnRent = (entry: Entry): boolean => entry.verdict.nature === 'own_home' && shows(entry, 'rent') && entry.cents > MAX_PARKING_CENTS
 
+/** Rent for business premises or a child's student room does not show that the owner lives in a rented home. */
+const isRentForHome = (entry: Entry): boolean => isOwnRent(entry) && !showsAny(entry, ['commercialUnit', 'studentHousing'])
+
 const isHouseholdElectricity = (entry: Entry): boolean =>
   (shows(entry, 'electricity') || (shows(entry, 'supplier') && shows(entry, 'household')))
   && !showsAny(entry, ONLY_WHEN_LET) && entry.cents >= HOUSEHOLD_ELECTRICITY_CENTS
@@ -46,7 +50,7 @@ const isHouseholdElectricity = (entry: Entry): boolean =>
 /** Above zero speaks for the owner's home, below for a let property. */
 const scoreHomeEvidence = (entries: Entry[], hasTenant: boolean, isLetting: (account: BankAccount | null) => boolean): number => sumWeights(
   weighIf(20, countOf(entries, isOwnRent) > 1),
-  weighIf(12, entries.some((entry) => shows(entry, 'ownHome'))),
+  weighIf(STATED_HOME, entries.some((entry) => shows(entry, 'ownHome'))),
   weighIf(4, entries.some((entry) => showsAny(entry, ['residence', 'private']))),
   weighIf(2, entries.some(isHouseholdElectricity)),
   weighIf(1, entries.some((entry) => showsAny(entry, ['supply', 'supplier']) || (shows(entry, 'prepayment') && entry.verdict.nature === 'unknown'))),
@@ -83,7 +87,7 @@ export const findHomes = (
   const rented = new Set(leases.map(({ place }) => place))
   const scoreOf = memoised((place: Place) => (place.properties.length > 0 ? -Infinity : scoreHomeEvidence(byPlace.get(place) ?? [], rented.has(place), isLetting)))
   const places = [...byPlace.keys()]
-  const ownRents = entries.filter(isOwnRent)
+  const ownRents = entries.filter(isRentForHome)
   const ownRentCents = ownRents.length > 1 ? commonest(ownRents, ({ cents }) => cents) : null
 
   const sureHomes = places.filter((place) => scoreOf(place) >= SURELY_HOME)
@@ -97,11 +101,17 @@ export const findHomes = (
   const hasUnlocatedTenant = leases.some((lease) => !lease.place && occupiesFlat(lease))
   const areAllTenantsAtProperties = letsElsewhere && doTenantsFitProperties(books.properties, leases, unitsOf)
   const likeliest = sole(bestOf(places.filter((place) => scoreOf(place) < SURELY_HOME), scoreOf))
+  /** An owner who rents their home may pay the electricity and internet of a flat that they let with bills included. */
+  const mayBeLetInclusive = (place: Place): boolean =>
+    scoreOf(place) < STATED_HOME && ownRentCents !== null && hasUnlocatedTenant && !areAllTenantsAtProperties && anyAt(place, isOwnersBill)
 
   const inferUse = memoised((place: Place): PlaceUse => {
     const score = scoreOf(place)
-    if (score >= SURELY_HOME || (place.calledHome && place.properties.every(({ deleted }) => deleted))) {
+    if (place.calledHome && place.properties.every(({ deleted }) => deleted)) {
       return 'home'
+    }
+    if (score >= SURELY_HOME) {
+      return mayBeLetInclusive(place) ? 'probably home' : 'home'
     }
     if (score < 0) {
       return 'let'

@@ -43,18 +43,33 @@ export interface OwnerContext extends Homes {
 
 const PRIVATE_LIFE = new Set<Nature>(['household', 'income', 'consumer_credit', 'own_home'])
 const MIN_BOOKINGS = 5
+/** Private bookings per letting booking on a letting account. */
+const MAX_PRIVATE_RATIO = 0.08
+/** The limit instead if the account is named as a letting account, or its private bookings are debits of a few payees. */
+const MAX_EXPLAINED_PRIVATE_RATIO = 0.3
+const MAX_PRIVATE_PAYEE_COUNT = 2
 
 /** Taxes, transfers and bank fees are on both kinds of account, and count for neither. */
 const isPrivateLife = (entry: Entry): boolean => PRIVATE_LIFE.has(entry.verdict.nature) && !showsAny(entry, ['municipality', 'diyStore'])
 
+/** A tax adviser's or a phone company's monthly debit adds many bookings, but does not make an account personal. */
+const areBillsOfFewPayees = (privateEntries: Entry[]): boolean =>
+  privateEntries.every(({ verdict, profile }) => verdict.nature === 'household' && !profile.isCardPayment)
+  && distinct(privateEntries.map(({ payer }) => payer)).length <= MAX_PRIVATE_PAYEE_COUNT
+
+const isPrivateUseMinor = (account: BankAccount, privateEntries: Entry[], lettingCount: number): boolean => {
+  const ratio = privateEntries.length / lettingCount
+  return ratio <= MAX_PRIVATE_RATIO
+    || (ratio <= MAX_EXPLAINED_PRIVATE_RATIO && (LETTING_ACCOUNT_NAME.test(fold(account.name)) || areBillsOfFewPayees(privateEntries)))
+}
+
 const inferAccountUse = (account: BankAccount, entries: Entry[]): 'letting' | 'personal' | null => {
   const lettingCount = countOf(entries.filter(mayBeLetting), ({ verdict }) => verdict.weight >= HINT)
-  const privateCount = countOf(entries, isPrivateLife)
-  const tolerated = LETTING_ACCOUNT_NAME.test(fold(account.name)) ? 0.3 : 0.08
-  if (lettingCount >= MIN_BOOKINGS && privateCount <= lettingCount * tolerated && entries.some(({ verdict }) => verdict.nature === 'rent')) {
+  const privateEntries = entries.filter(isPrivateLife)
+  if (lettingCount >= MIN_BOOKINGS && isPrivateUseMinor(account, privateEntries, lettingCount) && entries.some(({ verdict }) => verdict.nature === 'rent')) {
     return 'letting'
   }
-  return privateCount >= MIN_BOOKINGS ? 'personal' : null
+  return privateEntries.length >= MIN_BOOKINGS ? 'personal' : null
 }
 
 /** Learns what each account is used for, and where the owner lives. */

@@ -14,6 +14,10 @@ export const STREET_OPENERS = 'am, im, an, auf, in, zum, zur, beim, hinter, hint
 /** Words between such an opener and the name: "An der Alten Mühle 3". */
 export const STREET_LINKS = 'der, den, dem, alte, alten, alter, neue, neuen, neuer, große, großen, kleine, kleinen, obere, oberen, untere, unteren, hohen, lange, langen, sankt'
 
+/** The first two words of a street's name that has its type in front: "Straße des Friedens 8". */
+export const STREET_PREFIXES = `
+  straße der, straße des, straße d, str der, str des, str d, platz der, platz des, platz d, pl der, pl des, pl d, allee der, allee des, allee d`
+
 /** Words that are followed by a number, or stand beside a name, without being a street or a name. */
 export const FILLER_WORDS = {
   filler: `

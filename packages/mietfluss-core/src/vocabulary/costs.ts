@@ -2,6 +2,10 @@ const COMMON_ELECTRICITY = `
   allgemeinstrom*, allg strom, strom allg*, hausstrom*, gemeinschaftsstrom*, treppenhausstrom*, treppenlicht*, hauslicht*, hoflicht*,
   flurlicht*, hofbeleucht*, hausbeleucht*, flurbeleucht*, treppenbeleucht*, garagenbeleucht*`
 
+const PROPERTY_TAX = `
+  *grundsteuer*, grundst, grundsteu*, grdst, grst, grundbesitzabg*, grundbes abg*, grundabgabe*, grundstücksabg*, gba, property tax,
+  grundsteuer a b, grundsteuer a u b, grundsteuer a und b`
+
 /** What the bills for a building say, from those that only landlords get to those that every household does. */
 export const COST_WORDS = {
   landlordCost: `
@@ -18,7 +22,7 @@ export const COST_WORDS = {
     verwaltungsentgelt*, management fee*, rechtsschutz vermieter*, hug, verwaltung sondereigentum*, mietinkasso*, grundbes haftpfl*,
     stiegenhaus*, ${COMMON_ELECTRICITY}`,
   buildingCost: `
-    *grundsteuer*, grundst, grundsteu*, grdst, grst, grundbesitzabg*, grundbes abg*, grundabgabe*, grundstücksabg*, grundstücksgeb*, gba,
+    ${PROPERTY_TAX}, grundsteuer a, grundstücksgeb*,
     gemeindeabgabe*, hausabgabe*, hausbesitzabg*, kommunalabg*, abgaben, abgabenbescheid*, benutzungsgeb*, erbbauzins*, erbpacht*,
     baurechtszins*, müll, *müll, müllabf*, müllgeb*, müllents*, müllabg*, mülltonne*, müllbeseit*, restmüll*, biotonne*, *abfall*,
     straßenreinig*, str reinig*, gehwegreinig*, winterdienst*, schneeräum*, *abwasser*, schmutzwasser*, niederschlag*, regenwasser*,
@@ -26,11 +30,13 @@ export const COST_WORDS = {
     wassergeb*, wasserzins, wasserbezug*, wasserabschl*, wasserversorg*, trinkwasser*, frischwasser*, deichbeitr*, deichverband*,
     schornsteinf*, kaminkehr*, kaminfeg*, rauchfang*, essenkehr*, feuerstätten*, abgasmess*, abgaswege*, immissionsmess*, *gebäudevers*,
     *wohngebäude*, wohngeb, gebäude, geb vers*, vgv, gebäudehaftpfl*, gebäudebündel*, feuervers*, brandvers*, elementar*, leitungswasser*,
-    sturmschaden*, rauchmelder*, rauchwarnmeld*, rwm, feuerlöscher*, energieausweis*, aufzug*, property tax, land tax, building insurance,
+    sturmschaden*, rauchmelder*, rauchwarnmeld*, rwm, feuerlöscher*, energieausweis*, aufzug*, land tax, building insurance,
     buildings insurance, chimney*, waste collection, ground rent, eigenheimvers*, gewässer*, kabelanschl*, kabelgeb*, tankmiete,
     tonnenmiete, eigenheimbündel*, eigenheimschutz*, eigenheimpol*, bündelvers*, hausvers*, erbbaurecht*, erbbau, behältermiete, sturmvers*,
     gebäudebrand*, *kläranlage*, kehr*`,
-  propertyTax: '*grundsteuer*, grundst, grundsteu*, grdst, grst, grundbesitzabg*, grundbes abg*, grundabgabe*, grundstücksabg*, gba, property tax',
+  propertyTax: PROPERTY_TAX,
+  /** The tax on farmland and forest. */
+  farmlandTax: 'grundsteuer a',
   supply: `
     strom, *strom, stromabschl*, stromrechn*, stromkost*, stromliefer*, gas, erdgas*, gasabschl*, gasliefer*, flüssiggas*, *wärme,
     fernwärme*, heizöl*, *pellets, brennholz, energie, teilbetrag, electricity, heating, ökostrom, naturstrom, heizungsstrom*,

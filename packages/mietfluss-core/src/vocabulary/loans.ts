@@ -1,7 +1,7 @@
 /** What lenders and borrowers write. A bank's label for printed interest or repayment belongs in `interest` or `principal`. */
 export const LOAN_WORDS = {
   loan: `
-    *darlehen*, *darlehn*, darl, *kredit, kreditrate*, kreditkonto*, kreditkto, kreditnr, kreditnummer, kreditvertr*, kreditrückz*,
+    *darlehen*, *darlehn*, *darl, *kredit, kreditrate*, kreditkonto*, kreditkto, kreditnr, kreditnummer, kreditvertr*, kreditrückz*,
     kredittilg*, kreditzins*, finanzierung*, annuität*, pauschalrate*, abstattung*, kapitaldienst, loan*, annu, annuit, dl, darlnr, z t,
     leistungsrate*, schuldendienst*`,
   mortgage: `

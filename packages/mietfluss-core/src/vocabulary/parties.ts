@@ -1,3 +1,6 @@
+const PROPERTY_MANAGER = 'hausverw*, hausverwalt*, immobilienverw*, grundstücksverw*, liegenschaftsverw*, property management'
+const STUDENT_HOUSING = 'studierendenwerk*, studentenwerk*, studentenwohnheim*, studentenheim*, wohnheim*'
+
 /** What a counterparty's name says of it. */
 export const PARTY_WORDS = {
   firm: `
@@ -25,15 +28,18 @@ export const PARTY_WORDS = {
   association: `
     weg, gdwe, wohnungseigent*, *eigentümergem*, eigentümer gem*, eigentümerg, eigentumsgem*, eigent gem*, etg, miteigentümer*,
     gemeinschaft der wohnungs*, gem d wohnungs*, hausgemeinschaft*, hausgeldkonto, wohnanlage*, wohnungseigentum, wohnpark*,
-    garagengemeinschaft*, hauskonto, hausinhabung*, teileigentümer*`,
+    garagengemeinschaft*, hauskonto, hausinhabung*, teileigentümer*, eig gem*, wohnungseg, etw gemeinschaft*`,
   manager: `
-    *verwaltung*, *verwalter*, hausverw*, immobilienverw*, verw, hv, immobilien*, immo, *treuhand*, *treuhänd*, realitäten*, liegenschaft*,
-    grundbesitz, wohnbau*, wohnungsbau*, property management, realkanzlei*, realbüro*, realverw*, anderkonto, wohnungsges*, residential,
+    *verwaltung*, *verwalter*, verw, hv, immobilien*, immo, *treuhand*, *treuhänd*, realitäten*, liegenschaft*,
+    grundbesitz, wohnbau*, wohnungsbau*, realkanzlei*, realbüro*, realverw*, anderkonto, wohnungsges*, residential,
     properties, estates, *hausverwalt*, *immobilien, immobilienkanzlei*, residential management, block management, hausmanagement*,
-    wohnungsmanagement*`,
+    wohnungsmanagement*, ${PROPERTY_MANAGER}`,
+  /** The terms of `manager` that no other business uses. */
+  propertyManager: PROPERTY_MANAGER,
   housingCompany: `
     *baugenossenschaft*, wohnungsgenossenschaft*, wohngenossenschaft*, bauverein*, wiener wohnen, vonovia, deutsche wohnen, leg wohnen,
-    saga, degewo, gewobag, howoge, gewoba, gewofag, vivawest, sozialbau, studierendenwerk*, studentenwerk*, wohnheim*`,
+    saga, degewo, gewobag, howoge, gewoba, gewofag, vivawest, sozialbau, ${STUDENT_HOUSING}`,
+  studentHousing: STUDENT_HOUSING,
   welfare: `
     jobcenter*, job center, bundesagentur*, agentur für arbeit, arbeitsagentur, sozialamt*, sozialhilfe*, sozialreferat*, sozialbehörde*,
     soziales, grundsicherung*, wohngeldstelle*, wohngeldbehörde*, wohnbeihilfe*, kommunales center*, soziale dienste, sozialleistung*,
@@ -55,6 +61,8 @@ export const PARTY_WORDS = {
     *rentenkasse*, *unfallkasse*, künstlersozial*, svlfg, drv, lbv, ögk, beihilfestelle*, vg wort, gema, gvl, kassenärztl*,
     kassenzahnärztl*, verrechnungsstelle*, airbnb*, stripe, sumup, etsy, patreon, *windpark*, *solarpark*, agrargenossenschaft*,
     jagdgenossenschaft*, molkerei*`,
+  /** Collects an employer's contributions, such as those for a caretaker. */
+  payrollAgency: 'minijob*, knappschaft*, berufsgenossenschaft*',
   buildingService: `
     *schornsteinf*, *kaminkehr*, *kaminfeg*, *rauchfangk*, *wasserverb*, *wasserwerk*, *wasserbetr*, *wasserversorg*, *wasser, *abwasser*,
     *entwässerung*, *zweckverband*, deichverband*, *abfall*, *entsorgung*, *stadtreinigung*, müllabfuhr*, bsr, awb, awm, remondis, veolia,

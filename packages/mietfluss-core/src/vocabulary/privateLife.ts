@@ -23,7 +23,9 @@ export const PRIVATE_WORDS = {
     wertpapier*, etf, fonds*, vermögenswirks*, vwl, riester*, rürup*, altersvorsorge*, notgroschen, savings, top up, own account, einlage,
     *einlage, einlagen, tilgungsersatz*, tilgungsträger*, ratenspar*`,
   /** Earnings passed on to the owner or a co-owner. */
-  drawing: '*ausschüttung*, *überschuss*, gewinnanteil*, erbanteil*, erbteil*, miterbe*, auskehrung*',
+  drawing: `
+    *ausschüttung*, *überschuss*, gewinnanteil*, erbanteil*, erbteil*, miterbe*, auskehrung*, mietüberschuss*, mietausschütt*, mietauskehr*,
+    mietauszahl*, mieteinnahm*, mietertr*`,
   savingsContract: 'bausparvertr*, bausparkonto*, bausparer',
   bankCharge: `
     entgeltabr*, entgeltabschl*, entgeltinfo*, kontoführung*, kontoentgelt*, kontogebühr*, kontopreis*, kontopaket*, grundpreis konto,
