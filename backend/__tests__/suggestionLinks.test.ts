@@ -1,7 +1,7 @@
 import { describe, expect, test } from '@jest/globals'
 import { statementWriters } from '@mietfluss/dev/statementFiles'
 import { OWN_IBAN, SECOND_IBAN } from './support/banks'
-import { booked, monthly, SHOP, TENANT } from './support/landlord'
+import { booked, LENDER, monthly, SHOP, TENANT } from './support/landlord'
 import { testServer } from './support/testServer'
 
 const server = testServer()
@@ -68,4 +68,34 @@ test('deleting the account with all of a suggestion\'s payments removes the link
   await linkLoosePayment(owner)
   await owner.delete(`/accounts/${accountId}`)
   expect((await owner.rows.transactions.find()).map(({ choice }) => choice?.contractId)).toEqual([undefined])
+})
+
+describe('of two loans from one lender, after the import of the newest instalments is undone', () => {
+  const buildInstalments = (months) => [
+    ...monthly(months, -120000, LENDER, 'Darlehen 6007654321 Zins und Tilgung'),
+    ...monthly(months, -61000, LENDER, 'Darlehen 6001234567 Zins und Tilgung'),
+  ]
+  const importTwoLoans = async () => {
+    const owner = await server.newOwner()
+    await importBookings(owner, buildInstalments(['06', '07', '08']))
+    const newerImport = await importBookings(owner, buildInstalments(['09', '10', '11']))
+    const [firstLoan, secondLoan] = await owner.list('/detections')
+    return { owner, newerImport, firstLoan, secondLoan }
+  }
+
+  test('the one that was not dismissed stays suggested', async () => {
+    const { owner, newerImport, firstLoan, secondLoan } = await importTwoLoans()
+    await owner.post(`/detections/${firstLoan.id}/dismiss`)
+    await owner.delete(`/statements/${newerImport.id}`)
+    expect(await owner.list('/detections')).toMatchObject([{ id: secondLoan.id }])
+  })
+
+  test('one can be restored while the other stays dismissed', async () => {
+    const { owner, newerImport, firstLoan, secondLoan } = await importTwoLoans()
+    await owner.post(`/detections/${firstLoan.id}/dismiss`)
+    await owner.post(`/detections/${secondLoan.id}/dismiss`)
+    await owner.delete(`/statements/${newerImport.id}`)
+    await owner.post(`/detections/${firstLoan.id}/restore`)
+    expect(await owner.list('/detections')).toMatchObject([{ id: firstLoan.id }])
+  })
 })

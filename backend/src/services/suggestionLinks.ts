@@ -29,15 +29,22 @@ const replaceFormerIds = async (books: OpenBooks, suggestions: Suggestion[]): Pr
   await replaceContractLinks(books, currentIdsByFormerId)
 }
 
-/** The property chosen for a suggestion is stored on one of its bookings. If that is removed, the newest remaining one takes it. */
-const movePropertyChoices = async (books: OpenBooks, suggestions: Suggestion[]): Promise<void> => {
+/** If `bookingId` is being removed, returns the id of the newest remaining booking of its suggestion. Otherwise returns `bookingId`. */
+const resolveBookingId = (books: OpenBooks, suggestions: Suggestion[], bookingId: string): string => {
+  const suggestion = books.bookings.isRemoved(bookingId) ? suggestions.find(({ transactionIds }) => transactionIds.includes(bookingId)) : undefined
+  return suggestion?.transactionIds.findLast((id) => !books.bookings.isRemoved(id)) ?? bookingId
+}
+
+/** A chosen property and an exemption from a dismissal identify their suggestion by one of its bookings, which must exist. */
+const replaceRemovedBookingIds = async (books: OpenBooks, suggestions: Suggestion[]): Promise<void> => {
   for (const { _id, bookingId } of await books.suggestionChoices.find()) {
-    const transactionIds = suggestions.find((suggestion) => suggestion.transactionIds.includes(bookingId))?.transactionIds ?? []
-    const remainingIds = new Set(await books.bookings.listIds({ _id: { $in: transactionIds } }))
-    const newestId = transactionIds.findLast((id) => remainingIds.has(id))
-    if (newestId && !remainingIds.has(bookingId)) {
-      await books.suggestionChoices.updateMany({ _id }, { $set: { bookingId: newestId } })
+    if (books.bookings.isRemoved(bookingId)) {
+      await books.suggestionChoices.updateMany({ _id }, { $set: { bookingId: resolveBookingId(books, suggestions, bookingId) } })
     }
+  }
+  for (const dismissal of await books.dismissals.find()) {
+    const sparedBookingIds = dismissal.sparedBookingIds.map((bookingId) => resolveBookingId(books, suggestions, bookingId))
+    await books.dismissals.updateMany({ _id: dismissal._id }, { $set: { sparedBookingIds } })
   }
 }
 
@@ -60,7 +67,7 @@ export const changeBooksAndRelink = <Result>(owner: Owner, change: (books: OpenB
     const { result, linkedIds } = await applyChange(locked, async (books) => {
       await replaceFormerIds(books, previousSuggestions)
       const result = await change(books)
-      await movePropertyChoices(books, previousSuggestions)
+      await replaceRemovedBookingIds(books, previousSuggestions)
       return { result, linkedIds: await listLinkedIds(books) }
     })
 

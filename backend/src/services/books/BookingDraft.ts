@@ -37,6 +37,10 @@ export class BookingDraft {
     return this.removedIds.has(id) ? null : this.changes.get(id) ?? this.transactions.findOne({ _id: id }, { projection: BOOKING_PROJECTION })
   }
 
+  isRemoved(id: string): boolean {
+    return this.removedIds.has(id)
+  }
+
   put(booking: StoredBooking): void {
     this.changes.set(booking._id, booking)
   }

@@ -88,5 +88,5 @@ export const restoreSuggestion = (owner: Owner, id: string): Promise<void> =>
     const { _id, suggestion } = await books.dismissals.get({ 'suggestion.id': id })
     await books.dismissals.remove({ _id })
     // A later dismissal of the same counterparty must not hold it back.
-    await books.dismissals.updateMany({}, { $push: { sparedBookingIds: { $each: suggestion.transactionIds.slice(-1) } } })
+    await books.dismissals.updateMany({}, { $push: { sparedBookingIds: { $each: suggestion.transactionIds } } })
   })
