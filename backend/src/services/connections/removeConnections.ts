@@ -39,6 +39,12 @@ const dropChoices = async (books: OpenBooks, accountIds: string[]): Promise<void
   await books.dismissals.remove({ 'suggestion.transactionIds': { $in: bookingIds, $not: { $elemMatch: { $nin: bookingIds } } } })
 }
 
+/** `deletedPropertyId` counts too: without the deleted property's row, its bookings would fall to another property. */
+const isPropertyReferenced = async (books: OpenBooks, propertyId: string): Promise<boolean> => {
+  const filter = { $or: [{ propertyId }, { deletedPropertyId: propertyId }] }
+  return await books.contracts.count(filter) > 0 || await books.accounts.count(filter) > 0 || await books.suggestionChoices.count({ propertyId }) > 0
+}
+
 /** A sample's property stays if the owner has since put something of their own on it. */
 const dropSampleProperties = async (books: OpenBooks): Promise<void> => {
   const chosenPropertyIds = new Set<string | null | undefined>()
@@ -47,7 +53,7 @@ const dropSampleProperties = async (books: OpenBooks): Promise<void> => {
     choice?.shares?.forEach(({ propertyId }) => chosenPropertyIds.add(propertyId))
   }
   for (const propertyId of idsOf(await books.properties.find({ sample: true }))) {
-    if (chosenPropertyIds.has(propertyId) || await books.contracts.count({ propertyId }) || await books.accounts.count({ propertyId })) {
+    if (chosenPropertyIds.has(propertyId) || await isPropertyReferenced(books, propertyId)) {
       await books.properties.updateMany({ _id: propertyId }, { $set: { sample: false } })
     } else {
       await books.rules.updateMany({ 'choice.propertyId': propertyId }, { $unset: { 'choice.propertyId': true } })
