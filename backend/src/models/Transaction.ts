@@ -1,9 +1,9 @@
-import type { BookingChoice, BookingFacts } from '@mietfluss/core'
+import type { Booking, BookingChoice, BookingFacts } from '@mietfluss/core'
 import { nullable, type Owned, ownedModel, PlainData, required } from './owned'
 import type { StoredFiling } from './storedFiling'
 
 /** A bank's facts and, apart from them, the owner's choice. */
-export interface StoredBooking extends BookingFacts {
+export interface StoredBooking extends BookingFacts, Pick<Booking, 'formerLikeness'> {
   _id: string
   /** Null for an entry by hand. */
   accountId: string | null
@@ -43,6 +43,7 @@ export const Transaction = ownedModel<TransactionRow>('Transaction', {
   ultimateParty: String,
   bookingKind: String,
   choice: PlainData,
+  formerLikeness: String,
   filing: PlainData,
   filingDigest: String,
 }, [[{ bookingDate: 1, _id: 1 }], [{}, { name: 'withChoice', partialFilterExpression: HAS_CHOICE }]])

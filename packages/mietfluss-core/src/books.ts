@@ -36,6 +36,8 @@ export interface Booking extends BookingFacts {
   /** Null for an entry by hand. */
   accountId: string | null
   choice?: BookingChoice
+  /** The likeness of the rule that matched it before a sync or an import changed its facts. */
+  formerLikeness?: string
 }
 
 export interface BankAccount {

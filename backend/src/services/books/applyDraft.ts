@@ -1,3 +1,4 @@
+import type { Books } from '@mietfluss/core'
 import type { StoredBooking } from '../../models/Transaction'
 import { type PackedList, unpackList } from '../../utils/packedList'
 import { mergeReading, type MergeResult, type PackedReading } from './mergeReading'
@@ -24,7 +25,7 @@ export interface AppliedDraft {
 export const isDraftEmpty = ({ changed, removedIds, readings }: PackedDraft): boolean => changed.length + removedIds.length + readings.length === 0
 
 /** If an id occurs more than once in `storedBookings`, its last version is the current one. */
-export const applyDraft = (storedBookings: PackedList<FiledBooking>, draft: PackedDraft): AppliedDraft => {
+export const applyDraft = (storedBookings: PackedList<FiledBooking>, draft: PackedDraft, rules: Books['rules']): AppliedDraft => {
   const storedBookingsById = new Map(unpackList(storedBookings).map((booking) => [booking._id, booking]))
   const bookingsById = new Map<string, StoredBooking>(storedBookingsById)
   const changedDates = new Set<string>()
@@ -47,7 +48,7 @@ export const applyDraft = (storedBookings: PackedList<FiledBooking>, draft: Pack
   }
   const mergeResults: MergeResult[] = []
   for (const reading of draft.readings) {
-    const { changed, ...mergeResult } = mergeReading([...bookingsById.values()], reading)
+    const { changed, ...mergeResult } = mergeReading([...bookingsById.values()], reading, rules)
     changed.forEach(putBooking)
     mergeResults.push(mergeResult)
   }

@@ -71,7 +71,7 @@ interface DeriveResult {
 }
 
 const computeResult = (request: DeriveRequest): DeriveResult | null => {
-  const draft = applyDraft(request.snapshot.bookings, request.draft)
+  const draft = applyDraft(request.snapshot.bookings, request.draft, request.books.rules)
   if (draft.bookings.length > request.maxBookings) {
     return null
   }

@@ -1,3 +1,4 @@
+import { type Books, computeLikeness } from '@mietfluss/core'
 import { pairBookings, type Pairing, withinReach } from '../../banking/pairing/pairBookings'
 import type { ReadBooking, Reading } from '../../banking/ReadBooking'
 import type { StoredBooking } from '../../models/Transaction'
@@ -21,8 +22,14 @@ interface Merge extends MergeResult {
   changed: StoredBooking[]
 }
 
+/** Changed facts, such as an added IBAN, can change a booking's likeness. `formerLikeness` keeps its rule matching. */
+const recordFormerLikeness = (booking: StoredBooking, rules: Books['rules']): StoredBooking => {
+  const likeness = rules.length > 0 ? computeLikeness(booking) : null
+  return likeness && rules.some((rule) => rule.likeness === likeness) ? { ...booking, formerLikeness: likeness } : booking
+}
+
 /** Pairs a reading with its account's bookings among `ownerBookings`. A known booking keeps its id and the owner's choices. */
-export const mergeReading = (ownerBookings: StoredBooking[], { accountId, source, ...packedReading }: PackedReading): Merge => {
+export const mergeReading = (ownerBookings: StoredBooking[], { accountId, source, ...packedReading }: PackedReading, rules: Books['rules']): Merge => {
   const reading = { ...packedReading, bookings: unpackList(packedReading.bookings) }
   const accountBookings = ownerBookings.filter((booking) => booking.accountId === accountId)
   const stored = withinReach(accountBookings, reading)
@@ -43,7 +50,8 @@ export const mergeReading = (ownerBookings: StoredBooking[], { accountId, source
     const booking = stored[index] as StoredBooking
     const sources = reading.kind === 'import' || booking.sources.includes(source) ? booking.sources : [...booking.sources, source]
     if (sources !== booking.sources || Object.keys(changes).length > 0) {
-      changed.push({ ...booking, ...changes, sources, providerTxId: reserveProviderId(changes.bankId) ?? booking.providerTxId })
+      const providerTxId = reserveProviderId(changes.bankId) ?? booking.providerTxId
+      changed.push({ ...recordFormerLikeness(booking, rules), ...changes, sources, providerTxId })
     }
     knownIds.push(booking._id)
   }

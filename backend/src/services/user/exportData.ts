@@ -13,7 +13,7 @@ import { getUser } from './users'
 
 const CHUNK_LENGTH = 64_000
 /** Omits internal fields. The others include every field from the bank, which is more than the API returns. */
-const TRANSACTION_PROJECTION = { filingDigest: 0, 'filing.likeness': 0 }
+const TRANSACTION_PROJECTION = { filingDigest: 0, formerLikeness: 0, 'filing.likeness': 0 }
 
 type Chunks = AsyncGenerator<string | Uint8Array>
 

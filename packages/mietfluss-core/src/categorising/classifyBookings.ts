@@ -8,7 +8,7 @@ import { CODE_WORDS } from '../vocabulary/codes'
 import { PARTY_WORDS } from '../vocabulary/parties'
 import { choiceReader, type Chosen } from './choices'
 import { type Clue, isPrivate, LETTING_CLUES, type Nature, PRIVATE_CLUES, SMALL_AMOUNT_CENTS } from './clues'
-import { createLikenessReader } from './likeness'
+import { createLikenessReader, restoreRuleLikenesses } from './likeness'
 
 const CLUES_BY_FIRST_SIGN = groupBy(
   (Object.entries({ ...PRIVATE_CLUES, ...LETTING_CLUES }) as [Nature, Clue[]][])
@@ -63,5 +63,6 @@ const applyChoice = (entry: Entry, chosen: Chosen): void => {
 export const classifyBookings = (books: Books, { entries, profileGroups }: Evidence): void => {
   const readChoice = choiceReader(books)
   profileGroups.forEach(classifyProfileGroup)
+  restoreRuleLikenesses(books, entries)
   entries.forEach((entry) => applyChoice(entry, readChoice(entry.booking, entry.likeness)))
 }

@@ -1,4 +1,4 @@
-import type { BookingFacts } from '../books'
+import type { BookingFacts, Books } from '../books'
 import { isPresent, memoiseLatest } from '../collections'
 import { type Entry, hasAnySign, haveSameReferences } from '../entry'
 import { presentable, type StreetMention } from '../evidence/addresses'
@@ -66,17 +66,41 @@ const findReference = (booking: BookingFacts, profile: Profile): Narrowing | nul
 
 const haveSameNumbers = (a: Entry, b: Entry): boolean => a.booking.mandateId === b.booking.mandateId && haveSameReferences(a, b)
 
-/** Returns a function that gives an entry with `profile` the key that similar bookings share. An owner's rule stores it, so it follows from the booking alone. */
-export const createLikenessReader = (profile: Profile): ((entry: Entry) => string | null) => {
+const createLikenessBuilder = (profile: Profile): ((booking: BookingFacts) => string | null) => {
   const { party, iban, wording, signs } = profile
   // Shops share their card processor's IBAN. Where the bank names nobody, its text's first words stand in.
   const partyKey = (profile.isCardPayment ? null : iban) ?? (party.key || wording.words.slice(0, 2).join(' '))
   const subjectKeys = listSubjects(profile).map(({ key }) => key)
-  return memoiseLatest(({ booking }) => {
+  return (booking) => {
     const referenceKey = findReference(booking, profile)?.key
     const keys = referenceKey ? [...subjectKeys, referenceKey] : subjectKeys
     return partyKey || keys.length > 0 ? `${signs.has('out') ? '-' : '+'}${partyKey}|${keys.join('|')}` : null
-  }, haveSameNumbers)
+  }
+}
+
+/** Returns a function that gives an entry with `profile` the key that similar bookings share. An owner's rule stores it, so it follows from the booking alone. */
+export const createLikenessReader = (profile: Profile): ((entry: Entry) => string | null) => {
+  const buildLikeness = createLikenessBuilder(profile)
+  return memoiseLatest(({ booking }) => buildLikeness(booking), haveSameNumbers)
+}
+
+export const computeLikeness = (booking: BookingFacts): string | null => createLikenessBuilder(createBookingParser()(booking).profile)(booking)
+
+/** Gives a rule's likeness to each entry that had it as `formerLikeness` and to all similar entries, unless they have a rule of their own. */
+export const restoreRuleLikenesses = ({ rules }: Books, entries: Entry[]): void => {
+  if (rules.length === 0) {
+    return
+  }
+  const ruleLikenesses = new Set(rules.map(({ likeness }) => likeness))
+  const formerByCurrent = new Map<string | null, string>()
+  for (const { likeness, booking: { formerLikeness } } of entries) {
+    if (formerLikeness && likeness && ruleLikenesses.has(formerLikeness) && !ruleLikenesses.has(likeness)) {
+      formerByCurrent.set(likeness, formerLikeness)
+    }
+  }
+  for (const entry of entries) {
+    entry.likeness = formerByCurrent.get(entry.likeness) ?? entry.likeness
+  }
 }
 
 /** What a booking must share, beside its counterparty, to be similar: a reference, an address or a subject. */
