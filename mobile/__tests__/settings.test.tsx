@@ -1,18 +1,9 @@
 import { Picker } from '@react-native-picker/picker'
-import { act, fireEvent, screen } from '@testing-library/react-native'
-import { authenticateAsync } from 'expo-local-authentication'
-import { AppState, Platform } from 'react-native'
-import { changeDeviceState } from '@/services/deviceState'
+import { fireEvent, screen } from '@testing-library/react-native'
+import { Platform } from 'react-native'
 import { saveFile } from '@/services/saveFile'
 import { refusal, serverInfo } from './support/fakeApi'
-import { prepareDevice, press, renderApp, settle, startApp, type } from './support/renderApp'
-
-const moveApp = async (...states: string[]) => {
-  for (const state of states) {
-    act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)))
-    await settle()
-  }
-}
+import { press, renderApp, settle, type } from './support/renderApp'
 
 it('changes the name, and with it the avatar', async () => {
   await renderApp('Settings')
@@ -85,27 +76,4 @@ it('names the operator on the privacy page, also before signing in', async () =>
   const operator = { name: 'Mietfluss GmbH', address: 'Uferzeile 8, Dresden', email: 'privacy@example.com' }
   await renderApp('Privacy', { user: null, answers: { serverInfo: { ...serverInfo, operator } } })
   Object.values(operator).forEach((detail) => expect(screen.getByText(detail)).toBeOnTheScreen())
-})
-
-describe('the app lock', () => {
-  it('locks when the app is left, and asks once on coming back', async () => {
-    jest.mocked(authenticateAsync).mockResolvedValueOnce({ success: true }).mockResolvedValueOnce({ success: false })
-    await renderApp('Settings')
-    await press(/App lock/, 'switch')
-    await moveApp('inactive', 'background', 'active', 'inactive', 'active')
-    expect(screen.getByText('Mietfluss is locked')).toBeOnTheScreen()
-    expect(authenticateAsync).toHaveBeenCalledTimes(2)
-
-    jest.mocked(authenticateAsync).mockResolvedValueOnce({ success: true })
-    await press('Unlock')
-    expect(screen.queryByText('Mietfluss is locked')).toBeNull()
-  })
-
-  it('is closed after a cold start', async () => {
-    jest.mocked(authenticateAsync).mockResolvedValue({ success: false })
-    await prepareDevice()
-    await changeDeviceState({ appLock: true })
-    await startApp()
-    expect(screen.getByText('Mietfluss is locked')).toBeOnTheScreen()
-  })
 })

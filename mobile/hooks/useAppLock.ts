@@ -1,13 +1,26 @@
 import { useCallback, useEffect, useRef, useState } from 'react'
 import { AppState, Keyboard } from 'react-native'
-import { proveOwner } from '@/services/biometrics'
-import { deviceState } from '@/services/deviceState'
+import { t } from '@/lang/i18n'
+import { authenticateOwner } from '@/services/biometrics'
+import { changeDeviceState, deviceState } from '@/services/deviceState'
+import { toast } from '@/utils/toast'
 
 interface AppLock {
   locked: boolean
   /** Also true while the app is only behind something, such as the app switcher. */
   covered: boolean
   unlock: () => Promise<void>
+}
+
+/** Resolves to true if the app may unlock. Removing the device passcode requires that passcode, so it counts as authentication. */
+const authoriseUnlock = async (): Promise<boolean> => {
+  const outcome = await authenticateOwner()
+  if (outcome === 'noPasscode') {
+    await changeDeviceState({ appLock: false })
+    toast.info(t('settings.lock.disabled'))
+    return true
+  }
+  return outcome === 'authenticated'
 }
 
 /** With the lock turned on, the app starts locked and locks whenever it is left. Coming back asks the phone once. */
@@ -18,7 +31,7 @@ export const useAppLock = (): AppLock => {
 
   const unlock = useCallback((): Promise<void> => {
     asking.current = true
-    return proveOwner().then((proved) => setLocked(!proved)).finally(() => {
+    return authoriseUnlock().then((isAuthorised) => setLocked(!isAuthorised)).finally(() => {
       asking.current = false
     })
   }, [])

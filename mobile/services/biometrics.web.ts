@@ -1,4 +1,4 @@
 // A browser has no lock of the device to ask, so the app lock is not offered there.
 export const canLock = async (): Promise<boolean> => false
 
-export const proveOwner = async (): Promise<boolean> => false
+export const authenticateOwner = async (): Promise<'failed'> => 'failed'

@@ -7,7 +7,7 @@ import { changeUser } from '@/hooks/useOwner'
 import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
-import { canLock, proveOwner } from '@/services/biometrics'
+import { authenticateOwner, canLock } from '@/services/biometrics'
 import { changeDeviceState } from '@/services/deviceState'
 
 /** Each in its own words, so that it can be found from the other. */
@@ -15,7 +15,7 @@ const LANGUAGES: Option<Language>[] = [{ value: 'de', label: 'Deutsch' }, { valu
 
 /** Both ways need proof: turning it on shows that it can be opened, and a borrower cannot turn it off. */
 const setAppLock = async (appLock: boolean): Promise<void> => {
-  if (await proveOwner()) {
+  if (await authenticateOwner() === 'authenticated') {
     await changeDeviceState({ appLock })
   }
 }

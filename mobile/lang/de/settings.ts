@@ -15,6 +15,7 @@ export const settings: typeof en.settings = {
     locked: 'Mietfluss ist gesperrt',
     unlock: 'Entsperren',
     prompt: 'Mietfluss entsperren',
+    disabled: 'Die App-Sperre ist aus: Ihr Gerät hat keinen Code mehr.',
   },
   data: 'Ihre Daten',
   export: { title: 'Meine Daten exportieren', detail: 'Alles Gespeicherte als JSON-Datei' },

@@ -13,6 +13,7 @@ export const settings = {
     locked: 'Mietfluss is locked',
     unlock: 'Unlock',
     prompt: 'Unlock Mietfluss',
+    disabled: 'The app lock is off: your phone no longer has a code.',
   },
   data: 'Your data',
   export: { title: 'Export my data', detail: 'Everything we hold, as a JSON file' },
