@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react'
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { t } from '@/lang/i18n'
 import { radius, space, useTheme } from '@/theme'
 import { Button, ButtonRow } from './Button'
+import { OverlayModal } from './OverlayModal'
 import { Text } from './Text'
 import { Toasts } from './Toasts'
 
@@ -27,15 +28,7 @@ export const ConfirmDialog = ({
 }: ConfirmDialogProps): ReactNode => {
   const { colors } = useTheme()
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <OverlayModal aria-label={title} onRequestClose={onCancel}>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
         <View onStartShouldSetResponder={() => true} onResponderRelease={onCancel} style={StyleSheet.absoluteFill} />
         <View style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
@@ -53,7 +46,7 @@ export const ConfirmDialog = ({
         </View>
       </KeyboardAvoidingView>
       <Toasts inModal />
-    </Modal>
+    </OverlayModal>
   )
 }
 

@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react'
-import { Modal, Pressable, StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { t } from '@/lang/i18n'
 import { layout, radius, space, useTheme } from '@/theme'
 import { Link } from '../Link'
+import { OverlayModal } from '../OverlayModal'
 import { Text } from '../Text'
 
 interface PickerSheetProps extends PropsWithChildren {
@@ -21,7 +22,7 @@ export const PickerSheet = ({ title, onDone, onClose, children }: PickerSheetPro
     onDone()
   }
   return (
-    <Modal transparent animationType="fade" supportedOrientations={['portrait', 'landscape']} onRequestClose={onClose}>
+    <OverlayModal onRequestClose={onClose}>
       <View style={[layout.fill, { backgroundColor: colors.backdrop }]}>
         <Pressable role="button" aria-label={t('common.cancel')} onPress={onClose} style={layout.fill} />
         <View style={[layout.column, styles.sheet, { backgroundColor: colors.surface, paddingBottom: bottom }]}>
@@ -32,7 +33,7 @@ export const PickerSheet = ({ title, onDone, onClose, children }: PickerSheetPro
           {children}
         </View>
       </View>
-    </Modal>
+    </OverlayModal>
   )
 }
 
