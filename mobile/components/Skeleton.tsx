@@ -12,8 +12,16 @@ const Skeleton = ({ children }: PropsWithChildren): ReactNode => {
     const fade = (toValue: number): Animated.CompositeAnimation =>
       Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: Platform.OS !== 'web' })
     const pulse = Animated.loop(Animated.sequence([fade(0.5), fade(1)]))
-    const started = AccessibilityInfo.isReduceMotionEnabled().then((reduced) => reduced || pulse.start())
-    return () => void started.then(pulse.stop)
+    let isMounted = true
+    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
+      if (isMounted && !isReduced) {
+        pulse.start()
+      }
+    })
+    return () => {
+      isMounted = false
+      pulse.stop()
+    }
   }, [opacity])
 
   return <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={[layout.stack, { opacity }]}>{children}</Animated.View>
