@@ -45,7 +45,10 @@ export const homeOf = (user: User | null): 'Welcome' | 'Onboarding' | 'Tabs' => 
 export const Screens = (): ReactNode => {
   const home = homeOf(useDeviceState().user)
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => <ScreenFrame isNavigator={route.name === 'Tabs'}>{children}</ScreenFrame>}
+    >
       {home === 'Tabs' && <Stack.Screen name="Tabs" component={Tabs} />}
       {home === 'Onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
       {home === 'Welcome' ? (

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon, Text, Touchable } from '@/components'
+import { useDeviceState } from '@/hooks/useDeviceState'
 import { t } from '@/lang/i18n'
 import { type IconName, layout, radius, space, useTheme } from '@/theme'
 import type { TabParams } from './routes'
@@ -15,6 +16,8 @@ const ICONS: Record<keyof TabParams, { selected: IconName, idle: IconName }> = {
 
 export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactNode => {
   const { colors } = useTheme()
+  // Re-renders the labels when the language changes.
+  useDeviceState()
   return (
     <View role="navigation" style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.outlineVariant, paddingBottom: insets.bottom }]}>
       <View role="tablist" style={[layout.column, styles.tabs]}>
