@@ -118,6 +118,11 @@ describe('an empty Rent Board for a month in which a lease runs', () => {
     expect(screen.getByText(NO_DATA_MESSAGE)).toBeOnTheScreen()
   })
 
+  it.each(['Nothing open', 'of €0.00 expected', '€0.00'])('omits "%s" from the header', async (text) => {
+    await openNovember()
+    expect(screen.queryByText(text)).not.toBeOnTheScreen()
+  })
+
   it.each([
     { button: 'Connect a bank', expectedRoute: 'ConnectBank' },
     { button: 'Import a statement', expectedRoute: 'ImportStatement' },
@@ -139,6 +144,25 @@ describe('an empty Rent Board for a month in which a lease runs', () => {
     await settle()
     expect(screen.getByLabelText(/^Loading/)).toBeOnTheScreen()
     expect(screen.queryByText(NO_DATA_MESSAGE)).toBeNull()
+  })
+})
+
+describe('a Rent Board whose listed rents are all paid', () => {
+  const withUnlistedLease = { answers: { listContracts: page([lease, { ...lease, id: 'unlisted' }]) } }
+
+  it('shows "Nothing open" if every lease is listed', async () => {
+    await open([paid])
+    expect(screen.getByText('Nothing open')).toBeOnTheScreen()
+  })
+
+  it('omits "Nothing open" if a lease has no period', async () => {
+    await open([paid], [], withUnlistedLease)
+    expect(screen.queryByText('Nothing open')).not.toBeOnTheScreen()
+  })
+
+  it('counts the leases without a period', async () => {
+    await open([paid], [], withUnlistedLease)
+    expect(screen.getByText('1 more lease has no bank data for this month.')).toBeOnTheScreen()
   })
 })
 

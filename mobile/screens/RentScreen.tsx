@@ -10,21 +10,24 @@ import { useToday } from '@/hooks/useToday'
 import { formatMonth } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import type { TabProps } from '@/navigation/routes'
+import { countUnlistedLeases } from '@/utils/rent'
 
 export const RentScreen = ({ route, navigation }: TabProps<'Rent'>): ReactNode => {
   const month = Month.catch(monthOf(useToday())).parse(route.params?.month)
   const board = useRentBoard(month)
+  const contracts = useContracts()
+  const isComplete = contracts.data !== undefined && countUnlistedLeases(contracts.data, board.data?.items ?? [], month) === 0
   const show = (chosen?: string): void => navigation.setParams({ month: chosen })
   return (
     <Layout
       title={t('rent.title')}
       leading="logo"
       actions={<OwnerActions />}
-      hero={<RentHero month={month} onMonth={show} summary={board.data?.summary} />}
+      hero={<RentHero month={month} onMonth={show} summary={board.data?.summary} isComplete={isComplete} />}
       scrolledSubtitle={formatMonth(month)}
       refreshable
     >
-      <Loaded queries={[board, useContracts()]} skeleton={<CardsSkeleton count={4} />}>
+      <Loaded queries={[board, contracts]} skeleton={<CardsSkeleton count={4} />}>
         {(loaded) => (
           <>
             <RentList board={loaded} month={month} />

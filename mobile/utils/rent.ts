@@ -1,7 +1,8 @@
 import { monthOf } from '@mietfluss/core/calendar'
 import { groupBy } from '@mietfluss/core/collections'
 import { parseTypedAmount, sumOf } from '@mietfluss/core/money'
-import type { LeaseAccount, Property, RentCandidate, RentPayment, RentPeriod, RentSummary } from '@mietfluss/types'
+import { runsIn } from '@mietfluss/core/rent/period'
+import type { Contract, LeaseAccount, Property, RentCandidate, RentPayment, RentPeriod, RentSummary } from '@mietfluss/types'
 import { dotted, formatDay, formatMoney, formatMonth, formatPercent } from '@/lang/format'
 import { t } from '@/lang/i18n'
 
@@ -41,6 +42,12 @@ export const dataLimitOf = ({ status, dataFrom, dataUntil }: RentPeriod): string
 
 export const openAmountOf = ({ expectedCents, paidCents }: Omit<RentSummary, 'counts'>): string =>
   (paidCents < expectedCents ? t('rent.open', { amount: formatMoney(expectedCents - paidCents) }) : t('rent.nothingOpen'))
+
+/** Counts the leases that run in `month` but have no period in `periods`, so that their rent status is unknown. */
+export const countUnlistedLeases = (contracts: Contract[], periods: RentPeriod[], month: string): number => {
+  const listedIds = new Set(periods.map(({ contractId }) => contractId))
+  return contracts.filter((contract) => contract.type === 'lease' && runsIn(contract, month) && !listedIds.has(contract.id)).length
+}
 
 /** The percentage is rounded down, so that it reads 100% only when nothing is open. */
 export const collectionOf = ({ expectedCents, paidCents, counts }: RentSummary): { share: number, paid: string, open: string } => {

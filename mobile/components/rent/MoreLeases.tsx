@@ -9,6 +9,7 @@ import { useToday } from '@/hooks/useToday'
 import { formatMonth } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
+import { countUnlistedLeases } from '@/utils/rent'
 
 interface MoreLeasesProps {
   month: string
@@ -27,13 +28,15 @@ export const MoreLeases = ({ month, board, onThisMonth }: MoreLeasesProps): Reac
   const review = { label: t('rent.review'), onPress: () => navigation.navigate('Detections') }
   const add = <Button mode="tonal" icon="plus" label={t('rent.addLease')} onPress={() => navigation.navigate('ContractForm', { type: 'lease' })} />
   const connectBank = { label: t('banks.title'), onPress: () => navigation.navigate('ConnectBank') }
-  const hasUnlistedLease = empty && leases.some((lease) => runsIn(lease, month))
-
+  const importStatement = { label: t('statements.title'), onPress: () => navigation.navigate('ImportStatement') }
+  const unlistedCount = countUnlistedLeases(leases, board.data?.items ?? [], month)
   // A newly saved lease loads before its rent period, so the cached board is outdated until its refetch succeeds.
-  if (hasUnlistedLease && (board.fetchStatus !== 'idle' || board.isError)) {
+  const mayBeOutdated = board.fetchStatus !== 'idle' || board.isError
+
+  if (empty && unlistedCount > 0 && mayBeOutdated) {
     return <Loaded queries={[{ data: undefined, error: board.error }]} skeleton={<CardsSkeleton count={1} />}>{() => null}</Loaded>
   }
-  if (hasUnlistedLease) {
+  if (empty && unlistedCount > 0) {
     return (
       <EmptyState
         icon="calendar-question"
@@ -41,7 +44,7 @@ export const MoreLeases = ({ month, board, onThisMonth }: MoreLeasesProps): Reac
         title={t('rent.noData.title')}
         message={t('rent.noData.message', { month: formatMonth(month) })}
       >
-        <Button icon="file-upload-outline" label={t('statements.title')} onPress={() => navigation.navigate('ImportStatement')} />
+        <Button icon="file-upload-outline" {...importStatement} />
         {noBank && <Button mode="tonal" icon="bank-outline" {...connectBank} />}
       </EmptyState>
     )
@@ -66,6 +69,9 @@ export const MoreLeases = ({ month, board, onThisMonth }: MoreLeasesProps): Reac
         >
           {month !== thisMonth && <Button label={t('rent.empty.thisMonth')} onPress={onThisMonth} />}
         </EmptyState>
+      )}
+      {unlistedCount > 0 && !mayBeOutdated && (
+        <Notice tone="neutral" icon="calendar-question" message={t('rent.noData.unlisted', { count: unlistedCount })} action={importStatement} />
       )}
       {count > 0 && <Notice icon="text-box-search-outline" message={t('rent.waiting', { count })} action={review} />}
       {add}
