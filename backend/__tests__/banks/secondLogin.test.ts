@@ -57,3 +57,28 @@ describe('after the first sync failed to list the accounts', () => {
     expect(await connect(owner, bankId)).toMatchObject({ id, status: 'active' })
   })
 })
+
+describe('removing the newer of two logins that share an account', () => {
+  const PARTNER_IBAN = 'DE02500105170137075030'
+  const connectBothLogins = async (owner) => {
+    const jointAccount = bankAccount([entry('2026-11-03', '1.00')], { iban: SECOND_IBAN })
+    const bankId = putBank([...OWN_ACCOUNTS, jointAccount])
+    const older = await connect(owner, bankId)
+    const newer = await connect(owner, putBank([bankAccount([entry('2026-11-04', '2.00')], { iban: PARTNER_IBAN }), jointAccount], {}, bankId))
+    return { older, newer }
+  }
+
+  test('deletes only the transactions that the other login does not supply', async () => {
+    const owner = await server.newOwner()
+    const { newer } = await connectBothLogins(owner)
+    await owner.delete(`/connections/${newer.id}?transactions=delete`)
+    expect((await owner.list('/transactions')).map(({ amountCents }) => amountCents)).toEqual([100, 95000])
+  })
+
+  test('leaves the shared account connected to the other login', async () => {
+    const owner = await server.newOwner()
+    const { older, newer } = await connectBothLogins(owner)
+    await owner.delete(`/connections/${newer.id}`)
+    expect((await owner.list('/accounts')).map(({ connectionId }) => connectionId)).toEqual([older.id, older.id, null])
+  })
+})

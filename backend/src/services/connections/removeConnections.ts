@@ -19,9 +19,17 @@ const dropConnections = async (books: OpenBooks, connections: ConnectionRow[]): 
   await books.accounts.updateMany({ connectionId: ids }, { $set: { connectionId: null, problem: null } })
 }
 
-/** Deleting its transactions spares those that an imported statement holds too. */
+/** Moves each account of `connectionId` that another connection has read too, such as a joint account, to that connection. */
+const reassignSharedAccounts = async (books: OpenBooks, connectionId: string): Promise<void> => {
+  for (const other of await books.connections.find({ _id: { $ne: connectionId } }, { sort: { consentExpiresAt: -1 } })) {
+    await books.accounts.updateMany({ connectionId, _id: { $in: other.historyRead } }, { $set: { connectionId: other._id } })
+  }
+}
+
+/** With `transactions` set to 'delete', those that an imported statement or another connection supplies too are kept. */
 export const removeConnection = (owner: Owner, id: string, transactions: 'keep' | 'delete'): Promise<void> =>
   changeBooksAndRelink(owner, async (books) => {
+    await reassignSharedAccounts(books, id)
     const accountIds = idsOf(await books.accounts.find({ connectionId: id }))
     await dropConnections(books, [await books.connections.get({ _id: id })])
     for (const accountId of transactions === 'delete' ? accountIds : []) {
