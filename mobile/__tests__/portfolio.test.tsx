@@ -1,3 +1,4 @@
+import { summariseRent } from '@mietfluss/core/rent/overview'
 import { unpaidPeriod } from '@mietfluss/core/rent/period'
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
@@ -28,6 +29,11 @@ it.each([
   act(() => fireGestureHandler(getByGestureTestId('month-swipe'), [{ translationX }]))
   await settle()
   expect(screen.getByRole('combobox', { name: 'Month' })).toHaveAccessibilityValue({ text: expectedMonth })
+})
+
+it('shows no rent counts for a month without rent periods', async () => {
+  await renderApp('Portfolio', { answers: { ...books, getRentBoard: { ...page([]), ...summariseRent([]), earlierOpen: [] } } })
+  expect(within(screen.getByRole('button', { name: /Overdue/ })).getAllByText('–')).toHaveLength(4)
 })
 
 it('asks only for a property once a bank is connected, and shows what the bank brought', async () => {

@@ -18,14 +18,16 @@ interface RentSummaryCardProps {
 export const RentSummaryCard = ({ board, onPress }: RentSummaryCardProps): ReactNode => {
   const { colors } = useTheme()
   const cramped = useCramped(350)
+  // An empty board may lack bank data, so its zero counts are not shown.
+  const summary = board && board.summary.expectedCents > 0 ? board.summary : undefined
   return (
     <Card dense onPress={onPress} style={styles.card}>
       <View style={styles.head}>
         <View style={[layout.spread, layout.fill]}>
           <Text variant="titleMedium">{t('portfolio.rent.title')}</Text>
-          {board && (
+          {summary && (
             <Text variant="bodySmall" muted tabular>
-              {t('portfolio.rent.collected', { paid: formatMoney(board.summary.paidCents), expected: formatMoney(board.summary.expectedCents) })}
+              {t('portfolio.rent.collected', { paid: formatMoney(summary.paidCents), expected: formatMoney(summary.expectedCents) })}
             </Text>
           )}
         </View>
@@ -33,7 +35,7 @@ export const RentSummaryCard = ({ board, onPress }: RentSummaryCardProps): React
       </View>
       <View style={styles.tiles}>
         {ORDER.map((status) => {
-          const count = board?.summary.counts[status]
+          const count = summary?.counts[status]
           const { color, tint } = tones[count ? statuses[status].tone : 'neutral']
           return (
             <View key={status} style={[styles.tile, cramped && styles.halfTile, { backgroundColor: colors[tint] }]}>
