@@ -49,6 +49,9 @@ export const countUnlistedLeases = (contracts: Contract[], periods: RentPeriod[]
   return contracts.filter((contract) => contract.type === 'lease' && runsIn(contract, month) && !listedIds.has(contract.id)).length
 }
 
+/** True for a lease that has started but has no periods, so that its balance is unknown. */
+export const lacksBankData = ({ startDate }: Contract, periods: RentPeriod[], today: string): boolean => periods.length === 0 && startDate <= today
+
 /** The percentage is rounded down, so that it reads 100% only when nothing is open. */
 export const collectionOf = ({ expectedCents, paidCents, counts }: RentSummary): { share: number, paid: string, open: string } => {
   const percent = expectedCents > 0 ? Math.min(100, Math.floor((100 * paidCents) / expectedCents)) : 0

@@ -3,11 +3,12 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Amount, HeroAmount, StatusChip, Text } from '@/components'
 import { useProperties } from '@/hooks/useBooks'
+import { useToday } from '@/hooks/useToday'
 import { dotted, formatDay } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { radius, space, useTheme } from '@/theme'
 import { periodOf } from '@/utils/reading'
-import { balanceOf, placeOf } from '@/utils/rent'
+import { balanceOf, lacksBankData, placeOf } from '@/utils/rent'
 
 interface FigureProps {
   label: string
@@ -28,6 +29,7 @@ interface LeaseHeroProps {
 
 export const LeaseHero = ({ lease, account }: LeaseHeroProps): ReactNode => {
   const { kind, cents } = balanceOf(account)
+  const isBalanceKnown = !lacksBankData(lease, account.periods, useToday())
   const { startDate, endDate } = lease
   const dateRange = endDate ? periodOf({ from: startDate, to: endDate }) : t('rent.account.since', { day: formatDay(startDate) })
   return (
@@ -36,14 +38,18 @@ export const LeaseHero = ({ lease, account }: LeaseHeroProps): ReactNode => {
         <Text role="heading" aria-level={2} variant="titleMedium" color="onAppBar">{lease.counterparty}</Text>
         <Text variant="bodySmall" color="onAppBarMuted">{dotted(placeOf(lease, useProperties().data), dateRange)}</Text>
       </View>
-      <View accessible style={[styles.line, styles.balance]}>
-        <HeroAmount cents={cents} />
-        <StatusChip status={kind === 'arrears' ? 'overdue' : 'paid'} label={t(`rent.account.${kind}`)} />
-      </View>
-      <View style={styles.line}>
-        <Figure label={t('rent.account.due')} cents={account.dueCents} />
-        <Figure label={t('rent.account.paid')} cents={account.paidCents} />
-      </View>
+      {isBalanceKnown && (
+        <>
+          <View accessible style={[styles.line, styles.balance]}>
+            <HeroAmount cents={cents} />
+            <StatusChip status={kind === 'arrears' ? 'overdue' : 'paid'} label={t(`rent.account.${kind}`)} />
+          </View>
+          <View style={styles.line}>
+            <Figure label={t('rent.account.due')} cents={account.dueCents} />
+            <Figure label={t('rent.account.paid')} cents={account.paidCents} />
+          </View>
+        </>
+      )}
     </View>
   )
 }

@@ -3,9 +3,11 @@ import type { Contract, RentPeriod } from '@mietfluss/types'
 import type { ReactNode } from 'react'
 import { Button, EmptyState, SectionTitle, Unfolding } from '@/components'
 import { useReminder } from '@/hooks/useReminder'
+import { useToday } from '@/hooks/useToday'
 import { formatDay, formatMonth } from '@/lang/format'
 import { t } from '@/lang/i18n'
-import { inArrears } from '@/utils/rent'
+import { inArrears, lacksBankData } from '@/utils/rent'
+import { NoBankData } from './NoBankData'
 import { PeriodCard } from './PeriodCard'
 
 const cardsOf = (periods: RentPeriod[]): ReactNode =>
@@ -18,6 +20,11 @@ interface LeaseMonthsProps {
 
 export const LeaseMonths = ({ lease, periods }: LeaseMonthsProps): ReactNode => {
   const remind = useReminder()
+  const today = useToday()
+  if (lacksBankData(lease, periods, today)) {
+    return <NoBankData message={t('rent.noData.lease')} />
+  }
+
   const open = periods.filter(inArrears)
   const others = periods.filter((period) => !inArrears(period))
   return periods.length === 0 ? (

@@ -10,6 +10,7 @@ import { formatMonth } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
 import { countUnlistedLeases } from '@/utils/rent'
+import { NoBankData } from './NoBankData'
 
 interface MoreLeasesProps {
   month: string
@@ -37,17 +38,7 @@ export const MoreLeases = ({ month, board, onThisMonth }: MoreLeasesProps): Reac
     return <Loaded queries={[{ data: undefined, error: board.error }]} skeleton={<CardsSkeleton count={1} />}>{() => null}</Loaded>
   }
   if (empty && unlistedCount > 0) {
-    return (
-      <EmptyState
-        icon="calendar-question"
-        tone="neutral"
-        title={t('rent.noData.title')}
-        message={t('rent.noData.message', { month: formatMonth(month) })}
-      >
-        <Button icon="file-upload-outline" {...importStatement} />
-        {noBank && <Button mode="tonal" icon="bank-outline" {...connectBank} />}
-      </EmptyState>
-    )
+    return <NoBankData message={t('rent.noData.message', { month: formatMonth(month) })} />
   }
   if (empty && leases.length === 0) {
     return (

@@ -33,6 +33,7 @@ export const rent: typeof en.rent = {
   noData: {
     title: 'Keine Bankdaten',
     message: 'Für %{month} fehlen Bankdaten. Importieren Sie einen Kontoauszug für diesen Monat, um zu sehen, wer gezahlt hat.',
+    lease: 'Für diesen Mietvertrag fehlen Bankdaten. Importieren Sie einen Kontoauszug aus dieser Zeit, um die Zahlungen zu sehen.',
     unlisted: {
       one: 'Für 1 weiteren Mietvertrag fehlen in diesem Monat Bankdaten.',
       other: 'Für %{count} weitere Mietverträge fehlen in diesem Monat Bankdaten.',

@@ -31,6 +31,7 @@ export const rent = {
   noData: {
     title: 'No bank data',
     message: 'No bank data covers %{month}. Import a statement for that month to see who has paid.',
+    lease: 'No bank data covers this lease. Import a statement from that time to see what was paid.',
     unlisted: { one: '1 more lease has no bank data for this month.', other: '%{count} more leases have no bank data for this month.' },
   },
   reminder: {
