@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react'
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { t } from '@/lang/i18n'
 import { radius, space, useTheme } from '@/theme'
 import { Button, ButtonRow } from './Button'
@@ -27,10 +27,12 @@ export const ConfirmDialog = ({
   title, message, confirmLabel, cancelLabel = t('common.cancel'), destructive, busy, onConfirm, onCancel, children,
 }: ConfirmDialogProps): ReactNode => {
   const { colors } = useTheme()
+  // `children` can hold unsaved input, and a tap outside a field is the usual way to dismiss the keyboard.
+  const handleBackdropPress = (): void => (children ? Keyboard.dismiss() : onCancel())
   return (
     <OverlayModal aria-label={title} onRequestClose={onCancel}>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
-        <View onStartShouldSetResponder={() => true} onResponderRelease={onCancel} style={StyleSheet.absoluteFill} />
+        <View testID="dialog-backdrop" onStartShouldSetResponder={() => true} onResponderRelease={handleBackdropPress} style={StyleSheet.absoluteFill} />
         <View style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
             <Text role="heading" aria-level={2} variant="titleLarge">{title}</Text>
