@@ -1384,6 +1384,8 @@ components:
             - string
             - "null"
           format: date
+        sample:
+          type: boolean
         transactionIds:
           type: array
           items:
@@ -1586,6 +1588,8 @@ components:
             - string
             - "null"
           format: date
+        sample:
+          type: boolean
       required:
         - baseRentCents
         - utilitiesCents

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { needsRenewal } from '@/utils/accounts'
 import { type Answers, page } from './support/fakeApi'
 import { account, connection, house } from './support/landlord'
+import { lease } from './support/money'
 import { pick } from './support/pick'
 import { press, renderApp, setOnline } from './support/renderApp'
 
@@ -119,4 +120,9 @@ it('labels a sample bank, and removes it with all that came from it', async () =
   await press('Remove the sample data')
   await press('Remove')
   expect(app.callsTo('removeSample')).toHaveLength(1)
+})
+
+it('offers to remove sample contracts whose bank has been removed', async () => {
+  await renderApp('Accounts', { answers: { listContracts: page([{ ...lease, sample: true }]) } })
+  expect(await screen.findByRole('button', { name: 'Remove the sample data' })).toBeOnTheScreen()
 })

@@ -21,10 +21,13 @@ export const AccountsScreen = ({ route, navigation }: TabProps<'Accounts'>): Rea
     <Layout title={t('accounts.title')} leading="logo" actions={<OwnerActions />} refreshable>
       <Loaded queries={[useConnections(), useAccounts(), useProperties()]} skeleton={<CardsSkeleton count={2} body={150} />}>
         {(connections, accounts) => (connections.length + accounts.length === 0 ? (
-          <EmptyState icon="bank-outline" title={t('accounts.empty.title')} message={t('accounts.empty.message')}>
-            <Button {...connect} />
-            <Button mode="tonal" {...importFile} />
-          </EmptyState>
+          <>
+            <EmptyState icon="bank-outline" title={t('accounts.empty.title')} message={t('accounts.empty.message')}>
+              <Button {...connect} />
+              <Button mode="tonal" {...importFile} />
+            </EmptyState>
+            <SampleNotice />
+          </>
         ) : (
           <>
             {connections.map((connection) => (

@@ -75,3 +75,11 @@ describe('removing the sample of an owner with own rent payments', () => {
     expect(await listAssignedPropertyIds(owner)).toEqual([null, null])
   })
 })
+
+test('a sample bank\'s contracts stay marked as samples after its transactions are deleted', async () => {
+  const owner = await tryTheSample()
+  await acceptAll(owner)
+  const [connection] = await owner.list('/connections')
+  await owner.delete(`/connections/${connection.id}?transactions=delete`)
+  expect(new Set((await owner.list('/contracts')).map(({ sample }) => sample))).toEqual(new Set([true]))
+})

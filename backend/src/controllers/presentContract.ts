@@ -23,7 +23,7 @@ const present = ({ userId, context }: Owner, facts: ContractFacts, status: Contr
 export const contractPresenter = async (owner: Owner): Promise<(row: ContractRow) => Contract> => {
   const printed = await loadPrintedParts(owner)
   const today = owner.context.clock.today()
-  return (row) => present(owner, { ...row, id: row._id }, hasEnded(row, today) ? 'ended' : 'active', printed.get(row._id))
+  return (row) => ({ ...present(owner, { ...row, id: row._id }, hasEnded(row, today) ? 'ended' : 'active', printed.get(row._id)), sample: row.sample })
 }
 
 export const presentContract = async (owner: Owner, row: ContractRow): Promise<Contract> => (await contractPresenter(owner))(row)

@@ -104,6 +104,8 @@ export const Contract = Amounts.extend({
   graceDays: z.int(),
   startDate: Day,
   endDate: Day.nullable(),
+  /** Whether it was accepted from a sample bank's bookings. Absent on a suggestion. */
+  sample: z.boolean().optional(),
 })
 export type Contract = z.infer<typeof Contract>
 
