@@ -75,6 +75,14 @@ describe('a single booking on a private account', () => {
     expect(alone(-30, 'Ole Brink', 'Kohlfahrt')).toMatchObject({ category: 'unassigned', toReview: false, reason: { category: 'no_evidence' } })
   })
 
+  test.each(['Schaden-Nr. 4418822', 'Hagelschaden', 'Regulierung 4418822'])('an insurer\'s payout for "%s" waits for review', (text) => {
+    expect(alone(980, 'Alpen Versicherung', text)).toMatchObject({ category: 'unassigned', toReview: true })
+  })
+
+  test.each(['Kfz Schaden 4418822', 'Kasko Reparatur', 'Hausrat Wasserschaden'])('an insurer\'s payout for "%s" is private', (text) => {
+    expect(alone(980, 'Alpen Versicherung', text)).toMatchObject({ category: 'other', toReview: false })
+  })
+
   test.each([
     ['Sanitär Quell', 'Rechnung 4711 Lindenstr. 12', true], ['Kranz', 'Rohrbruch Lindenstr. 12', true], ['Stadtkasse', 'Grundsteuer', false],
     ['Heizungsbau Brenn', 'Wartung Therme Lindenstr. 12', false], ['Elbwärme GmbH', 'Abschlag Gas Lindenstr. 12', false],
@@ -175,6 +183,27 @@ describe('the owner\'s own home', () => {
 
     const bookings = [...monthly(-1400, 'Musterbank', 'Baufinanzierung'), ...privateLife(), ...monthly(950, 'Jonas Albers', 'Miete', { accountId: 'rents' })]
     expect(file(bookings, { properties: [LINDEN], accounts: [account('giro'), account('rents')] }).filings[0]).toMatchObject({ propertyId: null, toReview: true })
+  })
+
+  describe('and a council\'s water bill without an address', () => {
+    const fileWaterBill = (council: string, homeTaxCouncil: string | null) => {
+      const waterBill = booking('2026-09-30', -155, council, 'Wasser/Abwasser Abschlag')
+      const propertyTax = booking('2026-11-16', -60, 'Stadt Taucha', 'Grundsteuer Lindenstr. 12')
+      const homeTaxes = homeTaxCouncil ? [booking('2026-11-16', -190, homeTaxCouncil, 'Grundsteuer Amselhalde 2')] : []
+      return file([waterBill, propertyTax, ...homeTaxes, ...letting(), ...fees], { properties: [LINDEN], homes: ['Amselhalde 2'] }).of(waterBill)
+    }
+
+    test('the bill is an operating cost if its council taxes only the let property', () => {
+      expect(fileWaterBill('Stadt Taucha', 'Stadt Leipzig')).toMatchObject({ category: 'operating_cost', propertyId: 'linden' })
+    })
+
+    test.each([
+      ['its council taxes the home too', 'Stadt Taucha', 'Stadt Taucha'],
+      ['its council collects no property tax', 'Landkreis Nordsachsen', 'Stadt Leipzig'],
+      ['the home\'s council is unknown', 'Stadt Taucha', null],
+    ])('the bill waits for review if %s', (_, council, homeTaxCouncil) => {
+      expect(fileWaterBill(council, homeTaxCouncil)).toMatchObject({ category: 'unassigned', toReview: true })
+    })
   })
 
   test('is private once the owner has said so', () => {

@@ -138,3 +138,25 @@ test('a disputed direct debit returns the maintenance fee', () => {
   const bookings = [...monthly([0, 210], 'Hausverwaltung Ost', 'Lastschriftwiderspruch Lindenstr. 12', { day: 8 }), ...monthly(-210, 'Hausverwaltung Ost', 'Hausgeld')]
   expect(file(bookings).filings[0]).toMatchObject({ category: 'maintenance_fee', role: 'return' })
 })
+
+test.each([
+  ['KZVK Rheinland-Westfalen', '4418822 11/2026'],
+  ['Bayerische Versorgungskammer', '4418822'],
+  ['Architektenversorgung', '4418822'],
+  ['BG ETEM', '4418822'],
+  ['NLBV', '4418822'],
+  ['Nordwerk AG', 'Hinterbl.-Vers. 441882'],
+  ['Nordwerk AG', 'Versorg.Bez. 11/26'],
+  ['Sabine Roth', 'Versorgungsausgleich'],
+  ['Bundesagentur für Arbeit', 'Gründungszuschuss'],
+  ['Landeshauptkasse', 'BAföG 4418822'],
+])('a pension or benefit from %s for "%s" is no lease, although no units are listed', (counterparty, remittance) => {
+  expect(fileSeries(388.1, counterparty, remittance, [])).toEqual({ category: 'other', type: undefined })
+})
+
+test.each([
+  ['Kai Ott', 'Miete, BAföG kam spät'],
+  ['BG ETEM', 'Miete Büro'],
+])('rent from %s for "%s" is a lease despite an income keyword', (counterparty, remittance) => {
+  expect(fileSeries(388.1, counterparty, remittance, [])).toEqual({ category: 'rent', type: 'lease' })
+})

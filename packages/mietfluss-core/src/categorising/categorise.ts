@@ -3,6 +3,7 @@ import type { Knowledge } from '../detection/inbox'
 import type { Link } from '../detection/links'
 import { isRentWithDeposit } from '../detection/roles'
 import { isTradeName } from '../evidence/parties'
+import type { Sign } from '../evidence/profiles'
 import type { OwnerContext } from '../properties/ownerContext'
 import { CONVINCING, isPrivate, type LETTING_CLUES } from './clues'
 import { type Entry, shows, showsAny } from '../entry'
@@ -17,6 +18,8 @@ export interface Categorised {
 const CATEGORY_OF: Record<keyof typeof LETTING_CLUES, Category> = {
   rent: 'rent', settlement: 'utilities', loan: 'interest', fee: 'maintenance_fee', cost: 'operating_cost',
 }
+
+const POSSIBLE_PROPERTY_COST_SIGNS: Sign[] = ['repair', 'upkeep', 'trade', 'upkeepFirm', 'buildingCost', 'insuranceClaim']
 
 const doubtful = ({ place, verdict }: Entry): Categorised => ({ category: 'unassigned', reason: 'doubtful', evidence: place?.label ?? verdict.evidence })
 
@@ -52,7 +55,7 @@ const categoriseUnlocatedCost = (entry: Entry, found: Categorised, { couldBeHome
   if (shows(entry, 'utilities')) {
     return ownRentCents !== null && !shows(entry, 'statement') ? doubtful(entry) : found
   }
-  return showsAny(entry, ['repair', 'upkeep', 'trade', 'upkeepFirm', 'buildingCost']) ? doubtful(entry) : { category: 'other', reason: 'household', evidence: found.evidence }
+  return showsAny(entry, POSSIBLE_PROPERTY_COST_SIGNS) ? doubtful(entry) : { category: 'other', reason: 'household', evidence: found.evidence }
 }
 
 /** On an account for letting, what is bought or billed is for the house. */

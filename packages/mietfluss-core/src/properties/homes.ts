@@ -74,10 +74,18 @@ const doTenantsFitProperties = (properties: OwnedProperty[], leases: Series[], u
     && mostAtOnce(flatLeases.filter(({ place }) => !place)) <= freeUnitCount
 }
 
+/** The payees that collect property tax, but not on any of `homes`. Their other bills are for a property in another town. */
+const findOtherTaxAuthorities = (profileGroups: Evidence['profileGroups'], homes: Place[]): Set<string> => {
+  const taxEntries = profileGroups.filter(([entry]) => shows(entry, 'propertyTax')).flat()
+  const homePlaces = new Set<Place | null>(homes)
+  const homeAuthorities = new Set(taxEntries.filter(({ place }) => homePlaces.has(place)).map(({ payer }) => payer))
+  return new Set(taxEntries.map(({ payer }) => payer).filter((payer) => !homeAuthorities.has(payer)))
+}
+
 /** Tells the owner's home from what they let. They live somewhere: until that is found, an address without rent is likely to be it. */
 export const findHomes = (
   books: Books,
-  { entries, profiles }: Evidence,
+  { entries, profiles, profileGroups }: Evidence,
   series: Series[],
   { isLetting, unitsOf }: Pick<OwnerContext, 'isLetting' | 'unitsOf'>,
 ): Homes => {
@@ -145,6 +153,7 @@ export const findHomes = (
   const areAllSeen = leases.length > 0 && !rented.has(null)
   const allLetAreTaxed = areAllSeen && allLet.every(isTaxed)
   const allLetAreFlats = areAllSeen && allLet.every((place) => anyAt(place, ({ verdict }) => verdict.nature === 'fee'))
+  const otherTaxAuthorities = homes.some(isTaxed) ? findOtherTaxAuthorities(profileGroups, homes) : new Set<string>()
 
   const locatedByType = groupBy(series, ({ type, place }) => place && type)
   /** Every let address has its loan or fee already and the home has none. A smaller loan could still be a second mortgage. */
@@ -168,7 +177,7 @@ export const findHomes = (
       if (shows(entry, 'propertyTax')) {
         return mayOwnHome && !homes.some(isTaxed) && (ownsHome || keepsLettingApart || allLetAreTaxed)
       }
-      return ownsHome || (mayOwnHome && (keepsLettingApart || allLetAreFlats))
+      return !otherTaxAuthorities.has(entry.payer) && (ownsHome || (mayOwnHome && (keepsLettingApart || allLetAreFlats)))
     },
     mayPayForHome: (candidate) => mayOwnHome && !isLetting(candidate.entries[0].account) && (keepsLettingApart || isSurplus(candidate)),
     isOwnFlats: (entry) => entry.place !== null && isHouseholdElectricity(entry) && !entry.profile.wording.unit && !shows(entry, 'buildingCost') && livesAt(entry.place),

@@ -58,6 +58,8 @@ export const COST_WORDS = {
     lüfter*, herd, backofen*, kochfeld*, spülmaschine*, geschirrspüler*, kühlschrank*, bautenschutz*, schlüssel, *schlüssel, schadenersatz*,
     schadensersatz*, schadenregul*, schadensregul*, *ausbesser*, ausgebessert, abgedichtet, gestrichen, ersetzt, gewechselt, instandgesetzt,
     behoben, *ausbau, *umbau, anbau, scheibe, *scheibe, schwingtor*, rolltor*, kipptor*, federbruch*, lüftung*`,
+  /** An insurer's payout. The text rarely identifies the insured object. */
+  insuranceClaim: '*schaden, schaden*, regulierung, entschädigung, versicherungsleistung*, claim',
   upkeep: `
     *wartung*, thermenservice, gartenpfl*, gartenarb*, grünpfl*, grünschnitt*, baumschnitt*, baumpfl*, baumfäll*, heckenschn*, hecke,
     rasen*, *rinnenreinig*, endreinig*, grundreinig*, fensterreinig*, tankreinig*, schädlings*, cleaning, gardening, servicing, reinigung,

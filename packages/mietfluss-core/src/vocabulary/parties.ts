@@ -60,7 +60,9 @@ export const PARTY_WORDS = {
     *unterstützungskasse*, *pensionskasse*, *pensionsfonds*, *versorgungskasse*, *versorgungswerk*, *ärzteversorg*, *alterskasse*,
     *rentenkasse*, *unfallkasse*, künstlersozial*, svlfg, drv, lbv, ögk, beihilfestelle*, vg wort, gema, gvl, kassenärztl*,
     kassenzahnärztl*, verrechnungsstelle*, airbnb*, stripe, sumup, etsy, patreon, *windpark*, *solarpark*, agrargenossenschaft*,
-    jagdgenossenschaft*, molkerei*`,
+    jagdgenossenschaft*, molkerei*, zvk, kzvk, ezvk, rzvk, soka, pensions sicherung*, pensionssicherung*, versorgungskammer*,
+    versorgungsamt*, kommunaler versorgungsverband*, architektenversorg*, apothekerversorg*, *anwaltsversorg*, ingenieurversorg*, bg bau,
+    bg etem, bg rci, bg verkehr, bghm, bghw, vbg, nlbv, zbfs, landesamt für steuern`,
   /** Collects an employer's contributions, such as those for a caretaker. */
   payrollAgency: 'minijob*, knappschaft*, berufsgenossenschaft*',
   buildingService: `

@@ -12,11 +12,12 @@ export const PRIVATE_WORDS = {
     ehrensold*, vorruhestand*, altersteilzeit*, betreuungsgeld*, kinderzuschlag*, blindengeld*, verletztengeld*, ausgedinge*, altenteil*,
     milchgeld*, traubengeld*, agrarförder*, flächenprämie*, marktprämie*, erzeugungsanlage*, kwk, vollzeitpflege*, pflegekind*,
     tagespflege*, erziehungsbeitrag*, salär, salaris, salaire, loon, pensioen, ahv, fk, monatsentgelt*, nettoentgelt*, nettobezug,
-    dienstwagen*, homeoffice*`,
+    dienstwagen*, homeoffice*, hinterbl, bav, betr altersv*, versorg bez*, versorgungsleist*, versorgungsausgleich*, *tagegeld,
+    gründungszuschuss*, lug`,
   /** Words for pay that a firm's rent can hold too. */
   earnings: `
     honorar*, *honorar, provision*, *vergütung, bonus, prämie, lektorat*, beratung*, dozent*, lehrauftrag*, gage, royalt*, lizenz*,
-    consulting, freelance, retainer, expenses, entgelt, bezug, pension, *stunden, *stunde, stipendi*, scholarship*`,
+    consulting, freelance, retainer, expenses, entgelt, bezug, pension, *stunden, *stunde, stipendi*, scholarship*, entg, bafög`,
   transfer: `
     umbuchung*, übertrag, *übertrag, eigenübertr*, eigenerlag, kontoausgleich, *entnahme*, privateinlage*, tagesgeld*, festgeld*, sparen,
     *sparen, sparplan*, *sparplan, sparrate*, *sparrate, sparbeitr*, *sparbeitrag, sparbuch*, sparkonto*, sparvertrag*, ansparung*, depot*,
