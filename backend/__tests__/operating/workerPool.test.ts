@@ -1,21 +1,17 @@
-import { once } from 'node:events'
 import { writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { pathToFileURL } from 'node:url'
-import { MessageChannel } from 'node:worker_threads'
 import { afterEach, expect, test } from '@jest/globals'
 import { createWorkerPool } from '../../src/workers/pool'
 import { LARGE_TASK_BOOKING_COUNT } from '../../src/workers/taskSize'
 import { tempFolders } from '../support/tempFolder'
 
-/** Returns the id of its thread. If it is given a port, it first posts to it and waits for a reply. */
+/** Returns the id of its thread. If it is given a `releaseFlag`, it first waits until that is set. */
 const TASKS_SOURCE = `
-  import { once } from 'node:events'
   import { threadId } from 'node:worker_threads'
-  export const formatExportedTransactions = async ({ port }) => {
-    if (port) {
-      port.postMessage('started')
-      await once(port, 'message')
+  export const formatExportedTransactions = ({ releaseFlag }) => {
+    if (releaseFlag) {
+      Atomics.wait(releaseFlag, 0, 0)
     }
     return threadId
   }
@@ -65,11 +61,10 @@ test('a derive step runs before the tasks that were queued earlier', async () =>
 
 test.each([['large', LARGE_ROW_COUNT], ['small', 1]])('queued small tasks complete while a %s task occupies one thread', async (_size, rowCount) => {
   startPool(2)
-  const { port1: releasePort, port2: port } = new MessageChannel()
-  const blockedTask = workers.run('formatExportedTransactions', { rowCount, port }, [port])
-  await once(releasePort, 'message')
+  const releaseFlag = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT))
+  const blockedTask = workers.run('formatExportedTransactions', { rowCount, releaseFlag })
   const smallTaskThreadIds = await Promise.all([1, 1, 1].map(runTask))
-  releasePort.postMessage('continue')
-  releasePort.close()
+  Atomics.store(releaseFlag, 0, 1)
+  Atomics.notify(releaseFlag, 0)
   expect(smallTaskThreadIds).not.toContain(await blockedTask)
 })

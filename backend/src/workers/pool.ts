@@ -1,6 +1,6 @@
-import type { MessagePort } from 'node:worker_threads'
 import PQueue from 'p-queue'
 import { Piscina } from 'piscina'
+import { dispatchTaskMessage } from './taskMessages'
 import { isLargeTask, type TaskInput, type Tasks } from './taskSize'
 
 /**
@@ -12,22 +12,16 @@ const IDLE_TIMEOUT_MS = 60_000
 
 /** Runs the functions of `tasks.ts`, which take and give plain data, off the thread that answers requests. */
 export interface Workers {
-  /** `transferList` must name each port in `input`. */
-  run: <Name extends keyof Tasks>(name: Name, input: TaskInput<Name>, transferList?: MessagePort[]) => Promise<Awaited<ReturnType<Tasks[Name]>>>
+  run: <Name extends keyof Tasks>(name: Name, input: TaskInput<Name>) => Promise<Awaited<ReturnType<Tasks[Name]>>>
   close: () => Promise<void>
 }
 
 /** Large tasks run on the primary thread only, so that only one heap grows large. Other tasks take the next free thread. */
 export const createWorkerPool = (tasksFile: URL, maxThreads: number): Workers => {
-  const options = {
-    filename: tasksFile.href,
-    idleTimeout: IDLE_TIMEOUT_MS,
-    resourceLimits: RESOURCE_LIMITS,
-    // A thread that blocks in `Atomics.wait` between tasks never runs the garbage collection that returns its memory.
-    atomics: 'disabled',
-  } as const
-  const primaryPool = new Piscina({ ...options, minThreads: 1, maxThreads: 1 })
-  const secondaryPool = maxThreads > 1 ? new Piscina({ ...options, minThreads: 0, maxThreads: maxThreads - 1 }) : null
+  const createPool = (threadCounts: { minThreads: number, maxThreads: number }): Piscina =>
+    new Piscina({ filename: tasksFile.href, idleTimeout: IDLE_TIMEOUT_MS, resourceLimits: RESOURCE_LIMITS, ...threadCounts }).on('message', dispatchTaskMessage)
+  const primaryPool = createPool({ minThreads: 1, maxThreads: 1 })
+  const secondaryPool = maxThreads > 1 ? createPool({ minThreads: 0, maxThreads: maxThreads - 1 }) : null
   // Tasks wait in these queues, not in a pool's, so that their pool is selected only when a thread is free.
   const taskQueue = new PQueue({ concurrency: maxThreads })
   const largeTaskQueue = new PQueue({ concurrency: 1 })
@@ -42,12 +36,12 @@ export const createWorkerPool = (tasksFile: URL, maxThreads: number): Workers =>
     (secondaryPool && primaryTaskCount > 0 ? secondaryPool.run(input, runOptions) : runOnPrimary(input, runOptions))
 
   return {
-    run: (name, input, transferList) => {
+    run: (name, input) => {
       // The derive step runs first, because its transaction is open and MongoDB aborts that after 60 s.
       const queueOptions = { priority: name === 'deriveChanges' ? 1 : 0 }
       return isLargeTask(name, input)
-        ? largeTaskQueue.add(() => taskQueue.add(() => runOnPrimary(input, { name, transferList }), queueOptions), queueOptions)
-        : taskQueue.add(() => runOnFreeThread(input, { name, transferList }), queueOptions)
+        ? largeTaskQueue.add(() => taskQueue.add(() => runOnPrimary(input, { name }), queueOptions), queueOptions)
+        : taskQueue.add(() => runOnFreeThread(input, { name }), queueOptions)
     },
     close: async () => {
       await Promise.all([primaryPool.close(), secondaryPool?.close()])

@@ -1,8 +1,8 @@
-import type { MessagePort } from 'node:worker_threads'
 import { type Books, derive, type Filing } from '@mietfluss/core'
 import { countOf, distinct, groupBy } from '@mietfluss/core/collections'
 import type { AccountStatistics, BooksSummary } from '../../models/BooksHead'
 import type { StoredBooking } from '../../models/Transaction'
+import { postTaskMessage } from '../../workers/taskMessages'
 import { computeSearchBlockChanges } from '../search/searchBlocks'
 import { type AppliedDraft, applyDraft, type PackedDraft } from './applyDraft'
 import { diffRows } from './diffRows'
@@ -19,7 +19,7 @@ export interface DeriveRequest {
   draft: PackedDraft
   maxBookings: number
   /** Receives the transactions to write, as `TransactionMessage`s. */
-  transactionPort: MessagePort
+  channelId: string
 }
 
 const indexById = <Value extends { id: string }>(values: Value[]): Map<string, Value> => new Map(values.map((value) => [value.id, value]))
@@ -34,13 +34,13 @@ const computeAccountStatistics = (bookings: StoredBooking[], filings: Filing[]):
   }))
 }
 
-const computeChanges = ({ books, snapshot, transactionPort }: DeriveRequest, draft: AppliedDraft) => {
+const computeChanges = ({ books, snapshot, channelId }: DeriveRequest, draft: AppliedDraft) => {
   const { filings, suggestions, proposals, printedParts, rent, totals } = derive({
     ...books,
     bookings: draft.bookings.map((booking) => ({ id: booking._id, ...booking })),
   })
 
-  const writtenBookings = postChangedRows(draft, filings, (message) => transactionPort.postMessage(message))
+  const writtenBookings = postChangedRows(draft, filings, (payload) => postTaskMessage({ channelId, payload }))
   const summary: Omit<BooksSummary, 'sample'> = {
     derivedOn: books.today,
     toReviewCount: countOf(filings, ({ toReview }) => toReview),
@@ -80,11 +80,11 @@ const computeResult = (request: DeriveRequest): DeriveResult | null => {
 }
 
 /**
- * Runs in a worker thread. Applies `draft`, posts the changed transactions to `transactionPort`, and returns all else that
+ * Runs in a worker thread. Applies `draft`, posts the changed transactions to `channelId`, and returns all else that
  * differs from `snapshot`. Returns null if there are more than `maxBookings` bookings.
  */
 export const deriveChanges = (request: DeriveRequest): DeriveResult | null => {
   const result = computeResult(request)
-  request.transactionPort.close()
+  postTaskMessage({ channelId: request.channelId, payload: null })
   return result
 }

@@ -8,7 +8,7 @@ import { ApiError } from '../../utils/ApiError'
 import { digestOf } from '../../utils/digest'
 import { createId } from '../../utils/createId'
 import { unpackBlock } from '../../utils/packedList'
-import { consumeTaskMessages } from '../../workers/consumeTaskMessages'
+import { consumeTaskMessages } from '../../workers/taskMessages'
 import { alertMissingRent } from '../alerts/missingRent'
 import { writeSearchBlocks } from '../search/searchBlocks'
 import { isDraftEmpty, type PackedDraft } from './applyDraft'
@@ -77,7 +77,7 @@ export const storeDerived = async (books: LockedBooks, draft: PackedDraft): Prom
 
   const request = { books: input, areBooksUnchanged, snapshot, draft, maxBookings: MAX_BOOKINGS }
   const result = await consumeTaskMessages(
-    (transactionPort) => books.context.workers.run('deriveChanges', { ...request, transactionPort }, [transactionPort]),
+    (channelId) => books.context.workers.run('deriveChanges', { ...request, channelId }),
     (messages: AsyncIterable<TransactionMessage>) => books.transactions.writeBatches(decodeTransactions(messages)),
   )
   if (!result) {

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { expect, test } from '@jest/globals'
-import { consumeTaskMessages } from '../src/workers/consumeTaskMessages'
+import { consumeTaskMessages, dispatchTaskMessage } from '../src/workers/taskMessages'
 
 const createCollector = (receivedMessages) => async (messages) => {
   for await (const message of messages) {
@@ -8,10 +8,10 @@ const createCollector = (receivedMessages) => async (messages) => {
   }
 }
 
-const postTwoMessages = async (port) => {
-  port.postMessage('first')
-  port.postMessage('second')
-  port.close()
+const postTwoMessages = async (channelId) => {
+  for (const payload of ['first', 'second', null]) {
+    dispatchTaskMessage({ channelId, payload })
+  }
   return 'result'
 }
 
@@ -29,11 +29,20 @@ test('keeps the messages for a consumer that starts after the task has ended', a
   expect(receivedMessages).toEqual(['first', 'second'])
 })
 
+test('ignores the messages of other tasks', async () => {
+  const receivedMessages = []
+  await consumeTaskMessages((channelId) => {
+    dispatchTaskMessage({ channelId: 'another channel', payload: 'other' })
+    return postTwoMessages(channelId)
+  }, createCollector(receivedMessages))
+  expect(receivedMessages).toEqual(['first', 'second'])
+})
+
 test('returns the result of the task', async () => {
   expect(await consumeTaskMessages(postTwoMessages, createCollector([]))).toBe('result')
 })
 
-test('rejects if the task fails without closing its port', async () => {
+test('rejects if the task fails without ending its channel', async () => {
   await expect(consumeTaskMessages(failTask, createCollector([]))).rejects.toThrow('task failed')
 })
 
