@@ -149,6 +149,14 @@ describe('the backups that earlier releases made', () => {
       .toEqual([{ userId: 'owner', month: '2026-12', searchText: 'jorg muller miete 950.00 \n miete 950.00 ', bookingIds: 'a\nb' }])
   })
 
+  test('the migration from format 2 keeps only the ids that came from a bank', async () => {
+    const transactions = database().collection('Transaction')
+    await transactions.insertMany([{ _id: 'a', providerTxId: 'a', bankId: null }, { _id: 'b', providerTxId: 'first-id', bankId: 'latest-id' }])
+    await migrations[1](database())
+    expect(await transactions.find({}, { sort: { _id: 1 }, projection: { filingDigest: 0 } }).toArray())
+      .toEqual([{ _id: 'a' }, { _id: 'b', providerTxId: 'first-id', bankId: 'latest-id' }])
+  })
+
   test('the migration from format 1 gives the same search blocks when it is repeated', async () => {
     await openKeptBackup('format-1.gz')
     const listBlocks = () => database().collection('SearchBlock').find({}, { sort: { month: 1 }, projection: { _id: 0 } }).toArray()

@@ -16,7 +16,7 @@ export const giveAccount = (owner, bookings, fields = {}) => changeBooks(owner.r
   const { _id: accountId } = await books.accounts.insert({ ...account, coverage, ...fields })
   for (const booking of bookings) {
     const _id = createId()
-    books.bookings.put({ _id, accountId, providerTxId: _id, bankId: null, sources: ['test'], ...booking })
+    books.bookings.put({ _id, accountId, sources: ['test'], ...booking })
   }
   return accountId
 })

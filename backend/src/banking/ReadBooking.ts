@@ -6,7 +6,7 @@ import type { Entry } from './entries/toBooking'
 /** A booked entry as read from a bank's interface or a statement file. */
 export interface ReadBooking extends BookingFacts {
   /** The bank's id for it, which may be missing, repeated or changed by the next read. */
-  bankId: string | null
+  bankId?: string
 }
 
 /** What one sync or one file says of one account. */

@@ -11,7 +11,7 @@ import { pageFrom } from '../utils/paging'
 import { type Controller, done } from './Controller'
 
 const presentTransaction = (row: ListedTransaction, accounts: AccountRow[]): Transaction => {
-  const { _id, userId, accountId, providerTxId, bookingDate, amountCents, counterparty, counterpartyIban, remittance, choice } = row
+  const { _id, userId, accountId, providerTxId = _id, bookingDate, amountCents, counterparty, counterpartyIban, remittance, choice } = row
   const { category, categorySource, propertyId, contractId, parts, splitKnown, repair, toReview, reason } = readFiling(row)
   const { currency = 'EUR', sample = false } = accounts.find((account) => account._id === accountId) ?? {}
   return {

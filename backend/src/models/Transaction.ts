@@ -7,9 +7,10 @@ export interface StoredBooking extends BookingFacts, Pick<Booking, 'formerLikene
   _id: string
   /** Null for an entry by hand. */
   accountId: string | null
-  providerTxId: string
+  /** The bank's id, if that is unique on the account. The API shows `_id` for a missing one. */
+  providerTxId?: string
   /** The id that the bank gave it at the last read. */
-  bankId: string | null
+  bankId?: string
   /** The syncs that have supplied it, and the import that added it. Later imports list it in their `knownIds`. */
   sources: string[]
   choice?: BookingChoice
@@ -28,8 +29,8 @@ export const HAS_CHOICE = { choice: { $exists: true } }
 
 export const Transaction = ownedModel<TransactionRow>('Transaction', {
   accountId: nullable(String),
-  providerTxId: required(String),
-  bankId: nullable(String),
+  providerTxId: String,
+  bankId: String,
   sources: [String],
   bookingDate: required(String),
   amountCents: required(Number),

@@ -27,5 +27,16 @@ const migrateToFormat2: Migration = async (database) => {
   }
 }
 
+/** Format 2 stores a `providerTxId` that equals `_id`, a `bankId` of null, and a longer `filingDigest`. */
+const migrateToFormat3: Migration = async (database) => {
+  await database.collection('Transaction').updateMany({}, [{
+    $set: {
+      providerTxId: { $cond: [{ $eq: ['$providerTxId', '$_id'] }, '$$REMOVE', '$providerTxId'] },
+      bankId: { $ifNull: ['$bankId', '$$REMOVE'] },
+      filingDigest: { $substrBytes: ['$filingDigest', 0, 16] },
+    },
+  }])
+}
+
 /** Only ever added to. The first leads from format 1 to format 2. New indexes need none: they are made at each start. */
-export const migrations: Migration[] = [migrateToFormat2]
+export const migrations: Migration[] = [migrateToFormat2, migrateToFormat3]

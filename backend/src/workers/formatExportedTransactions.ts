@@ -3,8 +3,8 @@ import type { TransactionRow } from '../models/Transaction'
 import { type BsonBatch, decodeBsonBatch } from '../utils/bsonBatch'
 
 const formatRow = (row: TransactionRow): string => {
-  const { _id, filing, ...booking } = row
-  return `\n${JSON.stringify({ id: _id, ...booking, ...readFiling(row) })}`
+  const { _id, providerTxId = _id, bankId = null, filing, ...booking } = row
+  return `\n${JSON.stringify({ id: _id, providerTxId, bankId, ...booking, ...readFiling(row) })}`
 }
 
 /** Returns the UTF-8 of comma-separated JSON objects, each on a new line, with the fields of `filing` at the top level. */

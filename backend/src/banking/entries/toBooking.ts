@@ -38,7 +38,7 @@ export const toBooking = (entry: Entry, account: OwnAccount): ReadBooking => {
   const ibanInText = readIban(references.iban)
   const ultimateParty = referenceIn(party.ultimate) ?? referenceIn(references.ultimateParty)
   const booking: ReadBooking = {
-    bankId: referenceIn(entry.bankId) ?? null,
+    bankId: referenceIn(entry.bankId),
     bookingDate: entry.bookingDate,
     amountCents: entry.amountCents,
     counterparty: party.name ?? party.ultimate,

@@ -20,7 +20,7 @@ const contentOf = ({ booking }: Candidate): string => `${booking.counterparty}\n
 
 /** Twins are told apart by their references and ids as far as these go, so that each keeps its own choices. */
 const EQUAL_CONTENT: Pass[] = [
-  { keyOf: (one) => `${one.booking.bankId}\n${one.booking.endToEndId}\n${one.booking.mandateId}\n${contentOf(one)}` },
+  { keyOf: (one) => `${one.booking.bankId ?? ''}\n${one.booking.endToEndId}\n${one.booking.mandateId}\n${contentOf(one)}` },
   { keyOf: (one) => `${one.booking.endToEndId}\n${one.booking.mandateId}\n${contentOf(one)}` },
   { keyOf: contentOf, accepts: () => true },
 ]
@@ -64,7 +64,7 @@ const getCoveredDays = ({ kind, bookings, covers }: Reading): Days => {
 const sameId = ({ bookings }: Reading, { asked, answered }: Days): Pass => {
   const holders = groupBy(bookings, ({ bankId }) => bankId)
   return {
-    keyOf: ({ booking, day }) => (asked(day) && holders.get(booking.bankId ?? '')?.length === 1 ? booking.bankId : null),
+    keyOf: ({ booking, day }) => (asked(day) && holders.get(booking.bankId ?? '')?.length === 1 ? booking.bankId ?? null : null),
     withinDays: TWO_WEEKS,
     accepts: ({ wording: a, day }, { wording: b }) => {
       // A card payment often names its payee anew when it settles.

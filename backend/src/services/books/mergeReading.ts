@@ -36,9 +36,9 @@ export const mergeReading = (ownerBookings: StoredBooking[], { accountId, source
   const { known, added }: Pairing = stored.length > 0 ? pairBookings({ stored, reading }) : { known: [], added: reading.bookings }
 
   const usedProviderIds = new Set(accountBookings.map(({ providerTxId }) => providerTxId))
-  const reserveProviderId = (bankId: string | null | undefined): string | null => {
+  const reserveProviderId = (bankId: string | undefined): string | undefined => {
     if (!bankId || usedProviderIds.has(bankId)) {
-      return null
+      return undefined
     }
     usedProviderIds.add(bankId)
     return bankId
@@ -56,8 +56,7 @@ export const mergeReading = (ownerBookings: StoredBooking[], { accountId, source
     knownIds.push(booking._id)
   }
   for (const booking of added) {
-    const _id = createId()
-    changed.push({ _id, accountId, providerTxId: reserveProviderId(booking.bankId) ?? _id, sources: [source], ...booking })
+    changed.push({ _id: createId(), accountId, providerTxId: reserveProviderId(booking.bankId), sources: [source], ...booking })
   }
   return { changed, addedCount: added.length, knownIds }
 }

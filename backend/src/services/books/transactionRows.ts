@@ -6,10 +6,13 @@ import type { AppliedDraft } from './applyDraft'
 import type { FiledBooking } from './snapshot'
 import { encodeWrites, type TransactionMessage, type TransactionWrite } from './transactionMessage'
 
+/** 96 bits. Every transaction stores one, so it is shorter than other digests. */
+const FILING_DIGEST_LENGTH = 16
+
 const generateWrites = function* ({ bookings, storedBookingsById }: AppliedDraft, filings: Filing[]): Generator<TransactionWrite> {
   for (const [index, booking] of bookings.entries()) {
     const filingJson = JSON.stringify(toStoredFiling(filings[index] as Filing, booking.amountCents))
-    const filingDigest = digestJson(filingJson)
+    const filingDigest = digestJson(filingJson).slice(0, FILING_DIGEST_LENGTH)
     const storedBooking = storedBookingsById.get(booking._id)
     if (booking !== storedBooking || filingDigest !== storedBooking.filingDigest) {
       yield { isNew: !storedBooking, booking: Object.assign(booking, { filingDigest }), filingJson }

@@ -74,7 +74,7 @@ export const enterTransaction = (owner: Owner, entry: ManualEntry, idempotency?:
     const _id = createId()
     const { bookingDate, amountCents, counterparty } = entry
     const facts = { bookingDate, amountCents, counterparty, counterpartyIban: null, remittance: '' }
-    await putChanged(books, { _id, accountId: null, providerTxId: _id, bankId: null, sources: [], ...facts }, entry)
+    await putChanged(books, { _id, accountId: null, sources: [], ...facts }, entry)
     return { _id }
   })
 
