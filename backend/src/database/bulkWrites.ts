@@ -7,7 +7,6 @@ import { createId } from '../utils/createId'
 export type NewRow<Row> = Omit<Row, keyof Owned> & { _id?: string }
 
 export interface RowBatch<Row extends Owned> {
-  /** Writing sets `_id` and `userId` on these objects. */
   added?: NewRow<Row>[]
   replaced?: Omit<Row, 'userId'>[]
   removedIds?: string[]
@@ -32,7 +31,7 @@ const buildBulkOperation = <Row extends Owned>(target: WriteTarget, batch: RowBa
     operation.find({ userId, _id: row._id }).replaceOne({ ...row, userId })
   }
   for (const row of added) {
-    operation.insert(Object.assign(row, { _id: row._id ?? createId(), userId }))
+    operation.insert(Object.assign({}, row, { _id: row._id ?? createId(), userId }))
   }
   return operation
 }
