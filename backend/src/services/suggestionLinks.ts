@@ -19,6 +19,9 @@ const listLinkedIds = async (books: OpenBooks): Promise<Set<string | null | unde
 /** A link may hold the id that a suggestion had before older bookings arrived. That id resolves only while its booking exists. */
 const replaceFormerIds = async (books: OpenBooks, suggestions: Suggestion[]): Promise<void> => {
   const linkedIds = await listLinkedIds(books)
+  if (![...linkedIds].some(Boolean)) {
+    return
+  }
   const currentIdsByFormerId = new Map<string, string>()
   for await (const { _id, filing } of books.transactions.stream({ 'filing.contractId': { $ne: null } }, { projection: { 'filing.contractId': 1 } })) {
     const formerId = idFrom('suggestion', _id)
@@ -43,8 +46,10 @@ const replaceRemovedBookingIds = async (books: OpenBooks, suggestions: Suggestio
     }
   }
   for (const dismissal of await books.dismissals.find()) {
-    const sparedBookingIds = dismissal.sparedBookingIds.map((bookingId) => resolveBookingId(books, suggestions, bookingId))
-    await books.dismissals.updateMany({ _id: dismissal._id }, { $set: { sparedBookingIds } })
+    if (dismissal.sparedBookingIds.some((bookingId) => books.bookings.isRemoved(bookingId))) {
+      const sparedBookingIds = dismissal.sparedBookingIds.map((bookingId) => resolveBookingId(books, suggestions, bookingId))
+      await books.dismissals.updateMany({ _id: dismissal._id }, { $set: { sparedBookingIds } })
+    }
   }
 }
 

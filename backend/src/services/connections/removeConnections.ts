@@ -65,7 +65,6 @@ const dropSampleProperties = async (books: OpenBooks): Promise<void> => {
       await books.properties.updateMany({ _id: propertyId }, { $set: { sample: false } })
     } else {
       await books.rules.updateMany({ 'choice.propertyId': propertyId }, { $unset: { 'choice.propertyId': true } })
-      await books.suggestionChoices.remove({ propertyId })
       await books.properties.remove({ _id: propertyId })
     }
   }
