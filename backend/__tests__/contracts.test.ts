@@ -1,3 +1,4 @@
+import { getTransaction } from '../src/services/blocks/queries'
 import { MAX_ROWS } from '../src/services/references'
 import { booked, giveAccount, landlord, LENDER, monthly, SHOP, TENANT } from './support/landlord'
 import { testServer, TODAY } from './support/testServer'
@@ -63,7 +64,7 @@ describe('a link to a suggestion', () => {
     const [{ id: transactionId }] = await scene.owner.list('/transactions?search=Erstattung')
     await scene.owner.post(`/transactions/${transactionId}`, { contractId: scene.suggestion.id, applyToSimilar: true })
     const readChoices = async () => ({
-      bookingChoice: (await scene.owner.rows.transactions.get({ _id: transactionId })).choice,
+      bookingChoice: (await getTransaction(scene.owner.rows, transactionId)).booking.choice,
       ruleChoices: (await scene.owner.rows.rules.find()).map(({ choice }) => choice),
     })
     return { ...scene, readChoices }

@@ -1,5 +1,5 @@
 import { addMonths, dayIn } from '@mietfluss/core'
-import { BLOCK_SIZE } from '../src/utils/packedList'
+import { MAX_BLOCK_TRANSACTIONS } from '../src/services/blocks/blockFormat'
 import { booked, landlord, SHOP, TENANT } from './support/landlord'
 import { testServer } from './support/testServer'
 
@@ -48,7 +48,7 @@ describe('with a match in each of eight months', () => {
 })
 
 test('a search finds matches in every block of a month', async () => {
-  const otherBookings = Array.from({ length: BLOCK_SIZE }, (_, index) => booked('2026-03-15', -100 - index, SHOP, 'Pinsel'))
+  const otherBookings = Array.from({ length: MAX_BLOCK_TRANSACTIONS }, (_, index) => booked('2026-03-15', -100 - index, SHOP, 'Pinsel'))
   const { owner } = await landlord(server, [booked('2026-03-01', -1, SHOP, 'Farbe'), ...otherBookings, booked('2026-03-31', -2, SHOP, 'Farbe')])
   expect(await listAmounts(owner, 'search=farbe')).toEqual([-2, -1])
 })

@@ -67,7 +67,7 @@ test('deleting the account with all of a suggestion\'s payments removes the link
   await importBookings(owner, [LOOSE_PAYMENT], SECOND_IBAN)
   await linkLoosePayment(owner)
   await owner.delete(`/accounts/${accountId}`)
-  expect((await owner.rows.transactions.find()).map(({ choice }) => choice?.contractId)).toEqual([undefined])
+  expect((await owner.get('/export')).transactions.map(({ choice }) => choice?.contractId)).toEqual([undefined])
 })
 
 describe('of two loans from one lender, after the import of the newest instalments is undone', () => {

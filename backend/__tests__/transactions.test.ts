@@ -120,7 +120,7 @@ test('an entry by hand counts, is found, and can be changed and deleted', async 
   expect((await owner.get('/cash-flow?month=2026-11')).months.slice(-2)).toMatchObject([{ netCents: -4500 }, { netCents: 0 }])
 
   await owner.delete(`/transactions/${id}`)
-  expect([await owner.list('/transactions'), await owner.rows.searchBlocks.count(), await owner.rows.monthTotals.count()]).toEqual([[], 0, 0])
+  expect([await owner.list('/transactions'), await owner.rows.transactionBlocks.count(), await owner.rows.monthTotals.count()]).toEqual([[], 0, 0])
 })
 
 test('an unconnected account goes with its bookings, and never shows its whole IBAN', async () => {

@@ -6,6 +6,7 @@ import { syncStaleConnections } from '../../src/services/connections/sync'
 import { packList, unpackList } from '../../src/utils/packedList'
 import { bankAccount, banking, entry, OWN_IBAN, SECOND_IBAN } from '../support/banks'
 import { everythingStored } from '../support/everythingStored'
+import { countTransactions } from '../support/landlord'
 import { testServer } from '../support/testServer'
 
 const server = testServer({ xs2a: { limits: { pauseMs: 0 } }, logLevel: 'silent' })
@@ -110,7 +111,7 @@ describe('what a sync stores', () => {
       .mockImplementation((task, input) => (task === 'readReportPage' ? run(task, input) : Promise.reject(new Error('The worker died'))))
     const { owner, id, problem } = await connected([bankAccount(RENTS)], { history: 'first-read-only' })
     await sync(owner, id)
-    expect([problem.code, await owner.rows.transactions.count(), await owner.rows.keptReads.count()]).toEqual(['operator_fault', 0, 1])
+    expect([problem.code, await countTransactions(owner), await owner.rows.keptReads.count()]).toEqual(['operator_fault', 0, 1])
     jest.restoreAllMocks()
     expect(await sync(owner, id)).toMatchObject({ status: 'active', findings: { transactions: 3 } })
     expect([(await owner.list('/accounts'))[0].dataFrom, await owner.rows.keptReads.count()]).toEqual(['2025-02-03', 0])
@@ -132,13 +133,13 @@ describe('what a sync stores', () => {
   test('more bookings than the books hold are refused, with a problem that says so', async () => {
     interceptReports((fetch) => fetch().then((read) => ({ ...read, bookings: packList(Array(MAX_BOOKINGS + 1).fill(unpackList(read.bookings)[0])) })))
     const { owner, problem } = await connected()
-    expect([problem.code, await owner.rows.transactions.count(), await owner.rows.keptReads.count()]).toEqual(['too_many_bookings', 0, 0])
+    expect([problem.code, await countTransactions(owner), await owner.rows.keptReads.count()]).toEqual(['too_many_bookings', 0, 0])
   })
 
   test('the pages of a first read that broke off are stored, but cover no day', async () => {
     interceptReports(async (fetch) => ({ ...await fetch(), failure: new BankError('unreachable', 'Down') }))
     const { owner, status } = await connected()
-    expect([status, await owner.rows.transactions.count(), (await owner.list('/accounts'))[0].dataUntil]).toEqual(['error', 3, null])
+    expect([status, await countTransactions(owner), (await owner.list('/accounts'))[0].dataUntil]).toEqual(['error', 3, null])
   })
 })
 

@@ -5,6 +5,7 @@ import { abortOrphanedTransactions } from '../../src/database/orphanedTransactio
 import { SignIn } from '../../src/models/auth'
 import { Heartbeat } from '../../src/models/Heartbeat'
 import { resumeSyncs } from '../../src/services/connections/dailyRound'
+import { countTransactions } from '../support/landlord'
 import { letFlat, transfer } from '../support/letFlat'
 import { testServer } from '../support/testServer'
 import { startDatabaseProxy } from './databaseProxy'
@@ -31,7 +32,7 @@ describe('a lost database connection', () => {
     const entry = { bookingDate: '2026-12-01', amountCents: -4200, counterparty: 'Caretaker', category: 'operating_cost' }
     proxy.dropCommands(entry.counterparty, owners.length)
     await Promise.all(owners.map((owner) => owner.post('/transactions', entry)))
-    const transactionCounts = await Promise.all(owners.map((owner) => owner.rows.transactions.count()))
+    const transactionCounts = await Promise.all(owners.map(countTransactions))
     expect([proxy.hasDropped(), transactionCounts]).toEqual([true, [1, 1]])
   })
 
@@ -48,7 +49,7 @@ describe('a lost database connection', () => {
     await sync()
     await owner.rows.connections.updateMany({ lease: { $ne: null } }, { $set: { 'lease.until': new Date(0) } })
     await resumeSyncs(server.context)
-    expect([await owner.rows.transactions.count(), await owner.list('/alerts')]).toEqual([3, []])
+    expect([await countTransactions(owner), await owner.list('/alerts')]).toEqual([3, []])
   })
 
   test('during a password change keeps the old password unless the other sign-ins have ended', async () => {
@@ -77,7 +78,7 @@ describe('the open transaction of another process', () => {
     const session = client.startSession()
     session.startTransaction()
     await client.db(server.context.settings.databaseName).collection<{ _id: string }>('BooksHead')
-      .updateOne({ _id: userId }, { $set: { userId, revision: 'uncommitted' } }, { upsert: true, session })
+      .updateOne({ _id: userId }, { $set: { userId, lockId: 'uncommitted' } }, { upsert: true, session })
   }
   const buildAppName = (processId) => buildAppNamePrefix(server.context.settings.databaseName) + processId
   const abortWithoutDelay = () => abortOrphanedTransactions(mongoose.connection.db, 0)

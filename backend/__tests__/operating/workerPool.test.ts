@@ -29,7 +29,8 @@ const startPool = (maxThreads) => {
 }
 afterEach(() => workers.close())
 
-const runTask = (rowCount) => workers.run('formatExportedTransactions', { rowCount })
+const buildInput = (rowCount) => ({ blocks: [{ transactionCount: rowCount }] })
+const runTask = (rowCount) => workers.run('formatExportedTransactions', buildInput(rowCount))
 
 const countThreadsUsed = async (rowCounts) => new Set(await Promise.all(rowCounts.map(runTask))).size
 
@@ -62,7 +63,7 @@ test('a derive step runs before the tasks that were queued earlier', async () =>
 test.each([['large', LARGE_ROW_COUNT], ['small', 1]])('queued small tasks complete while a %s task occupies one thread', async (_size, rowCount) => {
   startPool(2)
   const releaseFlag = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT))
-  const blockedTask = workers.run('formatExportedTransactions', { rowCount, releaseFlag })
+  const blockedTask = workers.run('formatExportedTransactions', { ...buildInput(rowCount), releaseFlag })
   const smallTaskThreadIds = await Promise.all([1, 1, 1].map(runTask))
   Atomics.store(releaseFlag, 0, 1)
   Atomics.notify(releaseFlag, 0)

@@ -1,4 +1,6 @@
 import { createId } from '../../src/utils/createId'
+import { matchAll } from '../../src/services/blocks/filters'
+import { findTransactions } from '../../src/services/blocks/queries'
 import { changeBooks } from '../../src/services/books/changeBooks'
 import { TODAY } from './testServer'
 
@@ -15,8 +17,7 @@ export const giveAccount = (owner, bookings, fields = {}) => changeBooks(owner.r
   const account = { iban: 'DE89370400440532013000', name: 'Girokonto', ownerName: 'Mira Held', currency: 'EUR', sample: false, unreadableCount: 0 }
   const { _id: accountId } = await books.accounts.insert({ ...account, coverage, ...fields })
   for (const booking of bookings) {
-    const _id = createId()
-    books.bookings.put({ _id, accountId, sources: ['test'], ...booking })
+    books.bookings.put({ id: createId(), accountId, sources: ['test'], ...booking })
   }
   return accountId
 })
@@ -27,3 +28,5 @@ export const landlord = async (server, bookings = []) => {
   const flat = await owner.post('/properties', { name: 'Flat A', street: 'Ahornsteig 12', units: ['Left', 'Right'] })
   return { owner, flat, accountId: await giveAccount(owner, bookings) }
 }
+
+export const countTransactions = async (owner) => (await findTransactions(owner.rows, matchAll([]))).length

@@ -5,7 +5,7 @@ import type { z } from 'zod'
 import type { Context } from '../Context'
 import type { Owner } from '../database/Owner'
 import type { Idempotency } from '../services/idempotency'
-import type { SerializedJson } from '../utils/serializeJson'
+import type { SerializedJson } from '../utils/json'
 
 type Parsed<Of, Part extends keyof Endpoint> = Of extends Record<Part, infer Schema extends z.ZodType> ? z.output<Schema> : undefined
 

@@ -1,21 +1,23 @@
+import { listPartsWithProperty } from '@mietfluss/core/parts'
 import type { Rule, Transaction, TransactionDetail } from '@mietfluss/types'
 import type { Owner } from '../database/Owner'
 import type { AccountRow } from '../models/Account'
 import type { RuleRow } from '../models/choices'
-import { readFiling } from '../models/storedFiling'
+import type { StoredTransaction } from '../models/TransactionBlock'
 import { listAccounts } from '../services/accounts'
+import { countByLikeness, getTransaction } from '../services/blocks/queries'
 import { changeTransaction, deleteEntry, enterTransaction } from '../services/transactions/changeTransactions'
-import { countSimilar, type ListedTransaction, listTransactions } from '../services/transactions/readTransactions'
+import { countSimilar, listTransactions } from '../services/transactions/readTransactions'
 import * as rules from '../services/transactions/rules'
 import { pageFrom } from '../utils/paging'
 import { type Controller, done } from './Controller'
 
-const presentTransaction = (row: ListedTransaction, accounts: AccountRow[]): Transaction => {
-  const { _id, userId, accountId, providerTxId = _id, bookingDate, amountCents, counterparty, counterpartyIban, remittance, choice } = row
-  const { category, categorySource, propertyId, contractId, parts, splitKnown, repair, toReview, reason } = readFiling(row)
+const presentTransaction = ({ userId }: Owner, { booking, filing }: StoredTransaction, accounts: AccountRow[]): Transaction => {
+  const { id, accountId, providerTxId = id, bookingDate, amountCents, counterparty, counterpartyIban, remittance, choice } = booking
+  const { category, categorySource, propertyId, contractId, parts, splitKnown, repair, toReview, reason } = filing
   const { currency = 'EUR', sample = false } = accounts.find((account) => account._id === accountId) ?? {}
   return {
-    id: _id,
+    id,
     userId,
     accountId,
     providerTxId,
@@ -29,7 +31,7 @@ const presentTransaction = (row: ListedTransaction, accounts: AccountRow[]): Tra
     categorySource,
     propertyId,
     contractId,
-    parts: choice?.shares ? parts : parts.map((part) => ({ category: part.category, amountCents: part.amountCents })),
+    parts: choice?.shares ? listPartsWithProperty(filing) : parts.map((part) => ({ category: part.category, amountCents: part.amountCents })),
     splitKnown,
     repair,
     toReview,
@@ -39,14 +41,15 @@ const presentTransaction = (row: ListedTransaction, accounts: AccountRow[]): Tra
 }
 
 const detailOf = async (owner: Owner, id: string): Promise<TransactionDetail> => {
-  const [row, accounts] = await Promise.all([owner.transactions.get({ _id: id }), listAccounts(owner)])
-  const chosen = Boolean(row.accountId && row.choice)
-  return { ...presentTransaction(row, accounts), chosen, ruleId: readFiling(row).ruleId, similarCount: await countSimilar(owner, row) }
+  const [transaction, accounts] = await Promise.all([getTransaction(owner, id), listAccounts(owner)])
+  const { booking, filing } = transaction
+  const chosen = Boolean(booking.accountId && booking.choice)
+  return { ...presentTransaction(owner, transaction, accounts), chosen, ruleId: filing.ruleId, similarCount: await countSimilar(owner, transaction) }
 }
 
 export const list: Controller<'listTransactions'> = async ({ owner, query }) => {
   const [{ items, nextCursor }, accounts] = await Promise.all([listTransactions(owner, query), listAccounts(owner)])
-  return { items: items.map((row) => presentTransaction(row, accounts)), nextCursor }
+  return { items: items.map((transaction) => presentTransaction(owner, transaction, accounts)), nextCursor }
 }
 
 export const get: Controller<'getTransaction'> = ({ owner, params }) => detailOf(owner, params.id)
@@ -68,7 +71,7 @@ const presentRule = (rule: RuleRow, transactionCount: number): Rule => {
 
 export const listRules: Controller<'listRules'> = async ({ owner, query }) => {
   const { items, nextCursor } = pageFrom(await rules.listRules(owner), query)
-  const transactionCounts = await rules.countTransactionsByLikeness(owner, items)
+  const transactionCounts = await countByLikeness(owner, items.map(({ likeness }) => likeness))
   return { items: items.map((rule) => presentRule(rule, transactionCounts.get(rule.likeness) ?? 0)), nextCursor }
 }
 

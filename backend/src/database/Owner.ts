@@ -12,9 +12,8 @@ import { IdempotencyRecord } from '../models/IdempotencyRecord'
 import type { Owned } from '../models/owned'
 import { PendingConsent } from '../models/PendingConsent'
 import { Property } from '../models/Property'
-import { SearchBlock } from '../models/SearchBlock'
 import { StatementImport } from '../models/StatementImport'
-import { Transaction } from '../models/Transaction'
+import { TransactionBlock } from '../models/TransactionBlock'
 import { scoped, type Scoped } from './scoped'
 
 /** Every collection that holds an owner's data. */
@@ -39,11 +38,10 @@ export const collectionsOf = (userId: string, session?: ClientSession) => {
     rentChoices: own(RentChoice),
     rentPeriods: own(RentPeriod),
     rules: own(Rule),
-    searchBlocks: own(SearchBlock),
     signIns: own(SignIn),
     suggestionChoices: own(SuggestionChoice),
     suggestions: own(Suggestion),
-    transactions: own(Transaction),
+    transactionBlocks: own(TransactionBlock),
   }
 }
 

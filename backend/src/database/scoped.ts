@@ -1,10 +1,8 @@
-import type { ClientSession, Model, mongo, QueryFilter, QueryOptions, UpdateQuery } from 'mongoose'
-import type { Owned } from '../models/owned'
+import type { ClientSession, Model, QueryFilter, QueryOptions, UpdateQuery } from 'mongoose'
+import type { NewRow, Owned } from '../models/owned'
 import { notFound } from '../utils/ApiError'
-import { type BsonBatch, streamBsonBatches } from '../utils/bsonBatch'
 import { createId } from '../utils/createId'
 import { generateBlocks } from '../utils/packedList'
-import { type NewRow, type RowBatches, writeBatches } from './bulkWrites'
 
 type Reading<Row> = Pick<QueryOptions<Row>, 'sort' | 'limit' | 'projection'>
 
@@ -12,14 +10,12 @@ type Reading<Row> = Pick<QueryOptions<Row>, 'sort' | 'limit' | 'projection'>
 export interface Scoped<Row extends Owned> {
   find: (filter?: QueryFilter<Row>, options?: Reading<Row>) => Promise<Row[]>
   stream: (filter?: QueryFilter<Row>, options?: Reading<Row>) => AsyncIterable<Row>
-  /** Like `stream`, but leaves the rows encoded and skips Mongoose's casting of `filter`. */
-  streamBson: (filter: QueryFilter<Row>, projection: mongo.Document) => AsyncIterable<BsonBatch<Row>>
   findOne: (filter?: QueryFilter<Row>, options?: Reading<Row>) => Promise<Row | null>
   /** Like `findOne`, but a missing row is a 404. */
   get: (filter: QueryFilter<Row>) => Promise<Row>
   count: (filter?: QueryFilter<Row>) => Promise<number>
-  /** The number of rows for each text in `field`, in one query. */
-  countBy: (field: string, filter: QueryFilter<Row>) => Promise<Map<string, number>>
+  /** How often each of `values` occurs in the arrays of `field`. */
+  countOccurrences: (field: string, values: string[]) => Promise<Map<string, number>>
   /** The different texts in a field, without null. */
   distinct: (field: string, filter?: QueryFilter<Row>) => Promise<string[]>
   insert: (row: NewRow<Row>) => Promise<Row>
@@ -27,8 +23,7 @@ export interface Scoped<Row extends Owned> {
   updateOne: (filter: QueryFilter<Row>, update: UpdateQuery<Row>, options?: Pick<QueryOptions<Row>, 'upsert' | 'returnDocument'>) => Promise<Row | null>
   updateMany: (filter: QueryFilter<Row>, update: UpdateQuery<Row>) => Promise<number>
   remove: (filter?: QueryFilter<Row>) => Promise<number>
-  /** Skips Mongoose's casting, and yields to other requests between batches. So do `insertAll` and `removeAll`. */
-  writeBatches: (batches: RowBatches<Row>) => Promise<void>
+  /** Skips Mongoose's casting. */
   insertAll: (rows: NewRow<Row>[]) => Promise<void>
   removeAll: (ids: string[]) => Promise<void>
 }
@@ -37,22 +32,21 @@ const BATCH_SIZE = 1000
 
 export const scoped = <Row extends Owned>(model: Model<Row>, userId: string, session?: ClientSession): Scoped<Row> => {
   const own = (filter: QueryFilter<Row> = {}): QueryFilter<Row> => ({ ...filter, userId })
+  const readOptions = { session, promoteBuffers: true }
   const query = (filter?: QueryFilter<Row>, options?: Reading<Row>) =>
-    model.find(own(filter), null, { ...options, session, batchSize: BATCH_SIZE }).lean<Row[]>()
-  const findOne: Scoped<Row>['findOne'] = (filter, options) => model.findOne(own(filter), null, { ...options, session }).lean<Row>().exec()
-  const writeOwnBatches: Scoped<Row>['writeBatches'] = (batches) =>
-    writeBatches({ collection: model.db.collection<Owned>(model.collection.name), userId, session }, batches)
+    model.find(own(filter), null, { ...options, ...readOptions, batchSize: BATCH_SIZE }).lean<Row[]>()
+  const findOne: Scoped<Row>['findOne'] = (filter, options) => model.findOne(own(filter), null, { ...options, ...readOptions }).lean<Row>().exec()
 
   return {
     find: (filter, options) => query(filter, options).exec(),
     stream: (filter, options) => query(filter, options).cursor() as AsyncIterable<Row>,
-    streamBson: (filter, projection) =>
-      streamBsonBatches(model.collection.find<Uint8Array>(own(filter) as mongo.Document, { projection, session, batchSize: BATCH_SIZE, raw: true })),
     findOne,
     get: async (filter) => await findOne(filter) ?? Promise.reject(notFound()),
     count: (filter) => model.countDocuments(own(filter), { session }).exec(),
-    countBy: async (field, filter) => {
-      const groups = await model.aggregate<{ _id: string, count: number }>([{ $match: own(filter) }, { $sortByCount: `$${field}` }], { session })
+    countOccurrences: async (field, values) => {
+      const valueFilter = { [field]: { $in: values } }
+      const pipeline = [{ $match: { ...valueFilter, userId } }, { $unwind: `$${field}` }, { $match: valueFilter }, { $sortByCount: `$${field}` }]
+      const groups = await model.aggregate<{ _id: string, count: number }>(pipeline, { session })
       return new Map(groups.map(({ _id, count }) => [_id, count]))
     },
     distinct: async (field, filter) =>
@@ -68,8 +62,16 @@ export const scoped = <Row extends Owned>(model: Model<Row>, userId: string, ses
       return (await model[operation](own(filter), update, { session })).matchedCount
     },
     remove: async (filter) => (await model.deleteMany(own(filter), { session })).deletedCount,
-    insertAll: (rows) => writeOwnBatches(Array.from(generateBlocks(rows), (added) => ({ added }))),
-    removeAll: (ids) => writeOwnBatches(Array.from(generateBlocks(ids), (removedIds) => ({ removedIds }))),
-    writeBatches: writeOwnBatches,
+    insertAll: async (rows) => {
+      if (rows.length > 0) {
+        const documents = rows.map((row) => ({ _id: createId(), ...row, userId }))
+        await model.db.collection<Owned>(model.collection.name).insertMany(documents, { session, ignoreUndefined: true })
+      }
+    },
+    removeAll: async (ids) => {
+      for (const batchIds of generateBlocks(ids)) {
+        await model.deleteMany(own({ _id: { $in: batchIds } }), { session })
+      }
+    },
   }
 }

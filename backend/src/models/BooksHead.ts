@@ -24,9 +24,9 @@ export interface BooksSummary {
 export interface BooksHeadRow extends Owned {
   /** New with each transaction: writing it acquires the lock. */
   lockId: string
-  /** New with each derive step. */
-  revision?: string
+  /** The digest of the last derive step's input, without the bookings. */
+  inputDigest?: string
   summary?: BooksSummary
 }
 
-export const BooksHead = ownedModel<BooksHeadRow>('BooksHead', { lockId: required(String), revision: String, summary: PlainData }, [[{}, { unique: true }]])
+export const BooksHead = ownedModel<BooksHeadRow>('BooksHead', { lockId: required(String), inputDigest: String, summary: PlainData }, [[{}, { unique: true }]])

@@ -6,6 +6,8 @@ export interface Owned {
   userId: string
 }
 
+export type NewRow<Row> = Omit<Row, keyof Owned> & { _id?: string }
+
 export const required = <Type>(type: Type) => ({ type, required: true }) as const
 export const nullable = <Type>(type: Type) => ({ type, default: null }) as const
 

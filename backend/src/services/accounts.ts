@@ -21,8 +21,8 @@ export const assignAccount = (owner: Owner, id: string, propertyId: string | nul
 export const dropAccounts = async (books: OpenBooks, ids: string[]): Promise<void> => {
   await books.accounts.remove({ _id: { $in: ids } })
   await books.imports.remove({ accountIds: { $nin: await books.accounts.distinct('_id', {}) } })
-  for (const bookingId of await books.bookings.listIds({ accountId: { $in: ids } })) {
-    books.bookings.remove(bookingId)
+  for await (const booking of books.bookings.streamByAccounts(ids)) {
+    books.bookings.remove(booking.id)
   }
 }
 

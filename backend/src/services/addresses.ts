@@ -9,7 +9,7 @@ export const answerAddress = (owner: Owner, { street, use }: AddressAnswer): Pro
   changeBooks(owner, async (books) => {
     const naming = await books.suggestions.find({ 'value.address': street })
     const areSample = await createSampleCheck(books)
-    const sample = await areSample(naming.flatMap(({ value }) => value.transactionIds))
+    const sample = areSample(naming.flatMap(({ value }) => value.transactionIds))
     if (use === 'property') {
       const property = await books.properties.findOne({ street, deleted: false }) ?? await addProperty(books, { name: street.slice(0, 80), street }, sample)
       return { propertyId: property._id, homeId: null }

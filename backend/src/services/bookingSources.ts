@@ -33,18 +33,22 @@ export const extendCoverage = ({ coverage }: AccountRow, source: string, covers:
 export const withdrawSource = async (books: OpenBooks, source: string, accountIds: string[]): Promise<number> => {
   const otherImports = await books.imports.find({ source: { $ne: source }, known: { $gt: 0 } })
   const heirs = new Map(otherImports.flatMap((other) => other.knownIds.map((id) => [id, other.source] as const)))
+  const nonEmptyAccountIds = new Set<string | null>()
   let removed = 0
-  for await (const booking of books.bookings.stream({ sources: source, accountId: { $in: accountIds } })) {
-    const sources = distinct([...booking.sources, heirs.get(booking._id)]).filter((other) => other !== source)
-    if (sources.length > 0) {
+  for await (const booking of books.bookings.streamByAccounts(accountIds)) {
+    if (booking.sources.includes(source)) {
+      const sources = distinct([...booking.sources, heirs.get(booking.id)]).filter((other) => other !== source)
+      if (sources.length === 0) {
+        books.bookings.remove(booking.id)
+        removed += 1
+        continue
+      }
       books.bookings.put({ ...booking, sources })
-    } else {
-      books.bookings.remove(booking._id)
-      removed += 1
     }
+    nonEmptyAccountIds.add(booking.accountId)
   }
   for (const { _id, connectionId, coverage } of await books.accounts.find({ _id: { $in: accountIds } })) {
-    if (connectionId || (await books.bookings.listIds({ accountId: _id })).length > 0) {
+    if (connectionId || nonEmptyAccountIds.has(_id)) {
       const left = coverage.filter((range) => range.source !== source)
       const gaveBalance = lastCoveredDay(left) < lastCoveredDay(coverage)
       await books.accounts.updateMany({ _id }, { $set: { coverage: left, ...gaveBalance && !connectionId && { balanceCents: null } } })

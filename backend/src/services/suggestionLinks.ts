@@ -1,6 +1,8 @@
 import type { Suggestion } from '@mietfluss/core'
 import { idFrom } from '@mietfluss/core/detection/ids'
 import type { Owner } from '../database/Owner'
+import { HAS_CONTRACT } from './blocks/filters'
+import { streamTransactions } from './blocks/queries'
 import { applyChange, type OpenBooks } from './books/changeBooks'
 import { lockBooks } from './books/lockBooks'
 import { replaceContractLinks } from './contracts/contractLinks'
@@ -23,8 +25,8 @@ const replaceFormerIds = async (books: OpenBooks, suggestions: Suggestion[]): Pr
     return
   }
   const currentIdsByFormerId = new Map<string, string>()
-  for await (const { _id, filing } of books.transactions.stream({ 'filing.contractId': { $ne: null } }, { projection: { 'filing.contractId': 1 } })) {
-    const formerId = idFrom('suggestion', _id)
+  for await (const { booking, filing } of streamTransactions(books, HAS_CONTRACT)) {
+    const formerId = idFrom('suggestion', booking.id)
     if (filing.contractId && linkedIds.has(formerId) && !suggestions.some(({ id }) => id === formerId)) {
       currentIdsByFormerId.set(formerId, filing.contractId)
     }

@@ -1,5 +1,5 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises'
-import { brotliCompressSync, brotliDecompressSync, constants } from 'node:zlib'
+import { compressJson, decompressJson } from './json'
 
 /** Small enough that packing or unpacking a block delays other requests by a few milliseconds only. */
 export const BLOCK_SIZE = 500
@@ -26,11 +26,11 @@ export interface CompressedBlock<Item> extends PackedBlock<Item> {
 export type PackedList<Item> = PackedBlock<Item>[]
 
 /** Reads `items` lazily, so that generated items never exist all at once. */
-export const generateBlocks = function* <Item>(items: Iterable<Item>): Generator<Item[]> {
+export const generateBlocks = function* <Item>(items: Iterable<Item>, blockSize = BLOCK_SIZE): Generator<Item[]> {
   const pendingItems: Item[] = []
   for (const item of items) {
     pendingItems.push(item)
-    if (pendingItems.length === BLOCK_SIZE) {
+    if (pendingItems.length === blockSize) {
       yield pendingItems.splice(0)
     }
   }
@@ -41,14 +41,8 @@ export const generateBlocks = function* <Item>(items: Iterable<Item>): Generator
 
 const encodeBlock = <Item>(items: Item[]): PackedBlock<Item> => ({ content: JSON.stringify(items), itemCount: items.length })
 
-export const compressBlock = <Item>(block: PackedBlock<Item>): CompressedBlock<Item> => {
-  if (typeof block.content !== 'string') {
-    return { content: block.content, itemCount: block.itemCount }
-  }
-  const compressed = brotliCompressSync(block.content, { params: { [constants.BROTLI_PARAM_QUALITY]: constants.BROTLI_MIN_QUALITY } })
-  // Copied, because `compressed` may be a view of a larger buffer.
-  return { content: new Uint8Array(compressed), itemCount: block.itemCount }
-}
+export const compressBlock = <Item>({ content, itemCount }: PackedBlock<Item>): CompressedBlock<Item> =>
+  ({ content: typeof content === 'string' ? compressJson(content) : content, itemCount })
 
 const packBlock = <Item>(items: Item[]): PackedBlock<Item> => compressBlock(encodeBlock(items))
 
@@ -57,7 +51,7 @@ export const packTransientBlock = <Item>(items: Item[], blockIndex: number): Pac
   (blockIndex < UNCOMPRESSED_BLOCK_COUNT ? encodeBlock(items) : packBlock(items))
 
 export const unpackBlock = <Item>({ content }: PackedBlock<Item>): Item[] =>
-  JSON.parse(typeof content === 'string' ? content : brotliDecompressSync(content).toString()) as Item[]
+  (typeof content === 'string' ? JSON.parse(content) as Item[] : decompressJson<Item[]>(content))
 
 /** Blocks the thread: use `packListAsync` on the server thread. */
 export const packList = <Item>(items: Iterable<Item>): PackedList<Item> => Array.from(generateBlocks(items), packBlock)
@@ -65,25 +59,12 @@ export const packList = <Item>(items: Iterable<Item>): PackedList<Item> => Array
 /** Blocks the thread: on the server thread, unpack one block at a time. */
 export const unpackList = <Item>(list: PackedList<Item>): Item[] => list.flatMap(unpackBlock)
 
-/** `generateBlocks` for the server thread: it yields to the event loop after each full block. */
-const streamBlocks = async function* <Item>(items: Iterable<Item> | AsyncIterable<Item>): AsyncGenerator<Item[]> {
-  const pendingItems: Item[] = []
-  for await (const item of items) {
-    pendingItems.push(item)
-    if (pendingItems.length === BLOCK_SIZE) {
-      yield pendingItems.splice(0)
-      await yieldToEventLoop()
-    }
-  }
-  if (pendingItems.length > 0) {
-    yield pendingItems
-  }
-}
-
-export const packListAsync = async <Item>(items: Iterable<Item> | AsyncIterable<Item>): Promise<PackedList<Item>> => {
+/** `packList` for the server thread: it yields to the event loop after each block. */
+export const packListAsync = async <Item>(items: Iterable<Item>): Promise<PackedList<Item>> => {
   const list: PackedList<Item> = []
-  for await (const block of streamBlocks(items)) {
+  for (const block of generateBlocks(items)) {
     list.push(packBlock(block))
+    await yieldToEventLoop()
   }
   return list
 }

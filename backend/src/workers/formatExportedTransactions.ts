@@ -1,11 +1,19 @@
-import { readFiling } from '../models/storedFiling'
-import type { TransactionRow } from '../models/Transaction'
-import { type BsonBatch, decodeBsonBatch } from '../utils/bsonBatch'
+import { listPartsWithProperty } from '@mietfluss/core/parts'
+import type { BlockContent, StoredTransaction } from '../models/TransactionBlock'
+import { decodeBlock } from '../services/blocks/blockFormat'
 
-const formatRow = (row: TransactionRow): string => {
-  const { _id, providerTxId = _id, bankId = null, filing, ...booking } = row
-  return `\n${JSON.stringify({ id: _id, providerTxId, bankId, ...booking, ...readFiling(row) })}`
+interface ExportRequest {
+  userId: string
+  blocks: BlockContent[]
 }
 
-/** Returns the UTF-8 of comma-separated JSON objects, each on a new line, with the fields of `filing` at the top level. */
-export const formatExportedTransactions = (batch: BsonBatch<TransactionRow>): Uint8Array => Buffer.from(decodeBsonBatch(batch).map(formatRow).join(','))
+/** Omits internal fields. The others include every field from the bank, which is more than the API returns. */
+const formatTransaction = (userId: string, { booking, filing }: StoredTransaction): string => {
+  const { id, providerTxId = id, bankId = null, formerLikeness, ...bookingFields } = booking
+  const { likeness, ...filingFields } = filing
+  return `\n${JSON.stringify({ id, userId, providerTxId, bankId, ...bookingFields, ...filingFields, parts: listPartsWithProperty(filing) })}`
+}
+
+/** Returns the UTF-8 of comma-separated JSON objects, each on a new line. Each block's transactions are listed latest first. */
+export const formatExportedTransactions = ({ userId, blocks }: ExportRequest): Uint8Array =>
+  Buffer.from(blocks.flatMap((block) => decodeBlock(block).reverse()).map((transaction) => formatTransaction(userId, transaction)).join(','))

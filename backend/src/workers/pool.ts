@@ -1,6 +1,5 @@
 import PQueue from 'p-queue'
 import { Piscina } from 'piscina'
-import { dispatchTaskMessage } from './taskMessages'
 import { isLargeTask, type TaskInput, type Tasks } from './taskSize'
 
 /**
@@ -19,7 +18,7 @@ export interface Workers {
 /** Large tasks run on the primary thread only, so that only one heap grows large. Other tasks take the next free thread. */
 export const createWorkerPool = (tasksFile: URL, maxThreads: number): Workers => {
   const createPool = (threadCounts: { minThreads: number, maxThreads: number }): Piscina =>
-    new Piscina({ filename: tasksFile.href, idleTimeout: IDLE_TIMEOUT_MS, resourceLimits: RESOURCE_LIMITS, ...threadCounts }).on('message', dispatchTaskMessage)
+    new Piscina({ filename: tasksFile.href, idleTimeout: IDLE_TIMEOUT_MS, resourceLimits: RESOURCE_LIMITS, ...threadCounts })
   const primaryPool = createPool({ minThreads: 1, maxThreads: 1 })
   const secondaryPool = maxThreads > 1 ? createPool({ minThreads: 0, maxThreads: maxThreads - 1 }) : null
   // Tasks wait in these queues, not in a pool's, so that their pool is selected only when a thread is free.

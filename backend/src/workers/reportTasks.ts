@@ -1,19 +1,18 @@
 import { buildReportFileName } from '@mietfluss/core/report/naming'
-import type { ReportBooking, ReportBooks, ReportFiling } from '@mietfluss/core/report/ReportBooks'
+import type { ReportBooks } from '@mietfluss/core/report/ReportBooks'
 import { yearlyReport } from '@mietfluss/core/report/yearlyReport'
 import type { Language, YearlyReport } from '@mietfluss/types'
-import { readFiling, type StoredFiling } from '../models/storedFiling'
+import type { BlockContent } from '../models/TransactionBlock'
 import type { Edition } from '../reports/content'
 import { renderReportCsv } from '../reports/reportCsv'
-import { type BsonBatch, decodeBsonBatch } from '../utils/bsonBatch'
-import { type SerializedJson, serializeJson } from '../utils/serializeJson'
-
-/** The fields of a stored transaction that the report reads. */
-export type ReportRow = Omit<ReportBooking, 'id'> & { _id: string, filing: StoredFiling<ReportFiling> }
+import { buildReportFilter } from '../reports/reportFilter'
+import { decodeMatches } from '../services/blocks/decodeMatches'
+import { type SerializedJson, serializeJson } from '../utils/json'
 
 export interface ReportRequest {
   books: Omit<ReportBooks, 'filed'>
-  transactions: BsonBatch<ReportRow>[]
+  /** The result of `findBlocks` for `buildReportFilter`. */
+  blocks: BlockContent[]
   year: number
   propertyId: string | null
 }
@@ -27,8 +26,8 @@ interface ReportFile {
   content: Uint8Array | string
 }
 
-const computeReport = ({ books, transactions, year, propertyId }: ReportRequest): YearlyReport => {
-  const filed = transactions.flatMap(decodeBsonBatch).map((row) => ({ booking: { id: row._id, ...row }, filing: readFiling(row) }))
+const computeReport = ({ books, blocks, year, propertyId }: ReportRequest): YearlyReport => {
+  const filed = [...decodeMatches(blocks, buildReportFilter(year, propertyId))]
   return yearlyReport({ ...books, filed }, year, propertyId)
 }
 

@@ -1,8 +1,8 @@
 import { sumOf } from '@mietfluss/core/money'
+import type { BlockContent } from '../models/TransactionBlock'
 import type { DeriveRequest } from '../services/books/deriveChanges'
 import { getUncompressedSize } from '../utils/compression'
 import { countItems } from '../utils/packedList'
-import type { ReportRequest } from './reportTasks'
 import type * as tasks from './tasks'
 
 export type Tasks = typeof tasks
@@ -19,16 +19,16 @@ const estimateFileBookings = ({ gzipBytes }: { gzipBytes: Uint8Array }): number 
   Math.min(gzipBytes.length / GZIP_BYTES_PER_BOOKING, getUncompressedSize(gzipBytes) / UNCOMPRESSED_BYTES_PER_BOOKING)
 const countDerivedBookings = ({ snapshot, draft }: DeriveRequest): number =>
   countItems(snapshot.bookings) + countItems(draft.changed) + sumOf(draft.readings, ({ bookings }) => countItems(bookings))
-const countReportBookings = ({ transactions }: ReportRequest): number => sumOf(transactions, ({ rowCount }) => rowCount)
+const countBlockBookings = ({ blocks }: { blocks: BlockContent[] }): number => sumOf(blocks, ({ transactionCount }) => transactionCount)
 
 const BOOKING_COUNTERS: { [Name in keyof Tasks]: (input: TaskInput<Name>) => number } = {
   readPackedStatements: estimateFileBookings,
   readReportPage: estimateFileBookings,
   deriveChanges: countDerivedBookings,
-  buildReport: countReportBookings,
-  buildReportCsv: countReportBookings,
-  buildReportPdf: countReportBookings,
-  formatExportedTransactions: ({ rowCount }) => rowCount,
+  buildReport: countBlockBookings,
+  buildReportCsv: countBlockBookings,
+  buildReportPdf: countBlockBookings,
+  formatExportedTransactions: countBlockBookings,
 }
 
 export const isLargeTask = <Name extends keyof Tasks>(name: Name, input: TaskInput<Name>): boolean =>

@@ -1,10 +1,9 @@
-import type { QueryFilter } from 'mongoose'
-import type { Scoped } from '../../database/scoped'
-import { BOOKING_PROJECTION, HAS_CHOICE, type StoredBooking, type TransactionRow } from '../../models/Transaction'
+import type { Owner } from '../../database/Owner'
+import type { StoredBooking } from '../../models/TransactionBlock'
 import { packListAsync } from '../../utils/packedList'
+import { HAS_CHOICE, matchAccounts, type TransactionFilter } from '../blocks/filters'
+import { findTransaction, streamTransactions } from '../blocks/queries'
 import type { PackedDraft } from './applyDraft'
-
-type Filter = QueryFilter<TransactionRow>
 
 /**
  * The pending changes to an owner's bookings, which the derive step writes. Bookings are immutable: `put` a changed copy.
@@ -14,27 +13,26 @@ export class BookingDraft {
   private readonly changes = new Map<string, StoredBooking>()
   private readonly removedIds = new Set<string>()
 
-  constructor(private readonly transactions: Scoped<TransactionRow>) {}
+  constructor(private readonly owner: Owner) {}
 
-  async* stream(filter: Filter): AsyncGenerator<StoredBooking> {
-    for await (const booking of this.transactions.stream(filter, { projection: BOOKING_PROJECTION })) {
-      if (!this.removedIds.has(booking._id)) {
-        yield this.changes.get(booking._id) ?? booking
+  private async* stream(filter: TransactionFilter): AsyncGenerator<StoredBooking> {
+    for await (const { booking } of streamTransactions(this.owner, filter)) {
+      if (!this.removedIds.has(booking.id)) {
+        yield this.changes.get(booking.id) ?? booking
       }
     }
   }
 
-  /** Uses a partial index, so its cost does not depend on the total number of bookings. */
   streamWithChoice(): AsyncGenerator<StoredBooking> {
     return this.stream(HAS_CHOICE)
   }
 
-  async listIds(filter: Filter): Promise<string[]> {
-    return (await this.transactions.distinct('_id', filter)).filter((id) => !this.removedIds.has(id))
+  streamByAccounts(accountIds: string[]): AsyncGenerator<StoredBooking> {
+    return this.stream(matchAccounts(accountIds))
   }
 
-  async get(id: string): Promise<StoredBooking | null> {
-    return this.removedIds.has(id) ? null : this.changes.get(id) ?? this.transactions.findOne({ _id: id }, { projection: BOOKING_PROJECTION })
+  async get(id: string): Promise<StoredBooking | undefined> {
+    return this.removedIds.has(id) ? undefined : this.changes.get(id) ?? (await findTransaction(this.owner, id))?.booking
   }
 
   isRemoved(id: string): boolean {
@@ -42,7 +40,7 @@ export class BookingDraft {
   }
 
   put(booking: StoredBooking): void {
-    this.changes.set(booking._id, booking)
+    this.changes.set(booking.id, booking)
   }
 
   remove(id: string): void {

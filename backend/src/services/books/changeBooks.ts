@@ -11,7 +11,7 @@ export interface OpenBooks extends LockedBooks {
 
 /** `changeBooks` for a caller that holds the lock already. */
 export const applyChange = async <Result>(locked: LockedBooks, change: (books: OpenBooks) => Promise<Result>): Promise<Result> => {
-  const bookings = new BookingDraft(locked.transactions)
+  const bookings = new BookingDraft(locked)
   const result = await change({ ...locked, bookings })
   await storeDerived(locked, await bookings.pack())
   return result

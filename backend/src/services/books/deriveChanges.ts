@@ -1,15 +1,13 @@
 import { type Books, derive, type Filing } from '@mietfluss/core'
 import { countOf, distinct, groupBy } from '@mietfluss/core/collections'
 import type { AccountStatistics, BooksSummary } from '../../models/BooksHead'
-import type { StoredBooking } from '../../models/Transaction'
-import { postTaskMessage } from '../../workers/taskMessages'
-import { computeSearchBlockChanges } from '../search/searchBlocks'
-import { type AppliedDraft, applyDraft, type PackedDraft } from './applyDraft'
-import { diffRows } from './diffRows'
+import type { StoredBooking, StoredTransaction } from '../../models/TransactionBlock'
+import { buildBlockRow, serializeBlocks } from '../blocks/blockFormat'
+import { applyDraft, type PackedDraft } from './applyDraft'
+import { diffRows, diffValues } from './diffRows'
 import type { MergeResult } from './mergeReading'
 import { groupMonthTotals } from './monthTotals'
 import type { Snapshot } from './snapshot'
-import { postChangedRows } from './transactionRows'
 
 export interface DeriveRequest {
   books: Omit<Books, 'bookings'>
@@ -18,47 +16,37 @@ export interface DeriveRequest {
   snapshot: Snapshot
   draft: PackedDraft
   maxBookings: number
-  /** Receives the transactions to write, as `TransactionMessage`s. */
-  channelId: string
 }
 
 const indexById = <Value extends { id: string }>(values: Value[]): Map<string, Value> => new Map(values.map((value) => [value.id, value]))
 
-const computeAccountStatistics = (bookings: StoredBooking[], filings: Filing[]): AccountStatistics[] => {
-  const entries = filings.map(({ category, contractId }, index) => ({ accountId: bookings[index]?.accountId, category, contractId }))
-  return [...groupBy(entries, ({ accountId }) => accountId)].map(([accountId, group]) => ({
+const computeAccountStatistics = (transactions: StoredTransaction[]): AccountStatistics[] =>
+  [...groupBy(transactions, ({ booking }) => booking.accountId)].map(([accountId, group]) => ({
     accountId,
     transactionCount: group.length,
-    categorisedCount: countOf(group, ({ category }) => category !== 'unassigned'),
-    contractIds: distinct(group.map(({ contractId }) => contractId)),
+    categorisedCount: countOf(group, ({ filing }) => filing.category !== 'unassigned'),
+    contractIds: distinct(group.map(({ filing }) => filing.contractId)),
   }))
-}
 
-const computeChanges = ({ books, snapshot, channelId }: DeriveRequest, draft: AppliedDraft) => {
-  const { filings, suggestions, proposals, printedParts, rent, totals } = derive({
-    ...books,
-    bookings: draft.bookings.map((booking) => ({ id: booking._id, ...booking })),
-  })
-
-  const writtenBookings = postChangedRows(draft, filings, (payload) => postTaskMessage({ channelId, payload }))
+const computeChanges = ({ books, snapshot: { rowDigests } }: DeriveRequest, bookings: StoredBooking[]) => {
+  const { filings, suggestions, proposals, printedParts, rent, totals } = derive({ ...books, bookings })
+  const transactions = bookings.map((booking, index) => ({ booking, filing: filings[index] as Filing }))
   const summary: Omit<BooksSummary, 'sample'> = {
     derivedOn: books.today,
     toReviewCount: countOf(filings, ({ toReview }) => toReview),
     otherCurrencies: distinct(books.accounts.map(({ currency }) => currency)).filter((currency) => currency !== 'EUR'),
     printedParts,
     credits: rent.credits,
-    accounts: computeAccountStatistics(draft.bookings, filings),
+    accounts: computeAccountStatistics(transactions),
   }
   return {
-    bookingCount: draft.bookings.length,
-    writtenBookings,
-    searchBlocks: computeSearchBlockChanges(draft),
     summary,
     periodsInArrears: rent.periods.filter(({ arrearsCents }) => arrearsCents > 0),
-    suggestions: diffRows(snapshot.rowDigests.suggestions, indexById(suggestions)),
-    proposals: diffRows(snapshot.rowDigests.proposals, indexById(proposals)),
-    rentPeriods: diffRows(snapshot.rowDigests.rentPeriods, indexById(rent.periods)),
-    monthTotals: diffRows(snapshot.rowDigests.monthTotals, groupMonthTotals(totals)),
+    transactionBlocks: diffRows(rowDigests.transactionBlocks, serializeBlocks(transactions), buildBlockRow),
+    suggestions: diffValues(rowDigests.suggestions, indexById(suggestions)),
+    proposals: diffValues(rowDigests.proposals, indexById(proposals)),
+    rentPeriods: diffValues(rowDigests.rentPeriods, indexById(rent.periods)),
+    monthTotals: diffValues(rowDigests.monthTotals, groupMonthTotals(totals)),
   }
 }
 
@@ -70,21 +58,12 @@ interface DeriveResult {
   changes: DerivedChanges | null
 }
 
-const computeResult = (request: DeriveRequest): DeriveResult | null => {
-  const draft = applyDraft(request.snapshot.bookings, request.draft, request.books.rules)
-  if (draft.bookings.length > request.maxBookings) {
+/** Runs in a worker thread. Applies `draft` and returns what differs from `snapshot`, or null if there are more than `maxBookings` bookings. */
+export const deriveChanges = (request: DeriveRequest): DeriveResult | null => {
+  const { bookings, hasChanges, mergeResults } = applyDraft(request.snapshot.bookings, request.draft, request.books.rules)
+  if (bookings.length > request.maxBookings) {
     return null
   }
-  const isUnchanged = request.areBooksUnchanged && draft.changedDates.size === 0
-  return { mergeResults: draft.mergeResults, changes: isUnchanged ? null : computeChanges(request, draft) }
-}
-
-/**
- * Runs in a worker thread. Applies `draft`, posts the changed transactions to `channelId`, and returns all else that
- * differs from `snapshot`. Returns null if there are more than `maxBookings` bookings.
- */
-export const deriveChanges = (request: DeriveRequest): DeriveResult | null => {
-  const result = computeResult(request)
-  postTaskMessage({ channelId: request.channelId, payload: null })
-  return result
+  const isUnchanged = request.areBooksUnchanged && !hasChanges
+  return { mergeResults, changes: isUnchanged ? null : computeChanges(request, bookings) }
 }

@@ -1,27 +1,40 @@
 import type { DerivedRow } from '../../models/derived'
-import { createId } from '../../utils/createId'
+import type { NewRow } from '../../models/owned'
 import { digestOf } from '../../utils/digest'
-import { type PackedList, packList, unpackList } from '../../utils/packedList'
-import type { RowDigest } from './snapshot'
+import { type PackedList, packList } from '../../utils/packedList'
 
-export interface RowChanges<Value> {
-  added: PackedList<Omit<DerivedRow<Value>, 'userId'>>
-  removedIds: string[]
-  /** The digests of all rows that the collection holds afterwards. */
-  digests: PackedList<RowDigest>
+export interface RowDigest {
+  _id: string
+  digest: string
 }
 
-/** Compares newly derived values with the rows of a derived collection. A changed row is removed and added again. */
-export const diffRows = <Value>(packedDigests: PackedList<RowDigest>, valuesByKey: Map<string, Value>): RowChanges<Value> => {
-  const storedRows = unpackList(packedDigests)
-  const rows = [...valuesByKey].map(([key, value]) => ({ key, digest: digestOf(value), value }))
-  const storedDigests = new Set(storedRows.map(([, digest]) => digest))
-  const currentDigests = new Set(rows.map(({ digest }) => digest))
-  const addedRows = rows.filter(({ digest }) => !storedDigests.has(digest)).map((row) => ({ _id: createId(), ...row }))
-  const keptRows = storedRows.filter(([, digest]) => currentDigests.has(digest))
-  return {
-    added: packList(addedRows),
-    removedIds: storedRows.filter(([, digest]) => !currentDigests.has(digest)).map(([id]) => id),
-    digests: packList([...keptRows, ...addedRows.map(({ _id, digest }): RowDigest => [_id, digest])]),
+export interface RowChanges<Rows> {
+  added: Rows
+  removedIds: string[]
+}
+
+export type ValueChanges<Value> = RowChanges<PackedList<NewRow<DerivedRow<Value>>>>
+
+/** Compares the `candidates` of a collection with its stored rows. Calls `buildRow` for new digests only. A changed row is removed and added again. */
+export const diffRows = <Candidate extends { digest: string }, Row>(
+  storedRows: RowDigest[],
+  candidates: Iterable<Candidate>,
+  buildRow: (candidate: Candidate) => Row,
+): RowChanges<Row[]> => {
+  const unmatchedIdsByDigest = new Map(storedRows.map(({ _id, digest }) => [digest, _id]))
+  const added: Row[] = []
+  for (const candidate of candidates) {
+    const isStored = unmatchedIdsByDigest.delete(candidate.digest)
+    if (!isStored) {
+      added.push(buildRow(candidate))
+    }
   }
+  return { added, removedIds: [...unmatchedIdsByDigest.values()] }
+}
+
+/** `diffRows` for a collection with one row per value. */
+export const diffValues = <Value>(storedRows: RowDigest[], valuesByKey: Map<string, Value>): ValueChanges<Value> => {
+  const rows = Array.from(valuesByKey, ([key, value]) => ({ key, digest: digestOf(value), value }))
+  const { added, removedIds } = diffRows(storedRows, rows, (row) => row)
+  return { added: packList(added), removedIds }
 }

@@ -7,8 +7,6 @@ import { createKeyedLimit } from '../../utils/keyedLimit'
 
 export interface LockedBooks extends Owner {
   user: UserRow
-  /** Identifies the last derive step. */
-  revision: string | undefined
   /** For what must happen only once the change is stored, such as sending mail. */
   afterCommit: (work: () => unknown) => void
 }
@@ -23,13 +21,13 @@ const queueByOwner = createKeyedLimit(1)
 export const lockBooks = async <Result>({ context, userId }: Owner, work: (books: LockedBooks) => Promise<Result>): Promise<Result> => {
   const { result, followUps } = await queueByOwner(userId, () => runTransaction(async (session) => {
     const owner = ownerOf(context, userId, session)
-    const head = await owner.head.updateOne({ _id: userId }, { $set: { lockId: createId() } }, { upsert: true, returnDocument: 'before' })
+    await owner.head.updateOne({ _id: userId }, { $set: { lockId: createId() } }, { upsert: true })
     const user = await User.findById(userId, null, { session }).lean()
     if (!user) {
       throw createAccountDeletedError()
     }
     const followUps: (() => unknown)[] = []
-    const result = await work({ ...owner, user, revision: head?.revision, afterCommit: (next) => followUps.push(next) })
+    const result = await work({ ...owner, user, afterCommit: (next) => followUps.push(next) })
     return { result, followUps }
   }))
 

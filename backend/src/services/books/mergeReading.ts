@@ -1,7 +1,7 @@
 import { type Books, computeLikeness } from '@mietfluss/core'
 import { pairBookings, type Pairing, withinReach } from '../../banking/pairing/pairBookings'
 import type { ReadBooking, Reading } from '../../banking/ReadBooking'
-import type { StoredBooking } from '../../models/Transaction'
+import type { StoredBooking } from '../../models/TransactionBlock'
 import { createId } from '../../utils/createId'
 import { type PackedList, unpackList } from '../../utils/packedList'
 
@@ -53,10 +53,10 @@ export const mergeReading = (ownerBookings: StoredBooking[], { accountId, source
       const providerTxId = reserveProviderId(changes.bankId) ?? booking.providerTxId
       changed.push({ ...recordFormerLikeness(booking, rules), ...changes, sources, providerTxId })
     }
-    knownIds.push(booking._id)
+    knownIds.push(booking.id)
   }
   for (const booking of added) {
-    changed.push({ _id: createId(), accountId, providerTxId: reserveProviderId(booking.bankId), sources: [source], ...booking })
+    changed.push({ id: createId(), accountId, providerTxId: reserveProviderId(booking.bankId), sources: [source], ...booking })
   }
   return { changed, addedCount: added.length, knownIds }
 }

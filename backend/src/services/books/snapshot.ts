@@ -1,35 +1,26 @@
 import type { Owner } from '../../database/Owner'
-import type { Scoped } from '../../database/scoped'
-import type { DerivedRow } from '../../models/derived'
-import type { TransactionRow } from '../../models/Transaction'
-import { type PackedList, packListAsync } from '../../utils/packedList'
+import type { StoredBooking } from '../../models/TransactionBlock'
+import type { PackedList } from '../../utils/packedList'
+import type { RowDigest } from './diffRows'
 
-export type RowDigest = [rowId: string, digest: string]
-
-/** A booking with the digest of its stored filing. */
-export type FiledBooking = Omit<TransactionRow, 'userId' | 'filing'>
-
-/** What the derive step needs of an owner's stored rows at one revision. */
+/** What the derive step needs of an owner's stored rows. */
 export interface Snapshot {
-  /** A change appends to this list, so the last item for an id is the current one. */
-  bookings: PackedList<FiledBooking>
-  rowDigests: Record<'suggestions' | 'proposals' | 'rentPeriods' | 'monthTotals', PackedList<RowDigest>>
-  /** The digest of the derive step's other inputs. Unknown for a snapshot that was loaded from the database. */
-  inputDigest?: string
+  bookings: PackedList<StoredBooking>
+  rowDigests: Record<'transactionBlocks' | 'suggestions' | 'proposals' | 'rentPeriods' | 'monthTotals', RowDigest[]>
 }
 
-const queryRowDigests = async <Value>(collection: Scoped<DerivedRow<Value>>): Promise<PackedList<RowDigest>> => {
-  const rows = await collection.find({}, { projection: { digest: 1 } })
-  return packListAsync(rows.map(({ _id, digest }): RowDigest => [_id, digest]))
-}
+const DIGEST_ONLY = { projection: { digest: 1 } }
 
-export const querySnapshot = async (owner: Owner): Promise<Snapshot> => {
-  const bookings = await packListAsync(owner.transactions.stream({}, { sort: { bookingDate: 1, _id: 1 }, projection: { userId: 0, filing: 0 } }))
-  const rowDigests = {
-    suggestions: await queryRowDigests(owner.suggestions),
-    proposals: await queryRowDigests(owner.proposals),
-    rentPeriods: await queryRowDigests(owner.rentPeriods),
-    monthTotals: await queryRowDigests(owner.monthTotals),
+export const loadSnapshot = async (owner: Owner): Promise<Snapshot> => {
+  const blocks = await owner.transactionBlocks.find({}, { sort: { firstKey: 1 }, projection: { digest: 1, transactionCount: 1, bookings: 1 } })
+  return {
+    bookings: blocks.map(({ bookings, transactionCount }) => ({ content: bookings, itemCount: transactionCount })),
+    rowDigests: {
+      transactionBlocks: blocks.map(({ _id, digest }) => ({ _id, digest })),
+      suggestions: await owner.suggestions.find({}, DIGEST_ONLY),
+      proposals: await owner.proposals.find({}, DIGEST_ONLY),
+      rentPeriods: await owner.rentPeriods.find({}, DIGEST_ONLY),
+      monthTotals: await owner.monthTotals.find({}, DIGEST_ONLY),
+    },
   }
-  return { bookings, rowDigests }
 }

@@ -1,102 +1,69 @@
 import type { Books } from '@mietfluss/core'
-import type { RowBatch } from '../../database/bulkWrites'
+import { VERSION } from '../../config/version'
 import type { Scoped } from '../../database/scoped'
 import { tooManyBookings } from '../../lang/errors'
 import type { DerivedRow } from '../../models/derived'
-import type { TransactionRow } from '../../models/Transaction'
 import { ApiError } from '../../utils/ApiError'
 import { digestOf } from '../../utils/digest'
-import { createId } from '../../utils/createId'
-import { unpackBlock } from '../../utils/packedList'
-import { consumeTaskMessages } from '../../workers/taskMessages'
+import { generateBlocks, unpackBlock } from '../../utils/packedList'
 import { alertMissingRent } from '../alerts/missingRent'
-import { writeSearchBlocks } from '../search/searchBlocks'
 import { isDraftEmpty, type PackedDraft } from './applyDraft'
 import type { DerivedChanges } from './deriveChanges'
-import type { RowChanges } from './diffRows'
+import type { ValueChanges } from './diffRows'
 import { loadBooks } from './loadBooks'
 import type { LockedBooks } from './lockBooks'
 import type { MergeResult } from './mergeReading'
-import type { Snapshot } from './snapshot'
-import { cacheSnapshot, evictSnapshot, loadSnapshot } from './snapshotCache'
-import { decodeWrites, type TransactionMessage } from './transactionMessage'
+import { loadSnapshot } from './snapshot'
 
 export const MAX_BOOKINGS = 100_000
+/** Other requests wait while the server thread serialises an insert. */
+const TRANSACTION_BLOCKS_PER_INSERT = 64
 
-const unpackAddedRows = function* <Value>({ added }: RowChanges<Value>): Generator<RowBatch<DerivedRow<Value>>> {
-  for (const block of added) {
-    yield { added: unpackBlock(block) }
+const writeTransactionBlocks = async ({ transactionBlocks }: LockedBooks, changes: DerivedChanges['transactionBlocks']): Promise<void> => {
+  await transactionBlocks.removeAll(changes.removedIds)
+  for (const rows of generateBlocks(changes.added, TRANSACTION_BLOCKS_PER_INSERT)) {
+    await transactionBlocks.insertAll(rows)
   }
 }
 
-const writeRows = async <Value>(collection: Scoped<DerivedRow<Value>>, changes: RowChanges<Value>): Promise<void> => {
+const writeValues = async <Value>(collection: Scoped<DerivedRow<Value>>, changes: ValueChanges<Value>): Promise<void> => {
   await collection.removeAll(changes.removedIds)
-  await collection.writeBatches(unpackAddedRows(changes))
-}
-
-const decodeTransactions = async function* (messages: AsyncIterable<TransactionMessage>): AsyncGenerator<RowBatch<TransactionRow>> {
-  for await (const message of messages) {
-    yield decodeWrites(message)
+  for (const block of changes.added) {
+    await collection.insertAll(unpackBlock(block))
   }
 }
 
-const writeDerivedRows = async (books: LockedBooks, changes: DerivedChanges, contracts: Books['contracts']): Promise<void> => {
-  await writeSearchBlocks(books, changes.searchBlocks)
-  await writeRows(books.suggestions, changes.suggestions)
-  await writeRows(books.proposals, changes.proposals)
+const writeChanges = async (books: LockedBooks, changes: DerivedChanges, contracts: Books['contracts']): Promise<void> => {
+  await writeTransactionBlocks(books, changes.transactionBlocks)
+  await writeValues(books.suggestions, changes.suggestions)
+  await writeValues(books.proposals, changes.proposals)
   await alertMissingRent(books, changes.periodsInArrears, contracts)
-  await writeRows(books.rentPeriods, changes.rentPeriods)
-  await writeRows(books.monthTotals, changes.monthTotals)
+  await writeValues(books.rentPeriods, changes.rentPeriods)
+  await writeValues(books.monthTotals, changes.monthTotals)
 }
-
-const buildNextSnapshot = (snapshot: Snapshot, changes: DerivedChanges, inputDigest: string): Snapshot => ({
-  bookings: [...snapshot.bookings, ...changes.writtenBookings],
-  rowDigests: {
-    suggestions: changes.suggestions.digests,
-    proposals: changes.proposals.digests,
-    rentPeriods: changes.rentPeriods.digests,
-    monthTotals: changes.monthTotals.digests,
-  },
-  inputDigest,
-})
 
 /**
- * The derive step: applies `draft` and runs the core in a worker thread, writes what has changed, and updates the snapshot cache.
- * Call it after all other writes to the books. A second call in the same transaction cannot use the snapshot cache.
- * Returns one result for each of `draft.readings`.
+ * The derive step: applies `draft` and runs the core in a worker thread, and writes what has changed.
+ * Call it after all other writes to the books. Returns one result for each of `draft.readings`.
  */
 export const storeDerived = async (books: LockedBooks, draft: PackedDraft): Promise<MergeResult[]> => {
-  const snapshot = await loadSnapshot(books)
   const accounts = await books.accounts.find({}, { sort: { _id: 1 } })
   const input = await loadBooks(books, accounts)
-  const inputDigest = digestOf(input)
-  const areBooksUnchanged = inputDigest === snapshot.inputDigest
+  const inputDigest = digestOf([VERSION, input])
+  const areBooksUnchanged = inputDigest === (await books.head.findOne({}, { projection: { inputDigest: 1 } }))?.inputDigest
   if (areBooksUnchanged && isDraftEmpty(draft)) {
     return []
   }
 
-  const request = { books: input, areBooksUnchanged, snapshot, draft, maxBookings: MAX_BOOKINGS }
-  const result = await consumeTaskMessages(
-    (channelId) => books.context.workers.run('deriveChanges', { ...request, channelId }),
-    (messages: AsyncIterable<TransactionMessage>) => books.transactions.writeBatches(decodeTransactions(messages)),
-  )
+  const snapshot = await loadSnapshot(books)
+  const result = await books.context.workers.run('deriveChanges', { books: input, areBooksUnchanged, snapshot, draft, maxBookings: MAX_BOOKINGS })
   if (!result) {
     throw new ApiError(400, 'too_many_bookings', tooManyBookings(MAX_BOOKINGS))
   }
   const { changes, mergeResults } = result
-  if (!changes) {
-    return mergeResults
-  }
-
-  await books.transactions.removeAll(draft.removedIds)
-  await writeDerivedRows(books, changes, input.contracts)
-  const revision = createId()
-  await books.head.updateMany({}, { $set: { revision, summary: { ...changes.summary, sample: accounts.some(({ sample }) => sample) } } })
-  if (draft.removedIds.length > 0) {
-    evictSnapshot(books.userId)
-  } else {
-    // If the commit fails, the stored revision never matches this entry.
-    cacheSnapshot(books.userId, revision, buildNextSnapshot(snapshot, changes, inputDigest), changes.bookingCount)
+  if (changes) {
+    await writeChanges(books, changes, input.contracts)
+    await books.head.updateMany({}, { $set: { inputDigest, summary: { ...changes.summary, sample: accounts.some(({ sample }) => sample) } } })
   }
   return mergeResults
 }

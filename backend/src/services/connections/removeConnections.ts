@@ -1,6 +1,9 @@
+import { groupBy } from '@mietfluss/core/collections'
 import type { Owner } from '../../database/Owner'
 import type { ConnectionRow } from '../../models/Connection'
 import { dropAccounts } from '../accounts'
+import { matchAccounts } from '../blocks/filters'
+import { countByLikeness, findTransactions } from '../blocks/queries'
 import { withdrawSource } from '../bookingSources'
 import type { OpenBooks } from '../books/changeBooks'
 import { dropContract } from '../contracts/contracts'
@@ -39,10 +42,12 @@ export const removeConnection = (owner: Owner, id: string, transactions: 'keep' 
 
 /** The rules, dismissals and choices that concern none but these accounts' bookings. */
 const dropChoices = async (books: OpenBooks, accountIds: string[]): Promise<void> => {
-  const theirs = await books.transactions.distinct('filing.likeness', { accountId: { $in: accountIds } })
-  const shared = await books.transactions.distinct('filing.likeness', { accountId: { $nin: accountIds }, 'filing.likeness': { $in: theirs } })
-  await books.rules.remove({ likeness: { $in: theirs, $nin: shared } })
-  const bookingIds = await books.transactions.distinct('_id', { accountId: { $in: accountIds } })
+  const transactions = await findTransactions(books, matchAccounts(accountIds))
+  const transactionsByLikeness = groupBy(transactions, ({ filing }) => filing.likeness)
+  const totalCounts = await countByLikeness(books, [...transactionsByLikeness.keys()])
+  const unsharedLikenesses = [...transactionsByLikeness].filter(([likeness, group]) => group.length === totalCounts.get(likeness)).map(([likeness]) => likeness)
+  await books.rules.remove({ likeness: { $in: unsharedLikenesses } })
+  const bookingIds = transactions.map(({ booking }) => booking.id)
   await books.suggestionChoices.remove({ bookingId: { $in: bookingIds } })
   await books.dismissals.remove({ 'suggestion.transactionIds': { $in: bookingIds, $not: { $elemMatch: { $nin: bookingIds } } } })
 }

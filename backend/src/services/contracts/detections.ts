@@ -5,6 +5,8 @@ import { type ContractChange, ContractType } from '@mietfluss/types'
 import type { Owner } from '../../database/Owner'
 import type { ContractRow } from '../../models/Contract'
 import { notFound } from '../../utils/ApiError'
+import { matchAccounts } from '../blocks/filters'
+import { findTransactions } from '../blocks/queries'
 import { changeBooks, deriveIfStale, type OpenBooks } from '../books/changeBooks'
 import { createOnce, type Idempotency } from '../idempotency'
 import { namedProperty, requireCapacity } from '../references'
@@ -29,10 +31,10 @@ export const listDismissed = async (owner: Owner): Promise<Suggestion[]> =>
 export const getSuggestion = async (owner: Owner, id: string): Promise<Suggestion> => (await owner.suggestions.get({ key: id })).value
 
 /** Returns a function that tells whether all of its `bookingIds` come from a sample bank. */
-export const createSampleCheck = async (books: OpenBooks): Promise<(bookingIds: string[]) => Promise<boolean>> => {
+export const createSampleCheck = async (books: OpenBooks): Promise<(bookingIds: string[]) => boolean> => {
   const sampleAccountIds = await books.accounts.distinct('_id', { sample: true })
-  return async (bookingIds) => bookingIds.length > 0 && sampleAccountIds.length > 0
-    && await books.transactions.count({ _id: { $in: bookingIds }, accountId: { $in: sampleAccountIds } }) === new Set(bookingIds).size
+  const sampleBookingIds = new Set((await findTransactions(books, matchAccounts(sampleAccountIds))).map(({ booking }) => booking.id))
+  return (bookingIds) => bookingIds.length > 0 && bookingIds.every((id) => sampleBookingIds.has(id))
 }
 
 /** Returns one contract for each of the distinct `ids`, in their order. */
@@ -47,7 +49,7 @@ const saveAsContracts = async (books: OpenBooks, ids: string[], change: Contract
   const contractIdsBySuggestionId = new Map<string, string>()
   for (const { value: suggestion } of rows.sort((a, b) => ids.indexOf(a.key) - ids.indexOf(b.key))) {
     const { id, transactionIds, months, startDate } = suggestion
-    const origin = { acceptedBookingIds: transactionIds, sample: await areSample(transactionIds) }
+    const origin = { acceptedBookingIds: transactionIds, sample: areSample(transactionIds) }
     const contract = await addContract(books, { ...suggestion, partsMonth: months.at(-1) ?? monthOf(startDate) }, change, origin)
     contracts.push(contract)
     contractIdsBySuggestionId.set(id, contract._id)

@@ -1,12 +1,14 @@
-import { addMonths, dayIn } from '@mietfluss/core/calendar'
+import { addMonths } from '@mietfluss/core/calendar'
 import { distinct } from '@mietfluss/core/collections'
 import { rankRentCandidates } from '@mietfluss/core/rent/candidates'
 import { runsIn, splitRentPeriodId, unpaidPeriod } from '@mietfluss/core/rent/period'
 import { Month, type RentCandidate, type RentPeriod, type RentPeriodChange } from '@mietfluss/types'
 import type { Owner } from '../../database/Owner'
-import { readFiling } from '../../models/storedFiling'
 import { onlyEuroRent } from '../../lang/rent'
+import type { StoredTransaction } from '../../models/TransactionBlock'
 import { invalidFields, notFound } from '../../utils/ApiError'
+import { matchMonth } from '../blocks/filters'
+import { findTransactions, listMonths } from '../blocks/queries'
 import { changeBooks, type OpenBooks } from '../books/changeBooks'
 import { getLease } from './leases'
 
@@ -59,13 +61,24 @@ export const changeRentPeriod = async (owner: Owner, id: string, change: RentPer
   return getRentPeriod(owner, id)
 }
 
+/** Returns the earliest MAX_CANDIDATES incoming transactions in euros from `firstMonth` on, earliest first. */
+const findIncoming = async (owner: Owner, firstMonth: string): Promise<StoredTransaction[]> => {
+  const foreignIds = await foreignAccountIds(owner)
+  const transactions: StoredTransaction[] = []
+  for (const month of await listMonths(owner, firstMonth)) {
+    const monthTransactions = (await findTransactions(owner, matchMonth(month))).reverse()
+    const incoming = monthTransactions.filter(({ booking }) => booking.amountCents > 0 && !foreignIds.includes(booking.accountId))
+    transactions.push(...incoming.slice(0, MAX_CANDIDATES - transactions.length))
+    if (transactions.length === MAX_CANDIDATES) {
+      break
+    }
+  }
+  return transactions
+}
+
 export const listRentCandidates = async (owner: Owner, id: string): Promise<RentCandidate[]> => {
   const period = await getRentPeriod(owner, id)
-  const since = dayIn(addMonths(period.month, -2), 1)
-  const rows = await owner.transactions.find(
-    { bookingDate: { $gte: since }, amountCents: { $gt: 0 }, accountId: { $nin: await foreignAccountIds(owner) } },
-    { sort: { bookingDate: 1, _id: 1 }, limit: MAX_CANDIDATES },
-  )
+  const transactions = await findIncoming(owner, addMonths(period.month, -2))
   const linkedPeriods = (await owner.rentPeriods.find({ 'value.payments.linked': true })).map(({ value }) => value)
-  return rankRentCandidates(period, rows.map((row) => ({ booking: { ...row, id: row._id }, filing: readFiling(row) })), linkedPeriods)
+  return rankRentCandidates(period, transactions, linkedPeriods)
 }

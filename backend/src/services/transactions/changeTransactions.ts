@@ -5,7 +5,7 @@ import type { ManualEntry, TransactionChange } from '@mietfluss/types'
 import type { Owner } from '../../database/Owner'
 import { onlyOwnEntries } from '../../lang/errors'
 import { createId } from '../../utils/createId'
-import type { StoredBooking } from '../../models/Transaction'
+import type { StoredBooking } from '../../models/TransactionBlock'
 import { ApiError, invalid, notFound } from '../../utils/ApiError'
 import { changeBooks, type OpenBooks } from '../books/changeBooks'
 import { createOnce, type Idempotency } from '../idempotency'
@@ -71,11 +71,11 @@ export const changeTransaction = (owner: Owner, id: string, change: TransactionC
 /** Returns the new transaction's id. */
 export const enterTransaction = (owner: Owner, entry: ManualEntry, idempotency?: Idempotency): Promise<string> =>
   createOnce(owner, idempotency, async (books) => {
-    const _id = createId()
+    const id = createId()
     const { bookingDate, amountCents, counterparty } = entry
     const facts = { bookingDate, amountCents, counterparty, counterpartyIban: null, remittance: '' }
-    await putChanged(books, { _id, accountId: null, sources: [], ...facts }, entry)
-    return { _id }
+    await putChanged(books, { id, accountId: null, sources: [], ...facts }, entry)
+    return { _id: id }
   })
 
 export const deleteEntry = (owner: Owner, id: string): Promise<void> =>

@@ -1,14 +1,15 @@
 import { likenessReference } from '@mietfluss/core'
 import type { Owner } from '../../database/Owner'
 import type { RuleRow } from '../../models/choices'
-import type { StoredBooking } from '../../models/Transaction'
+import type { StoredBooking } from '../../models/TransactionBlock'
 import { invalid } from '../../utils/ApiError'
+import { getTransaction } from '../blocks/queries'
 import { changeBooks, type OpenBooks } from '../books/changeBooks'
 import { requireCapacity } from '../references'
 
 /** Makes the owner's choice for this booking hold for similar and future ones. */
 export const makeRule = async (books: OpenBooks, booking: StoredBooking): Promise<void> => {
-  const { likeness } = (await books.transactions.get({ _id: booking._id })).filing
+  const { likeness } = (await getTransaction(books, booking.id)).filing
   const { shares, ...choice } = booking.choice ?? {}
   if (!likeness || shares || Object.keys(choice).length === 0) {
     throw invalid({ applyToSimilar: 'invalid' })
@@ -25,9 +26,6 @@ export const makeRule = async (books: OpenBooks, booking: StoredBooking): Promis
 }
 
 export const listRules = (owner: Owner): Promise<RuleRow[]> => owner.rules.find({}, { sort: { _id: -1 } })
-
-export const countTransactionsByLikeness = (owner: Owner, rules: RuleRow[]): Promise<Map<string, number>> =>
-  owner.transactions.countBy('filing.likeness', { 'filing.likeness': { $in: rules.map(({ likeness }) => likeness) } })
 
 export const deleteRule = (owner: Owner, id: string): Promise<void> =>
   changeBooks(owner, async (books) => {

@@ -1,6 +1,5 @@
 import { collectionsOf, type Owner } from '../../database/Owner'
 import { User } from '../../models/User'
-import { evictSnapshot } from '../books/snapshotCache'
 import { lockBooks } from '../books/lockBooks'
 import { revokeAllConsents } from '../connections/revocations'
 
@@ -20,5 +19,4 @@ export const deleteUser = async (owner: Owner): Promise<void> => {
   // Sign-ins and codes are written without the lock, so one may have come in meanwhile.
   await removeRows(owner)
   await owner.context.agenda.cancel({ data: { userId: owner.userId } })
-  evictSnapshot(owner.userId)
 }

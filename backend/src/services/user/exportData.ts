@@ -8,12 +8,12 @@ import type { ConnectionRow } from '../../models/Connection'
 import type { ContractRow } from '../../models/Contract'
 import type { Owned } from '../../models/owned'
 import type { UserRow } from '../../models/User'
+import { matchAll } from '../blocks/filters'
+import { streamBlockBatches } from '../blocks/queries'
 import { deriveIfStale } from '../books/changeBooks'
 import { getUser } from './users'
 
 const CHUNK_LENGTH = 64_000
-/** Omits internal fields. The others include every field from the bank, which is more than the API returns. */
-const TRANSACTION_PROJECTION = { filingDigest: 0, formerLikeness: 0, 'filing.likeness': 0 }
 
 type Chunks = AsyncGenerator<string | Uint8Array>
 
@@ -42,22 +42,22 @@ const streamRows = async function* <Row extends Owned>(rows: Scoped<Row>, presen
   yield `${chunk}]`
 }
 
-/** Like `streamRows`, but a worker thread decodes and formats the rows. `Readable` fetches the next batch meanwhile. */
-const streamTransactions = async function* ({ context, transactions }: Owner): Chunks {
+/** Like `streamRows`, but a worker thread decodes and formats the transactions. */
+const streamTransactions = async function* (owner: Owner): Chunks {
   let separator = ''
   yield '['
-  for await (const batch of Readable.from(transactions.streamBson({}, TRANSACTION_PROJECTION))) {
+  for await (const { blocks } of streamBlockBatches(owner, matchAll([]))) {
     yield separator
-    yield await context.workers.run('formatExportedTransactions', batch)
+    yield await owner.context.workers.run('formatExportedTransactions', { userId: owner.userId, blocks })
     separator = ','
   }
   yield ']'
 }
 
 /** Left out: secrets, work in progress, and what only makes reading faster. The type of `openLists` demands all others. */
-type Exported = Exclude<
+type Exported = 'transactions' | Exclude<
   keyof ReturnType<typeof collectionsOf>,
-  'signIns' | 'mailCodes' | 'pendingConsents' | 'keptReads' | 'idempotencyRecords' | 'head' | 'monthTotals' | 'searchBlocks'
+  'signIns' | 'mailCodes' | 'pendingConsents' | 'keptReads' | 'idempotencyRecords' | 'head' | 'monthTotals' | 'transactionBlocks'
 >
 
 const openLists = async (owner: Owner, presenters: ExportPresenters): Promise<Record<Exported, Chunks>> => ({

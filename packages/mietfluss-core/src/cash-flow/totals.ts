@@ -3,6 +3,7 @@ import type { Booking, Books } from '../books'
 import { monthFromNumber, monthNumber } from '../calendar'
 import { memoised } from '../collections'
 import type { Filing, MonthTotals } from '../derived'
+import { getPartPropertyId } from '../parts'
 
 type FiledParts = Pick<Filing, 'propertyId' | 'parts' | 'splitKnown'>
 
@@ -36,10 +37,11 @@ export const addTotals = (all: Totals[]): Totals => {
   return sum
 }
 
-const addFiling = ({ propertyId, parts, splitKnown }: FiledParts, selectTotals: (propertyId: string | null) => Totals): void => {
+const addFiling = (filing: FiledParts, selectTotals: (propertyId: string | null) => Totals): void => {
+  const { parts, splitKnown } = filing
   for (const part of parts) {
     const { category, amountCents } = part
-    const totals = selectTotals(part.propertyId === undefined ? propertyId : part.propertyId)
+    const totals = selectTotals(getPartPropertyId(part, filing))
     const incomeCents = Math.max(amountCents, 0)
     const isFirstOfProperty = parts.find((other) => other.propertyId === part.propertyId) === part
     totals.count += isFirstOfProperty ? 1 : 0

@@ -3,6 +3,7 @@ import type { ContractFacts } from '../books'
 import { yearOf } from '../calendar'
 import { flatMap } from '../collections'
 import { shareOf } from '../money'
+import { getPartPropertyId } from '../parts'
 import type { ReportBooks, ReportFiling } from './ReportBooks'
 import { movedShare } from './tenDayRule'
 
@@ -35,7 +36,7 @@ export const buildReportLines = ({ accounts, contracts, filed }: ReportBooks): R
     const estimated = filing.reason.split === 'stored' || filing.reason.split === 'annuity'
     const sample = sampleAccountIds.has(booking.accountId)
     return flatMap(filing.parts, (part) => {
-      const { propertyId = filing.propertyId } = part
+      const propertyId = getPartPropertyId(part, filing)
       if (!propertyId) {
         return []
       }

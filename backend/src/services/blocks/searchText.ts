@@ -9,9 +9,11 @@ const foldText = (text: string): string => text.toLowerCase().replace(/[\x80-\uF
 
 const amountText = (cents: number): string => ` ${(Math.abs(cents) / 100).toFixed(2)} `
 
-/** Returns a single line. */
-export const buildSearchText = ({ counterparty, remittance, amountCents }: BookingFacts): string =>
-  foldText(`${counterparty ?? ''} ${remittance}`).replaceAll('\n', ' ') + amountText(amountCents)
+const formatLine = ({ counterparty, remittance, amountCents }: BookingFacts): string =>
+  `${counterparty ?? ''} ${remittance}`.replaceAll('\n', ' ') + amountText(amountCents)
+
+/** Returns one line per booking. */
+export const buildSearchText = (bookings: BookingFacts[]): string => foldText(bookings.map(formatLine).join('\n'))
 
 /** One pattern for each word of a search. A word that reads as an amount also finds that amount. */
 export const searchPatterns = (search: string): RegExp[] =>
