@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { afterAll, describe, expect, jest, test } from '@jest/globals'
 import { startIdentityProvider } from '@mietfluss/dev/identityProvider'
-import getPort from 'get-port'
+import { findFreePort } from '@mietfluss/dev/findFreePort'
 import { UnsecuredJWT } from 'jose'
 import { readSettings } from '../../src/config/settings'
 import { testServer } from '../support/testServer'
@@ -109,7 +109,7 @@ test('whoever took an address without proving it is shut out once its holder res
 })
 
 test('a key server that is away is not blamed on the token', async () => {
-  const away = jest.replaceProperty(server.context.settings.apple, 'keysUrl', `http://127.0.0.1:${await getPort({ host: '127.0.0.1' })}/keys`)
+  const away = jest.replaceProperty(server.context.settings.apple, 'keysUrl', `http://127.0.0.1:${await findFreePort()}/keys`)
   expect((await signInWith('apple')).status).toBe(503)
   away.restore()
 })

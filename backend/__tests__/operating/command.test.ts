@@ -5,7 +5,7 @@ import { request } from 'node:http'
 import { createServer } from 'node:net'
 import { basename, join, resolve } from 'node:path'
 import { afterEach, beforeAll, describe, expect, test } from '@jest/globals'
-import getPort from 'get-port'
+import { findFreePort } from '@mietfluss/dev/findFreePort'
 import { buildServer } from '../../../scripts/buildServer'
 import { findMongod } from '../../src/database/embedded/findMongod'
 import { apiClient } from '../support/apiClient'
@@ -49,7 +49,7 @@ const launch = (args: string[], env = {}, [program, ...start] = [process.execPat
 }
 const run = (args: string[], env = {}) => launch(args, env).ended
 const serve = async (args: string[] = [], env = {}, program?: string[]) => {
-  const port = await getPort({ host: '127.0.0.1' })
+  const port = await findFreePort()
   const url = `http://${args[0] === '--lan' ? args[1] : '127.0.0.1'}:${port}`
   const command = launch(args, { PORT: port, ...env }, program)
   await command.printed(`ready at ${url}`)
@@ -95,7 +95,7 @@ test.each([
 })
 
 test('a MongoDB without transactions is refused at the start', async () => {
-  const port = await getPort({ host: '127.0.0.1' })
+  const port = await findFreePort()
   const mongod = spawn(await findMongod(), ['--bind_ip=127.0.0.1', `--port=${port}`, `--dbpath=${newFolder()}`], { stdio: 'ignore' })
   running.push({ stop: () => mongod.kill() && once(mongod, 'exit') })
   expect(await run([], { MIETFLUSS_DATABASE_URI: `mongodb://127.0.0.1:${port}` })).toEqual({ code: 1, output: expect.stringContaining('standalone') })

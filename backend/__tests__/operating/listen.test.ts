@@ -1,12 +1,12 @@
 import { once } from 'node:events'
 import { connect } from 'node:net'
-import getPort from 'get-port'
+import { findFreePort } from '@mietfluss/dev/findFreePort'
 import { listen } from '../../src/utils/listen'
 
 const HOST = '127.0.0.1'
 
 test('close disconnects a socket that has never sent a request', async () => {
-  const port = await getPort({ host: HOST })
+  const port = await findFreePort()
   const server = await listen((_request, response) => response.end(), { host: HOST, port })
   const unusedSocket = connect(port, HOST).resume()
   await once(unusedSocket, 'connect')
@@ -18,7 +18,7 @@ test('close disconnects a socket that has never sent a request', async () => {
 })
 
 test('close lets a running request finish', async () => {
-  const port = await getPort({ host: HOST })
+  const port = await findFreePort()
   let closePromise
   const server = await listen((_request, response) => setImmediate(() => {
     closePromise = server.close()

@@ -1,7 +1,7 @@
 import { once } from 'node:events'
 import { afterAll, expect, jest, test } from '@jest/globals'
 import { startMailCatcher } from '@mietfluss/dev/mailCatcher'
-import getPort from 'get-port'
+import { findFreePort } from '@mietfluss/dev/findFreePort'
 import { SMTPServer } from 'smtp-server'
 import { createMailer } from '../../src/utils/mailer'
 
@@ -38,7 +38,7 @@ test.each([
     closeTimeout: 1,
     [handler]: (_address, _session, reply) => reply(Object.assign(new Error(`Rejected mail to ${mail.to}`), { responseCode })),
   })
-  const port = await getPort({ host: '127.0.0.1' })
+  const port = await findFreePort()
   await once(smtpServer.listen(port, '127.0.0.1'), 'listening')
   const error = await createMailer({ smtpUrl: `smtp://127.0.0.1:${port}`, mailFrom }).send(mail).catch((error) => error)
   await new Promise((resolve) => smtpServer.close(resolve))
@@ -46,7 +46,7 @@ test.each([
 })
 
 test('a mail that is not taken is an error', async () => {
-  const smtpUrl = `smtp://127.0.0.1:${await getPort({ host: '127.0.0.1' })}`
+  const smtpUrl = `smtp://127.0.0.1:${await findFreePort()}`
   await expect(createMailer({ smtpUrl, mailFrom }).send(mail)).rejects.toMatchObject({ code: 'ESOCKET' })
   await expect(createMailer({ mailFrom }).send(mail)).rejects.toMatchObject({ code: 'MIETFLUSS_SMTP_URL is not set' })
 })

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { afterAll, beforeAll, beforeEach } from '@jest/globals'
 import { type StandIn, startStandIn } from '@mietfluss/dev/stand-in/startStandIn'
-import getPort from 'get-port'
+import { findFreePort } from '@mietfluss/dev/findFreePort'
 import type { Settings } from '../../src/config/settings'
 import { ownerOf } from '../../src/database/Owner'
 import * as tasks from '../../src/workers/tasks'
@@ -18,7 +18,7 @@ export const testServer = (settings: Partial<Settings> | (() => Promise<Partial<
 
   beforeAll(async () => {
     const database = { databaseUri: process.env.TEST_DATABASE_URI, databaseName: randomUUID() }
-    const env = { PORT: String(await getPort({ host: '127.0.0.1' })), MIETFLUSS_LOG_LEVEL: 'error' }
+    const env = { PORT: String(await findFreePort()), MIETFLUSS_LOG_LEVEL: 'error' }
     const given = typeof settings === 'function' ? await settings() : settings
     Object.assign(standIn, await startStandIn(env, { workers: inThisThread, settings: { ...database, ...given } }))
   })

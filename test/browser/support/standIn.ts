@@ -1,16 +1,12 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
-import getPort, { portNumbers } from 'get-port'
 import { apiClient } from '../../../backend/__tests__/support/apiClient'
+import { findFreePort } from '../../../dev/findFreePort'
 import type { FaultMode } from '../../../dev/sandbox-bank/BankSetup'
-
-/** Below the ephemeral port range, so that the OS cannot assign the selected port while the stand-in starts. */
-const MIN_PORT = 21_000
 
 /** Starts the stand-in as a child process that serves the web build in `MIETFLUSS_WEB_DIR`. */
 export const launchStandIn = async () => {
-  const firstPort = MIN_PORT + process.pid % 10_000
-  const port = await getPort({ host: '127.0.0.1', port: portNumbers(firstPort, firstPort + 100) })
+  const port = await findFreePort()
   const url = `http://127.0.0.1:${port}`
   const child = spawn(process.execPath, ['scripts/run.js', 'dev/stand-in/main.ts'], {
     env: { ...process.env, PORT: String(port), MIETFLUSS_WORKER_THREADS: '1', MIETFLUSS_LOG_LEVEL: 'error' },
