@@ -1,5 +1,5 @@
 import type { BookingChoice } from '@mietfluss/core'
-import { sumOf } from '@mietfluss/core/money'
+import { doSharesAddUp } from '@mietfluss/core/parts'
 import { hasRentShare } from '@mietfluss/core/rent/rentShares'
 import type { ManualEntry, TransactionChange } from '@mietfluss/types'
 import type { Owner } from '../../database/Owner'
@@ -48,7 +48,7 @@ const putChanged = async (books: OpenBooks, booking: StoredBooking, change: Tran
   }
   await requireContract(books, change.contractId)
   const changed = { ...withFacts(booking, change), choice: choiceAfter(booking, change) }
-  if (changed.choice?.shares && sumOf(changed.choice.shares, (share) => share.amountCents) !== changed.amountCents) {
+  if (changed.choice?.shares && !doSharesAddUp(changed.choice.shares, changed.amountCents)) {
     throw invalid({ [change.shares ? 'shares' : 'amountCents']: 'sharesSum' })
   }
   books.bookings.put(changed)

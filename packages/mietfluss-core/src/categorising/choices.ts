@@ -1,6 +1,6 @@
 import type { Share } from '@mietfluss/types'
 import type { Booking, Books, Choice } from '../books'
-import { sumOf } from '../money'
+import { doSharesAddUp } from '../parts'
 import { indexRentLinks } from '../rent/rentLinks'
 import { hasRentShare } from '../rent/rentShares'
 
@@ -44,7 +44,7 @@ export const choiceReader = (books: Books): ((booking: Booking, likeness: string
     const shares = choice?.shares ?? []
     const includesRent = hasRentShare(shares)
     // A rent share files the booking to the payer's lease, whatever its text says, unless the bank has since corrected the amount.
-    const category = includesRent && sumOf(shares, (share) => share.amountCents) === amountCents ? 'rent' : choice?.category
+    const category = includesRent && doSharesAddUp(shares, amountCents) ? 'rent' : choice?.category
     return {
       ruleId: rule?.id ?? null,
       paysRent: linkedLeaseId !== undefined,

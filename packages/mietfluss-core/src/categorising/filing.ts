@@ -5,7 +5,7 @@ import type { Filing } from '../derived'
 import type { Knowledge } from '../detection/inbox'
 import type { Link } from '../detection/links'
 import { createLoanSplitter, type Split, splitByText } from '../loans/splitInstalment'
-import { sumOf } from '../money'
+import { doSharesAddUp } from '../parts'
 import { type Assignment, NO_PROPERTY } from '../properties/assignProperties'
 import { getUtilitiesCents, toLeaseParts } from '../rent/leaseParts'
 import { categoriseEntry, type Categorised } from './categorise'
@@ -121,7 +121,7 @@ const fileEntry = (entry: Entry, findings: Findings): Filing => {
   const contractLink = link?.role && contracts.has(link.agreement.id) ? link : undefined
   const filing = createFiling(entry, contractLink, categorised, assignment, splitIntoParts(entry, link, categorised.category, findings))
   const shares = isForeign ? undefined : chosen.shares
-  return shares?.length && sumOf(shares, ({ amountCents }) => amountCents) === booking.amountCents ? withShares(filing, shares, knowledge) : filing
+  return shares?.length && doSharesAddUp(shares, booking.amountCents) ? withShares(filing, shares, knowledge) : filing
 }
 
 /** One filing for each booking, in the order of the books. */
