@@ -1,4 +1,4 @@
-import { type Books, computeLikeness } from '@mietfluss/core'
+import { type Books, createLikenessParser } from '@mietfluss/core'
 import { pairBookings, type Pairing, withinReach } from '../../banking/pairing/pairBookings'
 import type { ReadBooking, Reading } from '../../banking/ReadBooking'
 import type { StoredBooking } from '../../models/TransactionBlock'
@@ -23,9 +23,13 @@ interface Merge extends MergeResult {
 }
 
 /** Changed facts, such as an added IBAN, can change a booking's likeness. `formerLikeness` keeps its rule matching. */
-const recordFormerLikeness = (booking: StoredBooking, rules: Books['rules']): StoredBooking => {
-  const likeness = rules.length > 0 ? computeLikeness(booking) : null
-  return likeness && rules.some((rule) => rule.likeness === likeness) ? { ...booking, formerLikeness: likeness } : booking
+const createLikenessRecorder = (rules: Books['rules']): ((booking: StoredBooking) => StoredBooking) => {
+  const ruleLikenesses = new Set(rules.map(({ likeness }) => likeness))
+  const parseLikeness = createLikenessParser()
+  return (booking) => {
+    const likeness = rules.length > 0 ? parseLikeness(booking) : null
+    return likeness && ruleLikenesses.has(likeness) ? { ...booking, formerLikeness: likeness } : booking
+  }
 }
 
 /** Pairs a reading with its account's bookings among `ownerBookings`. A known booking keeps its id and the owner's choices. */
@@ -44,6 +48,7 @@ export const mergeReading = (ownerBookings: StoredBooking[], { accountId, source
     return bankId
   }
 
+  const recordFormerLikeness = createLikenessRecorder(rules)
   const changed: StoredBooking[] = []
   const knownIds: string[] = []
   for (const { index, changes } of known) {
@@ -51,7 +56,7 @@ export const mergeReading = (ownerBookings: StoredBooking[], { accountId, source
     const sources = reading.kind === 'import' || booking.sources.includes(source) ? booking.sources : [...booking.sources, source]
     if (sources !== booking.sources || Object.keys(changes).length > 0) {
       const providerTxId = reserveProviderId(changes.bankId) ?? booking.providerTxId
-      changed.push({ ...recordFormerLikeness(booking, rules), ...changes, sources, providerTxId })
+      changed.push({ ...recordFormerLikeness(booking), ...changes, sources, providerTxId })
     }
     knownIds.push(booking.id)
   }

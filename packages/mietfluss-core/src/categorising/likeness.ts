@@ -84,7 +84,11 @@ export const createLikenessReader = (profile: Profile): ((entry: Entry) => strin
   return memoiseLatest(({ booking }) => buildLikeness(booking), haveSameNumbers)
 }
 
-export const computeLikeness = (booking: BookingFacts): string | null => createLikenessBuilder(createBookingParser()(booking).profile)(booking)
+/** Returns a function that computes the likeness of any booking. It caches the names and texts that it has parsed. */
+export const createLikenessParser = (): ((booking: BookingFacts) => string | null) => {
+  const parseBooking = createBookingParser()
+  return (booking) => createLikenessBuilder(parseBooking(booking).profile)(booking)
+}
 
 /** Gives a rule's likeness to each entry that had it as `formerLikeness` and to all similar entries, unless they have a rule of their own. */
 export const restoreRuleLikenesses = ({ rules }: Books, entries: Entry[]): void => {
