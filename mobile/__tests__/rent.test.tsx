@@ -5,7 +5,7 @@ import { screen } from '@testing-library/react-native'
 import { Share } from 'react-native'
 import { refreshAll } from '@/services/queryClient'
 import { candidatesMatching, collectionOf } from '@/utils/rent'
-import { type Answers, page, TODAY } from './support/fakeApi'
+import { type Answers, page, refusal, TODAY } from './support/fakeApi'
 import { account, house, lease, suggestion } from './support/landlord'
 import { press, renderApp, setOnline, settle } from './support/renderApp'
 
@@ -137,13 +137,33 @@ describe('an empty Rent Board for a month in which a lease runs', () => {
     expect(screen.queryByRole('button', { name: 'Connect a bank' })).toBeNull()
   })
 
-  it('shows the skeleton during a refetch', async () => {
-    const app = await openNovember()
-    app.answers.getRentBoard = () => new Promise(() => undefined)
-    void refreshAll()
-    await settle()
-    expect(screen.getByLabelText(/^Loading/)).toBeOnTheScreen()
-    expect(screen.queryByText(NO_DATA_MESSAGE)).toBeNull()
+  describe('while it may be outdated', () => {
+    const neverRespond = () => new Promise(() => undefined)
+    const openAndRefetch = async (response: Answers['getRentBoard']) => {
+      const app = await openNovember()
+      app.answers.getRentBoard = response
+      void refreshAll()
+      await settle()
+    }
+
+    it('shows the skeleton during a refetch', async () => {
+      await openAndRefetch(neverRespond)
+      expect(screen.getByLabelText(/^Loading/)).toBeOnTheScreen()
+      expect(screen.queryByText(NO_DATA_MESSAGE)).toBeNull()
+    })
+
+    it('shows the error state after a failed refetch', async () => {
+      await openAndRefetch(refusal(400))
+      expect(screen.getByRole('heading', { name: 'This could not be loaded' })).toBeOnTheScreen()
+      expect(screen.queryByText(NO_DATA_MESSAGE)).toBeNull()
+    })
+
+    it('shows the offline state if the network is lost during a refetch', async () => {
+      await openAndRefetch(neverRespond)
+      await setOnline(false)
+      expect(screen.getByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen()
+      expect(screen.queryByText(NO_DATA_MESSAGE)).toBeNull()
+    })
   })
 })
 

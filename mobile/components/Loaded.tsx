@@ -1,13 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useOnline } from '@/hooks/useOnline'
-import { t } from '@/lang/i18n'
-import { messageOf } from '@/services/ApiError'
-import { refreshAll } from '@/services/queryClient'
 import { space } from '@/theme'
-import { EmptyState, ErrorState } from './EmptyState'
-import { CardsSkeleton } from './Skeleton'
+import { QueryFallback } from './QueryFallback'
 
 type Query = Pick<UseQueryResult, 'data' | 'error'>
 type DataOf<Queries extends Query[]> = { [Index in keyof Queries]: Exclude<Queries[Index]['data'], undefined> }
@@ -20,9 +15,8 @@ interface LoadedProps<Queries extends Query[]> {
   children: (...data: DataOf<Queries>) => ReactNode
 }
 
-/** Shows its content once every query has data, fresh or cached, and until then the offline, error or loading state. */
-export const Loaded = <Queries extends Query[]>({ queries, skeleton = <CardsSkeleton />, padded, children }: LoadedProps<Queries>): ReactNode => {
-  const online = useOnline()
+/** Renders `children` once every query has data, fresh or cached, and `QueryFallback` until then. */
+export const Loaded = <Queries extends Query[]>({ queries, skeleton, padded, children }: LoadedProps<Queries>): ReactNode => {
   const missing = queries.filter(({ data }) => data === undefined)
   if (missing.length === 0) {
     return children(...queries.map(({ data }) => data) as DataOf<Queries>)
@@ -30,8 +24,7 @@ export const Loaded = <Queries extends Query[]>({ queries, skeleton = <CardsSkel
   const error = missing.find((query) => query.error)?.error
   return (
     <View style={padded && styles.padded}>
-      {!online && <EmptyState icon="cloud-off-outline" tone="neutral" title={t('common.offline.title')} message={t('common.offline.message')} />}
-      {online && (error ? <ErrorState message={messageOf(error)} onRetry={refreshAll} /> : skeleton)}
+      <QueryFallback error={error} skeleton={skeleton} />
     </View>
   )
 }

@@ -16,7 +16,8 @@ export const RentScreen = ({ route, navigation }: TabProps<'Rent'>): ReactNode =
   const month = Month.catch(monthOf(useToday())).parse(route.params?.month)
   const board = useRentBoard(month)
   const contracts = useContracts()
-  const isComplete = contracts.data !== undefined && countUnlistedLeases(contracts.data, board.data?.items ?? [], month) === 0
+  const unlistedCount = countUnlistedLeases(contracts.data ?? [], board.data?.items ?? [], month)
+  const isComplete = contracts.data !== undefined && unlistedCount === 0
   const show = (chosen?: string): void => navigation.setParams({ month: chosen })
   return (
     <Layout
@@ -31,7 +32,7 @@ export const RentScreen = ({ route, navigation }: TabProps<'Rent'>): ReactNode =
         {(loaded) => (
           <>
             <RentList board={loaded} month={month} />
-            <MoreLeases month={month} board={board} onThisMonth={show} />
+            <MoreLeases month={month} board={board} unlistedCount={unlistedCount} onThisMonth={show} />
           </>
         )}
       </Loaded>

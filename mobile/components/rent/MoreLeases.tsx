@@ -3,23 +3,24 @@ import { runsIn } from '@mietfluss/core/rent/period'
 import type { RentBoard } from '@mietfluss/types'
 import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
-import { Button, CardsSkeleton, EmptyState, Loaded, Notice } from '@/components'
+import { Button, CardsSkeleton, EmptyState, Notice, QueryFallback } from '@/components'
 import { useAccounts, useContracts, useDetections } from '@/hooks/useBooks'
 import { useToday } from '@/hooks/useToday'
 import { formatMonth } from '@/lang/format'
 import { t } from '@/lang/i18n'
 import { useNavigation } from '@/navigation/routes'
-import { countUnlistedLeases } from '@/utils/rent'
 import { NoBankData } from './NoBankData'
 
 interface MoreLeasesProps {
   month: string
   board: UseQueryResult<RentBoard>
+  /** The number of leases that run in `month` but have no period in `board`. */
+  unlistedCount: number
   onThisMonth: () => void
 }
 
 /** The end of the Rent Board, or all of an empty one: the ways to the leases that are not on it yet. */
-export const MoreLeases = ({ month, board, onThisMonth }: MoreLeasesProps): ReactNode => {
+export const MoreLeases = ({ month, board, unlistedCount, onThisMonth }: MoreLeasesProps): ReactNode => {
   const navigation = useNavigation()
   const thisMonth = monthOf(useToday())
   const empty = board.data?.items.length === 0
@@ -30,12 +31,11 @@ export const MoreLeases = ({ month, board, onThisMonth }: MoreLeasesProps): Reac
   const add = <Button mode="tonal" icon="plus" label={t('rent.addLease')} onPress={() => navigation.navigate('ContractForm', { type: 'lease' })} />
   const connectBank = { label: t('banks.title'), onPress: () => navigation.navigate('ConnectBank') }
   const importStatement = { label: t('statements.title'), onPress: () => navigation.navigate('ImportStatement') }
-  const unlistedCount = countUnlistedLeases(leases, board.data?.items ?? [], month)
   // A newly saved lease loads before its rent period, so the cached board is outdated until its refetch succeeds.
   const mayBeOutdated = board.fetchStatus !== 'idle' || board.isError
 
   if (empty && unlistedCount > 0 && mayBeOutdated) {
-    return <Loaded queries={[{ data: undefined, error: board.error }]} skeleton={<CardsSkeleton count={1} />}>{() => null}</Loaded>
+    return <QueryFallback error={board.error} skeleton={<CardsSkeleton count={1} />} />
   }
   if (empty && unlistedCount > 0) {
     return <NoBankData message={t('rent.noData.message', { month: formatMonth(month) })} />
