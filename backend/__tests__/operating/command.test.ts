@@ -11,6 +11,7 @@ import { findMongod } from '../../src/database/embedded/findMongod'
 import { apiClient } from '../support/apiClient'
 import { followRedirects } from '../support/banks'
 import { tempFolders } from '../support/tempFolder'
+import { KEPT_BACKUPS } from './keptBackups'
 
 // The build lies inside the checkout, where it finds the libraries that are not bundled.
 mkdirSync('.cache', { recursive: true })
@@ -190,4 +191,13 @@ test('data survives a kill, and moves to another folder by a backup of the runni
   expect(await run(['restore', file], there)).toEqual({ code: 0, output: expect.stringContaining('another encryption key') })
   const moved = await serve([], there)
   expect(await (await moved.signedIn('/auth/login')).list('/properties')).toEqual([flat])
+}, 180_000)
+
+test('a running server shows the transactions of a restored backup in an older format', async () => {
+  const env = { MIETFLUSS_DATA_DIR: newFolder() }
+  const { url } = await serve([], env)
+  const backup = JSON.parse(readFileSync(join(KEPT_BACKUPS, 'format-3.json'), 'utf8'))
+  await run(['restore', join(KEPT_BACKUPS, 'format-3.gz')], env)
+  const { accessToken } = await apiClient(url).post('/auth/login', backup.credentials)
+  expect(await apiClient(url, accessToken).list('/transactions')).toHaveLength(backup.facts.bookings.length)
 }, 180_000)

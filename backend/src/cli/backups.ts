@@ -3,6 +3,7 @@ import type { Settings } from '../config/settings'
 import { restoreBackup, writeBackup } from '../database/backup'
 import { connectDatabase } from '../database/connect'
 import { runningMongoUri, startEmbeddedMongo } from '../database/embedded/startEmbeddedMongo'
+import { migrate } from '../database/format'
 import { createCipher } from '../utils/cipher'
 
 /** Uses the embedded database of a running server, or else starts it for the while. */
@@ -23,7 +24,12 @@ export const backUp = async (settings: Settings, file: string): Promise<void> =>
 }
 
 export const restore = async (settings: Settings, file: string): Promise<void> => {
-  const { rows, sameKey } = await withDatabase(settings, (database) => restoreBackup(database, file, createCipher(settings.encryptionKey)))
+  const { rows, sameKey } = await withDatabase(settings, async (database) => {
+    const result = await restoreBackup(database, file, createCipher(settings.encryptionKey))
+    // A server that is already running on this database would not migrate it, and would read no bookings of an older format.
+    await migrate(database)
+    return result
+  })
   console.log(`Restored ${rows} rows from ${file}.`)
   if (!sameKey) {
     console.warn('The backup was made under another encryption key. Set MIETFLUSS_ENCRYPTION_KEY to that key, or owners must renew their bank connections.')
