@@ -140,3 +140,7 @@ test('a field of any shape costs no booking', () => {
     expect(bookingOf(odd)).toMatchObject({ amountCents: 95_000, remittance: expect.any(String) })
   }), { seed: 3, numRuns: 1000 })
 })
+
+test('a name that is cut within an emoji stays valid Unicode', () => {
+  expect(bookingOf({ debtorName: `${'a'.repeat(139)}🏠` }).counterparty).toBe(`${'a'.repeat(139)}\uFFFD`)
+})

@@ -1,4 +1,4 @@
-import { isPlaceholder, plainWords, tidy } from './words'
+import { isPlaceholder, plainWords, tidy, truncateText } from './words'
 
 /** One side of a booking, as the bank wrote it. */
 export interface Side {
@@ -42,7 +42,7 @@ export const readIban = (written: string | undefined): string | null => {
 }
 
 export const readName = (written: string | undefined): string | null => {
-  const name = written && tidy(NAME_BEFORE_ADDRESS.exec(written)?.[0] ?? written).slice(0, MAX_NAME_LENGTH)
+  const name = written && truncateText(tidy(NAME_BEFORE_ADDRESS.exec(written)?.[0] ?? written), MAX_NAME_LENGTH)
   return name && !isPlaceholder(name) ? name : null
 }
 

@@ -1,5 +1,5 @@
 import { type References, splitTags } from './sepaTags'
-import { tidy } from './words'
+import { tidy, truncateText } from './words'
 import { joinLines, removeWrapSpaces } from './wrappedLines'
 
 export interface RepairedText {
@@ -28,7 +28,7 @@ const tagPostbankReferences = (text: string): string =>
 
 /** Gives back the text that the payer wrote, and apart from it what the banks added on the way. */
 export const repairText = (written: string[], counterparty: string | null): RepairedText => {
-  const whole = written.join('\n').slice(0, MAX_TEXT_LENGTH)
+  const whole = truncateText(written.join('\n'), MAX_TEXT_LENGTH)
   const labelled = whole.includes(COMMERZBANK_LABEL)
   const kind = labelled ? COMMERZBANK_KIND.exec(whole) : null
   const body = whole.slice(0, kind?.index)

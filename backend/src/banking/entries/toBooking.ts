@@ -1,7 +1,7 @@
 import type { ReadBooking } from '../ReadBooking'
 import { chooseCounterparty, type OwnAccount, readIban, type Sides } from './counterparty'
 import { repairText } from './repairText'
-import { isPlaceholder, tidy } from './words'
+import { isPlaceholder, tidy, truncateText } from './words'
 
 /** A booked entry in any format, with its day and amount read and all else as the bank wrote it. */
 export interface Entry extends Sides {
@@ -27,7 +27,7 @@ const MAX_REFERENCE_LENGTH = 256
 const ROUNDED_NUMBER = /^\d[.,]\d+E\+\d+$/i
 
 const referenceIn = (written: string | null | undefined): string | undefined => {
-  const reference = written && tidy(written).slice(0, MAX_REFERENCE_LENGTH)
+  const reference = written && truncateText(tidy(written), MAX_REFERENCE_LENGTH)
   return reference && !isPlaceholder(reference) && !ROUNDED_NUMBER.test(reference) ? reference : undefined
 }
 

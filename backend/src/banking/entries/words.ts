@@ -13,3 +13,6 @@ export const isPlaceholder = (text: string): boolean => /^(?:NOT ?PROVIDED|NONRE
 /** Returns the value after the first occurrence of each of `labels` in `tokens`, the result of splitting a text at captured labels. */
 export const getLabelledValues = (tokens: string[], ...labels: string[]): string[] =>
   labels.filter((label) => tokens.includes(label)).map((label) => tokens[tokens.indexOf(label) + 1] ?? '')
+
+/** Half of a character that `maxLength` cuts through becomes U+FFFD, since strict JSON parsers reject a lone surrogate. */
+export const truncateText = (text: string, maxLength: number): string => (text.length > maxLength ? text.slice(0, maxLength).toWellFormed() : text)

@@ -1,6 +1,7 @@
 import { bestOf, commonest, countOf, distinct } from '@mietfluss/core/collections'
 import { chooseCounterparty, type OwnAccount, type Party, readIban } from '../../entries/counterparty'
 import { MAX_TEXT_LENGTH } from '../../entries/repairText'
+import { truncateText } from '../../entries/words'
 import type { Entry } from '../../entries/toBooking'
 import { joinLines } from '../../entries/wrappedLines'
 import { type Column, getKnownIndexes, type Header } from './header'
@@ -58,7 +59,7 @@ const getLines = ({ cells }: Row, columns: Column[]): string[] => {
 }
 
 const getText = (row: Row, columns: Column[] | undefined): string =>
-  (columns && columns.length > 1 ? getLines(row, columns).join('\n') : cellOf(row, columns)).slice(0, MAX_TEXT_LENGTH)
+  truncateText(columns && columns.length > 1 ? getLines(row, columns).join('\n') : cellOf(row, columns), MAX_TEXT_LENGTH)
 
 const joinNameLines = (lines: string[]): string | undefined => (lines.length > 1 ? joinLines(lines) : lines[0])
 

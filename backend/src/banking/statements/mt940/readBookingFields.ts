@@ -2,7 +2,7 @@ import { readAmount } from '../../entries/amount'
 import { dayFrom, fullYear, getNearestYear } from '../../entries/day'
 import { MAX_TEXT_LENGTH } from '../../entries/repairText'
 import type { Entry } from '../../entries/toBooking'
-import { getLabelledValues } from '../../entries/words'
+import { getLabelledValues, truncateText } from '../../entries/words'
 import { refuse } from '../Refusal'
 import type { Field } from './fields'
 
@@ -76,5 +76,5 @@ export const addDetails = (entry: Entry, { lines }: Field): Entry => {
     return addCodeWords(entry, joined)
   }
   const text = lines.map((line) => (line.length === LINE_WIDTH ? line : `${line} `)).join('').replace(UNSTRUCTURED_CODE, '')
-  return { ...entry, lines: [(entry.lines.join(' ') + text).slice(0, MAX_TEXT_LENGTH)] }
+  return { ...entry, lines: [truncateText(entry.lines.join(' ') + text, MAX_TEXT_LENGTH)] }
 }
