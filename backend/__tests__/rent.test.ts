@@ -1,3 +1,4 @@
+import { MAX_CANDIDATES } from '../src/services/rent/rentPeriods'
 import { booked, giveAccount, SHOP, TENANT } from './support/landlord'
 import { LEASE, letFlat, transfer, TWO_RENTS } from './support/letFlat'
 import { testServer } from './support/testServer'
@@ -75,6 +76,14 @@ describe('a period', () => {
     expect(await period()).toMatchObject({ status: 'paid', manual: true, arrearsCents: 0 })
     expect((await owner.get('/cash-flow?month=2026-12')).netCents).toBe(0)
     expect(await owner.post(`/rent-periods/${before.id}`, { manual: false })).toEqual(before)
+  })
+
+  it('offers only the earliest MAX_CANDIDATES incoming transactions', async () => {
+    const { owner, period } = await letFlat(server)
+    const refunds = Array.from({ length: MAX_CANDIDATES - TWO_RENTS.length }, () => booked('2026-11-10', 100, SHOP))
+    await giveAccount(owner, [...refunds, booked('2026-11-11', 100, SHOP), booked('2026-12-01', 100, SHOP)], { iban: null })
+    const candidates = await owner.list(`/rent-periods/${(await period()).id}/candidates`)
+    expect(new Set(candidates.map(({ bookingDate }) => bookingDate))).toEqual(new Set(['2026-10-02', '2026-11-02', '2026-11-10']))
   })
 
   it('offers the likely transaction first, files it to the lease once linked, and restores it on undo', async () => {

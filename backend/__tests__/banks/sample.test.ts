@@ -1,4 +1,5 @@
 import { describe, expect, test } from '@jest/globals'
+import { getTransaction } from '../../src/services/blocks/queries'
 import { banking } from '../support/banks'
 import { everythingStored } from '../support/everythingStored'
 import { giveAccount, monthly, TENANT } from '../support/landlord'
@@ -45,6 +46,16 @@ test('removing the sample leaves nothing of it, and all that is the owner\'s own
   expect(left).not.toMatch(/Elsterfeld|Quittenweg|Lindenhof|Kanalbogen|Netflix|^(Contract|Dismissal|Rule|Alert|Account) /im)
   expect([await owner.list('/properties'), await owner.list('/transactions')]).toMatchObject([[own], [{ id: cash.id, propertyId: own.id }]])
   expect((await owner.get('/cash-flow')).sample).toBe(false)
+})
+
+test('removing the sample keeps a rule that also matches the owner\'s own bookings', async () => {
+  const owner = await tryTheSample()
+  const [{ id }] = await owner.list('/transactions?search=Netflix')
+  const { id: sampleId, accountId, ...booking } = (await getTransaction(owner.rows, id)).booking
+  await giveAccount(owner, [booking])
+  await owner.post(`/transactions/${sampleId}`, { category: 'operating_cost', applyToSimilar: true })
+  await owner.delete('/sample')
+  expect(await owner.list('/rules')).toMatchObject([{ category: 'operating_cost', transactionCount: 1 }])
 })
 
 describe('removing the sample of an owner with own rent payments', () => {

@@ -12,12 +12,12 @@ const buildPurchases = (count, bookingDate) => Array.from({ length: count }, (_,
 const listIds = (transactions) => transactions.map(({ id }) => id)
 
 describe('for books of many blocks, the pages of a filter equal the filtered list', () => {
-  const scene = {}
+  const fixture = {}
 
   const listIdsByPage = async (query) => {
     const ids = []
     for (let cursor = ''; cursor !== null;) {
-      const { items, nextCursor } = await scene.owner.get(`/transactions?${new URLSearchParams({ ...query, limit: 70, cursor })}`)
+      const { items, nextCursor } = await fixture.owner.get(`/transactions?${new URLSearchParams({ ...query, limit: 70, cursor })}`)
       ids.push(...listIds(items))
       cursor = nextCursor
     }
@@ -35,25 +35,25 @@ describe('for books of many blocks, the pages of a filter equal the filtered lis
     const [purchase] = await owner.list(`/transactions?accountId=${accountId}`)
     const shares = [{ category: 'operating_cost', amountCents: -1, propertyId: garage.id }, { category: 'other', amountCents: purchase.amountCents + 1, propertyId: null }]
     await owner.post(`/transactions/${purchase.id}`, { shares })
-    Object.assign(scene, { owner, lease, accountId, garage, transactions: await owner.list('/transactions') })
+    Object.assign(fixture, { owner, lease, accountId, garage, transactions: await owner.list('/transactions') })
   })
 
   test.each([
     ['a month', () => ({ month: '2026-05' }), ({ bookingDate }) => bookingDate.startsWith('2026-05')],
-    ['an account', () => ({ accountId: scene.accountId }), ({ accountId }) => accountId === scene.accountId],
-    ['a contract', () => ({ contractId: scene.lease.id }), ({ contractId }) => contractId === scene.lease.id],
+    ['an account', () => ({ accountId: fixture.accountId }), ({ accountId }) => accountId === fixture.accountId],
+    ['a contract', () => ({ contractId: fixture.lease.id }), ({ contractId }) => contractId === fixture.lease.id],
     ['to review', () => ({ toReview: true }), ({ toReview }) => toReview],
     ['an unknown split', () => ({ splitKnown: false }), ({ splitKnown }) => !splitKnown],
     ['a known split', () => ({ splitKnown: true }), ({ splitKnown }) => splitKnown],
     ['any property', () => ({ propertyId: 'any' }), hasPart(({ propertyId }) => propertyId !== null)],
     ['no property', () => ({ propertyId: 'none' }), hasPart(({ propertyId }) => propertyId === null)],
-    ['a property that only a share names', () => ({ propertyId: scene.garage.id }), hasPart(({ propertyId }) => propertyId === scene.garage.id)],
+    ['a property that only a share names', () => ({ propertyId: fixture.garage.id }), hasPart(({ propertyId }) => propertyId === fixture.garage.id)],
     ['the category of a second part', () => ({ category: 'principal' }), hasPart(({ category }) => category === 'principal')],
     ['income', () => ({ flow: 'income' }), hasPart(({ amountCents }) => amountCents > 0)],
     ['expenses of any property', () => ({ flow: 'expenses', propertyId: 'any' }), hasPart(({ amountCents, propertyId }) => amountCents < 0 && propertyId)],
     ['two search words', () => ({ search: 'darlehen musterbank' }), ({ counterparty, remittance }) => counterparty === LENDER.counterparty && remittance.includes('Darlehen')],
   ])('%s', async (_name, buildQuery, predicate) => {
-    const expectedIds = listIds(scene.transactions.filter(predicate))
+    const expectedIds = listIds(fixture.transactions.filter(predicate))
     expect(expectedIds).not.toEqual([])
     expect(await listIdsByPage(buildQuery())).toEqual(expectedIds)
   })

@@ -2,7 +2,7 @@ import { EventEmitter, once } from 'node:events'
 import { setTimeout as sleep, setImmediate as yieldToEventLoop } from 'node:timers/promises'
 import { expect, jest, test } from '@jest/globals'
 import { mongo } from 'mongoose'
-import { LARGE_TRANSACTION_ROW_COUNT, MAX_CONCURRENT_TRANSACTIONS, queueIfLarge, runTransaction } from '../../src/database/runTransaction'
+import { LARGE_TRANSACTION_BOOKING_COUNT, MAX_CONCURRENT_TRANSACTIONS, queueIfLarge, runTransaction } from '../../src/database/runTransaction'
 import { testServer } from '../support/testServer'
 
 testServer()
@@ -41,10 +41,10 @@ test('a retry runs before the transactions that were queued after its first atte
 })
 
 test('large transactions run one at a time', async () => {
-  expect(await measurePeakConcurrency(3, (task) => queueIfLarge(LARGE_TRANSACTION_ROW_COUNT, task))).toBe(1)
+  expect(await measurePeakConcurrency(3, (task) => queueIfLarge(LARGE_TRANSACTION_BOOKING_COUNT, task))).toBe(1)
 })
 
 test('a small transaction completes while a large one is running', async () => {
-  const runSmallTransaction = () => queueIfLarge(LARGE_TRANSACTION_ROW_COUNT - 1, async () => 'completed')
-  expect(await queueIfLarge(LARGE_TRANSACTION_ROW_COUNT, runSmallTransaction)).toBe('completed')
+  const runSmallTransaction = () => queueIfLarge(LARGE_TRANSACTION_BOOKING_COUNT - 1, async () => 'completed')
+  expect(await queueIfLarge(LARGE_TRANSACTION_BOOKING_COUNT, runSmallTransaction)).toBe('completed')
 })

@@ -17,7 +17,7 @@ const TASKS_SOURCE = `
   }
   export const deriveChanges = () => threadId
 `
-const LARGE_ROW_COUNT = LARGE_TASK_BOOKING_COUNT + 1
+const LARGE_BOOKING_COUNT = LARGE_TASK_BOOKING_COUNT + 1
 
 const createDirectory = tempFolders()
 let workers
@@ -29,10 +29,10 @@ const startPool = (maxThreads) => {
 }
 afterEach(() => workers.close())
 
-const buildInput = (rowCount) => ({ blocks: [{ transactionCount: rowCount }] })
-const runTask = (rowCount) => workers.run('formatExportedTransactions', buildInput(rowCount))
+const buildInput = (bookingCount) => ({ blocks: [{ transactionCount: bookingCount }] })
+const runTask = (bookingCount) => workers.run('formatExportedTransactions', buildInput(bookingCount))
 
-const countThreadsUsed = async (rowCounts) => new Set(await Promise.all(rowCounts.map(runTask))).size
+const countThreadsUsed = async (bookingCounts) => new Set(await Promise.all(bookingCounts.map(runTask))).size
 
 test('concurrent small tasks use several threads', async () => {
   startPool(2)
@@ -41,12 +41,12 @@ test('concurrent small tasks use several threads', async () => {
 
 test('concurrent large tasks share one thread', async () => {
   startPool(2)
-  expect(await countThreadsUsed([LARGE_ROW_COUNT, LARGE_ROW_COUNT])).toBe(1)
+  expect(await countThreadsUsed([LARGE_BOOKING_COUNT, LARGE_BOOKING_COUNT])).toBe(1)
 })
 
 test('a pool with one thread runs small and large tasks', async () => {
   startPool(1)
-  expect(await countThreadsUsed([LARGE_ROW_COUNT, 1])).toBe(1)
+  expect(await countThreadsUsed([LARGE_BOOKING_COUNT, 1])).toBe(1)
 })
 
 test('a derive step runs before the tasks that were queued earlier', async () => {
@@ -60,10 +60,10 @@ test('a derive step runs before the tasks that were queued earlier', async () =>
   await Promise.all([runningTask, ...queuedTasks])
 })
 
-test.each([['large', LARGE_ROW_COUNT], ['small', 1]])('queued small tasks complete while a %s task occupies one thread', async (_size, rowCount) => {
+test.each([['large', LARGE_BOOKING_COUNT], ['small', 1]])('queued small tasks complete while a %s task occupies one thread', async (_size, bookingCount) => {
   startPool(2)
   const releaseFlag = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT))
-  const blockedTask = workers.run('formatExportedTransactions', { ...buildInput(rowCount), releaseFlag })
+  const blockedTask = workers.run('formatExportedTransactions', { ...buildInput(bookingCount), releaseFlag })
   const smallTaskThreadIds = await Promise.all([1, 1, 1].map(runTask))
   Atomics.store(releaseFlag, 0, 1)
   Atomics.notify(releaseFlag, 0)

@@ -40,7 +40,7 @@ const presentTransaction = ({ userId }: Owner, { booking, filing }: StoredTransa
   }
 }
 
-const detailOf = async (owner: Owner, id: string): Promise<TransactionDetail> => {
+const loadTransactionDetail = async (owner: Owner, id: string): Promise<TransactionDetail> => {
   const [transaction, accounts] = await Promise.all([getTransaction(owner, id), listAccounts(owner)])
   const { booking, filing } = transaction
   const chosen = Boolean(booking.accountId && booking.choice)
@@ -52,14 +52,14 @@ export const list: Controller<'listTransactions'> = async ({ owner, query }) => 
   return { items: items.map((transaction) => presentTransaction(owner, transaction, accounts)), nextCursor }
 }
 
-export const get: Controller<'getTransaction'> = ({ owner, params }) => detailOf(owner, params.id)
+export const get: Controller<'getTransaction'> = ({ owner, params }) => loadTransactionDetail(owner, params.id)
 
 export const create: Controller<'createTransaction'> = async ({ owner, body, idempotency }) =>
-  detailOf(owner, await enterTransaction(owner, body, idempotency))
+  loadTransactionDetail(owner, await enterTransaction(owner, body, idempotency))
 
 export const change: Controller<'changeTransaction'> = async ({ owner, params, body }) => {
   await changeTransaction(owner, params.id, body)
-  return detailOf(owner, params.id)
+  return loadTransactionDetail(owner, params.id)
 }
 
 export const remove: Controller<'deleteTransaction'> = ({ owner, params }) => deleteEntry(owner, params.id).then(done)

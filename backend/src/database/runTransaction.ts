@@ -5,7 +5,7 @@ import { isFailoverError } from './errors'
 // MongoDB aborts a transaction 60 s after its first operation. Too many at once slow each other down until all of them
 // are aborted, so each process queues them before that operation.
 export const MAX_CONCURRENT_TRANSACTIONS = 16
-export const LARGE_TRANSACTION_ROW_COUNT = 2000
+export const LARGE_TRANSACTION_BOOKING_COUNT = 2000
 
 const transactionQueue = new PQueue({ concurrency: MAX_CONCURRENT_TRANSACTIONS })
 const largeTransactionQueue = new PQueue({ concurrency: 1 })
@@ -26,6 +26,6 @@ export const runTransaction = <Result>(work: (session: ClientSession) => Promise
   }, { readConcern: 'snapshot' })
 }
 
-/** Calls `startTransaction`, which writes up to `rowCount` rows. Large transactions run one at a time, and others do not wait for them. */
-export const queueIfLarge = <Result>(rowCount: number, startTransaction: () => Promise<Result>): Promise<Result> =>
-  (rowCount >= LARGE_TRANSACTION_ROW_COUNT ? largeTransactionQueue.add(startTransaction) : startTransaction())
+/** Calls `startTransaction`, which stores up to `bookingCount` bookings. Large transactions run one at a time, and others do not wait for them. */
+export const queueIfLarge = <Result>(bookingCount: number, startTransaction: () => Promise<Result>): Promise<Result> =>
+  (bookingCount >= LARGE_TRANSACTION_BOOKING_COUNT ? largeTransactionQueue.add(startTransaction) : startTransaction())

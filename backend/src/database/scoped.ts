@@ -2,14 +2,14 @@ import type { ClientSession, Model, QueryFilter, QueryOptions, UpdateQuery } fro
 import type { NewRow, Owned } from '../models/owned'
 import { notFound } from '../utils/ApiError'
 import { createId } from '../utils/createId'
-import { generateBlocks } from '../utils/packedList'
+import { generateBatches } from '../utils/packedList'
 
 type Reading<Row> = Pick<QueryOptions<Row>, 'sort' | 'limit' | 'projection'>
 
 /** One owner's rows of a collection. No call can reach another owner's. */
 export interface Scoped<Row extends Owned> {
   find: (filter?: QueryFilter<Row>, options?: Reading<Row>) => Promise<Row[]>
-  stream: (filter?: QueryFilter<Row>, options?: Reading<Row>) => AsyncIterable<Row>
+  stream: () => AsyncIterable<Row>
   findOne: (filter?: QueryFilter<Row>, options?: Reading<Row>) => Promise<Row | null>
   /** Like `findOne`, but a missing row is a 404. */
   get: (filter: QueryFilter<Row>) => Promise<Row>
@@ -39,7 +39,7 @@ export const scoped = <Row extends Owned>(model: Model<Row>, userId: string, ses
 
   return {
     find: (filter, options) => query(filter, options).exec(),
-    stream: (filter, options) => query(filter, options).cursor() as AsyncIterable<Row>,
+    stream: () => query().cursor() as AsyncIterable<Row>,
     findOne,
     get: async (filter) => await findOne(filter) ?? Promise.reject(notFound()),
     count: (filter) => model.countDocuments(own(filter), { session }).exec(),
@@ -69,7 +69,7 @@ export const scoped = <Row extends Owned>(model: Model<Row>, userId: string, ses
       }
     },
     removeAll: async (ids) => {
-      for (const batchIds of generateBlocks(ids)) {
+      for (const batchIds of generateBatches(ids)) {
         await model.deleteMany(own({ _id: { $in: batchIds } }), { session })
       }
     },

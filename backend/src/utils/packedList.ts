@@ -26,11 +26,11 @@ export interface CompressedBlock<Item> extends PackedBlock<Item> {
 export type PackedList<Item> = PackedBlock<Item>[]
 
 /** Reads `items` lazily, so that generated items never exist all at once. */
-export const generateBlocks = function* <Item>(items: Iterable<Item>, blockSize = BLOCK_SIZE): Generator<Item[]> {
+export const generateBatches = function* <Item>(items: Iterable<Item>, batchSize = BLOCK_SIZE): Generator<Item[]> {
   const pendingItems: Item[] = []
   for (const item of items) {
     pendingItems.push(item)
-    if (pendingItems.length === blockSize) {
+    if (pendingItems.length === batchSize) {
       yield pendingItems.splice(0)
     }
   }
@@ -54,7 +54,7 @@ export const unpackBlock = <Item>({ content }: PackedBlock<Item>): Item[] =>
   (typeof content === 'string' ? JSON.parse(content) as Item[] : decompressJson<Item[]>(content))
 
 /** Blocks the thread: use `packListAsync` on the server thread. */
-export const packList = <Item>(items: Iterable<Item>): PackedList<Item> => Array.from(generateBlocks(items), packBlock)
+export const packList = <Item>(items: Iterable<Item>): PackedList<Item> => Array.from(generateBatches(items), packBlock)
 
 /** Blocks the thread: on the server thread, unpack one block at a time. */
 export const unpackList = <Item>(list: PackedList<Item>): Item[] => list.flatMap(unpackBlock)
@@ -62,7 +62,7 @@ export const unpackList = <Item>(list: PackedList<Item>): Item[] => list.flatMap
 /** `packList` for the server thread: it yields to the event loop after each block. */
 export const packListAsync = async <Item>(items: Iterable<Item>): Promise<PackedList<Item>> => {
   const list: PackedList<Item> = []
-  for (const block of generateBlocks(items)) {
+  for (const block of generateBatches(items)) {
     list.push(packBlock(block))
     await yieldToEventLoop()
   }

@@ -2,7 +2,7 @@ import { addDays, mergeRanges } from '@mietfluss/core/calendar'
 import { distinct, groupBy } from '@mietfluss/core/collections'
 import type { DayRange } from '@mietfluss/types'
 import { composeIBAN } from 'ibantools'
-import { generateBlocks, packTransientBlock } from '../../utils/packedList'
+import { generateBatches, packTransientBlock } from '../../utils/packedList'
 import { toBooking } from '../entries/toBooking'
 import { pairBookings } from '../pairing/pairBookings'
 import type { PackedStatement, ReadBooking, StatementPart } from '../ReadBooking'
@@ -111,7 +111,7 @@ const buildStatement = (given: Part[], today: string): PackedStatement => {
     bankName: stated('bankName'),
     balanceCents: latest.closing?.cents ?? null,
     covers: coversOf(parts, today),
-    bookings: Array.from(generateBlocks(generateBookings(parts, stated('ownerName'))), packTransientBlock),
+    bookings: Array.from(generateBatches(generateBookings(parts, stated('ownerName'))), packTransientBlock),
   }
 }
 

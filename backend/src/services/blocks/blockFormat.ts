@@ -21,7 +21,8 @@ export interface SerializedBlock {
 /** Orders transactions by date, then by age. It is also a page's cursor. */
 export const getSortKey = ({ booking }: StoredTransaction): string => `${booking.bookingDate}_${booking.id}`
 
-const compareSortKeys = ({ booking: a }: StoredTransaction, { booking: b }: StoredTransaction): number => {
+/** The order of `getSortKey`, without building the keys. */
+const compareTransactions = ({ booking: a }: StoredTransaction, { booking: b }: StoredTransaction): number => {
   const isBefore = a.bookingDate === b.bookingDate ? a.id < b.id : a.bookingDate < b.bookingDate
   return isBefore ? -1 : 1
 }
@@ -35,7 +36,7 @@ const serializeBlock = (transactions: StoredTransaction[]): SerializedBlock => {
 /** Splits each month into blocks of equal size, so that adding or removing a booking changes no other month's blocks. */
 export const serializeBlocks = function* (transactions: StoredTransaction[]): Generator<SerializedBlock> {
   for (const monthTransactions of groupBy(transactions, ({ booking }) => monthNumber(booking.bookingDate)).values()) {
-    monthTransactions.sort(compareSortKeys)
+    monthTransactions.sort(compareTransactions)
     const blockCount = Math.ceil(monthTransactions.length / MAX_BLOCK_TRANSACTIONS)
     const blockSize = Math.ceil(monthTransactions.length / blockCount)
     for (let start = 0; start < monthTransactions.length; start += blockSize) {

@@ -57,7 +57,11 @@ export const findTransactions = async (owner: Owner, filter: TransactionFilter, 
   return transactions
 }
 
-export const findTransaction = async (owner: Owner, id: string): Promise<StoredTransaction | undefined> => (await findTransactions(owner, matchId(id), 1))[0]
+export const findTransaction = async (owner: Owner, id: string): Promise<StoredTransaction | undefined> => {
+  const filter = matchId(id)
+  const [transaction] = decodeMatches(await findBlocks(owner, filter, 1), filter)
+  return transaction
+}
 
 /** Like `findTransaction`, but a missing transaction is a 404. */
 export const getTransaction = async (owner: Owner, id: string): Promise<StoredTransaction> => await findTransaction(owner, id) ?? Promise.reject(notFound())

@@ -16,7 +16,7 @@ const formatLine = ({ counterparty, remittance, amountCents }: BookingFacts): st
 export const buildSearchText = (bookings: BookingFacts[]): string => foldText(bookings.map(formatLine).join('\n'))
 
 /** One pattern for each word of a search. A word that reads as an amount also finds that amount. */
-export const searchPatterns = (search: string): RegExp[] =>
+export const buildSearchPatterns = (search: string): RegExp[] =>
   search.split(/\s+/).filter((word) => !/^(€|eur|)$/i.test(word)).map((word) => {
     const cents = parseTypedAmount(word)
     return new RegExp([foldText(word), ...cents === null ? [] : [amountText(cents)]].map(escapeStringRegexp).join('|'))

@@ -9,6 +9,9 @@ const replaceContractId = <Source extends Choice>({ contractId, ...otherFields }
 
 /** Replaces ids of contracts or suggestions in the owner's rules and choices. A new id of undefined removes the link. */
 export const replaceContractLinks = async (books: OpenBooks, newIdsByOldId: Map<string, string | undefined>): Promise<void> => {
+  if (newIdsByOldId.size === 0) {
+    return
+  }
   for (const rule of await books.rules.find({ 'choice.contractId': { $in: [...newIdsByOldId.keys()] } })) {
     const choice = replaceContractId(rule.choice, newIdsByOldId.get(rule.choice.contractId ?? ''))
     if (choice) {

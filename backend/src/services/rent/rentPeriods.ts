@@ -13,7 +13,7 @@ import { changeBooks, type OpenBooks } from '../books/changeBooks'
 import { getLease } from './leases'
 
 /** Candidates are the first so many incoming bookings from two months before the period on. */
-const MAX_CANDIDATES = 1000
+export const MAX_CANDIDATES = 1000
 
 const getRentPeriod = async (owner: Owner, id: string): Promise<RentPeriod> => {
   const { contractId, month } = splitRentPeriodId(id)
@@ -62,7 +62,7 @@ export const changeRentPeriod = async (owner: Owner, id: string, change: RentPer
 }
 
 /** Returns the earliest MAX_CANDIDATES incoming transactions in euros from `firstMonth` on, earliest first. */
-const findIncoming = async (owner: Owner, firstMonth: string): Promise<StoredTransaction[]> => {
+const findIncomingTransactions = async (owner: Owner, firstMonth: string): Promise<StoredTransaction[]> => {
   const foreignIds = await foreignAccountIds(owner)
   const transactions: StoredTransaction[] = []
   for (const month of await listMonths(owner, firstMonth)) {
@@ -78,7 +78,7 @@ const findIncoming = async (owner: Owner, firstMonth: string): Promise<StoredTra
 
 export const listRentCandidates = async (owner: Owner, id: string): Promise<RentCandidate[]> => {
   const period = await getRentPeriod(owner, id)
-  const transactions = await findIncoming(owner, addMonths(period.month, -2))
+  const transactions = await findIncomingTransactions(owner, addMonths(period.month, -2))
   const linkedPeriods = (await owner.rentPeriods.find({ 'value.payments.linked': true })).map(({ value }) => value)
   return rankRentCandidates(period, transactions, linkedPeriods)
 }

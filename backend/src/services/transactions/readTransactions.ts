@@ -7,7 +7,7 @@ import { getSortKey } from '../blocks/blockFormat'
 import * as filters from '../blocks/filters'
 import { ANY_PROPERTY, NO_PROPERTY } from '../blocks/partKeys'
 import { countByLikeness, findTransactions } from '../blocks/queries'
-import { searchPatterns } from '../blocks/searchText'
+import { buildSearchPatterns } from '../blocks/searchText'
 import { namedProperty, requireContract } from '../references'
 
 const CURSOR_PATTERN = /^\d{4}-\d\d-\d\d_\w+$/
@@ -17,7 +17,7 @@ const buildFilter = (query: TransactionQuery): filters.TransactionFilter => {
   if (cursor && !CURSOR_PATTERN.test(cursor)) {
     throw invalid({ cursor: 'invalid' })
   }
-  const patterns = searchPatterns(search)
+  const patterns = buildSearchPatterns(search)
   return filters.matchAll([
     month && filters.matchMonth(month),
     cursor && filters.matchBefore(cursor),

@@ -43,7 +43,7 @@ const streamRows = async function* <Row extends Owned>(rows: Scoped<Row>, presen
 }
 
 /** Like `streamRows`, but a worker thread decodes and formats the transactions. */
-const streamTransactions = async function* (owner: Owner): Chunks {
+const streamTransactionChunks = async function* (owner: Owner): Chunks {
   let separator = ''
   yield '['
   for await (const { blocks } of streamBlockBatches(owner, matchAll([]))) {
@@ -75,7 +75,7 @@ const openLists = async (owner: Owner, presenters: ExportPresenters): Promise<Re
   rentChoices: streamRows(owner.rentChoices),
   rules: streamRows(owner.rules),
   alerts: streamRows(owner.alerts, ({ facts, key, mailDueAt, mailAttempts, ...alert }) => ({ ...presentStoredRow(alert), ...facts })),
-  transactions: streamTransactions(owner),
+  transactions: streamTransactionChunks(owner),
 })
 
 /** Reads one snapshot, so that a sync under way cannot tear the file. */
