@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react'
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { useCramped } from '@/hooks/useCramped'
 import { t } from '@/lang/i18n'
 import { radius, space, useTheme } from '@/theme'
 import { Button, ButtonRow } from './Button'
@@ -27,6 +28,7 @@ export const ConfirmDialog = ({
   title, message, confirmLabel, cancelLabel = t('common.cancel'), destructive, busy, onConfirm, onCancel, children,
 }: ConfirmDialogProps): ReactNode => {
   const { colors } = useTheme()
+  const isCompact = useCramped()
   // `children` can hold unsaved input, and a tap outside a field is the usual way to dismiss the keyboard.
   const handleBackdropPress = (): void => (children ? Keyboard.dismiss() : onCancel())
   return (
@@ -38,13 +40,13 @@ export const ConfirmDialog = ({
             <Text role="heading" aria-level={2} variant="titleLarge">{title}</Text>
             {message ? <Text variant="bodyLarge" muted>{message}</Text> : null}
             {children}
-            <View style={styles.buttons}>
-              <ButtonRow>
-                {cancelLabel !== null && <Button mode="outlined" label={cancelLabel} onPress={onCancel} />}
-                <Button mode={destructive ? 'destructive' : 'contained'} label={confirmLabel} busy={busy} onPress={onConfirm} />
-              </ButtonRow>
-            </View>
           </ScrollView>
+          <View style={styles.footer}>
+            <ButtonRow>
+              {cancelLabel !== null && <Button compact={isCompact} mode="outlined" label={cancelLabel} onPress={onCancel} />}
+              <Button compact={isCompact} mode={destructive ? 'destructive' : 'contained'} label={confirmLabel} busy={busy} onPress={onConfirm} />
+            </ButtonRow>
+          </View>
         </View>
       </KeyboardAvoidingView>
       <Toasts inModal />
@@ -55,6 +57,6 @@ export const ConfirmDialog = ({
 const styles = StyleSheet.create({
   backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.lg },
   dialog: { width: '100%', maxWidth: 420, maxHeight: '85%', borderWidth: 1, borderRadius: radius.card },
-  content: { padding: space.xl, gap: space.md },
-  buttons: { marginTop: space.md },
+  content: { padding: space.xl, paddingBottom: space.md, gap: space.md },
+  footer: { padding: space.xl, paddingTop: space.md },
 })

@@ -47,14 +47,16 @@ interface ToastsProps {
 }
 
 export const Toasts = ({ inModal }: ToastsProps): ReactNode => {
-  const { bottom } = useSafeAreaInsets()
-  const showing = useRef(false)
-  const note = (shown: boolean): void => {
-    showing.current = shown
+  const { top, bottom } = useSafeAreaInsets()
+  // On a small screen, a toast at the bottom would cover a dialog's buttons.
+  const position = inModal ? 'top' : 'bottom'
+  const isVisibleRef = useRef(false)
+  const recordVisibility = (isVisible: boolean): void => {
+    isVisibleRef.current = isVisible
   }
 
   useEffect(() => () => {
-    if (inModal && showing.current) {
+    if (inModal && isVisibleRef.current) {
       repeatToast()
     }
   }, [inModal])
@@ -68,7 +70,15 @@ export const Toasts = ({ inModal }: ToastsProps): ReactNode => {
       style={[StyleSheet.absoluteFill, styles.overlay, { bottom: BOTTOM_BAR_HEIGHT + bottom }]}
     >
       <View style={[styles.overlay, styles.clip]}>
-        <Toast config={config} position="bottom" bottomOffset={space.sm} avoidKeyboard={false} onShow={() => note(true)} onHide={() => note(false)} />
+        <Toast
+          config={config}
+          position={position}
+          topOffset={top + space.sm}
+          bottomOffset={space.sm}
+          avoidKeyboard={false}
+          onShow={() => recordVisibility(true)}
+          onHide={() => recordVisibility(false)}
+        />
       </View>
     </KeyboardAvoidingView>
   )
