@@ -2,7 +2,7 @@ import type { Alert, AlertType } from '@mietfluss/types'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Chip, EmptyState, IconTile, RowSection, Text, Touchable, Unfolding } from '@/components'
-import { useRoomForIcon } from '@/hooks/useCramped'
+import { useCramped, useRoomForIcon } from '@/hooks/useCramped'
 import { useToday } from '@/hooks/useToday'
 import { capitalised, formatRecentDay } from '@/lang/format'
 import { t } from '@/lang/i18n'
@@ -12,6 +12,8 @@ import { type IconName, layout, radius, space, type Tone, useTheme } from '@/the
 
 /** Few enough that the switches below stay within reach. */
 const INITIAL_READ_ALERT_COUNT = 3
+/** The minimum window width, at a font scale of 1, at which a title's longest word fits beside the date. */
+const MIN_INLINE_DATE_WIDTH = 320
 
 const SYMBOLS: Record<AlertType, { icon: IconName, tone: Tone }> = {
   missing_rent: { icon: 'alert-circle', tone: 'error' },
@@ -27,12 +29,13 @@ const AlertRow = ({ alert }: AlertRowProps): ReactNode => {
   const { colors } = useTheme()
   const navigation = useNavigation()
   const today = useToday()
+  const headerStyle = useCramped(MIN_INLINE_DATE_WIDTH) ? layout.spread : styles.inlineHeader
   const { icon, tone } = SYMBOLS[alert.type]
   return (
     <Touchable onPress={() => openAlert(navigation, alert)} style={styles.alert}>
       {useRoomForIcon() && <IconTile icon={icon} tone={alert.settled ? 'neutral' : tone} />}
       <View style={styles.words}>
-        <View style={layout.spread}>
+        <View style={headerStyle}>
           <Text variant="titleSmall" style={layout.shrink}>{alert.title}</Text>
           <View style={layout.row}>
             <Text variant="bodySmall" muted>{capitalised(formatRecentDay(alert.createdAt, today))}</Text>
@@ -74,6 +77,7 @@ export const AlertInbox = ({ alerts }: AlertInboxProps): ReactNode => {
 const styles = StyleSheet.create({
   alert: { flexDirection: 'row', gap: space.md, padding: space.lg },
   words: { flex: 1, gap: 2 },
+  inlineHeader: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: space.sm },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
   outcome: { marginTop: 6 },
 })
