@@ -71,7 +71,7 @@ test('5. Accepting a suggestion', async ({ page, owner }) => {
   await clickButton(page, 'Back')
 
   await openTab(page, 'Rent')
-  await expect(getCard(page, TENANT)).toContainText(/€950\.00.*Flat A.*due 3 Dec.*Expected/)
+  await expect(getCard(page, TENANT)).toContainText(/€950\.00.*Flat A.*due\s3\sDec.*Expected/)
 })
 
 test('6. Overdue rent', async ({ page, owner, setClock }) => {

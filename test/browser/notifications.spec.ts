@@ -22,5 +22,5 @@ test('a missing-rent notification opens the Rent Board in its month', async ({ p
   await setClock('2027-01-02')
   await page.goto('notifications')
   await clickButton(page, /Open rent board/)
-  await expect(getCard(page, TENANT)).toContainText(/due 3 Dec.*Overdue/)
+  await expect(getCard(page, TENANT)).toContainText(/due\s3\sDec.*Overdue/)
 })

@@ -25,7 +25,8 @@ export const PeriodCard = ({ period, title, place, children }: PeriodCardProps):
   const [toggled, setToggled] = useState<boolean>()
   const open = toggled ?? needsAttention(period)
   const partial = status === 'partial'
-  const due = t('rent.due', { day: formatDay(dueDate, 'short') })
+  // Non-breaking spaces prevent a line break inside the due date.
+  const due = t('rent.due', { day: formatDay(dueDate, 'short') }).replaceAll(' ', '\u00A0')
 
   return (
     <Card dense aria-label={title}>
