@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers'
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises'
 import { fileURLToPath } from 'node:url'
+import { memoised } from '@mietfluss/core/collections'
 import PDFDocument from 'pdfkit'
 import { createLayoutCacheLimit } from './layoutCacheLimit'
 
@@ -39,8 +40,15 @@ export interface TextStyle {
   maxLines?: number
 }
 
-interface PreparedText {
+interface MeasuredText {
   /** In NFC, because the fonts have no table that positions combining accents. */
+  composedText: string
+  /** The width at a font size of 1. */
+  unitWidth: number
+  features: PDFKit.Mixins.TextOptions['features']
+}
+
+interface PreparedText {
   composedText: string
   /** The style's width less the width of the unwrapped text. Negative if the text needs more than one line. */
   freeWidth: number
@@ -67,6 +75,7 @@ const FONTS = {
 export class PdfWriter {
   private readonly pdf: PDFKit.PDFDocument
   private readonly mayCacheLayout = createLayoutCacheLimit()
+  private readonly getTextMeasurer = memoised((fontFile: string) => memoised((text: string) => this.measureText(text, fontFile)))
   private readonly pages: Block[][] = [[]]
   private cursorY = TOP
 
@@ -157,14 +166,20 @@ export class PdfWriter {
     return buffer(this.pdf)
   }
 
-  /** Selects the font of `style` and measures `text` in it. */
-  private prepareText(text: string, { size = 9, strong, tabular, x = 0, width = WIDTH - x, align }: TextStyle): PreparedText {
-    this.pdf.font(FONTS[tabular ? 'tabular' : 'text'][strong ? 'strong' : 'regular'], size)
+  private measureText(text: string, fontFile: string): MeasuredText {
     const composedText = text.normalize()
     // Any `features` value bypasses the layout cache, and the empty array selects the default features.
     const features = this.mayCacheLayout(composedText) ? undefined : []
+    return { composedText, unitWidth: this.pdf.font(fontFile, 1).widthOfString(composedText, { features }), features }
+  }
+
+  /** Selects the font of `style` and measures `text` in it. */
+  private prepareText(text: string, { size = 9, strong, tabular, x = 0, width = WIDTH - x, align }: TextStyle): PreparedText {
+    const fontFile = FONTS[tabular ? 'tabular' : 'text'][strong ? 'strong' : 'regular']
+    const { composedText, unitWidth, features } = this.getTextMeasurer(fontFile)(text)
+    this.pdf.font(fontFile, size)
     const options = { width, align, features, lineGap: LINE_GAP }
-    const freeWidth = width - this.pdf.widthOfString(composedText, options)
+    const freeWidth = width - unitWidth * size
     return { composedText, freeWidth, lineHeight: this.pdf.currentLineHeight() + LINE_GAP, options }
   }
 }

@@ -1,3 +1,4 @@
+import { memoised } from '@mietfluss/core/collections'
 import { sumOf } from '@mietfluss/core/money'
 import { formatReportScope, formatReportTitle } from '@mietfluss/core/report/naming'
 import { listLineRemarks } from '@mietfluss/core/report/notes'
@@ -124,6 +125,7 @@ const addBookings = (writer: PdfWriter, edition: Edition, { heading, lines, mixe
   const { report, language } = edition
   const texts = reportTexts[language]
   const { money, shortDay } = formats[language]
+  const formatDay = memoised(shortDay)
   const propertyNames = propertyNamesOf(edition)
   const addHeader = (title: string, total = ''): void => writer.addBlock(22, () => {
     writer.drawPanel('primaryTint', 21)
@@ -141,7 +143,7 @@ const addBookings = (writer: PdfWriter, edition: Edition, { heading, lines, mixe
       addHeader(`${heading} (${texts.continued})`)
     }
     writer.addBlock(height, () => {
-      writer.drawText(shortDay(line.bookingDate), CELLS.date)
+      writer.drawText(formatDay(line.bookingDate), CELLS.date)
       writer.drawText(oneLine(line.counterparty ?? '–'), CELLS.party)
       writer.drawText(detail, CELLS.detail)
       writer.drawText(report.properties.length > 1 ? propertyNames.get(line.propertyId) ?? '' : '', CELLS.property)
