@@ -23,8 +23,8 @@ export interface Scoped<Row extends Owned> {
   updateOne: (filter: QueryFilter<Row>, update: UpdateQuery<Row>, options?: Pick<QueryOptions<Row>, 'upsert' | 'returnDocument'>) => Promise<Row | null>
   updateMany: (filter: QueryFilter<Row>, update: UpdateQuery<Row>) => Promise<number>
   remove: (filter?: QueryFilter<Row>) => Promise<number>
-  /** Skips Mongoose's casting. */
-  insertAll: (rows: NewRow<Row>[]) => Promise<void>
+  /** Skips Mongoose's casting, and sends at most `batchSize` rows per command. */
+  insertAll: (rows: NewRow<Row>[], batchSize?: number) => Promise<void>
   removeAll: (ids: string[]) => Promise<void>
 }
 
@@ -62,9 +62,9 @@ export const scoped = <Row extends Owned>(model: Model<Row>, userId: string, ses
       return (await model[operation](own(filter), update, { session })).matchedCount
     },
     remove: async (filter) => (await model.deleteMany(own(filter), { session })).deletedCount,
-    insertAll: async (rows) => {
-      if (rows.length > 0) {
-        const documents = rows.map((row) => ({ _id: createId(), ...row, userId }))
+    insertAll: async (rows, batchSize) => {
+      for (const batchRows of generateBatches(rows, batchSize)) {
+        const documents = batchRows.map((row) => ({ _id: createId(), ...row, userId }))
         await model.db.collection<Owned>(model.collection.name).insertMany(documents, { session, ignoreUndefined: true })
       }
     },

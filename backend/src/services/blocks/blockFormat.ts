@@ -4,6 +4,7 @@ import type { NewRow } from '../../models/owned'
 import type { BlockContent, BlockSummary, StoredBooking, StoredTransaction, TransactionBlockRow } from '../../models/TransactionBlock'
 import { digestJson } from '../../utils/digest'
 import { compressJson, decompressJson, type SerializedJson, serializeJson } from '../../utils/json'
+import { generateBatches } from '../../utils/packedList'
 import { type FilingTuple, fromFilingTuple, toFilingTuple } from './filingTuple'
 import { listPartKeys } from './partKeys'
 import { buildSearchText } from './searchText'
@@ -11,7 +12,7 @@ import { buildSearchText } from './searchText'
 /** A read decodes a whole block for one match, and a write costs time per block. Half of this is a default page. */
 export const MAX_BLOCK_TRANSACTIONS = 100
 
-export interface SerializedBlock {
+interface SerializedBlock {
   transactions: StoredTransaction[]
   bookingsJson: SerializedJson<StoredBooking[]>
   filingsJson: SerializedJson<FilingTuple[]>
@@ -39,8 +40,8 @@ export const serializeBlocks = function* (transactions: StoredTransaction[]): Ge
     monthTransactions.sort(compareTransactions)
     const blockCount = Math.ceil(monthTransactions.length / MAX_BLOCK_TRANSACTIONS)
     const blockSize = Math.ceil(monthTransactions.length / blockCount)
-    for (let start = 0; start < monthTransactions.length; start += blockSize) {
-      yield serializeBlock(monthTransactions.slice(start, start + blockSize))
+    for (const blockTransactions of generateBatches(monthTransactions, blockSize)) {
+      yield serializeBlock(blockTransactions)
     }
   }
 }

@@ -4,7 +4,7 @@ const isUndivided = ({ category, parts }: Filing, amountCents: number): boolean 
   && parts.every((part) => part.category === category && part.amountCents === amountCents && part.propertyId === undefined && part.repair === undefined)
 
 /**
- * The stored form of a filing, with a third of the object's JSON. `amountCents` is the booking's amount.
+ * The stored form of a filing, without field names. `amountCents` is the booking's amount.
  * The order of the items is part of the data format.
  */
 export const toFilingTuple = (filing: Filing, amountCents: number) => [

@@ -5,7 +5,7 @@ import { tooManyBookings } from '../../lang/errors'
 import type { DerivedRow } from '../../models/derived'
 import { ApiError } from '../../utils/ApiError'
 import { digestOf } from '../../utils/digest'
-import { generateBatches, unpackBlock } from '../../utils/packedList'
+import { unpackBlock } from '../../utils/packedList'
 import { alertMissingRent } from '../alerts/missingRent'
 import { isDraftEmpty, type PackedDraft } from './applyDraft'
 import type { DerivedChanges } from './deriveChanges'
@@ -21,9 +21,7 @@ const TRANSACTION_BLOCKS_PER_INSERT = 64
 
 const writeTransactionBlocks = async ({ transactionBlocks }: LockedBooks, changes: DerivedChanges['transactionBlocks']): Promise<void> => {
   await transactionBlocks.removeAll(changes.removedIds)
-  for (const rows of generateBatches(changes.added, TRANSACTION_BLOCKS_PER_INSERT)) {
-    await transactionBlocks.insertAll(rows)
-  }
+  await transactionBlocks.insertAll(changes.added, TRANSACTION_BLOCKS_PER_INSERT)
 }
 
 const writeValues = async <Value>(collection: Scoped<DerivedRow<Value>>, changes: ValueChanges<Value>): Promise<void> => {
