@@ -3,6 +3,7 @@ import { distinct } from '@mietfluss/core/collections'
 import type { DayRange } from '@mietfluss/types'
 import type { ReadAccount } from '../banking/ReadBooking'
 import type { AccountRow } from '../models/Account'
+import type { StoredBooking } from '../models/TransactionBlock'
 import { dropAccounts } from './accounts'
 import type { OpenBooks } from './books/changeBooks'
 import type { LockedBooks } from './books/lockBooks'
@@ -26,6 +27,16 @@ export const extendCoverage = ({ coverage }: AccountRow, source: string, covers:
   return [...coverage.filter((range) => range.source !== source), ...sourceRanges]
 }
 
+/** `nextSource` is a later import that has `booking` too. A booking that is left without a source is removed. */
+const removeBookingSource = ({ bookings }: OpenBooks, booking: StoredBooking, source: string, nextSource: string | undefined): void => {
+  const sources = distinct([...booking.sources, nextSource]).filter((other) => other !== source)
+  if (sources.length > 0) {
+    bookings.put({ ...booking, sources })
+  } else {
+    bookings.remove(booking.id)
+  }
+}
+
 /**
  * Removes what only `source` supplied to the accounts in `accountIds`: bookings, covered days, and unconnected accounts
  * that are left empty. Returns the number of removed bookings.
@@ -37,15 +48,13 @@ export const withdrawSource = async (books: OpenBooks, source: string, accountId
   let removed = 0
   for await (const booking of books.bookings.streamByAccounts(accountIds)) {
     if (booking.sources.includes(source)) {
-      const sources = distinct([...booking.sources, heirs.get(booking.id)]).filter((other) => other !== source)
-      if (sources.length === 0) {
-        books.bookings.remove(booking.id)
-        removed += 1
-        continue
-      }
-      books.bookings.put({ ...booking, sources })
+      removeBookingSource(books, booking, source, heirs.get(booking.id))
     }
-    nonEmptyAccountIds.add(booking.accountId)
+    if (books.bookings.isRemoved(booking.id)) {
+      removed += 1
+    } else {
+      nonEmptyAccountIds.add(booking.accountId)
+    }
   }
   for (const { _id, connectionId, coverage } of await books.accounts.find({ _id: { $in: accountIds } })) {
     if (connectionId || nonEmptyAccountIds.has(_id)) {
