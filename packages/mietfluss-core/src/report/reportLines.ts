@@ -2,9 +2,10 @@ import type { Category, Part, ReportGroup, ReportLine } from '@mietfluss/types'
 import type { ContractFacts } from '../books'
 import { yearOf } from '../calendar'
 import { flatMap } from '../collections'
+import type { Filing } from '../derived'
 import { shareOf } from '../money'
 import { getPartPropertyId } from '../parts'
-import type { ReportBooks, ReportFiling } from './ReportBooks'
+import type { ReportBooks } from './ReportBooks'
 import { movedShare } from './tenDayRule'
 
 const GROUPS: Record<Category, ReportGroup> = {
@@ -18,7 +19,7 @@ const GROUPS: Record<Category, ReportGroup> = {
   unassigned: 'unassigned',
 }
 
-const groupOf = ({ category, repair }: Part, filing: ReportFiling): ReportGroup => {
+const groupOf = ({ category, repair }: Part, filing: Filing): ReportGroup => {
   if (category === 'interest' && !filing.splitKnown) {
     return 'unsplit_loan'
   }

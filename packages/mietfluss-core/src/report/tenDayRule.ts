@@ -1,11 +1,11 @@
 import type { DayRange } from '@mietfluss/types'
-import type { ContractFacts } from '../books'
+import type { Booking, ContractFacts } from '../books'
 import { monthOf, monthsBetween, yearOf } from '../calendar'
 import { sole } from '../collections'
 import { sumOf } from '../money'
 import { mentionsIn, monthsMeant } from '../rent/monthMentions'
 import { dueDateIn } from '../rent/period'
-import type { ReportBooking, ReportFiling } from './ReportBooks'
+import type { Filing } from '../derived'
 
 /** A month that is further from its booking is a standing order's stale text. */
 const MAX_NAMED_DISTANCE = 3
@@ -18,7 +18,7 @@ const isWithin = ({ from, to }: DayRange, day: string): boolean => from <= day &
 export const reportDays = (year: number): DayRange => ({ from: turnInto(year).from, to: turnInto(year + 1).to })
 
 /** The month that a regular payment is for, provided that it was due within the turn of the year. */
-const monthDueWithin = (turn: DayRange, booking: ReportBooking, filing: ReportFiling, contract: ContractFacts | undefined): string | null => {
+const monthDueWithin = (turn: DayRange, booking: Booking, filing: Filing, contract: ContractFacts | undefined): string | null => {
   const named = sole(monthsMeant(mentionsIn(booking.remittance), booking.bookingDate)
     .filter((month) => Math.abs(monthsBetween(booking.bookingDate, month)) <= MAX_NAMED_DISTANCE))
   if (!contract) {
@@ -37,7 +37,7 @@ const monthDueWithin = (turn: DayRange, booking: ReportBooking, filing: ReportFi
  * The part of a booking that counts for the neighbouring year: regular items belong to the year that they are for,
  * if they are both due and paid between 22 December and 10 January (§ 11 EStG).
  */
-export const movedShare = (booking: ReportBooking, filing: ReportFiling, contract: ContractFacts | undefined): { taxYear: number, cents: number } => {
+export const movedShare = (booking: Booking, filing: Filing, contract: ContractFacts | undefined): { taxYear: number, cents: number } => {
   const { bookingDate, amountCents } = booking
   const year = yearOf(bookingDate)
   const taxYear = isWithin(turnInto(year), bookingDate) ? year - 1 : year + 1
